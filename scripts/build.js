@@ -1,0 +1,4 @@
+import { buildWebAppIfStale, installPackages } from "./lib/setUp.js";
+
+await installPackages();
+await buildWebAppIfStale();

@@ -1,0 +1,24 @@
+import { spawnSync } from "node:child_process";
+import path from "node:path";
+
+// These scripts run on a fresh clone, so what they import at the top is Node's own.
+
+export const ROOT = path.join(import.meta.dirname, "../..");
+export const APP = path.join(ROOT, "app");
+
+export const announce = (step) => console.log(`\n▸ ${step}`);
+
+/** Runs a program with its output shown, and throws if it fails. */
+export function run(program, words, { cwd = ROOT, env } = {}) {
+  const { status, error } = spawnSync(program, words, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: "inherit",
+    // npm and npx are batch files there.
+    shell: process.platform === "win32",
+  });
+  if (status !== 0) throw error ?? new Error(`${program} ${words.join(" ")} failed`);
+}
+
+/** Expo neither reports usage nor asks its servers for anything. */
+export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };

@@ -1,0 +1,82 @@
+import { createHash } from "node:crypto";
+import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+
+import subsetFont from "subset-font";
+
+import { sourceFiles } from "../lib/freshness.js";
+import { APP } from "../lib/run.js";
+
+const { resolve } = createRequire(path.join(APP, "package.json"));
+const ICONS = path.join(
+  path.dirname(resolve("@expo/vector-icons/package.json")),
+  "build/vendor/react-native-vector-icons",
+);
+const INTER = path.dirname(resolve("@expo-google-fonts/inter/package.json"));
+
+const WEIGHTS = { 400: "400Regular", 600: "600SemiBold", 800: "800ExtraBold" };
+const ASCII = String.fromCodePoint(...Array.from({ length: 95 }, (_, index) => 32 + index));
+// Any other letter that a user types is drawn in the system's font.
+const LETTERS = `${ASCII}çÇğĞıİöÖşŞüÜâÂîÎûÛêÊé₺€©°²³·•–—‘’“”…×\u00a0`;
+
+const FONT_FOLDER = path.join(APP, "public/fonts");
+const GENERATED = path.join(APP, "generated");
+
+/** The icons whose names appear as strings in the app's code, each with its character. */
+async function iconsInUse() {
+  const codePoints = JSON.parse(await readFile(path.join(ICONS, "glyphmaps/Ionicons.json")));
+  const sources = await Promise.all(
+    sourceFiles(APP)
+      .filter((file) => file.endsWith(".js"))
+      .map((file) => readFile(file, "utf8")),
+  );
+  const names = new Set(
+    sources
+      .join()
+      .match(/(?<=")[a-z-]+(?=")/g)
+      .filter((name) => Object.hasOwn(codePoints, name)),
+  );
+  return Object.fromEntries([...names].sort().map((name) => [name, String.fromCodePoint(codePoints[name])]));
+}
+
+async function fontFace({ family, weight = 400, display, file, characters }) {
+  const font = await subsetFont(await readFile(file), characters, {
+    targetFormat: "woff2",
+    noLayoutClosure: true,
+  });
+  const name = `${family}-${weight}-${createHash("md5").update(font).digest("hex")}.woff2`;
+  await writeFile(path.join(FONT_FOLDER, name), font);
+  return `@font-face{font-family:${family};font-weight:${weight};font-display:${display};src:url(/fonts/${name})}`;
+}
+
+/** Cuts Inter and Ionicons down to what the app uses. Whole, they outweigh its code. */
+export async function buildFonts() {
+  await rm(FONT_FOLDER, { recursive: true, force: true });
+  await Promise.all([FONT_FOLDER, GENERATED].map((folder) => mkdir(folder, { recursive: true })));
+
+  const glyphs = await iconsInUse();
+  const faces = await Promise.all([
+    ...Object.entries(WEIGHTS).map(([weight, name]) =>
+      fontFace({
+        family: "Inter",
+        weight,
+        display: "swap",
+        file: path.join(INTER, name, `Inter_${name}.ttf`),
+        characters: LETTERS,
+      }),
+    ),
+    fontFace({
+      family: "Ionicons",
+      display: "block",
+      file: path.join(ICONS, "Fonts/Ionicons.ttf"),
+      characters: Object.values(glyphs).join(""),
+    }),
+  ]);
+
+  await writeFile(path.join(GENERATED, "glyphs.json"), JSON.stringify(glyphs));
+  await writeFile(
+    path.join(GENERATED, "fonts.css"),
+    [...faces, "[data-glyph]::before{content:attr(data-glyph)}"].join("\n"),
+  );
+}
