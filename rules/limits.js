@@ -1,0 +1,77 @@
+// Every limit that users meet. Forms, the server and the free-use page all read them here.
+
+export const PAGE_SIZE = 20;
+
+export const ACCOUNT_LIMITS = {
+  password: { min: 8, max: 128 },
+  emailLength: 254,
+  phonesShownPerDay: 200,
+  erasureDays: 30,
+};
+
+export const PROFILE_LIMITS = {
+  displayName: { min: 2, max: 60 },
+  description: { max: 1000 },
+  profession: { min: 2, max: 60 },
+  websiteLength: 200,
+};
+
+export const AD_LIMITS = {
+  title: { min: 5, max: 80 },
+  description: { min: 20, max: 2000 },
+  price: 10_000_000,
+  quantity: 1_000_000_000,
+  photos: 8,
+  active: 50,
+  lifeDays: 90,
+  warningDays: 7,
+  relistDays: 30,
+};
+
+export const SERVICE_LIMITS = {
+  title: { min: 5, max: 80 },
+  description: { min: 20, max: 2000 },
+  priceNote: { max: 80 },
+  perExpert: 20,
+};
+
+export const VERIFICATION_LIMITS = { note: { max: 500 } };
+
+export const FORUM_LIMITS = {
+  title: { min: 5, max: 120 },
+  body: { min: 1, max: 10_000 },
+  reply: { min: 1, max: 5000 },
+  photos: 4,
+};
+
+export const REPORT_LIMITS = { reason: { min: 1, max: 500 }, perDay: 10, toHide: 3 };
+
+export const PHOTO_LIMITS = {
+  longSide: 1600,
+  thumbSide: 480,
+  documentSide: 2400,
+  bytes: 15 * 1024 * 1024,
+  pixels: 64_000_000,
+  side: 17_000,
+  unusedDays: 7,
+  // What one account can put on the disk. Past `unusedPerAccount`, the longest unused go early.
+  usedPerAccount: 1000,
+  unusedPerAccount: 500,
+};
+
+export const SEARCH_LIMITS = { length: 100, words: 8, prefixFrom: 3 };
+
+/** `contentLength` counts the content as JSON text, and leaves room for the longest topic's markup. */
+export const DRAFT_LIMITS = { perAccount: 100, contentLength: 60_000 };
+
+export const NOTIFICATION_LIMITS = {
+  // A user gets one push about new topics, and one about each seller's new ads, in this long.
+  topicPushMinutes: 10,
+  adPushMinutes: 120,
+  keptDays: 90,
+  // The unread count stops here.
+  unreadCounted: 1000,
+  markedAtOnce: 100,
+};
+
+export const POSTING_LIMITS = { adsPerDay: 200, topicsPerDay: 30, repliesPerHour: 100 };

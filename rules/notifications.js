@@ -1,0 +1,8 @@
+export const NOTIFICATION_KINDS = [
+  "new_topic",
+  "new_reply",
+  "new_ad_from_followed",
+  "verification_result",
+  "ad_expiring",
+  "moderation_notice",
+];

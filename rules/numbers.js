@@ -1,0 +1,40 @@
+import { accept, reject } from "./reading.js";
+
+// The ways to write a number. None of them reads a text that another reads differently.
+const SPELLINGS = [
+  /^(?<whole>\d+)(?:,(?<fraction>\d*))?$/, // 1250 and 1250,50
+  /^(?<whole>[1-9]\d{0,2}(?:\.\d{3})+)(?:,(?<fraction>\d*))?$/, // 12.500 and 1.250,50
+  /^(?<whole>[1-9]\d{0,2}(?: \d{3})+)(?:[,.](?<fraction>\d*))?$/, // 1 250,50
+  /^(?<whole>\d+)\.(?<fraction>\d{0,2})$/, // 12.50, from a keypad without a comma
+  /^(?<whole>0?)[,.](?<fraction>\d+)$/, // ,5 and 0.125
+  /^(?<whole>[1-9]\d{0,2}(?:,\d{3})+)\.(?<fraction>\d{1,2})$/, // 1,250.50, pasted from abroad
+];
+
+const tooManyDecimals = (decimals) =>
+  `Virgülden sonra en çok ${decimals} basamak olabilir. Binleri noktayla ayırın: 12.500`;
+
+/** Reads a number written the Turkish way, or checks one that arrives as a number. */
+export function readNumber(input, decimals) {
+  if (typeof input === "number") {
+    if (!Number.isFinite(input)) return reject("Bir sayı yazın.");
+    return Number(input.toFixed(decimals)) === input ? accept(input) : reject(tooManyDecimals(decimals));
+  }
+
+  const typed = input.normalize("NFKC").trim().replace(/\s+/g, " ");
+  if (/^[-−]/.test(typed)) return reject("Eksi sayı yazılamaz.");
+  if (!/^[\d., ]*\d[\d., ]*$/.test(typed)) return reject("Yalnızca rakam kullanın. Örnek: 1.250,50");
+
+  const parts = SPELLINGS.map((spelling) => spelling.exec(typed)).find(Boolean)?.groups;
+  if (!parts) return reject("Nokta, virgül veya boşluk yanlış yerde. Örnek: 1.250,50");
+
+  const { whole, fraction = "" } = parts;
+  if (fraction.length > decimals) return reject(tooManyDecimals(decimals));
+  return accept(Number(`0${whole.replace(/\D/g, "")}.${fraction}`));
+}
+
+/** 1250.5 as "1.250,5". Written out because phones' engines differ in their Intl support. */
+export function formatDecimal(value, { minDecimals = 0, maxDecimals = 3 } = {}) {
+  const [whole, fraction = ""] = value.toFixed(maxDecimals).split(".");
+  const shown = fraction.replace(/0+$/, "").padEnd(minDecimals, "0");
+  return whole.replace(/\B(?=(\d{3})+$)/g, ".") + (shown && `,${shown}`);
+}

@@ -1,0 +1,6 @@
+export const PROFILE_TYPES = ["member", "farmer", "expert"];
+
+export const canPublishAds = (profile) => profile?.type === "farmer";
+export const canOfferServices = (profile) => profile?.type === "expert";
+export const hasBusinessPage = (profile) => canPublishAds(profile) || canOfferServices(profile);
+export const isModerator = (profile) => profile?.role === "moderator";

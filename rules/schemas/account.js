@@ -1,0 +1,41 @@
+import { ACCOUNT_LIMITS } from "../limits.js";
+import { readLogin } from "../login.js";
+import { countCharacters } from "../text.js";
+import { readField } from "./fields.js";
+import { boolean, object, string } from "./yup.js";
+
+const { min, max } = ACCOUNT_LIMITS.password;
+
+const login = readField(readLogin).required("Telefon numaranızı veya e-posta adresinizi yazın.");
+
+// Composed, so that "ş" is the same password from every keyboard; never trimmed.
+const password = string()
+  .transform((value) => (typeof value === "string" ? value.normalize("NFC") : value))
+  .required("Şifrenizi yazın.")
+  .max(max, `Şifre en çok ${max} karakter olabilir.`);
+
+const newPassword = password.test(
+  "long-enough",
+  `Şifre en az ${min} karakter olmalı.`,
+  (value) => !value || countCharacters(value) >= min,
+);
+
+const ACCEPT_TERMS = "Devam etmek için kullanım koşullarını kabul edin.";
+
+export const signInSchema = object({ login, password });
+
+export const signUpSchema = object({
+  login,
+  password: newPassword,
+  acceptTerms: boolean().required(ACCEPT_TERMS).isTrue(ACCEPT_TERMS),
+});
+
+export const recoverySchema = object({
+  login,
+  recoveryCode: string().trim().required("Kurtarma kodunuzu yazın.").max(60),
+  password: newPassword,
+});
+
+export const passwordChangeSchema = object({ currentPassword: password, password: newPassword });
+
+export const passwordCheckSchema = object({ password });

@@ -1,0 +1,3 @@
+import { boolean, object } from "./yup.js";
+
+export const deletionRequestSchema = object({ early: boolean().default(false) });

@@ -1,0 +1,27 @@
+import { SERVICE_LIMITS } from "../limits.js";
+import { categoryField, idField, lineField, provinceField, setField, textField } from "./fields.js";
+import { nearField, pageField, searchField } from "./query.js";
+import { boolean, object } from "./yup.js";
+
+const CHOOSE_AREA = "Hizmet verdiğiniz en az bir ili seçin.";
+
+export const serviceSchema = object({
+  title: lineField(SERVICE_LIMITS.title).required("Hizmetinize bir başlık yazın."),
+  categoryId: categoryField("service").required("Kategori seçin."),
+  description: textField(SERVICE_LIMITS.description).required("Hizmetinizi kısaca anlatın."),
+  areaProvinceIds: setField(provinceField().required()).required(CHOOSE_AREA).min(1, CHOOSE_AREA),
+  priceNote: lineField(SERVICE_LIMITS.priceNote),
+});
+
+export const newServiceSchema = serviceSchema.shape({ id: idField() });
+export const serviceChangesSchema = serviceSchema.partial();
+
+export const serviceListQuery = object({
+  category: categoryField("service"),
+  province: provinceField(),
+  verified: boolean(),
+  q: searchField(),
+  owner: idField(),
+  near: nearField(),
+  page: pageField(),
+});

@@ -1,0 +1,20 @@
+import { REPORT_LIMITS, VERIFICATION_LIMITS } from "../limits.js";
+import { idField, textField, uploadField } from "./fields.js";
+import { profileSchema } from "./profile.js";
+import { pageField, searchField } from "./query.js";
+import { object } from "./yup.js";
+
+export const verificationRequestSchema = object({
+  profession: profileSchema.fields.profession.required("Mesleğinizi veya unvanınızı yazın."),
+  documentUrl: uploadField().required("Diplomanızın veya oda kayıt belgenizin fotoğrafını ekleyin."),
+  note: textField(VERIFICATION_LIMITS.note),
+});
+
+export const newVerificationRequestSchema = verificationRequestSchema.shape({ id: idField() });
+
+/** Why a request is rejected or a badge revoked. The expert reads it. */
+export const verificationReasonSchema = object({
+  reason: textField(REPORT_LIMITS.reason).required("Uzmana iletilecek gerekçeyi yazın."),
+});
+
+export const verifiedProfilesQuery = object({ q: searchField(), page: pageField() });

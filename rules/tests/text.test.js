@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import fc from "fast-check";
+
+import { DISTRICTS, districtsIn, PROVINCES } from "../places.js";
+import { countCharacters, fold, searchTerms, tidyLine, tidyText } from "../text.js";
+
+test("folding ignores case and Turkish diacritics", () => {
+  assert.equal(fold("İncir ISPANAK ıspanak Buğday ÇÖŞÜ kâğıt"), "incir ispanak ispanak bugday cosu kagit");
+});
+
+test("words from three letters match beginnings, and punctuation is no word", () => {
+  assert.deepEqual(searchTerms("UN domat Konya'dan"), [
+    { word: "un", isPrefix: false },
+    { word: "domat", isPrefix: true },
+    { word: "konya", isPrefix: true },
+  ]);
+  assert.deepEqual(searchTerms('% "'), []);
+});
+
+test("length counts what a reader sees", () => {
+  assert.equal(countCharacters(tidyLine("  g\u0306 \u200b 👩‍🌾 ")), 3);
+});
+
+test("tidy text stays as it is when tidied again, and can be stored", () => {
+  fc.assert(
+    fc.property(fc.string({ unit: "binary" }), (typed) => {
+      const tidy = tidyText(typed);
+      assert.equal(tidyText(tidy), tidy);
+      assert.ok(tidy.isWellFormed() && !tidy.includes("\0"));
+    }),
+    { seed: 42, numRuns: 1000 },
+  );
+});
+
+test("all provinces and districts are there, in Turkish order", () => {
+  assert.deepEqual([PROVINCES.length, DISTRICTS.length, districtsIn(42).length], [81, 973, 31]);
+  const names = PROVINCES.map(({ name }) => name).join(" ");
+  for (const run of ["Çorum Denizli", "Iğdır Isparta İstanbul İzmir", "Sivas Şanlıurfa"])
+    assert.ok(names.includes(run), run);
+});
