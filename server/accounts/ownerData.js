@@ -1,0 +1,15 @@
+import { findAccount, findPhoneViewsBy, findSessionsOf } from "./queries.js";
+import { toIso } from "../platform/http/shapes.js";
+
+/** The account without the hashes of its secrets, which are of use only to an attacker. */
+export async function exportAccount({ db }, profileId) {
+  const { login, termsAcceptedAt } = await findAccount(db, { profileId });
+  const sessions = await findSessionsOf(db, profileId);
+  const phoneViews = await findPhoneViewsBy(db, profileId);
+  return {
+    login,
+    termsAcceptedAt: toIso(termsAcceptedAt),
+    signIns: sessions.map(({ expiresAt }) => ({ expiresAt: toIso(expiresAt) })),
+    phonesViewed: phoneViews.map(({ ownerId, shownAt }) => ({ profileId: ownerId, shownAt: toIso(shownAt) })),
+  };
+}

@@ -1,0 +1,96 @@
+/** An account with its profile's id, by `{ login }` or `{ profileId }`. */
+export function findAccount(db, { login, profileId }) {
+  return db
+    .selectFrom("accounts")
+    .innerJoin("profiles", "profiles.authId", "accounts.id")
+    .selectAll("accounts")
+    .select("profiles.id as profileId")
+    .where(login ? "accounts.login" : "profiles.id", "=", login ?? profileId)
+    .executeTakeFirst();
+}
+
+/** Answers whether the login was free. */
+export async function insertAccount(db, account) {
+  const inserted = await db
+    .insertInto("accounts")
+    .values(account)
+    .onConflict((conflict) => conflict.column("login").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  return Boolean(inserted);
+}
+
+export async function updateAccount(db, id, changes) {
+  await db.updateTable("accounts").set(changes).where("id", "=", id).execute();
+}
+
+/** Locks an account's row, and answers it as it now stands. */
+export function lockAccount(db, id) {
+  return db
+    .updateTable("accounts")
+    .set((row) => ({ termsAcceptedAt: row.ref("termsAcceptedAt") }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function insertSession(db, session) {
+  await db.insertInto("sessions").values(session).execute();
+}
+
+export function findCaller(db, sessionId) {
+  return db
+    .selectFrom("sessions")
+    .innerJoin("profiles", "profiles.id", "sessions.profileId")
+    .select([
+      "profiles.id",
+      "type",
+      "role",
+      "suspendedAt",
+      "deletionRequestedAt",
+      "sessions.id as sessionId",
+      "expiresAt",
+    ])
+    .where("sessions.id", "=", sessionId)
+    .executeTakeFirst();
+}
+
+export async function extendSession(db, id, expiresAt) {
+  await db.updateTable("sessions").set({ expiresAt }).where("id", "=", id).execute();
+}
+
+export async function deleteSession(db, id) {
+  await db.deleteFrom("sessions").where("id", "=", id).execute();
+}
+
+/** Answers the ids of the sessions that it deleted. */
+export async function deleteSessionsOf(db, profileId, keptId = "") {
+  const deleted = await db
+    .deleteFrom("sessions")
+    .where("profileId", "=", profileId)
+    .where("id", "!=", keptId)
+    .returning("id")
+    .execute();
+  return deleted.map(({ id }) => id);
+}
+
+export async function deleteExpiredSessions(db, now) {
+  await db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
+}
+
+export function findSessionsOf(db, profileId) {
+  return db.selectFrom("sessions").select("expiresAt").where("profileId", "=", profileId).execute();
+}
+
+export function findPhoneViewsBy(db, viewerId) {
+  return db
+    .selectFrom("phoneViews")
+    .select(["ownerId", "shownAt"])
+    .where("viewerId", "=", viewerId)
+    .execute();
+}
+
+/** Deletes an account, and with it the profile and every row that belongs to that. */
+export async function deleteAccount(db, id) {
+  await db.deleteFrom("accounts").where("id", "=", id).execute();
+}

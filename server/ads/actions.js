@@ -1,0 +1,154 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  adStatus,
+  edited,
+  hiddenCauses,
+  isListed,
+  isRenewable,
+  ownAdGroup,
+  published,
+  renewed,
+  sold,
+} from "@tarim-agi/rules/adLife";
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { canPublishAds } from "@tarim-agi/rules/permissions";
+import { adSchema } from "@tarim-agi/rules/schemas/ad";
+
+import { deleteFavouritesOfAd } from "./favouriteQueries.js";
+import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
+import { adNotFound, readAd } from "./reading.js";
+import { toAd, toAdColumns } from "./records.js";
+import { announce } from "../notifications/announce.js";
+import { withdrawNotifications } from "../notifications/notify.js";
+import { isResent } from "../platform/chosenIds.js";
+import { atomically } from "../platform/context.js";
+import { breaksRule, forbidden, validated } from "../platform/errors.js";
+import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
+import { lockProfile } from "../profiles/queries.js";
+import { attachUploads, releaseUploads } from "../uploads/holding.js";
+
+function requireSeller(profile) {
+  if (!canPublishAds(profile))
+    throw forbidden("farmers_only", "İlan vermek için profil türünüz Çiftçi olmalı.");
+  requireUnsanctioned(profile);
+}
+
+async function requireFreePlace({ db, now }, ownerId) {
+  if ((await countListedAds(db, ownerId, now())) >= AD_LIMITS.active) {
+    throw breaksRule(
+      "ad_limit",
+      `En çok ${AD_LIMITS.active} ilanınız yayında olabilir. Önce birini satıldı olarak işaretleyin veya silin.`,
+    );
+  }
+}
+
+const attachPhotos = (context, { id, ownerId }, { photos = [] }) =>
+  attachUploads(context, { field: "photos", holderId: id, ownerId, urls: photos });
+
+const tellFollowers = (context, { id, ownerId, title }, { displayName }) =>
+  announce(context, {
+    audience: { followersOf: ownerId },
+    actorId: ownerId,
+    kind: "new_ad_from_followed",
+    targetType: "ad",
+    targetId: id,
+    title: `${displayName} yeni bir ilan yayınladı`,
+    body: title,
+  });
+
+/** Publishes an ad. Sent again under the same id, it answers the first one and `isNew` is false. */
+export function publishAd(context, caller, { id = randomUUID(), ...content }) {
+  return atomically(context, async (context) => {
+    const owner = await lockAuthor(context.db, caller.id);
+    const isNew = !(await isResent(context.db, "ads", id, owner.id));
+    if (isNew) {
+      requireSeller(owner);
+      await requireFreePlace(context, owner.id);
+      await admitPost(context, owner, "ad");
+
+      const now = context.now();
+      const ad = { id, ownerId: owner.id, createdAt: now, ...published(now), ...toAdColumns(content) };
+      await insertAd(context.db, ad);
+      await attachPhotos(context, ad, content);
+      await tellFollowers(context, ad, owner);
+    }
+    return { record: await readAd(context, caller, id), isNew };
+  });
+}
+
+/** Runs `change` on one of the caller's ads, under their profile's lock. */
+function withOwnAd(context, caller, id, change) {
+  return atomically(context, async (context) => {
+    const owner = await lockProfile(context.db, caller.id);
+    const ad = await findAd(context.db, id);
+    if (!ad || ad.state === "deleted") throw adNotFound();
+    if (ad.ownerId !== caller.id) {
+      throw adStatus(ad, context.now()) === "hidden"
+        ? adNotFound()
+        : forbidden("not_owner", "Bu ilanı yalnızca sahibi değiştirebilir.");
+    }
+    return change(context, ad, owner);
+  });
+}
+
+async function saveAd(context, caller, id, changes) {
+  await updateAd(context.db, id, changes);
+  return readAd(context, caller, id);
+}
+
+export function editAd(context, caller, id, changes) {
+  return withOwnAd(context, caller, id, async (context, ad) => {
+    const content = validated(adSchema, { ...toAd(ad, context.now()), ...changes });
+    await attachPhotos(context, ad, content);
+    return saveAd(context, caller, id, { ...toAdColumns(content), ...edited(ad, context.now()) });
+  });
+}
+
+export function markAdSold(context, caller, id) {
+  return withOwnAd(context, caller, id, (context, ad) =>
+    saveAd(context, caller, id, sold(ad, context.now())),
+  );
+}
+
+export function renewAd(context, caller, id) {
+  return withOwnAd(context, caller, id, async (context, ad, owner) => {
+    const now = context.now();
+    requireSeller(owner);
+    if (!isRenewable(hiddenCauses(ad, now))) {
+      throw breaksRule(
+        "ad_moderated",
+        "Bu ilan şikâyet veya moderatör kararıyla gizlendiği için yenilenemez.",
+      );
+    }
+    if (!isListed(ad, now)) await requireFreePlace(context, owner.id);
+    return saveAd(context, caller, id, renewed(ad, now));
+  });
+}
+
+/** Renews every listed and expired ad. `left` counts the expired ones for which no place was free. */
+export function renewAllAds(context, caller) {
+  return atomically(context, async ({ db, now }) => {
+    requireSeller(await lockProfile(db, caller.id));
+    const moment = now();
+    const ads = await findAdsOf(db, caller.id);
+    const inGroup = (group) => ads.filter((ad) => ownAdGroup(ad, moment) === group);
+    const candidates = [...inGroup("active"), ...inGroup("expired")];
+    const placed = candidates.slice(0, AD_LIMITS.active);
+
+    // Oldest first and a millisecond apart, so that those which move up keep their order.
+    for (const [index, ad] of placed.toReversed().entries())
+      await updateAd(db, ad.id, renewed(ad, moment + index));
+    return { renewed: placed.length, left: candidates.length - placed.length };
+  });
+}
+
+export function deleteAd(context, caller, id) {
+  return withOwnAd(context, caller, id, async (context) => {
+    // The row stays to mark its id as used; what the owner wrote does not.
+    await updateAd(context.db, id, { state: "deleted", title: "", description: "", photos: "[]" });
+    await deleteFavouritesOfAd(context.db, id);
+    await releaseUploads(context, id);
+    await withdrawNotifications(context, id);
+  });
+}

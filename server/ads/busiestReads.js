@@ -1,0 +1,13 @@
+import { listAds } from "./reading.js";
+import { adShape, marketSummaryShape } from "./shapes.js";
+import { summariseMarket } from "./summary.js";
+import { listOf } from "../platform/http/shapes.js";
+
+// What every visit to the market asks for. Either of two threads may run these: see `shareReads`.
+
+export const list = { read: listAds, shape: listOf(adShape) };
+
+export const summary = {
+  read: (context, _caller, filters) => summariseMarket(context, filters),
+  shape: marketSummaryShape,
+};

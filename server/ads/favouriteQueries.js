@@ -1,0 +1,60 @@
+import { expiryCutoff } from "@tarim-agi/rules/adLife";
+
+import { adsWithOwner, isListedSince } from "./queries.js";
+import { isAmong } from "../platform/database/dialects.js";
+import { reusable } from "../platform/database/reusable.js";
+import { fetchPage } from "../platform/paging.js";
+
+const LATEST_FIRST = {
+  by: { "favourites.favouredAt": "integer", "favourites.adId": "text" },
+  direction: "desc",
+};
+
+export function findPageOfFavourites(db, profileId, page, now) {
+  const favourites = adsWithOwner(db)
+    .innerJoin("favourites", "favourites.adId", "ads.id")
+    .select(["favourites.favouredAt", "favourites.adId"])
+    .where("favourites.profileId", "=", profileId)
+    .where((row) =>
+      row.or([isListedSince(expiryCutoff(now)), row.and({ "ads.state": "sold", "ads.hiddenBy": 0 })]),
+    );
+  return fetchPage(favourites, LATEST_FIRST, page);
+}
+
+export function findFavouritesOf(db, profileId) {
+  return db
+    .selectFrom("favourites")
+    .selectAll()
+    .where("profileId", "=", profileId)
+    .orderBy("favouredAt")
+    .execute();
+}
+
+const selectFavoured = reusable((db, { profileId, adIds }) =>
+  db
+    .selectFrom("favourites")
+    .select("adId")
+    .where("profileId", "=", profileId)
+    .where(isAmong(db, "adId", adIds)),
+);
+
+/** Those of `adIds` that are among a profile's favourites. */
+export async function findFavouredIds(db, profileId, adIds) {
+  return (await selectFavoured(db, { profileId, adIds })).map(({ adId }) => adId);
+}
+
+export async function insertFavourite(db, favourite) {
+  await db
+    .insertInto("favourites")
+    .values(favourite)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteFavourite(db, profileId, adId) {
+  await db.deleteFrom("favourites").where("profileId", "=", profileId).where("adId", "=", adId).execute();
+}
+
+export async function deleteFavouritesOfAd(db, adId) {
+  await db.deleteFrom("favourites").where("adId", "=", adId).execute();
+}

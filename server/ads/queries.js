@@ -1,0 +1,94 @@
+import { expiryCutoff, WAITING_FOR_RENEWAL } from "@tarim-agi/rules/adLife";
+import { sql } from "kysely";
+
+import { EXPIRY_STEPS } from "./shelfQueries.js";
+import { indexAd } from "./wordQueries.js";
+import { claimNumber } from "../platform/database/dialects.js";
+import { reusable } from "../platform/database/reusable.js";
+import { fetchPage } from "../platform/paging.js";
+import { PERSON_COLUMNS } from "../profiles/person.js";
+
+const NEWEST_FIRST = { by: { "ads.publishedAt": "integer" }, direction: "desc" };
+
+export const adsWithOwner = (db) =>
+  db
+    .selectFrom("ads")
+    .innerJoin("profiles", "profiles.id", "ads.ownerId")
+    .selectAll("ads")
+    .select(PERSON_COLUMNS);
+
+/** A condition for `where`: `isListed` of the rules, in SQL, given the `expiryCutoff`. */
+export const isListedSince = (cutoff) =>
+  sql`(ads.state = 'active' and ads."hiddenBy" = 0 and ads."updatedAt" > ${cutoff})`;
+
+const selectAd = reusable((db, { id }) => adsWithOwner(db).where("ads.id", "=", id));
+
+export const findAd = async (db, id) => (await selectAd(db, { id }))[0];
+
+/** Every ad of an owner that is not deleted, newest first. */
+export function findAdsOf(db, ownerId) {
+  return undeletedAdsOf(db, ownerId).orderBy("ads.publishedAt", "desc").execute();
+}
+
+export function findPageOfAdsOf(db, ownerId, { status, page }, now) {
+  const ads = undeletedAdsOf(db, ownerId).$if(Boolean(status), (all) => all.where(groupAt(now), "=", status));
+  return fetchPage(ads, NEWEST_FIRST, page);
+}
+
+/** `ownAdGroup` of the rules, in SQL. */
+const groupAt = (now) => sql`case
+  when (ads."hiddenBy" & ${sql.lit(~WAITING_FOR_RENEWAL)}) != 0 then 'hidden'
+  when ads."hiddenBy" != 0 then 'expired'
+  when ads.state = 'sold' then 'sold'
+  when ads."updatedAt" <= ${expiryCutoff(now)} then 'expired'
+  else 'active' end`;
+
+/** Rows of `{ group, count }`. */
+export function countAdsByGroup(db, ownerId, now) {
+  return db
+    .selectFrom("ads")
+    .select([groupAt(now).as("group"), db.fn.countAll().as("count")])
+    .where("ownerId", "=", ownerId)
+    .where("state", "!=", "deleted")
+    .groupBy("group")
+    .execute();
+}
+
+const undeletedAdsOf = (db, ownerId) =>
+  adsWithOwner(db).where("ads.ownerId", "=", ownerId).where("ads.state", "!=", "deleted");
+
+const selectListedCount = reusable((db, { ownerId, cutoff }) =>
+  db
+    .selectFrom("ads")
+    .select(db.fn.countAll().as("count"))
+    .where("ownerId", "=", ownerId)
+    .where(isListedSince(cutoff)),
+);
+
+export async function countListedAds(db, ownerId, now) {
+  const [{ count }] = await selectListedCount(db, { ownerId, cutoff: expiryCutoff(now) });
+  return count;
+}
+
+/** The first millisecond from `moment` on in which no other ad was, or is being, published. */
+async function freeMoment(db, moment) {
+  const holder = db.selectFrom("ads").select("id").where("publishedAt", "=", moment);
+  const isFree = (await claimNumber(db, moment)) && !(await holder.executeTakeFirst());
+  return isFree ? moment : freeMoment(db, moment + 1);
+}
+
+/** Call this and `updateAd` within a transaction, so that the search index changes with the ad. */
+export async function insertAd(db, ad) {
+  const row = { ...ad, publishedAt: await freeMoment(db, ad.publishedAt) };
+  await indexAd(db, await db.insertInto("ads").values(row).returningAll().executeTakeFirst());
+}
+
+export async function updateAd(db, id, changes) {
+  const columns = {
+    ...changes,
+    ...(changes.publishedAt && { publishedAt: await freeMoment(db, changes.publishedAt) }),
+    ...(changes.updatedAt && { expiryStep: EXPIRY_STEPS.none }),
+  };
+  const update = db.updateTable("ads").set(columns).where("id", "=", id);
+  await indexAd(db, await update.returningAll().executeTakeFirst());
+}

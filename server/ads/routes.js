@@ -1,0 +1,88 @@
+import { adChangesSchema, adFilterSchema, adListQuery, newAdSchema } from "@tarim-agi/rules/schemas/ad";
+import { idParams } from "@tarim-agi/rules/schemas/query";
+
+import { deleteAd, editAd, markAdSold, publishAd, renewAd } from "./actions.js";
+import * as busiest from "./busiestReads.js";
+import { previewAd } from "./preview.js";
+import { readAd } from "./reading.js";
+import { adDetailShape } from "./shapes.js";
+import { creationRoute } from "../platform/http/creation.js";
+import { previewRoute } from "../platform/http/previews.js";
+import { noContent } from "../platform/http/shapes.js";
+import { shareReads } from "../platform/sharedReads/share.js";
+
+export default async function adRoutes(app) {
+  const { context } = app;
+  const sharedRead = shareReads(app, import.meta.resolve("./busiestReads.js"), busiest);
+
+  app.get("/ads", {
+    config: { access: "visitor" },
+    schema: {
+      summary: "List the active ads",
+      querystring: adListQuery,
+      response: { 200: busiest.list.shape },
+    },
+    handler: sharedRead("list"),
+  });
+
+  app.get("/ads/summary", {
+    config: { access: "open" },
+    schema: {
+      summary: "Count the ads that match, and give their going price per kilogram",
+      querystring: adFilterSchema,
+      response: { 200: busiest.summary.shape },
+    },
+    handler: sharedRead("summary"),
+  });
+
+  app.get("/ilan/:id", previewRoute(previewAd));
+
+  app.get("/ads/:id", {
+    config: { access: "visitor" },
+    schema: { summary: "Read an ad", params: idParams, response: { 200: adDetailShape } },
+    handler: ({ caller, params }) => readAd(context, caller, params.id),
+  });
+
+  app.post(
+    "/ads",
+    creationRoute(publishAd, {
+      summary: "Publish an ad; the same id again answers the first one",
+      body: newAdSchema,
+      shape: adDetailShape,
+    }),
+  );
+
+  app.put("/ads/:id", {
+    config: { access: "member" },
+    schema: {
+      summary: "Change an ad",
+      params: idParams,
+      body: adChangesSchema,
+      response: { 200: adDetailShape },
+    },
+    handler: ({ caller, params, body }) => editAd(context, caller, params.id, body),
+  });
+
+  app.post("/ads/:id/sold", {
+    config: { access: "member" },
+    schema: { summary: "Mark an ad as sold", params: idParams, response: { 200: adDetailShape } },
+    handler: ({ caller, params }) => markAdSold(context, caller, params.id),
+  });
+
+  app.post("/ads/:id/renew", {
+    config: { access: "member" },
+    schema: {
+      summary: "Restart an ad's days, or put it back on sale",
+      params: idParams,
+      response: { 200: adDetailShape },
+    },
+    handler: ({ caller, params }) => renewAd(context, caller, params.id),
+  });
+
+  app.delete("/ads/:id", {
+    config: { access: "account" },
+    schema: { summary: "Delete an ad", params: idParams, response: noContent },
+    handler: async ({ caller, params }, reply) =>
+      reply.code(204).send(await deleteAd(context, caller, params.id)),
+  });
+}

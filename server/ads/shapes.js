@@ -1,0 +1,49 @@
+import { OWN_AD_GROUPS } from "@tarim-agi/rules/adLife";
+
+import {
+  arrayOf,
+  boolean,
+  extended,
+  integer,
+  number,
+  orNull,
+  record,
+  text,
+  time,
+} from "../platform/http/shapes.js";
+import { contactShape, personShape } from "../profiles/shapes.js";
+
+export const adShape = record({
+  id: text,
+  ownerId: text,
+  title: text,
+  categoryId: integer,
+  description: text,
+  price: number,
+  unit: text,
+  quantity: orNull(number),
+  photos: arrayOf(text),
+  provinceId: integer,
+  districtId: integer,
+  status: text,
+  createdAt: time,
+  publishedAt: time,
+  updatedAt: time,
+  owner: personShape,
+  isFavourite: boolean,
+});
+
+/** What only its owner, or a moderator, learns about an ad. */
+export const ownAdShape = extended(adShape, { hiddenCauses: arrayOf(text), expiresAt: time });
+
+export const adDetailShape = extended(ownAdShape, { owner: extended(contactShape, { adCount: integer }) });
+
+export const marketSummaryShape = record({
+  count: integer,
+  countIsCapped: boolean,
+  perKg: orNull(record({ median: number, low: number, high: number, count: integer })),
+});
+
+export const ownSummaryShape = record(Object.fromEntries(OWN_AD_GROUPS.map((group) => [group, integer])));
+
+export const renewalShape = record({ renewed: integer, left: integer });

@@ -1,0 +1,138 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { distanceKm } from "@tarim-agi/rules/distance";
+import { districtOf, districtsIn } from "@tarim-agi/rules/places";
+import { DAY } from "@tarim-agi/rules/time";
+import fc from "fast-check";
+
+import { atomically } from "../../platform/context.js";
+import { pageToken } from "../../platform/paging.js";
+import { startWorld } from "../../testing/world.js";
+import { insertAd } from "../queries.js";
+import { toAdColumns } from "../records.js";
+
+const WORDS = ["domates", "domatesler", "domat", "dolma", "su", "susam", "sulu", "elma", "taze"];
+const RARE_WORDS = ["domuz", "domuzlar"];
+const PLACES = [42, 6, 65].flatMap((province) => districtsIn(province).slice(0, 4));
+const PRICES = [0.5, 12, 12.5, 18, 12_000, 12_500];
+
+const anyAd = fc.record({
+  words: fc.subarray(WORDS, { minLength: 1, maxLength: 4 }),
+  place: fc.constantFrom(...PLACES),
+  categoryId: fc.constantFrom(1, 3, 4),
+  price: fc.constantFrom(...PRICES),
+  unit: fc.constantFrom("kg", "ton", "crate"),
+  fate: fc.constantFrom(...Array(7).fill("listed"), "sold", "hidden", "expired"),
+  seller: fc.nat(2),
+});
+
+const sometimes = (...values) => fc.oneof(fc.constant(""), fc.constant(""), fc.constantFrom(...values));
+
+const anyQuery = (sellers) =>
+  fc.record({
+    province: sometimes(42, 6, 1),
+    district: fc.oneof(fc.constant(""), sometimes(...PLACES.map(({ id }) => id))),
+    category: sometimes(1, 3),
+    min: sometimes(0, 12, 12.5),
+    max: sometimes(12.5, 18, 12_000),
+    per: sometimes("kg"),
+    q: sometimes(
+      "domat",
+      "dom",
+      "domatesl",
+      "su",
+      "sus",
+      "do",
+      "taze elma",
+      "su domates taze",
+      "dom domates",
+      "domuz",
+      "taze domuz",
+    ),
+    owner: fc.oneof(fc.constant(""), sometimes(...sellers)),
+    sort: fc.constantFrom("newest", "price_asc", "price_desc", "nearest"),
+    near: fc.constantFrom("37.87,32.49", "38.5,43.4", "-10,100"),
+  });
+
+/** What a list should hold, worked out in the plainest way from ads that are oldest first. */
+function expectedOf(ads, { province, district, category, min, max, per, q, owner, sort, near }) {
+  const [lat, lng] = near.split(",").map(Number);
+  const priceOf = (ad) => (per && ad.unit === "ton" ? ad.price / 1000 : ad.price);
+  const kmTo = (ad) => distanceKm({ lat, lng }, districtOf(ad.place.id));
+  const holds = (ad) => (typed) =>
+    ad.words.some((word) => (typed.length < 3 ? word === typed : word.startsWith(typed)));
+  const fits = (wanted, actual) => wanted === "" || wanted === actual;
+
+  const found = ads
+    .filter((ad) => ad.fate === "listed" && fits(owner, ad.ownerId) && fits(category, ad.categoryId))
+    .filter((ad) => fits(province, ad.place.provinceId) && fits(district, ad.place.id))
+    .filter(
+      (ad) => !(per && ad.unit === "crate") && priceOf(ad) >= (min || 0) && priceOf(ad) <= (max || Infinity),
+    )
+    .filter((ad) => !q || q.split(" ").every(holds(ad)));
+  const cheapestFirst = found.toSorted((a, b) => priceOf(a) - priceOf(b));
+  const sorted = {
+    newest: found.toReversed(),
+    price_asc: cheapestFirst,
+    price_desc: cheapestFirst.toReversed(),
+    nearest: found.toReversed().sort((a, b) => kmTo(a) - kmTo(b)),
+  };
+  return sorted[sort].map(({ id }) => id);
+}
+
+/** Stores ads directly, since no seller may have this many. */
+async function stock(world, sellers, count) {
+  const ads = fc.sample(anyAd, { numRuns: count, seed: 3 }).map((ad, index) => ({
+    ...ad,
+    id: randomUUID(),
+    ownerId: sellers[ad.seller],
+    words: index % 20 === 0 ? [...ad.words, ...RARE_WORDS] : ad.words,
+  }));
+  await atomically(world.context, async ({ db, now }) => {
+    for (const { id, ownerId, words, place, fate, ...content } of ads) {
+      const where = { provinceId: place.provinceId, districtId: place.id };
+      await insertAd(db, {
+        id,
+        ownerId,
+        ...toAdColumns({ ...content, ...where, title: words[0], description: words.join(" ") }),
+        state: fate === "sold" ? "sold" : "active",
+        hiddenBy: fate === "hidden" ? 1 : 0,
+        createdAt: now(),
+        publishedAt: now(),
+        updatedAt: now() - (fate === "expired" ? 91 * DAY : 0),
+      });
+    }
+  });
+  return ads;
+}
+
+test("every filter, sort and page agrees with a plain reading of the rules", async (t) => {
+  const world = await startWorld(t, { settings: { RATE_LIMITS: "off" } });
+  const sellers = [(await world.farmer()).id, (await world.farmer()).id, (await world.farmer()).id];
+  const ads = await stock(world, sellers, 1600);
+  const idsIn = (items) => items.map(({ id }) => id);
+
+  const agrees = async (query, page) => {
+    const expected = expectedOf(ads, query);
+    const parameters = new URLSearchParams(query);
+    const numbered = await world.visitor.ok.get(`/ads?${parameters}&page=${page}`);
+    const { count, countIsCapped } = await world.visitor.ok.get(`/ads/summary?${parameters}`);
+    assert.deepEqual(idsIn(await world.visitor.all(`/ads?${parameters}`)), expected);
+    assert.deepEqual(idsIn(numbered.items), expected.slice((page - 1) * 20, page * 20));
+    assert.deepEqual([count, countIsCapped], [Math.min(expected.length, 1000), expected.length > 1000]);
+  };
+  const property = fc.asyncProperty(anyQuery(sellers), fc.integer({ min: 1, max: 8 }), agrees);
+  await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
+  await world.runJob("warn-of-expiry");
+  await fc.assert(property, { seed: 2, numRuns: 30, endOnFailure: true });
+});
+
+test("a page that names no position is refused", async (t) => {
+  const { visitor } = await startWorld(t);
+  const nearest = "sort=nearest&near=37.87,32.49";
+  for (const query of ["page=501", `page=${pageToken(["a"])}`, `${nearest}&page=${pageToken([1, 1])}`]) {
+    assert.deepEqual(Object.keys((await visitor.get(`/ads?${query}`)).body.fields), ["page"]);
+  }
+});

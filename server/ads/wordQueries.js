@@ -1,0 +1,125 @@
+import { wordsOf } from "@tarim-agi/rules/text";
+import { sql } from "kysely";
+
+import { isOnShelf } from "./shelfQueries.js";
+import { throughIndex } from "../platform/database/dialects.js";
+import { reusable } from "../platform/database/reusable.js";
+import { AFTER_EVERY_LETTER, RARE_BELOW, stemOf } from "../platform/search.js";
+
+// `adWords` has a row for each word of each ad on the shelf, ordered by the word's first three
+// letters and then by time. All that a word can match therefore lies together, newest first, and a
+// shorter word is a stem of its own. The rows repeat what lists filter by, so a search needs no join.
+// Indexes hold the same rows by stem and price, and find a rare word under a common stem.
+
+function sharedLength(word, other = "") {
+  let length = 0;
+  while (length < other.length && word[length] === other[length]) length += 1;
+  return length;
+}
+
+export function wordRowsOf(ad) {
+  if (!isOnShelf(ad)) return [];
+  const { publishedAt, provinceId, districtId, categoryId, priceKurus, tonKurus, updatedAt } = ad;
+  const facets = { publishedAt, provinceId, districtId, categoryId, priceKurus, tonKurus, updatedAt };
+  return wordsOf(`${ad.title} ${ad.description}`)
+    .sort()
+    .map((word, index, words) => ({
+      stem: stemOf(word),
+      word,
+      overlap: sharedLength(word, words[index - 1]),
+      ...facets,
+    }));
+}
+
+export async function indexAd(db, ad) {
+  await db.deleteFrom("adWords").where("publishedAt", "=", ad.publishedAt).execute();
+  const rows = wordRowsOf(ad);
+  if (rows.length > 0) await db.insertInto("adWords").values(rows).execute();
+}
+
+/** The values that the conditions below need for the words of a search. */
+export function wordValues(words) {
+  const values = {};
+  words.forEach((word, index) => {
+    values[`stem${index}`] = stemOf(word);
+    values[`from${index}`] = word;
+    values[`to${index}`] = word + AFTER_EVERY_LETTER;
+    values[`length${index}`] = word.length;
+  });
+  return values;
+}
+
+const beginsWithWord = (slots, index) =>
+  sql`word >= ${slots[`from${index}`]} and word < ${slots[`to${index}`]}`;
+
+/** A condition on the innermost `adWords`. */
+const matchesWord = (slots, index) =>
+  sql`stem = ${slots[`stem${index}`]} and ${beginsWithWord(slots, index)}`;
+
+// The index of whole words serves only a query that repeats its condition.
+const matchesLongWord = (slots) => sql`word != stem and ${beginsWithWord(slots, 0)}`;
+
+// SQLite gives the table's own tree this name.
+const indexBy = (column) => (column === "publishedAt" ? "sqlite_autoindex_adWords_1" : `words_${column}`);
+
+/** One row, under the name `ads`, for each ad that has the first word, read in the order of `scanBy`. */
+export function holdersOfFirstWord(db, slots, scanBy) {
+  return (
+    db
+      .selectFrom(throughIndex(db, "adWords", indexBy(scanBy), "ads"))
+      .where(scanBy === "word" ? matchesLongWord(slots) : matchesWord(slots, 0))
+      // Where several of an ad's words match, as "domates" and "domatesler" do, this holds for the
+      // first alone: the others have the whole of what was typed in common with the word before them.
+      .where("overlap", "<", slots.length0)
+  );
+}
+
+/**
+ * A condition on `ads`. Not `exists`, which the planners turn into a join that may read all of the
+ * commoner word first. Under the word's stem, the rows of one ad after another lie close together.
+ */
+export const hasWord = (db, slots, index) =>
+  sql`1 = (select 1 from ${throughIndex(db, "adWords", indexBy("publishedAt"))}
+    where "adWords"."publishedAt" = ads."publishedAt" and ${matchesWord(slots, index)} limit 1)`;
+
+const selectHolderCount = reusable((db, slots) => {
+  const some = db
+    .selectFrom("adWords")
+    .select("word")
+    .where(matchesLongWord(slots))
+    .orderBy("word")
+    .limit(sql.lit(RARE_BELOW));
+  return db.selectFrom(some.as("some")).select(db.fn.countAll().as("count"));
+});
+
+async function findRareWord(db, words) {
+  for (const word of words.filter((word) => word !== stemOf(word))) {
+    const [{ count }] = await selectHolderCount(db, wordValues([word]));
+    if (count < RARE_BELOW) return word;
+  }
+  return undefined;
+}
+
+const selectDepth = reusable((db, slots) =>
+  holdersOfFirstWord(db, slots, "publishedAt")
+    .select("publishedAt")
+    .orderBy("publishedAt", "desc")
+    .limit(sql.lit(1))
+    .offset(sql.lit(50)),
+);
+
+/** The words, rarest first: the rarer a word, the further back its fiftieth ad lies. */
+async function rarestFirst(db, words) {
+  if (words.length < 2) return words;
+  const depths = new Map();
+  for (const word of words)
+    depths.set(word, (await selectDepth(db, wordValues([word])))[0]?.publishedAt ?? 0);
+  return words.toSorted((a, b) => depths.get(a) - depths.get(b));
+}
+
+/** The words with the one to start from first, and whether that one `isRare` enough to read whole. */
+export async function planWords(db, words) {
+  const rare = await findRareWord(db, words);
+  if (!rare) return { words: await rarestFirst(db, words), isRare: false };
+  return { words: [rare, ...words.filter((word) => word !== rare)], isRare: true };
+}

@@ -1,0 +1,77 @@
+import autoload from "@fastify/autoload";
+import compress from "@fastify/compress";
+import compileSerialiser from "fast-json-stringify";
+import Fastify, { LogController } from "fastify";
+
+import { identifyCaller } from "./accounts/sessions.js";
+import { useAccessControl } from "./platform/http/access.js";
+import { useOpenApi } from "./platform/http/openapi.js";
+import { useRateLimits, useSecurityHeaders } from "./platform/http/protection.js";
+import { answerError } from "./platform/http/refusals.js";
+import { useYupValidation } from "./platform/http/validation.js";
+import { BUILT_WEB_APP, useWebApp } from "./platform/http/webApp.js";
+import { loggerOptions } from "./platform/log.js";
+import { createScheduler } from "./platform/scheduler.js";
+
+const BODY_BYTES = 128 * 1024;
+
+// For answers of this size a light gzip in one call is the cheapest, and within a tenth of Brotli's
+// size. The web app's files are compressed when they are built.
+const COMPRESSION = {
+  globalDecompression: false,
+  encodings: ["gzip"],
+  zlibOptions: { level: 3 },
+  syncThreshold: 64 * 1024,
+};
+
+// Compiling every route's shapes would be half of the time that a start takes.
+function compileOnFirstUse({ schema }) {
+  let serialise;
+  return (answer) => (serialise ??= compileSerialiser(schema))(answer);
+}
+
+/** Builds the whole server on an open context, which it closes when it closes. It does not listen. */
+export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream } = {}) {
+  const { settings, realtime } = context;
+  const identify = (token) => identifyCaller(context, token);
+
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: settings.logLevel !== "debug" }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_BYTES,
+    frameworkErrors: answerError,
+    // Requests that are on their way in are answered, not met with an English 503.
+    return503OnClosing: false,
+  });
+  app.decorate("context", context);
+  app.decorate("jobs", createScheduler(context, app.log));
+  app.setErrorHandler(answerError);
+  app.setSerializerCompiler(compileOnFirstUse);
+
+  await useSecurityHeaders(app, settings);
+  useAccessControl(app, identify);
+  if (settings.rateLimits) await useRateLimits(app);
+  useYupValidation(app);
+  await app.register(compress, COMPRESSION);
+  await useOpenApi(app);
+  await useWebApp(app, webApp);
+
+  // Each area's routes.js, …Routes.js and jobs.js is a plugin.
+  await app.register(autoload, {
+    dir: import.meta.dirname,
+    matchFilter: /^\/\w+\/(routes|\w+Routes|jobs)\.js$/,
+    dirNameRoutePrefix: false,
+    maxDepth: 1,
+  });
+
+  realtime.attach(app.server, identify);
+  app.addHook("preClose", async () => realtime.close());
+  app.addHook("onClose", async () => {
+    await app.jobs.stop();
+    await context.close();
+  });
+
+  await app.ready();
+  return app;
+}

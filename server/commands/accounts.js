@@ -1,0 +1,29 @@
+import { readLogin } from "@tarim-agi/rules/login";
+
+import { withExistingData } from "./existingData.js";
+import { issueRecoveryCode } from "../accounts/actions.js";
+import { findAccount } from "../accounts/queries.js";
+import { HostError } from "../platform/errors.js";
+import { updateProfile } from "../profiles/queries.js";
+
+function withAccount(typed, work) {
+  return withExistingData(async (context) => {
+    const { value: login } = readLogin(typed);
+    const account = login && (await findAccount(context.db, { login }));
+    if (!account) throw new HostError(`No account has the login ${typed}.`);
+    await work(context, account);
+  });
+}
+
+export function setModerator(login, { remove }) {
+  return withAccount(login, async ({ db }, account) => {
+    await updateProfile(db, account.profileId, { role: remove ? "user" : "moderator" });
+    console.log(`${account.login} is ${remove ? "no longer" : "now"} a moderator.`);
+  });
+}
+
+export function resetPassword(login) {
+  return withAccount(login, async (context, account) => {
+    console.log(await issueRecoveryCode(context, account));
+  });
+}

@@ -1,0 +1,34 @@
+import { fetchPage } from "../platform/paging.js";
+
+const LATEST_FIRST = { by: { "drafts.updatedAt": "integer", "drafts.id": "text" }, direction: "desc" };
+
+const draftsOf = (db, ownerId) => db.selectFrom("drafts").where("ownerId", "=", ownerId);
+
+export function findDraft(db, ownerId, id) {
+  return draftsOf(db, ownerId).selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export function findDraftsOf(db, ownerId) {
+  return draftsOf(db, ownerId).selectAll().orderBy("updatedAt").execute();
+}
+
+export function findPageOfDrafts(db, ownerId, page) {
+  return fetchPage(draftsOf(db, ownerId).selectAll(), LATEST_FIRST, page);
+}
+
+export async function countDrafts(db, ownerId) {
+  const { count } = await draftsOf(db, ownerId).select(db.fn.countAll().as("count")).executeTakeFirst();
+  return count;
+}
+
+export async function upsertDraft(db, { ownerId, id, ...columns }) {
+  await db
+    .insertInto("drafts")
+    .values({ ownerId, id, ...columns })
+    .onConflict((conflict) => conflict.columns(["ownerId", "id"]).doUpdateSet(columns))
+    .execute();
+}
+
+export async function deleteDraft(db, ownerId, id) {
+  await db.deleteFrom("drafts").where("ownerId", "=", ownerId).where("id", "=", id).execute();
+}

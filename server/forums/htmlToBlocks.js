@@ -1,0 +1,72 @@
+import { tidyText } from "@tarim-agi/rules/text";
+import { MARKUP_LIMITS } from "@tarim-agi/rules/topicBody";
+import { parseDocument } from "htmlparser2";
+
+import { cleanHtml } from "./cleanHtml.js";
+
+const MARKS = {
+  strong: () => ({ bold: true }),
+  em: () => ({ italic: true }),
+  a: ({ href }) => href && { href },
+};
+
+const isList = (node) => node.name === "ul" || node.name === "ol";
+const looksAlike = (a, b) => a.bold === b.bold && a.italic === b.italic && a.href === b.href;
+
+// The dots keep `tidyText` from trimming the spaces between one span and the next.
+const tidySpan = (text) => tidyText(`.${text}.`).slice(1, -1).replace(/\s+/g, " ");
+
+function addText(spans, text, marks) {
+  const last = spans.at(-1);
+  const repeatsSpace = text.startsWith(" ") && last?.text.at(-1).trim() === "";
+  const added = last ? text.slice(repeatsSpace ? 1 : 0) : text.trimStart();
+  if (added === "") return;
+  if (last && looksAlike(last, marks)) last.text = (last.text + added).normalize("NFC");
+  else spans.push({ text: added, ...marks });
+}
+
+function withoutTrailingSpace(spans) {
+  const kept = spans.slice(0, spans.findLastIndex(({ text }) => text.trim() !== "") + 1);
+  return kept.map((span) => (span === kept.at(-1) ? { ...span, text: span.text.trimEnd() } : span));
+}
+
+function toList(node, marks, depth) {
+  const items = node.children
+    .map((child) => ({ blocks: toBlocks([child], marks, depth + 1) }))
+    .filter(({ blocks }) => blocks.length > 0);
+  return items.length > 0 ? [{ type: "list", ordered: node.name === "ol", items }] : [];
+}
+
+function toBlocks(nodes, outerMarks, depth) {
+  const blocks = [];
+  let spans = [];
+
+  function endParagraph() {
+    const kept = withoutTrailingSpace(spans);
+    if (kept.length > 0) blocks.push({ type: "paragraph", spans: kept });
+    spans = [];
+  }
+
+  function visit(node, marks) {
+    if (node.type === "text") return addText(spans, tidySpan(node.data), marks);
+    if (node.name === "br") return addText(spans, "\n", marks);
+    if (node.name in MARKS) {
+      const inner = { ...marks, ...MARKS[node.name](node.attribs) };
+      return node.children.forEach((child) => visit(child, inner));
+    }
+    endParagraph();
+    if (isList(node) && depth < MARKUP_LIMITS.listDepth) blocks.push(...toList(node, marks, depth));
+    else node.children.forEach((child) => visit(child, marks));
+    return endParagraph();
+  }
+
+  nodes.forEach((node) => visit(node, outerMarks));
+  endParagraph();
+  return blocks;
+}
+
+/**
+ * Reads any HTML as blocks: `{ type: "paragraph", spans }` and `{ type: "list", ordered, items }`.
+ * A span is `{ text, bold?, italic?, href? }`, and an item `{ blocks }`.
+ */
+export const htmlToBlocks = (html) => toBlocks(parseDocument(cleanHtml(html)).children, {}, 0);

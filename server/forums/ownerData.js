@@ -1,0 +1,38 @@
+import { withoutCause } from "@tarim-agi/rules/hiding";
+
+import { deleteTopicRows, eraseRepliesOf, isAnsweredByOthers } from "./ownerQueries.js";
+import { toReply, toTopic } from "./records.js";
+import { findRepliesOf } from "./replyQueries.js";
+import { emptyTopic } from "./topicContent.js";
+import { findTopicsOf } from "./topicQueries.js";
+import { atomically } from "../platform/context.js";
+
+export async function exportPosts({ db }, profileId) {
+  const exported = (rows, present) =>
+    rows
+      .filter(({ state }) => state === "posted")
+      .map((row) => present(row, { id: profileId }))
+      .map(({ author, authorBlocked, erased, blocks, excerpt, ...post }) => post);
+  return {
+    topics: exported(await findTopicsOf(db, profileId), toTopic),
+    replies: exported(await findRepliesOf(db, profileId), toReply),
+  };
+}
+
+/**
+ * Erases what a user wrote. Their replies, and topics that others answered, stay as empty
+ * placeholders. Call it before their profile is deleted.
+ */
+export function erasePosts(context, profileId) {
+  return atomically(context, async (context) => {
+    const { db } = context;
+    for (const topic of await findTopicsOf(db, profileId)) {
+      const state = topic.state === "deleted" ? "deleted" : "erased";
+      // The reports go with the account, so no moderator could bring the others' replies back.
+      const hiddenBy = withoutCause(topic.hiddenBy, "reports");
+      await emptyTopic(context, topic.id, { state, hiddenBy, authorId: null });
+      if (!(await isAnsweredByOthers(db, topic))) await deleteTopicRows(db, topic.id);
+    }
+    await eraseRepliesOf(db, profileId);
+  });
+}

@@ -1,0 +1,47 @@
+import { PERSON_COLUMNS } from "../profiles/person.js";
+
+// What topics and replies share. A post's `state` is "posted", "deleted" or, once its author's
+// account is gone and it stays as an empty placeholder, "erased".
+
+/** A condition for `where`: everyone may see the post in this table. */
+export const isPublicIn = (table) => (row) =>
+  row.and([row(`${table}.state`, "!=", "deleted"), row(`${table}.hiddenBy`, "=", 0)]);
+
+export const postsWithAuthor = (db, table) =>
+  db
+    .selectFrom(table)
+    .leftJoin("profiles", "profiles.id", `${table}.authorId`)
+    .select(PERSON_COLUMNS)
+    .select(["profiles.hiddenBy as authorHiddenBy", "profiles.deletionRequestedAt as authorLeavingAt"]);
+
+/** Narrows a query to what a list shows. Authors also find their hidden posts among their own. */
+export function listable(query, table, { author, viewerId }) {
+  if (!author) return query.where(isPublicIn(table));
+  const written = query.where(`${table}.authorId`, "=", author);
+  return author === viewerId
+    ? written.where(`${table}.state`, "=", "posted")
+    : written.where(isPublicIn(table));
+}
+
+export async function insertPost(db, table, post) {
+  await db.insertInto(table).values(post).execute();
+}
+
+export async function updatePost(db, table, id, changes) {
+  await db.updateTable(table).set(changes).where("id", "=", id).execute();
+}
+
+export async function findBlockedAmong(db, blockerId, profileIds) {
+  const rows = await db
+    .selectFrom("blocks")
+    .select("blockedId")
+    .where("blockerId", "=", blockerId)
+    .where("blockedId", "in", profileIds)
+    .execute();
+  return rows.map(({ blockedId }) => blockedId);
+}
+
+export async function findBlockersOf(db, blockedId) {
+  const rows = await db.selectFrom("blocks").select("blockerId").where("blockedId", "=", blockedId).execute();
+  return rows.map(({ blockerId }) => blockerId);
+}

@@ -1,0 +1,50 @@
+import { causesOf } from "@tarim-agi/rules/hiding";
+import { isModerator } from "@tarim-agi/rules/permissions";
+
+import { blocksToHtml } from "./blocks.js";
+import { toIso } from "../platform/http/shapes.js";
+import { personOf } from "../profiles/person.js";
+
+// A viewer is a caller's profile with `blockedIds`, or nothing for a visitor.
+
+export const seesHidden = (viewer, post) =>
+  Boolean(viewer) && (viewer.id === post.authorId || isModerator(viewer));
+
+function toPost(row, viewer) {
+  const isAuthorHidden = row.authorId !== null && (row.authorHiddenBy !== 0 || row.authorLeavingAt !== null);
+  const showsAuthor = row.authorId !== null && (!isAuthorHidden || seesHidden(viewer, row));
+  return {
+    id: row.id,
+    authorId: showsAuthor ? row.authorId : null,
+    author: showsAuthor ? personOf(row) : null,
+    authorBlocked: viewer?.blockedIds?.includes(row.authorId) ?? false,
+    erased: row.state === "erased",
+    status: row.hiddenBy === 0 ? "visible" : "hidden",
+    hiddenCauses: causesOf(row.hiddenBy),
+    createdAt: toIso(row.createdAt),
+    editedAt: toIso(row.editedAt),
+  };
+}
+
+export function toTopicSummary(row, viewer) {
+  return {
+    ...toPost(row, viewer),
+    forumId: row.forumId,
+    categoryId: row.categoryId,
+    title: row.title,
+    excerpt: row.excerpt,
+    photos: JSON.parse(row.photos),
+    replyCount: row.replyCount,
+    solutionReplyId: row.solutionReplyId,
+    lastActivityAt: toIso(row.lastActivityAt),
+  };
+}
+
+export function toTopic(row, viewer) {
+  const blocks = JSON.parse(row.blocks);
+  return { ...toTopicSummary(row, viewer), body: blocksToHtml(blocks), blocks };
+}
+
+export function toReply(row, viewer) {
+  return { ...toPost(row, viewer), topicId: row.topicId, topicTitle: row.topicTitle, body: row.body };
+}

@@ -1,0 +1,38 @@
+import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
+import { fetchPage } from "../platform/paging.js";
+
+const BY_TIME = { "replies.createdAt": "integer", "replies.id": "text" };
+
+const replies = (db) => postsWithAuthor(db, "replies").selectAll("replies");
+
+export function findReply(db, id) {
+  return replies(db).where("replies.id", "=", id).executeTakeFirst();
+}
+
+export function findRepliesOf(db, authorId) {
+  return replies(db).where("replies.authorId", "=", authorId).orderBy("replies.createdAt").execute();
+}
+
+/** With `topic`, the caller must have checked that the viewer may see that topic. */
+export function findReplyPage(db, { topic, author, order, page }, viewerId) {
+  const listed = listable(replies(db), "replies", { author, viewerId });
+  const query = topic
+    ? listed.where("replies.topicId", "=", topic)
+    : listed
+        .innerJoin("topics", "topics.id", "replies.topicId")
+        .select("topics.title as topicTitle")
+        .where(isPublicIn("topics"));
+  return fetchPage(query, { by: BY_TIME, direction: order === "newest" ? "desc" : "asc" }, page);
+}
+
+export async function findReplierIds(db, topicId) {
+  const rows = await db
+    .selectFrom("replies")
+    .select("authorId")
+    .distinct()
+    .where("topicId", "=", topicId)
+    .where("state", "=", "posted")
+    .where("hiddenBy", "=", 0)
+    .execute();
+  return rows.map(({ authorId }) => authorId);
+}

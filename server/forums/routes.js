@@ -1,0 +1,23 @@
+import { emitTopicToNotified, serveWatches } from "./live.js";
+import { listForums, previewTopic } from "./reading.js";
+import { forumShape } from "./shapes.js";
+import { whenAnnounced } from "../notifications/announce.js";
+import { previewRoute } from "../platform/http/previews.js";
+import { arrayOf } from "../platform/http/shapes.js";
+
+export default async function forumRoutes(app) {
+  const { context } = app;
+  context.realtime.io.on("connection", serveWatches);
+  whenAnnounced("new_topic", emitTopicToNotified);
+
+  app.get("/forums", {
+    config: { access: "visitor" },
+    schema: {
+      summary: "List the general forums, then the regional ones with the caller's own first",
+      response: { 200: arrayOf(forumShape) },
+    },
+    handler: ({ caller }) => listForums(context, caller),
+  });
+
+  app.get("/konu/:id", previewRoute(previewTopic));
+}

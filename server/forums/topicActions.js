@@ -1,0 +1,112 @@
+import { randomUUID } from "node:crypto";
+
+import { categoryOf } from "@tarim-agi/rules/categories";
+import { forumOf } from "@tarim-agi/rules/forums";
+
+import { emitTopicToWatchers } from "./live.js";
+import { insertPost, updatePost } from "./postQueries.js";
+import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
+import { findReply } from "./replyQueries.js";
+import { emptyTopic, linkContent, readBody, toContentColumns } from "./topicContent.js";
+import { lockTopic } from "./topicQueries.js";
+import { announce } from "../notifications/announce.js";
+import { retitleNotifications } from "../notifications/notify.js";
+import { isResent } from "../platform/chosenIds.js";
+import { atomically } from "../platform/context.js";
+import { invalid } from "../platform/errors.js";
+import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
+import { lockProfile } from "../profiles/queries.js";
+
+function announceTopic(context, { id, authorId, categoryId, title }) {
+  return announce(context, {
+    audience: { interestedIn: categoryId },
+    actorId: authorId,
+    kind: "new_topic",
+    targetType: "topic",
+    targetId: id,
+    title,
+    body: `${categoryOf(categoryId).name} alanında yeni bir konu açıldı.`,
+  });
+}
+
+/** Posts a topic. Sent again under the same id, it answers the first one and `isNew` is false. */
+export function postTopic(
+  context,
+  caller,
+  { id = randomUUID(), forumId, categoryId, title, body, photos = [] },
+) {
+  const content = { title, blocks: readBody(body), photos };
+
+  return atomically(context, async (context) => {
+    const author = await lockAuthor(context.db, caller.id);
+    const isNew = !(await isResent(context.db, "topics", id, author.id));
+    if (isNew) {
+      await admitPost(context, author, "topic");
+      const now = context.now();
+      const topic = {
+        id,
+        authorId: author.id,
+        forumId: forumId ?? categoryId,
+        categoryId,
+        createdAt: now,
+        lastActivityAt: now,
+        ...toContentColumns(content),
+      };
+      await insertPost(context.db, "topics", topic);
+      await linkContent(context, topic, content);
+      await announceTopic(context, topic);
+      await emitTopicToWatchers(context, id);
+    }
+    return { record: await readTopic(context, caller, id), isNew };
+  });
+}
+
+/** Runs `change` on one of the caller's topics, under its lock. */
+function withOwnTopic(context, caller, id, change) {
+  return atomically(context, async (context) => {
+    const author = await lockProfile(context.db, caller.id);
+    await lockTopic(context.db, id);
+    const topic = await requireTopic(context.db, caller, id);
+    requireAuthor(topic, caller);
+    return change(context, topic, author);
+  });
+}
+
+export function editTopic(context, caller, id, changes) {
+  const newBlocks = changes.body === undefined ? undefined : readBody(changes.body);
+
+  return withOwnTopic(context, caller, id, async (context, topic, author) => {
+    requireUnsanctioned(author);
+    const { title = topic.title, categoryId = topic.categoryId, photos = JSON.parse(topic.photos) } = changes;
+    const content = { title, photos, blocks: newBlocks ?? JSON.parse(topic.blocks) };
+    // A general forum is its category, so a new category moves the topic.
+    const forumId = forumOf(topic.forumId).scope === "general" ? categoryId : topic.forumId;
+
+    await linkContent(context, topic, content);
+    await updatePost(context.db, "topics", id, {
+      ...toContentColumns(content),
+      categoryId,
+      forumId,
+      editedAt: context.now(),
+    });
+    if (title !== topic.title) await retitleNotifications(context, id, title);
+    return readTopic(context, caller, id);
+  });
+}
+
+export function chooseSolution(context, caller, id, replyId) {
+  return withOwnTopic(context, caller, id, async (context) => {
+    if (replyId !== null) {
+      const reply = await findReply(context.db, replyId);
+      if (!canSee(reply) || reply.topicId !== id || reply.state === "erased")
+        throw invalid({ replyId: "Çözüm olarak bu konunun yanıtlarından birini seçin." });
+    }
+    await updatePost(context.db, "topics", id, { solutionReplyId: replyId });
+    return readTopic(context, caller, id);
+  });
+}
+
+/** The row stays to mark its id as used; what the author wrote does not. */
+export function deleteTopic(context, caller, id) {
+  return withOwnTopic(context, caller, id, (context) => emptyTopic(context, id, { state: "deleted" }));
+}

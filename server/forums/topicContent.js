@@ -1,0 +1,49 @@
+import { tidyLine } from "@tarim-agi/rules/text";
+import { bodyProblem } from "@tarim-agi/rules/topicBody";
+
+import { blocksToHtml, blocksToText } from "./blocks.js";
+import { htmlToBlocks } from "./htmlToBlocks.js";
+import { updatePost } from "./postQueries.js";
+import { withdrawNotifications } from "../notifications/notify.js";
+import { invalid } from "../platform/errors.js";
+import { indexForSearch, removeFromSearch } from "../platform/search.js";
+import { attachUploads, releaseUploads } from "../uploads/holding.js";
+
+const EXCERPT_LENGTH = 160;
+
+/** The blocks of a body as it was sent. What cleaning leaves of it must be a valid body too. */
+export function readBody(html) {
+  const blocks = htmlToBlocks(html);
+  const problem = bodyProblem(blocksToHtml(blocks));
+  if (problem) throw invalid({ body: problem });
+  return blocks;
+}
+
+function excerptOf(blocks) {
+  const characters = [...tidyLine(blocksToText(blocks))];
+  const start = characters.slice(0, EXCERPT_LENGTH).join("");
+  return characters.length > EXCERPT_LENGTH ? `${start.replace(/ \S*$/, "")}…` : start;
+}
+
+export function toContentColumns({ title, blocks, photos }) {
+  return {
+    title,
+    excerpt: excerptOf(blocks),
+    blocks: JSON.stringify(blocks),
+    photos: JSON.stringify(photos),
+  };
+}
+
+export async function linkContent(context, { id, authorId }, { title, blocks, photos }) {
+  await attachUploads(context, { field: "photos", holderId: id, ownerId: authorId, urls: photos });
+  await indexForSearch(context.db, "topic", id, [title, blocksToText(blocks)]);
+}
+
+/** Removes what a topic's author wrote, with every copy of it, and applies `changes` to the row. */
+export async function emptyTopic(context, id, changes) {
+  const nothing = toContentColumns({ title: "", blocks: [], photos: [] });
+  await updatePost(context.db, "topics", id, { ...nothing, editedAt: null, ...changes });
+  await releaseUploads(context, id);
+  await removeFromSearch(context.db, id);
+  await withdrawNotifications(context, id);
+}

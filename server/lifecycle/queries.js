@@ -1,0 +1,15 @@
+import { fetchPage } from "../platform/paging.js";
+
+const OLDEST_FIRST = { by: { deletionRequestedAt: "integer", id: "text" }, direction: "asc" };
+
+const leaving = (db) => db.selectFrom("profiles").where("deletionRequestedAt", "is not", null);
+
+export const findLeavingPage = (db, page) => fetchPage(leaving(db).selectAll(), OLDEST_FIRST, page);
+
+export async function countLeaving(db) {
+  return (await leaving(db).select(db.fn.countAll().as("count")).executeTakeFirst()).count;
+}
+
+export function findLeavingSince(db, moment) {
+  return leaving(db).select("id").where("deletionRequestedAt", "<=", moment).execute();
+}

@@ -1,0 +1,23 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { idsOf } from "../../testing/client.js";
+import { applyForBadge, sampleService } from "../../testing/experts.js";
+import { startWorld } from "../../testing/world.js";
+
+test("leaving Expert hides services and cancels the request; coming back restores them as they were", async (t) => {
+  const world = await startWorld(t);
+  const expert = await world.expert();
+  const active = await expert.ok.post("/services", sampleService());
+  const paused = await expert.ok.post("/services", sampleService());
+  await expert.ok.post(`/services/${paused.id}/pause`);
+  const { documentUrl } = await applyForBadge(expert);
+
+  assert.equal((await expert.ok.put("/me", { type: "farmer" })).verification, "none");
+  assert.deepEqual(await world.visitor.all("/services"), []);
+  assert.equal((await expert.get(documentUrl)).status, 404);
+
+  await expert.ok.put("/me", { type: "expert" });
+  assert.deepEqual(idsOf(await world.visitor.all("/services")), [active.id]);
+  assert.equal((await expert.ok.get(`/services/${paused.id}`)).status, "paused");
+});

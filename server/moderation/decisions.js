@@ -1,0 +1,145 @@
+import { randomUUID } from "node:crypto";
+
+import { hasCause } from "@tarim-agi/rules/hiding";
+import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
+import { isModerator } from "@tarim-agi/rules/permissions";
+import { defaultHidingReason } from "@tarim-agi/rules/reports";
+
+import { logDecision } from "./log.js";
+import { tellOwner } from "./notices.js";
+import { settleReports, targetNotFound } from "./reporting.js";
+import { findOpenReports, findReport } from "./reportQueries.js";
+import { deleteSanction, findSanction, insertSanction } from "./sanctionQueries.js";
+import { findTarget, hideTarget, restoreTarget } from "./targets.js";
+import { atomically } from "../platform/context.js";
+import { breaksRule, forbidden, notFound } from "../platform/errors.js";
+import { lockProfile, updateProfile } from "../profiles/queries.js";
+
+const alreadyDecided = () =>
+  breaksRule("already_decided", "Bu konuda zaten karar verilmiş. Listeyi yenileyin.");
+
+/**
+ * Runs a decision on an item `{ ownerId, targetType, targetId }` and logs it with the reason that
+ * `carryOut` answers. The owner's lock makes decisions, reports and the owner's own edits take turns.
+ */
+function decide(context, moderator, { ownerId, targetType, targetId }, action, carryOut) {
+  if (ownerId === moderator.id)
+    throw forbidden("own_case", "Kendinizle ilgili bir konuda karar veremezsiniz.");
+
+  return atomically(context, async (context) => {
+    const owner = await lockProfile(context.db, ownerId);
+    if (!owner) throw notFound();
+    const reason = await carryOut(context, owner);
+    await logDecision(context, {
+      moderatorId: moderator.id,
+      action,
+      subjectId: ownerId,
+      targetType,
+      targetId,
+      reason,
+    });
+  });
+}
+
+async function impose({ db, now }, kind, { ownerId, targetType, targetId }, reason) {
+  const sanction = { id: randomUUID(), kind, ownerId, targetType, targetId, reason, createdAt: now() };
+  if (!(await insertSanction(db, sanction))) throw alreadyDecided();
+}
+
+async function lift({ db }, kind, item) {
+  if (!(await deleteSanction(db, kind, item))) throw alreadyDecided();
+}
+
+async function hide(context, item, { title, reason }) {
+  await settleReports(context, item, "actioned");
+  // An owner who deleted the item is still told, and the decision stays on their record.
+  if (await findTarget(context, item)) {
+    await impose(context, "hiding", item, reason);
+    await hideTarget(context, item, "moderator");
+    await restoreTarget(context, item, "reports");
+  }
+  await tellOwner(context, item, "hidden", { title, reason });
+  return reason;
+}
+
+async function decideReport(context, moderator, id, action, carryOut) {
+  const report = await findReport(context.db, id);
+  if (!report) throw notFound("Şikâyet bulunamadı.");
+  return decide(context, moderator, report, action, async (context) => {
+    if ((await findReport(context.db, id)).status !== "open") throw alreadyDecided();
+    return carryOut(context, report);
+  });
+}
+
+export function upholdReport(context, moderator, id, { reason }) {
+  return decideReport(context, moderator, id, "hide", async (context, report) => {
+    const reports = await findOpenReports(context.db, report, REPORT_LIMITS.toHide);
+    return hide(context, report, {
+      title: JSON.parse(report.snapshot).title,
+      reason: reason ?? defaultHidingReason(reports.map((open) => open.reason)),
+    });
+  });
+}
+
+/** Lifts a cause from an item that has it, and tells its owner. */
+async function restore(context, item, cause) {
+  const target = await findTarget(context, item);
+  if (!target || !hasCause(target.hiddenBy, cause)) return;
+  await restoreTarget(context, item, cause);
+  await tellOwner(context, item, "restored", { title: target.content.title });
+}
+
+export function dismissReport(context, moderator, id) {
+  return decideReport(context, moderator, id, "dismiss", async (context, report) => {
+    await settleReports(context, report, "dismissed");
+    await restore(context, report, "reports");
+  });
+}
+
+/** Hides an item that a moderator came across, whether or not anyone has reported it. */
+export async function hideItem(context, moderator, { reason, ...named }) {
+  const target = await findTarget(context, named);
+  if (!target) throw targetNotFound();
+  const item = { ...named, ownerId: target.ownerId };
+  return decide(context, moderator, item, "hide", (context) =>
+    hide(context, item, { title: target.content.title, reason }),
+  );
+}
+
+export async function undoHiding(context, moderator, id) {
+  const hiding = await findSanction(context.db, "hiding", id);
+  if (!hiding) throw notFound("Bu gizleme kararı artık yürürlükte değil.");
+  return decide(context, moderator, hiding, "undo_hiding", async (context) => {
+    await lift(context, "hiding", hiding);
+    await restore(context, hiding, "moderator");
+  });
+}
+
+const accountOf = (id) => ({ ownerId: id, targetType: "profile", targetId: id });
+
+export function suspend(context, moderator, profileId, { reason }) {
+  const account = accountOf(profileId);
+  return decide(context, moderator, account, "suspend", async (context, owner) => {
+    // Else one stolen moderator's account could shut all the others out.
+    if (isModerator(owner))
+      throw forbidden(
+        "moderator_protected",
+        "Bir moderatör askıya alınamaz. Önce sunucu yöneticisi yetkisini kaldırmalı.",
+      );
+    await impose(context, "suspension", account, reason);
+    await updateProfile(context.db, profileId, { suspendedAt: context.now() });
+    await hideTarget(context, account, "suspension");
+    await tellOwner(context, account, "suspended", { reason });
+    return reason;
+  });
+}
+
+export function liftSuspension(context, moderator, profileId) {
+  const account = accountOf(profileId);
+  return decide(context, moderator, account, "lift_suspension", async (context) => {
+    await lift(context, "suspension", account);
+    await updateProfile(context.db, profileId, { suspendedAt: null });
+    await restoreTarget(context, account, "suspension");
+    await tellOwner(context, account, "reinstated");
+  });
+}

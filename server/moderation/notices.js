@@ -1,0 +1,29 @@
+import { notify } from "../notifications/notify.js";
+
+const YOURS = {
+  ad: "İlanınız",
+  service: "Hizmetiniz",
+  profile: "Profiliniz",
+  topic: "Konunuz",
+  reply: "Yanıtınız",
+};
+
+const TITLES = {
+  reported: (yours) => `${yours} incelenene kadar gizlendi`,
+  hidden: (yours) => `${yours} moderatör kararıyla gizlendi`,
+  restored: (yours) => `${yours} için gizleme kaldırıldı`,
+  suspended: () => "Hesabınız askıya alındı",
+  reinstated: () => "Hesabınız yeniden açıldı",
+};
+
+/** Tells an owner what happened to an item. It names neither reporters nor the moderator. */
+export function tellOwner(context, { ownerId, targetType, targetId }, event, { title, reason } = {}) {
+  const lines = [title && `“${title}”`, reason && `Gerekçe: ${reason}`];
+  return notify(context, [ownerId], {
+    kind: "moderation_notice",
+    targetType,
+    targetId,
+    title: TITLES[event](YOURS[targetType]),
+    body: lines.filter(Boolean).join("\n") || null,
+  });
+}

@@ -1,0 +1,18 @@
+import { findProfiles } from "./partyQueries.js";
+import { toIso } from "../platform/http/shapes.js";
+import { toPerson } from "../profiles/person.js";
+
+/** A person as moderators see them: with the account's age and standing. */
+export const toParty = (profile) => ({
+  ...toPerson(profile),
+  createdAt: toIso(profile.createdAt),
+  suspendedAt: toIso(profile.suspendedAt),
+});
+
+/** Reads these profiles at once, and answers a lookup that gives null for an erased one. */
+export async function loadParties(db, ids) {
+  const known = [...new Set(ids.filter(Boolean))];
+  const profiles = known.length > 0 ? await findProfiles(db, known) : [];
+  const parties = new Map(profiles.map((profile) => [profile.id, toParty(profile)]));
+  return (id) => parties.get(id) ?? null;
+}

@@ -1,0 +1,3 @@
+export function findProfiles(db, ids) {
+  return db.selectFrom("profiles").selectAll().where("id", "in", ids).execute();
+}

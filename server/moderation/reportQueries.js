@@ -1,0 +1,117 @@
+import { sql } from "kysely";
+
+import { fetchPage } from "../platform/paging.js";
+
+const OLDEST_FIRST = { by: { "reports.createdAt": "integer", "reports.id": "text" }, direction: "asc" };
+
+const isOpenOn =
+  ({ targetType, targetId }) =>
+  (row) =>
+    row.and({ targetId, targetType, status: "open" });
+
+/** The other reports, named `other`, on the item of the outer query's report. */
+const othersOnItem = ({ selectFrom }) =>
+  selectFrom("reports as other")
+    .select("other.id")
+    .whereRef("other.targetId", "=", "reports.targetId")
+    .whereRef("other.targetType", "=", "reports.targetType");
+
+async function countOf(query) {
+  return (await query.select(({ fn }) => fn.countAll().as("count")).executeTakeFirst()).count;
+}
+
+export async function insertReport(db, report) {
+  await db.insertInto("reports").values(report).execute();
+}
+
+export function findReport(db, id) {
+  return db.selectFrom("reports").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export function findOpenReportBy(db, reporterId, target) {
+  return db
+    .selectFrom("reports")
+    .selectAll()
+    .where(isOpenOn(target))
+    .where("reporterId", "=", reporterId)
+    .executeTakeFirst();
+}
+
+export function findReportsBy(db, reporterId, since = 0) {
+  return db
+    .selectFrom("reports")
+    .selectAll()
+    .where("reporterId", "=", reporterId)
+    .where("createdAt", ">", since)
+    .orderBy("createdAt")
+    .execute();
+}
+
+export function findOpenReports(db, target, limit) {
+  return db
+    .selectFrom("reports")
+    .selectAll()
+    .where(isOpenOn(target))
+    .orderBy("createdAt")
+    .orderBy("id")
+    .limit(limit)
+    .execute();
+}
+
+export const countOpenReports = (db, target) => countOf(db.selectFrom("reports").where(isOpenOn(target)));
+
+export const countOpenReportsAbout = (db, ownerId) =>
+  countOf(db.selectFrom("reports").where((row) => row.and({ ownerId, status: "open" })));
+
+/** The open reports of accounts on whose word no moderator has yet ruled for this item. */
+export function countFirstReports(db, target) {
+  const ruledOn = (row) =>
+    othersOnItem(row)
+      .whereRef("other.reporterId", "=", "reports.reporterId")
+      .where("other.status", "!=", "open");
+  return countOf(
+    db
+      .selectFrom("reports")
+      .where(isOpenOn(target))
+      .where((row) => row.not(row.exists(ruledOn(row)))),
+  );
+}
+
+/** The open reports, but for those on the moderator's own items. */
+const openReportsFor = (db, moderatorId) =>
+  db.selectFrom("reports").where("reports.status", "=", "open").where("reports.ownerId", "!=", moderatorId);
+
+/** The oldest of them on each item. */
+function queueFor(db, moderatorId) {
+  const older = (row) =>
+    othersOnItem(row)
+      .where("other.status", "=", "open")
+      .where(sql`(other."createdAt", other.id)`, "<", sql`(reports."createdAt", reports.id)`);
+  return openReportsFor(db, moderatorId).where((row) => row.not(row.exists(older(row))));
+}
+
+export const findQueuePage = (db, moderatorId, page) =>
+  fetchPage(queueFor(db, moderatorId).selectAll(), OLDEST_FIRST, page);
+
+export function countQueue(db, moderatorId) {
+  return countOf(db.selectFrom(openReportsFor(db, moderatorId).select("targetId").distinct().as("items")));
+}
+
+/** Closes every open report on an item, dropping their copies of it. Answers their ids. */
+export async function closeReports(db, target, status) {
+  const closed = await db
+    .updateTable("reports")
+    .set({ status, snapshot: null })
+    .where(isOpenOn(target))
+    .returning("id")
+    .execute();
+  return closed.map(({ id }) => id);
+}
+
+export async function blankReportsBy(db, reporterId) {
+  await db
+    .updateTable("reports")
+    .set({ reason: null, note: null })
+    .where("reporterId", "=", reporterId)
+    .execute();
+}

@@ -1,0 +1,91 @@
+import {
+  hidingSchema,
+  logQuery,
+  reportSchema,
+  sanctionSchema,
+  upholdingSchema,
+} from "@tarim-agi/rules/schemas/moderation";
+import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
+
+import { dismissReport, hideItem, liftSuspension, suspend, undoHiding, upholdReport } from "./decisions.js";
+import { listLog, listReportedItems, listSanctions } from "./reading.js";
+import { fileReport } from "./reporting.js";
+import { logEntryShape, reportedItemShape, reportShape, sanctionShape } from "./shapes.js";
+import { creationRoute } from "../platform/http/creation.js";
+import { listOf, noContent } from "../platform/http/shapes.js";
+
+export default async function moderationRoutes(app) {
+  const { context } = app;
+
+  function list(url, { summary, querystring = pageQuery, shape }, handler) {
+    app.get(url, {
+      config: { access: "moderator" },
+      schema: { summary, querystring, response: { 200: listOf(shape) } },
+      handler,
+    });
+  }
+
+  function decision(url, schema, decide) {
+    app.post(url, {
+      config: { access: "moderator" },
+      schema: { params: idParams, ...schema, response: noContent },
+      handler: async ({ caller, params, body }, reply) =>
+        reply.code(204).send(await decide(context, caller, params.id, body)),
+    });
+  }
+
+  app.post(
+    "/reports",
+    creationRoute(fileReport, {
+      summary: "Report an item; while the caller's report on it is open, that one is answered",
+      body: reportSchema,
+      shape: reportShape,
+    }),
+  );
+
+  list(
+    "/moderation/reports",
+    { summary: "List the items with open reports, oldest first", shape: reportedItemShape },
+    ({ caller, query }) => listReportedItems(context, caller, query),
+  );
+  decision(
+    "/moderation/reports/:id/hide",
+    { summary: "Hide a reported item, settling its open reports", body: upholdingSchema },
+    upholdReport,
+  );
+  decision(
+    "/moderation/reports/:id/dismiss",
+    { summary: "Dismiss an item's open reports, and restore it" },
+    dismissReport,
+  );
+
+  list(
+    "/moderation/hidings",
+    { summary: "List the items that moderators hid, latest first", shape: sanctionShape },
+    ({ query }) => listSanctions(context, "hiding", query),
+  );
+  app.post("/moderation/hidings", {
+    config: { access: "moderator" },
+    schema: { summary: "Hide an item without waiting for a report", body: hidingSchema, response: noContent },
+    handler: async ({ caller, body }, reply) => reply.code(204).send(await hideItem(context, caller, body)),
+  });
+  decision("/moderation/hidings/:id/undo", { summary: "Undo a hiding" }, undoHiding);
+
+  list(
+    "/moderation/suspensions",
+    { summary: "List the suspended accounts, latest first", shape: sanctionShape },
+    ({ query }) => listSanctions(context, "suspension", query),
+  );
+  decision(
+    "/moderation/profiles/:id/suspend",
+    { summary: "Suspend an account", body: sanctionSchema },
+    suspend,
+  );
+  decision("/moderation/profiles/:id/lift-suspension", { summary: "Lift a suspension" }, liftSuspension);
+
+  list(
+    "/moderation/log",
+    { summary: "List the moderators' decisions, latest first", querystring: logQuery, shape: logEntryShape },
+    ({ query }) => listLog(context, query),
+  );
+}

@@ -1,0 +1,36 @@
+import { fetchPage } from "../platform/paging.js";
+
+const NEWEST_FIRST = { by: { createdAt: "integer", id: "text" }, direction: "desc" };
+
+/** Answers whether it was not yet in force. */
+export async function insertSanction(db, sanction) {
+  const inserted = await db
+    .insertInto("sanctions")
+    .values(sanction)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  return Boolean(inserted);
+}
+
+export function findSanction(db, kind, id) {
+  return db
+    .selectFrom("sanctions")
+    .selectAll()
+    .where((row) => row.and({ id, kind }))
+    .executeTakeFirst();
+}
+
+/** Answers whether it was still in force. */
+export async function deleteSanction(db, kind, { ownerId, targetType, targetId }) {
+  const deleted = await db
+    .deleteFrom("sanctions")
+    .where((row) => row.and({ ownerId, targetId, targetType, kind }))
+    .returning("id")
+    .executeTakeFirst();
+  return Boolean(deleted);
+}
+
+export function findSanctionPage(db, kind, page) {
+  return fetchPage(db.selectFrom("sanctions").selectAll().where("kind", "=", kind), NEWEST_FIRST, page);
+}

@@ -1,0 +1,92 @@
+import { logDecision } from "./log.js";
+import { notify } from "../notifications/notify.js";
+import { atomically } from "../platform/context.js";
+import { breaksRule, forbidden, notFound } from "../platform/errors.js";
+import { toPublicProfile } from "../profiles/publicProfile.js";
+import { lockProfile, updateProfile } from "../profiles/queries.js";
+import { alreadyDecided, closeRequest, requestNotFound } from "../verification/actions.js";
+import { findRequest, revokeApproval } from "../verification/queries.js";
+
+const NOTICES = {
+  approve_verification: "Doğrulama başvurunuz onaylandı",
+  reject_verification: "Doğrulama başvurunuz reddedildi",
+  revoke_verification: "Doğrulama rozetiniz kaldırıldı",
+};
+
+const NO_BADGE = { verification: "none", verifiedProfession: null, verifiedName: null, verifiedAt: null };
+
+function lockSubject(db, moderator, profileId) {
+  if (profileId === moderator.id)
+    throw forbidden("own_case", "Kendi doğrulamanız hakkında başka bir moderatör karar vermeli.");
+  return lockProfile(db, profileId);
+}
+
+async function announce(context, moderator, subjectId, { action, reason = null, body = reason }) {
+  const target = { targetType: "profile", targetId: subjectId };
+  await logDecision(context, { moderatorId: moderator.id, action, subjectId, ...target, reason });
+  await notify(context, [subjectId], {
+    kind: "verification_result",
+    ...target,
+    title: NOTICES[action],
+    body,
+  });
+}
+
+/** Runs `decide` on a request that is still pending once its applicant is locked. */
+function withPendingRequest(context, moderator, id, decide) {
+  return atomically(context, async (context) => {
+    const { db } = context;
+    const filed = await findRequest(db, id);
+    const applicant = filed && (await lockSubject(db, moderator, filed.profileId));
+    if (!applicant) throw requestNotFound();
+    // Another moderator, or the applicant, may have held the lock first.
+    const request = await findRequest(db, id);
+    if (request.status !== "pending") throw alreadyDecided();
+    return decide(context, request, applicant);
+  });
+}
+
+export function approveRequest(context, moderator, id) {
+  return withPendingRequest(context, moderator, id, async (context, request, applicant) => {
+    const now = context.now();
+    await announce(context, moderator, applicant.id, {
+      action: "approve_verification",
+      body: `Profilinizde artık doğrulama rozeti görünüyor: ${request.profession}`,
+    });
+    return closeRequest(context, request, {
+      outcome: { status: "approved", reviewedAt: now },
+      profile: {
+        verification: "verified",
+        verifiedProfession: request.profession,
+        verifiedName: applicant.displayName,
+        verifiedAt: now,
+        profession: applicant.profession ?? request.profession,
+      },
+    });
+  });
+}
+
+export function rejectRequest(context, moderator, id, reason) {
+  return withPendingRequest(context, moderator, id, async (context, request, applicant) => {
+    await announce(context, moderator, applicant.id, { action: "reject_verification", reason });
+    return closeRequest(context, request, {
+      outcome: { status: "rejected", reason, reviewedAt: context.now() },
+      profile: { verification: "rejected" },
+    });
+  });
+}
+
+export function revokeVerification(context, moderator, profileId, reason) {
+  return atomically(context, async (context) => {
+    const { db } = context;
+    const profile = await lockSubject(db, moderator, profileId);
+    if (!profile) throw notFound("Bu profil bulunamadı.");
+    if (profile.verification !== "verified")
+      throw breaksRule("not_verified", "Bu profilde doğrulama rozeti yok.");
+
+    await updateProfile(db, profileId, NO_BADGE);
+    await revokeApproval(db, profileId, { reason, revokedAt: context.now() });
+    await announce(context, moderator, profileId, { action: "revoke_verification", reason });
+    return toPublicProfile({ ...profile, ...NO_BADGE });
+  });
+}

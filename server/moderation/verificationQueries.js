@@ -1,0 +1,34 @@
+import { fetchPage, loadPage } from "../platform/paging.js";
+import { BY_NAME, fetchNamed } from "../profiles/nameQueries.js";
+import { allRequests, BY_AGE } from "../verification/queries.js";
+
+export function findPageOfPendingRequests(db, page) {
+  return fetchPage(allRequests(db).where("status", "=", "pending"), { by: BY_AGE, direction: "asc" }, page);
+}
+
+export async function countPendingRequests(db) {
+  const { count } = await db
+    .selectFrom("verificationRequests")
+    .select(db.fn.countAll().as("count"))
+    .where("status", "=", "pending")
+    .executeTakeFirst();
+  return count;
+}
+
+/** A profile's latest requests that a moderator decided. Cancelled ones could crowd these out. */
+export function findDecidedRequestsOf(db, profileId, limit) {
+  return allRequests(db)
+    .where("profileId", "=", profileId)
+    .where("reviewedAt", "is not", null)
+    .orderBy("createdAt", "desc")
+    .limit(limit)
+    .execute();
+}
+
+export async function findPageOfVerifiedProfiles(db, { q, page }) {
+  const profiles = db.selectFrom("profiles");
+  const verified = profiles.where("verification", "=", "verified");
+  if (!q) return fetchPage(verified.selectAll(), BY_NAME, page);
+  const keys = await fetchNamed(db, verified, q, page);
+  return loadPage(keys, (ids) => profiles.selectAll().where("id", "in", ids).execute());
+}

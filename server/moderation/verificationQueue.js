@@ -1,0 +1,42 @@
+import {
+  countPendingRequests,
+  findDecidedRequestsOf,
+  findPageOfPendingRequests,
+  findPageOfVerifiedProfiles,
+} from "./verificationQueries.js";
+import { mapPage } from "../platform/paging.js";
+import { toPublicProfile } from "../profiles/publicProfile.js";
+import { findProfile } from "../profiles/queries.js";
+import { requestNotFound } from "../verification/actions.js";
+import { findRequest } from "../verification/queries.js";
+import { toRequest } from "../verification/records.js";
+
+const EARLIER_REQUESTS_SHOWN = 10;
+
+async function withApplicant(db, request) {
+  const decided = await findDecidedRequestsOf(db, request.profileId, EARLIER_REQUESTS_SHOWN);
+  return {
+    ...toRequest(request),
+    profile: toPublicProfile(await findProfile(db, request.profileId)),
+    earlierRequests: decided.filter(({ createdAt }) => createdAt < request.createdAt).map(toRequest),
+  };
+}
+
+export async function listPendingRequests({ db }, { page }) {
+  const { items, nextPage } = await findPageOfPendingRequests(db, page);
+  return {
+    items: await Promise.all(items.map((request) => withApplicant(db, request))),
+    nextPage,
+    count: await countPendingRequests(db),
+  };
+}
+
+export async function readRequest({ db }, id) {
+  const request = await findRequest(db, id);
+  if (!request) throw requestNotFound();
+  return withApplicant(db, request);
+}
+
+export async function listVerifiedProfiles({ db }, query) {
+  return mapPage(await findPageOfVerifiedProfiles(db, query), toPublicProfile);
+}

@@ -1,0 +1,16 @@
+import { countUnread, findInboxPage, markAsRead } from "./inboxQueries.js";
+import { toNotification } from "./records.js";
+import { mapPage } from "../platform/paging.js";
+
+export async function listInbox({ db }, caller, { page }) {
+  return {
+    ...mapPage(await findInboxPage(db, caller.id, page), toNotification),
+    unreadCount: await countUnread(db, caller.id),
+  };
+}
+
+/** Marks `ids` as read, or without them everything, and answers the inbox's first page. */
+export async function readNotifications(context, caller, { ids }) {
+  if (ids?.length !== 0) await markAsRead(context.db, caller.id, ids);
+  return listInbox(context, caller, {});
+}

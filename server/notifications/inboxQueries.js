@@ -1,0 +1,68 @@
+import { NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
+import { sql } from "kysely";
+
+import { isShown } from "./visibilityQueries.js";
+import { fetchPage } from "../platform/paging.js";
+
+const NEWEST_FIRST = {
+  by: { "notifications.createdAt": "integer", "notifications.noticeId": "text" },
+  direction: "desc",
+};
+
+// A literal, since a bound value would keep the planner from the index of unread rows.
+const isUnread = (row) => row("notifications.read", "=", sql.lit(0));
+
+const inboxOf = (db, recipientId) =>
+  db
+    .selectFrom("notifications")
+    .innerJoin("notices", "notices.id", "notifications.noticeId")
+    .where("notifications.recipientId", "=", recipientId)
+    .where(isShown)
+    .where((row) =>
+      row.not(
+        row.exists(
+          row
+            .selectFrom("blocks")
+            .select("blocks.blockedId")
+            .where("blocks.blockerId", "=", recipientId)
+            .whereRef("blocks.blockedId", "=", "notices.actorId"),
+        ),
+      ),
+    );
+
+const entriesOf = (db, recipientId) =>
+  inboxOf(db, recipientId)
+    .selectAll("notifications")
+    .select(
+      ["id", "kind", "targetType", "targetId", "replyId", "title", "body"].map((name) => `notices.${name}`),
+    );
+
+export const findInboxPage = (db, recipientId, page) =>
+  fetchPage(entriesOf(db, recipientId), NEWEST_FIRST, page);
+
+export const findWholeInbox = (db, recipientId) =>
+  entriesOf(db, recipientId).orderBy("notifications.createdAt", "desc").execute();
+
+export async function countUnread(db, recipientId) {
+  const unread = inboxOf(db, recipientId).select("notices.id").where(isUnread);
+  const { count } = await db
+    .selectFrom(unread.limit(NOTIFICATION_LIMITS.unreadCounted).as("unread"))
+    .select(db.fn.countAll().as("count"))
+    .executeTakeFirst();
+  return count;
+}
+
+/** Marks these notifications as read, or without `ids` all of them. */
+export async function markAsRead(db, recipientId, ids) {
+  await db
+    .updateTable("notifications")
+    .set({ read: 1 })
+    .where("recipientId", "=", recipientId)
+    .where(isUnread)
+    .$if(Boolean(ids), (query) => query.where("noticeId", "in", ids))
+    .execute();
+}
+
+export async function deleteInbox(db, recipientId) {
+  await db.deleteFrom("notifications").where("recipientId", "=", recipientId).execute();
+}

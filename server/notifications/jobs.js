@@ -1,0 +1,20 @@
+import { deliveryStep } from "./announce.js";
+import { pruneChunk } from "./pruning.js";
+import { createWorker } from "./worker.js";
+
+export default async function notificationJobs(app) {
+  const { context } = app;
+  const logFailure = (error) => app.log.error({ err: error }, "delivery failed, and its job will resume it");
+  const courier = createWorker(deliveryStep(context, logFailure), logFailure);
+  const pruner = createWorker(() => pruneChunk(context));
+  context.courier = courier;
+
+  // The job takes over what a failure, or another server's end, left undelivered.
+  app.jobs.add("deliver-announcements", "*/30 * * * * *", courier.run);
+  app.jobs.add("prune-notifications", "41 3 * * *", pruner.run);
+
+  app.addHook("onListen", async () => courier.wake());
+  app.addHook("preClose", async () => {
+    await Promise.all([courier.stop(), pruner.stop()]);
+  });
+}

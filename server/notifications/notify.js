@@ -1,0 +1,26 @@
+import { deliver, storeNotice } from "./delivery.js";
+import { retitleNotices, withdrawNotices } from "./queries.js";
+import { atomically } from "../platform/context.js";
+
+/**
+ * Stores a notification for each recipient within the caller's transaction, and sends it once that
+ * commits. `message` is `{ actorId, kind, targetType, targetId, replyId, title, body }`, where
+ * `actorId` is the user who caused it; leave it out where the service itself speaks. Answers the
+ * ids of those who are told. For an audience of any size, see `announce`.
+ */
+export async function notify(context, recipientIds, message) {
+  if (recipientIds.length === 0) return [];
+  return atomically(context, async (context) =>
+    deliver(context, await storeNotice(context, message), recipientIds),
+  );
+}
+
+/** Takes back for good every notification about something that was deleted, sent or still waiting. */
+export function withdrawNotifications({ db }, targetId) {
+  return withdrawNotices(db, { targetId, replyId: targetId });
+}
+
+/** Gives the notifications that users caused about something its new title. */
+export function retitleNotifications({ db }, targetId, title) {
+  return retitleNotices(db, targetId, title);
+}

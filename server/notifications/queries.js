@@ -1,0 +1,105 @@
+import { sql } from "kysely";
+
+import { isPostgres } from "../platform/database/columns.js";
+import { isAmong } from "../platform/database/dialects.js";
+import { reusable } from "../platform/database/reusable.js";
+
+/** Ids as the table `ids` with the column `value`. One parameter is far cheaper than one for each. */
+const idTable = (db, ids) =>
+  (isPostgres(db)
+    ? sql`(select unnest(${ids}::text[]) as value)`
+    : sql`json_each(${JSON.stringify(ids)})`
+  ).as("ids");
+
+/** Inserts the same `values` once for each recipient. */
+function insertForEach(db, table, recipientIds, values) {
+  const constants = Object.entries(values).map(([column, value]) => sql.val(value).as(column));
+  // Without a WHERE, SQLite would read a following ON CONFLICT as a join's ON.
+  const rows = db
+    .selectFrom(idTable(db, recipientIds))
+    .select(["ids.value", ...constants])
+    .where(sql`true`);
+  return db
+    .insertInto(table)
+    .columns(["recipientId", ...Object.keys(values)])
+    .expression(rows);
+}
+
+export async function insertNotice(db, notice) {
+  await db.insertInto("notices").values(notice).execute();
+}
+
+export async function insertNotifications(db, recipientIds, notification) {
+  if (recipientIds.length > 0) await insertForEach(db, "notifications", recipientIds, notification).execute();
+}
+
+const selectRecipients = reusable((db, { ids, actorId }) =>
+  db
+    .selectFrom("profiles")
+    .select(["id", "mutedPushes"])
+    .where(isAmong(db, "id", ids))
+    .where("deletionRequestedAt", "is", null)
+    .$if(Boolean(actorId), (query) =>
+      query
+        .where("id", "!=", actorId)
+        .where("id", "not in", db.selectFrom("blocks").select("blockerId").where("blockedId", "=", actorId)),
+    )
+    .orderBy("id"),
+);
+
+/**
+ * Those of these profiles that may hear from the actor: not the actor, not leaving, not blocking
+ * them. They come in the order of their ids, so that parallel deliveries lock rows in one order.
+ */
+export const findRecipients = (db, ids, actorId) => selectRecipients(db, { ids, actorId });
+
+/** Pauses a source's pushes for those of these users who have no pause running, and answers their ids. */
+export async function startPushPauses(db, recipientIds, { source, now, endsAt }) {
+  const started = await insertForEach(db, "pushPauses", recipientIds, { source, endsAt })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["source", "recipientId"])
+        .doUpdateSet({ endsAt })
+        .where("pushPauses.endsAt", "<=", now),
+    )
+    .returning("recipientId")
+    .execute();
+  return started.map(({ recipientId }) => recipientId);
+}
+
+export async function deletePushPausesOf(db, sellerId) {
+  await db.deleteFrom("pushPauses").where("source", "=", sellerId).execute();
+}
+
+export async function retitleNotices(db, targetId, title) {
+  await db
+    .updateTable("notices")
+    .set({ title })
+    .where("targetId", "=", targetId)
+    .where("actorId", "is not", null)
+    .execute();
+}
+
+const emptyNotices = (db) =>
+  db.updateTable("notices").set({ withdrawn: 1, title: "", body: null, actorId: null });
+
+/** Empties the notices that match any of `{ column: id }`. Their inbox rows wait to be pruned. */
+export async function withdrawNotices(db, idsByColumn) {
+  await emptyNotices(db)
+    .where((row) => row.or(idsByColumn))
+    .execute();
+}
+
+/** Empties the notices that only this user received, since those may speak of them. */
+export async function withdrawNoticesSentTo(db, recipientId) {
+  const inbox = db.selectFrom("notifications").select("noticeId");
+  await emptyNotices(db)
+    .where("id", "in", inbox.where("recipientId", "=", recipientId))
+    .where("id", "not in", db.selectFrom("announcements").select("noticeId"))
+    .where((row) =>
+      row.not(
+        row.exists(inbox.whereRef("noticeId", "=", "notices.id").where("recipientId", "!=", recipientId)),
+      ),
+    )
+    .execute();
+}

@@ -1,0 +1,122 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { DAY } from "@tarim-agi/rules/time";
+
+import { atomically } from "../../platform/context.js";
+import { connectSocket, nextEvent } from "../../testing/sockets.js";
+import { startWorld } from "../../testing/world.js";
+import { announce } from "../announce.js";
+import { notify, withdrawNotifications } from "../notify.js";
+import { eraseNotifications, exportNotifications } from "../ownerData.js";
+
+const message = (changes) => ({
+  kind: "verification_result",
+  targetType: "profile",
+  targetId: randomUUID(),
+  title: "Başvurunuz onaylandı",
+  ...changes,
+});
+
+const rowsIn = (world, table) => world.context.db.selectFrom(table).selectAll().execute();
+
+test("the inbox is newest first, and each user marks only their own as read", async (t) => {
+  const world = await startWorld(t);
+  const [user, other] = [await world.member(), await world.member()];
+  const titles = Array.from({ length: 25 }, (_, index) => `Bildirim ${index}`);
+  for (const title of titles) await notify(world.context, [user.id, other.id, user.id], message({ title }));
+
+  const inbox = await user.all("/notifications");
+  assert.deepEqual(
+    inbox.map(({ title }) => title),
+    titles.toReversed(),
+  );
+  assert.equal((await user.ok.post("/notifications/read", { ids: [] })).unreadCount, 25);
+  const marked = await user.ok.post("/notifications/read", { ids: [inbox[1].id, randomUUID()] });
+  assert.deepEqual([marked.unreadCount, marked.items[0].read, marked.items[1].read], [24, false, true]);
+  assert.equal((await user.ok.post("/notifications/read")).unreadCount, 0);
+  assert.equal((await other.ok.get("/notifications")).unreadCount, 25);
+  assert.equal((await user.post("/notifications/read", { ids: ["hepsi"] })).status, 422);
+  assert.equal((await world.visitor.get("/notifications")).status, 401);
+});
+
+test("the socket carries the inbox's record, and a toggle silences only the push", async (t) => {
+  const world = await startWorld(t);
+  const user = await world.member();
+  const socket = await connectSocket(t, user);
+
+  for (const [mutedPushes, push] of [
+    [[], true],
+    [["verification_result"], false],
+  ]) {
+    await user.ok.put("/me", { mutedPushes });
+    const arriving = nextEvent(socket, "notification");
+    await notify(world.context, [user.id], message());
+    const { items } = await user.ok.get("/notifications");
+    assert.deepEqual(await arriving, items[0]);
+    assert.equal(items[0].push, push);
+  }
+});
+
+test("what is rolled back or withdrawn reaches no inbox", async (t) => {
+  const world = await startWorld(t);
+  const user = await world.member();
+  const toEveryone = { audience: { interestedIn: 201 }, ...message() };
+
+  const failing = atomically(world.context, async (context) => {
+    await announce(context, toEveryone);
+    await notify(context, [user.id], message());
+    throw new Error("undone");
+  });
+  await assert.rejects(failing, /undone/);
+  await atomically(world.context, async (context) => {
+    await notify(context, [user.id], toEveryone);
+    await announce(context, toEveryone);
+    await withdrawNotifications(context, toEveryone.targetId);
+  });
+  await world.runJob("deliver-announcements");
+
+  assert.deepEqual(await user.ok.get("/notifications"), { items: [], nextPage: null, unreadCount: 0 });
+  assert.ok(!JSON.stringify(await rowsIn(world, "notices")).includes(toEveryone.title));
+});
+
+test("erasure takes a user's inbox and their copies in others', and leaves the rest", async (t) => {
+  const world = await startWorld(t);
+  const [leaver, other] = [await world.member(), await world.member()];
+  await notify(world.context, [leaver.id], message({ title: "Ayrılana özel" }));
+  await notify(
+    world.context,
+    [other.id],
+    message({ actorId: leaver.id, kind: "new_reply", title: "Ayrılandan" }),
+  );
+  await notify(world.context, [leaver.id, other.id], message({ title: "Herkese" }));
+  assert.equal((await exportNotifications(world.context, leaver.id)).length, 2);
+
+  await eraseNotifications(world.context, leaver.id);
+  assert.deepEqual(await exportNotifications(world.context, leaver.id), []);
+  assert.deepEqual(
+    (await other.all("/notifications")).map(({ title }) => title),
+    ["Herkese"],
+  );
+  assert.doesNotMatch(JSON.stringify(await rowsIn(world, "notices")), /Ayrılan/);
+});
+
+test("old notifications and ended push pauses are pruned", async (t) => {
+  const world = await startWorld(t);
+  const user = await world.member();
+  await announce(world.context, { audience: { interestedIn: 201 }, ...message({ kind: "new_topic" }) });
+  await world.runJob("deliver-announcements");
+  assert.equal((await rowsIn(world, "pushPauses")).length, 1);
+  world.travel(89 * DAY);
+  await notify(world.context, [user.id], message({ title: "Yeni" }));
+  world.travel(2 * DAY);
+
+  await world.runJob("prune-notifications");
+  assert.deepEqual(
+    (await rowsIn(world, "notices")).map(({ title }) => title),
+    ["Yeni"],
+  );
+  assert.equal((await rowsIn(world, "notifications")).length, 1);
+  assert.deepEqual(await rowsIn(world, "pushPauses"), []);
+});

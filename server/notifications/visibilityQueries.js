@@ -1,0 +1,46 @@
+import { sql } from "kysely";
+
+// Whether a notice shows is decided on each reading, from the records that it speaks of. So
+// hiding or restoring one of them needs no call here, and costs the same for any audience.
+
+const isHiddenIn = (row, table, idColumn) =>
+  row.exists(
+    row
+      .selectFrom(table)
+      .select(sql.lit(1).as("found"))
+      .whereRef(`${table}.id`, "=", idColumn)
+      .where(`${table}.hiddenBy`, "!=", 0),
+  );
+
+const actorIsVisible = (row) =>
+  row.exists(
+    row
+      .selectFrom("profiles")
+      .select("profiles.id")
+      .whereRef("profiles.id", "=", "notices.actorId")
+      .where("profiles.hiddenBy", "=", 0)
+      .where("profiles.deletionRequestedAt", "is", null),
+  );
+
+// Notices of other kinds come from the service. They always show, since they may explain a hiding.
+const POST_KINDS = ["new_topic", "new_reply", "new_ad_from_followed"];
+
+/** A condition for `where` on `notices`. */
+export const isShown = (row) =>
+  row.and([
+    row("notices.withdrawn", "=", 0),
+    row.or([
+      row("notices.kind", "not in", POST_KINDS),
+      row.and([
+        row.or([row("notices.actorId", "is", null), actorIsVisible(row)]),
+        row.not(isHiddenIn(row, "ads", "notices.targetId")),
+        row.not(isHiddenIn(row, "topics", "notices.targetId")),
+        row.not(isHiddenIn(row, "replies", "notices.replyId")),
+      ]),
+    ]),
+  ]);
+
+export async function isNoticeShown(db, id) {
+  const query = db.selectFrom("notices").select("id").where("id", "=", id).where(isShown);
+  return Boolean(await query.executeTakeFirst());
+}

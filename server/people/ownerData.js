@@ -1,0 +1,13 @@
+import { BLOCKED, findAllTies, FOLLOWING } from "./tieQueries.js";
+import { toIso } from "../platform/http/shapes.js";
+
+// Erasure needs nothing here: follows and blocks go with either of their profiles.
+
+async function exportTies(db, tie, profileId) {
+  const ties = await findAllTies(db, tie, profileId);
+  return ties.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
+}
+
+export const exportFollows = ({ db }, profileId) => exportTies(db, FOLLOWING, profileId);
+
+export const exportBlocks = ({ db }, profileId) => exportTies(db, BLOCKED, profileId);

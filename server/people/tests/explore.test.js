@@ -1,0 +1,117 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
+import { districtOf } from "@tarim-agi/rules/places";
+
+import { publicPoint } from "../../profiles/person.js";
+import { updateProfile } from "../../profiles/queries.js";
+import { insertProfiles } from "../../testing/bulkProfiles.js";
+import { idsOf } from "../../testing/client.js";
+import { nearestIds, nthPlace, referenceKm } from "../../testing/experts.js";
+import { KARATAY, KUMLUCA } from "../../testing/samples.js";
+import { startWorld } from "../../testing/world.js";
+
+const KONYA = { lat: 37.87, lng: 32.49 };
+const TYPES = ["farmer", "expert", "member"];
+
+const times = (length, make) => Array.from({ length }, (_item, index) => make(index));
+const aroundKonya = (index) => ({ lat: 37.4 + index / 271, lng: 32 + (index % 17) / 16 });
+
+test("people are listed in Turkish alphabetical order, and found by name", async (t) => {
+  const world = await startWorld(t);
+  const NAMES = ["Cuma", "Çağrı", "Hüseyin", "ılgaz", "Işık", "İbrahim", "Ozan", "Ömer", "Suna", "Şeref"];
+  const names = NAMES.flatMap((name) => [name, `${name} Ak`, `${name} Öz`]);
+  await insertProfiles(
+    world.context.db,
+    names.map((displayName) => ({ displayName, type: "member", ...KARATAY })),
+  );
+  await world.signUp();
+  await world.farmer({ displayName: "Zeytin Bahçesi", ...KUMLUCA });
+  const listed = async (query) =>
+    (await world.visitor.all(`/profiles?${query}`)).map(({ displayName }) => displayName);
+
+  assert.deepEqual(await listed(""), [...names, "Zeytin Bahçesi"]);
+  assert.deepEqual(await listed("q=ISIK+oz"), ["Işık Öz"]);
+  assert.deepEqual(
+    await listed("q=ak"),
+    NAMES.map((name) => `${name} Ak`),
+  );
+  assert.deepEqual(await listed("q=%25"), []);
+  for (const query of ["type=farmer", "province=7", `district=${KUMLUCA.districtId}`]) {
+    assert.deepEqual(await listed(query), ["Zeytin Bahçesi"]);
+  }
+});
+
+test("a hidden profile leaves search, the nearby list and the map", async (t) => {
+  const world = await startWorld(t);
+  const { id } = await world.farmer();
+  const sightings = async () => [
+    (await world.visitor.all("/profiles?q=ciftlik")).length,
+    (await world.visitor.all("/profiles?near=37.87,32.49")).length,
+    (await world.visitor.ok.get("/profiles/pins")).count,
+  ];
+  assert.deepEqual(await sightings(), [1, 1, 1]);
+  await updateProfile(world.context.db, id, { hiddenBy: HIDDEN_BY.deletion_request });
+  assert.deepEqual(await sightings(), [0, 0, 0]);
+});
+
+test("Explore lists and pins the same Farmers and Experts, at every scale", async (t) => {
+  const world = await startWorld(t);
+  const { visitor } = world;
+  const places = [
+    ...times(300, (index) => nthPlace(index * 3)),
+    ...times(240, (index) => ({ ...KARATAY, ...aroundKonya(index) })),
+    ...times(45, () => KUMLUCA),
+  ];
+  const everyone = await insertProfiles(
+    world.context.db,
+    places.map((place, index) => ({ displayName: `Kişi ${index}`, type: TYPES[index % 3], ...place })),
+  );
+  const businesses = everyone.filter(({ type }) => type !== "member");
+  const within = (km) => businesses.filter((profile) => referenceKm(KONYA, publicPoint(profile)) <= km);
+
+  await t.test("order and radius agree with an independent haversine", async () => {
+    for (const radius of [10, 25, 50, ""]) {
+      const query = `near=37.87,32.49&radius=${radius}`;
+      const expected = nearestIds(within(radius || Infinity), KONYA, publicPoint);
+      assert.deepEqual(idsOf(await visitor.all(`/profiles?${query}`)), expected);
+      assert.equal((await visitor.ok.get(`/profiles/pins?${query}`)).count, expected.length);
+    }
+    assert.deepEqual(await visitor.all("/profiles?near=37.87,32.49&type=member"), []);
+  });
+
+  await t.test("pins grow finer as the view narrows, and stay few", async () => {
+    const VIEWS = { province: "-200,-85,200,85", district: "31,37,34,39", point: "32.4,37.8,32.6,37.95" };
+    for (const [expected, bounds] of Object.entries(VIEWS)) {
+      const { level, pins } = await visitor.ok.get(`/profiles/pins?bounds=${bounds}`);
+      assert.equal(level, expected);
+      assert.ok(pins.length <= 150);
+      assert.equal(new Set(pins.map(({ key }) => key)).size, pins.length);
+      for (const { count, profile, lat } of pins) assert.equal(profile?.lat, count === 1 ? lat : undefined);
+    }
+  });
+
+  await t.test("everyone who shares a district's point is reached from its pin", async () => {
+    const { pins } = await visitor.ok.get("/profiles/pins?province=7");
+    const pin = pins.find(({ districtId }) => districtId === KUMLUCA.districtId);
+    const people = await visitor.all(`/profiles?district=${pin.districtId}&near=${pin.lat},${pin.lng}`);
+    assert.ok(pin.count >= 30);
+    assert.deepEqual(
+      [pin.count, pin.expertCount, pin.lat],
+      [people.length, people.filter(({ type }) => type === "expert").length, districtOf(pin.districtId).lat],
+    );
+  });
+});
+
+test("a wrong radius, view or page is refused by name", async (t) => {
+  const { visitor } = await startWorld(t);
+  const WRONG = [
+    ["/profiles?radius=10", "near"],
+    ["/profiles?near=38,32&radius=0", "radius"],
+    ["/profiles?near=38,32&page=abc", "page"],
+    ["/profiles/pins?bounds=1,2,3", "bounds"],
+    ["/profiles/pins?bounds=33,39,32,38", "bounds"],
+  ];
+  for (const [address, field] of WRONG) assert.ok((await visitor.get(address)).body.fields[field], address);
+});

@@ -1,0 +1,65 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { openDatabase } from "./database/open.js";
+import { HostError } from "./errors.js";
+import { openFileStore } from "./files.js";
+import { isDeadlock } from "./outages.js";
+import { createRealtime } from "./realtime.js";
+
+export const databaseFileIn = (folder) => path.join(folder, "tarim-agi.sqlite");
+export const uploadsFolderIn = (folder) => path.join(folder, "uploads");
+
+/**
+ * What every action is handed: `{ settings, db, files, realtime, now }`. A temporary context keeps
+ * the embedded database in memory and its files in a folder that `close` removes.
+ * `prepare` is given the open database in place of the migrations.
+ */
+export async function openContext(settings, { temporary = false, now = Date.now, prepare } = {}) {
+  const folder = temporary ? await mkdtemp(path.join(tmpdir(), "tarim-agi-")) : settings.dataDir;
+  const files = await openFileStore(uploadsFolderIn(folder)).catch((error) => {
+    throw new HostError(`DATA_DIR must be a folder that this user may write to: ${error.message}.`);
+  });
+  // Null where the records are in PostgreSQL, or only in memory.
+  const databaseFile = temporary || settings.databaseUrl ? null : databaseFileIn(folder);
+  const db = await openDatabase({ url: settings.databaseUrl, file: databaseFile ?? ":memory:", prepare });
+
+  const realtime = createRealtime(settings.databaseUrl);
+
+  async function close() {
+    await realtime.leavePeers();
+    await db.destroy();
+    if (temporary) await rm(folder, { recursive: true, force: true });
+  }
+
+  return { settings, db, databaseFile, files, realtime, now, close };
+}
+
+const ATTEMPTS = 3;
+
+async function commit(context, work, attempt = 1) {
+  const effects = [];
+  const afterCommit = (effect) => effects.push(effect);
+  try {
+    const result = await context.db.transaction().execute((db) => work({ ...context, db, afterCommit }));
+    return { result, effects };
+  } catch (error) {
+    if (!isDeadlock(error) || attempt === ATTEMPTS) throw error;
+    return commit(context, work, attempt + 1);
+  }
+}
+
+/**
+ * Runs `work` in a transaction, or within the one that is open. `work` gets a context whose `db`
+ * is the transaction and whose `afterCommit` holds an effect back until the writes are on disk.
+ * Name that parameter `context` too: on SQLite the outer `db` would wait for the transaction forever.
+ * An effect is handed that outer context. If PostgreSQL ends `work` to break a deadlock, it runs again.
+ */
+export async function atomically(context, work) {
+  if (context.db.isTransaction) return work(context);
+
+  const { result, effects } = await commit(context, work);
+  for (const effect of effects) await effect(context);
+  return result;
+}

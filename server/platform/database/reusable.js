@@ -1,0 +1,38 @@
+import { LRUCache } from "lru-cache";
+
+import { isPostgres } from "./columns.js";
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+function compile(db, build, names, shape) {
+  const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
+  return build(db, slots, shape).compile();
+}
+
+/**
+ * For the busiest queries, which take longer to build than to run. Answers a function
+ * `(db, values, shape) => rows` that calls `build(db, slots, shape)` once and reuses its SQL.
+ * `slots` has a stand-in for each value that is set: use it as a value, or ask whether it is there.
+ * Whatever else changes the SQL belongs in `shape`.
+ */
+export function reusable(build) {
+  const compiled = new LRUCache({ max: 500 });
+
+  return async (db, values, shape) => {
+    const postgres = isPostgres(db);
+    const names = Object.keys(values).filter((name) => values[name] !== undefined && values[name] !== null);
+    const key = JSON.stringify([postgres, names, shape]);
+    let query = compiled.get(key);
+    if (!query) compiled.set(key, (query = compile(db, build, names, shape)));
+
+    const parameters = query.parameters.map((parameter) => {
+      const value = parameter instanceof Slot ? values[parameter.name] : parameter;
+      return Array.isArray(value) && !postgres ? JSON.stringify(value) : value;
+    });
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,70 @@
+import { OutgoingMessage } from "node:http";
+
+import cors from "@fastify/cors";
+import rateLimit from "@fastify/rate-limit";
+import { MINUTE } from "@tarim-agi/rules/time";
+import helmet from "helmet";
+
+import { tooOften } from "../errors.js";
+
+// A whole village may share one carrier address, so an address gets far more than an account.
+const REQUESTS_PER_MINUTE = { account: 600, address: 6000 };
+
+const MAPBOX_HOSTS = ["https://api.mapbox.com", "https://*.tiles.mapbox.com"];
+
+function contentPolicy({ mapboxToken }) {
+  return {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      scriptSrc: ["'self'"],
+      // React Native for Web writes its styles while it runs.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      // A photo that was just picked is read from a blob: or data: address.
+      imgSrc: ["'self'", "blob:", "data:"],
+      connectSrc: ["'self'", "blob:", "data:", ...(mapboxToken ? MAPBOX_HOSTS : [])],
+      workerSrc: ["'self'", ...(mapboxToken ? ["blob:"] : [])],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+    },
+  };
+}
+
+/** Helmet's headers are the same for every answer, so they are worked out once. */
+function securityHeaders(settings) {
+  const setHeaders = helmet({
+    contentSecurityPolicy: contentPolicy(settings),
+    crossOriginResourcePolicy: { policy: "same-site" },
+    // Other subdomains of the host's domain are not ours to force onto HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  const response = new OutgoingMessage();
+  setHeaders({}, response, () => {});
+  return response.getHeaders();
+}
+
+export async function useSecurityHeaders(app, settings) {
+  // Routes that serve files replace `no-store` with their own lifetime.
+  const headers = { ...securityHeaders(settings), "cache-control": "no-store" };
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
+
+  if (settings.appOrigin)
+    await app.register(cors, { origin: settings.appOrigin, methods: "GET,POST,PUT,DELETE" });
+}
+
+/** Limits each caller's requests. A route sets a limit of its own with `config.rateLimit`. */
+export async function useRateLimits(app) {
+  await app.register(rateLimit, {
+    hook: "preParsing",
+    cache: 50_000,
+    timeWindow: MINUTE,
+    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    max: (request) => (request.caller ? REQUESTS_PER_MINUTE.account : REQUESTS_PER_MINUTE.address),
+    errorResponseBuilder: (_request, { ttl }) => tooOften(ttl),
+  });
+}

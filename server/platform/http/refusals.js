@@ -1,0 +1,33 @@
+import { notFound, Refusal, tooLarge, unavailable } from "../errors.js";
+import { isDatabaseAway, isDiskFull } from "../outages.js";
+
+function toRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 404) return notFound();
+  if (error.statusCode === 413) return tooLarge("Gönderdiğiniz veri çok büyük.");
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(error.statusCode, "unreadable", "İstek okunamadı. Yeniden deneyin.");
+  }
+  if (isDiskFull(error)) {
+    const message = "Sunucuda yer kalmadığı için kaydedilemedi. Daha sonra yeniden deneyin.";
+    return new Refusal(507, "storage_full", message);
+  }
+  if (isDatabaseAway(error)) return unavailable();
+  return new Refusal(500, "server_error", "Sunucuda bir sorun oluştu. Biraz sonra yeniden deneyin.");
+}
+
+/** Answers every error in the one shape `{ code, message, fields? }`, and in Turkish. */
+export function answerError(error, request, reply) {
+  // A chat app may cut a link in the middle of a letter. The app has a page for what is not there.
+  if (error.code === "FST_ERR_BAD_URL" && request.headers.accept?.includes("text/html"))
+    return reply.redirect("/bulunamadi");
+
+  const { statusCode, code, message, fields, retryAfter } = toRefusal(error);
+  if (statusCode >= 500) request.log.error({ req: request, err: error }, "request failed");
+  if (retryAfter) reply.header("retry-after", retryAfter);
+  return reply
+    .code(statusCode)
+    .header("cache-control", "no-store")
+    .type("application/json")
+    .send({ code, message, fields });
+}

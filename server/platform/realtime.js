@@ -1,0 +1,72 @@
+import { Server } from "socket.io";
+
+import { joinPeers } from "./peers.js";
+
+const profileRoom = (id) => `profile:${id}`;
+const sessionRoom = (id) => `session:${id}`;
+
+/**
+ * Live events, which with a `databaseUrl` reach the sockets of every server on that database. Until
+ * `attach` gives it a server, as in a command, nobody is there to hear them.
+ */
+export function createRealtime(databaseUrl) {
+  const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });
+  let leavePeers;
+
+  /** Drops the transports rather than the sockets, so that clients reconnect and catch up. */
+  function dropConnections() {
+    for (const connection of Object.values(io.engine.clients)) connection.close(true);
+  }
+
+  function deliver(profileIds, event, payload) {
+    const { rooms } = io.sockets.adapter;
+    for (const recipientId of profileIds.filter((id) => rooms.has(profileRoom(id))))
+      io.local.to(profileRoom(recipientId)).emit(event, { ...payload, recipientId });
+  }
+
+  return {
+    io,
+
+    attach(httpServer, identify) {
+      if (databaseUrl) leavePeers = joinPeers(io, databaseUrl, dropConnections);
+      io.attach(httpServer);
+      io.on("relayed", deliver);
+      io.use(async (socket, next) => {
+        const { token } = socket.handshake.auth;
+        try {
+          const caller = typeof token === "string" && (await identify(token));
+          if (!caller || caller.deletionRequestedAt) return next(new Error("not_signed_in"));
+          socket.data = { profileId: caller.id, sessionId: caller.sessionId };
+          return next();
+        } catch {
+          // The database is away. A client tries again after a lost connection, but not after a refusal.
+          return socket.conn.close();
+        }
+      });
+      io.on("connection", (socket) => {
+        socket.join([profileRoom(socket.data.profileId), sessionRoom(socket.data.sessionId)]);
+      });
+    },
+
+    /** Sends each of these profiles the payload with its own `recipientId`. Servers pass on one message. */
+    emitToEach(profileIds, event, payload) {
+      if (profileIds.length === 0) return;
+      deliver(profileIds, event, payload);
+      if (leavePeers) io.serverSideEmit("relayed", profileIds, event, payload);
+    },
+
+    /** A token is checked only on connecting, so its sockets must end with it. */
+    endSessions(sessionIds) {
+      if (sessionIds.length === 0) return;
+      io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
+    },
+
+    /** Takes no more connections, and drops those it has so that they go to another server. */
+    close() {
+      io.engine?.close();
+    },
+
+    /** Last of all, since the requests that a closing server finishes still send events. */
+    leavePeers: () => leavePeers?.(),
+  };
+}

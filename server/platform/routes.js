@@ -1,0 +1,55 @@
+import { CATEGORIES } from "@tarim-agi/rules/categories";
+import { sql } from "kysely";
+
+import { unavailable } from "./errors.js";
+import { arrayOf, boolean, integer, orNull, record, text } from "./http/shapes.js";
+import { publicOrigin } from "./http/webApp.js";
+
+export default async function platformRoutes(app) {
+  const { db, settings } = app.context;
+
+  app.get("/health", {
+    config: { access: "open", rateLimit: false },
+    schema: { summary: "200 while the database answers", response: { 200: record({ status: text }) } },
+    async handler() {
+      await sql`select 1`.execute(db).catch(() => {
+        throw unavailable();
+      });
+      return { status: "ok" };
+    },
+  });
+
+  app.get("/openapi.json", { config: { access: "open" }, handler: async () => app.swagger() });
+
+  app.get("/categories", {
+    config: { access: "open" },
+    schema: {
+      summary: "The product, service and forum categories",
+      response: { 200: arrayOf(record({ id: integer, name: text, kind: text })) },
+    },
+    handler: async () => CATEGORIES,
+  });
+
+  app.get("/site", {
+    config: { access: "open" },
+    schema: {
+      summary: "What the host has set that the app needs to know",
+      response: {
+        200: record({
+          publicUrl: text,
+          operatorName: orNull(text),
+          operatorContact: orNull(text),
+          mapboxToken: orNull(text),
+          isDemo: boolean,
+        }),
+      },
+    },
+    handler: async (request) => ({
+      publicUrl: publicOrigin(request),
+      operatorName: settings.operatorName ?? null,
+      operatorContact: settings.operatorContact ?? null,
+      mapboxToken: settings.mapboxToken ?? null,
+      isDemo: Boolean(settings.isDemo),
+    }),
+  });
+}

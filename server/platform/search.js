@@ -1,0 +1,136 @@
+import { SEARCH_LIMITS } from "@tarim-agi/rules/limits";
+import { searchTerms, wordsOf } from "@tarim-agi/rules/text";
+import { sql } from "kysely";
+
+import { reusable } from "./database/reusable.js";
+import { fetchPage, inPageOrder } from "./paging.js";
+
+// One table of folded words serves every kind of record, on both databases, by range scans. Ads
+// alone, being many and filtered in many ways, have their own: see ads/wordQueries.js.
+
+export const AFTER_EVERY_LETTER = "\u{10ffff}";
+
+/** A word is rare while fewer records than this hold it, so that reading them all is quick. */
+export const RARE_BELOW = 300;
+
+// How many rows of a list are asked for common words, before all their holders are read after all.
+const MOST_ASKED = 4000;
+
+export const stemOf = (word) => [...word].slice(0, SEARCH_LIMITS.prefixFrom).join("");
+
+export const termRowsOf = (kind, itemId, text, sortKey = null) =>
+  wordsOf(text).map((term) => ({ kind, term, itemId, sortKey }));
+
+export async function removeFromSearch(db, itemId) {
+  await db.deleteFrom("searchTerms").where("itemId", "=", itemId).execute();
+}
+
+/**
+ * Makes a record findable by the words of `texts`, in place of its earlier words. Records of the one
+ * kind that gives a `sortKey` can be read in its order: see `sortedHolders`.
+ */
+export async function indexForSearch(db, kind, itemId, texts, sortKey) {
+  await removeFromSearch(db, itemId);
+  const rows = termRowsOf(kind, itemId, texts.join(" "), sortKey);
+  if (rows.length > 0) await db.insertInto("searchTerms").values(rows).execute();
+}
+
+const rangeOf = ({ word, isPrefix }) => ({ from: word, to: isPrefix ? word + AFTER_EVERY_LETTER : word });
+
+const isIn = ({ from, to }) => sql`term between ${from} and ${to}`;
+
+const holdersOf = (db, kind, range) =>
+  db.selectFrom("searchTerms").where("kind", "=", kind).where(isIn(range));
+
+const selectHolderCount = reusable((db, range, kinds) => {
+  const counts = kinds.map((kind) => {
+    const some = holdersOf(db, kind, range).select("term").orderBy("term").limit(sql.lit(RARE_BELOW));
+    return db.selectFrom(some.as("some")).select(db.fn.countAll().as("count"));
+  });
+  return db.selectNoFrom(sql`${sql.join(counts, sql` + `)}`.as("count"));
+});
+
+/** A condition that starts from the words, and costs as much as there are records that hold any. */
+function isAmongHolders(db, { table, idColumns }, ranges) {
+  const [ids, ...otherIds] = ranges.map((range) => {
+    const [first, ...others] = Object.entries(idColumns).map(([kind, column]) => {
+      const holders = holdersOf(db, kind, range).select("itemId");
+      return column === "id" ? holders : db.selectFrom(table).select("id").where(column, "in", holders);
+    });
+    return db.selectFrom(first.unionAll(others).as("holders")).select("itemId");
+  });
+  return sql`${sql.ref(`${table}.id`)} in ${ids.intersect(otherIds)}`;
+}
+
+/** A condition that asks each row. Not `exists`, which the planners may turn into the other way. */
+function holdsItself(idColumns, ranges) {
+  const holds = (range) => sql`1 = (select 1 from "searchTerms"
+    where "itemId" in (${sql.join(idColumns.map(sql.ref))}) and ${isIn(range)} limit 1)`;
+  return sql`(${sql.join([sql`true`, ...ranges.map(holds)], sql` and `)})`;
+}
+
+async function findRarest(db, ranges, kinds) {
+  let [rarest, fewest] = [undefined, RARE_BELOW];
+  for (const range of ranges) {
+    const [{ count }] = await selectHolderCount(db, range, kinds);
+    if (count < fewest) [rarest, fewest] = [range, count];
+  }
+  return rarest;
+}
+
+/**
+ * Plans a search of `table`, whose `idColumns` name by kind the records that may hold each word.
+ * It answers two conditions for `where` that match the same rows: `fromWords` reads the words'
+ * holders, and `rowByRow` asks each row by its `ids`, which can pay only if the words `areCommon`.
+ * A query without words matches nothing.
+ */
+export async function planSearch(db, query, subject) {
+  const { table, idColumns } = subject;
+  const ranges = searchTerms(query).map(rangeOf);
+  if (ranges.length === 0) return { areCommon: false, fromWords: sql`false`, ids: [] };
+
+  const ids = Object.values(idColumns).map((column) => `${table}.${column}`);
+  const rare = await findRarest(db, ranges, Object.keys(idColumns));
+  const [listed, asked] = rare ? [[rare], ranges.filter((range) => range !== rare)] : [ranges, []];
+  return {
+    table,
+    ids,
+    firstRange: ranges[0],
+    areCommon: !rare,
+    fromWords: sql`(${isAmongHolders(db, subject, listed)} and ${holdsItself(ids, asked)})`,
+    rowByRow: holdsItself(ids, ranges),
+  };
+}
+
+/**
+ * The matches among the first `count` of some ordered rows that select the search's `ids`. Read in
+ * the same order, it asks no more of them than a page takes.
+ */
+export function matchesAtTop(db, ordered, { table, rowByRow }, count) {
+  return db
+    .selectFrom(ordered.limit(sql.lit(count)).as(table))
+    .selectAll()
+    .where(rowByRow);
+}
+
+/** One page of the keys of those `rows` that match a search. Common words soon fill it from the top. */
+export async function fetchMatches(db, rows, search, order, page) {
+  const keys = rows.select([...new Set([...Object.keys(order.by), ...search.ids])]);
+  if (search.areCommon) {
+    const top = matchesAtTop(db, inPageOrder(keys, order, page), search, MOST_ASKED);
+    const found = await fetchPage(top, order, page);
+    if (found.nextPage) return found;
+  }
+  return fetchPage(keys.where(search.fromWords), order, page);
+}
+
+/** The holders of a search's first word, which an index has in the order of `sortKey` and `itemId`. */
+export function sortedHolders(db, { firstRange: range }) {
+  return db
+    .selectFrom("searchTerms")
+    .select(["sortKey", "itemId"])
+    .distinct()
+    .where("sortKey", "is not", null)
+    .where(sql`substr(term, 1, ${sql.lit(SEARCH_LIMITS.prefixFrom)})`, "=", stemOf(range.from))
+    .where(isIn(range));
+}

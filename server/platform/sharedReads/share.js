@@ -1,0 +1,46 @@
+import { availableParallelism } from "node:os";
+
+import { Piscina } from "piscina";
+
+// Enough to keep the thread busy while this one takes requests in and sends answers out.
+const READS_IN_HAND = 24;
+
+/**
+ * SQLite works on the thread that calls it, so the busiest reads share their load with a second
+ * thread, which has a connection of its own. `reads` maps names to `{ read, shape }`, and is what
+ * the module at `moduleUrl` exports. Answers `handlerFor(name)`.
+ */
+export function shareReads(app, moduleUrl, reads) {
+  const { context } = app;
+  const thread =
+    context.databaseFile && availableParallelism() > 1
+      ? new Piscina({
+          filename: import.meta.resolve("./thread.js"),
+          workerData: { moduleUrl, file: context.databaseFile },
+          minThreads: 1,
+          maxThreads: 1,
+          concurrentTasksPerWorker: READS_IN_HAND,
+          recordTiming: false,
+          resourceLimits: { maxYoungGenerationSizeMb: 8 },
+        }).on("error", (error) => app.log.error({ err: error }, "the reading thread failed"))
+      : null;
+  app.addHook("onClose", async () => thread?.destroy());
+
+  let inHand = 0;
+  async function askThread(task) {
+    if (!thread || inHand >= READS_IN_HAND) return null;
+    inHand += 1;
+    // An error loses its class between threads. Read again here, it is answered as any other.
+    return thread
+      .run(task)
+      .catch(() => null)
+      .finally(() => (inHand -= 1));
+  }
+
+  return (name) =>
+    async ({ caller, query }, reply) => {
+      const json = await askThread({ name, caller, query, now: context.now() });
+      if (!json) return reads[name].read(context, caller, query);
+      return reply.type("application/json; charset=utf-8").send(Buffer.from(json.buffer, 0, json.length));
+    };
+}

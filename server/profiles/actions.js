@@ -1,0 +1,73 @@
+import { profileSchema } from "@tarim-agi/rules/schemas/profile";
+
+import { listingColumns, nameKeyOf } from "./listing.js";
+import { lockAuthor } from "./posting.js";
+import { toPublicProfile } from "./publicProfile.js";
+import { findInterests, findProfile, lockProfile, replaceInterests, updateProfile } from "./queries.js";
+import { atomically } from "../platform/context.js";
+import { invalid, validated } from "../platform/errors.js";
+import { toIso } from "../platform/http/shapes.js";
+import { indexForSearch } from "../platform/search.js";
+import { attachUploads } from "../uploads/holding.js";
+
+export async function readOwnProfile({ db }, id) {
+  const profile = await findProfile(db, id);
+  return {
+    ...profile,
+    ...toPublicProfile(profile),
+    lat: profile.lat,
+    lng: profile.lng,
+    interests: await findInterests(db, id),
+    mutedPushes: JSON.parse(profile.mutedPushes),
+    suspendedAt: toIso(profile.suspendedAt),
+    deletionRequestedAt: toIso(profile.deletionRequestedAt),
+  };
+}
+
+/** An exact point is stored only while it is shown, so that no answer can betray a hidden one. */
+function exactPoint(
+  profile,
+  { showExactLocation = profile.lat !== null, lat = profile.lat, lng = profile.lng },
+) {
+  if (!showExactLocation) return { lat: null, lng: null };
+  if (lat === null || lng === null)
+    throw invalid({ showExactLocation: "Tam konumu göstermek için konumunuzu paylaşın." });
+  return { lat, lng };
+}
+
+/** Applies validated changes to a profile, and answers its row from before them. */
+export function changeProfile(context, id, changes) {
+  const { interests, mutedPushes, showExactLocation, lat, lng, ...columns } = changes;
+
+  return atomically(context, async (context) => {
+    const { db } = context;
+    const touchesPage = Object.keys(profileSchema.fields).some(
+      (field) => field !== "interests" && field in changes,
+    );
+    const before = await (touchesPage ? lockAuthor(db, id) : lockProfile(db, id));
+
+    // Set-up must be whole, and a later change must leave it so: a new province needs a new district.
+    if (touchesPage)
+      validated(profileSchema, { ...before, interests: await findInterests(db, id), ...changes });
+
+    const point = exactPoint(before, { showExactLocation, lat, lng });
+    await updateProfile(db, id, {
+      ...columns,
+      ...point,
+      ...listingColumns({ ...before, ...columns, ...point }),
+      mutedPushes: mutedPushes && JSON.stringify(mutedPushes),
+    });
+    if (interests) await replaceInterests(db, id, interests);
+    if ("displayName" in changes)
+      await indexForSearch(db, "profile", id, [changes.displayName], nameKeyOf(changes.displayName));
+    if ("photoUrl" in changes) {
+      await attachUploads(context, {
+        field: "photoUrl",
+        holderId: id,
+        ownerId: id,
+        urls: changes.photoUrl ? [changes.photoUrl] : [],
+      });
+    }
+    return before;
+  });
+}

@@ -1,0 +1,29 @@
+import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
+import { DAY } from "@tarim-agi/rules/time";
+
+import { countPhoneViews, recordPhoneView, wasPhoneShown } from "./phoneViewQueries.js";
+import { lockProfile } from "./queries.js";
+import { atomically } from "../platform/context.js";
+
+async function mayShowPhone(context, viewerId, ownerId) {
+  const since = context.now() - DAY;
+  if (await wasPhoneShown(context.db, { viewerId, ownerId }, since)) return true;
+
+  return atomically(context, async ({ db, now }) => {
+    await lockProfile(db, viewerId);
+    if ((await countPhoneViews(db, viewerId, since)) >= ACCOUNT_LIMITS.phonesShownPerDay) return false;
+    await recordPhoneView(db, { viewerId, ownerId, shownAt: now() });
+    return true;
+  });
+}
+
+/**
+ * What to add to a person on a single ad, service or profile: `{ phone }` for a signed-in caller,
+ * `{ phoneLimitReached }` once they have seen their day's share of numbers, and else nothing.
+ */
+export async function contactFor(context, caller, { id, phone }) {
+  if (!caller || !phone) return {};
+  if (caller.id === id) return { phone };
+  if (caller.suspendedAt || caller.deletionRequestedAt) return {};
+  return (await mayShowPhone(context, caller.id, id)) ? { phone } : { phoneLimitReached: true };
+}

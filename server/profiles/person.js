@@ -1,0 +1,56 @@
+import { districtOf } from "@tarim-agi/rules/places";
+
+// A person is the short form of a profile that ads, services, topics and replies carry.
+
+const FIELDS = [
+  "id",
+  "type",
+  "displayName",
+  "photoUrl",
+  "verification",
+  "verifiedProfession",
+  "provinceId",
+  "districtId",
+  "lat",
+  "lng",
+  "phone",
+];
+
+const ALIASES = FIELDS.map((field) => [field, `person_${field}`]);
+
+/** What to select from a joined `profiles` table for `personOf`. */
+export const PERSON_COLUMNS = ALIASES.map(([field, alias]) => `profiles.${field} as ${alias}`);
+
+/** Where others see a profile: its exact point if it shares one, else its district's centre. */
+export function publicPoint({ lat, lng, districtId }) {
+  const point = lat === null ? districtOf(districtId) : { lat, lng };
+  return { lat: point?.lat ?? null, lng: point?.lng ?? null };
+}
+
+/** The person of a `profiles` row. It never holds the phone: see `contactFor`. */
+export function toPerson(profile) {
+  const verified = profile.verification === "verified";
+  const { lat, lng } = publicPoint(profile);
+  return {
+    id: profile.id,
+    type: profile.type,
+    displayName: profile.displayName,
+    photoUrl: profile.photoUrl,
+    verified,
+    verifiedProfession: verified ? profile.verifiedProfession : null,
+    provinceId: profile.provinceId,
+    districtId: profile.districtId,
+    lat,
+    lng,
+    hasPhone: profile.phone !== null,
+  };
+}
+
+/** The profile's columns of a row that was selected with `PERSON_COLUMNS`. */
+export function joinedProfile(row) {
+  const profile = {};
+  for (const [field, alias] of ALIASES) profile[field] = row[alias];
+  return profile;
+}
+
+export const personOf = (row) => toPerson(joinedProfile(row));

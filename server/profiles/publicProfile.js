@@ -1,0 +1,24 @@
+import { causesOf } from "@tarim-agi/rules/hiding";
+
+import { toPerson } from "./person.js";
+import { toIso } from "../platform/http/shapes.js";
+
+/** What a moderator checked, as it stood then: later edits of name or profession leave it alone. */
+function badgeOf({ verification, verifiedProfession, verifiedAt, verifiedName }) {
+  if (verification !== "verified") return null;
+  return { profession: verifiedProfession, verifiedAt: toIso(verifiedAt), name: verifiedName };
+}
+
+/** A person, and what else their page tells. It never holds the phone: see `contactFor`. */
+export function toPublicProfile(profile) {
+  return {
+    ...toPerson(profile),
+    description: profile.description,
+    website: profile.website,
+    profession: profile.profession,
+    showExactLocation: profile.lat !== null,
+    badge: badgeOf(profile),
+    hiddenCauses: causesOf(profile.hiddenBy),
+    createdAt: toIso(profile.createdAt),
+  };
+}

@@ -1,0 +1,47 @@
+export async function insertProfile(db, profile) {
+  await db.insertInto("profiles").values(profile).execute();
+}
+
+export function findProfile(db, id) {
+  return db.selectFrom("profiles").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+/**
+ * Locks a profile's row until the transaction ends, and answers it. Whatever counts or changes
+ * what a user owns takes this lock first, so that parallel requests take turns on both databases.
+ */
+export function lockProfile(db, id) {
+  return db
+    .updateTable("profiles")
+    .set((row) => ({ createdAt: row.ref("createdAt") }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Locks in the order of the ids, so that two users who act on each other cannot deadlock. */
+export async function lockProfiles(db, ids) {
+  for (const id of ids.toSorted()) await lockProfile(db, id);
+}
+
+export async function updateProfile(db, id, changes) {
+  await db.updateTable("profiles").set(changes).where("id", "=", id).execute();
+}
+
+export async function findInterests(db, profileId) {
+  const rows = await db
+    .selectFrom("interests")
+    .select("categoryId")
+    .where("profileId", "=", profileId)
+    .orderBy("categoryId")
+    .execute();
+  return rows.map(({ categoryId }) => categoryId);
+}
+
+export async function replaceInterests(db, profileId, categoryIds) {
+  await db.deleteFrom("interests").where("profileId", "=", profileId).execute();
+  await db
+    .insertInto("interests")
+    .values(categoryIds.map((categoryId) => ({ profileId, categoryId })))
+    .execute();
+}

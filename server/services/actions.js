@@ -1,0 +1,108 @@
+import { randomUUID } from "node:crypto";
+
+import { withoutCause } from "@tarim-agi/rules/hiding";
+import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { serviceSchema } from "@tarim-agi/rules/schemas/service";
+
+import { countServicesOf, findService, insertService, updateService } from "./queries.js";
+import { readService, serviceNotFound } from "./reading.js";
+import { serviceStatus, toService, toServiceColumns } from "./records.js";
+import { isResent } from "../platform/chosenIds.js";
+import { atomically } from "../platform/context.js";
+import { breaksRule, forbidden, validated } from "../platform/errors.js";
+import { indexForSearch, removeFromSearch } from "../platform/search.js";
+import { lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
+import { lockProfile } from "../profiles/queries.js";
+
+function requireExpert(profile) {
+  if (!canOfferServices(profile))
+    throw forbidden("experts_only", "Hizmet eklemek için profil türünüz Uzman olmalı.");
+  requireUnsanctioned(profile);
+}
+
+async function requireFreePlace(db, ownerId) {
+  if ((await countServicesOf(db, ownerId)).kept >= SERVICE_LIMITS.perExpert) {
+    throw breaksRule(
+      "service_limit",
+      `En çok ${SERVICE_LIMITS.perExpert} hizmetiniz olabilir. Önce birini silin.`,
+    );
+  }
+}
+
+const indexService = (db, id, { title, description }) =>
+  indexForSearch(db, "service", id, [title, description]);
+
+/** Publishes a service. Sent again under the same id, it answers the first one and `isNew` is false. */
+export function publishService(context, caller, { id = randomUUID(), ...content }) {
+  return atomically(context, async (context) => {
+    const { db } = context;
+    const owner = await lockAuthor(db, caller.id);
+    const isNew = !(await isResent(db, "services", id, owner.id));
+    if (isNew) {
+      requireExpert(owner);
+      await requireFreePlace(db, owner.id);
+      const now = context.now();
+      const service = { id, state: "active", hiddenBy: 0, createdAt: now, updatedAt: now };
+      await insertService(db, owner, { ...service, ...toServiceColumns(content) });
+      await indexService(db, id, content);
+    }
+    return { record: await readService(context, caller, id), isNew };
+  });
+}
+
+/** Runs `change` on one of the caller's services, under their profile's lock. */
+function withOwnService(context, caller, id, change) {
+  return atomically(context, async (context) => {
+    const owner = await lockProfile(context.db, caller.id);
+    const service = await findService(context.db, id);
+    if (!service || service.state === "deleted") throw serviceNotFound();
+    if (service.ownerId !== caller.id) {
+      throw serviceStatus(service) === "active"
+        ? forbidden("not_owner", "Bu hizmeti yalnızca sahibi değiştirebilir.")
+        : serviceNotFound();
+    }
+    return change(context, service, owner);
+  });
+}
+
+async function saveService(context, caller, id, changes) {
+  await updateService(context.db, id, { ...changes, updatedAt: context.now() });
+  return readService(context, caller, id);
+}
+
+export function editService(context, caller, id, changes) {
+  return withOwnService(context, caller, id, async (context, service) => {
+    const content = validated(serviceSchema, { ...toService(service), ...changes });
+    await indexService(context.db, id, content);
+    return saveService(context, caller, id, toServiceColumns(content));
+  });
+}
+
+export function pauseService(context, caller, id) {
+  return withOwnService(context, caller, id, (context) =>
+    saveService(context, caller, id, { state: "paused" }),
+  );
+}
+
+/** Ends a pause, and brings back a service that a change of type had hidden. */
+export function resumeService(context, caller, id) {
+  return withOwnService(context, caller, id, (context, service, owner) => {
+    requireExpert(owner);
+    if (withoutCause(service.hiddenBy, "type_change") !== 0) {
+      throw breaksRule(
+        "service_moderated",
+        "Bu hizmet şikâyet veya moderatör kararıyla gizlendiği için yayına alınamaz.",
+      );
+    }
+    return saveService(context, caller, id, { state: "active", hiddenBy: 0 });
+  });
+}
+
+export function deleteService(context, caller, id) {
+  return withOwnService(context, caller, id, async ({ db }) => {
+    // The row stays to mark its id as used; what the owner wrote does not.
+    await updateService(db, id, { state: "deleted", title: "", description: "", priceNote: null });
+    await removeFromSearch(db, id);
+  });
+}

@@ -1,0 +1,29 @@
+import { PROVINCES } from "@tarim-agi/rules/places";
+
+// An area is one bit for each province. A JavaScript number holds fewer than 81, so it takes two.
+
+const LOW_BITS = 41;
+const PLATE_CODES = PROVINCES.map((_province, index) => index + 1);
+
+function flagOf(provinceId) {
+  return { column: provinceId <= LOW_BITS ? "areaLow" : "areaHigh", bit: 2 ** ((provinceId - 1) % LOW_BITS) };
+}
+
+export function areaColumns(provinceIds) {
+  const columns = { areaLow: 0, areaHigh: 0 };
+  for (const { column, bit } of [...new Set(provinceIds)].map(flagOf)) columns[column] += bit;
+  return columns;
+}
+
+export function provincesIn(row) {
+  return PLATE_CODES.filter((provinceId) => {
+    const { column, bit } = flagOf(provinceId);
+    return Math.floor(row[column] / bit) % 2 === 1;
+  });
+}
+
+/** A condition for `where`: the service's area has this province. */
+export const coversProvince = (provinceId) => (row) => {
+  const { column, bit } = flagOf(provinceId);
+  return row(row.parens(`services.${column}`, "&", bit), "!=", 0);
+};

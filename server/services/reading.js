@@ -1,0 +1,49 @@
+import { isModerator } from "@tarim-agi/rules/permissions";
+import { districtOf, provinceOf } from "@tarim-agi/rules/places";
+
+import { findListedServices } from "./listQueries.js";
+import { findPageOfServicesOf, findService } from "./queries.js";
+import { serviceStatus, toOwnService, toService } from "./records.js";
+import { notFound } from "../platform/errors.js";
+import { mapPage } from "../platform/paging.js";
+import { contactFor } from "../profiles/contact.js";
+import { joinedProfile } from "../profiles/person.js";
+import { findProfile } from "../profiles/queries.js";
+
+export const serviceNotFound = () => notFound("Bu hizmet yayında değil.");
+
+/** Where a viewer is taken to be who sent no point. One owner's services are all equally far. */
+async function assumedPoint(db, caller, { province, owner }) {
+  if (owner) return undefined;
+  const profile = caller && (await findProfile(db, caller.id));
+  return districtOf(profile?.districtId) ?? provinceOf(province);
+}
+
+export async function listServices({ db }, caller, { near, ...filters }) {
+  const point = near ?? (await assumedPoint(db, caller, filters));
+  return mapPage(await findListedServices(db, { ...filters, near: point }), toService);
+}
+
+export async function listOwnServices({ db }, caller, { page }) {
+  return mapPage(await findPageOfServicesOf(db, caller.id, page), toOwnService);
+}
+
+/** One service. Others see it only while it is active. */
+export async function readService(context, caller, id) {
+  const row = await findService(context.db, id);
+  const status = row ? serviceStatus(row) : "deleted";
+  const seesAll = caller?.id === row?.ownerId || isModerator(caller);
+  if (status === "deleted" || (status !== "active" && !seesAll)) throw serviceNotFound();
+
+  const service = seesAll ? toOwnService(row) : toService(row);
+  const contact = status === "active" ? await contactFor(context, caller, joinedProfile(row)) : {};
+  return { ...service, owner: { ...service.owner, ...contact } };
+}
+
+/** What a chat app shows for a link to a service, or nothing where a visitor would see none. */
+export async function previewService({ db }, id) {
+  const row = await findService(db, id);
+  if (!row || serviceStatus(row) !== "active") return undefined;
+  const { title, description, owner } = toService(row);
+  return { title, description: `${owner.displayName} · ${description}`, imageUrl: owner.photoUrl };
+}

@@ -1,0 +1,102 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { provinceOf } from "@tarim-agi/rules/places";
+
+import { idsOf } from "../../testing/client.js";
+import { grantBadge, nearestIds, nthPlace, sampleService } from "../../testing/experts.js";
+import { KARATAY, KUMLUCA } from "../../testing/samples.js";
+import { startWorld } from "../../testing/world.js";
+
+const KONYA = { lat: 37.87, lng: 32.49 };
+const byOwner = ({ owner }) => owner;
+
+/** 96 services: half of them within a few kilometres of Konya, the others all over the country. */
+async function fillDirectory(world) {
+  const moderator = await world.moderator();
+  const services = [];
+  for (let index = 0; index < 16; index += 1) {
+    const exact = { showExactLocation: true, lat: 37.8 + index / 97, lng: 32.6 - (index % 6) / 23 };
+    const expert = await world.expert(index % 2 ? nthPlace(index * 67) : exact);
+    if (index % 3 === 0) await grantBadge(moderator, expert);
+    for (let own = 0; own < 6; own += 1) {
+      const content = { categoryId: 101 + (own % 2), areaProvinceIds: own < 3 ? [1, 42] : [81] };
+      const title = own % 3 ? "Damla sulama projesi" : "Zeytin budaması";
+      services.push(await expert.ok.post("/services", sampleService({ ...content, title })));
+    }
+  }
+  return services;
+}
+
+test("the order agrees with an independent haversine across page borders", async (t) => {
+  const world = await startWorld(t);
+  const services = await fillDirectory(world);
+  const FILTERS = {
+    "": () => true,
+    "category=102": ({ categoryId }) => categoryId === 102,
+    "province=81": ({ areaProvinceIds }) => areaProvinceIds.includes(81),
+    "verified=true": ({ owner }) => owner.verified,
+    "verified=false": () => true,
+    "q=SULAMA": ({ title }) => title.includes("sulama"),
+    [`owner=${services[0].ownerId}`]: ({ ownerId }) => ownerId === services[0].ownerId,
+    "category=101&province=1&verified=true&q=zeytin": ({ owner, title, areaProvinceIds }) =>
+      owner.verified && title.includes("Zeytin") && areaProvinceIds.includes(1),
+  };
+
+  for (const point of [KONYA, { lat: 41.01, lng: 28.98 }, { lat: -33.87, lng: -151.21 }]) {
+    for (const [filter, matches] of Object.entries(FILTERS)) {
+      const listed = await world.visitor.all(`/services?near=${point.lat},${point.lng}&${filter}`);
+      assert.ok(listed.length > 0, filter);
+      assert.deepEqual(idsOf(listed), nearestIds(services.filter(matches), point, byOwner), filter);
+    }
+  }
+
+  await t.test("numbered pages give the same order", async () => {
+    for (const page of [2, 3, 5]) {
+      const { items } = await world.visitor.ok.get(`/services?near=37.87,32.49&page=${page}`);
+      assert.deepEqual(idsOf(items), nearestIds(services, KONYA, byOwner).slice((page - 1) * 20, page * 20));
+    }
+  });
+
+  await t.test("without a point: from the chosen province's centre, or else newest first", async () => {
+    const inArea = services.filter(FILTERS["province=81"]);
+    assert.deepEqual(
+      idsOf(await world.visitor.all("/services?province=81")),
+      nearestIds(inArea, provinceOf(81), byOwner),
+    );
+    assert.deepEqual(idsOf(await world.visitor.all("/services")), idsOf(services).reverse());
+  });
+
+  await t.test("a nearer service between two pages repeats and skips nothing", async () => {
+    const first = await world.visitor.ok.get("/services?near=37.87,32.49");
+    await (await world.expert({ showExactLocation: true, ...KONYA })).ok.post("/services", sampleService());
+    const rest = await world.visitor.all("/services?near=37.87,32.49", first.nextPage);
+    assert.deepEqual(idsOf([...first.items, ...rest]), nearestIds(services, KONYA, byOwner));
+  });
+});
+
+test("services follow their expert's place, and forget an exact point that is taken back", async (t) => {
+  const world = await startWorld(t);
+  const [mover, stayer] = [await world.expert(KUMLUCA), await world.expert(KARATAY)];
+  for (const expert of [mover, stayer]) await expert.ok.post("/services", sampleService());
+  const nearest = async () => (await world.visitor.all("/services?near=39.93,32.85"))[0].ownerId;
+
+  assert.equal(await nearest(), stayer.id);
+  await mover.ok.put("/me", { showExactLocation: true, lat: 39.9, lng: 32.8 });
+  assert.equal(await nearest(), mover.id);
+  await mover.ok.put("/me", { showExactLocation: false });
+  assert.equal(await nearest(), stayer.id);
+});
+
+test("search reads the service and the expert's current name together", async (t) => {
+  const world = await startWorld(t);
+  const expert = await world.expert({ displayName: "Işıl Çağlar" });
+  await expert.ok.post("/services", sampleService());
+  const count = async (q) =>
+    (await world.visitor.all(`/services?near=38,32&q=${encodeURIComponent(q)}`)).length;
+
+  for (const q of ["ISIL", "gubre", "çağ toprak"]) assert.equal(await count(q), 1, q);
+  for (const q of ["ışıl budama", "%", "a' OR 1"]) assert.equal(await count(q), 0, q);
+  await expert.ok.put("/me", { displayName: "Işıl Demir" });
+  assert.deepEqual([await count("çağlar"), await count("demir")], [0, 1]);
+});

@@ -1,0 +1,24 @@
+import { insertProfiles, insertRows } from "./bulkProfiles.js";
+import { KARATAY } from "./samples.js";
+
+/** Writes members who share an interest straight into the database. Answers their ids, in order. */
+export function insertInterested(db, categoryId, count) {
+  return db.transaction().execute(async (db) => {
+    const members = Array.from({ length: count }, () => ({
+      type: "member",
+      displayName: "Örnek",
+      ...KARATAY,
+    }));
+    const ids = (await insertProfiles(db, members)).map(({ id }) => id).sort();
+    await insertRows(
+      db,
+      "interests",
+      ids.map((profileId) => ({ categoryId, profileId })),
+    );
+    return ids;
+  });
+}
+
+export async function countRows(db, table) {
+  return (await db.selectFrom(table).select(db.fn.countAll().as("count")).executeTakeFirst()).count;
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+
+import { termRowsOf } from "../platform/search.js";
+import { listingColumns } from "../profiles/listing.js";
+
+const ROWS_AT_ONCE = 500;
+
+export async function insertRows(db, table, rows) {
+  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_AT_ONCE))
+      .execute();
+  }
+}
+
+/** Writes finished profiles straight into the database, without a password hash each. Answers their rows. */
+export async function insertProfiles(db, profiles) {
+  const rows = profiles.map((fields) => {
+    const id = randomUUID();
+    const profile = { id, authId: id, lat: null, lng: null, createdAt: Date.now(), ...fields };
+    return { ...profile, ...listingColumns(profile) };
+  });
+  const accountOf = ({ id }) => ({ id, login: id, passwordHash: "", recoveryHash: "", termsAcceptedAt: 0 });
+
+  await insertRows(db, "accounts", rows.map(accountOf));
+  await insertRows(db, "profiles", rows);
+  await insertRows(
+    db,
+    "searchTerms",
+    rows.flatMap(({ id, displayName, nameKey }) => termRowsOf("profile", id, displayName, nameKey)),
+  );
+  return rows;
+}

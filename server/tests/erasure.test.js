@@ -1,0 +1,120 @@
+import assert from "node:assert/strict";
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { test } from "node:test";
+
+import { leaveFootprint, MARK, PHONE, POINT } from "./support/footprint.js";
+import { startInstallation } from "../testing/command.js";
+import { dumpRecords, joinAs, until } from "../testing/hosted.js";
+
+const LOGIN = `${MARK}giris@ornek.example`;
+const NEIGHBOURS_PHONE = "5321112233";
+
+/** A real installation on disk, in which one user has left every kind of trace. */
+async function startWithFootprint(t) {
+  const installation = await startInstallation(t);
+  const server = await installation.start();
+  const [user, neighbour, moderator] = await Promise.all([
+    joinAs("farmer", server.url, LOGIN),
+    joinAs("farmer", server.url),
+    joinAs("member", server.url),
+  ]);
+  await installation.run("moderator", moderator.login);
+  await neighbour.ok.put("/me", { phone: NEIGHBOURS_PHONE, photoUrl: (await neighbour.ok.upload()).url });
+
+  const footprint = await leaveFootprint(user, { neighbour, moderator });
+  await until(async () => (await installation.withDatabase(dumpRecords)).announcements.length === 0);
+  return { installation, server, user, neighbour, moderator, ...footprint };
+}
+
+async function filesIn(folder) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => path.join(parentPath, name));
+}
+
+/** The tables and files that hold any of the traces. On SQLite the files include the database and its log. */
+async function placesHolding(installation, traces) {
+  const holds = (content) => traces.some((trace) => content.includes(trace));
+  const tables = Object.entries(await installation.withDatabase(dumpRecords));
+  const places = tables.filter(([, rows]) => rows.some(holds)).map(([name]) => name);
+  for (const file of await filesIn(installation.env.DATA_DIR))
+    if (holds(await readFile(file))) places.push(path.basename(file));
+  return places;
+}
+
+test("a user can take all their data along, and erasure then leaves none of it", async (t) => {
+  const stage = await startWithFootprint(t);
+  const { installation, server, user, neighbour, moderator, photos } = stage;
+  const traces = [MARK, PHONE, String(POINT.lat), ...photos];
+
+  await t.test("the export has what the user wrote, and nobody else's private data", async () => {
+    const exported = await user.ok.get("/me/export");
+    const json = JSON.stringify(exported);
+    // prettier-ignore
+    const written = [
+      "giris", "ad", "tanitim", "site", "meslek", "acik", "satilan", "gizlenen", "taslak", "hizmet", "ucret",
+      "unvan", "not", "soru", "yanitsiz", "yanit", "tesekkur", "neden", "aciklama", "gerekce", "ret",
+    ];
+    assert.deepEqual(
+      written.filter((word) => !new RegExp(`${MARK}${word}\\b`).test(json)),
+      [],
+    );
+    assert.deepEqual([exported.profile.district, exported.profile.lat], ["Karatay", POINT.lat]);
+    assert.deepEqual(
+      photos.filter((url) => !exported.files.some((file) => file.url === server.url + url)),
+      [],
+    );
+
+    const secrets = [NEIGHBOURS_PHONE, neighbour.login, `${MARK}sikayet`, "argon2", "Hash"];
+    assert.deepEqual(
+      secrets.filter((secret) => json.includes(secret)),
+      [],
+    );
+  });
+
+  const before = await placesHolding(installation, traces);
+  for (const table of ["accounts", "searchTerms", "reports", "moderationLog", "notices", "drafts", "replies"])
+    assert.ok(before.includes(table), `the search would not find a trace in ${table}`);
+
+  await user.ok.post("/me/deletion-request", { early: true });
+  await moderator.ok.post(`/moderation/deletion-requests/${user.id}/complete`);
+
+  await t.test("no table, file or log line holds a trace", async () => {
+    assert.deepEqual(await placesHolding(installation, traces), []);
+    assert.deepEqual(
+      traces.filter((trace) => server.output.includes(trace)),
+      [],
+    );
+
+    // An emptied notice keeps the random id of its target until it is pruned. Nothing else may.
+    const tables = Object.entries(await installation.withDatabase(dumpRecords));
+    assert.deepEqual(
+      tables
+        .filter(([, rows]) => rows.join().includes(user.id))
+        .map(([name]) => name)
+        .filter((name) => name !== "notices"),
+      [],
+    );
+  });
+
+  await t.test("only the neighbour's pictures are left", async () => {
+    const { photoUrl } = await neighbour.ok.get("/me");
+    const pictures = (await filesIn(installation.env.DATA_DIR)).filter((file) => file.endsWith(".jpg"));
+    const owners = pictures.map((file) => path.basename(file).split(".")[0]);
+    assert.deepEqual(owners, Array(2).fill(path.basename(photoUrl, ".jpg")));
+    for (const url of photos) assert.equal((await neighbour.get(url)).status, 404);
+  });
+
+  await t.test("others' posts remain, beside empty placeholders", async () => {
+    const threadOf = async ({ id }) =>
+      (await neighbour.all(`/replies?topic=${id}`)).map(({ body, erased }) => [body, erased]);
+    assert.deepEqual(await threadOf(stage.answered), [
+      [stage.answer.body, false],
+      ["", true],
+    ]);
+    assert.deepEqual(await threadOf(stage.theirs), [["", true]]);
+    assert.equal((await neighbour.ok.get(`/topics/${stage.answered.id}`)).author, null);
+    assert.equal((await moderator.get(`/topics/${stage.unanswered.id}`)).status, 404);
+    for (const list of ["reports", "hidings", "log"]) await moderator.all(`/moderation/${list}`);
+  });
+});

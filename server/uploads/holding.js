@@ -1,0 +1,41 @@
+import { uploadAt, addressOf } from "./addresses.js";
+import { deleteUses, insertUses, markUnusedIfFree, markUsed } from "./queries.js";
+import { invalid } from "../platform/errors.js";
+
+// A holder is whatever refers to uploads: an ad, a profile, a draft, a report. An upload that
+// nothing holds is swept away after a week. Call these within the holder's transaction.
+
+export async function releaseUploads({ db, now }, holderId) {
+  const released = await deleteUses(db, holderId);
+  if (released.length > 0) await markUnusedIfFree(db, released, now());
+}
+
+/** Holds those of `urls` that are the owner's uploads, and no others. Answers the URLs left out. */
+export async function holdUploads(context, { holderId, ownerId, urls, purpose = "photo" }) {
+  await releaseUploads(context, holderId);
+
+  const named = urls.map(uploadAt).filter((upload) => upload?.purpose === purpose);
+  const found =
+    named.length > 0
+      ? await markUsed(
+          context.db,
+          { ownerId, purpose },
+          named.map(({ id }) => id),
+        )
+      : [];
+  if (found.length > 0)
+    await insertUses(
+      context.db,
+      holderId,
+      found.map(({ id }) => id),
+    );
+
+  const held = found.map(addressOf);
+  return urls.filter((url) => !held.includes(url));
+}
+
+/** Holds all of `urls`, or refuses `field`: a post takes only its author's own uploads. */
+export async function attachUploads(context, { field, ...holding }) {
+  const missing = await holdUploads(context, holding);
+  if (missing.length > 0) throw invalid({ [field]: "Bir fotoğraf bulunamadı. Kaldırıp yeniden yükleyin." });
+}

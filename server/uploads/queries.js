@@ -1,0 +1,90 @@
+export async function insertUpload(db, upload) {
+  await db.insertInto("uploads").values(upload).execute();
+}
+
+export function findUpload(db, id) {
+  return db.selectFrom("uploads").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export function findUploadsOf(db, ownerId) {
+  return db.selectFrom("uploads").selectAll().where("ownerId", "=", ownerId).execute();
+}
+
+/** Marks an owner's uploads as in use, which locks them against the sweep. Answers those that exist. */
+export function markUsed(db, { ownerId, purpose }, ids) {
+  return db
+    .updateTable("uploads")
+    .set({ unusedSince: null })
+    .where("ownerId", "=", ownerId)
+    .where("purpose", "=", purpose)
+    .where("id", "in", ids)
+    .returningAll()
+    .execute();
+}
+
+export async function markUnusedIfFree(db, ids, now) {
+  await db
+    .updateTable("uploads")
+    .set({ unusedSince: now })
+    .where("id", "in", ids)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom("uploadUses").select("holderId").whereRef("uploadId", "=", "uploads.id"))),
+    )
+    .execute();
+}
+
+export async function insertUses(db, holderId, uploadIds) {
+  await db
+    .insertInto("uploadUses")
+    .values(uploadIds.map((uploadId) => ({ holderId, uploadId })))
+    .execute();
+}
+
+/** Answers the ids of the uploads that the holder let go. */
+export async function deleteUses(db, holderId) {
+  const deleted = await db
+    .deleteFrom("uploadUses")
+    .where("holderId", "=", holderId)
+    .returning("uploadId")
+    .execute();
+  return deleted.map(({ uploadId }) => uploadId);
+}
+
+/** Deletes up to `limit` uploads that nothing has used since `moment`, and answers them. */
+export function deleteUnusedSince(db, moment, limit) {
+  const oldest = db.selectFrom("uploads").select("id").where("unusedSince", "<=", moment).limit(limit);
+  return db
+    .deleteFrom("uploads")
+    .where("id", "in", oldest)
+    .where("unusedSince", "<=", moment)
+    .returningAll()
+    .execute();
+}
+
+export async function countUsedUploads(db, ownerId) {
+  const { count } = await db
+    .selectFrom("uploads")
+    .select(db.fn.countAll().as("count"))
+    .where("ownerId", "=", ownerId)
+    .where("unusedSince", "is", null)
+    .executeTakeFirst();
+  return count;
+}
+
+/** Up to `limit` of an owner's unused uploads, past the `kept` that were used or made last. */
+export async function findSurplusIds(db, ownerId, { kept, limit }) {
+  const surplus = await db
+    .selectFrom("uploads")
+    .select("id")
+    .where("ownerId", "=", ownerId)
+    .where("unusedSince", "is not", null)
+    .orderBy("unusedSince", "desc")
+    .limit(limit)
+    .offset(kept)
+    .execute();
+  return surplus.map(({ id }) => id);
+}
+
+export async function deleteUsesOf(db, uploadId) {
+  await db.deleteFrom("uploadUses").where("uploadId", "=", uploadId).execute();
+}

@@ -1,0 +1,56 @@
+import multipart from "@fastify/multipart";
+import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
+import { idParams } from "@tarim-agi/rules/schemas/query";
+import { object, string } from "@tarim-agi/rules/schemas/yup";
+import { HOUR } from "@tarim-agi/rules/time";
+
+import { documentFileFor, storeUpload } from "./actions.js";
+import { createIntake } from "./intake.js";
+import { notFound } from "../platform/errors.js";
+import { record, text } from "../platform/http/shapes.js";
+import { CACHE_FOR_GOOD } from "../platform/http/webApp.js";
+
+const PUBLIC_FILE = /^[0-9a-f-]{36}(\.thumb)?\.jpg$/;
+
+// Enough to fill all of a farmer's ads with photos in one sitting.
+const UPLOADS = { max: 500, timeWindow: HOUR };
+
+export default async function uploadRoutes(app) {
+  const { context } = app;
+  const take = createIntake(context);
+  const sendStored = (reply, name) => reply.sendFile(context.files.relativePath(name), context.files.root);
+
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 5, fieldSize: 1024 },
+  });
+
+  app.post("/uploads", {
+    // Profile Setup uploads a photo before the profile is finished.
+    config: { access: "unsuspended", rateLimit: UPLOADS },
+    schema: {
+      summary: "Upload a photo, or a verification document, as the multipart field `file`",
+      querystring: object({ purpose: string().oneOf(["photo", "document"]) }),
+      response: { 201: record({ url: text, thumbUrl: text }) },
+    },
+    async handler(request, reply) {
+      const store = (bytes) => storeUpload(context, request.caller.id, bytes, request.query.purpose);
+      return reply.code(201).send(await take(request, store));
+    },
+  });
+
+  app.get("/uploads/:name", {
+    config: { access: "open", rateLimit: false },
+    handler({ params: { name } }, reply) {
+      if (!PUBLIC_FILE.test(name)) throw notFound();
+      return sendStored(reply.header("cache-control", CACHE_FOR_GOOD), name);
+    },
+  });
+
+  app.get("/documents/:id.jpg", {
+    config: { access: "account" },
+    schema: { summary: "A verification document, for its owner and moderators", params: idParams },
+    handler: async ({ caller, params }, reply) =>
+      sendStored(reply, await documentFileFor(context, caller, params.id)),
+  });
+}

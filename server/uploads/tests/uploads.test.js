@@ -1,0 +1,162 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { readdirSync } from "node:fs";
+import { test } from "node:test";
+
+import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
+import { DAY } from "@tarim-agi/rules/time";
+import sharp from "sharp";
+
+import { insertRows } from "../../testing/bulkProfiles.js";
+import { applyForBadge } from "../../testing/experts.js";
+import { publishWithPhoto } from "../../testing/hosted.js";
+import { sampleAd, samplePhoto } from "../../testing/samples.js";
+import { startWorld } from "../../testing/world.js";
+import { cancelOwnRequest } from "../../verification/actions.js";
+
+const blank = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
+
+test("a sideways camera photo is stored upright, small and without metadata", async (t) => {
+  const world = await startWorld(t);
+  const photo = await blank(4000, 3000, "red")
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "37/1 52/1 0/1" } })
+    .jpeg()
+    .toBuffer();
+  const { url, thumbUrl } = await (await world.farmer()).ok.upload(photo);
+
+  const stored = await world.visitor.get(url);
+  const { format, width, height, exif, orientation } = await sharp(stored.body).metadata();
+  assert.deepEqual([format, width, height, exif, orientation], ["jpeg", 1200, 1600, undefined, undefined]);
+  assert.match(stored.headers.get("cache-control"), /immutable/);
+  assert.equal((await sharp(await world.visitor.ok.get(thumbUrl)).metadata()).height, PHOTO_LIMITS.thumbSide);
+});
+
+test("transparent PNG and WebP become JPEG on white", async (t) => {
+  const farmer = await (await startWorld(t)).farmer();
+  for (const format of ["png", "webp"]) {
+    const { url } = await farmer.ok.upload(await blank(40, 40, "#00000000").toFormat(format).toBuffer());
+    const stored = sharp(await farmer.ok.get(url));
+    assert.equal((await stored.metadata()).format, "jpeg");
+    assert.deepEqual([...(await stored.raw().toBuffer()).subarray(0, 3)], [255, 255, 255]);
+  }
+});
+
+test("what is no photo, or too large, is refused with its cause", async (t) => {
+  const farmer = await (await startWorld(t)).farmer();
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  for (const bytes of [
+    Buffer.from("düz metin"),
+    Buffer.from(svg),
+    Buffer.alloc(0),
+    (await samplePhoto()).subarray(0, 200),
+  ]) {
+    assert.match((await farmer.upload(bytes)).body.fields.file, /açılamadı/);
+  }
+  assert.match((await farmer.post("/uploads", {})).body.fields.file, /alınamadı/);
+
+  const heavy = await farmer.upload(Buffer.alloc(PHOTO_LIMITS.bytes + 1));
+  const wide = await farmer.upload(await blank(9000, 8000, "white").png().toBuffer());
+  assert.deepEqual([heavy.status, wide.status], [413, 413]);
+  assert.match(heavy.body.message + wide.body.message, /15 MB.*64 megapiksel/);
+});
+
+test("a post takes only its author's own photos, and never a document", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, other] = [await world.farmer(), await world.farmer()];
+  const document = (await farmer.ok.upload(undefined, "document")).url;
+  const asPhoto = document.replace("documents", "uploads");
+
+  for (const url of [(await other.ok.upload()).url, document, asPhoto, "https://baska.example/a.jpg"]) {
+    assert.match(
+      (await farmer.post("/ads", sampleAd({ photos: [url] }))).body.fields.photos,
+      /bulunamadı/,
+      url,
+    );
+    assert.equal((await farmer.put("/me", { photoUrl: url })).status, 422);
+  }
+  for (const url of [asPhoto, asPhoto.replace(".jpg", ".document.jpg")])
+    assert.equal((await farmer.get(url)).status, 404);
+});
+
+test("a photo is swept away a week after its last use", async (t) => {
+  const world = await startWorld(t);
+  const farmer = await world.farmer();
+  const [kept, dropped, unused] = [
+    await farmer.ok.upload(),
+    await farmer.ok.upload(),
+    await farmer.ok.upload(),
+  ];
+  const ad = await farmer.ok.post("/ads", sampleAd({ photos: [kept.url, dropped.url] }));
+  async function statusesAfter(days) {
+    world.travel(days * DAY);
+    await world.runJob("sweep-uploads");
+    return Promise.all(
+      [kept, dropped, unused].map(async ({ thumbUrl }) => (await world.visitor.get(thumbUrl)).status),
+    );
+  }
+
+  assert.deepEqual(await statusesAfter(6), [200, 200, 200]);
+  await farmer.ok.put(`/ads/${ad.id}`, { photos: [kept.url] });
+  assert.deepEqual(await statusesAfter(2), [200, 200, 404]);
+  assert.deepEqual(await statusesAfter(6), [200, 404, 404]);
+});
+
+/** Records of uploads without files, since rendering this many would take minutes. */
+const insertUploads = ({ context }, owner, count, unusedSince) =>
+  insertRows(
+    context.db,
+    "uploads",
+    Array.from({ length: count }, () => ({
+      id: randomUUID(),
+      ownerId: owner.id,
+      purpose: "photo",
+      unusedSince,
+    })),
+  );
+
+test("an account that uses its share of photos uploads again once it lets one go", async (t) => {
+  const world = await startWorld(t);
+  const farmer = await world.farmer();
+  await insertUploads(world, farmer, PHOTO_LIMITS.usedPerAccount - 1, null);
+  const ad = await publishWithPhoto(farmer);
+
+  assert.equal((await farmer.upload()).body.code, "photo_limit");
+  await (await world.farmer()).ok.upload();
+  await farmer.ok.delete(`/ads/${ad.id}`);
+  await farmer.ok.upload();
+});
+
+test("unused photos beyond an account's share go at once, the oldest first", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, other] = [await world.farmer(), await world.farmer()];
+  const [used] = (await publishWithPhoto(farmer)).photos;
+  const [foreign, oldest, second] = [
+    await other.ok.upload(),
+    await farmer.ok.upload(),
+    await farmer.ok.upload(),
+  ];
+  await insertUploads(world, farmer, PHOTO_LIMITS.unusedPerAccount - 2, world.context.now());
+  const newest = await farmer.ok.upload();
+
+  const urls = [used, foreign.url, oldest.url, oldest.thumbUrl, second.url, newest.url];
+  const statuses = await Promise.all(urls.map(async (url) => (await world.visitor.get(url)).status));
+  assert.deepEqual(statuses, [200, 200, 404, 404, 200, 200]);
+});
+
+test("a document whose erasure was cut short goes with the next sweep", async (t) => {
+  const world = await startWorld(t);
+  const expert = await world.expert();
+  const { id, documentUrl } = await applyForBadge(expert);
+  const { files } = world.context;
+  const failing = {
+    ...world.context,
+    files: { ...files, remove: () => Promise.reject(new Error("cut short")) },
+  };
+  const stored = () => readdirSync(files.root, { recursive: true }).filter((name) => name.endsWith(".jpg"));
+
+  await assert.rejects(cancelOwnRequest(failing, expert, id), /cut short/);
+  assert.equal(stored().length, 1);
+  await world.runJob("sweep-uploads");
+  assert.deepEqual([stored(), (await expert.get(documentUrl)).status], [[], 404]);
+});

@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+
+import {
+  findPageOfRequestsOf,
+  findPendingRequestOf,
+  findRequest,
+  insertRequest,
+  updateRequest,
+} from "./queries.js";
+import { toRequest } from "./records.js";
+import { isResent } from "../platform/chosenIds.js";
+import { atomically } from "../platform/context.js";
+import { breaksRule, forbidden, invalid, notFound } from "../platform/errors.js";
+import { mapPage } from "../platform/paging.js";
+import { lockAuthor } from "../profiles/posting.js";
+import { lockProfile, updateProfile } from "../profiles/queries.js";
+import { uploadAt } from "../uploads/addresses.js";
+import { holdUploads } from "../uploads/holding.js";
+import { eraseUpload } from "../uploads/removal.js";
+
+export const requestNotFound = () => notFound("Başvuru bulunamadı.");
+export const alreadyDecided = () => breaksRule("already_decided", "Bu başvuru artık beklemede değil.");
+
+function requireApplicant(profile) {
+  if (!canOfferServices(profile))
+    throw forbidden("experts_only", "Doğrulamaya yalnızca uzmanlar başvurabilir.");
+  if (profile.verification === "pending") throw breaksRule("request_pending", "Başvurunuz inceleniyor.");
+  if (profile.verification === "verified")
+    throw breaksRule("already_verified", "Profiliniz zaten doğrulanmış.");
+}
+
+async function holdDocument(context, { id, profileId, documentUrl }) {
+  const missing = await holdUploads(context, {
+    holderId: id,
+    ownerId: profileId,
+    urls: [documentUrl],
+    purpose: "document",
+  });
+  if (missing.length > 0) throw invalid({ documentUrl: "Belge bulunamadı. Fotoğrafını yeniden yükleyin." });
+}
+
+/** Files a request. Sent again under the same id, it answers the first one and `isNew` is false. */
+export function requestVerification(context, caller, { id = randomUUID(), ...content }) {
+  return atomically(context, async (context) => {
+    const { db } = context;
+    const applicant = await lockAuthor(db, caller.id);
+    const isNew = !(await isResent(db, "verificationRequests", id, applicant.id));
+    if (isNew) {
+      requireApplicant(applicant);
+      const request = {
+        id,
+        profileId: applicant.id,
+        status: "pending",
+        createdAt: context.now(),
+        ...content,
+      };
+      await holdDocument(context, request);
+      await insertRequest(db, request);
+      await updateProfile(db, applicant.id, { verification: "pending" });
+    }
+    return { record: toRequest(await findRequest(db, id)), isNew };
+  });
+}
+
+/**
+ * Ends a pending request with an `outcome`, brings the `profile` changes that go with it, and
+ * erases the document. Call it under the applicant's lock.
+ */
+export async function closeRequest(context, request, { outcome, profile }) {
+  await eraseUpload(context, uploadAt(request.documentUrl).id);
+  await updateProfile(context.db, request.profileId, profile);
+  return toRequest(await updateRequest(context.db, request.id, { ...outcome, documentUrl: null }));
+}
+
+const cancel = (context, request) =>
+  closeRequest(context, request, { outcome: { status: "cancelled" }, profile: { verification: "none" } });
+
+/** Cancels a profile's pending request, if it has one. */
+export function cancelPendingRequest(context, profileId) {
+  return atomically(context, async (context) => {
+    await lockProfile(context.db, profileId);
+    const request = await findPendingRequestOf(context.db, profileId);
+    if (request) await cancel(context, request);
+  });
+}
+
+export function cancelOwnRequest(context, caller, id) {
+  return atomically(context, async (context) => {
+    await lockProfile(context.db, caller.id);
+    const request = await findRequest(context.db, id);
+    if (request?.profileId !== caller.id) throw requestNotFound();
+    if (request.status === "pending") await cancel(context, request);
+    else if (request.status !== "cancelled") throw alreadyDecided();
+  });
+}
+
+export async function listOwnRequests({ db }, caller, { page }) {
+  return mapPage(await findPageOfRequestsOf(db, caller.id, page), toRequest);
+}

@@ -1,0 +1,10 @@
+import { toIso } from "../platform/http/shapes.js";
+
+export function toRequest({ createdAt, reviewedAt, revokedAt, ...request }) {
+  return {
+    ...request,
+    createdAt: toIso(createdAt),
+    reviewedAt: toIso(reviewedAt),
+    revokedAt: toIso(revokedAt),
+  };
+}

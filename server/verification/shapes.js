@@ -1,0 +1,14 @@
+import { orNull, record, text, time } from "../platform/http/shapes.js";
+
+export const requestShape = record({
+  id: text,
+  profileId: text,
+  profession: text,
+  documentUrl: orNull(text),
+  note: orNull(text),
+  status: text,
+  reason: orNull(text),
+  createdAt: time,
+  reviewedAt: orNull(time),
+  revokedAt: orNull(time),
+});
