@@ -1,0 +1,36 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { useEffect } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { cachePersistence, queryClient } from "./api/cache";
+import { watchForCrashes } from "./device/crashReports";
+import { hideSplash } from "./device/splash";
+import { useColorSchemeChoice } from "./hooks/useColorSchemeChoice";
+import { useStartUp } from "./hooks/useStartUp";
+import RootStack from "./navigation/RootStack";
+import { useAppFonts } from "./theme/fonts";
+import { ThemeProvider } from "./theme/ThemeProvider";
+
+watchForCrashes();
+
+function Screens() {
+  useEffect(() => void hideSplash(), []);
+  return <RootStack />;
+}
+
+export default function App() {
+  const hasFonts = useAppFonts();
+  const hasStarted = useStartUp();
+  const scheme = useColorSchemeChoice();
+  if (!hasFonts || !hasStarted) return null;
+
+  return (
+    <SafeAreaProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={cachePersistence}>
+        <ThemeProvider scheme={scheme}>
+          <Screens />
+        </ThemeProvider>
+      </PersistQueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import { api, createOnce, path } from "./client";
+
+export const adsApi = {
+  list: (query) => api.get("/ads", query),
+  summarise: (query) => api.get("/ads/summary", query),
+  read: (id) => api.get(path`/ads/${id}`),
+  publish: (ad) => createOnce("/ads", ad),
+  change: ({ id, ...changes }) => api.put(path`/ads/${id}`, changes),
+  markSold: (id) => api.post(path`/ads/${id}/sold`),
+  renew: (id) => api.post(path`/ads/${id}/renew`),
+  remove: (id) => api.delete(path`/ads/${id}`),
+
+  listOwn: (query) => api.get("/me/ads", query),
+  summariseOwn: () => api.get("/me/ads/summary"),
+  renewAll: () => api.post("/me/ads/renew"),
+
+  listFavourites: (query) => api.get("/me/favourites", query),
+  setFavourite: ({ id, isFavourite }) => api[isFavourite ? "put" : "delete"](path`/me/favourites/${id}`),
+};

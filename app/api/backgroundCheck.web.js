@@ -1,0 +1,1 @@
+// A browser runs nothing for a closed page.

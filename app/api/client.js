@@ -1,0 +1,90 @@
+import axios from "axios";
+
+import { SERVER_URL } from "../device/serverAddress";
+import { tokenStore } from "../device/tokenStore";
+import { useConnection } from "../stores/connection";
+import { useSession } from "../stores/session";
+import { COMMON } from "../text/common";
+
+export const TIMEOUT_MS = 15_000;
+
+/** A failed call. `message` is Turkish and fit to show; `status` is missing if no answer came. */
+class ApiError extends Error {
+  constructor({ code, message, fields, status }) {
+    super(message);
+    Object.assign(this, { code, fields, status });
+  }
+}
+
+export const offlineError = () => new ApiError({ code: "offline", message: COMMON.offline.cannotWrite });
+const timeoutError = () => new ApiError({ code: "timeout", message: COMMON.failure.timeout });
+
+export const http = axios.create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS });
+
+http.interceptors.request.use((config) => {
+  const { token } = useSession.getState();
+  if (token) config.headers.Authorization ??= `Bearer ${token}`;
+  return config;
+});
+
+async function noteExpiry({ headers }) {
+  const { token } = useSession.getState();
+  // A late answer to an earlier sign-in says nothing about this one.
+  if (headers.Authorization !== `Bearer ${token}`) return;
+  useSession.setState({ token: null });
+  // Another tab may have signed in again since.
+  if ((await tokenStore.read()) === token) await tokenStore.erase();
+}
+
+function toApiError({ code, config, response }) {
+  // Only a stalled upload is ever cancelled.
+  if (["ECONNABORTED", "ETIMEDOUT", "ERR_CANCELED"].includes(code)) return timeoutError();
+
+  // An answer without our shape is a proxy's.
+  const refusal = response?.data?.code ? response.data : null;
+  if (!response || (!refusal && response.status >= 502)) {
+    useConnection.setState({ reachesServer: false });
+    return offlineError();
+  }
+  if (refusal?.code === "not_signed_in") noteExpiry(config);
+  return new ApiError({ message: COMMON.failure.unknown, ...refusal, status: response.status });
+}
+
+http.interceptors.response.use(
+  (response) => {
+    useConnection.setState({ reachesServer: true });
+    return response;
+  },
+  (error) => Promise.reject(toApiError(error)),
+);
+
+const bodyOf = ({ data }) => data;
+
+/** Calls that answer the body. */
+export const api = {
+  get: (path, params) => http.get(path, { params }).then(bodyOf),
+  post: (path, body = {}) => http.post(path, body).then(bodyOf),
+  put: (path, body = {}) => http.put(path, body).then(bodyOf),
+  delete: (path) => http.delete(path).then(bodyOf),
+};
+
+/** A path with its values escaped: an id may come straight from the address bar. */
+export const path = (parts, ...values) => String.raw({ raw: parts }, ...values.map(encodeURIComponent));
+
+async function createOrUpdate(collection, id, content) {
+  const { status, data } = await http.post(collection, { id, ...content });
+  return status === 201 ? data : api.put(collection + path`/${id}`, content);
+}
+
+/** Another uuid, and the same one on every try. */
+const idAfter = (id) => ((parseInt(id[0], 16) + 1) % 16).toString(16) + id.slice(1);
+
+/**
+ * Creates a record under its draft's id. If an earlier try got through after all, what was typed
+ * since is saved onto that record; if that one has been deleted since, a new one is made.
+ */
+export const createOnce = (collection, { id, ...content }) =>
+  createOrUpdate(collection, id, content).catch((error) => {
+    if (error.status !== 404) throw error;
+    return createOrUpdate(collection, idAfter(id), content);
+  });

@@ -1,0 +1,45 @@
+import { api, http, path } from "./client";
+
+const list = (name) => (query) => api.get(`/moderation/${name}`, query);
+
+// A deletion request is known by its account, and lists tell their items apart by `id`.
+const withIds = (page) => ({ ...page, items: page.items.map((item) => ({ ...item, id: item.profileId })) });
+
+export const MODERATION_LISTS = {
+  verificationRequests: list("verification-requests"),
+  reports: list("reports"),
+  deletionRequests: (query) => list("deletion-requests")(query).then(withIds),
+  hidings: list("hidings"),
+  suspensions: list("suspensions"),
+  verifiedProfiles: list("verified-profiles"),
+  log: list("log"),
+};
+
+/** Each takes what it decides on and, where the owner is told why, `{ reason }`. */
+export const DECISION_CALLS = {
+  approve: ({ id }) => api.post(path`/moderation/verification-requests/${id}/approve`),
+  reject: ({ id }, why) => api.post(path`/moderation/verification-requests/${id}/reject`, why),
+  revoke: ({ id }, why) => api.post(path`/moderation/profiles/${id}/revoke-verification`, why),
+  uphold: ({ id }, why) => api.post(path`/moderation/reports/${id}/hide`, why),
+  dismiss: ({ id }) => api.post(path`/moderation/reports/${id}/dismiss`),
+  hide: (target, why) => api.post("/moderation/hidings", { ...target, ...why }),
+  undo: ({ id }) => api.post(path`/moderation/hidings/${id}/undo`),
+  suspend: ({ id }, why) => api.post(path`/moderation/profiles/${id}/suspend`, why),
+  lift: ({ id }) => api.post(path`/moderation/profiles/${id}/lift-suspension`),
+  erase: ({ id }) => api.post(path`/moderation/deletion-requests/${id}/complete`),
+};
+
+const toDataUri = (blob) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+
+export const moderationApi = {
+  summarise: () => api.get("/moderation/summary"),
+  readVerificationRequest: (id) => api.get(path`/moderation/verification-requests/${id}`),
+  /** A document needs the bearer token. As a data URI it is only ever in memory, on every platform. */
+  readDocument: (url) => http.get(url, { responseType: "blob" }).then(({ data }) => toDataUri(data)),
+};

@@ -1,0 +1,12 @@
+import { api, createOnce, path } from "./client";
+
+export const servicesApi = {
+  list: (query) => api.get("/services", query),
+  listOwn: (query) => api.get("/me/services", query),
+  read: (id) => api.get(path`/services/${id}`),
+  publish: (service) => createOnce("/services", service),
+  change: ({ id, ...changes }) => api.put(path`/services/${id}`, changes),
+  pause: (id) => api.post(path`/services/${id}/pause`),
+  resume: (id) => api.post(path`/services/${id}/resume`),
+  remove: (id) => api.delete(path`/services/${id}`),
+};

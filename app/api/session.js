@@ -1,0 +1,69 @@
+import { accountApi } from "./account";
+import { queryClient, wipeCache } from "./cache";
+import { http } from "./client";
+import { watchOtherTabs } from "../device/otherTabs";
+import { forgetPhotosExcept } from "../device/photoFiles";
+import { forgetSavedFiles } from "../device/savedFile";
+import { tokenStore } from "../device/tokenStore";
+import { loadDrafts, wipeDrafts } from "../stores/drafts";
+import { usePreferences } from "../stores/preferences";
+import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from "../stores/session";
+
+export async function restoreSession() {
+  await useSession.persist.rehydrate();
+  // iOS keeps a token through a reinstall; the profile beside it does not survive one.
+  if (useSession.getState().profile) useSession.setState({ token: await tokenStore.read() });
+}
+
+/** Follows a sign-in or sign-out in another tab, or this one would put the old account back on the device. */
+export const followOtherTabs = () =>
+  watchOtherTabs(SESSION_KEY, async () => {
+    const [profile, token] = await Promise.all([readKeptProfile(), tokenStore.read()]);
+    if (profile?.id === useSession.getState().profile?.id) return;
+    useSession.setState(profile ? { ...NO_SESSION, token, profile } : NO_SESSION);
+    await Promise.all([loadDrafts(), wipeCache()]);
+  });
+
+/** Takes the server's copy of the own profile, and with it the account's theme. */
+export function adoptProfile(profile) {
+  if (useSession.getState().profile?.id !== profile.id) return;
+  useSession.setState({ profile });
+  if (!usePreferences.getState().isThemeUnsent) usePreferences.setState({ theme: profile.theme });
+}
+
+/** Sends a theme that was chosen as a visitor or offline, and reads what other devices changed. */
+export async function refreshProfile() {
+  if (isLeaving()) return adoptProfile(await accountApi.read());
+  const { theme, isThemeUnsent } = usePreferences.getState();
+  const profile = await (isThemeUnsent ? accountApi.change({ theme }) : accountApi.read());
+  if (usePreferences.getState().theme === theme) usePreferences.setState({ isThemeUnsent: false });
+  return adoptProfile(profile);
+}
+
+export async function beginSession({ token, profile, recoveryCode = null }) {
+  const before = useSession.getState().profile;
+  // On a full device the sign-in still lasts until the app closes.
+  await tokenStore.write(token).catch(() => {});
+  useSession.setState({ token, profile, recoveryCode });
+  usePreferences.setState({ hasBeenWelcomed: true });
+  adoptProfile(profile);
+  if (before && before.id !== profile.id) await wipeCache();
+  else queryClient.invalidateQueries();
+}
+
+/** Goes on as a visitor after an expired sign-in. Drafts wait for their owner to come back. */
+export async function abandonSession() {
+  useSession.setState(NO_SESSION);
+  await wipeCache();
+}
+
+/** Wipes the device first, so that signing out works offline too. */
+export async function endSession() {
+  const { token } = useSession.getState();
+  useSession.setState(NO_SESSION);
+  await Promise.allSettled([tokenStore.erase(), wipeDrafts(), forgetPhotosExcept([]), forgetSavedFiles()]);
+  // Last: by now the account's screens have gone, and do not fetch their pages into the empty cache.
+  await wipeCache();
+  if (token)
+    http.post("/auth/sign-out", {}, { headers: { Authorization: `Bearer ${token}` } }).catch(() => {});
+}

@@ -1,0 +1,3 @@
+import { api } from "./client";
+
+export const siteApi = { read: () => api.get("/site") };

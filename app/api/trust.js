@@ -1,0 +1,13 @@
+import { api, path } from "./client";
+
+export const trustApi = {
+  report: (report) => api.post("/reports", report),
+
+  listBlocked: (query) => api.get("/me/blocks", query),
+  block: (id) => api.put(path`/me/blocks/${id}`),
+  unblock: (id) => api.delete(path`/me/blocks/${id}`),
+
+  exportData: () => api.get("/me/export"),
+  requestDeletion: (choice) => api.post("/me/deletion-request", choice),
+  cancelDeletion: () => api.delete("/me/deletion-request"),
+};

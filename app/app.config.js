@@ -1,0 +1,59 @@
+const { version } = require("../package.json");
+const { appId, buildNumber, googleServices, reportsCrashes } = require("./plugins/hostSettings");
+
+const GREEN = "#047857";
+
+module.exports = {
+  name: "Tarım Ağı",
+  slug: "tarim-agi",
+  scheme: "tarimagi",
+  version,
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    googleServicesFile: googleServices.ios,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: "tr" },
+  },
+  android: {
+    package: appId,
+    versionCode: Number(buildNumber),
+    googleServicesFile: googleServices.android,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/leaf.png", backgroundColor: GREEN },
+  },
+  web: { lang: "tr", output: "single" },
+  plugins: [
+    "./plugins/withLeastAccess",
+    "./plugins/withWebLinks",
+    ...(reportsCrashes ? ["./plugins/withCrashlytics"] : []),
+    "@rnmapbox/maps",
+    "expo-background-task",
+    ["expo-dev-client", { addGeneratedScheme: false }],
+    ["expo-notifications", { icon: "./assets/leaf.png", color: GREEN }],
+    ["expo-splash-screen", { image: "./assets/leaf.png", imageWidth: 200, backgroundColor: GREEN }],
+    ["expo-localization", { supportedLocales: ["tr"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "İlanınız, profiliniz veya belgeniz için fotoğraf çekmek üzere kamera kullanılır.",
+        photosPermission: "Yalnızca seçtiğiniz fotoğraflar yüklenir.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Size en yakın ilanları ve uzmanları göstermek için konumunuz kullanılır.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};

@@ -1,0 +1,95 @@
+import { categoriesOfKind } from "@tarim-agi/rules/categories";
+import { PROFILE_LIMITS } from "@tarim-agi/rules/limits";
+import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
+import { View } from "react-native";
+
+import AvatarField from "./AvatarField";
+import { ACCOUNT } from "../../text/account";
+import { TYPE_NAMES } from "../../text/people";
+import PlaceFields from "../places/PlaceFields";
+import ActionRow from "../ui/ActionRow";
+import ChipsField from "../ui/ChipsField";
+import Field from "../ui/Field";
+import TextField from "../ui/TextField";
+
+const TEXT = ACCOUNT.form;
+const TYPE_ICONS = { member: "person-outline", farmer: "leaf-outline", expert: "ribbon-outline" };
+
+function TypeField({ value, onChange, error, pointedOut }) {
+  return (
+    <Field label={TEXT.type} error={error} pointedOut={pointedOut}>
+      <View role="radiogroup" aria-label={TEXT.type}>
+        {PROFILE_TYPES.map((type) => (
+          <ActionRow
+            key={type}
+            icon={TYPE_ICONS[type]}
+            label={TYPE_NAMES[type]}
+            about={TEXT.types[type]}
+            isSelected={type === value}
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export function InterestsField(field) {
+  return (
+    <ChipsField
+      label={TEXT.interests}
+      hint={TEXT.interestsHint}
+      options={categoriesOfKind("forum")}
+      {...field}
+    />
+  );
+}
+
+/** The fields of a `useProfileForm`, but for the interests. */
+export default function ProfileFields({ form, photo }) {
+  const { values, field } = form;
+  // A field that the chosen type does not use stays in sight for as long as it holds a mistake.
+  const shows = (name, isUsed) => isUsed || Boolean(field(name).error);
+  const isBusiness = hasBusinessPage(values);
+
+  return (
+    <>
+      <TypeField {...field("type")} />
+      <TextField label={TEXT.name} autoCapitalize="words" autoComplete="name" {...field("displayName")} />
+      <AvatarField photo={photo} displayName={values.displayName} />
+      <PlaceFields province={field("provinceId")} district={field("districtId")} />
+      {shows("profession", canOfferServices(values)) && (
+        <TextField label={TEXT.profession} isOptional {...field("profession")} />
+      )}
+      {shows("phone", isBusiness) && (
+        <TextField
+          label={TEXT.phone}
+          isOptional
+          hint={TEXT.phoneHint}
+          inputMode="tel"
+          autoComplete="tel"
+          {...field("phone")}
+        />
+      )}
+      {shows("website", isBusiness) && (
+        <TextField
+          label={TEXT.website}
+          isOptional
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...field("website")}
+        />
+      )}
+      {shows("description", isBusiness) && (
+        <TextField
+          label={TEXT.description}
+          isOptional
+          multiline
+          limit={PROFILE_LIMITS.description.max}
+          {...field("description")}
+        />
+      )}
+    </>
+  );
+}

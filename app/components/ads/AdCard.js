@@ -1,0 +1,101 @@
+import { distanceKm } from "@tarim-agi/rules/distance";
+import { districtOf } from "@tarim-agi/rules/places";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import FavouriteButton from "./FavouriteButton";
+import PriceLine from "./PriceLine";
+import { useLayout } from "../../hooks/useLayout";
+import { ADS } from "../../text/ads";
+import { timeAgo } from "../../text/dates";
+import { PLACES } from "../../text/places";
+import { GAP, TOUCH_TARGET } from "../../theme/metrics";
+import Photo from "../photos/Photo";
+import PlaceLine from "../places/PlaceLine";
+import Card from "../ui/Card";
+import { Bone, Loading } from "../ui/Skeleton";
+import { FLEX, Row, Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+const NARROWEST = { phoneCard: 150, wideCard: 220, row: 420 };
+
+// A grid card's title always takes this height, so that the prices of a row line up.
+const TWO_LINES = 40;
+
+/** How many ad cards, or rows, fit side by side. Larger text makes for fewer. */
+export function useAdColumns({ asRows, size = "wide" } = {}) {
+  const { contentWidth, isWide, fontScale } = useLayout(size);
+  const narrowest = asRows ? NARROWEST.row : NARROWEST[isWide ? "wideCard" : "phoneCard"];
+  return Math.max(1, Math.floor((contentWidth + GAP) / (narrowest * Math.max(1, fontScale * 0.85) + GAP)));
+}
+
+/** An ad in a grid, or with `isRow` in a list. With `from`, a point, it tells how far away it is. */
+function AdCard({ ad, isRow, from }) {
+  const { fontScale } = useLayout();
+  const distance = from && PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
+
+  return (
+    <View style={styles.fill}>
+      <Card isFlush to={["AdDetail", { id: ad.id }]} style={[styles.fill, isRow && styles.row]}>
+        <Photo url={ad.photos[0]} style={isRow ? styles.rowPhoto : styles.gridPhoto} />
+        {ad.status === "sold" && <Tag tone="onScrim" label={ADS.sold} style={styles.sold} />}
+        <Stack gap={2} style={[styles.details, isRow && FLEX.share]}>
+          <Text
+            variant="small"
+            weight="semibold"
+            numberOfLines={2}
+            style={isRow ? styles.besideHeart : { minHeight: TWO_LINES * fontScale }}
+          >
+            {ad.title}
+          </Text>
+          <View style={styles.fill}>
+            <PriceLine ad={ad} />
+          </View>
+          <PlaceLine place={ad} />
+          <Text variant="caption" tone="muted">
+            {[distance, timeAgo(ad.publishedAt)].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
+      </Card>
+      <FavouriteButton
+        ad={ad}
+        kind={isRow ? "bare" : "disc"}
+        style={[styles.heart, !isRow && styles.heartOnPhoto]}
+      />
+    </View>
+  );
+}
+
+export default memo(AdCard);
+
+export function AdCardsSkeleton({ columns }) {
+  const cards = Array.from({ length: columns }, (_, index) => (
+    <Card key={index} isFlush style={FLEX.share}>
+      <Bone height="auto" style={[styles.gridPhoto, { borderRadius: 0 }]} />
+      <Stack gap={10} style={styles.details}>
+        <Bone />
+        <Bone width="50%" height={20} />
+        <Bone width="70%" />
+      </Stack>
+    </Card>
+  ));
+  return (
+    <Loading>
+      <Row gap={GAP}>{cards}</Row>
+      <Row gap={GAP}>{cards}</Row>
+    </Loading>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  row: { flexDirection: "row" },
+  gridPhoto: { aspectRatio: 1.4 },
+  rowPhoto: { width: 112, minHeight: 112 },
+  details: { flexGrow: 1, padding: 10 },
+  besideHeart: { marginRight: TOUCH_TARGET - 10 },
+  sold: { position: "absolute", top: 8, left: 8 },
+  heart: { position: "absolute", top: 0, right: 0 },
+  heartOnPhoto: { top: 6, right: 6 },
+});

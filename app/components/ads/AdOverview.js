@@ -1,0 +1,55 @@
+import { categoryOf } from "@tarim-agi/rules/categories";
+import { distanceKm } from "@tarim-agi/rules/distance";
+import { districtOf, placeName } from "@tarim-agi/rules/places";
+import { StyleSheet } from "react-native";
+
+import PriceLine from "./PriceLine";
+import { ADS, quantityWithUnit } from "../../text/ads";
+import { longDate } from "../../text/dates";
+import { PLACES } from "../../text/places";
+import Card from "../ui/Card";
+import Fact from "../ui/Fact";
+import { Section } from "../ui/Sections";
+import { Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+const TEXT = ADS.detail;
+
+const AdFact = (fact) => <Fact style={styles.fact} {...fact} />;
+
+const distanceText = (from, ad) => PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
+
+/** An ad's title, price and facts, as its page and the editor's preview show them. */
+export function AdOverview({ ad, from, heading = 1 }) {
+  return (
+    <Stack>
+      <Stack gap={6}>
+        <Tag label={categoryOf(ad.categoryId).name} />
+        <Text variant="headline" heading={heading} selectable>
+          {ad.title}
+        </Text>
+        <PriceLine ad={ad} isLarge />
+      </Stack>
+      <Card style={styles.facts}>
+        <AdFact
+          icon="cube-outline"
+          label={TEXT.quantity}
+          value={ad.quantity ? quantityWithUnit(ad) : TEXT.quantityUnknown}
+        />
+        <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
+        <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
+        {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceText(from, ad)} />}
+      </Card>
+    </Stack>
+  );
+}
+
+export function AdDescription({ ad }) {
+  return <Section title={TEXT.description} text={ad.description} />;
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, padding: 12 },
+  fact: { flexGrow: 1, flexBasis: "45%", minWidth: 140 },
+});

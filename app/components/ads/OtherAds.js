@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import AdCard from "./AdCard";
+import { useAdList } from "../../hooks/useAds";
+import { useLayout } from "../../hooks/useLayout";
+import { ADS } from "../../text/ads";
+import { GAP } from "../../theme/metrics";
+import { Stack } from "../ui/Stack";
+import Strip from "../ui/Strip";
+import Text from "../ui/Text";
+
+const SHOWN = 8;
+
+/** The seller's newest other ads, in a strip. Their page has the rest. */
+export default function OtherAds({ ad }) {
+  const { isWide } = useLayout();
+  const others = useAdList({ owner: ad.ownerId })
+    .items?.filter(({ id }) => id !== ad.id)
+    .slice(0, SHOWN);
+  if (!others?.length) return null;
+
+  return (
+    <Stack gap={4}>
+      <Text weight="bold" heading={2}>
+        {ADS.detail.otherAds}
+      </Text>
+      <Strip gap={GAP} style={styles.strip}>
+        {others.map((other) => (
+          <View key={other.id} style={{ width: isWide ? 220 : 164 }}>
+            <AdCard ad={other} />
+          </View>
+        ))}
+      </Strip>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { alignItems: "stretch", paddingTop: 4, paddingBottom: GAP } });

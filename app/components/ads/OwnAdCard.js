@@ -1,0 +1,78 @@
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { HiddenCauses, nextStepFor } from "./AdStanding";
+import OwnAdMenu from "./OwnAdMenu";
+import PriceLine from "./PriceLine";
+import PriceSheet from "./PriceSheet";
+import { ADS } from "../../text/ads";
+import { daysUntil } from "../../text/dates";
+import { OWN_ADS } from "../../text/ownAds";
+import { GAP } from "../../theme/metrics";
+import Photo from "../photos/Photo";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import IconButton from "../ui/IconButton";
+import { Row, Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+export default function OwnAdCard({ ad, actions }) {
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const nextStep = nextStepFor(ad, actions);
+  const daysLeft = daysUntil(ad.expiresAt);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable to={["AdDetail", { id: ad.id }]} style={styles.summary}>
+        <Photo url={ad.photos[0]} style={styles.photo} />
+        <Stack gap={3} fills>
+          <Text weight="semibold" numberOfLines={2}>
+            {ad.title}
+          </Text>
+          <PriceLine ad={ad} />
+          {ad.status === "active" && (
+            <Tag
+              icon="time-outline"
+              tone={daysLeft <= AD_LIMITS.warningDays ? "warning" : "muted"}
+              label={OWN_ADS.daysLeft(daysLeft)}
+            />
+          )}
+          {ad.status === "sold" && <Tag icon="checkmark-done" label={ADS.sold} />}
+        </Stack>
+      </Touchable>
+      <HiddenCauses ad={ad} />
+      <Row wraps style={styles.buttons}>
+        {ad.status === "active" && (
+          <Button
+            isSmall
+            kind="neutral"
+            label={OWN_ADS.changePrice}
+            onPress={() => setSheet("price")}
+            style={styles.button}
+          />
+        )}
+        {nextStep && <Button isSmall kind="soft" {...nextStep} style={styles.button} />}
+        <IconButton
+          kind="bare"
+          icon="ellipsis-horizontal"
+          label={OWN_ADS.moreFor(ad.title)}
+          onPress={() => setSheet("menu")}
+        />
+      </Row>
+      {sheet === "price" && <PriceSheet ad={ad} onClose={close} />}
+      {sheet === "menu" && <OwnAdMenu ad={ad} actions={actions} onClose={close} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "space-between", padding: GAP },
+  summary: { flexDirection: "row", gap: GAP },
+  photo: { width: 76, height: 76, borderRadius: 10 },
+  buttons: { justifyContent: "flex-end" },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,24 @@
+import { formatLira } from "@tarim-agi/rules/money";
+import { readAdPrice } from "@tarim-agi/rules/schemas/ad";
+
+import { kiloPriceOfTon, priceWithUnit } from "../../text/ads";
+import { AD_EDITOR } from "../../text/ownAds";
+import TextField from "../ui/TextField";
+
+function readBack(ad) {
+  if (!ad.unit) return formatLira(ad.price);
+  return [priceWithUnit(ad), kiloPriceOfTon(ad)].filter(Boolean).join(" · ");
+}
+
+/** A price, echoed as it was read: "12.500" and "12,50" are one slip apart. */
+export default function PriceField({ unit, ...field }) {
+  const { value: price } = readAdPrice(field.value);
+  return (
+    <TextField
+      inputMode="decimal"
+      suffix="₺"
+      hint={price ? AD_EDITOR.readAs(readBack({ price, unit })) : undefined}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { formatLiraAmount } from "@tarim-agi/rules/money";
+import { adSchema } from "@tarim-agi/rules/schemas/ad";
+
+import PriceField from "./PriceField";
+import { useForm } from "../../hooks/useForm";
+import { changeAd } from "../../hooks/useOwnAds";
+import { toast } from "../../stores/messages";
+import { COMMON } from "../../text/common";
+import { OWN_ADS } from "../../text/ownAds";
+import Sheet from "../ui/Sheet";
+import SubmitButton from "../ui/SubmitButton";
+
+const schema = adSchema.pick(["price"]);
+
+export default function PriceSheet({ ad, onClose }) {
+  const form = useForm({
+    schema,
+    initialValues: { price: formatLiraAmount(ad.price) },
+    async save({ price }) {
+      await changeAd({ id: ad.id, price });
+      onClose();
+      toast(OWN_ADS.done.saved);
+    },
+  });
+
+  return (
+    <Sheet title={ad.title} onClose={onClose} footer={<SubmitButton form={form} label={COMMON.save} />}>
+      <PriceField
+        label={OWN_ADS.newPrice}
+        unit={ad.unit}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={form.submit}
+        {...form.field("price")}
+      />
+    </Sheet>
+  );
+}

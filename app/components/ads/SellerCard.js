@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+
+import { useProfile } from "../../hooks/useProfiles";
+import { ADS } from "../../text/ads";
+import { TYPE_NAMES } from "../../text/people";
+import Avatar from "../people/Avatar";
+import BadgeButton from "../people/BadgeButton";
+import FollowButton from "../people/FollowButton";
+import Card from "../ui/Card";
+import { Stack } from "../ui/Stack";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+export default function SellerCard({ seller }) {
+  const page = useProfile(seller.id).data;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable to={["BusinessPage", { id: seller.id }]} style={styles.person}>
+        <Avatar person={seller} size={46} />
+        <Stack gap={2} fills>
+          <Text weight="semibold">{seller.displayName}</Text>
+          <Text variant="caption" tone="muted">
+            {[TYPE_NAMES[seller.type], ...(page ? ADS.detail.sellerFigures(page) : [])].join(" · ")}
+          </Text>
+        </Stack>
+      </Touchable>
+      <FollowButton profileId={seller.id} isSmall />
+      {seller.verified && (
+        <View style={styles.badge}>
+          <BadgeButton person={seller} showsProfession />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, padding: 12 },
+  badge: { width: "100%" },
+  person: { flex: 1, minWidth: 170, flexDirection: "row", alignItems: "center", gap: 10 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from "react-native";
+
+import { askToDiscardDraft } from "../../hooks/useDrafts";
+import { COMMON } from "../../text/common";
+import { timeAgo } from "../../text/dates";
+import { DRAFTS } from "../../text/drafts";
+import { GAP } from "../../theme/metrics";
+import Photo from "../photos/Photo";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import IconButton from "../ui/IconButton";
+import { FLEX, Row, Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+/** A draft in a list. `to` is where it is carried on with, and `note` says what it is a draft of. */
+export default function DraftCard({ draft, title = draft.content.title, note, to }) {
+  const { id, photos, updatedAt, isSynced } = draft;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={GAP}>
+        {photos[0]?.url && <Photo url={photos[0].url} style={styles.photo} />}
+        <Stack gap={3} fills>
+          <Text weight="semibold" numberOfLines={2}>
+            {title || DRAFTS.untitled}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {[note, timeAgo(updatedAt)].filter(Boolean).join(" · ")}
+          </Text>
+          {!isSynced && <Tag tone="warning" label={DRAFTS.onlyHere} />}
+        </Stack>
+      </Row>
+      <Row>
+        <Button isSmall kind="soft" label={DRAFTS.resume} to={to} style={FLEX.share} />
+        <IconButton
+          kind="bare"
+          tone="danger"
+          icon="trash-outline"
+          label={COMMON.remove}
+          onPress={() => askToDiscardDraft(id)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: GAP },
+  photo: { width: 56, height: 56, borderRadius: 10 },
+});

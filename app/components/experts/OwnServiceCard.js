@@ -1,0 +1,28 @@
+import { ServiceSummary } from "./ServiceCard";
+import { ServiceCauses, ServiceControls } from "./ServiceControls";
+import { OWN_SERVICES } from "../../text/services";
+import Card from "../ui/Card";
+import Tag from "../ui/Tag";
+import Touchable from "../ui/Touchable";
+
+const STATUS_LOOKS = {
+  active: { icon: "checkmark-circle" },
+  paused: { icon: "pause-circle", tone: "muted" },
+  hidden: { icon: "eye-off-outline", tone: "warning" },
+};
+
+export default function OwnServiceCard({ service }) {
+  const { id, status } = service;
+  return (
+    <Card role="article">
+      <Touchable to={["ServiceDetail", { id }]}>
+        <ServiceSummary
+          service={service}
+          tag={<Tag label={OWN_SERVICES.status[status]} {...STATUS_LOOKS[status]} />}
+        />
+      </Touchable>
+      <ServiceCauses service={service} />
+      <ServiceControls isSmall service={service} />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { provincesMatching } from "@tarim-agi/rules/serviceArea";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { PLACES } from "../../text/places";
+import { PROVINCE_CHOICE } from "../../text/services";
+import ChipsField from "../ui/ChipsField";
+import SearchField from "../ui/SearchField";
+import Sheet from "../ui/Sheet";
+
+/** The provinces, searchable. As in `ChipsField`, an array as `value` allows many. */
+export default function ProvinceSheet({ value, onChange, ...sheet }) {
+  const [typed, setTyped] = useState("");
+  const options = provincesMatching(typed);
+
+  return (
+    <Sheet {...sheet}>
+      <SearchField label={PROVINCE_CHOICE.search} value={typed} onChange={setTyped} />
+      <ChipsField
+        label={PLACES.province}
+        hint={options.length === 0 ? PROVINCE_CHOICE.noMatch : undefined}
+        style={styles.choices}
+        {...{ options, value, onChange }}
+      />
+    </Sheet>
+  );
+}
+
+// The sheet does not collapse under the finger as a search narrows.
+const styles = StyleSheet.create({ choices: { minHeight: 240 } });

@@ -1,0 +1,53 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { StyleSheet } from "react-native";
+
+import { useServiceActions } from "../../hooks/useServices";
+import { useOwnProfile } from "../../stores/session";
+import { COMMON } from "../../text/common";
+import { OWN_ADS } from "../../text/ownAds";
+import { OWN_SERVICES } from "../../text/services";
+import Button from "../ui/Button";
+import IconButton from "../ui/IconButton";
+import Notice from "../ui/Notice";
+import { Row } from "../ui/Stack";
+
+const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
+
+/** Tells an owner each reason why their service is hidden. */
+export function ServiceCauses({ service }) {
+  return service.hiddenCauses?.map((cause) => (
+    <Notice key={cause} tone="warning" icon="eye-off-outline" message={CAUSES[cause]} />
+  ));
+}
+
+/** The owner's buttons: edit, pause or resume where that is theirs to do, and delete. */
+export function ServiceControls({ service: { id, title, status }, isSmall, onRemoved }) {
+  const actions = useServiceActions(id, { onRemoved });
+  const isExpert = canOfferServices(useOwnProfile());
+  const toggle = {
+    active: { kind: "neutral", label: OWN_SERVICES.pause, onPress: actions.pause },
+    paused: isExpert && { label: OWN_SERVICES.resume, onPress: actions.resume },
+  }[status];
+
+  return (
+    <Row wraps>
+      <Button
+        isSmall={isSmall}
+        kind="soft"
+        label={COMMON.edit}
+        to={["ServiceEditor", { duzenle: id }]}
+        style={styles.button}
+      />
+      {toggle && <Button isSmall={isSmall} isBusy={actions.isPending} style={styles.button} {...toggle} />}
+      <IconButton
+        kind="bare"
+        tone="danger"
+        icon="trash-outline"
+        label={OWN_SERVICES.removeLabel(title)}
+        onPress={actions.remove}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,38 @@
+import { roundPoint } from "@tarim-agi/rules/distance";
+
+import { useNearbyPeople } from "../../hooks/useExplore";
+import { EXPLORE } from "../../text/explore";
+import PersonRow from "../people/PersonRow";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import QueryState from "../ui/QueryState";
+import Sheet from "../ui/Sheet";
+import { RowsSkeleton } from "../ui/Skeleton";
+import { Stack } from "../ui/Stack";
+
+/** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
+export default function ClusterSheet({ cluster, filters, from, onClose }) {
+  const { lat, lng } = roundPoint(cluster);
+  const list = useNearbyPeople({ near: `${lat},${lng}`, ...filters, district: cluster.districtId });
+
+  return (
+    <Sheet title={cluster.name} onClose={onClose}>
+      <Stack gap={8}>
+        {list.items?.map((person) => (
+          <PersonRow key={person.id} person={person} from={from} />
+        ))}
+        {!list.items && <QueryState query={list} skeleton={<RowsSkeleton count={2} />} />}
+        {list.items?.length === 0 && <Notice tone="muted" message={EXPLORE.noMatch.title} />}
+        {list.isFetchNextPageError && <Notice tone="warning" message={list.error.message} />}
+        {list.hasNextPage && (
+          <Button
+            kind="soft"
+            label={EXPLORE.more}
+            isBusy={list.isFetchingNextPage}
+            onPress={() => list.fetchNextPage()}
+          />
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { useProfile } from "../../hooks/useProfiles";
+import { EXPLORE } from "../../text/explore";
+import { TYPE_NAMES } from "../../text/people";
+import FollowButton from "../people/FollowButton";
+import { PersonSummary } from "../people/PersonRow";
+import PlaceLine from "../places/PlaceLine";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import Sheet from "../ui/Sheet";
+import Text from "../ui/Text";
+
+/** A first look at someone on the map. What the pin knows shows at once, and the rest when it comes. */
+export default function PersonSheet({ person, from, onClose }) {
+  const { data: page, error } = useProfile(person.id);
+  const isGone = error?.status === 404;
+
+  const buttons = (
+    <>
+      <Button label={EXPLORE.openPage} to={["BusinessPage", { id: person.id }]} />
+      <FollowButton profileId={person.id} />
+    </>
+  );
+  return (
+    <Sheet title={TYPE_NAMES[person.type]} footer={!isGone && buttons} onClose={onClose}>
+      {isGone ? (
+        <Notice tone="warning" message={error.message} />
+      ) : (
+        <>
+          <PersonSummary person={person} from={from}>
+            <PlaceLine place={person} />
+          </PersonSummary>
+          {page?.description && (
+            <Text tone="muted" numberOfLines={4}>
+              {page.description}
+            </Text>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { placeName } from "@tarim-agi/rules/places";
+
+import { canZoom, confined, cornersAround, gather, viewAround } from "./viewport";
+import { MAP } from "../../text/explore";
+import { TOUCH_TARGET } from "../../theme/metrics";
+
+const PROVINCE_RADIUS_KM = 70;
+// Keeps pins that have just come apart clear of the map's buttons.
+const MARGIN = 72;
+
+const total = (pins, field) => pins.reduce((sum, pin) => sum + pin[field], 0);
+const shared = (pins, field) => (pins.every((pin) => pin[field] === pins[0][field]) ? pins[0][field] : null);
+
+function clusterOf(pins) {
+  const [{ key, lat, lng, profile }] = pins;
+  const [provinceId, districtId] = [shared(pins, "provinceId"), shared(pins, "districtId")];
+  return {
+    key,
+    lat,
+    lng,
+    pins,
+    districtId,
+    name: provinceId
+      ? placeName({ provinceId, districtId })
+      : MAP.around(placeName({ provinceId: pins[0].provinceId })),
+    count: total(pins, "count"),
+    expertCount: total(pins, "expertCount"),
+    person: pins.length === 1 ? profile : null,
+  };
+}
+
+/** The server's pins, with those that would cover one another at this zoom joined into the largest. */
+export function clustersOf(pins, zoom) {
+  const largestFirst = [...pins].sort((a, b) => b.count - a.count);
+  return gather(largestFirst, zoom, TOUCH_TARGET + 2).map(clusterOf);
+}
+
+/** The view in which a cluster comes apart, or null where its people are better listed. */
+export function viewInto({ pins, districtId }, view, frame) {
+  if (districtId || !canZoom(view, 1)) return null;
+  const points = pins.flatMap((pin) => (pin.districtId ? pin : cornersAround(pin, PROVINCE_RADIUS_KM)));
+  const closer = viewAround(points, frame, MARGIN);
+  return confined({ ...closer, zoom: Math.max(closer.zoom, view.zoom + 1) });
+}

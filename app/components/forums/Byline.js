@@ -1,0 +1,52 @@
+import { StyleSheet } from "react-native";
+
+import { timeAgo } from "../../text/dates";
+import { POSTS } from "../../text/forums";
+import { TYPE_NAMES } from "../../text/people";
+import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import Avatar from "../people/Avatar";
+import VerifiedTag from "../people/VerifiedTag";
+import { Row, Stack } from "../ui/Stack";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+/** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
+export default function Byline({ post, isByAsker, children }) {
+  const { author } = post;
+  const Person = author ? Touchable : Row;
+  const standing = isByAsker ? POSTS.asker : (author?.verifiedProfession ?? TYPE_NAMES[author?.type]);
+
+  return (
+    <Row gap={0} style={styles.byline}>
+      <Person {...(author && { to: ["BusinessPage", { id: author.id }] })} style={styles.person}>
+        <Avatar person={author} size={40} />
+        <Stack gap={2} fills>
+          <Row wraps gap={6} style={styles.name}>
+            <Text variant="small" weight="semibold" tone={author ? "text" : "muted"} style={styles.fits}>
+              {POSTS.author(post)}
+            </Text>
+            {author && <VerifiedTag person={author} />}
+          </Row>
+          <Text variant="caption" tone="muted">
+            {[standing, timeAgo(post.createdAt), post.editedAt && POSTS.edited].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
+      </Person>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { alignItems: "flex-start", marginRight: -8 },
+  person: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    borderRadius: RADIUS.card,
+  },
+  name: { rowGap: 2 },
+  fits: { maxWidth: "100%" },
+});

@@ -1,0 +1,53 @@
+import { forumOf } from "@tarim-agi/rules/forums";
+import { StyleSheet } from "react-native";
+
+import { useTopicList } from "../../hooks/useForums";
+import { useLayout } from "../../hooks/useLayout";
+import { FORUMS, POSTS } from "../../text/forums";
+import { GAP } from "../../theme/metrics";
+import Card from "../ui/Card";
+import { Bone } from "../ui/Skeleton";
+import { Stack } from "../ui/Stack";
+import Strip from "../ui/Strip";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+const SHOWN = 8;
+const CARD = { width: 250, height: 116 };
+
+/** The topics last written in, across all forums, in a strip. */
+export default function LatestTopics() {
+  const { fontScale } = useLayout();
+  const { items, isLoading } = useTopicList({});
+  const topics = items?.filter(({ erased, authorBlocked }) => !erased && !authorBlocked).slice(0, SHOWN);
+  if (!isLoading && !topics?.length) return null;
+
+  const width = CARD.width * fontScale;
+  return (
+    <Stack gap={4}>
+      <Text weight="bold" heading={2}>
+        {FORUMS.latest}
+      </Text>
+      <Strip gap={GAP} style={styles.strip}>
+        {isLoading && <Bone width={width} height={CARD.height} />}
+        {topics?.map((topic) => (
+          <Card key={topic.id} to={["TopicDetail", { id: topic.id }]} style={[styles.card, { width }]}>
+            <Tag label={forumOf(topic.forumId).name} />
+            <Text variant="small" weight="semibold" numberOfLines={2} style={styles.title}>
+              {topic.title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {POSTS.activity(topic)}
+            </Text>
+          </Card>
+        ))}
+      </Strip>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { alignItems: "stretch", paddingVertical: 4 },
+  card: { minHeight: CARD.height, gap: 6, padding: GAP },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { categoryOf } from "@tarim-agi/rules/categories";
+import { StyleSheet } from "react-native";
+
+import Byline from "./Byline";
+import PostMenu from "./PostMenu";
+import TopicBody from "./TopicBody";
+import UnlessBlocked from "./UnlessBlocked";
+import { useRemoveTopic } from "../../hooks/useForums";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { POSTS, TOPIC } from "../../text/forums";
+import { RADIUS } from "../../theme/metrics";
+import PhotoPager from "../photos/PhotoPager";
+import Card from "../ui/Card";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+/** The post that opens a topic. */
+export default function Question({ topic }) {
+  const navigation = useNavigation();
+  const remove = useRemoveTopic(useGoBack());
+
+  return (
+    <UnlessBlocked post={topic}>
+      <Card>
+        {topic.forumId !== topic.categoryId && <Tag tone="muted" label={categoryOf(topic.categoryId).name} />}
+        <Text variant="headline" heading={2} selectable>
+          {POSTS.title(topic.title)}
+        </Text>
+        <Byline post={topic}>
+          <PostMenu
+            type="topic"
+            post={topic}
+            label={TOPIC.options}
+            onEdit={() => navigation.push("TopicEditor", { duzenle: topic.id })}
+            onRemove={remove}
+          />
+        </Byline>
+        {topic.erased ? <Text tone="muted">{POSTS.erased}</Text> : <TopicBody blocks={topic.blocks} />}
+        {topic.photos.length > 0 && (
+          <PhotoPager key={topic.photos.join()} urls={topic.photos} style={styles.photos} />
+        )}
+      </Card>
+    </UnlessBlocked>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { width: "100%", aspectRatio: 4 / 3, maxHeight: 380, borderRadius: RADIUS.card },
+});

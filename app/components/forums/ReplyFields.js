@@ -1,0 +1,50 @@
+import { Platform, StyleSheet } from "react-native";
+
+import { useIsOnline } from "../../stores/connection";
+import { COMMON } from "../../text/common";
+import { REPLIES } from "../../text/forums";
+import { CONTROL_HEIGHT } from "../../theme/metrics";
+import Button from "../ui/Button";
+import { FLEX, Row } from "../ui/Stack";
+import Text from "../ui/Text";
+import TextBox from "../ui/TextBox";
+
+/** A reply's text beside its button, under whatever keeps it from being sent. Typing works offline too. */
+export default function ReplyFields({ form, submitLabel, autoFocus }) {
+  const isOnline = useIsOnline();
+  const { value, onChange, error } = form.field("body");
+  const problem = isOnline ? (error ?? form.failure) : COMMON.offline.cannotWrite;
+
+  return (
+    <>
+      {problem && (
+        <Text variant="small" tone={isOnline ? "danger" : "warning"} role={isOnline ? "alert" : "status"}>
+          {problem}
+        </Text>
+      )}
+      <Row style={styles.row}>
+        <TextBox
+          multiline
+          label={REPLIES.label}
+          placeholder={REPLIES.placeholder}
+          isInvalid={Boolean(error)}
+          style={FLEX.share}
+          inputStyle={styles.input}
+          {...{ value, onChange, autoFocus }}
+        />
+        <Button label={submitLabel} disabled={!isOnline} isBusy={form.isSaving} onPress={form.submit} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-end" },
+  // Grows with its text, which phones do unasked.
+  input: {
+    minHeight: CONTROL_HEIGHT - 2,
+    maxHeight: 150,
+    paddingVertical: 15,
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
+});

@@ -1,0 +1,66 @@
+import { forumOf } from "@tarim-agi/rules/forums";
+import { StyleSheet } from "react-native";
+
+import UnlessBlocked from "./UnlessBlocked";
+import { POSTS } from "../../text/forums";
+import Avatar from "../people/Avatar";
+import Photo from "../photos/Photo";
+import Card from "../ui/Card";
+import Icon from "../ui/Icon";
+import { FLEX, Row, Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+/** A topic in a list. `namesForum` is for lists that span forums. */
+export default function TopicCard({ topic, namesForum }) {
+  const { id, author, excerpt, photos } = topic;
+  const tags = [
+    namesForum && { label: forumOf(topic.forumId).name, tone: "muted" },
+    topic.solutionReplyId && { label: POSTS.solved, icon: "checkmark-circle" },
+    topic.status === "hidden" && { label: POSTS.hidden, icon: "eye-off-outline", tone: "warning" },
+  ].filter(Boolean);
+
+  return (
+    <UnlessBlocked post={topic}>
+      <Card to={["TopicDetail", { id }]} style={styles.card}>
+        {tags.length > 0 && (
+          <Row wraps gap={6}>
+            {tags.map((tag) => (
+              <Tag key={tag.label} {...tag} />
+            ))}
+          </Row>
+        )}
+        <Row gap={12} style={styles.summary}>
+          <Stack gap={2} fills>
+            <Text weight="semibold">{POSTS.title(topic.title)}</Text>
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {topic.erased ? POSTS.erased : excerpt}
+            </Text>
+          </Stack>
+          {photos.length > 0 && <Photo url={photos[0]} style={styles.photo} />}
+        </Row>
+        <Row wraps isSpread style={styles.facts}>
+          <Row gap={6} style={FLEX.shrink}>
+            <Avatar person={author} size={26} />
+            <Text variant="caption" weight="semibold" style={FLEX.shrink}>
+              {POSTS.author(topic)}
+            </Text>
+          </Row>
+          <Row gap={4} style={FLEX.shrink}>
+            <Icon name="chatbubble-outline" size={14} tone="muted" />
+            <Text variant="caption" tone="muted" style={FLEX.shrink}>
+              {POSTS.activity(topic)}
+            </Text>
+          </Row>
+        </Row>
+      </Card>
+    </UnlessBlocked>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  summary: { alignItems: "flex-start" },
+  photo: { width: 64, height: 64, borderRadius: 12 },
+  facts: { rowGap: 4 },
+});

@@ -1,0 +1,8 @@
+export const KIND_ICONS = {
+  new_topic: "chatbubbles-outline",
+  new_reply: "chatbubble-ellipses-outline",
+  new_ad_from_followed: "pricetags-outline",
+  verification_result: "shield-checkmark-outline",
+  ad_expiring: "time-outline",
+  moderation_notice: "flag-outline",
+};

@@ -1,0 +1,34 @@
+import DecisionButton from "./DecisionButton";
+import Party from "./Party";
+import { longDate } from "../../text/dates";
+import { MODERATION } from "../../text/moderation";
+import Detail from "../trust/Detail";
+import Card from "../ui/Card";
+import Notice from "../ui/Notice";
+import { Row, Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+
+const WORDS = MODERATION.deletion;
+
+export default function DeletionRequestCard({ item }) {
+  const { profile, deletionRequestedAt, erasureAt, early, openReportCount } = item;
+  return (
+    <Card role="article">
+      <Party party={profile} />
+      <Stack gap={2}>
+        <Detail label={WORDS.requested} value={longDate(deletionRequestedAt)} />
+        <Detail label={WORDS.due} value={longDate(erasureAt)} />
+      </Stack>
+      {openReportCount > 0 && <Notice tone="warning" message={WORDS.openReports(openReportCount)} />}
+      <Row wraps isSpread>
+        <Tag
+          tone={early ? "warning" : "muted"}
+          icon="time-outline"
+          label={early ? WORDS.early : WORDS.waits}
+          style={{ alignSelf: "center" }}
+        />
+        {early && <DecisionButton decision="erase" subject={item} />}
+      </Row>
+    </Card>
+  );
+}

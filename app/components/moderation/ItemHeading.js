@@ -1,0 +1,44 @@
+import { MODERATION } from "../../text/moderation";
+import IconButton from "../ui/IconButton";
+import { Row } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+const PAGES = {
+  ad: "AdDetail",
+  service: "ServiceDetail",
+  profile: "BusinessPage",
+  topic: "TopicDetail",
+  reply: "TopicDetail",
+};
+const TONES = { visible: "primary", hidden: "warning", deleted: "muted" };
+
+/** What kind of item a case is about and whether others see it, with a link to its page. */
+export default function ItemHeading({ item: { targetType, targetId, content, itemStatus, hiddenCauses } }) {
+  const { types, statuses, hiddenByReports, open } = MODERATION.item;
+  const params = targetType === "reply" ? { id: content?.topicId, yanit: targetId } : { id: targetId };
+  return (
+    <Row>
+      <Row wraps fills>
+        <Text variant="heading" heading={2}>
+          {types[targetType]}
+        </Text>
+        <Tag
+          tone={TONES[itemStatus]}
+          label={hiddenCauses.includes("reports") ? hiddenByReports : statuses[itemStatus]}
+          style={{ alignSelf: "center" }}
+        />
+      </Row>
+      {itemStatus !== "deleted" && (
+        <IconButton
+          kind="bare"
+          tone="primary"
+          icon="open-outline"
+          label={open}
+          to={[PAGES[targetType], params]}
+          style={{ margin: -8 }}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,43 @@
+import { longDate, timeAgo } from "../../text/dates";
+import { REASON_FIELD } from "../../text/decisions";
+import { MODERATION, nameOf } from "../../text/moderation";
+import { GAP } from "../../theme/metrics";
+import Detail from "../trust/Detail";
+import Card from "../ui/Card";
+import IconTile from "../ui/IconTile";
+import { Row, Stack } from "../ui/Stack";
+import Text from "../ui/Text";
+
+const LOOKS = {
+  hide: { icon: "eye-off-outline", tone: "danger" },
+  dismiss: { icon: "flag-outline", tone: "muted" },
+  undo_hiding: { icon: "eye-outline" },
+  suspend: { icon: "pause-circle-outline", tone: "danger" },
+  lift_suspension: { icon: "play-circle-outline" },
+  erase_account: { icon: "trash-outline", tone: "muted" },
+  approve_verification: { icon: "shield-checkmark-outline" },
+  reject_verification: { icon: "shield-outline", tone: "warning" },
+  revoke_verification: { icon: "shield-outline", tone: "danger" },
+};
+
+export default function LogEntryCard({
+  item: { action, moderator, subject, targetType, reason, createdAt },
+}) {
+  const { actions, owners } = MODERATION.log;
+  return (
+    <Card role="article">
+      <Row gap={GAP} style={{ alignItems: "flex-start" }}>
+        <IconTile {...LOOKS[action]} />
+        <Stack gap={2} fills>
+          <Text weight="semibold">{actions[action]}</Text>
+          <Detail label={owners[targetType]} value={nameOf(subject)} />
+          <Detail label={REASON_FIELD.label} value={reason} />
+          <Detail label={MODERATION.log.moderator} value={nameOf(moderator)} />
+          <Text variant="caption" tone="muted">
+            {`${longDate(createdAt)} · ${timeAgo(createdAt)}`}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { useProfile } from "../../hooks/useProfiles";
+import { longDate } from "../../text/dates";
+import { BADGE, PEOPLE } from "../../text/people";
+import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import Fact from "../ui/Fact";
+import Notice from "../ui/Notice";
+import QueryState, { dataOf } from "../ui/QueryState";
+import Sheet from "../ui/Sheet";
+import { RowsSkeleton } from "../ui/Skeleton";
+import { Stack } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+function Explanation({ profile: { badge, displayName } }) {
+  if (!badge) return <Notice tone="warning" message={BADGE.gone} />;
+  return (
+    <>
+      <Text tone="muted">{BADGE.checked}</Text>
+      <Stack>
+        <Fact icon="school-outline" label={BADGE.profession} value={badge.profession} />
+        <Fact icon="calendar-outline" label={BADGE.date} value={longDate(badge.verifiedAt)} />
+        {badge.name !== displayName && (
+          <Fact icon="person-outline" tone="warning" label={BADGE.nameThen} value={badge.name} />
+        )}
+      </Stack>
+      <Notice tone="muted" message={BADGE.limits} />
+    </>
+  );
+}
+
+function BadgeSheet({ profileId, onClose }) {
+  const query = useProfile(profileId);
+  const profile = dataOf(query);
+  return (
+    <Sheet title={BADGE.title} onClose={onClose}>
+      {profile ? (
+        <Explanation profile={profile} />
+      ) : (
+        <QueryState query={query} skeleton={<RowsSkeleton count={2} />} />
+      )}
+    </Sheet>
+  );
+}
+
+/** The badge, which on a tap says what was checked and when. Inside a link, use `VerifiedTag`. */
+export default function BadgeButton({ person, showsProfession, style }) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (!person.verified) return null;
+  const label = showsProfession ? `${PEOPLE.verified} · ${person.verifiedProfession}` : PEOPLE.verified;
+
+  return (
+    <>
+      <Touchable
+        aria-label={BADGE.explain(label)}
+        onPress={() => setIsOpen(true)}
+        style={[styles.target, style]}
+      >
+        <Tag icon="shield-checkmark" endIcon="chevron-forward" label={label} />
+      </Touchable>
+      {isOpen && <BadgeSheet profileId={person.id} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as a thumb needs, while it takes only the tag's room.
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
+    alignSelf: "flex-start",
+    justifyContent: "center",
+    marginVertical: -11,
+    paddingVertical: 11,
+    borderRadius: RADIUS.chip,
+  },
+});

@@ -1,0 +1,90 @@
+import { formatPhone, isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
+import { useState } from "react";
+
+import { canDial, copyText, dial, openLink } from "../../device/links";
+import { useWithAccount } from "../../hooks/useNavigationActions";
+import { isOnline } from "../../stores/connection";
+import { toast } from "../../stores/messages";
+import { useSession } from "../../stores/session";
+import { COMMON } from "../../text/common";
+import { PEOPLE } from "../../text/people";
+import Button from "../ui/Button";
+import Sheet from "../ui/Sheet";
+import { FLEX } from "../ui/Stack";
+import Text from "../ui/Text";
+
+function PhoneSheet({ person: { displayName, phone }, message, onClose }) {
+  async function copy() {
+    await copyText(formatPhone(phone));
+    onClose();
+    toast(PEOPLE.phoneCopied);
+  }
+
+  const buttons = (
+    <>
+      <Button icon="call" label={PEOPLE.call} onPress={() => dial(phone).catch(copy)} />
+      {isMobile(phone) && (
+        <Button
+          kind="soft"
+          icon="logo-whatsapp"
+          label={PEOPLE.whatsApp}
+          onPress={() => openLink(whatsAppLink(phone, message))}
+        />
+      )}
+      <Button kind="neutral" icon="copy-outline" label={COMMON.copy} onPress={copy} />
+    </>
+  );
+  return (
+    <Sheet title={displayName} footer={buttons} onClose={onClose}>
+      <Text variant="title" isCentred selectable>
+        {formatPhone(phone)}
+      </Text>
+      {!isMobile(phone) && (
+        <Text variant="small" tone="muted" isCentred>
+          {PEOPLE.landline}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+/**
+ * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes
+ * only to signed-in users, so `reload` must fetch the record again and answer its person.
+ */
+export default function ContactButtons({ person, message, reload }) {
+  const withAccount = useWithAccount();
+  const [revealed, setRevealed] = useState(null);
+  if (!person.hasPhone) return null;
+
+  // Opening another app needs the tap itself, so a number that arrives later is shown instead.
+  async function reveal() {
+    if (!isOnline()) return toast(COMMON.offline.cannotWrite, { isProblem: true });
+    const fresh = await reload();
+    if (fresh?.phone) return setRevealed(fresh);
+    return toast(fresh?.phoneLimitReached ? PEOPLE.phoneLimit : PEOPLE.phoneUnavailable, { isProblem: true });
+  }
+
+  const reach = (open) => () =>
+    person.phone && useSession.getState().token
+      ? open().catch(() => setRevealed(person))
+      : withAccount(reveal);
+  const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
+  const write = () => openLink(whatsAppLink(person.phone, message));
+
+  return (
+    <>
+      {(!person.phone || isMobile(person.phone)) && (
+        <Button
+          kind="soft"
+          icon="logo-whatsapp"
+          label={PEOPLE.whatsApp}
+          onPress={reach(write)}
+          style={FLEX.share}
+        />
+      )}
+      <Button icon="call" label={PEOPLE.call} onPress={reach(call)} style={FLEX.share} />
+      {revealed && <PhoneSheet person={revealed} message={message} onClose={() => setRevealed(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { hasBusinessPage } from "@tarim-agi/rules/permissions";
+import { useState } from "react";
+
+import { useExactLocation } from "../../hooks/usePeople";
+import { useOwnProfile } from "../../stores/session";
+import { EXACT_LOCATION as TEXT } from "../../text/businessPage";
+import ActionRow from "../ui/ActionRow";
+import Button from "../ui/Button";
+import Sheet from "../ui/Sheet";
+import Text from "../ui/Text";
+
+/** Sets or takes back the exact point of the own page. Whoever still shows one can always take it back. */
+export default function ExactLocationRow() {
+  const profile = useOwnProfile();
+  const { show, remove, isLocating } = useExactLocation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isShown = profile.showExactLocation;
+  if (!isShown && !hasBusinessPage(profile)) return null;
+
+  const close = () => setIsOpen(false);
+  const closing = (action) => () => {
+    close();
+    action();
+  };
+  const buttons = (
+    <>
+      {hasBusinessPage(profile) && (
+        <Button icon="locate" label={isShown ? TEXT.update : TEXT.show} onPress={closing(show)} />
+      )}
+      {isShown && <Button kind="danger" label={TEXT.remove} onPress={closing(remove)} />}
+    </>
+  );
+  const state = isShown ? TEXT.shown : TEXT.notShown;
+
+  return (
+    <>
+      <ActionRow
+        icon="location-outline"
+        label={TEXT.label}
+        about={isLocating ? TEXT.locating : state}
+        disabled={isLocating}
+        opens
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={isShown ? TEXT.isPublic : TEXT.willBePublic} footer={buttons} onClose={close}>
+          <Text tone="muted">{TEXT.warning}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useWithAccount } from "../../hooks/useNavigationActions";
+import { useProfile, useSetFollowing } from "../../hooks/useProfiles";
+import { useOwnProfile, useSession } from "../../stores/session";
+import { PEOPLE } from "../../text/people";
+import Button from "../ui/Button";
+
+/** Follows a profile, or stops. Nobody sees one for themselves. */
+export default function FollowButton({ profileId, ...button }) {
+  const isFollowed = Boolean(useProfile(profileId).data?.isFollowed);
+  const setFollowing = useSetFollowing(profileId);
+  const withAccount = useWithAccount();
+  if (useOwnProfile()?.id === profileId) return null;
+
+  // A visitor may turn out to be the owner of this very profile.
+  const toggle = () => useSession.getState().profile.id !== profileId && setFollowing.mutate(!isFollowed);
+
+  return (
+    <Button
+      kind={isFollowed ? "neutral" : "soft"}
+      label={isFollowed ? PEOPLE.following : PEOPLE.follow}
+      isBusy={setFollowing.isPending}
+      onPress={() => withAccount(toggle)}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { thumbUrlOf } from "@tarim-agi/rules/photos";
+import { View } from "react-native";
+
+import Picture from "./Picture";
+import { fileAddress } from "../../device/serverAddress";
+import { themedStyles } from "../../theme/ThemeProvider";
+import Icon from "../ui/Icon";
+
+/** An uploaded photo by its `url`, small unless `isFull`; or a local one by its `uri`; or a leaf for none. */
+export default function Photo({ url, uri, isFull, label = "", fit = "cover", style }) {
+  const styles = useStyles();
+  const small = url && fileAddress(thumbUrlOf(url));
+  const source = uri ?? (isFull && url ? fileAddress(url) : small);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {source ? (
+        <Picture source={source} placeholder={isFull ? small : undefined} fit={fit} label={label} />
+      ) : (
+        <Icon name="leaf-outline" size={36} tone="muted" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { alignItems: "center", justifyContent: "center", overflow: "hidden", backgroundColor: colors.well },
+}));

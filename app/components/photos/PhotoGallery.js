@@ -1,0 +1,51 @@
+import { View } from "react-native";
+
+import Pages from "./Pages";
+import Photo from "./Photo";
+import Zoomable from "./Zoomable";
+import { useWindowInsets } from "../../hooks/useWindowInsets";
+import { COMMON } from "../../text/common";
+import { PHOTOS } from "../../text/photos";
+import { GAP, GUTTER } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+import IconButton from "../ui/IconButton";
+import Overlay from "../ui/Overlay";
+import { Row } from "../ui/Stack";
+import Text from "../ui/Text";
+
+/** Uploaded photos on the whole screen, uncropped. */
+export default function PhotoGallery({ urls, index, onChange, onClose }) {
+  const styles = useStyles();
+  const { top, bottom } = useWindowInsets();
+
+  return (
+    <Overlay label={PHOTOS.label} onClose={onClose}>
+      <View style={[styles.gallery, { paddingTop: top, paddingBottom: bottom }]}>
+        <Pages index={index} onChange={onChange}>
+          {urls.map((url, place) => (
+            <Zoomable key={url}>
+              <Photo
+                url={url}
+                isFull={place === index}
+                fit="contain"
+                label={PHOTOS.numbered(place + 1)}
+                style={styles.photo}
+              />
+            </Zoomable>
+          ))}
+        </Pages>
+        <Row isSpread style={styles.bar}>
+          <Text weight="semibold" tone="onScrim">{`${index + 1} / ${urls.length}`}</Text>
+          <IconButton icon="close" label={COMMON.close} onPress={onClose} />
+        </Row>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // The bar is drawn on top but comes last, so that the first focus is where the arrow keys work.
+  gallery: { flex: 1, flexDirection: "column-reverse", backgroundColor: colors.gallery },
+  bar: { paddingHorizontal: GUTTER, paddingVertical: GAP },
+  photo: { flex: 1, backgroundColor: colors.gallery },
+}));

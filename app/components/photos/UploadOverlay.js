@@ -1,0 +1,31 @@
+import { View } from "react-native";
+
+import { PHOTOS } from "../../text/photos";
+import { themedStyles } from "../../theme/ThemeProvider";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+
+/** Lies over a tile of `usePhotos` until it is uploaded: its progress, or that it needs another try. */
+export default function UploadOverlay({ tile: { url, problem, progress = 0 } }) {
+  const styles = useStyles();
+  if (url) return null;
+  return (
+    <View style={[styles.overlay, problem && styles.failed]}>
+      {problem && <Icon name="refresh" size={20} tone="onScrim" />}
+      <Text variant="caption" weight="semibold" tone="onScrim" isCentred>
+        {problem ? PHOTOS.retry : PHOTOS.progress(progress)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.scrim,
+  },
+  failed: { backgroundColor: colors.dangerScrim },
+}));

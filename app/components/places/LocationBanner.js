@@ -1,0 +1,70 @@
+import { PROVINCES } from "@tarim-agi/rules/places";
+import { useState } from "react";
+import { Linking, Platform } from "react-native";
+
+import { useViewerPoint } from "../../hooks/useViewerPoint";
+import { confirm } from "../../stores/messages";
+import { usePreferences } from "../../stores/preferences";
+import { locateViewer, useViewerLocation } from "../../stores/viewerLocation";
+import { PLACES } from "../../text/places";
+import Button from "../ui/Button";
+import Notice from "../ui/Notice";
+import SelectField from "../ui/SelectField";
+import Sheet from "../ui/Sheet";
+
+const TEXT = PLACES.banner;
+
+/** Gives the reason, then asks for the device's location. Where that was refused for good, it tells the way back. */
+export async function askForLocation() {
+  const problemNow = () => useViewerLocation.getState().problem;
+  const wasBlocked = problemNow() === "blocked";
+  if (problemNow() === "unasked" && !(await confirm(TEXT.reason))) return;
+
+  await locateViewer({ mayAsk: true });
+  if (!wasBlocked || problemNow() !== "blocked") return;
+  if (await confirm({ ...TEXT.blocked, ...(Platform.OS === "web" && { confirmLabel: null }) }))
+    Linking.openSettings();
+}
+
+function ProvinceSheet({ onClose }) {
+  const provinceId = usePreferences((preferences) => preferences.provinceId);
+  return (
+    <Sheet
+      title={TEXT.yourProvince}
+      onClose={onClose}
+      footer={<Button label={TEXT.done} onPress={onClose} />}
+    >
+      <SelectField
+        label={PLACES.province}
+        options={PROVINCES}
+        value={provinceId}
+        onChange={(id) => usePreferences.setState({ provinceId: id })}
+      />
+    </Sheet>
+  );
+}
+
+/** Names the place that distances are measured from while that is not the device, and offers to change it. */
+export default function LocationBanner() {
+  const { isFromDevice, isLocating, place, problem, canPickProvince } = useViewerPoint();
+  const [isPicking, setIsPicking] = useState(false);
+  if (isFromDevice) return null;
+
+  const fallback = place ? TEXT.fallback(problem, place) : TEXT.nowhere(problem);
+  const actions = [
+    isLocating ? { label: TEXT.locating, disabled: true } : { label: TEXT.allow, onPress: askForLocation },
+    canPickProvince && { label: TEXT.pickProvince, onPress: () => setIsPicking(true) },
+  ];
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="navigate-circle-outline"
+        message={fallback}
+        actions={actions.filter(Boolean)}
+      />
+      {isPicking && <ProvinceSheet onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useSite } from "../../hooks/useSite";
+import { STANDING } from "../../text/standing";
+import Notice from "../ui/Notice";
+
+const TONES = { suspension: "danger", moderator: "danger", reports: "warning" };
+
+/** Tells users each reason why their own profile is hidden, and whom to ask about it. */
+export default function ProfileStanding({ profile }) {
+  const contact = useSite().data?.operatorContact;
+
+  return Object.keys(TONES)
+    .filter((cause) => profile.hiddenCauses.includes(cause))
+    .map((cause) => {
+      const { title, message } = STANDING.causes[cause];
+      const isDecided = cause !== "reports";
+      return (
+        <Notice
+          key={cause}
+          tone={TONES[cause]}
+          icon="eye-off-outline"
+          title={title}
+          message={isDecided && contact ? `${message} ${STANDING.appeal(contact)}` : message}
+          actions={isDecided ? [{ label: STANDING.readReason, to: ["Inbox"] }] : []}
+        />
+      );
+    });
+}

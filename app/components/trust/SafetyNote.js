@@ -1,0 +1,7 @@
+import { SAFETY_NOTE } from "../../text/trustTitles";
+import Notice from "../ui/Notice";
+
+/** Warns against paying in advance, wherever someone is about to deal with a stranger. */
+export default function SafetyNote() {
+  return <Notice tone="muted" icon="shield-outline" {...SAFETY_NOTE} />;
+}

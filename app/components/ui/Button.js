@@ -1,0 +1,70 @@
+import { ActivityIndicator } from "react-native";
+
+import Icon from "./Icon";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { themedStyles, useColors } from "../../theme/ThemeProvider";
+
+const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "primary", danger: "danger" };
+
+/** `kind` is primary, soft, neutral, plain or danger. Takes `onPress`, or `to` for a link. */
+export default function Button({
+  label,
+  icon,
+  kind = "primary",
+  isSmall,
+  isBusy,
+  disabled,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  const tone = disabled ? "muted" : TONES[kind];
+
+  return (
+    <Touchable
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        isSmall && styles.small,
+        styles[kind],
+        disabled && kind !== "plain" && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[tone]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={tone} size={isSmall ? 18 : 20} />
+      )}
+      <Text variant={isSmall ? "small" : "body"} weight="semibold" tone={tone} isCentred style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    borderRadius: RADIUS.field,
+  },
+  small: { minHeight: TOUCH_TARGET, gap: 6, paddingHorizontal: 12, borderRadius: RADIUS.card },
+  primary: { backgroundColor: colors.primary, boxShadow: colors.glow },
+  soft: { backgroundColor: colors.tint },
+  neutral: { backgroundColor: colors.well },
+  plain: { paddingHorizontal: 4 },
+  danger: { backgroundColor: colors.dangerGround },
+  disabled: { backgroundColor: colors.line, boxShadow: "none" },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,18 @@
+import { View } from "react-native";
+
+import Touchable from "./Touchable";
+import { GAP, RADIUS } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+/** A raised surface, tappable if it has `to` or `onPress`. With `isFlush` it has no padding. */
+export default function Card({ isFlush, style, ...props }) {
+  const styles = useStyles();
+  const Surface = props.to || props.onPress ? Touchable : View;
+  return <Surface style={[styles.card, isFlush ? styles.flush : styles.padded, style]} {...props} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { backgroundColor: colors.card, borderRadius: RADIUS.card, boxShadow: colors.shadow },
+  padded: { padding: 14, gap: GAP },
+  flush: { overflow: "hidden" },
+}));

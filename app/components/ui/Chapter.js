@@ -1,0 +1,21 @@
+import { Stack } from "./Stack";
+import Text from "./Text";
+
+/** A part of a long page, under its heading. */
+export default function Chapter({ title, about, children }) {
+  return (
+    <Stack style={{ marginTop: 8 }}>
+      <Stack gap={2}>
+        <Text variant="heading" heading={2}>
+          {title}
+        </Text>
+        {about && (
+          <Text variant="small" tone="muted">
+            {about}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import { FLEX, Row } from "./Stack";
+import Text from "./Text";
+import { COMMON } from "../../text/common";
+
+/** Says where a draft of `useDraft` has been saved. */
+export default function DraftNote({ state }) {
+  if (!state) return null;
+  const tone = { unsaved: "danger", overLimit: "warning" }[state] ?? "muted";
+  return (
+    <Row gap={4} style={styles.note}>
+      <Icon
+        name={tone === "muted" ? "checkmark-circle-outline" : "alert-circle-outline"}
+        size={14}
+        tone={tone}
+      />
+      <Text variant="caption" tone={tone} style={FLEX.shrink}>
+        {COMMON.draft[state]}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ note: { justifyContent: "center" } });

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+
+import Button from "./Button";
+import { GUTTER, RADIUS } from "../../theme/metrics";
+
+/** The room that a list leaves at its end for this button. */
+export const FLOATING_CLEARANCE = 72;
+
+export default function FloatingButton(props) {
+  return <Button icon="add" style={styles.button} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: "absolute",
+    right: GUTTER,
+    bottom: GUTTER,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,14 @@
+import { View } from "react-native";
+
+import Icon from "./Icon";
+import { useColors } from "../../theme/ThemeProvider";
+
+/** The app's mark. */
+export default function LeafDisc({ size }) {
+  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors().headerDisc };
+  return (
+    <View style={[disc, { alignItems: "center", justifyContent: "center" }]}>
+      <Icon name="leaf" size={Math.round(size * 0.52)} tone="onHeaderDisc" />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import Button from "./Button";
+import Sheet from "./Sheet";
+import Text from "./Text";
+import ToastArea from "./ToastArea";
+import { useMessages } from "../../stores/messages";
+import { COMMON } from "../../text/common";
+
+function Question({ title, message, confirmLabel, isDestructive, answer }) {
+  const buttons = (
+    <>
+      {confirmLabel && (
+        <Button
+          label={confirmLabel}
+          kind={isDestructive ? "danger" : "primary"}
+          onPress={() => answer(true)}
+        />
+      )}
+      <Button
+        label={confirmLabel ? COMMON.cancel : COMMON.close}
+        kind="neutral"
+        onPress={() => answer(false)}
+      />
+    </>
+  );
+  return (
+    <Sheet isDialog title={title} footer={buttons} onClose={() => answer(false)}>
+      <Text tone="muted">{message}</Text>
+    </Sheet>
+  );
+}
+
+/** Shows what `toast` and `confirm` of the messages store ask for. */
+export default function MessageHost() {
+  const question = useMessages((messages) => messages.question);
+  return (
+    <>
+      <ToastArea />
+      {question && <Question {...question} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { KeyboardAvoidingView, Modal, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+
+import { FLEX } from "./Stack";
+import ToastArea from "./ToastArea";
+
+/** Lays its children over the whole window, clear of the keyboard, for as long as it is rendered. */
+export default function Overlay({ label, onClose, children }) {
+  const content = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      // A touch that nothing here takes must not reach the card or the list that rendered this.
+      onStartShouldSetResponder={() => true}
+      style={FLEX.share}
+    >
+      {children}
+      <ToastArea />
+    </KeyboardAvoidingView>
+  );
+
+  // On iOS a Modal is a presented view controller, and while one is open or leaving,
+  // the system silently refuses the next: a question, the share sheet, another sheet.
+  if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {content}
+    </Modal>
+  );
+}

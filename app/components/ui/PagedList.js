@@ -1,0 +1,126 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Notice from "./Notice";
+import PullToRefresh from "./PullToRefresh";
+import QueryState, { dataOf } from "./QueryState";
+import { FLEX } from "./Stack";
+import { useLayout } from "../../hooks/useLayout";
+import { COMMON } from "../../text/common";
+import { GAP } from "../../theme/metrics";
+import { useColors } from "../../theme/ThemeProvider";
+
+const inRows = (items, columns) =>
+  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+
+/**
+ * An endless list of `usePagedList` with all its states. `header` scrolls with it, and `banner`
+ * spans the full width above that. A change of `resetKey` returns to the top; `clearance` keeps
+ * the end clear of a floating button. `ref` is the `FlatList`'s.
+ */
+export default function PagedList({
+  list,
+  renderItem,
+  columns = 1,
+  size,
+  banner,
+  header,
+  empty,
+  skeleton,
+  resetKey,
+  clearance = 0,
+  onRefresh,
+  ref,
+}) {
+  const { column } = useLayout(size);
+  const { bottom } = useSafeAreaInsets();
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const scroller = useRef(null);
+  const items = dataOf(list) && list.items;
+  const rows = useMemo(() => inRows(items ?? [], columns), [items, columns]);
+
+  useImperativeHandle(ref, () => scroller.current, []);
+  useScrollToTop(scroller);
+  useEffect(() => {
+    scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  async function refresh() {
+    if (list.isPaused) return;
+    setIsRefreshing(true);
+    await Promise.all([list.refresh(), onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+
+  function fetchFurther() {
+    if (list.hasNextPage && !list.isFetchingNextPage && !list.isFetchNextPageError && !list.isPlaceholderData)
+      list.fetchNextPage();
+  }
+
+  // Being offline has its own banner.
+  const hasFailed = Boolean(items) && list.isError && !list.isFetching && list.error.code !== "offline";
+  const failure = (message, retry) => (
+    <Notice tone="warning" message={message} actions={[{ label: COMMON.retry, onPress: () => retry() }]} />
+  );
+
+  return (
+    <FlatList
+      ref={scroller}
+      data={rows}
+      keyExtractor={([first]) => String(first.id)}
+      renderItem={({ item: row }) => (
+        <View style={[column, styles.row]}>
+          {Array.from({ length: columns }, (_, index) => (
+            <View key={row[index]?.id ?? index} style={FLEX.share}>
+              {row[index] && renderItem(row[index])}
+            </View>
+          ))}
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {banner}
+          <View style={[column, styles.header]}>
+            {header}
+            {hasFailed && !list.isFetchNextPageError && failure(COMMON.failure.stale, list.refresh)}
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <View style={[column, styles.empty]}>
+          {items ? empty : <QueryState query={list} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={
+        // Beneath a skeleton it would only be pushed away, which counts as the page shifting.
+        items && (
+          <View style={[column, styles.footer, { paddingBottom: bottom + clearance + GAP }]}>
+            {list.isFetchingNextPage && (
+              <ActivityIndicator color={colors.primary} aria-label={COMMON.loading} />
+            )}
+            {hasFailed && list.isFetchNextPageError && failure(list.error.message, list.fetchNextPage)}
+          </View>
+        )
+      }
+      refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+      onEndReached={fetchFurther}
+      onEndReachedThreshold={1.5}
+      initialNumToRender={columns > 1 ? 3 : 6}
+      windowSize={9}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8 },
+  row: { flexDirection: "row", gap: GAP, paddingTop: 4, paddingBottom: GAP - 4 },
+  empty: { paddingTop: 4 },
+  footer: { paddingTop: 4 },
+});

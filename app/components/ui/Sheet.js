@@ -1,0 +1,75 @@
+import { NavigationContext } from "@react-navigation/native";
+import { use, useEffect } from "react";
+import { ScrollView, View } from "react-native";
+
+import IconButton from "./IconButton";
+import { Entrance } from "./motion";
+import Overlay from "./Overlay";
+import { RevealContext } from "./Screen";
+import { FLEX, Row } from "./Stack";
+import Text from "./Text";
+import { useLayout } from "../../hooks/useLayout";
+import { useWindowInsets } from "../../hooks/useWindowInsets";
+import { COMMON } from "../../text/common";
+import { GAP, GUTTER, RADIUS } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+/**
+ * A bottom sheet, open for as long as it is rendered; on wide screens, or with `isDialog`, a dialog.
+ * It closes on Escape, on Android's Back, on a tap outside, and when its screen is left.
+ */
+export default function Sheet({ title, onClose, footer, isDialog, children }) {
+  const styles = useStyles();
+  const insets = useWindowInsets();
+  const floats = useLayout().isWide || isDialog;
+  const navigation = use(NavigationContext);
+
+  useEffect(() => navigation?.addListener("blur", () => onClose()), [navigation, onClose]);
+
+  return (
+    <Overlay label={title} onClose={() => onClose()}>
+      <View style={[floats ? styles.centred : styles.docked, { paddingTop: insets.top + GUTTER }]}>
+        <Entrance
+          aria-hidden
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <Entrance rises style={[styles.panel, floats ? styles.dialog : { paddingBottom: insets.bottom }]}>
+          <Row style={styles.head}>
+            <Text variant="heading" heading={2} style={FLEX.share}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={COMMON.close}
+              kind="bare"
+              tone="muted"
+              onPress={() => onClose()}
+            />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <RevealContext value={null}>{children}</RevealContext>
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Entrance>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  docked: { flex: 1, justifyContent: "flex-end" },
+  centred: { flex: 1, justifyContent: "center", alignItems: "center", padding: GUTTER },
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  dialog: { width: "100%", maxWidth: 480, borderRadius: RADIUS.sheet },
+  head: { paddingLeft: 20, paddingRight: 8, paddingTop: GAP, paddingBottom: 4 },
+  content: { gap: GUTTER, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20 },
+  footer: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
+}));

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import Card from "./Card";
+import { Row, Stack } from "./Stack";
+import { COMMON } from "../../text/common";
+import { useColors } from "../../theme/ThemeProvider";
+
+/** A grey stand-in for a line of text or a picture. */
+export function Bone({ width = "100%", height = 14, style }) {
+  return <View style={[{ width, height, borderRadius: 7, backgroundColor: useColors().line }, style]} />;
+}
+
+/** Announces its bones as something that is loading. */
+export function Loading(props) {
+  return <Stack role="progressbar" aria-label={COMMON.loading} {...props} />;
+}
+
+/** The skeleton of a list of cards. */
+export function RowsSkeleton({ count = 4 }) {
+  return (
+    <Loading>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row gap={12}>
+            <Bone width={48} height={48} />
+            <Stack gap={10} fills>
+              <Bone width="70%" />
+              <Bone width="45%" />
+            </Stack>
+          </Row>
+        </Card>
+      ))}
+    </Loading>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+
+import { Row } from "./Stack";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { TOUCH_TARGET } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+export default function StepBar({ steps, current, onChange }) {
+  const styles = useStyles();
+  return (
+    <Row gap={6} role="tablist" style={styles.bar}>
+      {steps.map((name, index) => (
+        <Touchable
+          key={name}
+          role="tab"
+          aria-selected={index === current}
+          onPress={() => onChange(index)}
+          style={styles.step}
+        >
+          <View style={[styles.track, index <= current && styles.reached]} />
+          <Text variant="caption" weight="semibold" tone={index === current ? "primary" : "muted"}>
+            {`${index + 1}. ${name}`}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { alignItems: "flex-start" },
+  step: { flex: 1, minHeight: TOUCH_TARGET, gap: 6, paddingTop: 6 },
+  track: { height: 4, borderRadius: 2, backgroundColor: colors.line },
+  reached: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,23 @@
+import Button from "./Button";
+import Notice from "./Notice";
+import { Stack } from "./Stack";
+import Text from "./Text";
+import { useIsOnline } from "../../stores/connection";
+import { COMMON } from "../../text/common";
+
+/** Sends a `useForm` form, under its last failure. Offline, or while `blockedBy` gives a reason, it is disabled and says why. */
+export default function SubmitButton({ form, blockedBy, ...button }) {
+  const reason = useIsOnline() ? blockedBy : COMMON.offline.cannotWrite;
+  return (
+    <Stack gap={8}>
+      {reason ? (
+        <Text variant="small" tone="warning" isCentred role="status">
+          {reason}
+        </Text>
+      ) : (
+        form.failure && <Notice tone="danger" message={form.failure} />
+      )}
+      <Button onPress={form.submit} isBusy={form.isSaving} disabled={Boolean(reason)} {...button} />
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import Icon from "./Icon";
+import { FLEX, Row } from "./Stack";
+import Text from "./Text";
+import { RADIUS } from "../../theme/metrics";
+import { themedStyles, useColors } from "../../theme/ThemeProvider";
+
+/** The ground that goes with each colour of text. */
+export const GROUNDS = {
+  primary: "tint",
+  warning: "warningGround",
+  danger: "dangerGround",
+  muted: "well",
+  onScrim: "scrim",
+};
+
+/** A small label. `tone` is primary, warning, danger, muted, or onScrim for one on a photo. */
+export default function Tag({ label, icon, endIcon, tone = "primary", style }) {
+  const styles = useStyles();
+  return (
+    <Row gap={4} style={[styles.tag, { backgroundColor: useColors()[GROUNDS[tone]] }, style]}>
+      {icon && <Icon name={icon} size={13} tone={tone} />}
+      <Text variant="caption" weight="semibold" tone={tone} style={FLEX.shrink}>
+        {label}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={13} tone={tone} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  tag: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: RADIUS.chip,
+  },
+}));

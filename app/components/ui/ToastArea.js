@@ -1,0 +1,99 @@
+import { useEffect, useId } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { create } from "zustand";
+
+import Icon from "./Icon";
+import { Entrance } from "./motion";
+import { FLEX } from "./Stack";
+import Text from "./Text";
+import Touchable from "./Touchable";
+import { useLayout } from "../../hooks/useLayout";
+import { useWindowInsets } from "../../hooks/useWindowInsets";
+import { useMessages } from "../../stores/messages";
+import { GUTTER, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+const SHOWN_MS = { note: 4000, needsReading: 9000 };
+// Above a floating button, which on a narrow screen sits on the tab bar.
+const LIFT = { narrow: 144, wide: 88 };
+
+const dismiss = () => useMessages.setState({ toast: null });
+
+function Toast({ toast }) {
+  const styles = useStyles();
+  const { message, action, isProblem, icon = isProblem ? "alert-circle" : "checkmark-circle" } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      dismiss,
+      toast.action || toast.isProblem ? SHOWN_MS.needsReading : SHOWN_MS.note,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act() {
+    dismiss();
+    action.onPress();
+  }
+
+  return (
+    <Entrance rises style={styles.toast}>
+      <Icon name={icon} tone="page" />
+      <Text variant="small" tone="page" style={FLEX.shrink}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text variant="small" weight="bold" tone="page">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Entrance>
+  );
+}
+
+const useAreas = create(() => ({ ids: [] }));
+
+/** Shows the toast. A phone's sheets cover the app's own area, so each has one, and the topmost serves. */
+export default function ToastArea() {
+  const styles = useStyles();
+  const id = useId();
+  const isTopmost = useAreas(({ ids }) => ids.at(-1) === id);
+  const toast = useMessages((messages) => messages.toast);
+  const lift = useLayout().isWide ? LIFT.wide : LIFT.narrow;
+
+  useEffect(() => {
+    useAreas.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useAreas.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  return (
+    <View role="status" style={[styles.toastArea, { bottom: useWindowInsets().bottom + lift }]}>
+      {toast && isTopmost && <Toast toast={toast} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  toastArea: {
+    position: "absolute",
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: 14,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.text,
+    boxShadow: colors.liftedShadow,
+    pointerEvents: "box-none",
+  },
+  action: { minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -12, paddingHorizontal: 8 },
+}));

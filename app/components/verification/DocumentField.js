@@ -1,0 +1,109 @@
+import { Image } from "expo-image";
+import { ActivityIndicator, View } from "react-native";
+
+import { PHOTOS } from "../../text/photos";
+import { VERIFICATION as TEXT } from "../../text/verification";
+import { GUTTER, RADIUS } from "../../theme/metrics";
+import { themedStyles, useColors } from "../../theme/ThemeProvider";
+import UploadOverlay from "../photos/UploadOverlay";
+import { usePhotoSource } from "../photos/usePhotoSource";
+import Zoomable from "../photos/Zoomable";
+import Button from "../ui/Button";
+import Field from "../ui/Field";
+import Icon from "../ui/Icon";
+import IconButton from "../ui/IconButton";
+import { FLEX, Row } from "../ui/Stack";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+function Preview({ photo, onReplace }) {
+  const styles = useStyles();
+  const [tile] = photo.tiles;
+  const action = tile.problem
+    ? { icon: "refresh", label: PHOTOS.retry, onPress: () => photo.retry(tile.key) }
+    : { icon: "camera-outline", label: TEXT.replaceDocument, onPress: onReplace };
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <Zoomable>
+          <Image
+            source={tile.uri}
+            cachePolicy="none"
+            contentFit="contain"
+            accessibilityLabel={TEXT.document}
+            style={FLEX.share}
+          />
+        </Zoomable>
+        <UploadOverlay tile={tile} />
+      </View>
+      <Row>
+        <Button isSmall kind="soft" isBusy={photo.preparing > 0} style={FLEX.share} {...action} />
+        <IconButton
+          kind="bare"
+          tone="danger"
+          icon="trash-outline"
+          label={PHOTOS.remove}
+          onPress={() => photo.remove(tile.key)}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** The one photo of a `usePhotos`, whole and zoomable, so that its sender can see whether it can be read. */
+export default function DocumentField({ photo, error, pointedOut }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const source = usePhotoSource(photo);
+  const hasPhoto = photo.tiles.length > 0;
+
+  return (
+    <Field
+      label={TEXT.document}
+      hint={hasPhoto ? TEXT.legibilityHint : TEXT.documentHint}
+      error={hasPhoto ? (photo.problem ?? (photo.isSettled ? error : undefined)) : error}
+      pointedOut={pointedOut}
+    >
+      {hasPhoto ? (
+        <Preview photo={photo} onReplace={source.choose} />
+      ) : (
+        <Touchable onPress={source.choose} style={styles.well}>
+          {photo.preparing > 0 ? (
+            <ActivityIndicator color={colors.primary} aria-label={PHOTOS.preparing} />
+          ) : (
+            <Icon name="document-attach-outline" size={32} tone="primary" />
+          )}
+          <Text weight="semibold" tone="primary" isCentred>
+            {TEXT.addDocument}
+          </Text>
+          <Text variant="small" tone="muted" isCentred>
+            {TEXT.documentKinds}
+          </Text>
+        </Touchable>
+      )}
+      {source.sheet}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  well: {
+    minHeight: 132,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    padding: GUTTER,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: colors.primary,
+    backgroundColor: colors.tint,
+  },
+  preview: {
+    aspectRatio: 4 / 3,
+    overflow: "hidden",
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.well,
+  },
+}));

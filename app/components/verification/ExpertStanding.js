@@ -1,0 +1,67 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+
+import RequestOutcome, { isRefused } from "./RequestOutcome";
+import { useOwnServices } from "../../hooks/useServices";
+import { useOwnVerification } from "../../hooks/useVerification";
+import { useOwnProfile } from "../../stores/session";
+import { FIRST_STEPS, VERIFICATION } from "../../text/verification";
+import ActionRow, { RowGroup } from "../ui/ActionRow";
+import { FLEX, Row } from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Text from "../ui/Text";
+
+function FirstSteps({ steps }) {
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  if (doneCount === steps.length) return null;
+
+  return (
+    <RowGroup>
+      <Row style={{ paddingTop: 10, paddingBottom: 4 }}>
+        <Text weight="bold" heading={2} style={FLEX.share}>
+          {FIRST_STEPS.title}
+        </Text>
+        <Tag label={FIRST_STEPS.progress(doneCount, steps.length)} />
+      </Row>
+      {steps.map(({ isDone, label, done, ...step }) =>
+        isDone ? (
+          <ActionRow key={label} icon="checkmark" label={done} />
+        ) : (
+          <ActionRow key={label} tone="warning" label={label} {...step} />
+        ),
+      )}
+    </RowGroup>
+  );
+}
+
+function Standing({ profile }) {
+  const verification = useOwnVerification().data;
+  const services = useOwnServices().items;
+  if (!verification || !services) return null;
+
+  const { latest } = verification;
+  const steps = [
+    { ...FIRST_STEPS.phone, icon: "call-outline", to: ["ProfileEditor"], isDone: Boolean(profile.phone) },
+    { ...FIRST_STEPS.service, icon: "briefcase-outline", to: ["ServiceEditor"], isDone: services.length > 0 },
+    // A refusal has its own notice, with the way to apply again.
+    !isRefused(latest) && {
+      ...FIRST_STEPS.verification,
+      icon: "shield-checkmark-outline",
+      to: ["VerificationRequest"],
+      isDone: ["pending", "approved"].includes(latest?.status),
+    },
+  ];
+  const applyAgain = { label: VERIFICATION.applyAgain, to: ["VerificationRequest"] };
+
+  return (
+    <>
+      <RequestOutcome request={latest} actions={isRefused(latest) ? [applyAgain] : []} />
+      <FirstSteps steps={steps.filter(Boolean)} />
+    </>
+  );
+}
+
+/** For My Profile: where an Expert's verification stands, and what is left for them to do. */
+export default function ExpertStanding() {
+  const profile = useOwnProfile();
+  return canOfferServices(profile) ? <Standing profile={profile} /> : null;
+}

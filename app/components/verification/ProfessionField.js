@@ -1,0 +1,28 @@
+import { SUGGESTED_PROFESSIONS } from "@tarim-agi/rules/professions";
+import { fold, tidyLine } from "@tarim-agi/rules/text";
+
+import { VERIFICATION } from "../../text/verification";
+import Chip from "../ui/Chip";
+import { Row, Stack } from "../ui/Stack";
+import TextField from "../ui/TextField";
+
+const MOST_SUGGESTIONS = 4;
+
+/** Any profession, with the common ones that match what is typed a tap away. */
+export default function ProfessionField({ onBlur: _onBlur, ...field }) {
+  const typed = fold(tidyLine(field.value));
+  const suggestions = SUGGESTED_PROFESSIONS.filter(
+    (name) => name !== field.value && fold(name).includes(typed),
+  );
+
+  return (
+    <Stack gap={4}>
+      <TextField label={VERIFICATION.profession} autoCapitalize="words" {...field} />
+      <Row wraps role="group" aria-label={VERIFICATION.suggestions} style={{ rowGap: 0 }}>
+        {suggestions.slice(0, MOST_SUGGESTIONS).map((name) => (
+          <Chip key={name} label={name} onPress={() => field.onChange(name)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

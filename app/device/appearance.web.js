@@ -1,0 +1,3 @@
+export function applyAppearance({ scheme, ground }) {
+  Object.assign(document.documentElement.style, { colorScheme: scheme, backgroundColor: ground });
+}

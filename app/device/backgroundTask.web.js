@@ -1,0 +1,1 @@
+export const backgroundTask = { start: async () => {}, stop: async () => {} };

@@ -1,0 +1,2 @@
+export const feelSuccess = () => {};
+export const feelError = () => {};

@@ -1,0 +1,2 @@
+// The page's own splash is replaced by the first screen.
+export const hideSplash = () => {};

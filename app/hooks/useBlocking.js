@@ -1,0 +1,26 @@
+import { useAction } from "./useAction";
+import { usePagedList } from "./usePagedList";
+import { patchCached } from "../api/cache";
+import { trustApi } from "../api/trust";
+import { confirm, toast } from "../stores/messages";
+import { BLOCKING } from "../text/blocking";
+
+export const useBlockedPeople = () => usePagedList(["profiles", "blocked"], trustApi.listBlocked);
+
+/** `block()` asks first, and `unblock()` does not. Both need an account. */
+export function useBlocking({ id, displayName }) {
+  const { mutate, isPending } = useAction((isBlocked) => trustApi[isBlocked ? "block" : "unblock"](id), {
+    refetches: ["profiles", "topics", "replies", "notifications"],
+    onSuccess(_answer, isBlocked) {
+      patchCached("profiles", id, { isBlocked });
+      toast(isBlocked ? BLOCKING.blocked : BLOCKING.unblocked);
+    },
+  });
+
+  return {
+    block: async () =>
+      (await confirm({ ...BLOCKING.question(displayName), isDestructive: true })) && mutate(true),
+    unblock: () => mutate(false),
+    isPending,
+  };
+}

@@ -1,0 +1,94 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAction } from "./useAction";
+import { useLiveEvent, useLiveWatch } from "./useLive";
+import { usePagedList, usePlaceholder } from "./usePagedList";
+import { patchCached, queryClient, refetch } from "../api/cache";
+import { repliesApi, topicsApi } from "../api/forums";
+import { confirm, toast } from "../stores/messages";
+import { REPLIES, TOPIC } from "../text/forums";
+
+const TOPIC_LISTS = ["topics", "list"];
+const REPLY_LISTS = ["replies", "list"];
+const topicKey = (id) => ["topics", "one", id];
+
+/** The topics of a `forum`, or of all, that match `q`. A forum's new topics arrive by themselves. */
+export function useTopicList({ forum, q }) {
+  useLiveWatch("forum", forum);
+  useLiveEvent("topic:new", ({ forumId }) => {
+    if (forumId === forum) queryClient.invalidateQueries({ queryKey: [...TOPIC_LISTS, { forum }] });
+  });
+  return usePagedList(TOPIC_LISTS, topicsApi.list, { forum, q }, { placeholderData: usePlaceholder() });
+}
+
+export const useTopic = (id) =>
+  useQuery({ queryKey: topicKey(id), queryFn: () => topicsApi.read(id), enabled: Boolean(id) });
+
+export const useReply = (id) =>
+  useQuery({ queryKey: ["replies", "one", id], queryFn: () => repliesApi.read(id), enabled: Boolean(id) });
+
+/** Adds a reply to its thread. One that is not loaded to its end gets it with its last page. */
+function appendReply(reply) {
+  const queryKey = [...REPLY_LISTS, { topic: reply.topicId }];
+  queryClient.setQueryData(queryKey, (data) => {
+    const last = data?.pages.at(-1);
+    if (!last || last.nextPage) return undefined;
+    return { ...data, pages: [...data.pages.slice(0, -1), { ...last, items: [...last.items, reply] }] };
+  });
+  // A fetch that is under way may have been answered before this reply existed.
+  if (queryClient.isFetching({ queryKey })) queryClient.invalidateQueries({ queryKey });
+}
+
+/** A topic's replies, oldest first. New ones arrive by themselves. */
+export function useReplyList(topicId) {
+  useLiveWatch("topic", topicId);
+  useLiveEvent("reply:new", (reply) => {
+    if (reply.topicId !== topicId) return;
+    appendReply(reply);
+    queryClient.invalidateQueries({ queryKey: topicKey(topicId) });
+  });
+  return usePagedList(REPLY_LISTS, repliesApi.list, { topic: topicId });
+}
+
+function adoptTopic(topic) {
+  queryClient.setQueryData(topicKey(topic.id), topic);
+  refetch("topics", "profiles");
+  return topic;
+}
+
+export const publishTopic = (topic) => topicsApi.publish(topic).then(adoptTopic);
+export const changeTopic = (changes) => topicsApi.change(changes).then(adoptTopic);
+
+export async function publishReply(reply) {
+  appendReply(await repliesApi.publish(reply));
+  refetch("topics", "profiles");
+}
+
+export async function changeReply(changes) {
+  patchCached("replies", changes.id, await repliesApi.change(changes));
+  refetch("topics");
+}
+
+/** Answers a function that asks `text.removeQuestion`, and then deletes the post with the given id. */
+function useRemoval(remove, text, { refetches, onRemoved }) {
+  const { mutate } = useAction(remove, {
+    refetches,
+    onSuccess() {
+      toast(text.removed);
+      onRemoved?.();
+    },
+  });
+  return async (id) => (await confirm({ ...text.removeQuestion, isDestructive: true })) && mutate(id);
+}
+
+export const useRemoveTopic = (onRemoved) =>
+  useRemoval(topicsApi.remove, TOPIC, { refetches: ["topics", "profiles"], onRemoved });
+
+export const useRemoveReply = () =>
+  useRemoval(repliesApi.remove, REPLIES, { refetches: ["replies", "topics", "profiles"] });
+
+/** `mutate(replyId)` marks the topic's solution, and `mutate(null)` takes the mark back. */
+export const useSetSolution = (id) =>
+  useAction((replyId) => topicsApi.setSolution({ id, replyId }).then(adoptTopic), {
+    onSuccess: ({ solution }) => toast(solution ? REPLIES.marked : REPLIES.unmarked),
+  });

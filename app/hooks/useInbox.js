@@ -1,0 +1,29 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAction } from "./useAction";
+import { usePagedList } from "./usePagedList";
+import { patchCached, refetch } from "../api/cache";
+import { repliesApi } from "../api/forums";
+import { notificationsApi } from "../api/notifications";
+import { pushGateway } from "../api/pushGateway";
+
+export const useNotifications = () => usePagedList(["notifications", "list"], notificationsApi.list);
+
+/** The inbox's first page with `unreadCount`. Fetching it also shows any push that was missed. */
+export const useLatestNotifications = (options) =>
+  useQuery({ queryKey: ["notifications", "latest"], queryFn: pushGateway.catchUp, ...options });
+
+/** It goes with opening something, which is what the user asked for: a failure only leaves it unread. */
+export function markRead({ id, read }) {
+  if (read) return;
+  patchCached("notifications", id, { read: true });
+  notificationsApi.markRead([id]).then(
+    () => refetch("notifications"),
+    () => patchCached("notifications", id, { read: false }),
+  );
+}
+
+export const useMarkAllRead = () =>
+  useAction(() => notificationsApi.markRead(), { refetches: ["notifications"] });
+
+export const topicIdOfReply = async (id) => (await repliesApi.read(id)).topicId;

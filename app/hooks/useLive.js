@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { onLive, watchLive } from "../api/live";
+
+/** Calls `handler` with each such event of the server. A visitor has no socket, and hears none. */
+export function useLiveEvent(event, handler) {
+  const hear = useEffectEvent(handler);
+  useEffect(() => onLive(event, (payload) => hear(payload)), [event]);
+}
+
+/**
+ * Has the server send `reply:new` for a "topic", or `topic:new` for a "forum". Topics and replies
+ * are fetched again whenever the socket connects, so what was posted in a gap needs no handling.
+ */
+export function useLiveWatch(kind, id) {
+  useEffect(() => (id ? watchLive(kind, id) : undefined), [kind, id]);
+}

@@ -1,0 +1,49 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { showFailure } from "./useAction";
+import { usePagedList } from "./usePagedList";
+import { refetch } from "../api/cache";
+import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "../api/moderation";
+import { toast } from "../stores/messages";
+import { DECISIONS } from "../text/decisions";
+
+// Nothing that a moderator reads is kept on the device.
+const PRIVATE = { meta: { isPrivate: true } };
+
+/** The size of each queue, under its list's name. */
+export const useQueueSizes = () =>
+  useQuery({ queryKey: ["moderation", "summary"], queryFn: moderationApi.summarise, ...PRIVATE });
+
+export const useModerationList = (name, query) =>
+  usePagedList(["moderation", name], MODERATION_LISTS[name], query, PRIVATE);
+
+export const useVerificationCase = (id) =>
+  useQuery({
+    queryKey: ["moderation", "verificationRequest", id],
+    queryFn: () => moderationApi.readVerificationRequest(id),
+    ...PRIVATE,
+  });
+
+/** A document, forgotten as soon as it leaves the screen. Its key is apart, so no decision fetches it again. */
+export const useDocument = (url) =>
+  useQuery({
+    queryKey: ["document", url],
+    queryFn: () => moderationApi.readDocument(url),
+    staleTime: Infinity,
+    gcTime: 0,
+    ...PRIVATE,
+  });
+
+const refetchModerated = () => refetch("moderation", "ads", "services", "profiles", "topics", "replies");
+
+/** Carries out one of `DECISIONS`. If someone else was first, it says so and the case leaves the screen. */
+export async function decide(name, subject, why) {
+  try {
+    await DECISION_CALLS[name](subject, why);
+    toast(DECISIONS[name].done);
+  } catch (error) {
+    if (error.status !== 404 && !["already_decided", "not_verified"].includes(error.code)) throw error;
+    showFailure(error);
+  }
+  refetchModerated();
+}

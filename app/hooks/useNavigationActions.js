@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
+
+import { useSession, welcomeStep } from "../stores/session";
+
+/** Goes back, or home where a link opened this screen with nothing beneath it. */
+export function useGoBack() {
+  const navigation = useNavigation();
+  return useCallback(
+    () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate("Home")),
+    [navigation],
+  );
+}
+
+/** Names the browser's tab after what the screen shows, once that is known. */
+export function usePageTitle(title) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+}
+
+let awaitingAccount = null;
+
+/** What the visitor tapped before signing in, handed over once. */
+export function takeAwaitingAction() {
+  const action = awaitingAccount;
+  awaitingAccount = null;
+  return action;
+}
+
+/** `withAccount(action)` runs it at once or, for a visitor, when they have signed in and are back. */
+export function useWithAccount() {
+  const navigation = useNavigation();
+  return useCallback(
+    (action) => {
+      if (!welcomeStep(useSession.getState())) return action?.();
+      awaitingAccount = action;
+      return navigation.navigate("Welcome");
+    },
+    [navigation],
+  );
+}

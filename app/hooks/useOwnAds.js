@@ -1,0 +1,60 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAction } from "./useAction";
+import { updateCards } from "./useAds";
+import { usePagedList } from "./usePagedList";
+import { adsApi } from "../api/ads";
+import { queryClient, refetch } from "../api/cache";
+import { confirm, toast } from "../stores/messages";
+import { OWN_ADS } from "../text/ownAds";
+
+const OUTDATED = ["ads", "profiles"];
+
+export const useOwnAdList = (status) => usePagedList(["ads", "own"], adsApi.listOwn, { status });
+
+/** How many of the own ads are active, sold, expired and hidden. */
+export const useOwnAdCounts = (options) =>
+  useQuery({ queryKey: ["ads", "counts"], queryFn: adsApi.summariseOwn, ...options });
+
+function adopt(ad) {
+  queryClient.setQueryData(["ads", "one", ad.id], updateCards(ad));
+  refetch(...OUTDATED);
+  return ad;
+}
+
+export const publishAd = (ad) => adsApi.publish(ad).then(adopt);
+export const changeAd = (changes) => adsApi.change(changes).then(adopt);
+
+/** What an owner does to an ad with one tap. Each takes the ad's id. */
+export function useAdActions({ onRemoved } = {}) {
+  const renew = useAction((id) => adsApi.renew(id).then(adopt), {
+    onSuccess: () => toast(OWN_ADS.done.renewed),
+  });
+
+  const markSold = useAction((id) => adsApi.markSold(id).then(adopt), {
+    onSuccess: ({ id }) =>
+      toast(OWN_ADS.done.sold, { action: { label: OWN_ADS.undo, onPress: () => renew.mutate(id) } }),
+  });
+
+  const remove = useAction(adsApi.remove, {
+    refetches: OUTDATED,
+    onSuccess() {
+      toast(OWN_ADS.done.removed);
+      onRemoved?.();
+    },
+  });
+
+  return {
+    renew: renew.mutate,
+    markSold: markSold.mutate,
+    remove: async (id) =>
+      (await confirm({ ...OWN_ADS.removeQuestion, isDestructive: true })) && remove.mutate(id),
+    isPending: [renew, markSold, remove].some((action) => action.isPending),
+  };
+}
+
+export const useRenewAllAds = () =>
+  useAction(adsApi.renewAll, {
+    refetches: OUTDATED,
+    onSuccess: (outcome) => toast(OWN_ADS.done.renewedAll(outcome)),
+  });

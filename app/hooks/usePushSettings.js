@@ -1,0 +1,37 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useAction } from "./useAction";
+import { accountApi } from "../api/account";
+import { adoptProfile } from "../api/session";
+import { notificationTray } from "../device/notificationTray";
+import { useOwnProfile, useSession } from "../stores/session";
+
+const PERMISSION_KEY = ["pushPermission"];
+
+/** The device's permission. It is read again whenever the user comes back, as from the system's settings. */
+export function usePushPermission() {
+  const client = useQueryClient();
+  const { data: permission } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: notificationTray.permission,
+    networkMode: "always",
+    meta: { isPrivate: true },
+  });
+  const ask = async () => client.setQueryData(PERMISSION_KEY, await notificationTray.askPermission());
+  return { permission, ask };
+}
+
+/** Whether the account wants pushes of a kind. */
+export function usePushToggle(kind) {
+  const isSavedOn = !useOwnProfile().mutedPushes.includes(kind);
+
+  async function save(isOn) {
+    const others = useSession.getState().profile.mutedPushes.filter((muted) => muted !== kind);
+    adoptProfile(await accountApi.change({ mutedPushes: isOn ? others : [...others, kind] }));
+  }
+  // Each save sends the whole list, so quick taps must wait for one another.
+  const { mutate, isPending, variables } = useAction(save, { scope: { id: "mutedPushes" } });
+
+  const isOn = isPending ? variables : isSavedOn;
+  return { isOn, toggle: () => mutate(!isOn) };
+}

@@ -1,0 +1,56 @@
+import { focusManager } from "@tanstack/react-query";
+import { getLinkingURL } from "expo-linking";
+import { useEffect, useState } from "react";
+
+import { prefetchNewestAds } from "./useAds";
+import { watchConnection } from "../api/connection";
+import { syncDrafts } from "../api/draftSync";
+import { followOtherTabs, refreshProfile, restoreSession } from "../api/session";
+import { forgetPhotosExcept } from "../device/photoFiles";
+import { useIsOnline } from "../stores/connection";
+import { loadDrafts, useDraftStore } from "../stores/drafts";
+import { usePreferences } from "../stores/preferences";
+import { isLeaving, useSession } from "../stores/session";
+
+async function restoreDrafts() {
+  await loadDrafts();
+  const photos = Object.values(useDraftStore.getState().drafts).flatMap((draft) => draft.photos);
+  // Tidying up can fail, or finish, after the first screen.
+  forgetPhotosExcept(photos.map(({ key }) => key)).catch(() => {});
+}
+
+async function restoreDevice() {
+  await Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreDrafts()]);
+  // Asked for now, the first ads arrive while the first screen is being drawn.
+  if (getLinkingURL()?.endsWith("/pazar")) prefetchNewestAds();
+}
+
+function catchUpWithAccount() {
+  // What is on the device serves until the next try.
+  refreshProfile().catch(() => {});
+  syncDrafts();
+}
+
+/** Reads what the device kept, and stays in step with the account. True once screens can be drawn. */
+export function useStartUp() {
+  const [hasStarted, setHasStarted] = useState(false);
+  const token = useSession((session) => session.token);
+  // What waited while the account was to be erased is sent once that is cancelled.
+  const isStaying = !useSession(isLeaving);
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    restoreDevice().then(() => setHasStarted(true));
+    return watchConnection();
+  }, []);
+
+  useEffect(followOtherTabs, []);
+
+  useEffect(() => {
+    if (!hasStarted || !token || !isOnline) return undefined;
+    catchUpWithAccount();
+    return focusManager.subscribe((isFocused) => isFocused && catchUpWithAccount());
+  }, [hasStarted, token, isStaying, isOnline]);
+
+  return hasStarted;
+}

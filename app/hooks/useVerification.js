@@ -1,0 +1,36 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAction } from "./useAction";
+import { refetch } from "../api/cache";
+import { refreshProfile } from "../api/session";
+import { verificationApi } from "../api/verification";
+import { confirm, toast } from "../stores/messages";
+import { VERIFICATION } from "../text/verification";
+
+// The own profile holds the badge, so it is read along with the requests and the two never disagree.
+async function readRequests() {
+  const [requests] = await Promise.all([verificationApi.listOwn(), refreshProfile()]);
+  return requests;
+}
+
+/** `data.latest` is the newest own request, which tells where an expert stands; there may be none. */
+export const useOwnVerification = () =>
+  useQuery({
+    queryKey: ["verification", "own"],
+    queryFn: readRequests,
+    select: ({ items }) => ({ latest: items[0] }),
+  });
+
+/** A refusal may mean that another device has applied meanwhile, so the standing is read again either way. */
+export const applyForVerification = (request) =>
+  verificationApi.apply(request).finally(() => refetch("verification"));
+
+export function useCancelRequest(id) {
+  const { mutate, isPending } = useAction(() => verificationApi.cancel(id), {
+    onSuccess: () => toast(VERIFICATION.cancelled),
+    onSettled: () => refetch("verification"),
+  });
+  const cancel = async () =>
+    (await confirm({ ...VERIFICATION.cancelQuestion, isDestructive: true })) && mutate();
+  return { cancel, isPending };
+}

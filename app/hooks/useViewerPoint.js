@@ -1,0 +1,37 @@
+import { roundPoint } from "@tarim-agi/rules/distance";
+import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
+import { useEffect, useMemo } from "react";
+
+import { usePreferences } from "../stores/preferences";
+import { useOwnProfile } from "../stores/session";
+import { locateViewer, useViewerLocation } from "../stores/viewerLocation";
+
+/**
+ * Where distances are measured from: the device, else the profile's district, else the province
+ * that a visitor picked, else nowhere. `place` names a fallback, and `near` is the point for the API.
+ * It reads the device only where that is already allowed; `LocationBanner` does the asking.
+ */
+export function useViewerPoint({ enabled = true } = {}) {
+  const device = useViewerLocation();
+  const profile = useOwnProfile();
+  const provinceId = usePreferences((preferences) => preferences.provinceId);
+
+  useEffect(() => {
+    const { point, problem, isLocating } = useViewerLocation.getState();
+    if (enabled && !point && !problem && !isLocating) locateViewer({ mayAsk: false });
+  }, [enabled]);
+
+  const home = profile?.districtId ? profile : { provinceId };
+  const centre = districtOf(home.districtId) ?? provinceOf(home.provinceId);
+  const point = useMemo(() => device.point ?? (centre ? roundPoint(centre) : null), [device.point, centre]);
+
+  return {
+    point,
+    near: point ? `${point.lat},${point.lng}` : undefined,
+    isFromDevice: Boolean(device.point),
+    place: device.point || !centre ? null : placeName(home),
+    canPickProvince: !profile?.districtId,
+    problem: device.problem,
+    isLocating: device.isLocating,
+  };
+}

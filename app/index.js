@@ -1,0 +1,8 @@
+import "./device/polyfills";
+
+import { registerRootComponent } from "expo";
+
+import "./api/backgroundCheck";
+import App from "./App";
+
+registerRootComponent(App);

@@ -1,0 +1,20 @@
+const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
+
+// Published as ES modules or as source, which Metro compiles and Node would not.
+const COMPILED =
+  "react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@rnmapbox|@10play|uuid";
+
+const project = ({ watchPlugins: _forWatching, ...preset }) => ({
+  ...preset,
+  roots: ["<rootDir>/tests"],
+  testMatch: ["**/*.test.js"],
+  transformIgnorePatterns: [`/node_modules/(?!${COMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/setUp.js"],
+});
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(project),
+  // The first test of a run waits for Babel to compile the whole app.
+  testTimeout: 300_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,95 @@
+import { Platform, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createTabs } from "./navigators";
+import { TAB_ROUTES } from "./routes";
+import { screenOf } from "./screenOf";
+import TabLink from "./TabLink";
+import Icon from "../components/ui/Icon";
+import Text from "../components/ui/Text";
+import { useLayout } from "../hooks/useLayout";
+import { useIsKeyboardOpen } from "../hooks/useWindowInsets";
+import { COMMON } from "../text/common";
+import { RADIUS } from "../theme/metrics";
+import { themedStyles } from "../theme/ThemeProvider";
+
+const Tabs = createTabs();
+
+const SCREENS = TAB_ROUTES.map((route) => (
+  <Tabs.Screen
+    key={route.name}
+    name={route.name}
+    component={screenOf(route)}
+    options={{ title: route.title }}
+  />
+));
+
+function TabBar({ state, navigation, bottom }) {
+  const styles = useStyles();
+  return (
+    <View role="navigation" aria-label={COMMON.mainMenu} style={[styles.bar, { paddingBottom: bottom }]}>
+      {TAB_ROUTES.map(({ name, title, tab }, index) => {
+        const isActive = state.index === index;
+        const tone = isActive ? "primary" : "muted";
+        // The lists listen for this event to scroll to their top.
+        const onReselect = () =>
+          navigation.emit({ type: "tabPress", target: state.routes[index].key, canPreventDefault: true });
+        return (
+          <TabLink key={name} name={name} isActive={isActive} onReselect={onReselect} style={styles.tab}>
+            <Icon
+              name={isActive ? tab.activeIcon : tab.icon}
+              size={24}
+              tone={tone}
+              style={isActive && styles.lifted}
+            />
+            <Text
+              variant="caption"
+              weight="semibold"
+              tone={tone}
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}
+            >
+              {title}
+            </Text>
+            <View style={[styles.marker, isActive && styles.activeMarker]} />
+          </TabLink>
+        );
+      })}
+    </View>
+  );
+}
+
+export default function HomeTabs() {
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useIsKeyboardOpen();
+
+  return (
+    // The bar keeps clear of the home indicator, so the screens above it need not.
+    <SafeAreaInsetsContext value={isWide ? insets : { ...insets, bottom: 0 }}>
+      <Tabs.Navigator
+        backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => !isWide && !isKeyboardOpen && <TabBar {...props} bottom={insets.bottom} />}
+      >
+        {SCREENS}
+      </Tabs.Navigator>
+    </SafeAreaInsetsContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    boxShadow: colors.liftedShadow,
+  },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 10, paddingBottom: 6 },
+  lifted: { transform: [{ translateY: -2 }] },
+  // Five labels must share a line, so they grow less than other text.
+  label: { fontSize: 12, lineHeight: 16 },
+  marker: { width: 20, height: 3, borderRadius: 2 },
+  activeMarker: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,60 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, useState } from "react";
+
+import HomeTabs from "./HomeTabs";
+import { LINKING, openingState } from "./linking";
+import { createStack } from "./navigators";
+import { STACK_ROUTES } from "./routes";
+import { loadDeferredScreens, screenOf } from "./screenOf";
+import Shell from "./Shell";
+import { keepForOffline } from "../device/release";
+import { APP_NAME } from "../text/common";
+import { useColors, useScheme } from "../theme/ThemeProvider";
+
+const Stack = createStack();
+
+const SCREENS = STACK_ROUTES.map((route) => (
+  <Stack.Screen
+    key={route.name}
+    name={route.name}
+    component={screenOf(route)}
+    options={{ title: route.title }}
+  />
+));
+
+const DOCUMENT_TITLE = { formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(" · ") };
+
+// By then the first screen has its data and photos.
+const PRELOAD_AFTER_MS = 4000;
+
+export default function RootStack() {
+  const isDark = useScheme() === "dark";
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: page } }),
+    [isDark, page],
+  );
+  const [initialState] = useState(openingState);
+
+  useEffect(() => {
+    // A screen that needs them tries again, and shows the failure.
+    const timer = setTimeout(() => loadDeferredScreens().then(keepForOffline, () => {}), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <Shell {...props} />}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {SCREENS}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,77 @@
+import { ScrollView } from "react-native";
+
+import { TAB_ROUTES } from "./routes";
+import TabLink from "./TabLink";
+import Button from "../components/ui/Button";
+import Icon from "../components/ui/Icon";
+import LeafDisc from "../components/ui/LeafDisc";
+import { FLEX, Row } from "../components/ui/Stack";
+import Text from "../components/ui/Text";
+import { useIsOfferedPublishing } from "../hooks/useAds";
+import { ADS } from "../text/ads";
+import { APP_NAME, COMMON } from "../text/common";
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "../theme/metrics";
+import { themedStyles } from "../theme/ThemeProvider";
+
+/** The tabs of a wide screen. Unlike the bar, it stays beside whatever is opened from them. */
+export default function SideRail({ activeTab }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={COMMON.mainMenu}
+      style={styles.rail}
+      contentContainerStyle={styles.content}
+    >
+      <Row style={styles.brand}>
+        <LeafDisc size={40} />
+        <Text variant="heading" tone="primary" style={FLEX.shrink}>
+          {APP_NAME}
+        </Text>
+      </Row>
+      {TAB_ROUTES.map(({ name, title, tab }) => {
+        const isActive = name === activeTab;
+        const tone = isActive ? "primary" : "muted";
+        return (
+          <TabLink
+            key={name}
+            name={name}
+            isActive={isActive}
+            style={[styles.tab, isActive && styles.activeTab]}
+          >
+            <Icon name={isActive ? tab.activeIcon : tab.icon} tone={tone} />
+            <Text weight="semibold" tone={tone}>
+              {title}
+            </Text>
+          </TabLink>
+        );
+      })}
+      {useIsOfferedPublishing() && (
+        <Button icon="add" label={ADS.publish} to={["AdEditor"]} style={styles.publish} />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rail: {
+    width: RAIL_WIDTH,
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  content: { padding: GUTTER, paddingTop: 24 },
+  brand: { marginBottom: 24 },
+  tab: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.card,
+  },
+  activeTab: { backgroundColor: colors.tint },
+  publish: { marginTop: 20 },
+}));

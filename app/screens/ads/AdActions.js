@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { nextStepFor } from "../../components/ads/AdStanding";
+import OwnAdMenu from "../../components/ads/OwnAdMenu";
+import ContactButtons from "../../components/people/ContactButtons";
+import Button from "../../components/ui/Button";
+import IconButton from "../../components/ui/IconButton";
+import { FLEX, Row } from "../../components/ui/Stack";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { useAdActions } from "../../hooks/useOwnAds";
+import { ADS } from "../../text/ads";
+import { COMMON } from "../../text/common";
+import { OWN_ADS } from "../../text/ownAds";
+
+export function BuyerActions({ ad, reload }) {
+  return (
+    <Row gap={12}>
+      <ContactButtons
+        person={ad.owner}
+        message={ADS.detail.whatsAppMessage(ad)}
+        reload={async () => (await reload()).data?.owner}
+      />
+    </Row>
+  );
+}
+
+export function OwnerActions({ ad }) {
+  const actions = useAdActions({ onRemoved: useGoBack() });
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const nextStep = nextStepFor(ad, actions);
+
+  return (
+    <Row>
+      <Button
+        kind="soft"
+        label={COMMON.edit}
+        to={["AdEditor", { duzenle: ad.id }]}
+        style={!nextStep && FLEX.share}
+      />
+      {nextStep && <Button {...nextStep} isBusy={actions.isPending} style={FLEX.share} />}
+      <IconButton
+        kind="bare"
+        icon="ellipsis-horizontal"
+        label={OWN_ADS.more}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && <OwnAdMenu ad={ad} actions={actions} onClose={() => setIsMenuOpen(false)} />}
+    </Row>
+  );
+}

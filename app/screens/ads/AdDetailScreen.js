@@ -1,0 +1,150 @@
+import { BuyerActions, OwnerActions } from "./AdActions";
+import { AdDescription, AdOverview } from "../../components/ads/AdOverview";
+import { HiddenCauses } from "../../components/ads/AdStanding";
+import FavouriteButton from "../../components/ads/FavouriteButton";
+import OtherAds from "../../components/ads/OtherAds";
+import SellerCard from "../../components/ads/SellerCard";
+import PhotoPager from "../../components/photos/PhotoPager";
+import ReportButton from "../../components/trust/ReportButton";
+import SafetyNote from "../../components/trust/SafetyNote";
+import IconButton from "../../components/ui/IconButton";
+import Notice from "../../components/ui/Notice";
+import QueryState, { dataOf } from "../../components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import { Bone, Loading } from "../../components/ui/Skeleton";
+import { Row, Stack } from "../../components/ui/Stack";
+import TopBar from "../../components/ui/TopBar";
+import { useAd } from "../../hooks/useAds";
+import { useLayout } from "../../hooks/useLayout";
+import { usePageTitle } from "../../hooks/useNavigationActions";
+import { useShare } from "../../hooks/useShare";
+import { useViewerPoint } from "../../hooks/useViewerPoint";
+import { useOwnProfile } from "../../stores/session";
+import { ADS, sharingOf } from "../../text/ads";
+import { COMMON } from "../../text/common";
+import { daysUntil } from "../../text/dates";
+import { OWN_ADS } from "../../text/ownAds";
+import { GUTTER, RADIUS } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+const skeleton = (
+  <Loading>
+    <Bone height={240} />
+    <Bone width="70%" height={24} />
+    <Bone width="40%" height={32} />
+    <Bone height={100} />
+  </Loading>
+);
+
+function Standing({ ad, isOwn }) {
+  if (ad.status === "sold")
+    return <Notice tone="warning" icon="checkmark-done" title={ADS.detail.soldNotice} />;
+  if (ad.status === "hidden") return <HiddenCauses ad={ad} />;
+  if (isOwn)
+    return (
+      ad.expiresAt && <Notice icon="time-outline" message={OWN_ADS.listedFor(daysUntil(ad.expiresAt))} />
+    );
+  return !ad.owner.hasPhone && <Notice tone="muted" message={ADS.detail.noPhone} />;
+}
+
+function AdPage({ ad, reload }) {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { point } = useViewerPoint();
+  const share = useShare();
+  const isOwn = useOwnProfile()?.id === ad.ownerId;
+
+  const bar = (
+    <TopBar size="wide" style={!isWide && styles.barOnPhoto}>
+      {ad.status !== "hidden" && (
+        <IconButton icon="share-social-outline" label={COMMON.share} onPress={() => share(sharingOf(ad))} />
+      )}
+      {!isOwn && <FavouriteButton ad={ad} />}
+      <ReportButton targetType="ad" targetId={ad.id} ownerId={ad.ownerId} />
+    </TopBar>
+  );
+  const overview = (
+    <>
+      <AdOverview ad={ad} from={isOwn ? null : point} />
+      <Standing ad={ad} isOwn={isOwn} />
+      <SellerCard seller={ad.owner} />
+    </>
+  );
+  const safety = !isOwn && ad.status === "active" && <SafetyNote />;
+  const canContact = ad.status === "active" && ad.owner.hasPhone;
+  const actions = isOwn ? <OwnerActions ad={ad} /> : canContact && <BuyerActions ad={ad} reload={reload} />;
+
+  if (isWide) {
+    return (
+      <>
+        {bar}
+        <ScrollBody size="wide">
+          <Row gap={32} style={styles.columns}>
+            <Stack gap={24} style={styles.leftColumn}>
+              <PhotoPager urls={ad.photos} style={styles.widePager} />
+              <AdDescription ad={ad} />
+            </Stack>
+            <Stack gap={GUTTER} fills>
+              {overview}
+              {actions}
+              {safety}
+            </Stack>
+          </Row>
+          <OtherAds ad={ad} />
+        </ScrollBody>
+      </>
+    );
+  }
+
+  return (
+    <>
+      {bar}
+      <ScrollBody
+        header={<PhotoPager urls={ad.photos} counterInset={GUTTER + RADIUS.sheet} style={styles.pager} />}
+        style={styles.sheet}
+      >
+        {overview}
+        <AdDescription ad={ad} />
+        {safety}
+        <OtherAds ad={ad} />
+      </ScrollBody>
+      {actions && <Footer>{actions}</Footer>}
+    </>
+  );
+}
+
+export default function AdDetailScreen({ route }) {
+  const query = useAd(route.params.id);
+  const ad = dataOf(query);
+  usePageTitle(ad?.title);
+
+  return (
+    <Screen>
+      {ad ? (
+        <AdPage ad={ad} reload={query.refetch} />
+      ) : (
+        <>
+          <TopBar title={ADS.detail.title} />
+          <ScrollBody>
+            <QueryState query={query} skeleton={skeleton} />
+          </ScrollBody>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  barOnPhoto: { position: "absolute", top: 0, zIndex: 1 },
+  pager: { width: "100%", aspectRatio: 1.1, maxHeight: 440 },
+  sheet: {
+    marginTop: -RADIUS.sheet,
+    paddingTop: GUTTER,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.page,
+  },
+  columns: { alignItems: "flex-start" },
+  leftColumn: { flex: 1.3 },
+  widePager: { aspectRatio: 4 / 3, borderRadius: RADIUS.sheet },
+}));

@@ -1,0 +1,97 @@
+import { categoriesOfKind } from "@tarim-agi/rules/categories";
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { readAdQuantity } from "@tarim-agi/rules/schemas/ad";
+import { UNIT_NAMES } from "@tarim-agi/rules/units";
+
+import { AdDescription, AdOverview } from "../../components/ads/AdOverview";
+import PriceField from "../../components/ads/PriceField";
+import Photo from "../../components/photos/Photo";
+import PhotoWell from "../../components/photos/PhotoWell";
+import PlaceFields from "../../components/places/PlaceFields";
+import ChipsField from "../../components/ui/ChipsField";
+import Notice from "../../components/ui/Notice";
+import SelectField from "../../components/ui/SelectField";
+import Text from "../../components/ui/Text";
+import TextField from "../../components/ui/TextField";
+import { useOwnProfile } from "../../stores/session";
+import { quantityWithUnit } from "../../text/ads";
+import { AD_EDITOR } from "../../text/ownAds";
+import { RADIUS } from "../../theme/metrics";
+
+const UNIT_OPTIONS = Object.entries(UNIT_NAMES).map(([id, name]) => ({ id, name }));
+
+function ProductStep({ form, photos }) {
+  return (
+    <>
+      <PhotoWell photos={photos} hasCover />
+      <TextField
+        label={AD_EDITOR.title}
+        placeholder={AD_EDITOR.titleExample}
+        limit={AD_LIMITS.title.max}
+        {...form.field("title")}
+      />
+      <SelectField
+        label={AD_EDITOR.category}
+        options={categoriesOfKind("product")}
+        {...form.field("categoryId")}
+      />
+      <TextField
+        label={AD_EDITOR.description}
+        placeholder={AD_EDITOR.descriptionExample}
+        multiline
+        limit={AD_LIMITS.description.max}
+        {...form.field("description")}
+      />
+      <Notice {...AD_EDITOR.free} />
+    </>
+  );
+}
+
+function PriceStep({ form }) {
+  const { unit } = form.values;
+  const { value: quantity } = readAdQuantity(form.values.quantity);
+  const asksForPhone = !useOwnProfile().phone || form.values.phone !== "";
+
+  return (
+    <>
+      <ChipsField label={AD_EDITOR.unit} options={UNIT_OPTIONS} {...form.field("unit")} />
+      <PriceField label={AD_EDITOR.price} unit={unit} {...form.field("price")} />
+      <TextField
+        label={AD_EDITOR.quantity}
+        isOptional
+        inputMode="decimal"
+        suffix={UNIT_NAMES[unit]}
+        hint={quantity ? AD_EDITOR.readAs(quantityWithUnit({ quantity, unit })) : undefined}
+        {...form.field("quantity")}
+      />
+      <PlaceFields province={form.field("provinceId")} district={form.field("districtId")} />
+      {asksForPhone && (
+        <TextField {...AD_EDITOR.phone} inputMode="tel" autoComplete="tel" {...form.field("phone")} />
+      )}
+    </>
+  );
+}
+
+function PreviewStep({ form, photos }) {
+  const ad = { ...form.cleaned, publishedAt: Date.now() };
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {AD_EDITOR.preview}
+      </Text>
+      {photos.problem ? (
+        <PhotoWell photos={photos} hasCover />
+      ) : (
+        <Photo uri={photos.tiles[0]?.uri} style={{ aspectRatio: 1.6, borderRadius: RADIUS.sheet }} />
+      )}
+      <AdOverview ad={ad} heading={2} />
+      <AdDescription ad={ad} />
+    </>
+  );
+}
+
+export const STEPS = [
+  { Content: ProductStep, fields: ["title", "categoryId", "description"] },
+  { Content: PriceStep, fields: ["unit", "price", "quantity", "provinceId", "districtId", "phone"] },
+  { Content: PreviewStep, fields: [] },
+];

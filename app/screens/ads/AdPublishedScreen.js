@@ -1,0 +1,40 @@
+import AdDetailScreen from "./AdDetailScreen";
+import AdCard from "../../components/ads/AdCard";
+import Button from "../../components/ui/Button";
+import { dataOf } from "../../components/ui/QueryState";
+import Screen, { ScrollBody } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import TopBar from "../../components/ui/TopBar";
+import { useAd } from "../../hooks/useAds";
+import { useShare } from "../../hooks/useShare";
+import { sharingOf } from "../../text/ads";
+import { AD_EDITOR } from "../../text/ownAds";
+
+const TEXT = AD_EDITOR.published;
+
+export default function AdPublishedScreen({ navigation, route }) {
+  const ad = dataOf(useAd(route.params.id));
+  const share = useShare();
+  // The browser's history can lead back here when the ad is no longer on sale.
+  if (ad?.status !== "active") return <AdDetailScreen route={route} />;
+
+  return (
+    <Screen>
+      <TopBar size="form" title={AD_EDITOR.newTitle} />
+      <ScrollBody size="form">
+        <StateMessage icon="checkmark-circle" title={TEXT.title} message={TEXT.message} />
+        <AdCard ad={ad} isRow />
+        <Stack gap={8}>
+          <Button icon="share-social-outline" label={TEXT.share} onPress={() => share(sharingOf(ad))} />
+          <Button kind="soft" label={TEXT.another} onPress={() => navigation.replace("AdEditor")} />
+          <Button
+            kind="plain"
+            label={TEXT.market}
+            onPress={() => navigation.popTo("Home", { screen: "AdList" })}
+          />
+        </Stack>
+      </ScrollBody>
+    </Screen>
+  );
+}

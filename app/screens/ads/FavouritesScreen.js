@@ -1,0 +1,23 @@
+import AdGrid from "../../components/ads/AdGrid";
+import Screen from "../../components/ui/Screen";
+import StateMessage from "../../components/ui/StateMessage";
+import TopBar from "../../components/ui/TopBar";
+import { useFavourites } from "../../hooks/useAds";
+import { ADS } from "../../text/ads";
+import { COMMON } from "../../text/common";
+
+export default function FavouritesScreen({ navigation }) {
+  const toMarket = {
+    label: COMMON.missing.home,
+    onPress: () => navigation.popTo("Home", { screen: "AdList" }),
+  };
+  return (
+    <Screen>
+      <TopBar size="wide" title={ADS.favourites.title} />
+      <AdGrid
+        list={useFavourites()}
+        empty={<StateMessage icon="heart-outline" {...ADS.favourites.empty} action={toMarket} />}
+      />
+    </Screen>
+  );
+}

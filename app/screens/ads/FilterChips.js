@@ -1,0 +1,69 @@
+import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
+import { districtOf, provinceOf } from "@tarim-agi/rules/places";
+
+import { NO_FILTERS } from "./marketFilters";
+import Button from "../../components/ui/Button";
+import Chip from "../../components/ui/Chip";
+import { Row } from "../../components/ui/Stack";
+import Strip from "../../components/ui/Strip";
+import { ADS } from "../../text/ads";
+import { COMMON } from "../../text/common";
+import { PLACES } from "../../text/places";
+
+const TEXT = ADS.filters;
+const CATEGORIES = [{ name: TEXT.all }, ...categoriesOfKind("product")];
+
+/** The way to choose a place while none is set, and the categories, which keep their places. */
+export function CategoryChips({ filters: { province, category }, onChange, onOpenSheet }) {
+  return (
+    <Strip>
+      {!province && (
+        <Chip
+          isTinted
+          icon="location"
+          endIcon="chevron-down"
+          label={PLACES.everywhere}
+          onPress={onOpenSheet}
+        />
+      )}
+      <Row role="radiogroup" aria-label={TEXT.category}>
+        {CATEGORIES.map(({ id, name }) => (
+          <Chip
+            key={name}
+            role="radio"
+            isSelected={id === category}
+            label={name}
+            onPress={() => onChange({ category: id })}
+          />
+        ))}
+      </Row>
+    </Strip>
+  );
+}
+
+/** Everything that is set, all in sight, to be removed one by one or at once. */
+export function SetFilterChips({ filters: { province, district, category, min, max }, per, onChange }) {
+  const set = [
+    province && [provinceOf(province).name, { province: null, district: null }],
+    district && [districtOf(district).name, { district: null }],
+    category && [categoryOf(category).name, { category: null }],
+    (min ?? max) !== undefined && [TEXT.priceRange({ min, max }, Boolean(per)), { min: null, max: null }],
+  ].filter(Boolean);
+  if (set.length === 0) return null;
+
+  return (
+    <Row wraps style={{ rowGap: 0, marginTop: -6 }}>
+      {set.map(([label, removal]) => (
+        <Chip
+          key={label}
+          isTinted
+          endIcon="close"
+          label={label}
+          aria-label={COMMON.removeChoice(label)}
+          onPress={() => onChange(removal)}
+        />
+      ))}
+      <Button isSmall kind="plain" label={TEXT.clear} onPress={() => onChange(NO_FILTERS)} />
+    </Row>
+  );
+}

@@ -1,0 +1,153 @@
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { canPublishAds } from "@tarim-agi/rules/permissions";
+import { View } from "react-native";
+
+import { useAdColumns } from "../../components/ads/AdCard";
+import OwnAdCard from "../../components/ads/OwnAdCard";
+import DraftCard from "../../components/drafts/DraftCard";
+import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
+import Chip from "../../components/ui/Chip";
+import PagedList from "../../components/ui/PagedList";
+import Screen, { ScrollBody } from "../../components/ui/Screen";
+import { Row, Stack } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useDraftList } from "../../hooks/useDrafts";
+import { useLayout } from "../../hooks/useLayout";
+import { useAdActions, useOwnAdCounts, useOwnAdList, useRenewAllAds } from "../../hooks/useOwnAds";
+import { useOwnProfile } from "../../stores/session";
+import { ADS } from "../../text/ads";
+import { DRAFTS } from "../../text/drafts";
+import { OWN_ADS } from "../../text/ownAds";
+import { GAP } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+/** Each tab by its name in the web address. */
+const TABS = {
+  yayinda: "active",
+  satilan: "sold",
+  dolan: "expired",
+  gizlenen: "hidden",
+  taslaklar: "drafts",
+};
+
+function Places({ used, canRenew }) {
+  const styles = useStyles();
+  const renewAll = useRenewAllAds();
+  return (
+    <Card style={styles.places}>
+      <Stack gap={8} style={styles.gauge}>
+        <Text variant="small" weight="semibold">
+          {OWN_ADS.placesUsed(used)}
+        </Text>
+        <View style={styles.track}>
+          <View style={[styles.filled, { width: `${(100 * used) / AD_LIMITS.active}%` }]} />
+        </View>
+      </Stack>
+      {canRenew && (
+        <Button
+          isSmall
+          kind="soft"
+          label={OWN_ADS.renewAll}
+          isBusy={renewAll.isPending}
+          onPress={() => renewAll.mutate()}
+        />
+      )}
+    </Card>
+  );
+}
+
+function AdsOfStatus({ status, header, empty, onRefresh }) {
+  const actions = useAdActions();
+  const columns = useAdColumns({ asRows: true });
+  return (
+    <PagedList
+      size="wide"
+      list={useOwnAdList(status)}
+      resetKey={status}
+      renderItem={(ad) => <OwnAdCard ad={ad} actions={actions} />}
+      {...{ columns, header, empty, onRefresh }}
+    />
+  );
+}
+
+export default function OwnAdsScreen({ navigation, route }) {
+  const { column } = useLayout("wide");
+  const isFarmer = canPublishAds(useOwnProfile());
+  const drafts = useDraftList("ad").items;
+  const summary = useOwnAdCounts();
+  const counts = { ...summary.data, drafts: drafts.length };
+  const tab = TABS[route.params?.durum] ?? "active";
+
+  // Only those with something in them, so that all are in sight on a small phone.
+  const tabs = Object.entries(TABS).filter(([, name]) => counts[name] > 0 || ["active", tab].includes(name));
+  const showsPlaces = summary.data && ["active", "expired"].includes(tab);
+  const publish =
+    isFarmer && tab === "active" ? { label: ADS.publish, icon: "add", to: ["AdEditor"] } : undefined;
+  const empty = <StateMessage icon="pricetags-outline" {...OWN_ADS.empty[tab]} action={publish} />;
+
+  return (
+    <Screen>
+      <TopBar size="wide" title={OWN_ADS.title}>
+        {isFarmer && <Button isSmall kind="soft" icon="add" label={ADS.publish} to={["AdEditor"]} />}
+      </TopBar>
+      <Row
+        wraps
+        role="radiogroup"
+        aria-label={OWN_ADS.title}
+        style={[column, { rowGap: 0, paddingBottom: 4 }]}
+      >
+        {tabs.map(([durum, name]) => (
+          <Chip
+            key={name}
+            role="radio"
+            isSelected={name === tab}
+            label={OWN_ADS.tabs[name] + (counts[name] ? ` (${counts[name]})` : "")}
+            onPress={() => navigation.setParams({ durum })}
+          />
+        ))}
+      </Row>
+      {tab === "drafts" ? (
+        <ScrollBody size="wide" style={{ gap: GAP }}>
+          {drafts.length === 0
+            ? empty
+            : drafts.map((draft) => (
+                <DraftCard
+                  key={draft.id}
+                  draft={draft}
+                  note={draft.content.adId && DRAFTS.ofEdit}
+                  to={["AdEditor", { taslak: draft.id }]}
+                />
+              ))}
+        </ScrollBody>
+      ) : (
+        <AdsOfStatus
+          status={tab}
+          empty={empty}
+          onRefresh={summary.refetch}
+          header={
+            showsPlaces && (
+              <Places used={counts.active} canRenew={isFarmer && counts.active + counts.expired > 0} />
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  places: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    marginTop: 4,
+    marginBottom: 8,
+    padding: GAP,
+  },
+  gauge: { flex: 1, minWidth: 150 },
+  track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: colors.line },
+  filled: { height: 6, backgroundColor: colors.primary },
+}));

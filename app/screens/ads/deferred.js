@@ -1,0 +1,4 @@
+export { default as AdEditor } from "./AdEditorScreen";
+export { default as AdPublished } from "./AdPublishedScreen";
+export { default as Favourites } from "./FavouritesScreen";
+export { default as OwnAds } from "./OwnAdsScreen";

@@ -1,0 +1,19 @@
+import AdDetailScreen from "./AdDetailScreen";
+import AdListScreen from "./AdListScreen";
+import { ADS } from "../../text/ads";
+import { AD_EDITOR, OWN_ADS } from "../../text/ownAds";
+
+export default [
+  {
+    name: "AdList",
+    path: "pazar",
+    title: ADS.title,
+    component: AdListScreen,
+    tab: { icon: "storefront-outline", activeIcon: "storefront" },
+  },
+  { name: "AdDetail", path: "ilan/:id", title: ADS.detail.title, component: AdDetailScreen },
+  { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true },
+  { name: "AdPublished", path: "ilan-ver/:id", title: AD_EDITOR.published.title, needsAccount: true },
+  { name: "OwnAds", path: "hesap/ilanlarim", title: OWN_ADS.title, needsAccount: true },
+  { name: "Favourites", path: "hesap/favorilerim", title: ADS.favourites.title, needsAccount: true },
+];

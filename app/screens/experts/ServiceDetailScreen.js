@@ -1,0 +1,162 @@
+import { categoryOf } from "@tarim-agi/rules/categories";
+import { StyleSheet } from "react-native";
+
+import ExpertCard from "../../components/experts/ExpertCard";
+import { ServiceSummaryCard } from "../../components/experts/ServiceCard";
+import { ServiceCauses, ServiceControls } from "../../components/experts/ServiceControls";
+import ContactButtons from "../../components/people/ContactButtons";
+import ReportButton from "../../components/trust/ReportButton";
+import SafetyNote from "../../components/trust/SafetyNote";
+import Card from "../../components/ui/Card";
+import Fact from "../../components/ui/Fact";
+import IconButton from "../../components/ui/IconButton";
+import Notice from "../../components/ui/Notice";
+import QueryState, { dataOf } from "../../components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Sections";
+import { Row, Stack } from "../../components/ui/Stack";
+import Tag from "../../components/ui/Tag";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useLayout } from "../../hooks/useLayout";
+import { useGoBack, usePageTitle } from "../../hooks/useNavigationActions";
+import { useService, useServiceList } from "../../hooks/useServices";
+import { useShare } from "../../hooks/useShare";
+import { useViewerPoint } from "../../hooks/useViewerPoint";
+import { useOwnProfile } from "../../stores/session";
+import { COMMON } from "../../text/common";
+import { EXPERT_TITLES } from "../../text/expertTitles";
+import { areaName, OWN_SERVICES, SERVICES } from "../../text/services";
+import { GAP, GUTTER } from "../../theme/metrics";
+
+const TEXT = SERVICES.detail;
+const OTHERS_SHOWN = 3;
+
+function Heading({ service }) {
+  return (
+    <>
+      <Stack gap={6}>
+        <Tag label={categoryOf(service.categoryId).name} />
+        <Text variant="headline" heading={1} selectable>
+          {service.title}
+        </Text>
+      </Stack>
+      {service.status === "paused" && (
+        <Notice tone="warning" icon="pause-circle" message={OWN_SERVICES.paused} />
+      )}
+      <ServiceCauses service={service} />
+    </>
+  );
+}
+
+function Terms({ service }) {
+  return (
+    <>
+      <Card>
+        <Fact icon="map-outline" label={TEXT.area} value={areaName(service.areaProvinceIds)} />
+        <Fact icon="wallet-outline" label={TEXT.price} value={service.priceNote ?? TEXT.askForPrice} />
+      </Card>
+      <Section title={TEXT.description} text={service.description} />
+    </>
+  );
+}
+
+function OtherServices({ service }) {
+  const others = useServiceList({ owner: service.ownerId }).items?.filter(({ id }) => id !== service.id);
+  if (!others?.length) return null;
+  return (
+    <Stack>
+      <Text weight="bold" heading={2}>
+        {TEXT.others}
+      </Text>
+      {others.slice(0, OTHERS_SHOWN).map((other) => (
+        <ServiceSummaryCard key={other.id} service={other} />
+      ))}
+    </Stack>
+  );
+}
+
+function ServicePage({ service, reload }) {
+  const { id, owner, status } = service;
+  const { isWide } = useLayout();
+  const { point } = useViewerPoint();
+  const share = useShare();
+  const goBack = useGoBack();
+  const isOwn = useOwnProfile()?.id === owner.id;
+
+  const expert = <ExpertCard expert={owner} from={isOwn ? null : point} />;
+  const note = !isOwn && (owner.hasPhone ? <SafetyNote /> : <Notice tone="muted" message={TEXT.noPhone} />);
+  const actions = isOwn ? (
+    <ServiceControls service={service} onRemoved={goBack} />
+  ) : (
+    owner.hasPhone && (
+      <Row gap={GAP}>
+        <ContactButtons
+          person={owner}
+          message={TEXT.whatsAppMessage(service)}
+          reload={async () => (await reload()).data?.owner}
+        />
+      </Row>
+    )
+  );
+
+  return (
+    <>
+      <TopBar size="wide">
+        {status === "active" && (
+          <IconButton
+            icon="share-social-outline"
+            label={COMMON.share}
+            onPress={() => share({ text: SERVICES.shareText(service), path: `/hizmet/${id}` })}
+          />
+        )}
+        <ReportButton targetType="service" targetId={id} ownerId={owner.id} />
+      </TopBar>
+      <ScrollBody size="wide">
+        <Row gap={32} style={styles.columns}>
+          <Stack gap={GUTTER} fills>
+            <Heading service={service} />
+            {!isWide && expert}
+            <Terms service={service} />
+            {!isWide && note}
+            <OtherServices service={service} />
+          </Stack>
+          {isWide && (
+            <Stack gap={GUTTER} style={styles.aside}>
+              {expert}
+              {actions}
+              {note}
+            </Stack>
+          )}
+        </Row>
+      </ScrollBody>
+      {!isWide && actions && <Footer>{actions}</Footer>}
+    </>
+  );
+}
+
+export default function ServiceDetailScreen({ route }) {
+  const query = useService(route.params.id);
+  const service = dataOf(query);
+  usePageTitle(service?.title);
+
+  return (
+    <Screen>
+      {service ? (
+        <ServicePage service={service} reload={query.refetch} />
+      ) : (
+        <>
+          <TopBar title={EXPERT_TITLES.service} />
+          <ScrollBody>
+            <QueryState query={query} />
+          </ScrollBody>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: "flex-start" },
+  aside: { width: "38%", minWidth: 300 },
+});

@@ -1,0 +1,87 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { View } from "react-native";
+
+import DirectoryChips from "./DirectoryChips";
+import { filtersFrom, NO_FILTERS, paramsFor } from "./directoryFilters";
+import { ServiceCard } from "../../components/experts/ServiceCard";
+import InboxBell from "../../components/inbox/InboxBell";
+import LocationBanner from "../../components/places/LocationBanner";
+import Button from "../../components/ui/Button";
+import FloatingButton, { FLOATING_CLEARANCE } from "../../components/ui/FloatingButton";
+import IconButton from "../../components/ui/IconButton";
+import PagedList from "../../components/ui/PagedList";
+import Screen from "../../components/ui/Screen";
+import SearchField from "../../components/ui/SearchField";
+import { Stack } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import TopBar from "../../components/ui/TopBar";
+import { useLayout } from "../../hooks/useLayout";
+import { useServiceList } from "../../hooks/useServices";
+import { useViewerPoint } from "../../hooks/useViewerPoint";
+import { useOwnProfile } from "../../stores/session";
+import { EXPERT_TITLES } from "../../text/expertTitles";
+import { SERVICES } from "../../text/services";
+
+const NARROWEST_CARD = 340;
+
+/** An empty result, with a way to loosen each filter that narrows it. */
+function NoServices({ filters, onChange }) {
+  const narrowing = ["province", "verified", "category"].filter((name) => filters[name]);
+  if (narrowing.length === 0 && !filters.q) return <StateMessage icon="ribbon-outline" {...SERVICES.none} />;
+
+  return (
+    <StateMessage icon="search-outline" {...SERVICES.noMatch}>
+      <Stack gap={8} style={{ alignSelf: "stretch", marginTop: 12 }}>
+        {narrowing.map((name) => (
+          <Button
+            key={name}
+            kind="soft"
+            label={SERVICES.widen[name]}
+            onPress={() => onChange({ [name]: null })}
+          />
+        ))}
+        {filters.q && (
+          <Button kind="soft" label={SERVICES.widen.people} to={["PeopleSearch", { ara: filters.q }]} />
+        )}
+        <Button kind="plain" label={SERVICES.widen.all} onPress={() => onChange(NO_FILTERS)} />
+      </Stack>
+    </StateMessage>
+  );
+}
+
+export default function ServiceListScreen({ navigation, route }) {
+  const { column, contentWidth, fontScale } = useLayout("wide");
+  const isExpert = canOfferServices(useOwnProfile());
+  const { point, near } = useViewerPoint();
+  const filters = filtersFrom(route.params);
+  const change = (changes) => navigation.setParams(paramsFor({ ...filters, ...changes }));
+  const list = useServiceList({ ...filters, near });
+
+  return (
+    <Screen>
+      <TopBar isTab size="wide" title={EXPERT_TITLES.services}>
+        <IconButton icon="people-outline" label={EXPERT_TITLES.peopleSearch} to={["PeopleSearch"]} />
+        <InboxBell />
+      </TopBar>
+      <View style={[column, { paddingBottom: 8 }]}>
+        <SearchField label={SERVICES.search} value={filters.q} onChange={(q) => change({ q })} />
+      </View>
+      <PagedList
+        size="wide"
+        list={list}
+        columns={Math.max(1, Math.floor(contentWidth / (NARROWEST_CARD * fontScale)))}
+        renderItem={(service) => <ServiceCard service={service} from={point} />}
+        header={
+          <Stack gap={8} style={{ paddingBottom: 8 }}>
+            <DirectoryChips filters={filters} onChange={change} />
+            <LocationBanner />
+          </Stack>
+        }
+        empty={<NoServices filters={filters} onChange={change} />}
+        resetKey={JSON.stringify(filters)}
+        clearance={isExpert ? FLOATING_CLEARANCE : 0}
+      />
+      {isExpert && <FloatingButton label={EXPERT_TITLES.newService} to={["ServiceEditor"]} />}
+    </Screen>
+  );
+}

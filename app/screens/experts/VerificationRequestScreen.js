@@ -1,0 +1,77 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+
+import VerificationForm from "./VerificationForm";
+import ExpertsOnly from "../../components/experts/ExpertsOnly";
+import BadgeButton from "../../components/people/BadgeButton";
+import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
+import Fact from "../../components/ui/Fact";
+import Notice from "../../components/ui/Notice";
+import QueryState from "../../components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import StateMessage from "../../components/ui/StateMessage";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useCancelRequest, useOwnVerification } from "../../hooks/useVerification";
+import { useOwnProfile } from "../../stores/session";
+import { longDate } from "../../text/dates";
+import { EXPERT_TITLES } from "../../text/expertTitles";
+import { VERIFICATION as TEXT } from "../../text/verification";
+
+function UnderReview({ request: { id, profession, note, createdAt } }) {
+  const { cancel, isPending } = useCancelRequest(id);
+  return (
+    <>
+      <ScrollBody size="form">
+        <StateMessage icon="time-outline" tone="warning" {...TEXT.received} />
+        <Card style={{ marginTop: -24 }}>
+          <Fact icon="school-outline" label={TEXT.profession} value={profession} />
+          <Fact icon="calendar-outline" label={TEXT.sentOn} value={longDate(createdAt)} />
+          {note && <Fact icon="document-text-outline" label={TEXT.note} value={note} />}
+        </Card>
+        <Notice icon="lock-closed-outline" {...TEXT.privacy} />
+        <Button kind="neutral" label={TEXT.cancel} isBusy={isPending} onPress={cancel} />
+      </ScrollBody>
+      <Footer>
+        <Text variant="small" tone="warning" isCentred role="status">
+          {TEXT.underReview}
+        </Text>
+        <Button label={TEXT.submit} disabled />
+      </Footer>
+    </>
+  );
+}
+
+function Approved({ profile }) {
+  return (
+    <StateMessage icon="shield-checkmark" {...TEXT.approved}>
+      <BadgeButton person={profile} showsProfession style={{ alignSelf: "center", marginTop: 0 }} />
+    </StateMessage>
+  );
+}
+
+function Stage() {
+  const profile = useOwnProfile();
+  const query = useOwnVerification();
+  const latest = query.data?.latest;
+  const message =
+    (profile.verified && <Approved profile={profile} />) ||
+    (!canOfferServices(profile) && <ExpertsOnly />) ||
+    (!query.data && <QueryState query={query} />);
+
+  if (message) return <ScrollBody size="form">{message}</ScrollBody>;
+  return latest?.status === "pending" ? (
+    <UnderReview request={latest} />
+  ) : (
+    <VerificationForm earlier={latest} />
+  );
+}
+
+export default function VerificationRequestScreen() {
+  return (
+    <Screen>
+      <TopBar size="form" title={EXPERT_TITLES.verification} />
+      <Stage />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import DraftCard from "../../components/drafts/DraftCard";
+import Screen, { ScrollBody } from "../../components/ui/Screen";
+import StateMessage from "../../components/ui/StateMessage";
+import TopBar from "../../components/ui/TopBar";
+import { useDraftList } from "../../hooks/useDrafts";
+import { DRAFTS } from "../../text/drafts";
+import { FORUM_DRAFTS } from "../../text/forums";
+import { FORUM_TITLES } from "../../text/forumTitles";
+import { GAP } from "../../theme/metrics";
+
+function cardOf({ id, kind, content: { topicId, body } }) {
+  const note = FORUM_DRAFTS.kinds[kind];
+  if (kind === "reply") return { title: body, note, to: ["TopicDetail", { id: topicId }] };
+  return { note: topicId ? DRAFTS.ofEdit : note, to: ["TopicEditor", { taslak: id }] };
+}
+
+export default function ForumDraftsScreen() {
+  const { items, isFetched } = useDraftList("topic", "reply");
+
+  return (
+    <Screen>
+      <TopBar title={FORUM_TITLES.drafts} />
+      <ScrollBody style={{ gap: GAP }}>
+        {items.map((draft) => (
+          <DraftCard key={draft.id} draft={draft} {...cardOf(draft)} />
+        ))}
+        {isFetched && items.length === 0 && (
+          <StateMessage icon="document-text-outline" {...FORUM_DRAFTS.empty} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LISTS, listsIn } from "./lists";
+import ModeratorsOnly from "./ModeratorsOnly";
+import QueueTiles from "../../components/moderation/QueueTiles";
+import Chip from "../../components/ui/Chip";
+import Notice from "../../components/ui/Notice";
+import PagedList from "../../components/ui/PagedList";
+import SearchField from "../../components/ui/SearchField";
+import Segments from "../../components/ui/Segments";
+import { Stack } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import Strip from "../../components/ui/Strip";
+import { useLayout } from "../../hooks/useLayout";
+import { useModerationList, useQueueSizes } from "../../hooks/useModeration";
+import { MODERATION } from "../../text/moderation";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { GAP } from "../../theme/metrics";
+
+function ListChips({ value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={MODERATION.groups.inForce}>
+      <Strip>
+        {listsIn("inForce").map((list) => (
+          <Chip
+            key={list.name}
+            role="radio"
+            label={MODERATION.lists[list.name]}
+            isSelected={list === value}
+            onPress={() => onChange(list)}
+          />
+        ))}
+      </Strip>
+    </View>
+  );
+}
+
+function Desk({ navigation, route: { params = {} } }) {
+  const { column } = useLayout();
+  const [search, setSearch] = useState("");
+  const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? LISTS[0];
+  const { name, group, icon, Item } = shown;
+  const filters = { verifiedProfiles: { q: search || undefined }, log: { subject: params.kisi } }[name];
+  const list = useModerationList(name, filters);
+  const sizes = useQueueSizes();
+
+  function show({ slug }) {
+    navigation.setParams({ bolum: slug, kisi: undefined });
+    sizes.refetch();
+  }
+
+  const header = (
+    <Stack gap={8} style={styles.header}>
+      {group === "waiting" && (
+        <QueueTiles queues={listsIn(group)} sizes={sizes.data} value={shown} onChange={show} />
+      )}
+      {group === "inForce" && <ListChips value={shown} onChange={show} />}
+      {name === "verifiedProfiles" && (
+        <SearchField label={MODERATION.searchBadges} value={search} onChange={setSearch} />
+      )}
+      {filters?.subject && (
+        <Notice
+          tone="muted"
+          message={MODERATION.log.oneAccount}
+          actions={[{ label: MODERATION.log.showAll, onPress: () => show(shown) }]}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <>
+      <View style={column}>
+        <Segments
+          kind="underlined"
+          options={MODERATION.groups}
+          value={group}
+          onChange={(chosen) => show(listsIn(chosen)[0])}
+        />
+      </View>
+      <PagedList
+        list={list}
+        resetKey={name}
+        header={header}
+        renderItem={(item) => <Item item={item} />}
+        empty={<StateMessage icon={icon} {...MODERATION.empty[name]} />}
+        onRefresh={sizes.refetch}
+      />
+    </>
+  );
+}
+
+export default function ModerationScreen(props) {
+  return (
+    <ModeratorsOnly title={TRUST_TITLES.moderation}>
+      <Desk {...props} />
+    </ModeratorsOnly>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: GAP, paddingBottom: 4 } });

@@ -1,0 +1,142 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import ModeratorsOnly from "./ModeratorsOnly";
+import DecisionButton from "../../components/moderation/DecisionButton";
+import DocumentView from "../../components/moderation/DocumentView";
+import Party from "../../components/moderation/Party";
+import PlaceLine from "../../components/places/PlaceLine";
+import Detail from "../../components/trust/Detail";
+import Card from "../../components/ui/Card";
+import Notice from "../../components/ui/Notice";
+import QueryState, { dataOf } from "../../components/ui/QueryState";
+import { Footer, ScrollBody } from "../../components/ui/Screen";
+import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import Text from "../../components/ui/Text";
+import { useLayout } from "../../hooks/useLayout";
+import { useVerificationCase } from "../../hooks/useModeration";
+import { useOwnProfile } from "../../stores/session";
+import { longDate } from "../../text/dates";
+import { REASON_FIELD } from "../../text/decisions";
+import { MODERATION } from "../../text/moderation";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { GUTTER } from "../../theme/metrics";
+
+const WORDS = MODERATION.verification;
+
+function Applicant({ request: { profile, profession, note } }) {
+  return (
+    <Card>
+      <Party party={profile}>
+        <PlaceLine place={profile} />
+      </Party>
+      <Stack gap={0}>
+        <Text variant="small" tone="muted">
+          {WORDS.profession}
+        </Text>
+        <Text variant="heading">{profession}</Text>
+      </Stack>
+      <Detail label={WORDS.note} value={note} />
+      <Detail label={WORDS.description} value={profile.description} />
+      <Detail label={MODERATION.item.facts.website} value={profile.website} />
+    </Card>
+  );
+}
+
+function EarlierRequests({ requests }) {
+  if (requests.length === 0) return null;
+  return (
+    <Card>
+      <Text weight="bold" heading={2}>
+        {WORDS.earlier}
+      </Text>
+      {requests.map(({ id, status, profession, reason, createdAt }) => (
+        <Stack key={id} gap={2}>
+          <Detail label={WORDS.statuses[status]} value={`${profession} · ${longDate(createdAt)}`} />
+          <Detail label={REASON_FIELD.label} value={reason} />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+function Verdict({ request }) {
+  const navigation = useNavigation();
+  // Also after a reload, when no queue lies beneath.
+  const toQueue = () => navigation.popTo("Moderation");
+  const decision = { subject: request, onDecided: toQueue, isSmall: false, style: FLEX.share };
+  if (useOwnProfile().id === request.profileId) return <Notice tone="muted" message={WORDS.own} />;
+  return (
+    <Row>
+      <DecisionButton decision="reject" {...decision} />
+      <DecisionButton decision="approve" kind="primary" icon="shield-checkmark" {...decision} />
+    </Row>
+  );
+}
+
+function Review({ id }) {
+  const { isWide } = useLayout();
+  const { height } = useWindowDimensions();
+  const query = useVerificationCase(id);
+  const request = dataOf(query);
+
+  if (!request) {
+    return (
+      <ScrollBody size="wide">
+        <QueryState query={query} />
+      </ScrollBody>
+    );
+  }
+
+  const isPending = request.status === "pending";
+  const evidence = isPending ? (
+    <Stack gap={8}>
+      <DocumentView url={request.documentUrl} height={Math.max(240, height * (isWide ? 0.75 : 0.42))} />
+      <Text variant="small" tone="muted">
+        {WORDS.check}
+      </Text>
+    </Stack>
+  ) : (
+    <Notice tone="muted" title={`${WORDS.statuses[request.status]}.`} message={WORDS.decided} />
+  );
+  const about = (
+    <>
+      <Applicant request={request} />
+      <EarlierRequests requests={request.earlierRequests} />
+    </>
+  );
+  const verdict = isPending && <Verdict request={request} />;
+
+  if (isWide) {
+    return (
+      <ScrollBody size="wide">
+        <Row gap={32} style={styles.columns}>
+          <Stack style={styles.evidence}>{evidence}</Stack>
+          <Stack gap={GUTTER} fills>
+            {about}
+            {verdict}
+          </Stack>
+        </Row>
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <ScrollBody>
+        {evidence}
+        {about}
+      </ScrollBody>
+      {verdict && <Footer>{verdict}</Footer>}
+    </>
+  );
+}
+
+export default function VerificationReviewScreen({ route }) {
+  return (
+    <ModeratorsOnly size="wide" title={TRUST_TITLES.review}>
+      <Review id={route.params.id} />
+    </ModeratorsOnly>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { alignItems: "flex-start" }, evidence: { flex: 1.6 } });

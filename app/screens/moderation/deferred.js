@@ -1,0 +1,2 @@
+export { default as Moderation } from "./ModerationScreen";
+export { default as VerificationReview } from "./VerificationReviewScreen";

@@ -1,0 +1,56 @@
+import { StyleSheet } from "react-native";
+
+import Avatar from "../../components/people/Avatar";
+import BadgeButton from "../../components/people/BadgeButton";
+import ReportButton from "../../components/trust/ReportButton";
+import GreenHeader from "../../components/ui/GreenHeader";
+import IconButton from "../../components/ui/IconButton";
+import { Stack } from "../../components/ui/Stack";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useShare } from "../../hooks/useShare";
+import { COMMON } from "../../text/common";
+import { TYPE_NAMES } from "../../text/people";
+
+export default function BusinessHeader({ profile }) {
+  const { id, displayName, type, profession, verifiedProfession, hiddenCauses } = profile;
+  const share = useShare();
+  // What the owner calls themselves stays apart from what a moderator approved.
+  const ownWords = profession !== verifiedProfession && profession;
+
+  const bar = (
+    <TopBar>
+      {hiddenCauses.length === 0 && (
+        <IconButton
+          icon="share-social-outline"
+          label={COMMON.share}
+          onPress={() => share({ text: displayName, path: `/profil/${id}` })}
+        />
+      )}
+      <ReportButton targetType="profile" targetId={id} ownerId={id} />
+    </TopBar>
+  );
+
+  return (
+    <GreenHeader bar={bar}>
+      <Stack gap={8} style={styles.identity}>
+        <Avatar person={profile} size={88} isOnHeader />
+        <Stack gap={0} style={styles.names}>
+          <Text variant="headline" tone="onHeader" heading={1} isCentred>
+            {displayName}
+          </Text>
+          <Text variant="small" tone="onHeader" isCentred>
+            {[TYPE_NAMES[type], ownWords].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
+        <BadgeButton person={profile} showsProfession style={styles.badge} />
+      </Stack>
+    </GreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: "center" },
+  names: { alignSelf: "stretch" },
+  badge: { alignSelf: "center" },
+});

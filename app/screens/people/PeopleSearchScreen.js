@@ -1,0 +1,80 @@
+import { provinceOf } from "@tarim-agi/rules/places";
+import { View } from "react-native";
+
+import ProvinceFilter from "../../components/experts/ProvinceFilter";
+import PersonRow from "../../components/people/PersonRow";
+import Chip from "../../components/ui/Chip";
+import PagedList from "../../components/ui/PagedList";
+import Screen from "../../components/ui/Screen";
+import SearchField from "../../components/ui/SearchField";
+import { Row } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import TopBar from "../../components/ui/TopBar";
+import { useLayout } from "../../hooks/useLayout";
+import { usePeopleSearch } from "../../hooks/usePeople";
+import { PEOPLE_LISTS } from "../../text/businessPage";
+import { EXPERT_TITLES } from "../../text/expertTitles";
+import { TYPE_NAMES } from "../../text/people";
+import { SERVICES } from "../../text/services";
+
+/** Each type by its name in the web address. */
+const TYPES = new Map([
+  ["ciftci", "farmer"],
+  ["uzman", "expert"],
+  ["uye", "member"],
+]);
+
+export default function PeopleSearchScreen({ navigation, route: { params = {} } }) {
+  const { column } = useLayout();
+  const filters = {
+    q: String(params.ara ?? "") || undefined,
+    type: TYPES.get(params.tur),
+    province: provinceOf(Number(params.il))?.id,
+  };
+  const clear = () => navigation.setParams({ ara: undefined, tur: undefined, il: undefined });
+
+  const chips = (
+    <Row wraps gap={6} style={{ rowGap: 0, paddingBottom: 4 }}>
+      {[...TYPES].map(([tur, type]) => (
+        <Chip
+          key={type}
+          role="checkbox"
+          label={TYPE_NAMES[type]}
+          isSelected={type === filters.type}
+          onPress={() => navigation.setParams({ tur: type === filters.type ? undefined : tur })}
+        />
+      ))}
+      <ProvinceFilter
+        title={PEOPLE_LISTS.province}
+        value={filters.province}
+        onChange={(id) => navigation.setParams({ il: id?.toString() })}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen>
+      <TopBar title={EXPERT_TITLES.peopleSearch} />
+      <View style={[column, { paddingBottom: 8 }]}>
+        <SearchField
+          label={PEOPLE_LISTS.search}
+          value={filters.q}
+          onChange={(q) => navigation.setParams({ ara: q || undefined })}
+        />
+      </View>
+      <PagedList
+        list={usePeopleSearch(filters)}
+        renderItem={(person) => <PersonRow person={person} />}
+        header={chips}
+        empty={
+          <StateMessage
+            icon="people-outline"
+            {...PEOPLE_LISTS.noMatch}
+            action={{ label: SERVICES.widen.all, onPress: clear }}
+          />
+        }
+        resetKey={JSON.stringify(filters)}
+      />
+    </Screen>
+  );
+}

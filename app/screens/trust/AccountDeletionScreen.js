@@ -1,0 +1,106 @@
+import { erasureAt } from "@tarim-agi/rules/deletion";
+import { useState } from "react";
+
+import Avatar from "../../components/people/Avatar";
+import DownloadRow from "../../components/trust/DownloadRow";
+import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
+import Button from "../../components/ui/Button";
+import CheckField from "../../components/ui/CheckField";
+import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import { Row, Stack } from "../../components/ui/Stack";
+import StateMessage from "../../components/ui/StateMessage";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useDeletionRequest } from "../../hooks/useLeaving";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { confirm } from "../../stores/messages";
+import { useOwnProfile } from "../../stores/session";
+import { COMMON } from "../../text/common";
+import { DELETION } from "../../text/deletion";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { GAP } from "../../theme/metrics";
+
+const dateIfAskedNow = () => erasureAt(Date.now());
+
+function Steps() {
+  const [date] = useState(dateIfAskedNow);
+  return (
+    <RowGroup>
+      {DELETION.steps(date).map((step) => (
+        <ActionRow key={step.icon} {...step} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function ForVisitor() {
+  return (
+    <>
+      <ScrollBody size="form">
+        <Steps />
+        <Text tone="muted">{DELETION.signIn.message}</Text>
+      </ScrollBody>
+      <Footer>
+        <Button label={DELETION.signIn.action} to={["Welcome"]} />
+      </Footer>
+    </>
+  );
+}
+
+function RequestForm({ profile, onRequested }) {
+  const [early, setEarly] = useState(false);
+  const request = useDeletionRequest({ onRequested });
+
+  async function ask() {
+    const question = DELETION.question({ date: dateIfAskedNow(), early });
+    if (await confirm({ ...question, isDestructive: true })) request.mutate({ early });
+  }
+
+  return (
+    <>
+      <ScrollBody size="form">
+        {profile.displayName && (
+          <Row gap={GAP}>
+            <Avatar person={profile} />
+            <Stack gap={0} fills>
+              <Text variant="small" tone="muted">
+                {DELETION.account}
+              </Text>
+              <Text weight="semibold">{profile.displayName}</Text>
+            </Stack>
+          </Row>
+        )}
+        <Steps />
+        <RowGroup>
+          <DownloadRow />
+        </RowGroup>
+        <CheckField label={DELETION.early} value={early} onChange={setEarly} />
+      </ScrollBody>
+      <Footer>
+        <Button kind="danger" label={DELETION.submit} isBusy={request.isPending} onPress={ask} />
+      </Footer>
+    </>
+  );
+}
+
+function Receipt({ request }) {
+  const action = { label: COMMON.close, onPress: useGoBack() };
+  return (
+    <ScrollBody size="form">
+      <StateMessage icon="checkmark-done" {...DELETION.receipt(request)} action={action} />
+    </ScrollBody>
+  );
+}
+
+export default function AccountDeletionScreen() {
+  const profile = useOwnProfile();
+  const [request, setRequest] = useState(null);
+  const signedOut = request ? <Receipt request={request} /> : <ForVisitor />;
+
+  return (
+    <Screen>
+      <TopBar size="form" title={TRUST_TITLES.deletion} />
+      {profile ? <RequestForm key={profile.id} profile={profile} onRequested={setRequest} /> : signedOut}
+    </Screen>
+  );
+}

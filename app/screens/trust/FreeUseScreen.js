@@ -1,0 +1,72 @@
+import { formatDecimal } from "@tarim-agi/rules/numbers";
+
+import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
+import Chapter from "../../components/ui/Chapter";
+import GreenHeader from "../../components/ui/GreenHeader";
+import LeafDisc from "../../components/ui/LeafDisc";
+import Notice from "../../components/ui/Notice";
+import Screen, { ScrollBody } from "../../components/ui/Screen";
+import Sections from "../../components/ui/Sections";
+import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { FREE_USE } from "../../text/freeUse";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { GAP } from "../../theme/metrics";
+import { themedStyles } from "../../theme/ThemeProvider";
+
+export default function FreeUseScreen() {
+  const styles = useStyles();
+  const { lead, promises, warning, limits, order } = FREE_USE;
+
+  const header = (
+    <GreenHeader bar={<TopBar />}>
+      <Stack gap={8} style={styles.brand}>
+        <LeafDisc size={72} />
+        <Text variant="headline" tone="onHeader" heading={1} isCentred>
+          {TRUST_TITLES.freeUse}
+        </Text>
+        <Text tone="onHeader" isCentred>
+          {lead}
+        </Text>
+      </Stack>
+    </GreenHeader>
+  );
+
+  return (
+    <Screen>
+      <ScrollBody header={header}>
+        <RowGroup>
+          {promises.map((promise) => (
+            <ActionRow key={promise.label} {...promise} />
+          ))}
+        </RowGroup>
+        <Notice tone="warning" {...warning} />
+        <Chapter title={limits.title} about={limits.about}>
+          <RowGroup role="list">
+            {limits.rows.map(([name, limit], index) => (
+              <Row key={name} role="listitem" gap={GAP} style={[styles.limit, index > 0 && styles.divided]}>
+                <Text style={FLEX.share}>{name}</Text>
+                <Text weight="bold" tone="primary">
+                  {formatDecimal(limit)}
+                </Text>
+              </Row>
+            ))}
+          </RowGroup>
+        </Chapter>
+        <Chapter title={order.title}>
+          <Sections sections={order.sections} />
+        </Chapter>
+        <RowGroup>
+          <ActionRow icon="lock-closed-outline" label={TRUST_TITLES.privacy} to={["Privacy"]} />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  brand: { alignItems: "center" },
+  limit: { paddingVertical: GAP },
+  divided: { borderTopWidth: 1, borderColor: colors.line },
+}));

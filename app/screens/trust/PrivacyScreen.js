@@ -1,0 +1,73 @@
+import Detail from "../../components/trust/Detail";
+import DownloadRow from "../../components/trust/DownloadRow";
+import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
+import Card from "../../components/ui/Card";
+import Chapter from "../../components/ui/Chapter";
+import IconTile from "../../components/ui/IconTile";
+import Notice from "../../components/ui/Notice";
+import QueryState from "../../components/ui/QueryState";
+import Screen, { ScrollBody } from "../../components/ui/Screen";
+import Sections from "../../components/ui/Sections";
+import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import Text from "../../components/ui/Text";
+import TopBar from "../../components/ui/TopBar";
+import { useSite } from "../../hooks/useSite";
+import { useOwnProfile } from "../../stores/session";
+import { PRIVACY } from "../../text/privacy";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { GAP } from "../../theme/metrics";
+
+function StoredData({ icon, name, why, seenBy, kept }) {
+  return (
+    <Card>
+      <Row gap={GAP}>
+        <IconTile icon={icon} />
+        <Text weight="bold" heading={3} style={FLEX.share}>
+          {name}
+        </Text>
+      </Row>
+      <Text variant="small" tone="muted">
+        {why}
+      </Text>
+      <Stack gap={2}>
+        <Detail label={PRIVACY.stored.seenBy} value={seenBy} />
+        <Detail label={PRIVACY.stored.kept} value={kept} />
+      </Stack>
+    </Card>
+  );
+}
+
+export default function PrivacyScreen() {
+  const profile = useOwnProfile();
+  const site = useSite();
+
+  return (
+    <Screen>
+      <TopBar title={TRUST_TITLES.privacy} />
+      <ScrollBody>
+        <Notice icon="lock-closed" message={PRIVACY.lead} />
+        <RowGroup>
+          {profile && <DownloadRow />}
+          {profile?.type && (
+            <ActionRow icon="ban-outline" label={TRUST_TITLES.blocked} to={["BlockedPeople"]} />
+          )}
+          <ActionRow
+            icon="trash-outline"
+            tone="danger"
+            label={TRUST_TITLES.deletion}
+            about={PRIVACY.deletionAbout}
+            to={["AccountDeletion"]}
+          />
+        </RowGroup>
+        <Chapter title={PRIVACY.stored.title}>
+          {PRIVACY.stored.items.map((item) => (
+            <StoredData key={item.name} {...item} />
+          ))}
+        </Chapter>
+        <Chapter title={PRIVACY.more}>
+          {site.data ? <Sections sections={PRIVACY.sections(site.data)} /> : <QueryState query={site} />}
+        </Chapter>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
+import { isModerator } from "@tarim-agi/rules/permissions";
+import { REPORT_REASONS, REPORT_TARGETS } from "@tarim-agi/rules/reports";
+import { reportFormSchema } from "@tarim-agi/rules/schemas/moderation";
+import { useState } from "react";
+
+import DecisionButton from "../../components/moderation/DecisionButton";
+import BlockButton from "../../components/trust/BlockButton";
+import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
+import Field from "../../components/ui/Field";
+import Notice from "../../components/ui/Notice";
+import { dataOf, Missing } from "../../components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import StateMessage from "../../components/ui/StateMessage";
+import SubmitButton from "../../components/ui/SubmitButton";
+import TextField from "../../components/ui/TextField";
+import TopBar from "../../components/ui/TopBar";
+import { useForm } from "../../hooks/useForm";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { useProfile } from "../../hooks/useProfiles";
+import { fileReport } from "../../hooks/useReporting";
+import { useOwnProfile } from "../../stores/session";
+import { REPORTING } from "../../text/reporting";
+import { TRUST_TITLES } from "../../text/trustTitles";
+
+function ReasonField({ value, onChange, onBlur: _onBlur, ...field }) {
+  return (
+    <Field {...field}>
+      <RowGroup role="radiogroup" aria-label={field.label}>
+        {REPORT_REASONS.map((reason) => (
+          <ActionRow
+            key={reason}
+            label={reason}
+            isSelected={reason === value}
+            onPress={() => onChange(reason)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}
+
+function ReportForm({ target, onSent }) {
+  const form = useForm({
+    schema: reportFormSchema,
+    initialValues: { reason: "", note: "" },
+    save: (report) => fileReport({ ...report, ...target }).then(onSent),
+  });
+  const goBack = useGoBack();
+  const mayHide = isModerator(useOwnProfile());
+  useLeaveGuard(form.values.note !== "");
+
+  return (
+    <>
+      <ScrollBody size="form">
+        {mayHide && (
+          <DecisionButton decision="hide" subject={target} icon="eye-off-outline" onDecided={goBack} />
+        )}
+        <ReasonField label={REPORTING.questions[target.targetType]} {...form.field("reason")} />
+        <TextField
+          label={REPORTING.note}
+          isOptional
+          multiline
+          limit={REPORT_LIMITS.reason.max}
+          {...form.field("note")}
+        />
+        <Notice tone="muted" icon="lock-closed-outline" message={REPORTING.privacy} />
+      </ScrollBody>
+      <Footer>
+        <SubmitButton form={form} label={REPORTING.submit} />
+      </Footer>
+    </>
+  );
+}
+
+function Receipt({ ownerId }) {
+  const owner = dataOf(useProfile(ownerId));
+  const { title, message, back } = REPORTING.sent;
+  const action = { label: back, onPress: useGoBack() };
+
+  return (
+    <ScrollBody size="form">
+      <StateMessage icon="checkmark-done" {...{ title, message, action }}>
+        {owner && <BlockButton person={owner} kind="plain" />}
+      </StateMessage>
+    </ScrollBody>
+  );
+}
+
+export default function ReportScreen({ route }) {
+  const { targetType, targetId, ownerId } = route.params;
+  const [isSent, setIsSent] = useState(false);
+
+  function content() {
+    if (!REPORT_TARGETS.includes(targetType)) return <Missing />;
+    if (isSent) return <Receipt ownerId={ownerId} />;
+    return <ReportForm target={{ targetType, targetId }} onSent={() => setIsSent(true)} />;
+  }
+
+  return (
+    <Screen>
+      <TopBar size="form" title={TRUST_TITLES.report} />
+      {content()}
+    </Screen>
+  );
+}

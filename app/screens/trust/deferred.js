@@ -1,0 +1,5 @@
+export { default as AccountDeletion } from "./AccountDeletionScreen";
+export { default as BlockedPeople } from "./BlockedPeopleScreen";
+export { default as FreeUse } from "./FreeUseScreen";
+export { default as Privacy } from "./PrivacyScreen";
+export { default as Report } from "./ReportScreen";

@@ -1,0 +1,31 @@
+import { erasureAt } from "@tarim-agi/rules/deletion";
+
+import WelcomeFrame from "./WelcomeFrame";
+import DownloadRow from "../../components/trust/DownloadRow";
+import ActionRow from "../../components/ui/ActionRow";
+import Button from "../../components/ui/Button";
+import { Stack } from "../../components/ui/Stack";
+import Text from "../../components/ui/Text";
+import { useSignOut } from "../../hooks/useAccount";
+import { useDeletionCancelling } from "../../hooks/useLeaving";
+import { useOwnProfile } from "../../stores/session";
+import { ACCOUNT } from "../../text/account";
+import { DELETION } from "../../text/deletion";
+
+export default function PendingErasureStep() {
+  const { deletionRequestedAt } = useOwnProfile();
+  const cancelling = useDeletionCancelling();
+  const signOut = useSignOut();
+  const { title, about, message, cancel } = DELETION.pending;
+
+  return (
+    <WelcomeFrame title={title} about={about(erasureAt(deletionRequestedAt))}>
+      <Text tone="muted">{message}</Text>
+      <Button label={cancel} isBusy={cancelling.isPending} onPress={() => cancelling.mutate()} />
+      <Stack gap={0}>
+        <DownloadRow />
+        <ActionRow icon="log-out-outline" label={ACCOUNT.signOut.label} onPress={signOut} />
+      </Stack>
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import WelcomeFrame from "./WelcomeFrame";
+import ProfileFields, { InterestsField } from "../../components/account/ProfileFields";
+import { photosBlocker } from "../../components/photos/PhotoWell";
+import Button from "../../components/ui/Button";
+import { Footer } from "../../components/ui/Screen";
+import { Row } from "../../components/ui/Stack";
+import SubmitButton from "../../components/ui/SubmitButton";
+import { useSignOut } from "../../hooks/useAccount";
+import { useProfileForm } from "../../hooks/useProfileForm";
+import { ACCOUNT } from "../../text/account";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { WELCOME } from "../../text/welcome";
+
+export default function ProfileSetupStep() {
+  const { form, photo } = useProfileForm();
+  const signOut = useSignOut();
+
+  return (
+    <WelcomeFrame
+      title={WELCOME.setup.title}
+      about={WELCOME.setup.about}
+      below={
+        <Row wraps gap={24} style={{ justifyContent: "center" }}>
+          <Button kind="plain" label={ACCOUNT.signOut.label} onPress={signOut} />
+          <Button kind="plain" label={TRUST_TITLES.deletion} to={["AccountDeletion"]} />
+        </Row>
+      }
+      footer={
+        <Footer>
+          <SubmitButton form={form} label={WELCOME.setup.submit} blockedBy={photosBlocker(photo)} />
+        </Footer>
+      }
+    >
+      <ProfileFields form={form} photo={photo} />
+      <InterestsField {...form.field("interests")} />
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,154 @@
+import { useNavigation } from "@react-navigation/native";
+import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/schemas/account";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import WelcomeFrame from "./WelcomeFrame";
+import Button from "../../components/ui/Button";
+import CheckField from "../../components/ui/CheckField";
+import Icon from "../../components/ui/Icon";
+import Notice from "../../components/ui/Notice";
+import Segments from "../../components/ui/Segments";
+import { Row, Stack } from "../../components/ui/Stack";
+import SubmitButton from "../../components/ui/SubmitButton";
+import Text from "../../components/ui/Text";
+import TextField, { PasswordField } from "../../components/ui/TextField";
+import Touchable from "../../components/ui/Touchable";
+import { recoverAccount, signIn, signUp } from "../../hooks/useAccount";
+import { useForm } from "../../hooks/useForm";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { useOwnProfile } from "../../stores/session";
+import { APP_NAME } from "../../text/common";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { WELCOME } from "../../text/welcome";
+import { TOUCH_TARGET } from "../../theme/metrics";
+
+const MODES = {
+  signIn: { schema: signInSchema, save: signIn, submit: WELCOME.signIn },
+  signUp: { schema: signUpSchema, save: signUp, submit: WELCOME.createAccount },
+  recover: { schema: recoverySchema, save: recoverAccount, submit: WELCOME.recovery.submit },
+};
+
+function Promises() {
+  return (
+    <Touchable to={["FreeUse"]} style={styles.promises}>
+      <Row wraps gap={14} style={styles.promiseLine}>
+        {WELCOME.promises.map((promise) => (
+          <Row key={promise} gap={4}>
+            <Icon name="checkmark-circle" size={16} tone="primary" />
+            <Text variant="caption" tone="muted">
+              {promise}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+      <Text variant="caption" weight="semibold" tone="primary" isCentred>
+        {TRUST_TITLES.freeUse}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function SignInStep() {
+  const [mode, setMode] = useState("signIn");
+  const hasExpired = Boolean(useOwnProfile());
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  // The screens beneath an expired sign-in were that account's.
+  const goOnAsVisitor = hasExpired ? () => navigation.popTo("Home") : goBack;
+  // One form for the three modes, so that what is typed survives a change of mind.
+  const form = useForm({
+    ...MODES[mode],
+    initialValues: { login: "", recoveryCode: "", password: "", acceptTerms: false },
+  });
+  const isNewPassword = mode !== "signIn";
+
+  function switchTo(next) {
+    // A wrong guess must not become the new password unseen.
+    form.reset(next === "recover" ? { ...form.values, password: "" } : form.values);
+    setMode(next);
+  }
+
+  const below = (
+    <>
+      <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
+      <Promises />
+    </>
+  );
+
+  return (
+    <WelcomeFrame title={APP_NAME} about={WELCOME.tagline} below={below}>
+      {mode === "recover" ? (
+        <Stack gap={4}>
+          <Text variant="heading" heading={2}>
+            {WELCOME.recovery.title}
+          </Text>
+          <Text variant="small" tone="muted">
+            {WELCOME.recovery.about}
+          </Text>
+        </Stack>
+      ) : (
+        <Segments
+          options={{ signIn: WELCOME.signIn, signUp: WELCOME.signUp }}
+          value={mode}
+          onChange={switchTo}
+        />
+      )}
+      {hasExpired && <Notice tone="warning" message={WELCOME.expired} />}
+      <TextField
+        label={WELCOME.login}
+        hint={mode === "signUp" ? WELCOME.loginHint : undefined}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+        {...form.field("login")}
+      />
+      {mode === "recover" && (
+        <TextField
+          label={WELCOME.recovery.code}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          {...form.field("recoveryCode")}
+        />
+      )}
+      <PasswordField
+        label={mode === "recover" ? WELCOME.newPassword : WELCOME.password}
+        isNew={isNewPassword}
+        hint={isNewPassword ? WELCOME.passwordHint : undefined}
+        onSubmitEditing={form.submit}
+        {...form.field("password")}
+      />
+      {mode === "signIn" && (
+        <Button
+          isSmall
+          kind="plain"
+          label={WELCOME.forgot}
+          onPress={() => switchTo("recover")}
+          style={styles.aside}
+        />
+      )}
+      {mode === "signUp" && (
+        <>
+          <CheckField label={WELCOME.acceptTerms} {...form.field("acceptTerms")} />
+          <Row wraps style={styles.documents}>
+            <Button isSmall kind="plain" label={WELCOME.readTerms} to={["Terms"]} />
+            <Button isSmall kind="plain" label={WELCOME.readPrivacy} to={["Privacy"]} />
+          </Row>
+        </>
+      )}
+      <SubmitButton form={form} label={MODES[mode].submit} />
+      {mode === "recover" && (
+        <Button isSmall kind="plain" label={WELCOME.recovery.back} onPress={() => switchTo("signIn")} />
+      )}
+    </WelcomeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { alignSelf: "flex-end", marginVertical: -14 },
+  promises: { minHeight: TOUCH_TARGET, gap: 6 },
+  promiseLine: { justifyContent: "center", rowGap: 2 },
+  documents: { justifyContent: "flex-end", columnGap: 16, rowGap: 0, marginVertical: -14 },
+});

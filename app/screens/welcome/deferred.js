@@ -1,0 +1,2 @@
+export { default as Welcome } from "./AccountSteps";
+export { default as Terms } from "./TermsScreen";

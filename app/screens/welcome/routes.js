@@ -1,0 +1,8 @@
+import WelcomeScreen from "./WelcomeScreen";
+import { TRUST_TITLES } from "../../text/trustTitles";
+import { WELCOME } from "../../text/welcome";
+
+export default [
+  { name: "Welcome", path: "giris", title: WELCOME.signIn, component: WelcomeScreen, hasDeferredPart: true },
+  { name: "Terms", path: "kosullar", title: TRUST_TITLES.terms },
+];

@@ -1,0 +1,22 @@
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
+import { keptOnDevice } from "./storage";
+
+/** What this device remembers, whoever uses it. */
+export const usePreferences = create(
+  persist(
+    () => ({
+      theme: "system",
+      // True while a choice of theme has not reached the account.
+      isThemeUnsent: false,
+      adLayout: "grid",
+      hasBeenWelcomed: false,
+      // Where a visitor said they are.
+      provinceId: null,
+      // The screen to reopen if Android ends the app while the camera is open.
+      interruptedRoute: null,
+    }),
+    keptOnDevice("preferences"),
+  ),
+);

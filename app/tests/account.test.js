@@ -1,0 +1,30 @@
+import { launch, launchAs } from "./support/app";
+import { phone, picture } from "./support/phone";
+import { server } from "./support/server";
+
+const keptPhotos = () => {
+  const folder = new phone.fileSystem.FileSystemDirectory(`${phone.fileSystem.documentDirectory}photos/`);
+  return folder.listAsRecords();
+};
+
+test("signing out leaves nothing of the account on the phone", async () => {
+  const farmer = await server.person("farmer", { displayName: "Gizli Çiftlik" });
+  const app = await launchAs(farmer, { page: "/ilan-ver" });
+  await app.fillIn({ Başlık: "Gizli taslak" });
+  phone.picker = async () => [await picture()];
+  await app.tap("Fotoğraf ekle", "Galeriden seç");
+  await app.see("Kapak");
+  expect([keptPhotos().length, phone.backgroundTasks.size]).toEqual([1, 1]);
+  phone.tray.push({ identifier: "earlier" });
+
+  await app.tap("Geri", "Profil", "Çıkış yap");
+  await app.see("Çıkış yapılsın mı?");
+  await app.tap("Çıkış yap");
+  await app.waitFor(async () => expect(await server.status(farmer, "/me")).toBe(401));
+  await app.waitFor(() => expect(phone.storage.has("cache")).toBe(true));
+  expect([...phone.storage.values()].join()).not.toMatch(/Gizli/);
+  expect([...phone.keychain, ...keptPhotos(), ...phone.tray, ...phone.backgroundTasks]).toEqual([]);
+
+  const again = await launch({ link: "tarimagi://hesap" });
+  await again.see("Ziyaretçi olarak geziyorsunuz");
+});

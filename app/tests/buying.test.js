@@ -1,0 +1,34 @@
+import { launch, launchAs } from "./support/app";
+import { phone } from "./support/phone";
+import { server } from "./support/server";
+
+let ad, buyer;
+beforeAll(async () => {
+  ad = await server.publishAd(await server.person("farmer", { phone: "+905321234567" }));
+  buyer = await server.person("member");
+});
+
+test("a buyer calls and writes to a seller on a phone that denies it can open either", async () => {
+  const app = await launchAs(buyer);
+  await app.tap(new RegExp(`^${ad.title}`), "Ara", "WhatsApp");
+  expect(phone.openedLinks).toEqual([
+    "tel:+905321234567",
+    expect.stringMatching(/^https:\/\/wa\.me\/905321234567/),
+  ]);
+});
+
+test("a visitor who comes by a link signs in, and is shown the number that they tapped for", async () => {
+  const app = await launch({ link: `tarimagi://ilan/${ad.id}` });
+  await app.tap("Ara");
+  await app.fillIn({ "Telefon veya e-posta": buyer.login, Şifre: buyer.password });
+  await app.tap("Giriş yap");
+  await app.see(/532 123 45 67/);
+  await app.tap("Ara");
+  expect(phone.openedLinks).toEqual(["tel:+905321234567"]);
+});
+
+test("a first start opens the welcome, and a visitor goes on to the market", async () => {
+  const app = await launch();
+  await app.tap("Ziyaretçi olarak devam et");
+  await app.see(ad.title);
+});

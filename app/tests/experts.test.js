@@ -1,0 +1,73 @@
+import { Platform } from "react-native";
+
+import { launch, launchAs } from "./support/app";
+import { phone, picture } from "./support/phone";
+import { server } from "./support/server";
+
+const pointsSent = () => phone.requests.flatMap((url) => new URL(url).searchParams.get("near") ?? []);
+
+test("with location refused, distances are from the profile's district, and the way back is told", async () => {
+  phone.answer = "blocked";
+  const app = await launchAs(await server.person("member"), { page: "/uzmanlar" });
+  await app.waitFor(() => expect(pointsSent()).toHaveLength(1));
+  await app.tap("Konumumu kullan", "İzin ver");
+  await app.see("Konum izni yok. Uzaklıklar Konya / Karatay merkezine göre.");
+
+  await app.tap("Konumumu kullan", "Ayarları aç");
+  await app.waitFor(() => expect(phone.openedLinks).toEqual(["app-settings:"]));
+
+  phone.permissions.location = "granted";
+  await app.tap("Konumumu kullan");
+  await app.gone(/merkezine göre/);
+  await app.waitFor(() => expect(pointsSent()).toContain("36.37,30.29"));
+});
+
+test("an expert applies for verification, and a moderator sees the document from memory", async () => {
+  const expert = await server.person("expert");
+  const app = await launchAs(expert, { page: "/hesap/dogrulama" });
+  await app.fillIn({ "Meslek veya unvan": "Ziraat Mühendisi" });
+  phone.picker = async () => [await picture()];
+  await app.tap(/Belge fotoğrafı ekle/, "Fotoğraf çek");
+  await app.control("Değiştir");
+  await app.tap("Başvuruyu gönder");
+  await app.see("Başvurunuz inceleniyor");
+
+  const moderator = await server.person("moderator");
+  const [request] = (await server.call(moderator, "get", "/moderation/verification-requests")).items;
+  expect(request.profession).toBe("Ziraat Mühendisi");
+  expect(await server.status(null, request.documentUrl)).toBe(401);
+
+  const review = await launchAs(moderator, { page: `/moderasyon/basvuru/${request.id}` });
+  const image = await review.waitFor(() => review.screen.UNSAFE_getAllByProps({ cachePolicy: "none" })[0]);
+  expect(image.props.source.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  expect([...phone.storage.values()].join()).not.toContain("base64");
+});
+
+if (Platform.OS === "android") {
+  test("a request's text and document come back after Android ends the app behind the camera", async () => {
+    const app = await launchAs(await server.person("expert"), { page: "/hesap/dogrulama" });
+    await app.fillIn({ "Meslek veya unvan": "Sera Teknikeri", Not: "Oda sicil no 1234" });
+    phone.picker = jest.fn(() => new Promise(() => {}));
+    await app.tap(/Belge fotoğrafı ekle/, "Fotoğraf çek");
+    await app.waitFor(() => expect(phone.picker).toHaveBeenCalled());
+
+    phone.picturesOfEndedApp = [await picture()];
+    const again = await launch();
+    await again.seeTyped("Sera Teknikeri");
+    await again.seeTyped("Oda sicil no 1234");
+    await again.control("Değiştir");
+  });
+}
+
+test("leaving a form that has no draft asks first", async () => {
+  const app = await launchAs(await server.person("expert"), { page: "/hesap/dogrulama" });
+  const leave = () => (Platform.OS === "android" ? app.pressBack() : app.tap("Geri"));
+  await app.fillIn({ "Meslek veya unvan": "Veteriner" });
+  await leave();
+  await app.tap("Vazgeç");
+  await app.seeTyped("Veteriner");
+
+  await leave();
+  await app.tap("Kaydetmeden çık");
+  await app.gone("Başvuruyu gönder");
+});

@@ -1,0 +1,49 @@
+import { launch, launchAs, runBackgroundTasks } from "./support/app";
+import { phone } from "./support/phone";
+import { killApp } from "./support/process";
+import { server } from "./support/server";
+
+const TOPIC = {
+  title: "Serada yaprak kıvrılması",
+  body: "<p>Domateslerin <strong>yaprakları</strong> içe kıvrılıyor.</p>",
+};
+
+test("a member writes a topic with formatted text", async () => {
+  const app = await launchAs(await server.person("member"), { page: "/konu-ac" });
+  await app.fillIn({ Başlık: TOPIC.title });
+  app.fireEvent(await app.labelled("Açıklama"), "typeHtml", TOPIC.body);
+  await app.choose("Kategori", "Seracılık");
+  await app.waitFor(() => expect([...phone.storage.values()].join()).toContain("kıvrılıyor"));
+  await app.tap("Yayınla");
+  await app.see("Konunuz yayında.");
+  await app.see("yaprakları");
+
+  const [{ id }] = (await server.call(null, "get", "/topics")).items;
+  expect(await server.call(null, "get", `/topics/${id}`)).toMatchObject({ ...TOPIC, categoryId: 204 });
+});
+
+test("a notification that the background check shows opens its topic from a cold start", async () => {
+  phone.permissions.notifications = "granted";
+  const reader = await server.person("member", { interests: [208] });
+  const app = await launchAs(reader);
+  await app.waitFor(() => expect(phone.backgroundTasks.size).toBe(1));
+  killApp();
+
+  const topic = {
+    title: "Kışlatmada şerbet verilir mi?",
+    body: "<p>Kovanlarım kışa zayıf giriyor, ne önerirsiniz?</p>",
+  };
+  await server.call(await server.person("farmer"), "post", "/topics", { ...topic, categoryId: 208 });
+  await app.waitFor(async () =>
+    expect((await server.call(reader, "get", "/notifications")).unreadCount).toBe(1),
+  );
+  await runBackgroundTasks();
+  expect(phone.tray).toHaveLength(1);
+
+  [phone.tappedNotification] = phone.tray;
+  const opened = await launch();
+  await opened.see(/Kovanlarım kışa zayıf giriyor/);
+  await opened.waitFor(async () =>
+    expect((await server.call(reader, "get", "/notifications")).unreadCount).toBe(0),
+  );
+});

@@ -1,0 +1,81 @@
+import { Platform } from "react-native";
+
+import { launch, launchAs } from "./support/app";
+import { phone, picture } from "./support/phone";
+import { server } from "./support/server";
+
+const PRODUCT = { Başlık: "Salkım domates", Açıklama: "Günlük hasat, kasalı teslim edilir." };
+
+async function openEditor() {
+  const farmer = await server.person("farmer", { phone: "+905321234567" });
+  const app = await launchAs(farmer);
+  await app.tap("İlan ver");
+  await app.fillIn(PRODUCT);
+  return { app, farmer };
+}
+
+test("a farmer publishes an ad with photos from the gallery and the camera", async () => {
+  const { app, farmer } = await openEditor();
+  await app.choose("Kategori", "Sebze");
+  phone.picker = async () => [await picture()];
+  await app.tap("Fotoğraf ekle", "Galeriden seç");
+  await app.see("Kapak");
+  await app.tap("Fotoğraf ekle", "Fotoğraf çek");
+  await app.control("2. fotoğraf");
+
+  await app.tap("Devam");
+  await app.fillIn({ Fiyat: "1.250,5" });
+  await app.tap("Devam", "Yayınla");
+  await app.see("İlanınız yayında");
+
+  const [{ id }] = (await server.call(null, "get", "/ads")).items;
+  const ad = await server.call(farmer, "get", `/ads/${id}`);
+  expect(ad).toMatchObject({ title: PRODUCT.Başlık, categoryId: 3, price: 1250.5 });
+  expect(phone.savedImages).toEqual(Array(2).fill({ width: 1600, height: 1200, format: "jpeg" }));
+  expect(ad.photos).toHaveLength(2);
+  for (const photo of ad.photos) expect(await server.status(null, photo)).toBe(200);
+
+  await app.tap("Pazara dön");
+  await app.see(PRODUCT.Başlık);
+  expect(JSON.stringify(app.screen.toJSON().children, ["children", "props", "source", "uri"])).toContain(
+    `"uri":"${server.url}/`,
+  );
+});
+
+test("a camera that is refused for good leads to the settings", async () => {
+  phone.permissions.camera = "blocked";
+  const { app } = await openEditor();
+  await app.tap("Fotoğraf ekle", "Fotoğraf çek");
+  await app.see(/Kamera izni yok/);
+  await app.tap("Ayarlar");
+  expect(phone.openedLinks).toEqual(["app-settings:"]);
+});
+
+if (Platform.OS === "android") {
+  test("the draft and the photo come back after Android ends the app behind the camera", async () => {
+    const { app } = await openEditor();
+    phone.picker = jest.fn(() => new Promise(() => {}));
+    await app.tap("Fotoğraf ekle", "Fotoğraf çek");
+    await app.waitFor(() => expect(phone.picker).toHaveBeenCalled());
+
+    phone.picturesOfEndedApp = [await picture()];
+    const again = await launch();
+    await again.seeTyped(PRODUCT.Başlık);
+    await again.see("Kapak");
+  });
+
+  test("Back closes a sheet, then steps back through the form, then leaves it", async () => {
+    const { app } = await openEditor();
+    await app.tap("Fotoğraf ekle");
+    app.pressBack();
+    await app.gone("Galeriden seç");
+
+    await app.choose("Kategori", "Sebze");
+    await app.tap("Devam");
+    await app.see("Birim");
+    app.pressBack();
+    await app.seeTyped(PRODUCT.Başlık);
+    app.pressBack();
+    await app.gone("Devam");
+  });
+}

@@ -1,0 +1,88 @@
+import { cacheFile, phone, readFile } from "./phone";
+
+const CAMERA_SIZE = { width: 4000, height: 3000 };
+
+const standing = (name) => async () => {
+  const state = phone.permissions[name];
+  const status = { granted: "granted", unasked: "undetermined" }[state] ?? "denied";
+  return { status, granted: state === "granted", canAskAgain: state !== "blocked", expires: "never" };
+};
+
+const ask = (name) => () => {
+  if (["unasked", "denied"].includes(phone.permissions[name])) phone.permissions[name] = phone.answer;
+  return standing(name)();
+};
+
+const pick = async () => ({ canceled: false, assets: await phone.picker() });
+
+/** Keeps track of an image's size, and leaves its bytes as they are. */
+function manipulate(source) {
+  const { uri, width, height } = typeof source === "string" ? { uri: source, ...CAMERA_SIZE } : source;
+  async function saveAsync({ format }) {
+    phone.savedImages.push({ width, height, format });
+    return { uri: cacheFile(readFile(uri)) };
+  }
+  return {
+    resize: (size) => manipulate({ uri, width: size.width, height: (height * size.width) / width }),
+    renderAsync: async () => ({ uri, width, height, saveAsync, release() {} }),
+    release() {},
+  };
+}
+
+const nothing = async () => {};
+
+/** The native halves of Expo's packages, by the names that their JavaScript asks for. */
+export const expoModules = () => ({
+  ExpoGo: null,
+  FileSystem: phone.fileSystem,
+  ExpoImageManipulator: { manipulate },
+  ExpoLinking: { getLinkingURL: () => phone.openingLink },
+  ExpoSplashScreen: { preventAutoHideAsync: nothing, hide: () => (phone.showsSplash = false) },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async (key) => phone.keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => phone.keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key) => phone.keychain.delete(key),
+  },
+  ExponentImagePicker: {
+    requestCameraPermissionsAsync: ask("camera"),
+    launchCameraAsync: pick,
+    launchImageLibraryAsync: pick,
+    async getPendingResultAsync() {
+      const assets = phone.picturesOfEndedApp;
+      phone.picturesOfEndedApp = null;
+      return assets && { canceled: false, assets };
+    },
+  },
+  ExpoLocation: {
+    getForegroundPermissionsAsync: standing("location"),
+    requestForegroundPermissionsAsync: ask("location"),
+    hasServicesEnabledAsync: async () => true,
+    getCurrentPositionAsync: async () => ({ coords: { latitude: 36.371234, longitude: 30.291234 } }),
+  },
+  ExpoNotificationPermissionsModule: {
+    getPermissionsAsync: standing("notifications"),
+    requestPermissionsAsync: ask("notifications"),
+  },
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: nothing },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationsHandlerModule: {},
+  ExpoTopicSubscriptionModule: {},
+  ExpoNotificationScheduler: {
+    scheduleNotificationAsync: async (identifier, content) => phone.tray.push({ identifier, content }),
+  },
+  ExpoNotificationPresenter: { dismissAllNotificationsAsync: async () => (phone.tray = []) },
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: () =>
+      phone.tappedNotification && { notification: { request: phone.tappedNotification } },
+    clearLastNotificationResponse: () => (phone.tappedNotification = null),
+  },
+  ExpoTaskManager: {
+    EVENT_NAME: "TaskManager.executeTask",
+    isTaskRegisteredAsync: async (name) => phone.backgroundTasks.has(name),
+  },
+  ExpoBackgroundTask: {
+    getStatusAsync: async () => 2,
+    registerTaskAsync: async (name) => phone.backgroundTasks.add(name),
+    unregisterTaskAsync: async (name) => phone.backgroundTasks.delete(name),
+  },
+});

@@ -1,0 +1,44 @@
+import { server } from "./server";
+// An in-memory file system that its makers ship, but leave out of their exports.
+import * as fileSystem from "../../../node_modules/expo-file-system/mocks/FileSystem";
+
+/** What outlives the app's process: the phone's storage and settings, and a record of what it was asked. */
+export const phone = {};
+
+export function resetPhone() {
+  fileSystem.__resetMockFileSystem();
+  Object.assign(phone, {
+    fileSystem,
+    storage: new Map(),
+    keychain: new Map(),
+    // Each is granted, unasked, denied or blocked; `answer` is what the user will say when asked.
+    permissions: { camera: "unasked", location: "unasked", notifications: "unasked" },
+    answer: "granted",
+    // A function that answers the pictures which the user takes or picks.
+    picker: null,
+    picturesOfEndedApp: null,
+    savedImages: [],
+    openingLink: null,
+    openedLinks: [],
+    tray: [],
+    tappedNotification: null,
+    backgroundTasks: new Set(),
+    showsSplash: true,
+    // Null in a build without Firebase; else `{ isOn, reports, isBroken }`.
+    crashlytics: null,
+    requests: [],
+  });
+}
+
+export const readFile = (uri) => Buffer.from(new fileSystem.FileSystemFile(uri).bytesSync());
+
+let files = 0;
+export function cacheFile(bytes) {
+  const file = new fileSystem.FileSystemFile(`${fileSystem.cacheDirectory}${(files += 1)}.jpg`);
+  file.create();
+  file.write(Uint8Array.from(bytes));
+  return file.uri;
+}
+
+/** A photo as the picker hands it over. */
+export const picture = async () => ({ uri: cacheFile(await server.photo()), mimeType: "image/jpeg" });

@@ -1,0 +1,72 @@
+export const ACCOUNT = {
+  title: "Profil",
+  visitor: { name: "Hoş geldiniz", about: "Ziyaretçi olarak geziyorsunuz" },
+  editProfile: "Profili düzenle",
+  saved: "Profiliniz kaydedildi.",
+  figures: {
+    ads: "İlan",
+    services: "Hizmet",
+    posts: "Forum yazısı",
+    followers: "Takipçi",
+    following: "Takip",
+  },
+  publicPage: "Herkese açık sayfam",
+  interests: "İlgi alanlarım",
+  theme: { title: "Tema", system: "Sistem", light: "Açık", dark: "Koyu" },
+  crashReports: { label: "Çökme raporu gönder", about: "Adınız ve yazdıklarınız raporda yer almaz." },
+  signOut: {
+    label: "Çıkış yap",
+    question: {
+      title: "Çıkış yapılsın mı?",
+      message: "Bu cihazdaki kayıtlı sayfalar ve taslaklar silinir. Hesabınıza kaydedilenler silinmez.",
+      confirmLabel: "Çıkış yap",
+    },
+    unsentDraft: {
+      title: "Gönderilmemiş taslağınız var",
+      message: "Bir taslağınız henüz hesabınıza ulaşmadı. Şimdi çıkarsanız kaybolur.",
+      confirmLabel: "Yine de çık",
+    },
+  },
+  form: {
+    photo: "Profil fotoğrafı",
+    addPhoto: "Fotoğraf ekle",
+    changePhoto: "Değiştir",
+    type: "Profil türü",
+    types: {
+      member: "Alışveriş yapar, forumda yazar, uzmanlara ulaşırım.",
+      farmer: "Ürünlerim için ilan veririm.",
+      expert: "Hizmet sunar, doğrulanmak için başvururum.",
+    },
+    name: "Adınız veya işletmenizin adı",
+    interests: "İlgi alanları",
+    interestsHint: "Bu alanlarda yeni bir forum konusu açılınca haber veririz.",
+    profession: "Meslek",
+    phone: "Telefon",
+    phoneHint: "Yalnızca giriş yapmış kullanıcılara gösterilir.",
+    website: "İnternet sitesi",
+    description: "İşletme tanıtımı",
+  },
+  leavingType: {
+    farmer: {
+      title: "İlanlarınız yayından kalkacak",
+      message: "Yalnızca çiftçiler ilan verebilir. Yeniden Çiftçi olursanız ilanlarınızı yenileyebilirsiniz.",
+      confirmLabel: "Türü değiştir",
+    },
+    expert: {
+      title: "Hizmetleriniz yayından kalkacak",
+      message:
+        "Yalnızca uzmanlar hizmet sunabilir. Bekleyen doğrulama başvurunuz da iptal edilir; rozetiniz varsa kalır.",
+      confirmLabel: "Türü değiştir",
+    },
+  },
+  security: {
+    title: "Şifre ve güvenlik",
+    changePassword: "Şifreyi değiştir",
+    currentPassword: "Mevcut şifre",
+    changed: "Şifreniz değişti. Diğer cihazlardan çıkış yapıldı.",
+    recoveryCode: "Kurtarma kodu",
+    recoveryAbout: "Kodunuzu kaybettiyseniz yenisini oluşturun. Eski kod geçersiz olur.",
+    yourPassword: "Şifreniz",
+    renewCode: "Yeni kod oluştur",
+  },
+};

@@ -1,0 +1,58 @@
+export const APP_NAME = "Tarım Ağı";
+
+export const COMMON = {
+  back: "Geri",
+  close: "Kapat",
+  cancel: "Vazgeç",
+  save: "Kaydet",
+  continue: "Devam",
+  retry: "Yeniden dene",
+  edit: "Düzenle",
+  remove: "Sil",
+  share: "Paylaş",
+  copy: "Kopyala",
+  choose: "Seçin",
+  loading: "Yükleniyor",
+  optional: "(isteğe bağlı)",
+  showPassword: "Şifreyi göster",
+  hidePassword: "Şifreyi gizle",
+  clearSearch: "Aramayı temizle",
+  linkCopied: "Bağlantı kopyalandı.",
+  slideBack: "Sola kaydır",
+  slideOn: "Sağa kaydır",
+  mainMenu: "Ana menü",
+  demo: "Deneme sunucusu: içerik örnektir, kaydedilmez.",
+  removeChoice: (label) => `${label} seçimini kaldır`,
+  offline: {
+    banner: "Çevrimdışısınız. Kayıtlı sayfalar gösteriliyor.",
+    cannotWrite: "Çevrimdışısınız. Bağlantı gelince yeniden deneyin.",
+    title: "Bağlantı yok",
+    message: "Bu sayfa cihazınızda kayıtlı değil. Bağlantı gelince kendiliğinden yüklenir.",
+  },
+  failure: {
+    title: "Yüklenemedi",
+    timeout: "Sunucu zamanında yanıt vermedi. Bağlantınızı kontrol edip yeniden deneyin.",
+    unknown: "Beklenmeyen bir sorun oluştu. Yeniden deneyin.",
+    stale: "Yenilenemedi. Son kaydedilen hâli gösteriliyor.",
+  },
+  missing: {
+    title: "Bulunamadı",
+    message: "Bağlantı hatalı olabilir veya içerik kaldırılmış olabilir.",
+    home: "Pazara git",
+  },
+  crash: {
+    title: "Bu sayfa açılamadı",
+    message: "Bağlantınızı kontrol edip yeniden deneyin. Taslaklarınız güvende.",
+  },
+  leaveUnsaved: {
+    title: "Kaydetmeden çıkılsın mı?",
+    message: "Yaptığınız değişiklikler kaybolur.",
+    confirmLabel: "Kaydetmeden çık",
+  },
+  draft: {
+    device: "Taslak bu cihaza kaydedildi",
+    account: "Taslak kaydedildi",
+    overLimit: "Taslak yalnızca bu cihazda. Hesabınızda yer açmak için eski taslakları silin.",
+    unsaved: "Cihazınızda yer yok, taslak kaydedilemedi",
+  },
+};

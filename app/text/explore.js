@@ -1,0 +1,36 @@
+import { formatDecimal } from "@tarim-agi/rules/numbers";
+
+export const EXPLORE = {
+  search: "Çiftçi veya uzman ara",
+  showList: "Liste",
+  showMap: "Harita",
+  nearMe: "Yakınımda",
+  radius: (km) => `${km} km`,
+  types: { farmer: "Çiftçiler", expert: "Uzmanlar" },
+  openPage: "Profili gör",
+  more: "Daha fazla göster",
+  noMatch: { title: "Kimse bulunamadı", message: "Daha geniş bir alanda veya başka bir adla arayın." },
+  clear: "Filtreleri temizle",
+  none: {
+    title: "Henüz kimse yok",
+    message: "Çiftçiler ve uzmanlar katıldıkça burada, size en yakın olandan başlayarak görünür.",
+  },
+};
+
+export const MAP = {
+  label: "Çiftçi ve uzman haritası",
+  zoomIn: "Yakınlaştır",
+  zoomOut: "Uzaklaştır",
+  wholeCountry: "Tüm Türkiye’yi göster",
+  you: "Uzaklıkların ölçüldüğü nokta",
+  nobodyHere: "Bu bölgede kimse bulunamadı.",
+  simplified: "Ayrıntılı harita yüklenemedi.",
+  failed: "Harita yüklenemedi. Listeyi kullanabilir veya yeniden deneyebilirsiniz.",
+  pinsFailed: "Kişiler yüklenemedi.",
+  attribution: "© OpenStreetMap katkıda bulunanlar",
+  mapboxControls: { canvas: "Harita", logo: "Mapbox logosu", sources: "Harita kaynakları" },
+  count: (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)} bin`),
+  person: (name, type) => `${name}, ${type}`,
+  group: (place, count) => `${place}: ${formatDecimal(count)} kişi`,
+  around: (place) => `${place} ve çevresi`,
+};

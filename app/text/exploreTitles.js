@@ -1,0 +1,1 @@
+export const EXPLORE_TITLE = "Keşfet";

@@ -1,0 +1,100 @@
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+
+export const OWN_ADS = {
+  title: "İlanlarım",
+  undo: "Geri al",
+  markSold: "Satıldı",
+  markSoldLabel: "Satıldı olarak işaretle",
+  renew: "Yenile",
+  relist: "Yeniden yayınla",
+  renewAll: "Tümünü yenile",
+  changePrice: "Fiyatı değiştir",
+  newPrice: "Yeni fiyat",
+  duplicate: "Kopyasını oluştur",
+  more: "Diğer işlemler",
+  moreFor: (title) => `Diğer işlemler: ${title}`,
+  placesUsed: (used) => `Yayındaki ilanlar: ${used} / ${AD_LIMITS.active}`,
+  daysLeft: (days) => `${days} gün kaldı`,
+  listedFor: (days) => `İlanınız yayında. ${days} gün kaldı.`,
+  tabs: {
+    active: "Yayında",
+    sold: "Satılan",
+    expired: "Süresi dolan",
+    hidden: "Gizlenen",
+    drafts: "Taslaklar",
+  },
+  empty: {
+    active: { title: "Yayında ilanınız yok", message: "İlan vermek ücretsizdir ve bir dakika sürer." },
+    sold: { title: "Satılan ilanınız yok", message: "Satıldı olarak işaretlediğiniz ilanlar burada durur." },
+    expired: {
+      title: "Süresi dolan ilanınız yok",
+      message: `İlanlar son güncellemeden ${AD_LIMITS.lifeDays} gün sonra yayından kalkar.`,
+    },
+    hidden: {
+      title: "Gizlenen ilanınız yok",
+      message: "Bir ilanınız gizlenirse nedenini burada görürsünüz.",
+    },
+    drafts: {
+      title: "Taslağınız yok",
+      message: "Yarım bıraktığınız ilanlar kendiliğinden buraya kaydedilir.",
+    },
+  },
+  causes: {
+    expired: "Süresi doldu. Yenileyerek yeniden yayınlayabilirsiniz.",
+    reports: "Şikâyetler nedeniyle inceleniyor. Sonucu size bildireceğiz.",
+    moderator: "Moderatör tarafından kaldırıldı. Gerekçesi bildirimlerinizde.",
+    type_change: "Profil türünüz değişince yayından kalktı. Çiftçi profiliyle yenileyebilirsiniz.",
+    deletion_request: "Hesap silme isteğiniz nedeniyle gizli.",
+    owner_moderated: "Profilinizle birlikte moderatör tarafından gizlendi.",
+    no_place: "İlan hakkınız dolu olduğu için bekliyor. Yer açıp yenileyin.",
+  },
+  removeQuestion: {
+    title: "İlan silinsin mi?",
+    message: "Silinen ilan geri getirilemez. Ürünü sattıysanız “Satıldı” olarak işaretleyebilirsiniz.",
+    confirmLabel: "İlanı sil",
+  },
+  done: {
+    sold: "İlan satıldı olarak işaretlendi.",
+    renewed: `İlanınız ${AD_LIMITS.lifeDays} gün daha yayında.`,
+    removed: "İlan silindi.",
+    saved: "İlanınız güncellendi.",
+    renewedAll: ({ renewed, left }) =>
+      `${renewed} ilan yenilendi.${left > 0 ? ` ${left} ilan için yer kalmadı.` : ""}`,
+  },
+};
+
+export const AD_EDITOR = {
+  newTitle: "İlan ver",
+  editTitle: "İlanı düzenle",
+  steps: ["Ürün", "Fiyat ve konum", "Önizleme"],
+  title: "Başlık",
+  titleExample: "Örnek: Salkım domates, günlük hasat",
+  category: "Kategori",
+  description: "Açıklama",
+  descriptionExample: "Çeşidi, kalitesi, teslim şekli…",
+  price: "Fiyat",
+  unit: "Birim",
+  quantity: "Miktar",
+  readAs: (reading) => `İlanda görünecek: ${reading}`,
+  free: { title: "İlan vermek ücretsiz.", message: "Komisyon ve aracı yok." },
+  phone: { label: "Telefon numaranız", hint: "Profilinizde numara yok. Yazmazsanız alıcılar size ulaşamaz." },
+  preview: "Alıcılar ilanınızı böyle görecek.",
+  publish: "Yayınla",
+  notOwn: {
+    title: "Bu ilan sizin değil",
+    message: "Bir ilanı yalnızca sahibi düzenleyebilir veya kopyalayabilir.",
+  },
+  farmersOnly: {
+    title: "Yalnızca çiftçiler ilan verebilir",
+    message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
+    action: "Profilimi düzenle",
+  },
+  full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
+  published: {
+    title: "İlanınız yayında",
+    message: `${AD_LIMITS.lifeDays} gün boyunca pazarda görünecek. Paylaşırsanız daha çok alıcıya ulaşır.`,
+    share: "İlanı paylaş",
+    another: "Bir ilan daha ver",
+    market: "Pazara dön",
+  },
+};

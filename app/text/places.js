@@ -1,0 +1,41 @@
+import { formatDecimal } from "@tarim-agi/rules/numbers";
+
+const NO_DEVICE_POINT = {
+  unasked: "",
+  denied: "Konum izni yok. ",
+  blocked: "Konum izni yok. ",
+  off: "Konumunuz kapalı. ",
+  silent: "Konumunuz bulunamadı. ",
+};
+
+export const PLACES = {
+  province: "İl",
+  district: "İlçe",
+  everywhere: "Tüm Türkiye",
+  everyDistrict: "Tüm ilçeler",
+  provinceFirst: "Önce il seçin",
+  // Most points are only a district's centre, so no distance at all means no more than this.
+  distance: (km) => (km < 1 ? "Aynı ilçe" : `${formatDecimal(Math.round(km))} km`),
+  banner: {
+    fallback: (problem, place) => `${NO_DEVICE_POINT[problem] ?? ""}Uzaklıklar ${place} merkezine göre.`,
+    nowhere: (problem) =>
+      `${NO_DEVICE_POINT[problem] ?? ""}En yakındakileri görmek için konumunuzu paylaşın veya ilinizi seçin.`,
+    locating: "Konumunuz aranıyor…",
+    allow: "Konumumu kullan",
+    pickProvince: "İl seç",
+    yourProvince: "Bulunduğunuz il",
+    done: "Tamam",
+    reason: {
+      title: "Konumunuz kullanılsın mı?",
+      message:
+        "Yalnızca size en yakın olanları sıralamak için kullanılır. Yaklaşık 1 km’ye yuvarlanır, saklanmaz ve kimseye gösterilmez.",
+      confirmLabel: "İzin ver",
+    },
+    blocked: {
+      title: "Konum izni kapalı",
+      message:
+        "Konumunuzu kullanabilmemiz için telefonunuzun veya tarayıcınızın ayarlarından Tarım Ağı’na konum izni verin.",
+      confirmLabel: "Ayarları aç",
+    },
+  },
+};

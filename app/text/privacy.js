@@ -1,0 +1,123 @@
+import { ACCOUNT_LIMITS, PHOTO_LIMITS, NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
+
+const UNTIL_ERASURE = "Hesabınız silinene kadar";
+const UNTIL_CHANGED = "Siz değiştirene kadar";
+
+// docs/privacy.md tells hosts the same: change both together.
+const STORED = [
+  {
+    icon: "key-outline",
+    name: "Giriş bilgileriniz",
+    why: "Giriş yapabilmeniz için telefonunuz veya e-postanız. Şifreniz, kurtarma kodunuz ve oturumlarınız geri çevrilemeyen özetler olarak tutulur.",
+    seenBy: "Başka hiçbir kullanıcı",
+    kept: `${UNTIL_ERASURE}; oturumlar çıkışa veya bir yıl kullanılmayana kadar`,
+  },
+  {
+    icon: "person-outline",
+    name: "Profiliniz",
+    why: "Tanınmanız için adınız, fotoğrafınız, profil türünüz, ilçeniz, tanıtımınız, mesleğiniz, siteniz ve takipleriniz.",
+    seenBy: "Herkes",
+    kept: UNTIL_CHANGED,
+  },
+  {
+    icon: "call-outline",
+    name: "İletişim numaranız",
+    why: "Size doğrudan ulaşılması için. Vermek zorunda değilsiniz.",
+    seenBy: "Giriş yapmış kullanıcılar",
+    kept: "Siz kaldırana kadar",
+  },
+  {
+    icon: "location-outline",
+    name: "Tam konumunuz",
+    why: "Yalnızca siz açarsanız, haritada yerinizi göstermek için. Yakındakileri ararken gönderilen konum ise yaklaşık bir kilometreye yuvarlanır ve saklanmaz.",
+    seenBy: "Açıkken herkes",
+    kept: "Siz kapatana kadar",
+  },
+  {
+    icon: "pricetags-outline",
+    name: "Paylaştıklarınız",
+    why: "Yayınlanması için ilanlarınız, hizmetleriniz, forum yazılarınız ve fotoğraflarınız. Fotoğraflardaki konum ve cihaz bilgisi atılır.",
+    seenBy: "Herkes",
+    kept: `Siz silene kadar; kullanılmayan fotoğraflar ${PHOTO_LIMITS.unusedDays} gün daha`,
+  },
+  {
+    icon: "options-outline",
+    name: "Tercihleriniz ve taslaklarınız",
+    why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, engelledikleriniz, ayarlarınız ve taslaklarınız.",
+    seenBy: "Yalnızca siz",
+    kept: UNTIL_CHANGED,
+  },
+  {
+    icon: "shield-checkmark-outline",
+    name: "Doğrulama başvurunuz",
+    why: "Mesleğinizi doğrulamak için belgeniz, notunuz ve başvurunun sonucu.",
+    seenBy: "Siz ve moderatörler; onaylanan mesleği, adı ve tarihi herkes",
+    kept: "Belge karara veya iptale kadar; sonuç hesabınız silinene kadar",
+  },
+  {
+    icon: "notifications-outline",
+    name: "Bildirimleriniz",
+    why: "Gelişmeleri sonradan da okuyabilmeniz için.",
+    seenBy: "Yalnızca siz",
+    kept: `${NOTIFICATION_LIMITS.keptDays} gün`,
+  },
+  {
+    icon: "flag-outline",
+    name: "Şikâyetler ve kararlar",
+    why: "Kötüye kullanımı incelemek için şikâyetleriniz, şikâyet edilen içeriğin kopyası ve hakkınızdaki moderatör kararları.",
+    seenBy: "Siz ve moderatörler",
+    kept: "Kopya karara kadar; hesabınız silinince kalan kayıtlardan bilgileriniz çıkarılır",
+  },
+  {
+    icon: "speedometer-outline",
+    name: "Güvenlik sayaçları",
+    why: "Sınırları uygulamak için hatalı giriş ve paylaşım sayılarınız ile numarasını gördüğünüz kişiler.",
+    seenBy: "Başka hiçbir kullanıcı",
+    kept: "En çok bir gün",
+  },
+];
+
+export const PRIVACY = {
+  lead: "Yalnızca uygulamanın çalışması için gerekeni saklarız. Verileriniz satılmaz; çerez ve reklam takibi yoktur.",
+  download: {
+    label: "Verilerimi indir",
+    about: "Hakkınızda saklananlar, tek dosyada",
+    fileName: "tarim-agi-verilerim.json",
+    failed: "Dosya kaydedilemedi. Cihazınızda yer açıp yeniden deneyin.",
+  },
+  deletionAbout: `Hemen gizlenir, ${ACCOUNT_LIMITS.erasureDays} gün sonra silinir`,
+  stored: { title: "Neyi, neden saklıyoruz?", seenBy: "Kim görür", kept: "Ne kadar", items: STORED },
+  more: "Bilmeniz gerekenler",
+  sections: ({ operatorName, operatorContact, mapboxToken }) =>
+    [
+      [
+        "Veri sorumlusu",
+        [
+          operatorName ?? "Bu sunucuyu işleten kişi veya kurum.",
+          operatorContact && `İletişim: ${operatorContact}`,
+        ]
+          .filter(Boolean)
+          .join("\n"),
+      ],
+      [
+        "Haklarınız",
+        "6698 sayılı Kişisel Verilerin Korunması Kanunu uyarınca verilerinizi öğrenmeyi, düzeltmeyi ve sildirmeyi isteyebilirsiniz. Bunları uygulamadan kendiniz yapabilir, diğer istekleriniz için veri sorumlusuna başvurabilirsiniz.",
+      ],
+      [
+        "Cihazınızda kalanlar",
+        "Bağlantı yokken de çalışması için oturumunuz, taslaklarınız ve son baktığınız sayfalar cihazınızda tutulur. Çıkış yapınca silinir.",
+      ],
+      mapboxToken && [
+        "Harita",
+        "Keşfet’teki harita Mapbox’tan yüklenir. Haritayı açtığınızda Mapbox, IP adresinizi ve baktığınız bölgeyi görür.",
+      ],
+      [
+        "Çökme raporları",
+        "Telefon uygulamasında bu özellik kuruluysa, bir çökmenin teknik ayrıntıları Firebase Crashlytics’e gönderilir. Raporda adınız, numaranız veya yazdıklarınız yer almaz; ayarlardan kapatabilirsiniz.",
+      ],
+      [
+        "Silmenin ulaşamadıkları",
+        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez. Yedeklerin ne kadar tutulduğunu veri sorumlusuna sorabilirsiniz.",
+      ],
+    ].filter(Boolean),
+};

@@ -1,0 +1,101 @@
+import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
+import { coversCountry, provincesIn } from "@tarim-agi/rules/serviceArea";
+
+import { PLACES } from "./places";
+
+/** "Tüm Türkiye", "Karaman, Konya", or past `most` names "Adana, Aksaray, Ankara ve 9 il daha". */
+export function areaName(provinceIds, most = Infinity) {
+  if (coversCountry(provinceIds)) return PLACES.everywhere;
+  const names = provincesIn(provinceIds).map(({ name }) => name);
+  const listed = names.slice(0, most).join(", ");
+  return names.length > most ? `${listed} ve ${names.length - most} il daha` : listed;
+}
+
+export const SERVICES = {
+  search: "Hizmet veya uzman ara",
+  verified: "Doğrulanmış",
+  verifiedOnly: "Yalnız doğrulanmış",
+  category: "Kategori",
+  everyCategory: "Tüm kategoriler",
+  servedProvince: "Hizmet verilen il",
+  chosen: (filter, choice) => `${filter}: ${choice}`,
+  none: {
+    title: "Henüz hizmet yok",
+    message: "Uzmanlar hizmet ekledikçe burada, en yakından başlayarak görünür.",
+  },
+  noMatch: { title: "Uygun hizmet bulunamadı", message: "Aramayı genişletmeyi deneyin." },
+  widen: {
+    province: "Tüm Türkiye’de ara",
+    verified: "Doğrulanmamışları da göster",
+    category: "Tüm kategorilerde ara",
+    people: "Kişiler arasında ara",
+    all: "Filtreleri temizle",
+  },
+  shareText: ({ title, owner }) => `${title} · ${owner.displayName}`,
+  detail: {
+    description: "Açıklama",
+    area: "Hizmet bölgesi",
+    price: "Ücret",
+    askForPrice: "Uzmana sorun",
+    others: "Uzmanın diğer hizmetleri",
+    noPhone: "Bu uzman telefon numarası eklememiş.",
+    whatsAppMessage: ({ title }) => `Merhaba, Tarım Ağı’ndaki “${title}” hizmetiniz için yazıyorum.`,
+  },
+};
+
+export const PROVINCE_CHOICE = {
+  search: "İl adı veya plaka",
+  noMatch: "Bu adla bir il yok. Yazımı kontrol edin.",
+};
+
+export const OWN_SERVICES = {
+  add: "Ekle",
+  placesUsed: (used) => `${SERVICE_LIMITS.perExpert} hizmet hakkınızın ${used} tanesi dolu`,
+  status: { active: "Yayında", paused: "Duraklatıldı", hidden: "Gizli" },
+  pause: "Duraklat",
+  resume: "Yayına al",
+  removeLabel: (title) => `Sil: ${title}`,
+  empty: {
+    title: "Henüz hizmetiniz yok",
+    message: "Bir hizmet ekleyin, çevrenizdeki üreticiler sizi bulsun.",
+  },
+  paused: "Bu hizmeti duraklattınız. Yayına alana kadar başkaları göremez.",
+  typeChanged: "Profil türünüz değişince yayından kalktı. Yeniden Uzman olursanız geri gelir.",
+  removeQuestion: {
+    title: "Hizmet silinsin mi?",
+    message: "Silinen hizmet geri getirilemez. Ara vermek istiyorsanız duraklatabilirsiniz.",
+    confirmLabel: "Hizmeti sil",
+  },
+  draft: "Taslak",
+  done: {
+    published: "Hizmetiniz yayında.",
+    saved: "Hizmetiniz güncellendi.",
+    paused: "Hizmet duraklatıldı.",
+    resumed: "Hizmet yeniden yayında.",
+    removed: "Hizmet silindi.",
+  },
+};
+
+export const SERVICE_EDITOR = {
+  editTitle: "Hizmeti düzenle",
+  title: "Başlık",
+  titleExample: "Örnek: Toprak analizi ve gübre planı",
+  descriptionExample: "Ne yapıyorsunuz, nasıl çalışıyorsunuz?",
+  priceNote: "Ücret notu",
+  priceNoteExample: "Örnek: İlk görüşme ücretsiz",
+  chooseProvinces: "İl seç",
+  provincesChosen: (count) => (count > 0 ? `Tamam (${count} il)` : "Tamam"),
+  moreProvinces: (count) => `${count} il daha`,
+  phone: {
+    label: "Telefon numaranız",
+    hint: "Profilinizde numara yok. Yazmazsanız üreticiler size ulaşamaz.",
+  },
+  publish: "Yayınla",
+  full: `En çok ${SERVICE_LIMITS.perExpert} hizmetiniz olabilir. Yenisini yayınlamak için birini silin.`,
+};
+
+export const EXPERTS_ONLY = {
+  title: "Bu sayfa uzmanlar için",
+  message: "Tarım alanında hizmet veriyorsanız profil türünüzü Uzman yapın. Ücretsizdir.",
+  action: "Profilimi düzenle",
+};

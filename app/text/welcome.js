@@ -1,0 +1,44 @@
+import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
+
+export const WELCOME = {
+  tagline: "Üreticiden doğrudan alın, uzmana kolayca ulaşın. Her şey ücretsiz.",
+  promises: ["Ücret yok", "Komisyon yok", "Reklam yok"],
+  signIn: "Giriş yap",
+  signUp: "Kayıt ol",
+  createAccount: "Hesap oluştur",
+  asVisitor: "Ziyaretçi olarak devam et",
+  expired: "Oturumunuz sona erdi. Giriş yapınca kaldığınız yerden devam edersiniz.",
+  login: "Telefon veya e-posta",
+  loginHint: "Yalnızca giriş için kullanılır, kimseye gösterilmez.",
+  password: "Şifre",
+  newPassword: "Yeni şifre",
+  passwordHint: `En az ${ACCOUNT_LIMITS.password.min} karakter.`,
+  acceptTerms: "Kullanım koşullarını kabul ediyorum.",
+  readTerms: "Koşulları oku",
+  readPrivacy: "Gizlilik",
+  forgot: "Şifremi unuttum",
+  recovery: {
+    title: "Şifrenizi yenileyin",
+    about:
+      "Kayıt olurken verilen kurtarma kodunu yazın. Kodu kaybettiyseniz bu sunucuyu işletenlerden yenisini isteyebilirsiniz.",
+    code: "Kurtarma kodu",
+    submit: "Şifremi yenile",
+    back: "Girişe dön",
+  },
+  code: {
+    title: "Kurtarma kodunuz",
+    about: "Şifrenizi unutursanız hesabınıza bu kodla girersiniz. SMS veya e-posta göndermiyoruz.",
+    warning: "Bu kod bir daha gösterilmez. Bir kâğıda yazın veya fotoğrafını çekin, kimseyle paylaşmayın.",
+    copied: "Kod kopyalandı.",
+    done: "Kodu kaydettim",
+  },
+  setup: {
+    title: "Profilinizi oluşturun",
+    about: "Bunları sonra da değiştirebilirsiniz.",
+    submit: "Kaydet ve başla",
+  },
+  gate: {
+    message: "İlan vermek, üreticileri aramak ve forumda yazmak için ücretsiz bir hesap yeterli.",
+    action: "Giriş yap veya kayıt ol",
+  },
+};
