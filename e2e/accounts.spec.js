@@ -1,0 +1,219 @@
+import {
+  button,
+  chooseFiles,
+  dialog,
+  field,
+  fillIn,
+  heading,
+  link,
+  photoFile,
+  tab,
+  text,
+} from "./support/controls.js";
+import { expect, test } from "./support/fixtures.js";
+import { signIn } from "./support/journeys.js";
+import { PASSWORD, sampleAd } from "../server/testing/samples.js";
+
+const LIGHT = "rgb(249, 250, 251)";
+const DARK = "rgb(15, 23, 42)";
+
+test("a newcomer signs up, keeps the recovery code and sets up a profile @wide", async ({ open, world }) => {
+  const page = await open("/");
+  await page.getByRole("tab", { name: "Kayıt ol" }).click();
+  await fillIn(page, { "Telefon veya e-posta": "0532 123 45 67", Şifre: "12345678" });
+  await button(page, "Hesap oluştur").click();
+  await expect(text(page, "kullanım koşullarını kabul edin")).toBeVisible();
+  await page.getByRole("checkbox", { name: /Kullanım koşullarını/ }).click();
+  await button(page, "Hesap oluştur").click();
+  await expect(text(page, "Bu şifre çok yaygın")).toBeVisible();
+  await fillIn(page, { Şifre: PASSWORD });
+  await button(page, "Hesap oluştur").click();
+
+  await expect(text(page, /^(\w{4}-){4}\w{4}$/)).toBeVisible();
+  await button(page, "Kodu kaydettim").click();
+
+  await page.getByRole("radio", { name: /Çiftçi/ }).click();
+  await chooseFiles(page, button(page, "Fotoğraf ekle"), [await photoFile()]);
+  await fillIn(page, {
+    "Adınız veya işletmenizin adı": "Ova Çiftliği",
+    İl: "Konya",
+    İlçe: "Karatay",
+    Telefon: "0900 111 22 33",
+  });
+  await expect(button(page, "Değiştir")).toBeVisible();
+  await button(page, "Kaydet ve başla").click();
+  await expect(text(page, "Özel ücretli numaralar")).toBeInViewport();
+  await expect(text(page, "En az bir ilgi alanı seçin.")).toBeAttached();
+  await fillIn(page, { Telefon: "(532) 123-4567" });
+  await page.getByRole("checkbox", { name: "Seracılık" }).click();
+  await button(page, "Kaydet ve başla").click();
+
+  await expect(heading(page, "Pazar")).toBeVisible();
+  await expect(page).toHaveURL(/\/pazar$/);
+  const { profile } = await world.visitor.ok.post("/auth/sign-in", {
+    login: "5321234567",
+    password: PASSWORD,
+  });
+  expect(profile).toMatchObject({
+    type: "farmer",
+    phone: "+905321234567",
+    interests: [204],
+    photoUrl: expect.any(String),
+  });
+});
+
+test("a visitor is welcomed once, and a forgotten password is recovered", async ({ open, world }) => {
+  const user = await world.member();
+  const page = await open("/");
+  await button(page, "Ziyaretçi olarak devam et").click();
+  await expect(text(page, "Henüz ilan yok")).toBeVisible();
+  await page.goto("/");
+  await tab(page, "Profil").click();
+  await link(page, "Giriş yap veya kayıt ol").click();
+
+  await signIn(page, user, "unuttum-gitti");
+  await expect(text(page, "şifre hatalı")).toBeVisible();
+  await button(page, "Şifremi unuttum").click();
+  await expect(field(page, "Yeni şifre")).toHaveValue("");
+  await fillIn(page, { "Kurtarma kodu": user.recoveryCode.toLowerCase(), "Yeni şifre": "yeni-harman-7" });
+  await button(page, "Şifremi yenile").click();
+  await button(page, "Kodu kaydettim").click();
+  await expect(heading(page, "Örnek Üye")).toBeVisible();
+});
+
+test("the password and the recovery code are changed in settings", async ({ open, world }) => {
+  const user = await world.member();
+  const page = await open("/hesap/guvenlik", { as: user });
+  await fillIn(page, { "Mevcut şifre": "yanlış", "Yeni şifre": "yeni-harman-7" });
+  await button(page, "Şifreyi değiştir").click();
+  await expect(text(page, "Şifreniz hatalı.")).toBeVisible();
+  await fillIn(page, { "Mevcut şifre": PASSWORD });
+  await button(page, "Şifreyi değiştir").click();
+  await expect(text(page, "Şifreniz değişti.")).toBeVisible();
+
+  await fillIn(page, { Şifreniz: "yeni-harman-7" });
+  await button(page, "Yeni kod oluştur").click();
+  const recoveryCode = await text(page, /^(\w{4}-){4}\w{4}$/).textContent();
+  await world.visitor.ok.post("/auth/recover", { login: user.login, recoveryCode, password: PASSWORD });
+});
+
+test("editing the profile asks before changes are lost, and before ads are hidden", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  await farmer.ok.post("/ads", sampleAd());
+  const page = await open("/hesap", { as: farmer });
+  await link(page, "Profili düzenle").click();
+  await page.getByRole("radio", { name: /Üye/ }).click();
+  await button(page, "Geri").click();
+  await button(dialog(page), "Vazgeç").click();
+
+  await button(page, "Kaydet").click();
+  await expect(dialog(page)).toContainText("İlanlarınız yayından kalkacak");
+  await button(page, "Türü değiştir").click();
+  await expect(text(page, "Üye · Konya / Karatay")).toBeVisible();
+  await link(page, "İlanlarım").click();
+  await page.getByRole("radio", { name: "Süresi dolan (1)" }).click();
+  await expect(text(page, "Profil türünüz değişince")).toBeVisible();
+});
+
+test("dark theme applies at once, survives a restart and follows the account @wide", async ({
+  open,
+  world,
+}) => {
+  const user = await world.member();
+  const page = await open("/pazar", { as: user });
+  const ground = (of) => of.getByRole("main").locator("> div");
+  await expect(ground(page)).toHaveCSS("background-color", LIGHT);
+
+  await tab(page, "Profil").click();
+  await button(page, /Tema/).click();
+  await page.getByRole("radio", { name: "Koyu" }).click();
+  await expect(ground(page)).toHaveCSS("background-color", DARK);
+  await tab(page, "Pazar").click();
+  await expect(ground(page)).toHaveCSS("background-color", DARK);
+
+  await page.reload();
+  await expect(ground(page)).toHaveCSS("background-color", DARK);
+  await expect.poll(async () => (await user.ok.get("/me")).theme).toBe("dark");
+  await expect(ground(await open("/pazar", { as: user }))).toHaveCSS("background-color", DARK);
+});
+
+test("signing out offline warns of an unsent draft, then wipes the device", async ({ open, world }) => {
+  const farmer = await world.farmer();
+  const page = await open("/hesap", { as: farmer });
+  await link(page, "İlanlarım").click();
+  await link(page, "İlan ver").first().click();
+  await page.context().setOffline(true);
+  await field(page, "Başlık").fill("Gizli taslak");
+  await expect(text(page, "Taslak bu cihaza kaydedildi")).toBeVisible();
+  await button(page, "Geri").click();
+  await expect(heading(page, "İlanlarım")).toBeVisible();
+  await button(page, "Geri").click();
+
+  await button(page, "Çıkış yap").click();
+  await button(dialog(page), "Çıkış yap").click();
+  await button(page, "Yine de çık").click();
+  await expect(heading(page, "Pazar")).toBeVisible();
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  for (const secret of [farmer.token, farmer.id, "Gizli taslak"])
+    await expect.poll(stored).not.toContain(secret);
+});
+
+test("a visitor who would rather not sign in is back where they were", async ({ open }) => {
+  const page = await open("/pazar");
+  await link(page, "İlan ver").click();
+  await button(page, "Ziyaretçi olarak devam et").click();
+  await expect(heading(page, "Pazar")).toBeVisible();
+  await expect(page).toHaveURL("/pazar");
+
+  await link(page, "İlan ver").click();
+  await expect(page).toHaveURL("/giris");
+  await page.goBack();
+  await expect(heading(page, "Pazar")).toBeVisible();
+  await expect(page).toHaveURL("/pazar");
+});
+
+test("two tabs sign out and in together, and neither loses the other's draft", async ({ open, world }) => {
+  const [farmer, member] = [await world.farmer(), await world.member()];
+  const page = await open("/hesap", { as: farmer });
+  await expect(button(page, "Çıkış yap")).toBeVisible();
+  const other = await page.context().newPage();
+  await other.route("**/me/drafts/*", () => {});
+  await other.goto("/ilan-ver");
+  await fillIn(other, { Başlık: "Öbür sekmeden" });
+  await expect(text(other, "Taslak bu cihaza kaydedildi")).toBeVisible();
+
+  await button(page, "Çıkış yap").click();
+  await button(dialog(page), "Çıkış yap").click();
+  await expect(field(other, "Telefon veya e-posta")).toBeVisible();
+  await expect(text(other, "Oturumunuz sona erdi")).toBeHidden();
+  await expect.poll(() => other.evaluate(() => JSON.stringify(localStorage))).not.toContain(farmer.id);
+  const { token } = await world.visitor.ok.post("/auth/sign-in", { login: farmer.login, password: PASSWORD });
+  const drafts = await page.request.get("/me/drafts", { headers: { authorization: `Bearer ${token}` } });
+  expect((await drafts.json()).items).toMatchObject([{ content: { title: "Öbür sekmeden" } }]);
+
+  await signIn(other, member);
+  await tab(page, "Profil").click();
+  await expect(heading(page, "Örnek Üye")).toBeVisible();
+});
+
+test("after an expired sign-in, a visitor or another account sees nothing of the first", async ({
+  open,
+  world,
+}) => {
+  const [first, second] = [await world.farmer(), await world.farmer()];
+  const ad = await first.ok.post("/ads", sampleAd());
+  const page = await open(`/ilan-ver?duzenle=${ad.id}`, { as: first });
+  await expect(field(page, "Başlık")).toHaveValue(ad.title);
+  await first.post("/auth/sign-out");
+  await expect(text(page, "Oturumunuz sona erdi. Giriş yapınca")).toBeVisible();
+  await signIn(page, second);
+  await expect(text(page, "Bu ilan sizin değil")).toBeVisible();
+
+  const token = await page.evaluate(() => localStorage.token);
+  await page.request.post("/auth/sign-out", { headers: { authorization: `Bearer ${token}` } });
+  await button(page, "Ziyaretçi olarak devam et").click();
+  await expect(heading(page, "Pazar")).toBeVisible();
+});

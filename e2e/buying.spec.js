@@ -1,0 +1,260 @@
+import { button, dialog, field, fillIn, heading, link, tab, text } from "./support/controls.js";
+import { expect, test } from "./support/fixtures.js";
+import { adCards, signIn } from "./support/journeys.js";
+import { KUMLUCA, place, sampleAd } from "../server/testing/samples.js";
+
+async function publish(farmer, ...ads) {
+  const published = [];
+  for (const ad of ads) published.push(await farmer.ok.post("/ads", sampleAd(ad)));
+  return published;
+}
+
+async function sortBy(page, name) {
+  await button(page, /^Sıralama/).click();
+  await page.getByRole("radio", { name }).click();
+}
+
+/** Notes the addresses that the app asks the system to open, instead of opening them. */
+const catchLinks = (page) => page.addInitScript(() => (window.open = (url) => (window.opened = url)));
+
+test("filters live in the address, count as they change, and can be cleared @wide", async ({
+  open,
+  world,
+}) => {
+  await publish(
+    await world.farmer(),
+    {},
+    { title: "Salkım domates", categoryId: 3, price: 18.5, unit: "kg", ...KUMLUCA },
+  );
+  const page = await open("/pazar");
+  await button(page, "Filtreler").click();
+  await fillIn(dialog(page), { "En az fiyat (₺)": "1.2.3" });
+  await expect(text(page, "yanlış yerde")).toBeVisible();
+  await fillIn(dialog(page), { "En az fiyat (₺)": "12.500", "En çok fiyat (₺)": "20" });
+  await expect(text(page, "en düşük fiyattan az olamaz")).toBeVisible();
+  await fillIn(dialog(page), { "En az fiyat (₺)": "12,5", İl: "Antalya", İlçe: "Kumluca" });
+  await button(page, "1 ilanı göster").click();
+
+  await expect(page).toHaveURL(`/pazar?il=7&ilce=${KUMLUCA.districtId}&enaz=12.5&encok=20`);
+  await page.reload();
+  await expect(adCards(page)).toHaveText([/domates/]);
+  await button(page, "Kumluca seçimini kaldır").click();
+  await expect(page).toHaveURL("/pazar?il=7&enaz=12.5&encok=20");
+  await tab(page, "Profil").click();
+  await tab(page, "Pazar").click();
+  await expect(page).toHaveURL("/pazar?il=7&enaz=12.5&encok=20");
+
+  await button(page, "Filtreler").click();
+  await fillIn(dialog(page), { İl: "Rize" });
+  await button(page, "Uyan ilan yok").click();
+  await expect(text(page, "Bu filtrelere uyan ilan yok")).toBeVisible();
+  await button(page, "Filtreleri temizle").click();
+  await expect(adCards(page)).toHaveCount(2);
+  await page.getByRole("radio", { name: "Tahıl" }).click();
+  await expect(adCards(page)).toHaveText([/buğday/]);
+  await button(page, "Temizle").click();
+  await expect(adCards(page)).toHaveCount(2);
+  const [first, second] = await Promise.all(
+    [/^18,50 ₺$/, /^13\.500 ₺$/].map((price) => text(page, price).boundingBox()),
+  );
+  expect(first.y).toBe(second.y);
+
+  await page.goto("/pazar?enaz=50&encok=5");
+  await expect(adCards(page)).toHaveText([/buğday/]);
+});
+
+test("a search understands Turkish, tells the going price and compares by the kilogram @wide", async ({
+  open,
+  world,
+}) => {
+  await publish(
+    await world.farmer(),
+    { price: 13_000 },
+    { price: 12, unit: "kg" },
+    { title: "Kuru İncir", unit: "kg" },
+  );
+  await publish(await world.farmer(), { price: 18, unit: "kg" }, { price: 400, unit: "sack" });
+  await publish(await world.farmer(), { price: 15_000 }, { price: 14, unit: "kg" });
+  const page = await open("/pazar");
+
+  await field(page, "Ürün ara").pressSequentially("incir");
+  await expect(adCards(page)).toHaveText([/Kuru İncir/]);
+  await field(page, "Ürün ara").fill("BUGD");
+  await expect(text(page, "5 ilanda ortanca 14 ₺/kg")).toBeVisible();
+  await button(page, "Kilo fiyatına göre sırala").click();
+  await expect(adCards(page)).toHaveText([/12 ₺/, /13 ₺\/kg/, /14 ₺/, /15 ₺\/kg/, /18 ₺/]);
+
+  await sortBy(page, "Fiyat: azalan");
+  await button(page, "Liste olarak göster").click();
+  await expect(adCards(page)).toHaveText([/15\.000/, /13\.000/, /400/, /18/, /14/, /12/]);
+});
+
+test("nearest first uses a picked province, then the device, and keeps the point out of the address @wide", async ({
+  open,
+  world,
+}) => {
+  await publish(
+    await world.farmer(),
+    { title: "Kumluca buğdayı", ...KUMLUCA },
+    { title: "Rize buğdayı", ...place(53, "Merkez") },
+    {},
+  );
+  const page = await open("/pazar", { geolocation: { latitude: 36.37123, longitude: 30.28765 } });
+  await sortBy(page, "En yakın");
+  await button(page, "İl seç").click();
+  await fillIn(dialog(page), { İl: "Trabzon" });
+  await button(page, "Tamam").click();
+  await expect(text(page, "Uzaklıklar Trabzon merkezine göre.")).toBeVisible();
+  await expect(adCards(page)).toHaveText([/Rize.*6\d km/, /Karatay/, /Kumluca/]);
+
+  await page.context().grantPermissions(["geolocation"]);
+  const request = page.waitForRequest(/near=36\.37(,|%2C)30\.29/);
+  await page.reload();
+  await request;
+  await expect(adCards(page)).toHaveText([/Kumluca/, /Karatay/, /Rize/]);
+  await expect(page).toHaveURL("/pazar?sirala=yakin");
+});
+
+test("the list loads as it scrolls, and Back returns to the same place @wide", async ({ open, world }) => {
+  await publish(
+    await world.farmer(),
+    ...Array.from({ length: 45 }, (_, index) => ({ title: `Buğday, parti ${index + 1}.` })),
+  );
+  const page = await open("/pazar");
+  const oldest = link(page, "Buğday, parti 1.");
+  await expect(async () => {
+    await adCards(page).last().scrollIntoViewIfNeeded();
+    await expect(oldest).toBeInViewport({ ratio: 0.5, timeout: 500 });
+  }).toPass();
+
+  await oldest.hover();
+  const { y } = await oldest.evaluate((card) => card.parentElement.getBoundingClientRect());
+  await oldest.click();
+  await expect(heading(page, "Buğday, parti 1.")).toBeVisible();
+  await page.goBack();
+  expect((await oldest.evaluate((card) => card.parentElement.getBoundingClientRect())).y).toBeCloseTo(y, 0);
+});
+
+test("a visitor follows a shared link, signs in and reaches the seller @wide", async ({ open, world }) => {
+  const title = '<b>Taze</b> & "ucuz" $& </script>';
+  const [ad] = await publish(await world.farmer({ phone: "05321234567" }), { title });
+  const page = await open(`/ilan/${ad.id}`, { prepare: catchLinks });
+  await expect(heading(page, title)).toBeVisible();
+  await expect(page).toHaveTitle(`${title} · Tarım Ağı`);
+
+  await button(page, "Ara").click();
+  await signIn(page, await world.member());
+  await expect(dialog(page)).toContainText("0532 123 45 67");
+  await button(dialog(page), "Ara").click();
+  expect(await page.evaluate("opened")).toBe("tel:+905321234567");
+  await button(dialog(page), "Kapat").click();
+
+  await button(page, "WhatsApp").click();
+  const chat = new URL(await page.evaluate("opened"));
+  expect(chat.origin + chat.pathname).toBe("https://wa.me/905321234567");
+  expect(chat.searchParams.get("text")).toContain(title);
+  await button(page, "Geri").click();
+  await expect(heading(page, "Pazar")).toBeVisible();
+});
+
+test("a landline can only be called, and a seller without a phone has no buttons", async ({
+  open,
+  world,
+}) => {
+  const [landline] = await publish(await world.farmer({ phone: "0332 123 45 67" }), {});
+  const [silent] = await publish(await world.farmer(), {});
+  const page = await open(`/ilan/${landline.id}`, { as: await world.member(), prepare: catchLinks });
+  await button(page, "Ara").click();
+  expect(await page.evaluate("opened")).toBe("tel:+903321234567");
+  await expect(button(page, "WhatsApp")).toHaveCount(0);
+
+  await page.goto(`/ilan/${silent.id}`);
+  await expect(text(page, "Satıcı telefon numarası paylaşmamış.")).toBeVisible();
+  await expect(button(page, "Ara")).toHaveCount(0);
+});
+
+test("an ad's page has a gallery, following, sharing and the seller's other ads @wide", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  const photos = [(await farmer.ok.upload()).url, (await farmer.ok.upload()).url];
+  const [, ad] = await publish(farmer, { title: "Yemlik arpa" }, { photos });
+  const page = await open(`/ilan/${ad.id}`, {
+    as: await world.member(KUMLUCA),
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await expect(text(page, /^2[56]\d km$/)).toBeVisible();
+
+  await button(page, "Sonraki fotoğraf").click();
+  await button(page, "2. fotoğrafı büyüt").click();
+  await expect(text(dialog(page), "2 / 2")).toBeVisible();
+  await expect(dialog(page).getByRole("img", { name: "2. fotoğraf" }).last()).toBeInViewport();
+  await page.keyboard.press("ArrowLeft");
+  await expect(text(dialog(page), "1 / 2")).toBeVisible();
+  await page.keyboard.press("Escape");
+
+  await button(page, "Takip et").click();
+  await expect(text(page, "2 ilan · 1 takipçi")).toBeVisible();
+  await button(page, "Paylaş").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${world.url}/ilan/${ad.id}`);
+  await link(page, "Yemlik arpa").click();
+  await expect(heading(page, "Yemlik arpa")).toBeVisible();
+});
+
+test("a visitor's favourite is kept through sign-in, and shows when it is sold @wide", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  const [ad] = await publish(farmer, {});
+  const buyer = await world.member();
+  const page = await open("/pazar");
+  await page.getByRole("checkbox", { name: /Favori/ }).click();
+  await signIn(page, buyer);
+  await expect(page.getByRole("checkbox", { name: /Favori/ })).toBeChecked();
+  await expect.poll(() => buyer.all("/me/favourites")).toHaveLength(1);
+
+  await farmer.ok.post(`/ads/${ad.id}/sold`);
+  await page.goto("/hesap/favorilerim");
+  await expect(adCards(page)).toContainText("Satıldı");
+  await farmer.ok.delete(`/ads/${ad.id}`);
+  await adCards(page).click();
+  await expect(text(page, "Bu ilan yayında değil.")).toBeVisible();
+});
+
+test("pulling the list down refreshes it", async ({ open, world }) => {
+  const farmer = await world.farmer();
+  await publish(farmer, {});
+  const page = await open("/pazar");
+  await expect(adCards(page)).toHaveCount(1);
+  await publish(farmer, { title: "Yemlik arpa" });
+
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, y) =>
+    device.send("Input.dispatchTouchEvent", { type, touchPoints: y ? [{ x: 280, y }] : [] });
+  await touch("touchStart", 300);
+  for (const y of [340, 400, 460]) await touch("touchMove", y);
+  await touch("touchEnd");
+  await expect(adCards(page)).toHaveCount(2);
+});
+
+test("offline, cached ads open under a banner and following is refused", async ({ open, world }) => {
+  await publish(await world.farmer(), {});
+  const page = await open("/pazar", { as: await world.member() });
+  await expect(adCards(page)).toHaveCount(1);
+  await page.context().setOffline(true);
+
+  await expect(text(page, "Çevrimdışısınız. Kayıtlı sayfalar")).toBeVisible();
+  await adCards(page).click();
+  await button(page, "Takip et").click();
+  await expect(text(page, "Bağlantı gelince yeniden deneyin")).toBeVisible();
+  await page.goBack();
+  await page.getByRole("radio", { name: "Sebze" }).click();
+  await expect(text(page, "Bağlantı yok")).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(text(page, "Bu filtrelere uyan ilan yok")).toBeVisible();
+});

@@ -1,0 +1,183 @@
+import { button, dialog, heading, link, tab, text } from "./support/controls.js";
+import { expect, test } from "./support/fixtures.js";
+import { KARATAY, KUMLUCA, place } from "../server/testing/samples.js";
+
+const IN_KONYA = { latitude: 37.87, longitude: 32.49 };
+const NORTH_OF_KONYA = (km) => ({ showExactLocation: true, lat: 37.87 + km / 111.2, lng: 32.49 });
+
+const map = (page) => page.getByRole("region", { name: "Çiftçi ve uzman haritası" });
+const pins = (page) => button(map(page), /, (Çiftçi|Uzman)$|kişi$/);
+const people = (scope) => scope.locator('a[href^="/profil/"]').filter({ visible: true });
+const choice = (page, role, name) => page.getByRole(role, { name });
+
+test("pins lead to a preview, and everyone at a shared point can be reached @wide", async ({
+  open,
+  world,
+}) => {
+  const neighbours = await Promise.all(
+    Array.from({ length: 22 }, (_, index) =>
+      world.farmer({ displayName: `Ova Çiftliği ${index + 1}`, ...KARATAY }),
+    ),
+  );
+  await world.farmer({ displayName: "Çumra Kavun", ...place(42, "Çumra") });
+  const expert = await world.expert({
+    displayName: "Van Veteriner",
+    description: "Sürü sağlığı.",
+    ...place(65, "Erciş"),
+  });
+  await world.member({ displayName: "Sade Üye", ...place(22, "Keşan") });
+
+  const page = await open("/pazar");
+  await tab(page, "Keşfet").click();
+  await expect(text(page, "© OpenStreetMap katkıda bulunanlar")).toBeVisible();
+  await expect(map(page).locator("path")).toHaveCount(81);
+  await expect(pins(page)).toHaveCount(2);
+
+  await button(page, "Konya: 23 kişi").click();
+  await expect(button(page, "Çumra Kavun, Çiftçi")).toBeVisible();
+  await button(page, "Konya / Karatay: 22 kişi").click();
+  await button(dialog(page), "Daha fazla göster").click();
+  await expect(people(dialog(page))).toHaveCount(neighbours.length);
+  await page.keyboard.press("Escape");
+
+  await button(page, "Tüm Türkiye’yi göster").click();
+  await button(page, "Van Veteriner, Uzman").press("Enter");
+  await expect(text(dialog(page), "Sürü sağlığı.")).toBeVisible();
+  await link(dialog(page), "Profili gör").click();
+  await expect(page).toHaveURL(`/profil/${expert.id}`);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.getByRole("main")).toBeFocused();
+});
+
+test("the drawing zooms into a tapped province, and follows a drag", async ({ open, world }) => {
+  await world.farmer({ displayName: "Kumluca Sera", ...KUMLUCA });
+  const page = await open("/kesfet");
+  const pin = button(page, "Kumluca Sera, Çiftçi");
+
+  // A drag that starts on a pin moves the map and opens nothing.
+  await pin.hover();
+  const before = await pin.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(before.x + before.width / 2 + 40, before.y + before.height / 2 - 30, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(async () => Math.round((await pin.boundingBox()).x - before.x)).toBe(40);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await button(page, "Tüm Türkiye’yi göster").click();
+  await map(page).tap();
+  await expect(text(map(page), /^Kayseri$|^Melikgazi$|^Kocasinan$|^Develi$/).first()).toBeVisible();
+  await expect(text(page, "Bu bölgede kimse bulunamadı.")).toBeVisible();
+  await button(page, "Tüm Türkiye’yi göster").click();
+  await expect(pin).toBeVisible();
+});
+
+test("near me keeps to its radius, on the map and in the list, and search finds the rest", async ({
+  open,
+  world,
+}) => {
+  await world.farmer({ displayName: "Yakın Bahçe", ...NORTH_OF_KONYA(6) });
+  await world.expert({ displayName: "Orta Danışman", ...NORTH_OF_KONYA(20) });
+  await world.farmer({ displayName: "Uzak Tarla", ...NORTH_OF_KONYA(45) });
+  const far = await world.farmer({ displayName: "İncir Bahçesi", ...KUMLUCA });
+
+  const page = await open("/kesfet", { geolocation: IN_KONYA, permissions: ["geolocation"] });
+  await choice(page, "checkbox", "Yakınımda").click();
+  await expect(choice(page, "radio", "25 km")).toBeChecked();
+  await expect(button(page, "Orta Danışman, Uzman")).toBeVisible();
+  await expect(pins(page)).toHaveCount(2);
+  await choice(page, "radio", "10 km").click();
+  await expect(pins(page)).toHaveCount(1);
+
+  await button(page, "Liste").click();
+  await choice(page, "radio", "50 km").click();
+  await expect(people(page)).toContainText([/Yakın Bahçe6 km/, /Orta Danışman20 km/, /Uzak Tarla45 km/]);
+  expect(page.url()).not.toContain("37.87");
+  await choice(page, "checkbox", "Uzmanlar").click();
+  await expect(people(page)).toHaveText([/Orta Danışman/]);
+
+  await page.getByRole("searchbox").fill("incir");
+  await button(page, "Filtreleri temizle").click();
+  await expect(people(page)).toHaveCount(4);
+  await page.getByRole("searchbox").fill("incir");
+  await expect(people(page)).toHaveText([/İncir Bahçesi/]);
+
+  await far.ok.post("/me/deletion-request");
+  await page.reload();
+  await expect(heading(page, "Kimse bulunamadı")).toBeVisible();
+});
+
+test("without the device's location, near me measures from the profile's district and says so", async ({
+  open,
+  world,
+}) => {
+  await world.farmer({ displayName: "Kumluca Sera", ...KUMLUCA });
+  await world.farmer({ displayName: "Ova Çiftliği", ...KARATAY });
+  const page = await open("/kesfet?km=25&gorunum=liste", { as: await world.member(KUMLUCA) });
+
+  await expect(text(page, "Uzaklıklar Antalya / Kumluca merkezine göre.")).toBeVisible();
+  await expect(people(page)).toHaveText([/Kumluca Sera/]);
+});
+
+test.describe("with a Mapbox token", () => {
+  const part = (claims) => Buffer.from(JSON.stringify(claims)).toString("base64url");
+  test.use({ worldOptions: { settings: { MAPBOX_TOKEN: `pk.${part({ u: "ornek" })}.ornek` } } });
+
+  const STYLE = {
+    version: 8,
+    sources: {
+      fields: {
+        type: "geojson",
+        data: { type: "FeatureCollection", features: [] },
+        attribution: "© Örnek Harita",
+      },
+    },
+    layers: [
+      { id: "land", type: "background", paint: { "background-color": "#dde8d0" } },
+      { id: "fields", type: "fill", source: "fields" },
+    ],
+  };
+
+  /** Answers, or fails, every request that is not for our server, and notes their hosts. */
+  const standInForMapbox = (world, mapbox) => async (page) => {
+    // The content policy stops Mapbox's usage events, and the browser logs each of them as an error.
+    page.removeAllListeners("console");
+    await page.context().route(
+      (url) => url.protocol.startsWith("http") && url.origin !== world.url,
+      (route) => {
+        mapbox.hosts.add(new URL(route.request().url()).host);
+        return mapbox.isDown
+          ? route.abort()
+          : route.fulfill({ json: STYLE, headers: { "access-control-allow-origin": "*" } });
+      },
+    );
+  };
+
+  test("the pins stand on Mapbox's map, and on the drawing while its tiles fail", async ({ open, world }) => {
+    await world.farmer({ displayName: "Ova Çiftliği", ...KARATAY });
+    await world.expert({ displayName: "Çumra Veteriner", ...place(42, "Çumra") });
+    const mapbox = { hosts: new Set(), isDown: true };
+    const page = await open("/kesfet", { prepare: standInForMapbox(world, mapbox) });
+
+    await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeVisible();
+    await expect(text(page, "© OpenStreetMap katkıda bulunanlar")).toBeVisible();
+    await expect(button(page, "Konya: 2 kişi")).toBeVisible();
+
+    mapbox.isDown = false;
+    await button(page, "Yeniden dene").click();
+    await expect(map(page).locator("canvas")).toBeVisible();
+    await expect(link(page, "Mapbox logosu")).toBeVisible();
+    await expect(map(page).locator("canvas")).toHaveAccessibleName("Harita");
+    await expect(map(page)).toContainText("© Örnek Harita");
+    await button(page, "Konya: 2 kişi").click();
+    await button(page, "Çumra Veteriner, Uzman").click();
+    await expect(link(dialog(page), "Profili gör")).toBeVisible();
+    await page.keyboard.press("Escape");
+
+    // Moving the map by its own means asks for the pins of the new view.
+    const asked = page.waitForRequest(/\/profiles\/pins/);
+    await map(page).locator("canvas").press("ArrowLeft");
+    await asked;
+    await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeHidden();
+    expect([...mapbox.hosts]).toEqual(["api.mapbox.com"]);
+  });
+});

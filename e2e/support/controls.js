@@ -1,0 +1,30 @@
+import { samplePhoto } from "../../server/testing/samples.js";
+
+// Covered screens stay in the page, so everything here finds only what can be seen.
+
+export const button = (scope, name) => scope.getByRole("button", { name, exact: typeof name === "string" });
+export const link = (scope, name) => scope.getByRole("link", { name });
+export const heading = (scope, name) => scope.getByRole("heading", { name });
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
+export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const dialog = (page) => page.getByRole("dialog").last();
+export const tab = (page, name) => link(page.getByRole("navigation"), name);
+
+/** Types into fields, and chooses in pickers, by their labels. */
+export async function fillIn(scope, values) {
+  for (const [label, value] of Object.entries(values)) {
+    const control = field(scope, label);
+    const isPicker = await control.evaluate((element) => element.tagName === "SELECT");
+    await (isPicker ? control.selectOption({ label: value }) : control.fill(value));
+  }
+}
+
+export async function photoFile(options) {
+  return { name: "foto.jpg", mimeType: "image/jpeg", buffer: await samplePhoto(options) };
+}
+
+/** Taps a control that opens the file chooser, and chooses these files. */
+export async function chooseFiles(page, control, files) {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), control.click()]);
+  await chooser.setFiles(files);
+}

@@ -1,0 +1,59 @@
+import { test as base, expect } from "@playwright/test";
+
+import { openWorld } from "../../server/testing/world.js";
+
+// The browser logs every refusal and lost request, which tests cause on purpose.
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection|MIME type .+ is not executable/;
+
+/** Puts a sign-in where the app keeps one, once: a later reload finds whatever the app left there. */
+function plantSession({ token, profile }) {
+  if (location.protocol === "about:" || localStorage.planted) return;
+  Object.assign(localStorage, {
+    planted: true,
+    token,
+    session: JSON.stringify({ state: { profile }, version: 0 }),
+  });
+}
+
+export const test = base.extend({
+  /** Options for `openWorld`, such as `settings`. Set them with `test.use`. */
+  worldOptions: [{}, { option: true }],
+
+  /** The real server on an empty database: see server/testing/world.js. */
+  async world({ worldOptions }, use) {
+    const world = await openWorld(worldOptions);
+    await use(world);
+    await world.close();
+  },
+
+  /**
+   * `open(path, { as: user })` gives a page on a device of its own, signed in as a user of the
+   * world or else a visitor. Other options are Playwright's. An error in any page fails the test.
+   */
+  async open({ browser, world }, use) {
+    const contexts = [];
+    const errors = [];
+
+    await use(async (path, { as: user, prepare, ...options } = {}) => {
+      const context = await browser.newContext({ baseURL: world.url, serviceWorkers: "block", ...options });
+      contexts.push(context);
+      if (user)
+        await context.addInitScript(plantSession, { token: user.token, profile: await user.ok.get("/me") });
+
+      const page = await context.newPage();
+      page.on("pageerror", (error) => errors.push(error.stack));
+      page.on(
+        "console",
+        (line) => line.type() === "error" && !NETWORK_NOISE.test(line.text()) && errors.push(line.text()),
+      );
+      await prepare?.(page);
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

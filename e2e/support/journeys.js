@@ -1,0 +1,23 @@
+import { button, fillIn } from "./controls.js";
+import { PASSWORD } from "../../server/testing/samples.js";
+
+export async function signIn(page, { login }, password = PASSWORD) {
+  await fillIn(page, { "Telefon veya e-posta": login, Şifre: password });
+  await button(page, "Giriş yap").click();
+}
+
+export const PRODUCT = {
+  Başlık: "Salkım domates",
+  Kategori: "Sebze",
+  Açıklama: "Günlük hasat, kasalı teslim edilir.",
+};
+
+/** From the editor's first step, filled in, to its preview. */
+export async function continueToPreview(page, priceStep = { Fiyat: "18,5" }) {
+  await button(page, "Devam").click();
+  await fillIn(page, priceStep);
+  await button(page, "Devam").click();
+}
+
+/** The cards of the ads in view. */
+export const adCards = (page) => page.getByRole("main").locator('a[href^="/ilan/"]');

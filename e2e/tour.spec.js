@@ -1,0 +1,219 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
+import { expect, test } from "./support/fixtures.js";
+import { adCards, PRODUCT } from "./support/journeys.js";
+import { cutOffTexts, furnish, hiddenFocusRings, screenPatterns, wording } from "./support/tour.js";
+import { sampleAd } from "../server/testing/samples.js";
+
+// Who looks at which screens. After each ">" comes a control to tap, and what it opens is looked at
+// too. ":id" stands for a fitting record.
+const TOURS = {
+  visitor: [
+    "/giris>Şifremi unuttum",
+    "/giris>Kayıt ol>Hesap oluştur",
+    "/kosullar",
+    "/hesap",
+    "/hakkinda",
+    "/ucretsiz",
+    "/gizlilik",
+    "/pazar>Filtreler",
+    "/ilan/:id>1. fotoğrafı büyüt",
+    "/uzmanlar>İl seç",
+    "/hizmet/:id",
+    "/kisiler",
+    "/uzmanlar>Kategori",
+    "/forum>Bölgesel",
+    "/forum/:id",
+    "/kesfet>Liste>Yakınımda",
+    "/boyle-bir-sayfa-yok",
+  ],
+  farmer: [
+    "/hesap>İlgi alanlarım",
+    "/hesap/duzenle",
+    "/hesap/guvenlik",
+    "/hesap/ilanlarim>Fiyatı değiştir>Kapat>Diğer işlemler",
+    "/hesap/favorilerim",
+    "/hesap/engellediklerim",
+    "/hesap/sikayet/:targetType/:targetId",
+
+    "/ilan-ver>Devam",
+    "/ilan-ver?duzenle=:id>2. Fiyat ve konum>3. Önizleme",
+    "/ilan-ver/:id",
+    "/hesap/forum-taslaklari",
+    "/ilan/:id",
+    "/konu/:id",
+    "/konu-ac",
+    "/bildirimler",
+    "/bildirimler/ayarlar",
+    "/profil/:id>rozetin anlamı",
+  ],
+  expert: [
+    "/hesap",
+    "/hesap/hizmetlerim",
+    "/hesap/dogrulama",
+    "/hizmet-ekle>İl seç",
+    "/profil/:id/takipciler",
+    "/profil/:id/takip",
+    "/kesfet>kişi",
+    "/hesap-silme>Hesabımın silinmesini iste",
+  ],
+  applicant: ["/hesap", "/hesap/dogrulama>Başvuruyu gönder"],
+  moderator: ["/moderasyon>Şikâyet>Kararlar>Rozetliler>Günlük", "/moderasyon/basvuru/:id>Yakınlaştır>Reddet"],
+};
+
+const NARROWEST = { width: 320, height: 2400 };
+// Low enough for every long page to scroll, which keys must be able to do.
+const WIDE_AND_LOW = { width: 1360, height: 480 };
+
+const ENGLISH =
+  /\b(the|and|error|loading|undefined|null|NaN|invalid|failed|close|search|select|submit|cancel|back|next|page|object)\b/i;
+
+async function addressesIn({ users, ad, service, topic }) {
+  const [request] = await users.moderator.all("/moderation/verification-requests");
+  const ids = {
+    ilan: ad.id,
+    "ilan-ver": ad.id,
+    hizmet: service.id,
+    konu: topic.id,
+    forum: topic.forumId,
+    profil: users.expert.id,
+    moderasyon: request.id,
+  };
+  return (pattern) =>
+    pattern
+      .replace(":targetType/:targetId", `service/${service.id}`)
+      .replace(":id", ids[pattern.split(/[/?]/)[1]]);
+}
+
+async function violationsOn(page, colorScheme, viewport) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`),
+  );
+}
+
+async function expectFitForEveryone(page, stop) {
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  expect.soft(await violationsOn(page, "dark", WIDE_AND_LOW), `axe on ${stop}, dark`).toEqual([]);
+  expect.soft(await violationsOn(page, "light", NARROWEST), `axe on ${stop}, light`).toEqual([]);
+  expect.soft(ENGLISH.exec(await page.evaluate(wording))?.[0], `English on ${stop}`).toBeUndefined();
+  expect.soft(await page.evaluate(hiddenFocusRings), `focus rings on ${stop}`).toEqual([]);
+
+  for (const fontSize of ["200%", "100%"]) {
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
+    expect.soft(await page.evaluate(cutOffTexts), `cut off on ${stop} at ${fontSize}`).toEqual([]);
+  }
+}
+
+test("the check for cut-off text sees each way of cutting it", async ({ page }) => {
+  await page.setContent(`<body style="overflow: hidden; width: 320px; margin: 0">
+    <p>fits</p>
+    <p style="margin-left: 300px; white-space: nowrap">past the edge</p>
+    <p style="overflow: hidden; width: 20px">narrow</p>
+    <p style="overflow: hidden; height: 8px">low</p>
+    <p style="overflow: hidden auto; height: 8px">scrolls</p>`);
+  expect(await page.evaluate(cutOffTexts)).toEqual(["past the edge", "narrow", "low"]);
+});
+
+test("the tour leaves out no screen", () => {
+  const toured = Object.values(TOURS)
+    .flat()
+    .map((stop) => stop.split(">")[0]);
+  expect(screenPatterns().filter((pattern) => !toured.includes(pattern))).toEqual([]);
+});
+
+for (const [who, stops] of Object.entries(TOURS)) {
+  test(`the ${who}'s screens suit everyone, contact no other host and set no cookie`, async ({
+    open,
+    world,
+  }) => {
+    test.setTimeout(600_000);
+    const content = await furnish(world);
+    const addressOf = await addressesIn(content);
+    const hosts = new Set();
+    const note = (traffic) => /^(http|ws)/.test(traffic.url()) && hosts.add(new URL(traffic.url()).host);
+    const page = await open("/kosullar", {
+      as: content.users[who],
+      viewport: NARROWEST,
+      reducedMotion: "reduce",
+      prepare: (fresh) => fresh.on("websocket", note).context().on("request", note),
+    });
+
+    for (const stop of stops) {
+      const [pattern, ...taps] = stop.split(">");
+      await page.goto(addressOf(pattern), { waitUntil: "networkidle" });
+      await expectFitForEveryone(page, pattern);
+      for (const name of taps) {
+        const roles = ["button", "tab", "radio", "checkbox"].map((role) => page.getByRole(role, { name }));
+        await roles
+          .reduce((either, role) => either.or(role))
+          .first()
+          .click();
+        await expectFitForEveryone(page, `${pattern}>${name}`);
+      }
+    }
+
+    expect([...hosts]).toEqual([new URL(world.url).host]);
+    expect(await page.context().cookies()).toEqual([]);
+  });
+}
+
+/** Presses Tab until the control has the focus, which fails if no key can reach it. */
+async function tabTo(page, control) {
+  await expect(control).toBeVisible();
+  for (let presses = 0; presses < 60; presses += 1) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press("Tab");
+  }
+  await expect(control).toBeFocused();
+}
+
+test("a sheet holds the focus and gives it back, and an ad is published by keys alone @wide", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  await farmer.ok.post("/ads", sampleAd());
+  const page = await open("/pazar", { as: farmer });
+  const use = (control, key = "Enter") => tabTo(page, control).then(() => page.keyboard.press(key));
+  const type = (label, words) => tabTo(page, field(page, label)).then(() => page.keyboard.type(words));
+
+  await use(button(page, "Filtreler"));
+  for (let presses = 0; presses < 12; presses += 1) {
+    await page.keyboard.press("Tab");
+    await expect(dialog(page).locator(":focus")).toHaveCount(1);
+  }
+  await page.keyboard.press("Escape");
+  await expect(button(page, "Filtreler")).toBeFocused();
+
+  await use(link(page, "İlan ver"));
+  for (const [label, words] of Object.entries(PRODUCT)) await type(label, words);
+  await use(button(page, "Devam"));
+  await use(page.getByRole("radio", { name: "kasa" }), "Space");
+  await type("Fiyat", "480");
+  await use(button(page, "Devam"));
+  await use(button(page, "Yayınla"));
+  await use(button(page, "Pazara dön"));
+  await use(adCards(page).first());
+  await expect(heading(page, PRODUCT.Başlık)).toBeVisible();
+  await expect(text(page, "/ kasa")).toBeVisible();
+
+  await expect(page.getByRole("main")).toBeFocused();
+  await use(button(page, "Geri"));
+  await expect(adCards(page).first()).toBeFocused();
+});
+
+test("a linked screen lies over its own tab @wide", async ({ open }) => {
+  const page = await open("/forum/204");
+  await button(page, "Geri").click();
+  await expect(page).toHaveURL("/forum");
+  await expect(tab(page, "Forum")).toHaveAttribute("aria-current", "page");
+});
