@@ -1,7 +1,7 @@
 const { version } = require("../package.json");
 const { appId, buildNumber, googleServices, reportsCrashes } = require("./plugins/hostSettings");
 
-const GREEN = "#047857";
+const BRAND_GREEN = "#047857";
 
 module.exports = {
   name: "Tarım Ağı",
@@ -23,7 +23,7 @@ module.exports = {
     versionCode: Number(buildNumber),
     googleServicesFile: googleServices.android,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: "./assets/leaf.png", backgroundColor: GREEN },
+    adaptiveIcon: { foregroundImage: "./assets/leaf.png", backgroundColor: BRAND_GREEN },
   },
   web: { lang: "tr", output: "single" },
   plugins: [
@@ -33,8 +33,8 @@ module.exports = {
     "@rnmapbox/maps",
     "expo-background-task",
     ["expo-dev-client", { addGeneratedScheme: false }],
-    ["expo-notifications", { icon: "./assets/leaf.png", color: GREEN }],
-    ["expo-splash-screen", { image: "./assets/leaf.png", imageWidth: 200, backgroundColor: GREEN }],
+    ["expo-notifications", { icon: "./assets/leaf.png", color: BRAND_GREEN }],
+    ["expo-splash-screen", { image: "./assets/leaf.png", imageWidth: 200, backgroundColor: BRAND_GREEN }],
     ["expo-localization", { supportedLocales: ["tr"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -12,10 +12,10 @@ import { keepForOffline } from "../device/release";
 import { APP_NAME } from "../text/common";
 import { useColors, useScheme } from "../theme/ThemeProvider";
 
-const Stack = createStack();
+const Root = createStack();
 
 const SCREENS = STACK_ROUTES.map((route) => (
-  <Stack.Screen
+  <Root.Screen
     key={route.name}
     name={route.name}
     component={screenOf(route)}
@@ -51,10 +51,10 @@ export default function RootStack() {
       documentTitle={DOCUMENT_TITLE}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
-      <Stack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <Shell {...props} />}>
-        <Stack.Screen name="Home" component={HomeTabs} />
+      <Root.Navigator screenOptions={{ headerShown: false }} layout={(props) => <Shell {...props} />}>
+        <Root.Screen name="Home" component={HomeTabs} />
         {SCREENS}
-      </Stack.Navigator>
+      </Root.Navigator>
     </NavigationContainer>
   );
 }

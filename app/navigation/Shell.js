@@ -7,7 +7,7 @@ import { TAB_ROUTES } from "./routes";
 import SideRail from "./SideRail";
 import Icon from "../components/ui/Icon";
 import MessageHost from "../components/ui/MessageHost";
-import { FLEX, Row } from "../components/ui/Stack";
+import { FLEX, HStack } from "../components/ui/Stacks";
 import Text from "../components/ui/Text";
 import { useLayout } from "../hooks/useLayout";
 import { useSite } from "../hooks/useSite";
@@ -58,12 +58,12 @@ export default function Shell({ state, navigation, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.shell}>
         <View style={[FLEX.share, { marginLeft: insets.left, marginRight: insets.right }]}>
           {banner && (
-            <Row role="status" style={[styles.banner, { paddingTop: insets.top + 6 }]}>
+            <HStack role="status" style={[styles.banner, { paddingTop: insets.top + 6 }]}>
               <Icon name={banner.icon} size={16} tone="warning" />
               <Text variant="caption" weight="semibold" tone="warning" style={FLEX.shrink}>
                 {banner.message}
               </Text>
-            </Row>
+            </HStack>
           )}
           <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
             <View style={styles.columns}>

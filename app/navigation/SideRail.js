@@ -5,7 +5,7 @@ import TabLink from "./TabLink";
 import Button from "../components/ui/Button";
 import Icon from "../components/ui/Icon";
 import LeafDisc from "../components/ui/LeafDisc";
-import { FLEX, Row } from "../components/ui/Stack";
+import { FLEX, HStack } from "../components/ui/Stacks";
 import Text from "../components/ui/Text";
 import { useIsOfferedPublishing } from "../hooks/useAds";
 import { ADS } from "../text/ads";
@@ -23,12 +23,12 @@ export default function SideRail({ activeTab }) {
       style={styles.rail}
       contentContainerStyle={styles.content}
     >
-      <Row style={styles.brand}>
+      <HStack style={styles.brand}>
         <LeafDisc size={40} />
         <Text variant="heading" tone="primary" style={FLEX.shrink}>
           {APP_NAME}
         </Text>
-      </Row>
+      </HStack>
       {TAB_ROUTES.map(({ name, title, tab }) => {
         const isActive = name === activeTab;
         const tone = isActive ? "primary" : "muted";

@@ -5,7 +5,7 @@ import CrashBoundary from "./CrashBoundary";
 import MainArea from "./MainArea";
 import Screen, { ScrollBody } from "../components/ui/Screen";
 import { RowsSkeleton } from "../components/ui/Skeleton";
-import { FLEX } from "../components/ui/Stack";
+import { FLEX } from "../components/ui/Stacks";
 import TopBar from "../components/ui/TopBar";
 import { onDemand } from "../device/release";
 import { useOwnProfile } from "../stores/session";

@@ -15,9 +15,9 @@ beforeAll(async () => {
 async function openCrashingScreen() {
   const fault = { isFixed: false };
   function prepare() {
-    const sections = require("../components/ui/Sections");
-    const draw = sections.default;
-    sections.default = function BrokenSections(props) {
+    const passages = require("../components/ui/Passages");
+    const draw = passages.default;
+    passages.default = function BrokenSections(props) {
       if (!fault.isFixed) throw new TypeError(`Cannot show ${PRIVATE}`);
       return draw(props);
     };

@@ -8,7 +8,7 @@ import { usePhotoSource } from "../photos/usePhotoSource";
 import Button from "../ui/Button";
 import Field from "../ui/Field";
 import IconButton from "../ui/IconButton";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 
 const SIZE = 80;
 
@@ -26,7 +26,7 @@ export default function AvatarField({ photo, displayName }) {
 
   return (
     <Field label={ACCOUNT.form.photo} isOptional error={photo.problem}>
-      <Row wraps gap={12}>
+      <HStack wraps gap={12}>
         <View style={styles.disc}>
           <Avatar person={{ displayName }} uri={tile?.uri} size={SIZE} />
           {tile && <UploadOverlay tile={tile} />}
@@ -41,7 +41,7 @@ export default function AvatarField({ photo, displayName }) {
             onPress={() => photo.remove(tile.key)}
           />
         )}
-      </Row>
+      </HStack>
       {source.sheet}
     </Field>
   );

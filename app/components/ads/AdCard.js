@@ -12,9 +12,9 @@ import { PLACES } from "../../text/places";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
 import Photo from "../photos/Photo";
 import PlaceLine from "../places/PlaceLine";
-import Card from "../ui/Card";
+import Panel from "../ui/Panel";
 import { Bone, Loading } from "../ui/Skeleton";
-import { FLEX, Row, Stack } from "../ui/Stack";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -37,10 +37,10 @@ function AdCard({ ad, isRow, from }) {
 
   return (
     <View style={styles.fill}>
-      <Card isFlush to={["AdDetail", { id: ad.id }]} style={[styles.fill, isRow && styles.row]}>
+      <Panel isFlush to={["AdDetail", { id: ad.id }]} style={[styles.fill, isRow && styles.row]}>
         <Photo url={ad.photos[0]} style={isRow ? styles.rowPhoto : styles.gridPhoto} />
         {ad.status === "sold" && <Tag tone="onScrim" label={ADS.sold} style={styles.sold} />}
-        <Stack gap={2} style={[styles.details, isRow && FLEX.share]}>
+        <VStack gap={2} style={[styles.details, isRow && FLEX.share]}>
           <Text
             variant="small"
             weight="semibold"
@@ -56,8 +56,8 @@ function AdCard({ ad, isRow, from }) {
           <Text variant="caption" tone="muted">
             {[distance, timeAgo(ad.publishedAt)].filter(Boolean).join(" · ")}
           </Text>
-        </Stack>
-      </Card>
+        </VStack>
+      </Panel>
       <FavouriteButton
         ad={ad}
         kind={isRow ? "bare" : "disc"}
@@ -71,19 +71,19 @@ export default memo(AdCard);
 
 export function AdCardsSkeleton({ columns }) {
   const cards = Array.from({ length: columns }, (_, index) => (
-    <Card key={index} isFlush style={FLEX.share}>
+    <Panel key={index} isFlush style={FLEX.share}>
       <Bone height="auto" style={[styles.gridPhoto, { borderRadius: 0 }]} />
-      <Stack gap={10} style={styles.details}>
+      <VStack gap={10} style={styles.details}>
         <Bone />
         <Bone width="50%" height={20} />
         <Bone width="70%" />
-      </Stack>
-    </Card>
+      </VStack>
+    </Panel>
   ));
   return (
     <Loading>
-      <Row gap={GAP}>{cards}</Row>
-      <Row gap={GAP}>{cards}</Row>
+      <HStack gap={GAP}>{cards}</HStack>
+      <HStack gap={GAP}>{cards}</HStack>
     </Loading>
   );
 }

@@ -7,10 +7,10 @@ import PriceLine from "./PriceLine";
 import { ADS, quantityWithUnit } from "../../text/ads";
 import { longDate } from "../../text/dates";
 import { PLACES } from "../../text/places";
-import Card from "../ui/Card";
 import Fact from "../ui/Fact";
-import { Section } from "../ui/Sections";
-import { Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { Passage } from "../ui/Passages";
+import { VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -23,15 +23,15 @@ const distanceText = (from, ad) => PLACES.distance(distanceKm(from, districtOf(a
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {
   return (
-    <Stack>
-      <Stack gap={6}>
+    <VStack>
+      <VStack gap={6}>
         <Tag label={categoryOf(ad.categoryId).name} />
         <Text variant="headline" heading={heading} selectable>
           {ad.title}
         </Text>
         <PriceLine ad={ad} isLarge />
-      </Stack>
-      <Card style={styles.facts}>
+      </VStack>
+      <Panel style={styles.facts}>
         <AdFact
           icon="cube-outline"
           label={TEXT.quantity}
@@ -40,13 +40,13 @@ export function AdOverview({ ad, from, heading = 1 }) {
         <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
         <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
         {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceText(from, ad)} />}
-      </Card>
-    </Stack>
+      </Panel>
+    </VStack>
   );
 }
 
 export function AdDescription({ ad }) {
-  return <Section title={TEXT.description} text={ad.description} />;
+  return <Passage title={TEXT.description} text={ad.description} />;
 }
 
 const styles = StyleSheet.create({

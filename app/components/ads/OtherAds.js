@@ -5,7 +5,7 @@ import { useAdList } from "../../hooks/useAds";
 import { useLayout } from "../../hooks/useLayout";
 import { ADS } from "../../text/ads";
 import { GAP } from "../../theme/metrics";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 import Strip from "../ui/Strip";
 import Text from "../ui/Text";
 
@@ -20,7 +20,7 @@ export default function OtherAds({ ad }) {
   if (!others?.length) return null;
 
   return (
-    <Stack gap={4}>
+    <VStack gap={4}>
       <Text weight="bold" heading={2}>
         {ADS.detail.otherAds}
       </Text>
@@ -31,7 +31,7 @@ export default function OtherAds({ ad }) {
           </View>
         ))}
       </Strip>
-    </Stack>
+    </VStack>
   );
 }
 

@@ -12,9 +12,9 @@ import { OWN_ADS } from "../../text/ownAds";
 import { GAP } from "../../theme/metrics";
 import Photo from "../photos/Photo";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -26,10 +26,10 @@ export default function OwnAdCard({ ad, actions }) {
   const daysLeft = daysUntil(ad.expiresAt);
 
   return (
-    <Card style={styles.card}>
+    <Panel style={styles.card}>
       <Touchable to={["AdDetail", { id: ad.id }]} style={styles.summary}>
         <Photo url={ad.photos[0]} style={styles.photo} />
-        <Stack gap={3} fills>
+        <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
             {ad.title}
           </Text>
@@ -42,10 +42,10 @@ export default function OwnAdCard({ ad, actions }) {
             />
           )}
           {ad.status === "sold" && <Tag icon="checkmark-done" label={ADS.sold} />}
-        </Stack>
+        </VStack>
       </Touchable>
       <HiddenCauses ad={ad} />
-      <Row wraps style={styles.buttons}>
+      <HStack wraps style={styles.buttons}>
         {ad.status === "active" && (
           <Button
             isSmall
@@ -62,10 +62,10 @@ export default function OwnAdCard({ ad, actions }) {
           label={OWN_ADS.moreFor(ad.title)}
           onPress={() => setSheet("menu")}
         />
-      </Row>
+      </HStack>
       {sheet === "price" && <PriceSheet ad={ad} onClose={close} />}
       {sheet === "menu" && <OwnAdMenu ad={ad} actions={actions} onClose={close} />}
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,13 +1,13 @@
 import { formatLira } from "@tarim-agi/rules/money";
 
 import { kiloPriceOfTon, perUnit } from "../../text/ads";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 export default function PriceLine({ ad, isLarge }) {
   const small = isLarge ? "body" : "caption";
   return (
-    <Row wraps style={{ alignItems: "baseline", columnGap: 4, rowGap: 0 }}>
+    <HStack wraps style={{ alignItems: "baseline", columnGap: 4, rowGap: 0 }}>
       <Text variant={isLarge ? "price" : "heading"} tone="primary" style={FLEX.shrink}>
         {formatLira(ad.price)}
       </Text>
@@ -17,6 +17,6 @@ export default function PriceLine({ ad, isLarge }) {
       {ad.unit === "ton" && (
         <Text variant={small} tone="muted" style={FLEX.shrink}>{`(${kiloPriceOfTon(ad)})`}</Text>
       )}
-    </Row>
+    </HStack>
   );
 }

@@ -6,8 +6,8 @@ import { TYPE_NAMES } from "../../text/people";
 import Avatar from "../people/Avatar";
 import BadgeButton from "../people/BadgeButton";
 import FollowButton from "../people/FollowButton";
-import Card from "../ui/Card";
-import { Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -15,15 +15,15 @@ export default function SellerCard({ seller }) {
   const page = useProfile(seller.id).data;
 
   return (
-    <Card style={styles.card}>
+    <Panel style={styles.card}>
       <Touchable to={["BusinessPage", { id: seller.id }]} style={styles.person}>
         <Avatar person={seller} size={46} />
-        <Stack gap={2} fills>
+        <VStack gap={2} fills>
           <Text weight="semibold">{seller.displayName}</Text>
           <Text variant="caption" tone="muted">
             {[TYPE_NAMES[seller.type], ...(page ? ADS.detail.sellerFigures(page) : [])].join(" · ")}
           </Text>
-        </Stack>
+        </VStack>
       </Touchable>
       <FollowButton profileId={seller.id} isSmall />
       {seller.verified && (
@@ -31,7 +31,7 @@ export default function SellerCard({ seller }) {
           <BadgeButton person={seller} showsProfession />
         </View>
       )}
-    </Card>
+    </Panel>
   );
 }
 

@@ -7,9 +7,9 @@ import { DRAFTS } from "../../text/drafts";
 import { GAP } from "../../theme/metrics";
 import Photo from "../photos/Photo";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
-import { FLEX, Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -18,10 +18,10 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
   const { id, photos, updatedAt, isSynced } = draft;
 
   return (
-    <Card style={styles.card}>
-      <Row gap={GAP}>
+    <Panel style={styles.card}>
+      <HStack gap={GAP}>
         {photos[0]?.url && <Photo url={photos[0].url} style={styles.photo} />}
-        <Stack gap={3} fills>
+        <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
             {title || DRAFTS.untitled}
           </Text>
@@ -29,9 +29,9 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
             {[note, timeAgo(updatedAt)].filter(Boolean).join(" · ")}
           </Text>
           {!isSynced && <Tag tone="warning" label={DRAFTS.onlyHere} />}
-        </Stack>
-      </Row>
-      <Row>
+        </VStack>
+      </HStack>
+      <HStack>
         <Button isSmall kind="soft" label={DRAFTS.resume} to={to} style={FLEX.share} />
         <IconButton
           kind="bare"
@@ -40,8 +40,8 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
           label={COMMON.remove}
           onPress={() => askToDiscardDraft(id)}
         />
-      </Row>
-    </Card>
+      </HStack>
+    </Panel>
   );
 }
 

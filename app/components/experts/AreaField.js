@@ -9,7 +9,7 @@ import Button from "../ui/Button";
 import CheckField from "../ui/CheckField";
 import Chip from "../ui/Chip";
 import Field from "../ui/Field";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 
 const MOST_CHIPS = 12;
 
@@ -30,7 +30,7 @@ export default function AreaField({ value, onChange, error, pointedOut }) {
   return (
     <Field label={SERVICES.detail.area} error={error} pointedOut={pointedOut}>
       {!isEverywhere && (
-        <Row wraps style={{ rowGap: 0 }}>
+        <HStack wraps style={{ rowGap: 0 }}>
           {provincesIn(value)
             .slice(0, MOST_CHIPS)
             .map(({ id, name }) => (
@@ -47,7 +47,7 @@ export default function AreaField({ value, onChange, error, pointedOut }) {
             <Chip label={TEXT.moreProvinces(value.length - MOST_CHIPS)} onPress={open} />
           )}
           <Chip isTinted icon="add" label={TEXT.chooseProvinces} onPress={open} />
-        </Row>
+        </HStack>
       )}
       <CheckField label={PLACES.everywhere} value={isEverywhere} onChange={setEverywhere} />
       {isChoosing && (

@@ -5,9 +5,9 @@ import { PLACES } from "../../text/places";
 import { GAP } from "../../theme/metrics";
 import Avatar from "../people/Avatar";
 import BadgeButton from "../people/BadgeButton";
-import Card from "../ui/Card";
 import Icon from "../ui/Icon";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -15,20 +15,20 @@ import Touchable from "../ui/Touchable";
 export default function ExpertCard({ expert, from }) {
   const distance = from && PLACES.distance(distanceKm(from, expert));
   return (
-    <Card>
+    <Panel>
       <Touchable to={["BusinessPage", { id: expert.id }]}>
-        <Row gap={GAP}>
+        <HStack gap={GAP}>
           <Avatar person={expert} />
-          <Stack gap={2} fills>
+          <VStack gap={2} fills>
             <Text weight="semibold">{expert.displayName}</Text>
             <Text variant="small" tone="muted">
               {[placeName(expert), distance].filter(Boolean).join(" · ")}
             </Text>
-          </Stack>
+          </VStack>
           <Icon name="chevron-forward" size={18} tone="muted" />
-        </Row>
+        </HStack>
       </Touchable>
       <BadgeButton person={expert} showsProfession />
-    </Card>
+    </Panel>
   );
 }

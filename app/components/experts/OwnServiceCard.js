@@ -1,7 +1,7 @@
 import { ServiceSummary } from "./ServiceCard";
 import { ServiceCauses, ServiceControls } from "./ServiceControls";
 import { OWN_SERVICES } from "../../text/services";
-import Card from "../ui/Card";
+import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Touchable from "../ui/Touchable";
 
@@ -14,7 +14,7 @@ const STATUS_LOOKS = {
 export default function OwnServiceCard({ service }) {
   const { id, status } = service;
   return (
-    <Card role="article">
+    <Panel role="article">
       <Touchable to={["ServiceDetail", { id }]}>
         <ServiceSummary
           service={service}
@@ -23,6 +23,6 @@ export default function OwnServiceCard({ service }) {
       </Touchable>
       <ServiceCauses service={service} />
       <ServiceControls isSmall service={service} />
-    </Card>
+    </Panel>
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { areaName } from "../../text/services";
 import { PersonSummary } from "../people/PersonRow";
 import PlaceLine from "../places/PlaceLine";
-import Card from "../ui/Card";
-import { FLEX, Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -15,30 +15,30 @@ const PROVINCES_NAMED = 3;
 /** A service under its expert, as the directory lists it. With `from`, a point, it tells how far away they are. */
 export const ServiceCard = memo(function ServiceCard({ service: { id, title, priceNote, owner }, from }) {
   return (
-    <Card to={["ServiceDetail", { id }]} style={styles.card}>
+    <Panel to={["ServiceDetail", { id }]} style={styles.card}>
       <PersonSummary person={owner} from={from} />
       <Text weight="semibold" style={styles.title}>
         {title}
       </Text>
-      <Row wraps isSpread style={styles.foot}>
+      <HStack wraps isSpread style={styles.foot}>
         <PlaceLine place={owner} />
         {priceNote && (
           <Text variant="caption" tone="muted" style={FLEX.shrink}>
             {priceNote}
           </Text>
         )}
-      </Row>
-    </Card>
+      </HStack>
+    </Panel>
   );
 });
 
 /** A service where its expert is known: its category, or `tag` instead, its title, area and price. */
 export function ServiceSummary({ service: { title, categoryId, areaProvinceIds, priceNote }, tag }) {
   return (
-    <Stack gap={6}>
+    <VStack gap={6}>
       {tag ?? <Tag label={categoryOf(categoryId).name} />}
       <Text weight="semibold">{title}</Text>
-      <Row wraps isSpread style={styles.foot}>
+      <HStack wraps isSpread style={styles.foot}>
         <Text variant="small" tone="muted" style={FLEX.shrink}>
           {areaName(areaProvinceIds, PROVINCES_NAMED)}
         </Text>
@@ -47,16 +47,16 @@ export function ServiceSummary({ service: { title, categoryId, areaProvinceIds, 
             {priceNote}
           </Text>
         )}
-      </Row>
-    </Stack>
+      </HStack>
+    </VStack>
   );
 }
 
 export function ServiceSummaryCard({ service }) {
   return (
-    <Card to={["ServiceDetail", { id: service.id }]} style={styles.card}>
+    <Panel to={["ServiceDetail", { id: service.id }]} style={styles.card}>
       <ServiceSummary service={service} />
-    </Card>
+    </Panel>
   );
 }
 

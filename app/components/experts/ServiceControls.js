@@ -9,7 +9,7 @@ import { OWN_SERVICES } from "../../text/services";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 
 const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
 
@@ -30,7 +30,7 @@ export function ServiceControls({ service: { id, title, status }, isSmall, onRem
   }[status];
 
   return (
-    <Row wraps>
+    <HStack wraps>
       <Button
         isSmall={isSmall}
         kind="soft"
@@ -46,7 +46,7 @@ export function ServiceControls({ service: { id, title, status }, isSmall, onRem
         label={OWN_SERVICES.removeLabel(title)}
         onPress={actions.remove}
       />
-    </Row>
+    </HStack>
   );
 }
 

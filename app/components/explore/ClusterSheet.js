@@ -8,7 +8,7 @@ import Notice from "../ui/Notice";
 import QueryState from "../ui/QueryState";
 import Sheet from "../ui/Sheet";
 import { RowsSkeleton } from "../ui/Skeleton";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 
 /** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
 export default function ClusterSheet({ cluster, filters, from, onClose }) {
@@ -17,7 +17,7 @@ export default function ClusterSheet({ cluster, filters, from, onClose }) {
 
   return (
     <Sheet title={cluster.name} onClose={onClose}>
-      <Stack gap={8}>
+      <VStack gap={8}>
         {list.items?.map((person) => (
           <PersonRow key={person.id} person={person} from={from} />
         ))}
@@ -32,7 +32,7 @@ export default function ClusterSheet({ cluster, filters, from, onClose }) {
             onPress={() => list.fetchNextPage()}
           />
         )}
-      </Stack>
+      </VStack>
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { useMapLibrary } from "../../hooks/useExplore";
 import { MAP } from "../../text/explore";
 import { themedStyles, useColors } from "../../theme/ThemeProvider";
 import QueryState from "../ui/QueryState";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 // Each marker is centred in a box that is larger than any of them.

@@ -4,7 +4,7 @@ import { canZoom, confined, COUNTRY, viewAround } from "./viewport";
 import { MAP } from "../../text/explore";
 import { GAP } from "../../theme/metrics";
 import IconButton from "../ui/IconButton";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 
 export default function MapControls({ view, frame, onMove }) {
   const zoomBy = (steps) => ({
@@ -14,7 +14,7 @@ export default function MapControls({ view, frame, onMove }) {
   });
 
   return (
-    <Stack gap={8} style={styles.controls}>
+    <VStack gap={8} style={styles.controls}>
       <IconButton icon="add" label={MAP.zoomIn} {...zoomBy(1)} />
       <IconButton icon="remove" label={MAP.zoomOut} {...zoomBy(-1)} />
       <IconButton
@@ -22,7 +22,7 @@ export default function MapControls({ view, frame, onMove }) {
         label={MAP.wholeCountry}
         onPress={() => onMove(viewAround(COUNTRY, frame))}
       />
-    </Stack>
+    </VStack>
   );
 }
 

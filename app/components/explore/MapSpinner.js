@@ -2,7 +2,7 @@ import { ActivityIndicator } from "react-native";
 
 import { COMMON } from "../../text/common";
 import { useColors } from "../../theme/ThemeProvider";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 
 export default function MapSpinner() {
   return (

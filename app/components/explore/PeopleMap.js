@@ -14,7 +14,7 @@ import { MAP } from "../../text/explore";
 import { GAP, RADIUS } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 import Notice from "../ui/Notice";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 
 const retryAction = (retry) => [{ label: COMMON.retry, onPress: () => retry() }];
 
@@ -59,7 +59,7 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
       ) : (
         !site.isLoading && <DrawnMap circle={circle} {...map} />
       )}
-      <Stack gap={8} role="status" style={styles.notices}>
+      <VStack gap={8} role="status" style={styles.notices}>
         {haveTilesFailed && (
           <Notice
             tone="warning"
@@ -77,7 +77,7 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
           />
         )}
         {isEmpty && <Notice tone="muted" message={MAP.nobodyHere} style={styles.notice} />}
-      </Stack>
+      </VStack>
       <MapControls view={view} frame={frame} onMove={onMove} />
     </>
   );

@@ -6,34 +6,34 @@ import { TYPE_NAMES } from "../../text/people";
 import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
 import Avatar from "../people/Avatar";
 import VerifiedTag from "../people/VerifiedTag";
-import { Row, Stack } from "../ui/Stack";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {
   const { author } = post;
-  const Person = author ? Touchable : Row;
+  const Person = author ? Touchable : HStack;
   const standing = isByAsker ? POSTS.asker : (author?.verifiedProfession ?? TYPE_NAMES[author?.type]);
 
   return (
-    <Row gap={0} style={styles.byline}>
+    <HStack gap={0} style={styles.byline}>
       <Person {...(author && { to: ["BusinessPage", { id: author.id }] })} style={styles.person}>
         <Avatar person={author} size={40} />
-        <Stack gap={2} fills>
-          <Row wraps gap={6} style={styles.name}>
+        <VStack gap={2} fills>
+          <HStack wraps gap={6} style={styles.name}>
             <Text variant="small" weight="semibold" tone={author ? "text" : "muted"} style={styles.fits}>
               {POSTS.author(post)}
             </Text>
             {author && <VerifiedTag person={author} />}
-          </Row>
+          </HStack>
           <Text variant="caption" tone="muted">
             {[standing, timeAgo(post.createdAt), post.editedAt && POSTS.edited].filter(Boolean).join(" · ")}
           </Text>
-        </Stack>
+        </VStack>
       </Person>
       {children}
-    </Row>
+    </HStack>
   );
 }
 

@@ -5,9 +5,9 @@ import { useTopicList } from "../../hooks/useForums";
 import { useLayout } from "../../hooks/useLayout";
 import { FORUMS, POSTS } from "../../text/forums";
 import { GAP } from "../../theme/metrics";
-import Card from "../ui/Card";
+import Panel from "../ui/Panel";
 import { Bone } from "../ui/Skeleton";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 import Strip from "../ui/Strip";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
@@ -24,14 +24,14 @@ export default function LatestTopics() {
 
   const width = CARD.width * fontScale;
   return (
-    <Stack gap={4}>
+    <VStack gap={4}>
       <Text weight="bold" heading={2}>
         {FORUMS.latest}
       </Text>
       <Strip gap={GAP} style={styles.strip}>
         {isLoading && <Bone width={width} height={CARD.height} />}
         {topics?.map((topic) => (
-          <Card key={topic.id} to={["TopicDetail", { id: topic.id }]} style={[styles.card, { width }]}>
+          <Panel key={topic.id} to={["TopicDetail", { id: topic.id }]} style={[styles.card, { width }]}>
             <Tag label={forumOf(topic.forumId).name} />
             <Text variant="small" weight="semibold" numberOfLines={2} style={styles.title}>
               {topic.title}
@@ -39,10 +39,10 @@ export default function LatestTopics() {
             <Text variant="caption" tone="muted">
               {POSTS.activity(topic)}
             </Text>
-          </Card>
+          </Panel>
         ))}
       </Strip>
-    </Stack>
+    </VStack>
   );
 }
 

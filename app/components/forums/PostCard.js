@@ -2,8 +2,8 @@ import TopicCard from "./TopicCard";
 import UnlessBlocked from "./UnlessBlocked";
 import { timeAgo } from "../../text/dates";
 import { POSTS } from "../../text/forums";
-import Card from "../ui/Card";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -13,23 +13,23 @@ export default function PostCard({ post }) {
 
   return (
     <UnlessBlocked post={post}>
-      <Card to={["TopicDetail", { id: post.topicId, yanit: post.id }]} style={{ gap: 8 }}>
-        <Row wraps isSpread>
-          <Row gap={6}>
+      <Panel to={["TopicDetail", { id: post.topicId, yanit: post.id }]} style={{ gap: 8 }}>
+        <HStack wraps isSpread>
+          <HStack gap={6}>
             <Tag tone="muted" icon="arrow-undo-outline" label={POSTS.reply} />
             {post.status === "hidden" && <Tag tone="warning" icon="eye-off-outline" label={POSTS.hidden} />}
-          </Row>
+          </HStack>
           <Text variant="caption" tone="muted">
             {timeAgo(post.createdAt)}
           </Text>
-        </Row>
-        <Stack gap={2}>
+        </HStack>
+        <VStack gap={2}>
           <Text weight="semibold">{POSTS.title(post.topicTitle)}</Text>
           <Text variant="small" tone="muted" numberOfLines={3}>
             {post.body}
           </Text>
-        </Stack>
-      </Card>
+        </VStack>
+      </Panel>
     </UnlessBlocked>
   );
 }

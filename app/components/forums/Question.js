@@ -11,7 +11,7 @@ import { useGoBack } from "../../hooks/useNavigationActions";
 import { POSTS, TOPIC } from "../../text/forums";
 import { RADIUS } from "../../theme/metrics";
 import PhotoPager from "../photos/PhotoPager";
-import Card from "../ui/Card";
+import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -22,7 +22,7 @@ export default function Question({ topic }) {
 
   return (
     <UnlessBlocked post={topic}>
-      <Card>
+      <Panel>
         {topic.forumId !== topic.categoryId && <Tag tone="muted" label={categoryOf(topic.categoryId).name} />}
         <Text variant="headline" heading={2} selectable>
           {POSTS.title(topic.title)}
@@ -40,7 +40,7 @@ export default function Question({ topic }) {
         {topic.photos.length > 0 && (
           <PhotoPager key={topic.photos.join()} urls={topic.photos} style={styles.photos} />
         )}
-      </Card>
+      </Panel>
     </UnlessBlocked>
   );
 }

@@ -6,7 +6,7 @@ import { useOwnProfile } from "../../stores/session";
 import { POSTS, REPLIES } from "../../text/forums";
 import { themedStyles } from "../../theme/ThemeProvider";
 import Button from "../ui/Button";
-import Card from "../ui/Card";
+import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -22,7 +22,7 @@ export default function ReplyCard({ reply, topic, isPinned, isLinked, onEdit, ..
 
   return (
     <UnlessBlocked post={reply}>
-      <Card role="article" style={[styles.card, isPinned && styles.pinned]} {...card}>
+      <Panel role="article" style={[styles.card, isPinned && styles.pinned]} {...card}>
         {isSolution && <Tag icon="checkmark-circle" label={POSTS.solution} />}
         {isLinked && !isSolution && <Tag tone="warning" icon="arrow-undo-outline" label={REPLIES.linked} />}
         {isHidden && <Tag tone="warning" icon="eye-off-outline" label={POSTS.hidden} />}
@@ -49,7 +49,7 @@ export default function ReplyCard({ reply, topic, isPinned, isLinked, onEdit, ..
             style={styles.mark}
           />
         )}
-      </Card>
+      </Panel>
     </UnlessBlocked>
   );
 }

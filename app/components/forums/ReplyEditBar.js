@@ -8,7 +8,7 @@ import { confirm, toast } from "../../stores/messages";
 import { COMMON } from "../../text/common";
 import { POSTS, REPLIES } from "../../text/forums";
 import Button from "../ui/Button";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 /** Takes the place of the reply bar while its author edits a reply. */
@@ -30,12 +30,12 @@ export default function ReplyEditBar({ reply, onClose }) {
 
   return (
     <>
-      <Row isSpread style={{ marginVertical: -8 }}>
+      <HStack isSpread style={{ marginVertical: -8 }}>
         <Text variant="small" weight="semibold" style={FLEX.shrink}>
           {REPLIES.editTitle}
         </Text>
         <Button isSmall kind="plain" label={COMMON.cancel} onPress={cancel} />
-      </Row>
+      </HStack>
       <ReplyFields form={form} submitLabel={COMMON.save} autoFocus />
     </>
   );

@@ -5,7 +5,7 @@ import { COMMON } from "../../text/common";
 import { REPLIES } from "../../text/forums";
 import { CONTROL_HEIGHT } from "../../theme/metrics";
 import Button from "../ui/Button";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import TextBox from "../ui/TextBox";
 
@@ -22,7 +22,7 @@ export default function ReplyFields({ form, submitLabel, autoFocus }) {
           {problem}
         </Text>
       )}
-      <Row style={styles.row}>
+      <HStack style={styles.row}>
         <TextBox
           multiline
           label={REPLIES.label}
@@ -33,7 +33,7 @@ export default function ReplyFields({ form, submitLabel, autoFocus }) {
           {...{ value, onChange, autoFocus }}
         />
         <Button label={submitLabel} disabled={!isOnline} isBusy={form.isSaving} onPress={form.submit} />
-      </Row>
+      </HStack>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from "react-native";
 
 import { openLink } from "../../device/links";
-import { Row, Stack } from "../ui/Stack";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 const linkTo = (href) =>
@@ -34,28 +34,28 @@ function Paragraph({ spans }) {
 
 function List({ ordered, items }) {
   return (
-    <Stack role="list" gap={4}>
+    <VStack role="list" gap={4}>
       {items.map(({ blocks }, index) => (
-        <Row key={index} role="listitem" gap={6} style={styles.item}>
+        <HStack key={index} role="listitem" gap={6} style={styles.item}>
           <Text aria-hidden={!ordered} tone="muted" style={styles.marker}>
             {ordered ? `${index + 1}.` : "•"}
           </Text>
           <TopicBody blocks={blocks} gap={4} fills />
-        </Row>
+        </HStack>
       ))}
-    </Stack>
+    </VStack>
   );
 }
 
 /** Draws the `blocks` of a topic. No HTML reaches a reader. */
 export default function TopicBody({ blocks, ...stack }) {
   return (
-    <Stack gap={8} {...stack}>
+    <VStack gap={8} {...stack}>
       {blocks.map((block, index) => {
         const Block = block.type === "list" ? List : Paragraph;
         return <Block key={index} {...block} />;
       })}
-    </Stack>
+    </VStack>
   );
 }
 

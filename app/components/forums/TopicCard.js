@@ -5,9 +5,9 @@ import UnlessBlocked from "./UnlessBlocked";
 import { POSTS } from "../../text/forums";
 import Avatar from "../people/Avatar";
 import Photo from "../photos/Photo";
-import Card from "../ui/Card";
 import Icon from "../ui/Icon";
-import { FLEX, Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -22,38 +22,38 @@ export default function TopicCard({ topic, namesForum }) {
 
   return (
     <UnlessBlocked post={topic}>
-      <Card to={["TopicDetail", { id }]} style={styles.card}>
+      <Panel to={["TopicDetail", { id }]} style={styles.card}>
         {tags.length > 0 && (
-          <Row wraps gap={6}>
+          <HStack wraps gap={6}>
             {tags.map((tag) => (
               <Tag key={tag.label} {...tag} />
             ))}
-          </Row>
+          </HStack>
         )}
-        <Row gap={12} style={styles.summary}>
-          <Stack gap={2} fills>
+        <HStack gap={12} style={styles.summary}>
+          <VStack gap={2} fills>
             <Text weight="semibold">{POSTS.title(topic.title)}</Text>
             <Text variant="small" tone="muted" numberOfLines={2}>
               {topic.erased ? POSTS.erased : excerpt}
             </Text>
-          </Stack>
+          </VStack>
           {photos.length > 0 && <Photo url={photos[0]} style={styles.photo} />}
-        </Row>
-        <Row wraps isSpread style={styles.facts}>
-          <Row gap={6} style={FLEX.shrink}>
+        </HStack>
+        <HStack wraps isSpread style={styles.facts}>
+          <HStack gap={6} style={FLEX.shrink}>
             <Avatar person={author} size={26} />
             <Text variant="caption" weight="semibold" style={FLEX.shrink}>
               {POSTS.author(topic)}
             </Text>
-          </Row>
-          <Row gap={4} style={FLEX.shrink}>
+          </HStack>
+          <HStack gap={4} style={FLEX.shrink}>
             <Icon name="chatbubble-outline" size={14} tone="muted" />
             <Text variant="caption" tone="muted" style={FLEX.shrink}>
               {POSTS.activity(topic)}
             </Text>
-          </Row>
-        </Row>
-      </Card>
+          </HStack>
+        </HStack>
+      </Panel>
     </UnlessBlocked>
   );
 }

@@ -5,26 +5,26 @@ import { timeAgo } from "../../text/dates";
 import { INBOX } from "../../text/inbox";
 import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
-import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 export default function NotificationRow({ notification: { kind, title, body, read, createdAt }, onPress }) {
   const styles = useStyles();
   return (
-    <Card isFlush onPress={onPress} style={styles.card}>
+    <Panel isFlush onPress={onPress} style={styles.card}>
       <View style={[styles.edge, !read && styles.unreadEdge]} />
-      <Row gap={GAP} fills style={styles.content}>
+      <HStack gap={GAP} fills style={styles.content}>
         <IconTile icon={KIND_ICONS[kind]} tone={read ? "muted" : "primary"} size={42} />
-        <Stack gap={2} fills>
+        <VStack gap={2} fills>
           <Text weight={read ? "regular" : "semibold"}>{title}</Text>
           {body && (
             <Text variant="small" tone="muted">
               {body}
             </Text>
           )}
-          <Row wraps isSpread style={styles.facts}>
+          <HStack wraps isSpread style={styles.facts}>
             <Text variant="caption" tone="muted">
               {timeAgo(createdAt)}
             </Text>
@@ -33,10 +33,10 @@ export default function NotificationRow({ notification: { kind, title, body, rea
                 {INBOX.unread}
               </Text>
             )}
-          </Row>
-        </Stack>
-      </Row>
-    </Card>
+          </HStack>
+        </VStack>
+      </HStack>
+    </Panel>
   );
 }
 

@@ -3,9 +3,9 @@ import Party from "./Party";
 import { longDate } from "../../text/dates";
 import { MODERATION } from "../../text/moderation";
 import Detail from "../trust/Detail";
-import Card from "../ui/Card";
 import Notice from "../ui/Notice";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 
 const WORDS = MODERATION.deletion;
@@ -13,14 +13,14 @@ const WORDS = MODERATION.deletion;
 export default function DeletionRequestCard({ item }) {
   const { profile, deletionRequestedAt, erasureAt, early, openReportCount } = item;
   return (
-    <Card role="article">
+    <Panel role="article">
       <Party party={profile} />
-      <Stack gap={2}>
+      <VStack gap={2}>
         <Detail label={WORDS.requested} value={longDate(deletionRequestedAt)} />
         <Detail label={WORDS.due} value={longDate(erasureAt)} />
-      </Stack>
+      </VStack>
       {openReportCount > 0 && <Notice tone="warning" message={WORDS.openReports(openReportCount)} />}
-      <Row wraps isSpread>
+      <HStack wraps isSpread>
         <Tag
           tone={early ? "warning" : "muted"}
           icon="time-outline"
@@ -28,7 +28,7 @@ export default function DeletionRequestCard({ item }) {
           style={{ alignSelf: "center" }}
         />
         {early && <DecisionButton decision="erase" subject={item} />}
-      </Row>
-    </Card>
+      </HStack>
+    </Panel>
   );
 }

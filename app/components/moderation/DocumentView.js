@@ -8,7 +8,7 @@ import { themedStyles } from "../../theme/ThemeProvider";
 import Zoomable from "../photos/Zoomable";
 import QueryState from "../ui/QueryState";
 import { Bone, Loading } from "../ui/Skeleton";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 
 /** A verification document at its full sharpness. It is never written to the device. */
 export default function DocumentView({ url, height }) {

@@ -10,7 +10,7 @@ import Photo from "../photos/Photo";
 import PhotoGallery from "../photos/PhotoGallery";
 import Detail from "../trust/Detail";
 import Button from "../ui/Button";
-import { Row, Stack } from "../ui/Stack";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -26,7 +26,7 @@ function Thumbnails({ urls }) {
   const styles = useStyles();
   const [index, setIndex] = useState(null);
   return (
-    <Row wraps>
+    <HStack wraps>
       {urls.map((url, place) => (
         <Touchable key={url} aria-label={PHOTOS.enlarge(place + 1)} onPress={() => setIndex(place)}>
           <Photo url={url} style={styles.thumbnail} />
@@ -35,7 +35,7 @@ function Thumbnails({ urls }) {
       {index !== null && (
         <PhotoGallery urls={urls} index={index} onChange={setIndex} onClose={() => setIndex(null)} />
       )}
-    </Row>
+    </HStack>
   );
 }
 
@@ -48,7 +48,7 @@ export default function ItemCopy({ content, caption }) {
   const facts = { ...content, category: categoryOf(categoryId)?.name, links: linksIn(blocks).join("\n") };
 
   return (
-    <Stack gap={6} style={styles.copy}>
+    <VStack gap={6} style={styles.copy}>
       {caption && (
         <Text variant="caption" weight="semibold" tone="muted">
           {caption}
@@ -74,7 +74,7 @@ export default function ItemCopy({ content, caption }) {
         <Detail key={name} label={label} value={facts[name]} />
       ))}
       {photos.length > 0 && <Thumbnails urls={photos} />}
-    </Stack>
+    </VStack>
   );
 }
 

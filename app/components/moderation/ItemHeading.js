@@ -1,6 +1,6 @@
 import { MODERATION } from "../../text/moderation";
 import IconButton from "../ui/IconButton";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -18,8 +18,8 @@ export default function ItemHeading({ item: { targetType, targetId, content, ite
   const { types, statuses, hiddenByReports, open } = MODERATION.item;
   const params = targetType === "reply" ? { id: content?.topicId, yanit: targetId } : { id: targetId };
   return (
-    <Row>
-      <Row wraps fills>
+    <HStack>
+      <HStack wraps fills>
         <Text variant="heading" heading={2}>
           {types[targetType]}
         </Text>
@@ -28,7 +28,7 @@ export default function ItemHeading({ item: { targetType, targetId, content, ite
           label={hiddenCauses.includes("reports") ? hiddenByReports : statuses[itemStatus]}
           style={{ alignSelf: "center" }}
         />
-      </Row>
+      </HStack>
       {itemStatus !== "deleted" && (
         <IconButton
           kind="bare"
@@ -39,6 +39,6 @@ export default function ItemHeading({ item: { targetType, targetId, content, ite
           style={{ margin: -8 }}
         />
       )}
-    </Row>
+    </HStack>
   );
 }

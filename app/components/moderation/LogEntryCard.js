@@ -3,9 +3,9 @@ import { REASON_FIELD } from "../../text/decisions";
 import { MODERATION, nameOf } from "../../text/moderation";
 import { GAP } from "../../theme/metrics";
 import Detail from "../trust/Detail";
-import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 const LOOKS = {
@@ -25,10 +25,10 @@ export default function LogEntryCard({
 }) {
   const { actions, owners } = MODERATION.log;
   return (
-    <Card role="article">
-      <Row gap={GAP} style={{ alignItems: "flex-start" }}>
+    <Panel role="article">
+      <HStack gap={GAP} style={{ alignItems: "flex-start" }}>
         <IconTile {...LOOKS[action]} />
-        <Stack gap={2} fills>
+        <VStack gap={2} fills>
           <Text weight="semibold">{actions[action]}</Text>
           <Detail label={owners[targetType]} value={nameOf(subject)} />
           <Detail label={REASON_FIELD.label} value={reason} />
@@ -36,8 +36,8 @@ export default function LogEntryCard({
           <Text variant="caption" tone="muted">
             {`${longDate(createdAt)} · ${timeAgo(createdAt)}`}
           </Text>
-        </Stack>
-      </Row>
-    </Card>
+        </VStack>
+      </HStack>
+    </Panel>
   );
 }

@@ -6,7 +6,7 @@ import { MODERATION, nameOf } from "../../text/moderation";
 import { RADIUS } from "../../theme/metrics";
 import { PersonSummary } from "../people/PersonRow";
 import Button from "../ui/Button";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -18,12 +18,12 @@ export default function Party({ party, children }) {
     <Touchable to={["BusinessPage", { id: party.id }]} style={styles.link}>
       <PersonSummary person={party}>
         {children}
-        <Row wraps gap={6}>
+        <HStack wraps gap={6}>
           <Text variant="caption" tone="muted">
             {MODERATION.party.joined(party.createdAt)}
           </Text>
           {party.suspendedAt && <Tag tone="danger" label={MODERATION.party.suspended} />}
-        </Row>
+        </HStack>
       </PersonSummary>
     </Touchable>
   );

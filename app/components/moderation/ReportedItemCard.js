@@ -6,15 +6,15 @@ import ItemHeading from "./ItemHeading";
 import Party, { HistoryButton, SuspensionButton } from "./Party";
 import { MODERATION, nameOf } from "../../text/moderation";
 import { themedStyles } from "../../theme/ThemeProvider";
-import Card from "../ui/Card";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 const WORDS = MODERATION.reports;
 
 function Report({ report: { reason, note, reporter, createdAt, content } }) {
   return (
-    <Stack gap={2} style={useStyles().report}>
+    <VStack gap={2} style={useStyles().report}>
       {reason && (
         <Text variant="small" weight="semibold">
           {reason}
@@ -25,7 +25,7 @@ function Report({ report: { reason, note, reporter, createdAt, content } }) {
         {WORDS.by(nameOf(reporter), createdAt)}
       </Text>
       {content && <ItemCopy content={content} caption={WORDS.asSeen} />}
-    </Stack>
+    </VStack>
   );
 }
 
@@ -35,7 +35,7 @@ export default function ReportedItemCard({ item }) {
   const { owner, content, currentContent, reports, reportCount } = item;
 
   return (
-    <Card role="article">
+    <Panel role="article">
       <ItemHeading item={item} />
       <ItemCopy content={content} caption={WORDS.asReported} />
       {currentContent && <ItemCopy content={currentContent} caption={WORDS.asItIs} />}
@@ -50,20 +50,20 @@ export default function ReportedItemCard({ item }) {
           {WORDS.more(reportCount - reports.length)}
         </Text>
       )}
-      <Row wraps>
+      <HStack wraps>
         <DecisionButton decision="dismiss" subject={item} style={styles.decision} />
         <DecisionButton decision="uphold" subject={item} style={styles.decision} />
-      </Row>
+      </HStack>
       <View style={styles.owner}>
         <View style={styles.person}>
           <Party party={owner} />
         </View>
-        <Row wraps style={styles.ownerActions}>
+        <HStack wraps style={styles.ownerActions}>
           <HistoryButton party={owner} />
           <SuspensionButton party={owner} kind="plain" icon="pause-circle-outline" />
-        </Row>
+        </HStack>
       </View>
-    </Card>
+    </Panel>
   );
 }
 

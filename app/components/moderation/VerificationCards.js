@@ -1,9 +1,9 @@
 import DecisionButton from "./DecisionButton";
 import { MODERATION } from "../../text/moderation";
 import PersonRow, { PersonSummary } from "../people/PersonRow";
-import Card from "../ui/Card";
 import Icon from "../ui/Icon";
-import { Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { HStack, VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -12,23 +12,23 @@ const WORDS = MODERATION.verification;
 /** A pending request, as a link to its review. */
 export function ApplicationCard({ item: { id, profile, profession, createdAt, earlierRequests } }) {
   return (
-    <Card to={["VerificationReview", { id }]}>
-      <Row>
-        <Stack fills>
+    <Panel to={["VerificationReview", { id }]}>
+      <HStack>
+        <VStack fills>
           <PersonSummary person={{ ...profile, verifiedProfession: profession }}>
-            <Row wraps gap={6}>
+            <HStack wraps gap={6}>
               <Tag tone="warning" icon="time-outline" label={WORDS.applied(createdAt)} />
               {earlierRequests.length > 0 && (
                 <Text variant="caption" tone="muted">
                   {WORDS.again(earlierRequests.length)}
                 </Text>
               )}
-            </Row>
+            </HStack>
           </PersonSummary>
-        </Stack>
+        </VStack>
         <Icon name="chevron-forward" size={18} tone="muted" />
-      </Row>
-    </Card>
+      </HStack>
+    </Panel>
   );
 }
 

@@ -10,7 +10,7 @@ import Notice from "../ui/Notice";
 import QueryState, { dataOf } from "../ui/QueryState";
 import Sheet from "../ui/Sheet";
 import { RowsSkeleton } from "../ui/Skeleton";
-import { Stack } from "../ui/Stack";
+import { VStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -20,13 +20,13 @@ function Explanation({ profile: { badge, displayName } }) {
   return (
     <>
       <Text tone="muted">{BADGE.checked}</Text>
-      <Stack>
+      <VStack>
         <Fact icon="school-outline" label={BADGE.profession} value={badge.profession} />
         <Fact icon="calendar-outline" label={BADGE.date} value={longDate(badge.verifiedAt)} />
         {badge.name !== displayName && (
           <Fact icon="person-outline" tone="warning" label={BADGE.nameThen} value={badge.name} />
         )}
-      </Stack>
+      </VStack>
       <Notice tone="muted" message={BADGE.limits} />
     </>
   );

@@ -10,7 +10,7 @@ import { COMMON } from "../../text/common";
 import { PEOPLE } from "../../text/people";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 function PhoneSheet({ person: { displayName, phone }, message, onClose }) {

@@ -7,18 +7,18 @@ import { TYPE_NAMES } from "../../text/people";
 import { PLACES } from "../../text/places";
 import { GAP, RADIUS } from "../../theme/metrics";
 import PlaceLine from "../places/PlaceLine";
-import Card from "../ui/Card";
-import { FLEX, Row, Stack } from "../ui/Stack";
+import Panel from "../ui/Panel";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 /** A person's photo, name and badge or type, above `children`. With `from`, a point, it tells how far away they are. */
 export function PersonSummary({ person, from, children }) {
   return (
-    <Row gap={GAP}>
+    <HStack gap={GAP}>
       <Avatar person={person} />
-      <Stack gap={3} fills>
-        <Row wraps style={styles.nameLine}>
+      <VStack gap={3} fills>
+        <HStack wraps style={styles.nameLine}>
           <Text weight="semibold" style={styles.name}>
             {person.displayName}
           </Text>
@@ -27,30 +27,30 @@ export function PersonSummary({ person, from, children }) {
               {PLACES.distance(distanceKm(from, person))}
             </Text>
           )}
-        </Row>
-        <Row wraps gap={6} style={styles.standing}>
+        </HStack>
+        <HStack wraps gap={6} style={styles.standing}>
           <VerifiedTag person={person} />
           <Text variant="caption" tone="muted" style={FLEX.shrink}>
             {person.verifiedProfession ?? TYPE_NAMES[person.type]}
           </Text>
-        </Row>
+        </HStack>
         {children}
-      </Stack>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }
 
 /** A card that opens a person's page. `end` is a button beside it. */
 export default function PersonRow({ person, from, end }) {
   return (
-    <Card style={styles.card}>
+    <Panel style={styles.card}>
       <Touchable to={["BusinessPage", { id: person.id }]} style={styles.person}>
         <PersonSummary person={person} from={from}>
           <PlaceLine place={person} />
         </PersonSummary>
       </Touchable>
-      {end && <Row style={styles.end}>{end}</Row>}
-    </Card>
+      {end && <HStack style={styles.end}>{end}</HStack>}
+    </Panel>
   );
 }
 

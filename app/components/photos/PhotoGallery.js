@@ -10,7 +10,7 @@ import { GAP, GUTTER } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 import IconButton from "../ui/IconButton";
 import Overlay from "../ui/Overlay";
-import { Row } from "../ui/Stack";
+import { HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 
 /** Uploaded photos on the whole screen, uncropped. */
@@ -34,10 +34,10 @@ export default function PhotoGallery({ urls, index, onChange, onClose }) {
             </Zoomable>
           ))}
         </Pages>
-        <Row isSpread style={styles.bar}>
+        <HStack isSpread style={styles.bar}>
           <Text weight="semibold" tone="onScrim">{`${index + 1} / ${urls.length}`}</Text>
           <IconButton icon="close" label={COMMON.close} onPress={onClose} />
-        </Row>
+        </HStack>
       </View>
     </Overlay>
   );

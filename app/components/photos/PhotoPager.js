@@ -6,7 +6,7 @@ import Photo from "./Photo";
 import PhotoGallery from "./PhotoGallery";
 import { PHOTOS } from "../../text/photos";
 import { GUTTER } from "../../theme/metrics";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 
 /** A carousel with a counter. A tap opens the gallery. Only the photo in view is fetched at full size. */

@@ -10,7 +10,7 @@ import { themedStyles, useColors } from "../../theme/ThemeProvider";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 import MenuSheet from "../ui/MenuSheet";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -45,12 +45,12 @@ export default function PhotoWell({ photos, hasCover, error, pointedOut }) {
 
   return (
     <Field error={error ?? photos.problem} pointedOut={pointedOut}>
-      <Row isSpread>
+      <HStack isSpread>
         <Text variant="small" weight="semibold">
           {PHOTOS.label}
         </Text>
         <Text variant="caption" tone="muted">{`${tiles.length} / ${max}`}</Text>
-      </Row>
+      </HStack>
       <View style={styles.grid}>
         {tiles.map((tile, index) => (
           <View key={tile.key} style={styles.cell}>

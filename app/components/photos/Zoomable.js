@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { PHOTOS } from "../../text/photos";
 import IconButton from "../ui/IconButton";
-import { FLEX } from "../ui/Stack";
+import { FLEX } from "../ui/Stacks";
 
 const ZOOM = 2.5;
 

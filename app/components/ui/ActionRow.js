@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import Card from "./Card";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
-import { Stack } from "./Stack";
+import Panel from "./Panel";
+import { VStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { GAP, RADIUS } from "../../theme/metrics";
@@ -29,7 +29,7 @@ export default function ActionRow({
   return (
     <Surface {...(isChoice && { role: "radio", "aria-checked": isSelected })} style={styles.row} {...props}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Stack gap={0} fills>
+      <VStack gap={0} fills>
         <Text weight="semibold" tone={tone === "danger" ? "danger" : "text"}>
           {label}
         </Text>
@@ -38,7 +38,7 @@ export default function ActionRow({
             {about}
           </Text>
         )}
-      </Stack>
+      </VStack>
       {value !== undefined && (
         <Text variant="small" tone="muted">
           {value}
@@ -57,7 +57,7 @@ export default function ActionRow({
 }
 
 export function RowGroup({ style, ...props }) {
-  return <Card style={[styles.group, style]} {...props} />;
+  return <Panel style={[styles.group, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
-import { Stack } from "./Stack";
+import { VStack } from "./Stacks";
 import Text from "./Text";
 
 /** A part of a long page, under its heading. */
 export default function Chapter({ title, about, children }) {
   return (
-    <Stack style={{ marginTop: 8 }}>
-      <Stack gap={2}>
+    <VStack style={{ marginTop: 8 }}>
+      <VStack gap={2}>
         <Text variant="heading" heading={2}>
           {title}
         </Text>
@@ -14,8 +14,8 @@ export default function Chapter({ title, about, children }) {
             {about}
           </Text>
         )}
-      </Stack>
+      </VStack>
       {children}
-    </Stack>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import Field from "./Field";
 import Icon from "./Icon";
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { TOUCH_TARGET } from "../../theme/metrics";

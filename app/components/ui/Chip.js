@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Icon from "./Icon";
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";

@@ -1,6 +1,6 @@
 import Chip from "./Chip";
 import Field from "./Field";
-import { Row } from "./Stack";
+import { HStack } from "./Stacks";
 
 /** Chips for `options`, each `{ id, name }`. An array as `value` allows many; anything else, one. */
 export default function ChipsField({ options, value, onChange, onBlur: _onBlur, ...field }) {
@@ -10,7 +10,7 @@ export default function ChipsField({ options, value, onChange, onBlur: _onBlur, 
 
   return (
     <Field {...field}>
-      <Row wraps role={allowsMany ? "group" : "radiogroup"} aria-label={field.label} style={{ rowGap: 0 }}>
+      <HStack wraps role={allowsMany ? "group" : "radiogroup"} aria-label={field.label} style={{ rowGap: 0 }}>
         {options.map(({ id, name }) => (
           <Chip
             key={id}
@@ -20,7 +20,7 @@ export default function ChipsField({ options, value, onChange, onBlur: _onBlur, 
             onPress={() => onChange(allowsMany ? toggled(id) : id)}
           />
         ))}
-      </Row>
+      </HStack>
     </Field>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import Icon from "./Icon";
-import { FLEX, Row } from "./Stack";
+import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
 import { COMMON } from "../../text/common";
 
@@ -10,7 +10,7 @@ export default function DraftNote({ state }) {
   if (!state) return null;
   const tone = { unsaved: "danger", overLimit: "warning" }[state] ?? "muted";
   return (
-    <Row gap={4} style={styles.note}>
+    <HStack gap={4} style={styles.note}>
       <Icon
         name={tone === "muted" ? "checkmark-circle-outline" : "alert-circle-outline"}
         size={14}
@@ -19,7 +19,7 @@ export default function DraftNote({ state }) {
       <Text variant="caption" tone={tone} style={FLEX.shrink}>
         {COMMON.draft[state]}
       </Text>
-    </Row>
+    </HStack>
   );
 }
 

@@ -2,7 +2,7 @@ import { use, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { RevealContext } from "./Screen";
-import { FLEX, Row } from "./Stack";
+import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
 import { COMMON } from "../../text/common";
 import { CONTROL_HEIGHT, RADIUS } from "../../theme/metrics";
@@ -28,7 +28,7 @@ export default function Field({ label, isOptional, hint, error, counter, pointed
       )}
       {children}
       {Boolean(error || hint || counter) && (
-        <Row style={styles.below}>
+        <HStack style={styles.below}>
           <Text
             key={error}
             variant="small"
@@ -41,7 +41,7 @@ export default function Field({ label, isOptional, hint, error, counter, pointed
           <Text variant="caption" tone="muted" style={styles.counter}>
             {counter}
           </Text>
-        </Row>
+        </HStack>
       )}
     </View>
   );

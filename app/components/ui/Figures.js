@@ -1,7 +1,7 @@
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { View } from "react-native";
 
-import Card from "./Card";
+import Panel from "./Panel";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { RADIUS } from "../../theme/metrics";
@@ -11,7 +11,7 @@ import { themedStyles } from "../../theme/ThemeProvider";
 export default function Figures({ figures }) {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Panel style={styles.card}>
       {figures.map(({ label, value, ...action }, index) => {
         const Surface = action.to || action.onPress ? Touchable : View;
         return (
@@ -23,7 +23,7 @@ export default function Figures({ figures }) {
           </Surface>
         );
       })}
-    </Card>
+    </Panel>
   );
 }
 

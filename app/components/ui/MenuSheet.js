@@ -1,12 +1,12 @@
 import ActionRow from "./ActionRow";
 import Sheet from "./Sheet";
-import { Stack } from "./Stack";
+import { VStack } from "./Stacks";
 
 /** A sheet of `ActionRow`s that closes when one is tapped. Falsy `rows` are left out. */
 export default function MenuSheet({ title, rows, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <Stack gap={0}>
+      <VStack gap={0}>
         {rows.filter(Boolean).map(({ onPress, ...row }) => (
           <ActionRow
             key={row.label}
@@ -17,7 +17,7 @@ export default function MenuSheet({ title, rows, onClose }) {
             }}
           />
         ))}
-      </Stack>
+      </VStack>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import Icon from "./Icon";
-import { Row, Stack } from "./Stack";
+import { HStack, VStack } from "./Stacks";
 import { GROUNDS } from "./Tag";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -25,13 +25,13 @@ export default function Notice({
   style,
 }) {
   return (
-    <Row
+    <HStack
       gap={10}
       role={tone === "danger" ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: useColors()[GROUNDS[tone]] }, style]}
     >
       <Icon name={icon} tone={tone} style={styles.icon} />
-      <Stack gap={0} fills>
+      <VStack gap={0} fills>
         <Text variant="small" tone={tone}>
           {title && (
             <Text variant="small" weight="semibold" tone={tone}>
@@ -41,7 +41,7 @@ export default function Notice({
           {message}
         </Text>
         {actions.length > 0 && (
-          <Row wraps style={styles.actions}>
+          <HStack wraps style={styles.actions}>
             {actions.map(({ label, ...action }) => (
               <Touchable key={label} style={styles.action} {...action}>
                 <Text variant="small" weight="semibold" tone={tone} style={styles.actionLabel}>
@@ -49,10 +49,10 @@ export default function Notice({
                 </Text>
               </Touchable>
             ))}
-          </Row>
+          </HStack>
         )}
-      </Stack>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }
 

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import ToastArea from "./ToastArea";
 
 /** Lays its children over the whole window, clear of the keyboard, for as long as it is rendered. */

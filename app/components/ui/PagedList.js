@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Notice from "./Notice";
 import PullToRefresh from "./PullToRefresh";
 import QueryState, { dataOf } from "./QueryState";
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import { useLayout } from "../../hooks/useLayout";
 import { COMMON } from "../../text/common";
 import { GAP } from "../../theme/metrics";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import ChoiceBox from "./ChoiceBox";
 import Field, { useFieldStyles } from "./Field";
 import Icon from "./Icon";
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import Text from "./Text";
 import { COMMON } from "../../text/common";
 

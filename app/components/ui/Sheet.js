@@ -6,7 +6,7 @@ import IconButton from "./IconButton";
 import { Entrance } from "./motion";
 import Overlay from "./Overlay";
 import { RevealContext } from "./Screen";
-import { FLEX, Row } from "./Stack";
+import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
 import { useLayout } from "../../hooks/useLayout";
 import { useWindowInsets } from "../../hooks/useWindowInsets";
@@ -36,7 +36,7 @@ export default function Sheet({ title, onClose, footer, isDialog, children }) {
           onResponderRelease={() => onClose()}
         />
         <Entrance rises style={[styles.panel, floats ? styles.dialog : { paddingBottom: insets.bottom }]}>
-          <Row style={styles.head}>
+          <HStack style={styles.head}>
             <Text variant="heading" heading={2} style={FLEX.share}>
               {title}
             </Text>
@@ -47,7 +47,7 @@ export default function Sheet({ title, onClose, footer, isDialog, children }) {
               tone="muted"
               onPress={() => onClose()}
             />
-          </Row>
+          </HStack>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <RevealContext value={null}>{children}</RevealContext>
           </ScrollView>

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import Card from "./Card";
-import { Row, Stack } from "./Stack";
+import Panel from "./Panel";
+import { HStack, VStack } from "./Stacks";
 import { COMMON } from "../../text/common";
 import { useColors } from "../../theme/ThemeProvider";
 
@@ -12,7 +12,7 @@ export function Bone({ width = "100%", height = 14, style }) {
 
 /** Announces its bones as something that is loading. */
 export function Loading(props) {
-  return <Stack role="progressbar" aria-label={COMMON.loading} {...props} />;
+  return <VStack role="progressbar" aria-label={COMMON.loading} {...props} />;
 }
 
 /** The skeleton of a list of cards. */
@@ -20,15 +20,15 @@ export function RowsSkeleton({ count = 4 }) {
   return (
     <Loading>
       {Array.from({ length: count }, (_, index) => (
-        <Card key={index}>
-          <Row gap={12}>
+        <Panel key={index}>
+          <HStack gap={12}>
             <Bone width={48} height={48} />
-            <Stack gap={10} fills>
+            <VStack gap={10} fills>
               <Bone width="70%" />
               <Bone width="45%" />
-            </Stack>
-          </Row>
-        </Card>
+            </VStack>
+          </HStack>
+        </Panel>
       ))}
     </Loading>
   );

@@ -2,13 +2,13 @@ import { StyleSheet } from "react-native";
 
 import Button from "./Button";
 import IconTile from "./IconTile";
-import { Stack } from "./Stack";
+import { VStack } from "./Stacks";
 import Text from "./Text";
 
 /** What stands where there is nothing to show, with the next step as `action`: a `Button`'s props. */
 export default function StateMessage({ icon, tone, title, message, action, heading = 2, children }) {
   return (
-    <Stack gap={8} style={styles.message}>
+    <VStack gap={8} style={styles.message}>
       <IconTile icon={icon} tone={tone} size={72} />
       <Text variant="heading" heading={heading} isCentred style={styles.title}>
         {title}
@@ -18,7 +18,7 @@ export default function StateMessage({ icon, tone, title, message, action, headi
       </Text>
       {action && <Button kind="soft" {...action} style={styles.action} />}
       {children}
-    </Stack>
+    </VStack>
   );
 }
 

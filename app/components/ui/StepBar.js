@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Row } from "./Stack";
+import { HStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { TOUCH_TARGET } from "../../theme/metrics";
@@ -9,7 +9,7 @@ import { themedStyles } from "../../theme/ThemeProvider";
 export default function StepBar({ steps, current, onChange }) {
   const styles = useStyles();
   return (
-    <Row gap={6} role="tablist" style={styles.bar}>
+    <HStack gap={6} role="tablist" style={styles.bar}>
       {steps.map((name, index) => (
         <Touchable
           key={name}
@@ -24,7 +24,7 @@ export default function StepBar({ steps, current, onChange }) {
           </Text>
         </Touchable>
       ))}
-    </Row>
+    </HStack>
   );
 }
 

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import IconButton from "./IconButton";
-import { Row } from "./Stack";
+import { HStack } from "./Stacks";
 import { useLayout } from "../../hooks/useLayout";
 import { COMMON } from "../../text/common";
 
@@ -27,9 +27,9 @@ export default function Strip({ gap, style, children }) {
         onLayout={({ nativeEvent }) => note({ frame: nativeEvent.layout.width })}
         onContentSizeChange={(width) => note({ content: width })}
       >
-        <Row gap={gap} style={[{ paddingHorizontal: gutter }, style]}>
+        <HStack gap={gap} style={[{ paddingHorizontal: gutter }, style]}>
           {children}
-        </Row>
+        </HStack>
       </ScrollView>
       {isWide && offset > 1 && (
         <IconButton

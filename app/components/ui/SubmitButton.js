@@ -1,6 +1,6 @@
 import Button from "./Button";
 import Notice from "./Notice";
-import { Stack } from "./Stack";
+import { VStack } from "./Stacks";
 import Text from "./Text";
 import { useIsOnline } from "../../stores/connection";
 import { COMMON } from "../../text/common";
@@ -9,7 +9,7 @@ import { COMMON } from "../../text/common";
 export default function SubmitButton({ form, blockedBy, ...button }) {
   const reason = useIsOnline() ? blockedBy : COMMON.offline.cannotWrite;
   return (
-    <Stack gap={8}>
+    <VStack gap={8}>
       {reason ? (
         <Text variant="small" tone="warning" isCentred role="status">
           {reason}
@@ -18,6 +18,6 @@ export default function SubmitButton({ form, blockedBy, ...button }) {
         form.failure && <Notice tone="danger" message={form.failure} />
       )}
       <Button onPress={form.submit} isBusy={form.isSaving} disabled={Boolean(reason)} {...button} />
-    </Stack>
+    </VStack>
   );
 }

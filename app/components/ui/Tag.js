@@ -1,5 +1,5 @@
 import Icon from "./Icon";
-import { FLEX, Row } from "./Stack";
+import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
 import { RADIUS } from "../../theme/metrics";
 import { themedStyles, useColors } from "../../theme/ThemeProvider";
@@ -17,13 +17,13 @@ export const GROUNDS = {
 export default function Tag({ label, icon, endIcon, tone = "primary", style }) {
   const styles = useStyles();
   return (
-    <Row gap={4} style={[styles.tag, { backgroundColor: useColors()[GROUNDS[tone]] }, style]}>
+    <HStack gap={4} style={[styles.tag, { backgroundColor: useColors()[GROUNDS[tone]] }, style]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="caption" weight="semibold" tone={tone} style={FLEX.shrink}>
         {label}
       </Text>
       {endIcon && <Icon name={endIcon} size={13} tone={tone} />}
-    </Row>
+    </HStack>
   );
 }
 

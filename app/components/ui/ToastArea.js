@@ -4,7 +4,7 @@ import { create } from "zustand";
 
 import Icon from "./Icon";
 import { Entrance } from "./motion";
-import { FLEX } from "./Stack";
+import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { useLayout } from "../../hooks/useLayout";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import IconButton from "./IconButton";
-import { FLEX, Row } from "./Stack";
+import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
 import { useLayout } from "../../hooks/useLayout";
 import { useGoBack } from "../../hooks/useNavigationActions";
@@ -16,7 +16,7 @@ export default function TopBar({ title, isTab, size = "reading", onBack, style, 
   const goBack = useGoBack();
 
   return (
-    <Row
+    <HStack
       style={[
         column,
         {
@@ -41,6 +41,6 @@ export default function TopBar({ title, isTab, size = "reading", onBack, style, 
         <View style={[FLEX.share, { pointerEvents: "none" }]} />
       )}
       {children}
-    </Row>
+    </HStack>
   );
 }

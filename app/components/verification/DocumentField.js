@@ -12,7 +12,7 @@ import Button from "../ui/Button";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
@@ -37,7 +37,7 @@ function Preview({ photo, onReplace }) {
         </Zoomable>
         <UploadOverlay tile={tile} />
       </View>
-      <Row>
+      <HStack>
         <Button isSmall kind="soft" isBusy={photo.preparing > 0} style={FLEX.share} {...action} />
         <IconButton
           kind="bare"
@@ -46,7 +46,7 @@ function Preview({ photo, onReplace }) {
           label={PHOTOS.remove}
           onPress={() => photo.remove(tile.key)}
         />
-      </Row>
+      </HStack>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useOwnVerification } from "../../hooks/useVerification";
 import { useOwnProfile } from "../../stores/session";
 import { FIRST_STEPS, VERIFICATION } from "../../text/verification";
 import ActionRow, { RowGroup } from "../ui/ActionRow";
-import { FLEX, Row } from "../ui/Stack";
+import { FLEX, HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
@@ -16,12 +16,12 @@ function FirstSteps({ steps }) {
 
   return (
     <RowGroup>
-      <Row style={{ paddingTop: 10, paddingBottom: 4 }}>
+      <HStack style={{ paddingTop: 10, paddingBottom: 4 }}>
         <Text weight="bold" heading={2} style={FLEX.share}>
           {FIRST_STEPS.title}
         </Text>
         <Tag label={FIRST_STEPS.progress(doneCount, steps.length)} />
-      </Row>
+      </HStack>
       {steps.map(({ isDone, label, done, ...step }) =>
         isDone ? (
           <ActionRow key={label} icon="checkmark" label={done} />

@@ -3,7 +3,7 @@ import { fold, tidyLine } from "@tarim-agi/rules/text";
 
 import { VERIFICATION } from "../../text/verification";
 import Chip from "../ui/Chip";
-import { Row, Stack } from "../ui/Stack";
+import { HStack, VStack } from "../ui/Stacks";
 import TextField from "../ui/TextField";
 
 const MOST_SUGGESTIONS = 4;
@@ -16,13 +16,13 @@ export default function ProfessionField({ onBlur: _onBlur, ...field }) {
   );
 
   return (
-    <Stack gap={4}>
+    <VStack gap={4}>
       <TextField label={VERIFICATION.profession} autoCapitalize="words" {...field} />
-      <Row wraps role="group" aria-label={VERIFICATION.suggestions} style={{ rowGap: 0 }}>
+      <HStack wraps role="group" aria-label={VERIFICATION.suggestions} style={{ rowGap: 0 }}>
         {suggestions.slice(0, MOST_SUGGESTIONS).map((name) => (
           <Chip key={name} label={name} onPress={() => field.onChange(name)} />
         ))}
-      </Row>
-    </Stack>
+      </HStack>
+    </VStack>
   );
 }

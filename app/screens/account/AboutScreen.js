@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import Button from "../../components/ui/Button";
+import Passages from "../../components/ui/Passages";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Sections from "../../components/ui/Sections";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { ABOUT } from "../../text/legal";
@@ -13,7 +13,7 @@ export default function AboutScreen() {
     <Screen>
       <TopBar title={ABOUT.title} />
       <ScrollBody>
-        <Sections sections={ABOUT.sections} />
+        <Passages passages={ABOUT.sections} />
         <Button
           isSmall
           kind="neutral"

@@ -4,7 +4,7 @@ import Avatar from "../../components/people/Avatar";
 import BadgeButton from "../../components/people/BadgeButton";
 import GreenHeader from "../../components/ui/GreenHeader";
 import IconButton from "../../components/ui/IconButton";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import { ACCOUNT } from "../../text/account";
 import { TYPE_NAMES } from "../../text/people";
@@ -12,9 +12,9 @@ import { TYPE_NAMES } from "../../text/people";
 export default function AccountHeader({ profile }) {
   return (
     <GreenHeader>
-      <Row gap={14}>
+      <HStack gap={14}>
         <Avatar person={profile} size={72} isOnHeader />
-        <Stack gap={2} fills>
+        <VStack gap={2} fills>
           <Text variant="headline" tone="onHeader" heading={1}>
             {profile?.displayName ?? ACCOUNT.visitor.name}
           </Text>
@@ -22,9 +22,9 @@ export default function AccountHeader({ profile }) {
             {profile?.type ? `${TYPE_NAMES[profile.type]} · ${placeName(profile)}` : ACCOUNT.visitor.about}
           </Text>
           {profile && <BadgeButton person={profile} />}
-        </Stack>
+        </VStack>
         {profile && <IconButton icon="create-outline" label={ACCOUNT.editProfile} to={["ProfileEditor"]} />}
-      </Row>
+      </HStack>
     </GreenHeader>
   );
 }

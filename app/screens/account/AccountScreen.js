@@ -9,8 +9,8 @@ import ExactLocationRow from "../../components/people/ExactLocationRow";
 import ProfileStanding from "../../components/trust/ProfileStanding";
 import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
 import Button from "../../components/ui/Button";
-import Card from "../../components/ui/Card";
 import Figures from "../../components/ui/Figures";
+import Panel from "../../components/ui/Panel";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
 import Text from "../../components/ui/Text";
 import ExpertRows from "../../components/verification/ExpertRows";
@@ -90,10 +90,10 @@ export default function AccountScreen() {
             <OwnThings profile={profile} />
           </>
         ) : (
-          <Card>
+          <Panel>
             <Text tone="muted">{WELCOME.gate.message}</Text>
             <Button label={WELCOME.gate.action} to={["Welcome"]} />
-          </Card>
+          </Panel>
         )}
         <SettingsRows profile={profile} />
       </ScrollBody>

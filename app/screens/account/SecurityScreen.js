@@ -2,7 +2,7 @@ import { passwordChangeSchema, passwordCheckSchema } from "@tarim-agi/rules/sche
 import { useState } from "react";
 
 import RecoveryCode from "../../components/account/RecoveryCode";
-import Card from "../../components/ui/Card";
+import Panel from "../../components/ui/Panel";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
 import SubmitButton from "../../components/ui/SubmitButton";
 import Text from "../../components/ui/Text";
@@ -29,7 +29,7 @@ function PasswordCard() {
   });
 
   return (
-    <Card>
+    <Panel>
       <Text variant="heading" heading={2}>
         {WELCOME.password}
       </Text>
@@ -41,7 +41,7 @@ function PasswordCard() {
         {...form.field("password")}
       />
       <SubmitButton form={form} label={TEXT.changePassword} />
-    </Card>
+    </Panel>
   );
 }
 
@@ -54,7 +54,7 @@ function RecoveryCard() {
   });
 
   return (
-    <Card>
+    <Panel>
       <Text variant="heading" heading={2}>
         {TEXT.recoveryCode}
       </Text>
@@ -69,7 +69,7 @@ function RecoveryCard() {
           <SubmitButton form={form} kind="soft" label={TEXT.renewCode} />
         </>
       )}
-    </Card>
+    </Panel>
   );
 }
 

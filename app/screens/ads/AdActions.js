@@ -5,7 +5,7 @@ import OwnAdMenu from "../../components/ads/OwnAdMenu";
 import ContactButtons from "../../components/people/ContactButtons";
 import Button from "../../components/ui/Button";
 import IconButton from "../../components/ui/IconButton";
-import { FLEX, Row } from "../../components/ui/Stack";
+import { FLEX, HStack } from "../../components/ui/Stacks";
 import { useGoBack } from "../../hooks/useNavigationActions";
 import { useAdActions } from "../../hooks/useOwnAds";
 import { ADS } from "../../text/ads";
@@ -14,13 +14,13 @@ import { OWN_ADS } from "../../text/ownAds";
 
 export function BuyerActions({ ad, reload }) {
   return (
-    <Row gap={12}>
+    <HStack gap={12}>
       <ContactButtons
         person={ad.owner}
         message={ADS.detail.whatsAppMessage(ad)}
         reload={async () => (await reload()).data?.owner}
       />
-    </Row>
+    </HStack>
   );
 }
 
@@ -30,7 +30,7 @@ export function OwnerActions({ ad }) {
   const nextStep = nextStepFor(ad, actions);
 
   return (
-    <Row>
+    <HStack>
       <Button
         kind="soft"
         label={COMMON.edit}
@@ -45,6 +45,6 @@ export function OwnerActions({ ad }) {
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && <OwnAdMenu ad={ad} actions={actions} onClose={() => setIsMenuOpen(false)} />}
-    </Row>
+    </HStack>
   );
 }

@@ -12,7 +12,7 @@ import Notice from "../../components/ui/Notice";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
 import { Bone, Loading } from "../../components/ui/Skeleton";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import TopBar from "../../components/ui/TopBar";
 import { useAd } from "../../hooks/useAds";
 import { useLayout } from "../../hooks/useLayout";
@@ -79,17 +79,17 @@ function AdPage({ ad, reload }) {
       <>
         {bar}
         <ScrollBody size="wide">
-          <Row gap={32} style={styles.columns}>
-            <Stack gap={24} style={styles.leftColumn}>
+          <HStack gap={32} style={styles.columns}>
+            <VStack gap={24} style={styles.leftColumn}>
               <PhotoPager urls={ad.photos} style={styles.widePager} />
               <AdDescription ad={ad} />
-            </Stack>
-            <Stack gap={GUTTER} fills>
+            </VStack>
+            <VStack gap={GUTTER} fills>
               {overview}
               {actions}
               {safety}
-            </Stack>
-          </Row>
+            </VStack>
+          </HStack>
           <OtherAds ad={ad} />
         </ScrollBody>
       </>

@@ -13,7 +13,7 @@ import IconButton from "../../components/ui/IconButton";
 import MenuSheet from "../../components/ui/MenuSheet";
 import Screen from "../../components/ui/Screen";
 import SearchField from "../../components/ui/SearchField";
-import { FLEX, Row } from "../../components/ui/Stack";
+import { FLEX, HStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -62,7 +62,7 @@ export default function AdListScreen({ navigation, route }) {
           onCompare={per ? undefined : () => change({ order: "kilo-ucuz" })}
         />
       )}
-      <Row isSpread style={{ marginTop: -8 }}>
+      <HStack isSpread style={{ marginTop: -8 }}>
         <Text variant="small" tone="muted" role="status">
           {summary.data && ADS.count(summary.data)}
         </Text>
@@ -74,7 +74,7 @@ export default function AdListScreen({ navigation, route }) {
           aria-label={ADS.sort.label(ADS.sort[order])}
           onPress={() => setSheet("sort")}
         />
-      </Row>
+      </HStack>
     </>
   );
 
@@ -94,7 +94,7 @@ export default function AdListScreen({ navigation, route }) {
         />
         <InboxBell />
       </TopBar>
-      <Row style={[column, { paddingBottom: 8 }]}>
+      <HStack style={[column, { paddingBottom: 8 }]}>
         <SearchField
           label={ADS.search}
           value={filters.q}
@@ -107,7 +107,7 @@ export default function AdListScreen({ navigation, route }) {
           label={ADS.filters.title}
           onPress={() => setSheet("filters")}
         />
-      </Row>
+      </HStack>
       <AdGrid
         list={list}
         asRows={asRows}

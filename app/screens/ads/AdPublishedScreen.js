@@ -3,7 +3,7 @@ import AdCard from "../../components/ads/AdCard";
 import Button from "../../components/ui/Button";
 import { dataOf } from "../../components/ui/QueryState";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import TopBar from "../../components/ui/TopBar";
 import { useAd } from "../../hooks/useAds";
@@ -25,7 +25,7 @@ export default function AdPublishedScreen({ navigation, route }) {
       <ScrollBody size="form">
         <StateMessage icon="checkmark-circle" title={TEXT.title} message={TEXT.message} />
         <AdCard ad={ad} isRow />
-        <Stack gap={8}>
+        <VStack gap={8}>
           <Button icon="share-social-outline" label={TEXT.share} onPress={() => share(sharingOf(ad))} />
           <Button kind="soft" label={TEXT.another} onPress={() => navigation.replace("AdEditor")} />
           <Button
@@ -33,7 +33,7 @@ export default function AdPublishedScreen({ navigation, route }) {
             label={TEXT.market}
             onPress={() => navigation.popTo("Home", { screen: "AdList" })}
           />
-        </Stack>
+        </VStack>
       </ScrollBody>
     </Screen>
   );

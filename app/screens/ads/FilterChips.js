@@ -4,7 +4,7 @@ import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 import { NO_FILTERS } from "./marketFilters";
 import Button from "../../components/ui/Button";
 import Chip from "../../components/ui/Chip";
-import { Row } from "../../components/ui/Stack";
+import { HStack } from "../../components/ui/Stacks";
 import Strip from "../../components/ui/Strip";
 import { ADS } from "../../text/ads";
 import { COMMON } from "../../text/common";
@@ -26,7 +26,7 @@ export function CategoryChips({ filters: { province, category }, onChange, onOpe
           onPress={onOpenSheet}
         />
       )}
-      <Row role="radiogroup" aria-label={TEXT.category}>
+      <HStack role="radiogroup" aria-label={TEXT.category}>
         {CATEGORIES.map(({ id, name }) => (
           <Chip
             key={name}
@@ -36,7 +36,7 @@ export function CategoryChips({ filters: { province, category }, onChange, onOpe
             onPress={() => onChange({ category: id })}
           />
         ))}
-      </Row>
+      </HStack>
     </Strip>
   );
 }
@@ -52,7 +52,7 @@ export function SetFilterChips({ filters: { province, district, category, min, m
   if (set.length === 0) return null;
 
   return (
-    <Row wraps style={{ rowGap: 0, marginTop: -6 }}>
+    <HStack wraps style={{ rowGap: 0, marginTop: -6 }}>
       {set.map(([label, removal]) => (
         <Chip
           key={label}
@@ -64,6 +64,6 @@ export function SetFilterChips({ filters: { province, district, category, min, m
         />
       ))}
       <Button isSmall kind="plain" label={TEXT.clear} onPress={() => onChange(NO_FILTERS)} />
-    </Row>
+    </HStack>
   );
 }

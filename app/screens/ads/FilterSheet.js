@@ -7,7 +7,7 @@ import PlaceFields from "../../components/places/PlaceFields";
 import Button from "../../components/ui/Button";
 import SelectField from "../../components/ui/SelectField";
 import Sheet from "../../components/ui/Sheet";
-import { FLEX, Row } from "../../components/ui/Stack";
+import { FLEX, HStack } from "../../components/ui/Stacks";
 import TextField from "../../components/ui/TextField";
 import { useAdSummary } from "../../hooks/useAds";
 import { ADS } from "../../text/ads";
@@ -51,7 +51,7 @@ export default function FilterSheet({ filters, per, onApply, onClose }) {
   }
 
   const footer = (
-    <Row>
+    <HStack>
       <Button
         kind="neutral"
         label={TEXT.clear}
@@ -64,7 +64,7 @@ export default function FilterSheet({ filters, per, onApply, onClose }) {
         onPress={apply}
         style={FLEX.share}
       />
-    </Row>
+    </HStack>
   );
 
   return (
@@ -79,10 +79,10 @@ export default function FilterSheet({ filters, per, onApply, onClose }) {
         options={categoriesOfKind("product")}
         {...field("category")}
       />
-      <Row gap={12} style={{ alignItems: "flex-start" }}>
+      <HStack gap={12} style={{ alignItems: "flex-start" }}>
         {priceField("min")}
         {priceField("max")}
-      </Row>
+      </HStack>
     </Sheet>
   );
 }

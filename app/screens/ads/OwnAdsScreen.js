@@ -6,11 +6,11 @@ import { useAdColumns } from "../../components/ads/AdCard";
 import OwnAdCard from "../../components/ads/OwnAdCard";
 import DraftCard from "../../components/drafts/DraftCard";
 import Button from "../../components/ui/Button";
-import Card from "../../components/ui/Card";
 import Chip from "../../components/ui/Chip";
 import PagedList from "../../components/ui/PagedList";
+import Panel from "../../components/ui/Panel";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -25,7 +25,7 @@ import { GAP } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 
 /** Each tab by its name in the web address. */
-const TABS = {
+const STANDINGS = {
   yayinda: "active",
   satilan: "sold",
   dolan: "expired",
@@ -37,15 +37,15 @@ function Places({ used, canRenew }) {
   const styles = useStyles();
   const renewAll = useRenewAllAds();
   return (
-    <Card style={styles.places}>
-      <Stack gap={8} style={styles.gauge}>
+    <Panel style={styles.places}>
+      <VStack gap={8} style={styles.gauge}>
         <Text variant="small" weight="semibold">
           {OWN_ADS.placesUsed(used)}
         </Text>
         <View style={styles.track}>
           <View style={[styles.filled, { width: `${(100 * used) / AD_LIMITS.active}%` }]} />
         </View>
-      </Stack>
+      </VStack>
       {canRenew && (
         <Button
           isSmall
@@ -55,7 +55,7 @@ function Places({ used, canRenew }) {
           onPress={() => renewAll.mutate()}
         />
       )}
-    </Card>
+    </Panel>
   );
 }
 
@@ -79,10 +79,12 @@ export default function OwnAdsScreen({ navigation, route }) {
   const drafts = useDraftList("ad").items;
   const summary = useOwnAdCounts();
   const counts = { ...summary.data, drafts: drafts.length };
-  const tab = TABS[route.params?.durum] ?? "active";
+  const tab = STANDINGS[route.params?.durum] ?? "active";
 
   // Only those with something in them, so that all are in sight on a small phone.
-  const tabs = Object.entries(TABS).filter(([, name]) => counts[name] > 0 || ["active", tab].includes(name));
+  const tabs = Object.entries(STANDINGS).filter(
+    ([, name]) => counts[name] > 0 || ["active", tab].includes(name),
+  );
   const showsPlaces = summary.data && ["active", "expired"].includes(tab);
   const publish =
     isFarmer && tab === "active" ? { label: ADS.publish, icon: "add", to: ["AdEditor"] } : undefined;
@@ -93,7 +95,7 @@ export default function OwnAdsScreen({ navigation, route }) {
       <TopBar size="wide" title={OWN_ADS.title}>
         {isFarmer && <Button isSmall kind="soft" icon="add" label={ADS.publish} to={["AdEditor"]} />}
       </TopBar>
-      <Row
+      <HStack
         wraps
         role="radiogroup"
         aria-label={OWN_ADS.title}
@@ -108,7 +110,7 @@ export default function OwnAdsScreen({ navigation, route }) {
             onPress={() => navigation.setParams({ durum })}
           />
         ))}
-      </Row>
+      </HStack>
       {tab === "drafts" ? (
         <ScrollBody size="wide" style={{ gap: GAP }}>
           {drafts.length === 0

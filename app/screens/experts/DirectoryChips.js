@@ -5,7 +5,7 @@ import FilterChip from "../../components/experts/FilterChip";
 import ProvinceFilter from "../../components/experts/ProvinceFilter";
 import Chip from "../../components/ui/Chip";
 import MenuSheet from "../../components/ui/MenuSheet";
-import { Row } from "../../components/ui/Stack";
+import { HStack } from "../../components/ui/Stacks";
 import { SERVICES } from "../../text/services";
 
 const CATEGORIES = [{ id: undefined, name: SERVICES.everyCategory }, ...categoriesOfKind("service")];
@@ -34,7 +34,7 @@ function CategoryChoice({ value, onChange }) {
 /** The directory's three filters. They wrap, so that none that is set is out of sight. */
 export default function DirectoryChips({ filters: { verified, province, category }, onChange }) {
   return (
-    <Row wraps gap={6} style={{ rowGap: 0 }}>
+    <HStack wraps gap={6} style={{ rowGap: 0 }}>
       <Chip
         role="checkbox"
         icon="shield-checkmark"
@@ -49,6 +49,6 @@ export default function DirectoryChips({ filters: { verified, province, category
         onChange={(id) => onChange({ province: id })}
       />
       <CategoryChoice value={category} onChange={(id) => onChange({ category: id })} />
-    </Row>
+    </HStack>
   );
 }

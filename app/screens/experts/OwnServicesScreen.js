@@ -5,7 +5,7 @@ import OwnServiceCard from "../../components/experts/OwnServiceCard";
 import Button from "../../components/ui/Button";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -24,7 +24,7 @@ export default function OwnServicesScreen() {
   const drafts = useDraftList("service").items;
 
   const header = (
-    <Stack style={{ paddingVertical: 4 }}>
+    <VStack style={{ paddingVertical: 4 }}>
       {drafts.map((draft) => (
         <DraftCard
           key={draft.id}
@@ -38,7 +38,7 @@ export default function OwnServicesScreen() {
           {OWN_SERVICES.placesUsed(list.items.length)}
         </Text>
       )}
-    </Stack>
+    </VStack>
   );
 
   return (

@@ -7,14 +7,14 @@ import { ServiceCauses, ServiceControls } from "../../components/experts/Service
 import ContactButtons from "../../components/people/ContactButtons";
 import ReportButton from "../../components/trust/ReportButton";
 import SafetyNote from "../../components/trust/SafetyNote";
-import Card from "../../components/ui/Card";
 import Fact from "../../components/ui/Fact";
 import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
+import Panel from "../../components/ui/Panel";
+import { Passage } from "../../components/ui/Passages";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import { Section } from "../../components/ui/Sections";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import Tag from "../../components/ui/Tag";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -35,12 +35,12 @@ const OTHERS_SHOWN = 3;
 function Heading({ service }) {
   return (
     <>
-      <Stack gap={6}>
+      <VStack gap={6}>
         <Tag label={categoryOf(service.categoryId).name} />
         <Text variant="headline" heading={1} selectable>
           {service.title}
         </Text>
-      </Stack>
+      </VStack>
       {service.status === "paused" && (
         <Notice tone="warning" icon="pause-circle" message={OWN_SERVICES.paused} />
       )}
@@ -52,11 +52,11 @@ function Heading({ service }) {
 function Terms({ service }) {
   return (
     <>
-      <Card>
+      <Panel>
         <Fact icon="map-outline" label={TEXT.area} value={areaName(service.areaProvinceIds)} />
         <Fact icon="wallet-outline" label={TEXT.price} value={service.priceNote ?? TEXT.askForPrice} />
-      </Card>
-      <Section title={TEXT.description} text={service.description} />
+      </Panel>
+      <Passage title={TEXT.description} text={service.description} />
     </>
   );
 }
@@ -65,14 +65,14 @@ function OtherServices({ service }) {
   const others = useServiceList({ owner: service.ownerId }).items?.filter(({ id }) => id !== service.id);
   if (!others?.length) return null;
   return (
-    <Stack>
+    <VStack>
       <Text weight="bold" heading={2}>
         {TEXT.others}
       </Text>
       {others.slice(0, OTHERS_SHOWN).map((other) => (
         <ServiceSummaryCard key={other.id} service={other} />
       ))}
-    </Stack>
+    </VStack>
   );
 }
 
@@ -90,13 +90,13 @@ function ServicePage({ service, reload }) {
     <ServiceControls service={service} onRemoved={goBack} />
   ) : (
     owner.hasPhone && (
-      <Row gap={GAP}>
+      <HStack gap={GAP}>
         <ContactButtons
           person={owner}
           message={TEXT.whatsAppMessage(service)}
           reload={async () => (await reload()).data?.owner}
         />
-      </Row>
+      </HStack>
     )
   );
 
@@ -113,22 +113,22 @@ function ServicePage({ service, reload }) {
         <ReportButton targetType="service" targetId={id} ownerId={owner.id} />
       </TopBar>
       <ScrollBody size="wide">
-        <Row gap={32} style={styles.columns}>
-          <Stack gap={GUTTER} fills>
+        <HStack gap={32} style={styles.columns}>
+          <VStack gap={GUTTER} fills>
             <Heading service={service} />
             {!isWide && expert}
             <Terms service={service} />
             {!isWide && note}
             <OtherServices service={service} />
-          </Stack>
+          </VStack>
           {isWide && (
-            <Stack gap={GUTTER} style={styles.aside}>
+            <VStack gap={GUTTER} style={styles.aside}>
               {expert}
               {actions}
               {note}
-            </Stack>
+            </VStack>
           )}
-        </Row>
+        </HStack>
       </ScrollBody>
       {!isWide && actions && <Footer>{actions}</Footer>}
     </>

@@ -12,7 +12,7 @@ import IconButton from "../../components/ui/IconButton";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
 import SearchField from "../../components/ui/SearchField";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import TopBar from "../../components/ui/TopBar";
 import { useLayout } from "../../hooks/useLayout";
@@ -31,7 +31,7 @@ function NoServices({ filters, onChange }) {
 
   return (
     <StateMessage icon="search-outline" {...SERVICES.noMatch}>
-      <Stack gap={8} style={{ alignSelf: "stretch", marginTop: 12 }}>
+      <VStack gap={8} style={{ alignSelf: "stretch", marginTop: 12 }}>
         {narrowing.map((name) => (
           <Button
             key={name}
@@ -44,7 +44,7 @@ function NoServices({ filters, onChange }) {
           <Button kind="soft" label={SERVICES.widen.people} to={["PeopleSearch", { ara: filters.q }]} />
         )}
         <Button kind="plain" label={SERVICES.widen.all} onPress={() => onChange(NO_FILTERS)} />
-      </Stack>
+      </VStack>
     </StateMessage>
   );
 }
@@ -72,10 +72,10 @@ export default function ServiceListScreen({ navigation, route }) {
         columns={Math.max(1, Math.floor(contentWidth / (NARROWEST_CARD * fontScale)))}
         renderItem={(service) => <ServiceCard service={service} from={point} />}
         header={
-          <Stack gap={8} style={{ paddingBottom: 8 }}>
+          <VStack gap={8} style={{ paddingBottom: 8 }}>
             <DirectoryChips filters={filters} onChange={change} />
             <LocationBanner />
-          </Stack>
+          </VStack>
         }
         empty={<NoServices filters={filters} onChange={change} />}
         resetKey={JSON.stringify(filters)}

@@ -4,9 +4,9 @@ import VerificationForm from "./VerificationForm";
 import ExpertsOnly from "../../components/experts/ExpertsOnly";
 import BadgeButton from "../../components/people/BadgeButton";
 import Button from "../../components/ui/Button";
-import Card from "../../components/ui/Card";
 import Fact from "../../components/ui/Fact";
 import Notice from "../../components/ui/Notice";
+import Panel from "../../components/ui/Panel";
 import QueryState from "../../components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
 import StateMessage from "../../components/ui/StateMessage";
@@ -24,11 +24,11 @@ function UnderReview({ request: { id, profession, note, createdAt } }) {
     <>
       <ScrollBody size="form">
         <StateMessage icon="time-outline" tone="warning" {...TEXT.received} />
-        <Card style={{ marginTop: -24 }}>
+        <Panel style={{ marginTop: -24 }}>
           <Fact icon="school-outline" label={TEXT.profession} value={profession} />
           <Fact icon="calendar-outline" label={TEXT.sentOn} value={longDate(createdAt)} />
           {note && <Fact icon="document-text-outline" label={TEXT.note} value={note} />}
-        </Card>
+        </Panel>
         <Notice icon="lock-closed-outline" {...TEXT.privacy} />
         <Button kind="neutral" label={TEXT.cancel} isBusy={isPending} onPress={cancel} />
       </ScrollBody>

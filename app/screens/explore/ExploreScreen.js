@@ -13,7 +13,7 @@ import LocationBanner from "../../components/places/LocationBanner";
 import Button from "../../components/ui/Button";
 import Screen from "../../components/ui/Screen";
 import SearchField from "../../components/ui/SearchField";
-import { FLEX, Stack } from "../../components/ui/Stack";
+import { FLEX, VStack } from "../../components/ui/Stacks";
 import TopBar from "../../components/ui/TopBar";
 import { useLayout } from "../../hooks/useLayout";
 import { useViewerPoint } from "../../hooks/useViewerPoint";
@@ -68,11 +68,11 @@ export default function ExploreScreen({ navigation, route }) {
         )}
         <InboxBell />
       </TopBar>
-      <Stack gap={8} style={[column, styles.controls]}>
+      <VStack gap={8} style={[column, styles.controls]}>
         <SearchField label={EXPLORE.search} value={q} onChange={(text) => change({ q: text })} />
         <ExploreChips type={type} radius={radius} onChange={change} />
         {radius && <LocationBanner />}
-      </Stack>
+      </VStack>
       {asList && !isWide ? (
         list
       ) : (

@@ -11,7 +11,7 @@ import PagedList from "../../components/ui/PagedList";
 import { dataOf } from "../../components/ui/QueryState";
 import { Footer } from "../../components/ui/Screen";
 import { RowsSkeleton } from "../../components/ui/Skeleton";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import { useReply } from "../../hooks/useForums";
@@ -61,7 +61,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
 
   const isHidden = topic.status === "hidden";
   const header = (
-    <Stack style={styles.header}>
+    <VStack style={styles.header}>
       {isHidden && <Notice tone="warning" icon="eye-off-outline" message={TOPIC.hidden} />}
       <Question topic={topic} />
       {topic.solution && card(topic.solution, true)}
@@ -71,7 +71,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
           {POSTS.replyCount(topic.replyCount)}
         </Text>
       )}
-    </Stack>
+    </VStack>
   );
 
   return (

@@ -7,7 +7,7 @@ import Button from "../../components/ui/Button";
 import IconButton from "../../components/ui/IconButton";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
-import { Row } from "../../components/ui/Stack";
+import { HStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -18,7 +18,7 @@ import { INBOX_TITLES } from "../../text/inboxTitles";
 function UnreadLine({ count }) {
   const markAll = useMarkAllRead();
   return (
-    <Row wraps isSpread>
+    <HStack wraps isSpread>
       <Text variant="small" tone="muted">
         {INBOX.unreadCount(count)}
       </Text>
@@ -30,7 +30,7 @@ function UnreadLine({ count }) {
         isBusy={markAll.isPending}
         onPress={() => markAll.mutate()}
       />
-    </Row>
+    </HStack>
   );
 }
 

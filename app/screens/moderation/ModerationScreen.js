@@ -9,7 +9,7 @@ import Notice from "../../components/ui/Notice";
 import PagedList from "../../components/ui/PagedList";
 import SearchField from "../../components/ui/SearchField";
 import Segments from "../../components/ui/Segments";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Strip from "../../components/ui/Strip";
 import { useLayout } from "../../hooks/useLayout";
@@ -51,7 +51,7 @@ function Desk({ navigation, route: { params = {} } }) {
   }
 
   const header = (
-    <Stack gap={8} style={styles.header}>
+    <VStack gap={8} style={styles.header}>
       {group === "waiting" && (
         <QueueTiles queues={listsIn(group)} sizes={sizes.data} value={shown} onChange={show} />
       )}
@@ -66,7 +66,7 @@ function Desk({ navigation, route: { params = {} } }) {
           actions={[{ label: MODERATION.log.showAll, onPress: () => show(shown) }]}
         />
       )}
-    </Stack>
+    </VStack>
   );
 
   return (

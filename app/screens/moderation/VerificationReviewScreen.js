@@ -7,11 +7,11 @@ import DocumentView from "../../components/moderation/DocumentView";
 import Party from "../../components/moderation/Party";
 import PlaceLine from "../../components/places/PlaceLine";
 import Detail from "../../components/trust/Detail";
-import Card from "../../components/ui/Card";
 import Notice from "../../components/ui/Notice";
+import Panel from "../../components/ui/Panel";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import { Footer, ScrollBody } from "../../components/ui/Screen";
-import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import { useLayout } from "../../hooks/useLayout";
 import { useVerificationCase } from "../../hooks/useModeration";
@@ -26,37 +26,37 @@ const WORDS = MODERATION.verification;
 
 function Applicant({ request: { profile, profession, note } }) {
   return (
-    <Card>
+    <Panel>
       <Party party={profile}>
         <PlaceLine place={profile} />
       </Party>
-      <Stack gap={0}>
+      <VStack gap={0}>
         <Text variant="small" tone="muted">
           {WORDS.profession}
         </Text>
         <Text variant="heading">{profession}</Text>
-      </Stack>
+      </VStack>
       <Detail label={WORDS.note} value={note} />
       <Detail label={WORDS.description} value={profile.description} />
       <Detail label={MODERATION.item.facts.website} value={profile.website} />
-    </Card>
+    </Panel>
   );
 }
 
 function EarlierRequests({ requests }) {
   if (requests.length === 0) return null;
   return (
-    <Card>
+    <Panel>
       <Text weight="bold" heading={2}>
         {WORDS.earlier}
       </Text>
       {requests.map(({ id, status, profession, reason, createdAt }) => (
-        <Stack key={id} gap={2}>
+        <VStack key={id} gap={2}>
           <Detail label={WORDS.statuses[status]} value={`${profession} · ${longDate(createdAt)}`} />
           <Detail label={REASON_FIELD.label} value={reason} />
-        </Stack>
+        </VStack>
       ))}
-    </Card>
+    </Panel>
   );
 }
 
@@ -67,10 +67,10 @@ function Verdict({ request }) {
   const decision = { subject: request, onDecided: toQueue, isSmall: false, style: FLEX.share };
   if (useOwnProfile().id === request.profileId) return <Notice tone="muted" message={WORDS.own} />;
   return (
-    <Row>
+    <HStack>
       <DecisionButton decision="reject" {...decision} />
       <DecisionButton decision="approve" kind="primary" icon="shield-checkmark" {...decision} />
-    </Row>
+    </HStack>
   );
 }
 
@@ -90,12 +90,12 @@ function Review({ id }) {
 
   const isPending = request.status === "pending";
   const evidence = isPending ? (
-    <Stack gap={8}>
+    <VStack gap={8}>
       <DocumentView url={request.documentUrl} height={Math.max(240, height * (isWide ? 0.75 : 0.42))} />
       <Text variant="small" tone="muted">
         {WORDS.check}
       </Text>
-    </Stack>
+    </VStack>
   ) : (
     <Notice tone="muted" title={`${WORDS.statuses[request.status]}.`} message={WORDS.decided} />
   );
@@ -110,13 +110,13 @@ function Review({ id }) {
   if (isWide) {
     return (
       <ScrollBody size="wide">
-        <Row gap={32} style={styles.columns}>
-          <Stack style={styles.evidence}>{evidence}</Stack>
-          <Stack gap={GUTTER} fills>
+        <HStack gap={32} style={styles.columns}>
+          <VStack style={styles.evidence}>{evidence}</VStack>
+          <VStack gap={GUTTER} fills>
             {about}
             {verdict}
-          </Stack>
-        </Row>
+          </VStack>
+        </HStack>
       </ScrollBody>
     );
   }

@@ -11,7 +11,7 @@ import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
 import Button from "../../components/ui/Button";
 import Icon from "../../components/ui/Icon";
 import Notice from "../../components/ui/Notice";
-import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import { openLink } from "../../device/links";
 import { useLayout } from "../../hooks/useLayout";
@@ -27,18 +27,18 @@ const siteName = (website) => website.replace(/^https?:\/\/(www\.)?|\/$/g, "");
 function Approaches({ profile, reload }) {
   const { isWide } = useLayout();
   const share = isWide ? FLEX.share : undefined;
-  const Group = isWide ? Row : Stack;
+  const Group = isWide ? HStack : VStack;
 
   return (
     <Group gap={8}>
       {profile.hasPhone && (
-        <Row style={isWide && { flex: 2 }}>
+        <HStack style={isWide && { flex: 2 }}>
           <ContactButtons
             person={profile}
             message={TEXT.whatsAppMessage}
             reload={async () => (await reload()).data}
           />
-        </Row>
+        </HStack>
       )}
       {profile.isBlocked ? (
         <Notice tone="muted" icon="ban-outline" message={TEXT.blocked} style={share} />
@@ -101,12 +101,12 @@ export default function BusinessDetails({ profile, reload }) {
           />
         )}
       </RowGroup>
-      <Row wraps isSpread style={{ marginTop: -8, marginBottom: -12, minHeight: TOUCH_TARGET }}>
+      <HStack wraps isSpread style={{ marginTop: -8, marginBottom: -12, minHeight: TOUCH_TARGET }}>
         <Text variant="caption" tone="muted">
           {TEXT.joined(createdAt)}
         </Text>
         <BlockButton person={profile} kind="plain" />
-      </Row>
+      </HStack>
     </>
   );
 }

@@ -5,7 +5,7 @@ import BadgeButton from "../../components/people/BadgeButton";
 import ReportButton from "../../components/trust/ReportButton";
 import GreenHeader from "../../components/ui/GreenHeader";
 import IconButton from "../../components/ui/IconButton";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { useShare } from "../../hooks/useShare";
@@ -33,18 +33,18 @@ export default function BusinessHeader({ profile }) {
 
   return (
     <GreenHeader bar={bar}>
-      <Stack gap={8} style={styles.identity}>
+      <VStack gap={8} style={styles.identity}>
         <Avatar person={profile} size={88} isOnHeader />
-        <Stack gap={0} style={styles.names}>
+        <VStack gap={0} style={styles.names}>
           <Text variant="headline" tone="onHeader" heading={1} isCentred>
             {displayName}
           </Text>
           <Text variant="small" tone="onHeader" isCentred>
             {[TYPE_NAMES[type], ownWords].filter(Boolean).join(" · ")}
           </Text>
-        </Stack>
+        </VStack>
         <BadgeButton person={profile} showsProfession style={styles.badge} />
-      </Stack>
+      </VStack>
     </GreenHeader>
   );
 }

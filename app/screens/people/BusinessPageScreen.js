@@ -8,7 +8,7 @@ import PagedList from "../../components/ui/PagedList";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
 import Segments from "../../components/ui/Segments";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import TopBar from "../../components/ui/TopBar";
 import { useAdList } from "../../hooks/useAds";
@@ -57,7 +57,7 @@ function Page({ profile, reload, showsPosts, onSection }) {
     { label: ACCOUNT.figures[sections[0]], value: profile[COUNTS[sections[0]]] },
   ];
   const header = (
-    <Stack gap={GUTTER} style={{ paddingBottom: GAP }}>
+    <VStack gap={GUTTER} style={{ paddingBottom: GAP }}>
       <Figures figures={figures} />
       <BusinessDetails profile={profile} reload={reload} />
       <Segments
@@ -66,7 +66,7 @@ function Page({ profile, reload, showsPosts, onSection }) {
         value={section}
         onChange={onSection}
       />
-    </Stack>
+    </VStack>
   );
 
   return (

@@ -7,7 +7,7 @@ import Chip from "../../components/ui/Chip";
 import PagedList from "../../components/ui/PagedList";
 import Screen from "../../components/ui/Screen";
 import SearchField from "../../components/ui/SearchField";
-import { Row } from "../../components/ui/Stack";
+import { HStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import TopBar from "../../components/ui/TopBar";
 import { useLayout } from "../../hooks/useLayout";
@@ -34,7 +34,7 @@ export default function PeopleSearchScreen({ navigation, route: { params = {} } 
   const clear = () => navigation.setParams({ ara: undefined, tur: undefined, il: undefined });
 
   const chips = (
-    <Row wraps gap={6} style={{ rowGap: 0, paddingBottom: 4 }}>
+    <HStack wraps gap={6} style={{ rowGap: 0, paddingBottom: 4 }}>
       {[...TYPES].map(([tur, type]) => (
         <Chip
           key={type}
@@ -49,7 +49,7 @@ export default function PeopleSearchScreen({ navigation, route: { params = {} } 
         value={filters.province}
         onChange={(id) => navigation.setParams({ il: id?.toString() })}
       />
-    </Row>
+    </HStack>
   );
 
   return (

@@ -7,7 +7,7 @@ import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
 import Button from "../../components/ui/Button";
 import CheckField from "../../components/ui/CheckField";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
@@ -60,15 +60,15 @@ function RequestForm({ profile, onRequested }) {
     <>
       <ScrollBody size="form">
         {profile.displayName && (
-          <Row gap={GAP}>
+          <HStack gap={GAP}>
             <Avatar person={profile} />
-            <Stack gap={0} fills>
+            <VStack gap={0} fills>
               <Text variant="small" tone="muted">
                 {DELETION.account}
               </Text>
               <Text weight="semibold">{profile.displayName}</Text>
-            </Stack>
-          </Row>
+            </VStack>
+          </HStack>
         )}
         <Steps />
         <RowGroup>

@@ -5,9 +5,9 @@ import Chapter from "../../components/ui/Chapter";
 import GreenHeader from "../../components/ui/GreenHeader";
 import LeafDisc from "../../components/ui/LeafDisc";
 import Notice from "../../components/ui/Notice";
+import Passages from "../../components/ui/Passages";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Sections from "../../components/ui/Sections";
-import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { FREE_USE } from "../../text/freeUse";
@@ -21,7 +21,7 @@ export default function FreeUseScreen() {
 
   const header = (
     <GreenHeader bar={<TopBar />}>
-      <Stack gap={8} style={styles.brand}>
+      <VStack gap={8} style={styles.brand}>
         <LeafDisc size={72} />
         <Text variant="headline" tone="onHeader" heading={1} isCentred>
           {TRUST_TITLES.freeUse}
@@ -29,7 +29,7 @@ export default function FreeUseScreen() {
         <Text tone="onHeader" isCentred>
           {lead}
         </Text>
-      </Stack>
+      </VStack>
     </GreenHeader>
   );
 
@@ -45,17 +45,22 @@ export default function FreeUseScreen() {
         <Chapter title={limits.title} about={limits.about}>
           <RowGroup role="list">
             {limits.rows.map(([name, limit], index) => (
-              <Row key={name} role="listitem" gap={GAP} style={[styles.limit, index > 0 && styles.divided]}>
+              <HStack
+                key={name}
+                role="listitem"
+                gap={GAP}
+                style={[styles.limit, index > 0 && styles.divided]}
+              >
                 <Text style={FLEX.share}>{name}</Text>
                 <Text weight="bold" tone="primary">
                   {formatDecimal(limit)}
                 </Text>
-              </Row>
+              </HStack>
             ))}
           </RowGroup>
         </Chapter>
         <Chapter title={order.title}>
-          <Sections sections={order.sections} />
+          <Passages passages={order.sections} />
         </Chapter>
         <RowGroup>
           <ActionRow icon="lock-closed-outline" label={TRUST_TITLES.privacy} to={["Privacy"]} />

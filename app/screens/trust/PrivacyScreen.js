@@ -1,14 +1,14 @@
 import Detail from "../../components/trust/Detail";
 import DownloadRow from "../../components/trust/DownloadRow";
 import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import Card from "../../components/ui/Card";
 import Chapter from "../../components/ui/Chapter";
 import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
+import Panel from "../../components/ui/Panel";
+import Passages from "../../components/ui/Passages";
 import QueryState from "../../components/ui/QueryState";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Sections from "../../components/ui/Sections";
-import { FLEX, Row, Stack } from "../../components/ui/Stack";
+import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { useSite } from "../../hooks/useSite";
@@ -19,21 +19,21 @@ import { GAP } from "../../theme/metrics";
 
 function StoredData({ icon, name, why, seenBy, kept }) {
   return (
-    <Card>
-      <Row gap={GAP}>
+    <Panel>
+      <HStack gap={GAP}>
         <IconTile icon={icon} />
         <Text weight="bold" heading={3} style={FLEX.share}>
           {name}
         </Text>
-      </Row>
+      </HStack>
       <Text variant="small" tone="muted">
         {why}
       </Text>
-      <Stack gap={2}>
+      <VStack gap={2}>
         <Detail label={PRIVACY.stored.seenBy} value={seenBy} />
         <Detail label={PRIVACY.stored.kept} value={kept} />
-      </Stack>
-    </Card>
+      </VStack>
+    </Panel>
   );
 }
 
@@ -65,7 +65,7 @@ export default function PrivacyScreen() {
           ))}
         </Chapter>
         <Chapter title={PRIVACY.more}>
-          {site.data ? <Sections sections={PRIVACY.sections(site.data)} /> : <QueryState query={site} />}
+          {site.data ? <Passages passages={PRIVACY.sections(site.data)} /> : <QueryState query={site} />}
         </Chapter>
       </ScrollBody>
     </Screen>

@@ -4,7 +4,7 @@ import WelcomeFrame from "./WelcomeFrame";
 import DownloadRow from "../../components/trust/DownloadRow";
 import ActionRow from "../../components/ui/ActionRow";
 import Button from "../../components/ui/Button";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import { useSignOut } from "../../hooks/useAccount";
 import { useDeletionCancelling } from "../../hooks/useLeaving";
@@ -22,10 +22,10 @@ export default function PendingErasureStep() {
     <WelcomeFrame title={title} about={about(erasureAt(deletionRequestedAt))}>
       <Text tone="muted">{message}</Text>
       <Button label={cancel} isBusy={cancelling.isPending} onPress={() => cancelling.mutate()} />
-      <Stack gap={0}>
+      <VStack gap={0}>
         <DownloadRow />
         <ActionRow icon="log-out-outline" label={ACCOUNT.signOut.label} onPress={signOut} />
-      </Stack>
+      </VStack>
     </WelcomeFrame>
   );
 }

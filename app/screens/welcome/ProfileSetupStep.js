@@ -3,7 +3,7 @@ import ProfileFields, { InterestsField } from "../../components/account/ProfileF
 import { photosBlocker } from "../../components/photos/PhotoWell";
 import Button from "../../components/ui/Button";
 import { Footer } from "../../components/ui/Screen";
-import { Row } from "../../components/ui/Stack";
+import { HStack } from "../../components/ui/Stacks";
 import SubmitButton from "../../components/ui/SubmitButton";
 import { useSignOut } from "../../hooks/useAccount";
 import { useProfileForm } from "../../hooks/useProfileForm";
@@ -20,10 +20,10 @@ export default function ProfileSetupStep() {
       title={WELCOME.setup.title}
       about={WELCOME.setup.about}
       below={
-        <Row wraps gap={24} style={{ justifyContent: "center" }}>
+        <HStack wraps gap={24} style={{ justifyContent: "center" }}>
           <Button kind="plain" label={ACCOUNT.signOut.label} onPress={signOut} />
           <Button kind="plain" label={TRUST_TITLES.deletion} to={["AccountDeletion"]} />
-        </Row>
+        </HStack>
       }
       footer={
         <Footer>

@@ -9,7 +9,7 @@ import CheckField from "../../components/ui/CheckField";
 import Icon from "../../components/ui/Icon";
 import Notice from "../../components/ui/Notice";
 import Segments from "../../components/ui/Segments";
-import { Row, Stack } from "../../components/ui/Stack";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import SubmitButton from "../../components/ui/SubmitButton";
 import Text from "../../components/ui/Text";
 import TextField, { PasswordField } from "../../components/ui/TextField";
@@ -32,16 +32,16 @@ const MODES = {
 function Promises() {
   return (
     <Touchable to={["FreeUse"]} style={styles.promises}>
-      <Row wraps gap={14} style={styles.promiseLine}>
+      <HStack wraps gap={14} style={styles.promiseLine}>
         {WELCOME.promises.map((promise) => (
-          <Row key={promise} gap={4}>
+          <HStack key={promise} gap={4}>
             <Icon name="checkmark-circle" size={16} tone="primary" />
             <Text variant="caption" tone="muted">
               {promise}
             </Text>
-          </Row>
+          </HStack>
         ))}
-      </Row>
+      </HStack>
       <Text variant="caption" weight="semibold" tone="primary" isCentred>
         {TRUST_TITLES.freeUse}
       </Text>
@@ -79,14 +79,14 @@ export default function SignInStep() {
   return (
     <WelcomeFrame title={APP_NAME} about={WELCOME.tagline} below={below}>
       {mode === "recover" ? (
-        <Stack gap={4}>
+        <VStack gap={4}>
           <Text variant="heading" heading={2}>
             {WELCOME.recovery.title}
           </Text>
           <Text variant="small" tone="muted">
             {WELCOME.recovery.about}
           </Text>
-        </Stack>
+        </VStack>
       ) : (
         <Segments
           options={{ signIn: WELCOME.signIn, signUp: WELCOME.signUp }}
@@ -132,10 +132,10 @@ export default function SignInStep() {
       {mode === "signUp" && (
         <>
           <CheckField label={WELCOME.acceptTerms} {...form.field("acceptTerms")} />
-          <Row wraps style={styles.documents}>
+          <HStack wraps style={styles.documents}>
             <Button isSmall kind="plain" label={WELCOME.readTerms} to={["Terms"]} />
             <Button isSmall kind="plain" label={WELCOME.readPrivacy} to={["Privacy"]} />
-          </Row>
+          </HStack>
         </>
       )}
       <SubmitButton form={form} label={MODES[mode].submit} />

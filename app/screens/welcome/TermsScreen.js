@@ -1,5 +1,5 @@
+import Passages from "../../components/ui/Passages";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Sections from "../../components/ui/Sections";
 import TopBar from "../../components/ui/TopBar";
 import { TERMS } from "../../text/legal";
 
@@ -8,7 +8,7 @@ export default function TermsScreen() {
     <Screen>
       <TopBar title={TERMS.title} />
       <ScrollBody>
-        <Sections sections={TERMS.sections} />
+        <Passages passages={TERMS.sections} />
       </ScrollBody>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import Card from "../../components/ui/Card";
 import GreenHeader from "../../components/ui/GreenHeader";
 import LeafDisc from "../../components/ui/LeafDisc";
+import Panel from "../../components/ui/Panel";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { Stack } from "../../components/ui/Stack";
+import { VStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 
@@ -12,7 +12,7 @@ import { GUTTER, RADIUS } from "../../theme/metrics";
 export default function WelcomeFrame({ title, about, below, footer, children }) {
   const header = (
     <GreenHeader size="form">
-      <Stack gap={8} style={styles.brand}>
+      <VStack gap={8} style={styles.brand}>
         <LeafDisc size={80} />
         <Text variant="title" tone="onHeader" heading={1} isCentred>
           {title}
@@ -20,14 +20,14 @@ export default function WelcomeFrame({ title, about, below, footer, children }) 
         <Text tone="onHeader" isCentred>
           {about}
         </Text>
-      </Stack>
+      </VStack>
     </GreenHeader>
   );
 
   return (
     <Screen>
       <ScrollBody size="form" header={header}>
-        <Card style={styles.card}>{children}</Card>
+        <Panel style={styles.card}>{children}</Panel>
         {below}
       </ScrollBody>
       {footer}

@@ -7,7 +7,7 @@ import { FORMATTING } from "../../../text/forums";
 import { TOUCH_TARGET } from "../../../theme/metrics";
 import { themedStyles } from "../../../theme/ThemeProvider";
 import Icon from "../../ui/Icon";
-import { Row } from "../../ui/Stack";
+import { HStack } from "../../ui/Stacks";
 import Text from "../../ui/Text";
 import Touchable from "../../ui/Touchable";
 
@@ -63,7 +63,7 @@ export default function FormatBar({ controls }) {
 
   return (
     <>
-      <Row gap={2} role="toolbar" aria-label={FORMATTING.toolbar} style={styles.bar} {...KEEPS_FOCUS}>
+      <HStack gap={2} role="toolbar" aria-label={FORMATTING.toolbar} style={styles.bar} {...KEEPS_FOCUS}>
         {Object.keys(FACES).map((format) => (
           <FormatButton
             key={format}
@@ -73,7 +73,7 @@ export default function FormatBar({ controls }) {
             onPress={format === "link" ? askForLink : () => toggle[format]()}
           />
         ))}
-      </Row>
+      </HStack>
       {isLinking && <LinkSheet href={href} onChange={setLink} onClose={() => setIsLinking(false)} />}
     </>
   );

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { GAP } from "../../theme/metrics";
 
 /** Children one below the other. With `fills` it takes the room that its row leaves. */
-export function Stack({ gap = GAP, fills, style, ...props }) {
+export function VStack({ gap = GAP, fills, style, ...props }) {
   return <View style={[{ gap }, fills && styles.fills, style]} {...props} />;
 }
 
 /** Children side by side, centred on one line; with `wraps`, on as many as they need. */
-export function Row({ gap = 8, wraps, isSpread, fills, style, ...props }) {
+export function HStack({ gap = 8, wraps, isSpread, fills, style, ...props }) {
   return (
     <View
       style={[

@@ -5,7 +5,7 @@ import { GAP, RADIUS } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A raised surface, tappable if it has `to` or `onPress`. With `isFlush` it has no padding. */
-export default function Card({ isFlush, style, ...props }) {
+export default function Panel({ isFlush, style, ...props }) {
   const styles = useStyles();
   const Surface = props.to || props.onPress ? Touchable : View;
   return <Surface style={[styles.card, isFlush ? styles.flush : styles.padded, style]} {...props} />;
