@@ -2,6 +2,9 @@
 
 export const PAGE_SIZE = 20;
 
+/** Counts of followers, posts, unread notifications and the like stop here. */
+export const MOST_COUNTED = 1000;
+
 export const ACCOUNT_LIMITS = {
   password: { min: 8, max: 128 },
   emailLength: 254,
@@ -69,8 +72,6 @@ export const NOTIFICATION_LIMITS = {
   topicPushMinutes: 10,
   adPushMinutes: 120,
   keptDays: 90,
-  // The unread count stops here.
-  unreadCounted: 1000,
   markedAtOnce: 100,
 };
 

@@ -1,3 +1,4 @@
+import { MOST_COUNTED } from "./limits.js";
 import { accept, reject } from "./reading.js";
 
 // The ways to write a number. None of them reads a text that another reads differently.
@@ -38,3 +39,7 @@ export function formatDecimal(value, { minDecimals = 0, maxDecimals = 3 } = {}) 
   const shown = fraction.replace(/0+$/, "").padEnd(minDecimals, "0");
   return whole.replace(/\B(?=(\d{3})+$)/g, ".") + (shown && `,${shown}`);
 }
+
+/** A count from the server, which stops at `MOST_COUNTED`. */
+export const formatCount = (count) =>
+  count < MOST_COUNTED ? formatDecimal(count) : `${formatDecimal(MOST_COUNTED)}+`;

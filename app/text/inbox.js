@@ -1,8 +1,9 @@
 import { NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
+import { formatCount } from "@tarim-agi/rules/numbers";
 
 export const INBOX = {
   unread: "Okunmadı",
-  unreadCount: (count) => `${count}${count < NOTIFICATION_LIMITS.unreadCounted ? "" : "+"} okunmamış`,
+  unreadCount: (count) => `${formatCount(count)} okunmamış`,
   markAll: "Tümünü okundu say",
   open: "Aç",
   several: (count) => `${count} yeni bildiriminiz var.`,

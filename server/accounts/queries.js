@@ -1,3 +1,5 @@
+import { reusable } from "../platform/database/reusable.js";
+
 /** An account with its profile's id, by `{ login }` or `{ profileId }`. */
 export function findAccount(db, { login, profileId }) {
   return db
@@ -38,22 +40,16 @@ export async function insertSession(db, session) {
   await db.insertInto("sessions").values(session).execute();
 }
 
-export function findCaller(db, sessionId) {
-  return db
+const selectCaller = reusable((db, { sessionId }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("profiles", "profiles.id", "sessions.profileId")
-    .select([
-      "profiles.id",
-      "type",
-      "role",
-      "suspendedAt",
-      "deletionRequestedAt",
-      "sessions.id as sessionId",
-      "expiresAt",
-    ])
-    .where("sessions.id", "=", sessionId)
-    .executeTakeFirst();
-}
+    .select(["profiles.id", "type", "role", "suspendedAt", "deletionRequestedAt"])
+    .select(["sessions.id as sessionId", "expiresAt"])
+    .where("sessions.id", "=", sessionId),
+);
+
+export const findCaller = async (db, sessionId) => (await selectCaller(db, { sessionId }))[0];
 
 export async function extendSession(db, id, expiresAt) {
   await db.updateTable("sessions").set({ expiresAt }).where("id", "=", id).execute();

@@ -4,6 +4,7 @@ import { adsWithOwner, isListedSince } from "./queries.js";
 import { ON_SHELF } from "./shelfQueries.js";
 import { hasWord, holdersOfFirstWord, wordValues } from "./wordQueries.js";
 import { isPostgres } from "../platform/database/columns.js";
+import { countUpTo } from "../platform/database/counting.js";
 import { isAmong, throughIndex } from "../platform/database/dialects.js";
 import { reusable } from "../platform/database/reusable.js";
 import { PERSON_COLUMNS } from "../profiles/person.js";
@@ -67,10 +68,7 @@ const selectMatches = reusable((db, slots, shape) => {
     .limit(sql.lit(limit));
 });
 
-const selectCount = reusable((db, slots, shape) => {
-  const some = matches(db, slots, shape).select("publishedAt").limit(sql.lit(shape.limit));
-  return db.selectFrom(some.as("some")).select(db.fn.countAll().as("count"));
-});
+const selectCount = reusable((db, slots, shape) => countUpTo(db, matches(db, slots, shape), shape.limit));
 
 // Sorting fewer ads than this is quicker than looking for them among all the others.
 const FEW = 300;

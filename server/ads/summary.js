@@ -1,11 +1,9 @@
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { toLira } from "@tarim-agi/rules/money";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { toCriteria } from "./listing.js";
 import { countSellers, findMatches } from "./listQueries.js";
-
-// Counting and ranking cost as much as there are ads, so both cover only this many of the newest.
-const MOST = 1000;
 
 // Fewer would be one seller's price list, not a market.
 const ENOUGH = { ads: 5, sellers: 3 };
@@ -25,10 +23,16 @@ async function goingPrice(db, matches) {
   return { low: perKg(0.25), median: perKg(0.5), high: perKg(0.75), count: ads.length };
 }
 
-/** How many ads match, and what those that are sold by weight ask for a kilogram. */
+/** How many ads match, and what those sold by weight ask for a kilogram. Both cover only the newest. */
 export async function summariseMarket({ db, now }, filters) {
   const criteria = await toCriteria(db, filters, now());
-  const found = criteria ? await findMatches(db, criteria, { limit: MOST + 1, also: "tonKurus" }) : [];
-  const matches = found.slice(0, MOST);
-  return { count: matches.length, countIsCapped: found.length > MOST, perKg: await goingPrice(db, matches) };
+  const found = criteria
+    ? await findMatches(db, criteria, { limit: MOST_COUNTED + 1, also: "tonKurus" })
+    : [];
+  const matches = found.slice(0, MOST_COUNTED);
+  return {
+    count: matches.length,
+    countIsCapped: found.length > MOST_COUNTED,
+    perKg: await goingPrice(db, matches),
+  };
 }

@@ -2,6 +2,7 @@ import { wordsOf } from "@tarim-agi/rules/text";
 import { sql } from "kysely";
 
 import { isOnShelf } from "./shelfQueries.js";
+import { countUpTo } from "../platform/database/counting.js";
 import { throughIndex } from "../platform/database/dialects.js";
 import { reusable } from "../platform/database/reusable.js";
 import { AFTER_EVERY_LETTER, RARE_BELOW, stemOf } from "../platform/search.js";
@@ -82,15 +83,9 @@ export const hasWord = (db, slots, index) =>
   sql`1 = (select 1 from ${throughIndex(db, "adWords", indexBy("publishedAt"))}
     where "adWords"."publishedAt" = ads."publishedAt" and ${matchesWord(slots, index)} limit 1)`;
 
-const selectHolderCount = reusable((db, slots) => {
-  const some = db
-    .selectFrom("adWords")
-    .select("word")
-    .where(matchesLongWord(slots))
-    .orderBy("word")
-    .limit(sql.lit(RARE_BELOW));
-  return db.selectFrom(some.as("some")).select(db.fn.countAll().as("count"));
-});
+const selectHolderCount = reusable((db, slots) =>
+  countUpTo(db, db.selectFrom("adWords").where(matchesLongWord(slots)).orderBy("word"), RARE_BELOW),
+);
 
 async function findRareWord(db, words) {
   for (const word of words.filter((word) => word !== stemOf(word))) {

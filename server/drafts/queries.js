@@ -1,3 +1,4 @@
+import { countRows } from "../platform/database/counting.js";
 import { fetchPage } from "../platform/paging.js";
 
 const LATEST_FIRST = { by: { "drafts.updatedAt": "integer", "drafts.id": "text" }, direction: "desc" };
@@ -16,10 +17,7 @@ export function findPageOfDrafts(db, ownerId, page) {
   return fetchPage(draftsOf(db, ownerId).selectAll(), LATEST_FIRST, page);
 }
 
-export async function countDrafts(db, ownerId) {
-  const { count } = await draftsOf(db, ownerId).select(db.fn.countAll().as("count")).executeTakeFirst();
-  return count;
-}
+export const countDrafts = (db, ownerId) => countRows(db, draftsOf(db, ownerId));
 
 export async function upsertDraft(db, { ownerId, id, ...columns }) {
   await db

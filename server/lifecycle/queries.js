@@ -1,3 +1,4 @@
+import { countRows } from "../platform/database/counting.js";
 import { fetchPage } from "../platform/paging.js";
 
 const OLDEST_FIRST = { by: { deletionRequestedAt: "integer", id: "text" }, direction: "asc" };
@@ -6,9 +7,7 @@ const leaving = (db) => db.selectFrom("profiles").where("deletionRequestedAt", "
 
 export const findLeavingPage = (db, page) => fetchPage(leaving(db).selectAll(), OLDEST_FIRST, page);
 
-export async function countLeaving(db) {
-  return (await leaving(db).select(db.fn.countAll().as("count")).executeTakeFirst()).count;
-}
+export const countLeaving = (db) => countRows(db, leaving(db));
 
 export function findLeavingSince(db, moment) {
   return leaving(db).select("id").where("deletionRequestedAt", "<=", moment).execute();

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { countRows } from "../platform/database/counting.js";
 import { fetchPage } from "../platform/paging.js";
 
 const OLDEST_FIRST = { by: { "reports.createdAt": "integer", "reports.id": "text" }, direction: "asc" };
@@ -15,10 +16,6 @@ const othersOnItem = ({ selectFrom }) =>
     .select("other.id")
     .whereRef("other.targetId", "=", "reports.targetId")
     .whereRef("other.targetType", "=", "reports.targetType");
-
-async function countOf(query) {
-  return (await query.select(({ fn }) => fn.countAll().as("count")).executeTakeFirst()).count;
-}
 
 export async function insertReport(db, report) {
   await db.insertInto("reports").values(report).execute();
@@ -58,10 +55,14 @@ export function findOpenReports(db, target, limit) {
     .execute();
 }
 
-export const countOpenReports = (db, target) => countOf(db.selectFrom("reports").where(isOpenOn(target)));
+export const countOpenReports = (db, target) =>
+  countRows(db, db.selectFrom("reports").where(isOpenOn(target)));
 
 export const countOpenReportsAbout = (db, ownerId) =>
-  countOf(db.selectFrom("reports").where((row) => row.and({ ownerId, status: "open" })));
+  countRows(
+    db,
+    db.selectFrom("reports").where((row) => row.and({ ownerId, status: "open" })),
+  );
 
 /** The open reports of accounts on whose word no moderator has yet ruled for this item. */
 export function countFirstReports(db, target) {
@@ -69,7 +70,8 @@ export function countFirstReports(db, target) {
     othersOnItem(row)
       .whereRef("other.reporterId", "=", "reports.reporterId")
       .where("other.status", "!=", "open");
-  return countOf(
+  return countRows(
+    db,
     db
       .selectFrom("reports")
       .where(isOpenOn(target))
@@ -93,9 +95,8 @@ function queueFor(db, moderatorId) {
 export const findQueuePage = (db, moderatorId, page) =>
   fetchPage(queueFor(db, moderatorId).selectAll(), OLDEST_FIRST, page);
 
-export function countQueue(db, moderatorId) {
-  return countOf(db.selectFrom(openReportsFor(db, moderatorId).select("targetId").distinct().as("items")));
-}
+export const countQueue = (db, moderatorId) =>
+  countRows(db, openReportsFor(db, moderatorId).select("targetId").distinct().orderBy("targetId"));
 
 /** Closes every open report on an item, dropping their copies of it. Answers their ids. */
 export async function closeReports(db, target, status) {

@@ -1,19 +1,14 @@
+import { countRows } from "../platform/database/counting.js";
 import { fetchPage, loadPage } from "../platform/paging.js";
 import { BY_NAME, fetchNamed } from "../profiles/nameQueries.js";
 import { allRequests, BY_AGE } from "../verification/queries.js";
 
-export function findPageOfPendingRequests(db, page) {
-  return fetchPage(allRequests(db).where("status", "=", "pending"), { by: BY_AGE, direction: "asc" }, page);
-}
+const pendingRequests = (db) => db.selectFrom("verificationRequests").where("status", "=", "pending");
 
-export async function countPendingRequests(db) {
-  const { count } = await db
-    .selectFrom("verificationRequests")
-    .select(db.fn.countAll().as("count"))
-    .where("status", "=", "pending")
-    .executeTakeFirst();
-  return count;
-}
+export const findPageOfPendingRequests = (db, page) =>
+  fetchPage(pendingRequests(db).selectAll(), { by: BY_AGE, direction: "asc" }, page);
+
+export const countPendingRequests = (db) => countRows(db, pendingRequests(db));
 
 /** A profile's latest requests that a moderator decided. Cancelled ones could crowd these out. */
 export function findDecidedRequestsOf(db, profileId, limit) {

@@ -1,7 +1,7 @@
-import { NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
 import { sql } from "kysely";
 
 import { isShown } from "./visibilityQueries.js";
+import { countRows } from "../platform/database/counting.js";
 import { fetchPage } from "../platform/paging.js";
 
 const NEWEST_FIRST = {
@@ -43,14 +43,7 @@ export const findInboxPage = (db, recipientId, page) =>
 export const findWholeInbox = (db, recipientId) =>
   entriesOf(db, recipientId).orderBy("notifications.createdAt", "desc").execute();
 
-export async function countUnread(db, recipientId) {
-  const unread = inboxOf(db, recipientId).select("notices.id").where(isUnread);
-  const { count } = await db
-    .selectFrom(unread.limit(NOTIFICATION_LIMITS.unreadCounted).as("unread"))
-    .select(db.fn.countAll().as("count"))
-    .executeTakeFirst();
-  return count;
-}
+export const countUnread = (db, recipientId) => countRows(db, inboxOf(db, recipientId).where(isUnread));
 
 /** Marks these notifications as read, or without `ids` all of them. */
 export async function markAsRead(db, recipientId, ids) {

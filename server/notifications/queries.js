@@ -6,10 +6,7 @@ import { reusable } from "../platform/database/reusable.js";
 
 /** Ids as the table `ids` with the column `value`. One parameter is far cheaper than one for each. */
 const idTable = (db, ids) =>
-  (isPostgres(db)
-    ? sql`(select unnest(${ids}::text[]) as value)`
-    : sql`json_each(${JSON.stringify(ids)})`
-  ).as("ids");
+  (isPostgres(db) ? sql`(select unnest(${ids}::text[]) as value)` : sql`json_each(${ids})`).as("ids");
 
 /** Inserts the same `values` once for each recipient. */
 function insertForEach(db, table, recipientIds, values) {

@@ -1,14 +1,13 @@
 import { hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
+import { districtOf } from "@tarim-agi/rules/places";
 
 import { fetchPage, loadPage } from "../platform/paging.js";
+import { visibleProfiles } from "../profiles/headcountQueries.js";
 import { BY_NAME, fetchNamed, planNameSearch } from "../profiles/nameQueries.js";
-import { fetchNearest, isWithin } from "../profiles/nearness.js";
+import { fetchNearest } from "../profiles/nearestQueries.js";
 import { PERSON_COLUMNS } from "../profiles/person.js";
 
-const BUSINESS_TYPES = PROFILE_TYPES.filter((type) => hasBusinessPage({ type }));
-
-const visibleProfiles = (db) =>
-  db.selectFrom("profiles").where("hiddenBy", "=", 0).where("type", "is not", null);
+export const BUSINESS_TYPES = PROFILE_TYPES.filter((type) => hasBusinessPage({ type }));
 
 function filteredProfiles(db, { type, province, district }) {
   return visibleProfiles(db)
@@ -17,18 +16,19 @@ function filteredProfiles(db, { type, province, district }) {
     .$if(Boolean(district), (rest) => rest.where("districtId", "=", district));
 }
 
-const filteredBusinesses = (db, filters) => filteredProfiles(db, filters).where("type", "in", BUSINESS_TYPES);
+export const filteredBusinesses = (db, filters) =>
+  filteredProfiles(db, filters).where("type", "in", BUSINESS_TYPES);
 
-export function findVisibleProfiles(db, ids) {
-  return visibleProfiles(db)
-    .select(["id", ...PERSON_COLUMNS])
-    .where("id", "in", ids)
-    .execute();
-}
+/** Tells by a district's id whether the filters let its people through. */
+export const admitsDistrict =
+  ({ province, district }) =>
+  (id) =>
+    (!district || id === district) && (!province || districtOf(id).provinceId === province);
 
 async function findNearest(db, { near, radius, q, ...filters }, page) {
   const search = q && (await planNameSearch(db, q));
-  return fetchNearest(db, filteredBusinesses(db, filters), { table: "profiles", near, radius, search }, page);
+  const wanted = { table: "profiles", near, radius, search, isCandidate: admitsDistrict(filters) };
+  return fetchNearest(db, filteredBusinesses(db, filters), wanted, page);
 }
 
 export async function findPeople(db, { page, ...filters }) {
@@ -37,23 +37,10 @@ export async function findPeople(db, { page, ...filters }) {
   if (!near && !q) return fetchPage(people.select(["id", "nameKey", ...PERSON_COLUMNS]), BY_NAME, page);
 
   const keys = await (near ? findNearest(db, filters, page) : fetchNamed(db, people, q, page));
-  return loadPage(keys, (ids) => findVisibleProfiles(db, ids));
-}
-
-/** Counts the Farmers and Experts in a `view`, which is a circle, for each value of `columns`. */
-export async function groupBusinesses(db, { view, near, radius, q, ...filters }, columns) {
-  const search = q && (await planNameSearch(db, q));
-  return filteredBusinesses(db, filters)
-    .$if(Boolean(search), (rest) => rest.where(search.fromWords))
-    .$if(Boolean(radius), (rest) => rest.where(isWithin("profiles", near, radius)))
-    .$if(Boolean(view), (rest) => rest.where(isWithin("profiles", view.centre, view.km)))
-    .select(columns)
-    .select(({ fn }) => [
-      fn.countAll().as("count"),
-      fn.countAll().filterWhere("type", "=", "expert").as("expertCount"),
-      fn.count("lat").as("exactCount"),
-      fn.min("id").as("firstId"),
-    ])
-    .groupBy(columns)
-    .execute();
+  return loadPage(keys, (ids) =>
+    visibleProfiles(db)
+      .select(["id", ...PERSON_COLUMNS])
+      .where("id", "in", ids)
+      .execute(),
+  );
 }

@@ -1,11 +1,14 @@
 import { peopleQuery, pinsQuery } from "@tarim-agi/rules/schemas/people";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
-import { listPeople, listPins } from "./explore.js";
+import { findPeople } from "./exploreQueries.js";
+import { listPins } from "./pins.js";
 import { previewProfile, readProfilePage } from "./profilePage.js";
 import { pinsShape, profilePageShape } from "./shapes.js";
 import { previewRoute } from "../platform/http/previews.js";
 import { listOf } from "../platform/http/shapes.js";
+import { mapPage } from "../platform/paging.js";
+import { personOf } from "../profiles/person.js";
 import { personShape } from "../profiles/shapes.js";
 
 export default async function peopleRoutes(app) {
@@ -18,7 +21,7 @@ export default async function peopleRoutes(app) {
       querystring: peopleQuery,
       response: { 200: listOf(personShape) },
     },
-    handler: ({ query }) => listPeople(context, query),
+    handler: async ({ query }) => mapPage(await findPeople(context.db, query), personOf),
   });
 
   app.get("/profiles/pins", {

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { countRows } from "../platform/database/counting.js";
 import { throughIndex } from "../platform/database/dialects.js";
 import { fetchPage } from "../platform/paging.js";
 import { PERSON_COLUMNS } from "../profiles/person.js";
@@ -34,27 +35,18 @@ export async function deleteTie(db, { table, own, other }, profileId, otherId) {
   await db.deleteFrom(table).where(own, "=", profileId).where(other, "=", otherId).execute();
 }
 
-// Up to this many ties are each looked up. Of more, the hidden profiles are the shorter list.
-const FEW_TIES = 300;
-
 /** Counts the visible people at the other end. Only finished profiles can be tied. */
-export async function countTies(db, tie, profileId) {
-  const ties = tiesOf(db, tie, profileId).select(db.fn.countAll().as("count"));
-  const { count } = await ties.executeTakeFirst();
-  if (count === 0) return 0;
-
-  const hiddenIds = db
+export function countTies(db, tie, profileId) {
+  // The few hidden profiles have an index of their own, which is quicker to ask than all.
+  const hidden = db
     .selectFrom(throughIndex(db, "profiles", "profilesHidden"))
     .select("id")
-    .where("hiddenBy", ">", sql.lit(0));
-  const hidden = await ties
-    .where((row) =>
-      count <= FEW_TIES
-        ? row.exists(hiddenIds.whereRef("id", "=", tie.other))
-        : row(tie.other, "in", hiddenIds),
-    )
-    .executeTakeFirst();
-  return Math.max(0, count - hidden.count);
+    .where("hiddenBy", ">", sql.lit(0))
+    .whereRef("id", "=", tie.other);
+  return countRows(
+    db,
+    tiesOf(db, tie, profileId).where((row) => row.not(row.exists(hidden))),
+  );
 }
 
 /** The visible people at the other end, latest tie first. */

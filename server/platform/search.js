@@ -2,6 +2,7 @@ import { SEARCH_LIMITS } from "@tarim-agi/rules/limits";
 import { searchTerms, wordsOf } from "@tarim-agi/rules/text";
 import { sql } from "kysely";
 
+import { countUpTo } from "./database/counting.js";
 import { reusable } from "./database/reusable.js";
 import { fetchPage, inPageOrder } from "./paging.js";
 
@@ -12,6 +13,9 @@ export const AFTER_EVERY_LETTER = "\u{10ffff}";
 
 /** A word is rare while fewer records than this hold it, so that reading them all is quick. */
 export const RARE_BELOW = 300;
+
+// Several words meet far less often than one occurs, so reading the holders pays for longer.
+const RARE_AMONG_OTHERS_BELOW = 2000;
 
 // How many rows of a list are asked for common words, before all their holders are read after all.
 const MOST_ASKED = 4000;
@@ -42,11 +46,8 @@ const isIn = ({ from, to }) => sql`term between ${from} and ${to}`;
 const holdersOf = (db, kind, range) =>
   db.selectFrom("searchTerms").where("kind", "=", kind).where(isIn(range));
 
-const selectHolderCount = reusable((db, range, kinds) => {
-  const counts = kinds.map((kind) => {
-    const some = holdersOf(db, kind, range).select("term").orderBy("term").limit(sql.lit(RARE_BELOW));
-    return db.selectFrom(some.as("some")).select(db.fn.countAll().as("count"));
-  });
+const selectHolderCount = reusable((db, range, { kinds, most }) => {
+  const counts = kinds.map((kind) => countUpTo(db, holdersOf(db, kind, range).orderBy("term"), most));
   return db.selectNoFrom(sql`${sql.join(counts, sql` + `)}`.as("count"));
 });
 
@@ -70,9 +71,10 @@ function holdsItself(idColumns, ranges) {
 }
 
 async function findRarest(db, ranges, kinds) {
-  let [rarest, fewest] = [undefined, RARE_BELOW];
+  const most = ranges.length > 1 ? RARE_AMONG_OTHERS_BELOW : RARE_BELOW;
+  let [rarest, fewest] = [undefined, most];
   for (const range of ranges) {
-    const [{ count }] = await selectHolderCount(db, range, kinds);
+    const [{ count }] = await selectHolderCount(db, range, { kinds, most });
     if (count < fewest) [rarest, fewest] = [range, count];
   }
   return rarest;

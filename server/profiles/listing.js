@@ -19,5 +19,9 @@ export function nameKeyOf(name) {
 /** The columns by which lists order a profile. They follow from its name and place. */
 export function listingColumns(profile) {
   if (!profile.type) return {};
-  return { nameKey: nameKeyOf(profile.displayName), ...positionOf(publicPoint(profile)) };
+  return {
+    nameKey: nameKeyOf(profile.displayName),
+    centreId: profile.lat === null ? profile.districtId : 0,
+    ...positionOf(publicPoint(profile)),
+  };
 }

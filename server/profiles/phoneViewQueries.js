@@ -1,3 +1,5 @@
+import { countRows } from "../platform/database/counting.js";
+
 const viewsSince = (db, viewerId, since) =>
   db.selectFrom("phoneViews").where("viewerId", "=", viewerId).where("shownAt", ">", since);
 
@@ -7,12 +9,7 @@ export async function wasPhoneShown(db, { viewerId, ownerId }, since) {
   );
 }
 
-export async function countPhoneViews(db, viewerId, since) {
-  const { count } = await viewsSince(db, viewerId, since)
-    .select(db.fn.countAll().as("count"))
-    .executeTakeFirst();
-  return count;
-}
+export const countPhoneViews = (db, viewerId, since) => countRows(db, viewsSince(db, viewerId, since));
 
 export async function recordPhoneView(db, view) {
   await db

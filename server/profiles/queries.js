@@ -1,3 +1,5 @@
+import { addToHeadcounts, affectsHeadcounts } from "./headcountQueries.js";
+
 export async function insertProfile(db, profile) {
   await db.insertInto("profiles").values(profile).execute();
 }
@@ -24,8 +26,12 @@ export async function lockProfiles(db, ids) {
   for (const id of ids.toSorted()) await lockProfile(db, id);
 }
 
+/** Changes of type, place or hiding need the profile's lock. */
 export async function updateProfile(db, id, changes) {
+  const isRecounted = affectsHeadcounts(changes);
+  if (isRecounted) await addToHeadcounts(db, [id], -1);
   await db.updateTable("profiles").set(changes).where("id", "=", id).execute();
+  if (isRecounted) await addToHeadcounts(db, [id]);
 }
 
 export async function findInterests(db, profileId) {

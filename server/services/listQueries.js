@@ -2,7 +2,7 @@ import { coversProvince } from "./area.js";
 import { isListed, NEWEST_FIRST, withOwner } from "./queries.js";
 import { fetchPage, loadPage } from "../platform/paging.js";
 import { fetchMatches, planSearch } from "../platform/search.js";
-import { fetchNearest } from "../profiles/nearness.js";
+import { fetchNearest } from "../profiles/nearestQueries.js";
 
 const SERVICE_OR_NAME = { table: "services", idColumns: { service: "id", profile: "ownerId" } };
 
@@ -23,7 +23,7 @@ export async function findListedServices(db, { near, q, page, ...filters }) {
 
   const search = q && (await planSearch(db, q, SERVICE_OR_NAME));
   const keys = await (near
-    ? fetchNearest(db, services, { table: "services", near, search }, page)
+    ? fetchNearest(db, services, { table: "services", near, search, areFew: Boolean(filters.owner) }, page)
     : fetchMatches(db, services, search, NEWEST_FIRST, page));
   return loadPage(keys, (ids) => withOwner(listedServices(db)).where("services.id", "in", ids).execute());
 }

@@ -40,11 +40,20 @@ export function countServicesOf(db, ownerId) {
     .executeTakeFirst();
 }
 
-/** Copies the owner's position and verification, which the database keeps up to date from then on. */
-export async function insertService(db, { id: ownerId, x, y, z, verification }, service) {
+/** What a service copies from its owner. The database keeps the copies up to date from then on. */
+export const ownerColumns = ({ id, centreId, x, y, z, verification }) => ({
+  ownerId: id,
+  centreId,
+  x,
+  y,
+  z,
+  verification,
+});
+
+export async function insertService(db, owner, service) {
   await db
     .insertInto("services")
-    .values({ ...service, ownerId, x, y, z, verification })
+    .values({ ...service, ...ownerColumns(owner) })
     .execute();
 }
 

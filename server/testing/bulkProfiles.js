@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { termRowsOf } from "../platform/search.js";
+import { addToHeadcounts } from "../profiles/headcountQueries.js";
 import { listingColumns } from "../profiles/listing.js";
 
 const ROWS_AT_ONCE = 500;
@@ -14,6 +15,12 @@ export async function insertRows(db, table, rows) {
   }
 }
 
+/** For profiles that were written straight into the database. */
+export async function recountHeads(db) {
+  await db.deleteFrom("headcounts").execute();
+  await addToHeadcounts(db, db.selectFrom("profiles").select("id"));
+}
+
 /** Writes finished profiles straight into the database, without a password hash each. Answers their rows. */
 export async function insertProfiles(db, profiles) {
   const rows = profiles.map((fields) => {
@@ -25,6 +32,7 @@ export async function insertProfiles(db, profiles) {
 
   await insertRows(db, "accounts", rows.map(accountOf));
   await insertRows(db, "profiles", rows);
+  await recountHeads(db);
   await insertRows(
     db,
     "searchTerms",

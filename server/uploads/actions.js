@@ -13,7 +13,7 @@ import { breaksRule, notFound } from "../platform/errors.js";
 
 async function requireRoom(db, ownerId) {
   const most = PHOTO_LIMITS.usedPerAccount;
-  if ((await countUsedUploads(db, ownerId)) >= most) {
+  if ((await countUsedUploads(db, ownerId, most)) >= most) {
     throw breaksRule(
       "photo_limit",
       `Hesabınızda en çok ${formatDecimal(most)} fotoğraf olabilir. Önce eski ilan veya taslaklarınızdan birini silin.`,

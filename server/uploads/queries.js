@@ -1,3 +1,5 @@
+import { countRows } from "../platform/database/counting.js";
+
 export async function insertUpload(db, upload) {
   await db.insertInto("uploads").values(upload).execute();
 }
@@ -61,14 +63,9 @@ export function deleteUnusedSince(db, moment, limit) {
     .execute();
 }
 
-export async function countUsedUploads(db, ownerId) {
-  const { count } = await db
-    .selectFrom("uploads")
-    .select(db.fn.countAll().as("count"))
-    .where("ownerId", "=", ownerId)
-    .where("unusedSince", "is", null)
-    .executeTakeFirst();
-  return count;
+export function countUsedUploads(db, ownerId, most) {
+  const used = db.selectFrom("uploads").where("ownerId", "=", ownerId).where("unusedSince", "is", null);
+  return countRows(db, used, most);
 }
 
 /** Up to `limit` of an owner's unused uploads, past the `kept` that were used or made last. */

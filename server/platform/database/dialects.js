@@ -4,11 +4,28 @@ import { isPostgres } from "./columns.js";
 
 // What the two databases say differently.
 
-/** `column in (…)` for a `reusable` query, whose SQL must not depend on the length of the list. */
-export function isAmong(db, column, slot) {
+/** `column in (…)` with the whole list as one value, so that the SQL does not depend on its length. */
+export function isAmong(db, column, list) {
   return isPostgres(db)
-    ? sql`${sql.ref(column)} = any(${slot})`
-    : sql`${sql.ref(column)} in (select value from json_each(${slot}))`;
+    ? sql`${sql.ref(column)} = any(${list})`
+    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
+}
+
+/**
+ * Runs the ordered query `idsOf(number)` for one number after another, until it has `limit` ids.
+ * Answers them as `{ id, index }`, where `index` is that of their number.
+ */
+export async function firstIdsOfEach(db, numbers, idsOf, limit) {
+  const most = sql.lit(limit);
+  const ids = idsOf(sql.ref("turn.value")).limit(most);
+  const query = isPostgres(db)
+    ? sql`select found.id, turn.place - 1 as "index"
+        from unnest(${numbers}::integer[]) with ordinality as turn (value, place), lateral ${ids} as found
+        order by turn.place limit ${most}`
+    : sql`select found.value as id, turn.key as "index"
+        from json_each(${numbers}) as turn cross join json_each((select json_group_array(id) from ${ids})) as found
+        order by turn.rowid limit ${most}`;
+  return (await query.execute(db)).rows;
 }
 
 /** A table to select from. SQLite is told the index, since it keeps no statistics to choose by. */

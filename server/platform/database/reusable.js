@@ -23,16 +23,12 @@ export function reusable(build) {
   const compiled = new LRUCache({ max: 500 });
 
   return async (db, values, shape) => {
-    const postgres = isPostgres(db);
     const names = Object.keys(values).filter((name) => values[name] !== undefined && values[name] !== null);
-    const key = JSON.stringify([postgres, names, shape]);
+    const key = JSON.stringify([isPostgres(db), names, shape]);
     let query = compiled.get(key);
     if (!query) compiled.set(key, (query = compile(db, build, names, shape)));
 
-    const parameters = query.parameters.map((parameter) => {
-      const value = parameter instanceof Slot ? values[parameter.name] : parameter;
-      return Array.isArray(value) && !postgres ? JSON.stringify(value) : value;
-    });
+    const parameters = query.parameters.map((each) => (each instanceof Slot ? values[each.name] : each));
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }

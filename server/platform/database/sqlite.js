@@ -12,10 +12,14 @@ class WriteFirstDriver extends SqliteDriver {
   }
 }
 
+// Where PostgreSQL takes an array, SQLite takes JSON.
+const bindable = (parameters) =>
+  parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
 /** A statement that makes its row objects here, in two thirds of the time that the driver takes. */
 function prepare(connection, text) {
   const statement = connection.prepare(text);
-  if (!statement.reader) return statement;
+  if (!statement.reader) return { run: (parameters) => statement.run(bindable(parameters)) };
 
   let names = [];
   let blank;
@@ -32,7 +36,7 @@ function prepare(connection, text) {
 
   return {
     reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    all: (parameters) => statement.raw(true).all(bindable(parameters)).map(toRow),
     iterate: (parameters) => statement.raw(false).iterate(parameters),
   };
 }

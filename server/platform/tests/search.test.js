@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { wordsOf } from "@tarim-agi/rules/text";
 
 import { publicPoint } from "../../profiles/person.js";
+import { ownerColumns } from "../../services/queries.js";
 import { toServiceColumns } from "../../services/records.js";
 import { insertProfiles, insertRows } from "../../testing/bulkProfiles.js";
 import { idsOf } from "../../testing/client.js";
@@ -44,11 +45,11 @@ async function stock(db) {
     })),
   );
   const records = people.map((person, index) => {
-    const { id: ownerId, x, y, z, verification, hiddenBy } = person;
+    const { id: ownerId, hiddenBy } = person;
     const title = textOf(Math.floor(index / 2));
     const post = () => ({ id: randomUUID(), hiddenBy, createdAt: index, title });
     const body = { excerpt: "", photos: "[]", blocks: "[]" };
-    const owner = { ownerId, x, y, z, verification };
+    const owner = ownerColumns(person);
     return {
       person,
       topic: { ...post(), ...body, forumId: 201, categoryId: 201, authorId: ownerId, lastActivityAt: index },

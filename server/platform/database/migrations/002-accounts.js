@@ -28,6 +28,8 @@ export async function up(db) {
     .addColumn("districtId", "integer")
     .addColumn("lat", "double precision")
     .addColumn("lng", "double precision")
+    // The district at whose centre the public point is, or 0 for an exact point.
+    .addColumn("centreId", "integer")
     // The public point as a position in space: see profiles/nearness.js.
     .addColumn("x", "double precision")
     .addColumn("y", "double precision")
@@ -49,20 +51,29 @@ export async function up(db) {
     .addColumn("createdAt", "bigint", required)
     .execute();
   // None starts with `hiddenBy`: SQLite would take it for selective, and prefer it to the key.
-  const profileIndexes = {
-    profilesByName: ["nameKey", "id", "hiddenBy", "type", "provinceId"],
-    profilesByPosition: ["z", "x", "y", "hiddenBy", "type", "provinceId", "districtId", "lat", "lng", "id"],
-    profilesByDistrict: ["districtId", "hiddenBy", "type", "lat", "lng", "x", "y", "z", "provinceId", "id"],
-    profilesByVerification: ["verification", "nameKey", "id"],
-  };
-  for (const [name, columns] of Object.entries(profileIndexes)) {
-    await db.schema.createIndex(name).on("profiles").columns(columns).execute();
-  }
+  const index = (name, columns) => db.schema.createIndex(name).on("profiles").columns(columns);
+  const filters = ["hiddenBy", "type", "provinceId", "districtId"];
+  await index("profilesByName", ["nameKey", "id", ...filters]).execute();
+  await index("profilesByDistrict", ["districtId", "hiddenBy", "type", "centreId", "id"]).execute();
+  await index("profilesByVerification", ["verification", "nameKey", "id"]).execute();
+  await index("profilesHidden", ["id"])
+    .where(sql`"hiddenBy" > 0`)
+    .execute();
+  await index("profilesByCentre", ["centreId", "id", ...filters])
+    .where(sql`"centreId" > 0`)
+    .execute();
+  await index("profilesByPosition", ["centreId", "z", "x", "y", "id", ...filters])
+    .where(sql`"centreId" = 0`)
+    .execute();
+
+  // How many visible profiles each district has: see profiles/headcountQueries.js.
   await db.schema
-    .createIndex("profilesHidden")
-    .on("profiles")
-    .column("id")
-    .where(sql.ref("hiddenBy"), ">", 0)
+    .createTable("headcounts")
+    .addColumn("districtId", "integer", required)
+    .addColumn("type", "text", required)
+    .addColumn("centreId", "integer", required)
+    .addColumn("count", "integer", required)
+    .addPrimaryKeyConstraint("headcountsKey", ["districtId", "type", "centreId"])
     .execute();
 
   await db.schema

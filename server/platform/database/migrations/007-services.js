@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { keyType, primary, required } from "../columns.js";
 
 export async function up(db) {
@@ -5,7 +7,7 @@ export async function up(db) {
 
   // A service repeats its owner's position and verification, so that the directory is filtered and
   // ordered without a join. A cascading foreign key over those columns keeps the copies true.
-  const copied = ["x", "y", "z", "verification"];
+  const copied = ["centreId", "x", "y", "z", "verification"];
   await db.schema
     .createIndex("profilesAsOwners")
     .unique()
@@ -17,6 +19,7 @@ export async function up(db) {
     .createTable("services")
     .addColumn("id", key, primary)
     .addColumn("ownerId", key, required)
+    .addColumn("centreId", "integer", required)
     .addColumn("x", "double precision", required)
     .addColumn("y", "double precision", required)
     .addColumn("z", "double precision", required)
@@ -41,26 +44,16 @@ export async function up(db) {
     )
     .execute();
 
-  const directory = [
-    "z",
-    "x",
-    "y",
-    "state",
-    "hiddenBy",
-    "verification",
-    "areaLow",
-    "areaHigh",
-    "id",
-    "ownerId",
-  ];
-  const indexes = {
-    servicesByOwner: ["ownerId", "createdAt", "id"],
-    servicesByNewest: ["createdAt", "id"],
-    servicesByCategoryNewest: ["categoryId", "createdAt", "id"],
-    servicesByPosition: directory,
-    servicesByCategory: ["categoryId", ...directory],
-  };
-  for (const [name, columns] of Object.entries(indexes)) {
-    await db.schema.createIndex(name).on("services").columns(columns).execute();
-  }
+  const index = (name, columns) => db.schema.createIndex(name).on("services").columns(columns);
+  await index("servicesByOwner", ["ownerId", "createdAt", "id"]).execute();
+  await index("servicesByNewest", ["createdAt", "id"]).execute();
+  await index("servicesByCategoryNewest", ["categoryId", "createdAt", "id"]).execute();
+
+  const filters = ["categoryId", "state", "hiddenBy", "verification", "areaLow", "areaHigh", "ownerId"];
+  await index("servicesByCentre", ["centreId", "id", ...filters])
+    .where(sql`"centreId" > 0`)
+    .execute();
+  await index("servicesByPosition", ["centreId", "z", "x", "y", "id", ...filters])
+    .where(sql`"centreId" = 0`)
+    .execute();
 }
