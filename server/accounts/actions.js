@@ -5,8 +5,8 @@ import { findAccount, insertAccount, lockAccount, updateAccount } from "./querie
 import { hashPassword, hashRecoveryCode, isPasswordOf, newRecoveryCode } from "./secrets.js";
 import { endSessions, startSession } from "./sessions.js";
 import { limitGuesses } from "./throttle.js";
-import { atomically } from "../platform/context.js";
 import { invalid, notSignedIn } from "../platform/errors.js";
+import { atomically } from "../platform/transactions.js";
 import { readOwnProfile } from "../profiles/actions.js";
 import { insertProfile } from "../profiles/queries.js";
 

@@ -2,7 +2,7 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { deleteSession, deleteSessionsOf, extendSession, findCaller, insertSession } from "./queries.js";
 import { hashToken, newToken } from "./secrets.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 import { updateProfile } from "../profiles/queries.js";
 
 // A season's sellers may stay away for most of a year.

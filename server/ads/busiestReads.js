@@ -3,7 +3,7 @@ import { adShape, marketSummaryShape } from "./shapes.js";
 import { summariseMarket } from "./summary.js";
 import { listOf } from "../platform/http/shapes.js";
 
-// What every visit to the market asks for. Either of two threads may run these: see `shareReads`.
+// What every visit to the market asks for. Any of several threads may run these: see `shareReads`.
 
 export const list = { read: listAds, shape: listOf(adShape) };
 

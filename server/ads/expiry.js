@@ -7,7 +7,7 @@ import { DAY } from "@tarim-agi/rules/time";
 import { advanceExpiry, EXPIRY_STEPS } from "./shelfQueries.js";
 import { indexAd } from "./wordQueries.js";
 import { notify } from "../notifications/notify.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 const BATCH = 50;
 

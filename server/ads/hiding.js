@@ -3,7 +3,7 @@ import { hasCause, withCause } from "@tarim-agi/rules/hiding";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
 import { countListedAds, findAdsOf, updateAd } from "./queries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 import { lockProfile } from "../profiles/queries.js";
 
 // For the areas above this one. `{ ownerId }` names all of an owner's ads, `{ ownerId, id }` one.

@@ -5,9 +5,9 @@ import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
 
 import { countDrafts, deleteDraft, findDraft, findPageOfDrafts, upsertDraft } from "./queries.js";
 import { toDraft } from "./records.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule } from "../platform/errors.js";
 import { mapPage } from "../platform/paging.js";
+import { atomically } from "../platform/transactions.js";
 import { lockProfile } from "../profiles/queries.js";
 import { holdUploads, releaseUploads } from "../uploads/holding.js";
 

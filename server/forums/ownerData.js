@@ -5,7 +5,7 @@ import { toReply, toTopic } from "./records.js";
 import { findRepliesOf } from "./replyQueries.js";
 import { emptyTopic } from "./topicContent.js";
 import { findTopicsOf } from "./topicQueries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 export async function exportPosts({ db }, profileId) {
   const exported = (rows, present) =>

@@ -8,8 +8,8 @@ import { findReplierIds, findReply } from "./replyQueries.js";
 import { lockTopic, recountReplies } from "./topicQueries.js";
 import { notify, withdrawNotifications } from "../notifications/notify.js";
 import { isResent } from "../platform/chosenIds.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, invalid } from "../platform/errors.js";
+import { atomically } from "../platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
 import { lockProfile } from "../profiles/queries.js";
 

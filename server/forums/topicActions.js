@@ -12,8 +12,8 @@ import { lockTopic } from "./topicQueries.js";
 import { announce } from "../notifications/announce.js";
 import { retitleNotifications } from "../notifications/notify.js";
 import { isResent } from "../platform/chosenIds.js";
-import { atomically } from "../platform/context.js";
 import { invalid } from "../platform/errors.js";
+import { atomically } from "../platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
 import { lockProfile } from "../profiles/queries.js";
 

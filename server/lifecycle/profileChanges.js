@@ -1,7 +1,7 @@
 import { canOfferServices, canPublishAds } from "@tarim-agi/rules/permissions";
 
 import { hideAds } from "../ads/hiding.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 import { changeProfile, readOwnProfile } from "../profiles/actions.js";
 import { hideServices, restoreServices } from "../services/hiding.js";
 import { cancelPendingRequest } from "../verification/actions.js";

@@ -11,8 +11,8 @@ import { settleReports, targetNotFound } from "./reporting.js";
 import { findOpenReports, findReport } from "./reportQueries.js";
 import { deleteSanction, findSanction, insertSanction } from "./sanctionQueries.js";
 import { findTarget, hideTarget, restoreTarget } from "./targets.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, forbidden, notFound } from "../platform/errors.js";
+import { atomically } from "../platform/transactions.js";
 import { lockProfile, updateProfile } from "../profiles/queries.js";
 
 const alreadyDecided = () =>

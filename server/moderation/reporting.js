@@ -13,9 +13,9 @@ import {
   insertReport,
 } from "./reportQueries.js";
 import { findTarget, hideTarget } from "./targets.js";
-import { atomically } from "../platform/context.js";
 import { forbidden, notFound, tooOften } from "../platform/errors.js";
 import { toIso } from "../platform/http/shapes.js";
+import { atomically } from "../platform/transactions.js";
 import { lockAuthor } from "../profiles/posting.js";
 import { findProfile, lockProfiles } from "../profiles/queries.js";
 import { holdUploads, releaseUploads } from "../uploads/holding.js";

@@ -1,7 +1,7 @@
 import { logDecision } from "./log.js";
 import { notify } from "../notifications/notify.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, forbidden, notFound } from "../platform/errors.js";
+import { atomically } from "../platform/transactions.js";
 import { toPublicProfile } from "../profiles/publicProfile.js";
 import { lockProfile, updateProfile } from "../profiles/queries.js";
 import { alreadyDecided, closeRequest, requestNotFound } from "../verification/actions.js";

@@ -7,7 +7,7 @@ import {
   insertAnnouncement,
 } from "./announcementQueries.js";
 import { chunkSize, deliver, storeNotice } from "./delivery.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 /**
  * Like `notify`, for an audience of any size: `{ followersOf: profileId }` or

@@ -1,6 +1,6 @@
 import { deliver, storeNotice } from "./delivery.js";
 import { retitleNotices, withdrawNotices } from "./queries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 /**
  * Stores a notification for each recipient within the caller's transaction, and sends it once that

@@ -9,10 +9,10 @@ import {
   hasTie,
   insertTie,
 } from "./tieQueries.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, forbidden } from "../platform/errors.js";
 import { toIso } from "../platform/http/shapes.js";
 import { mapPage } from "../platform/paging.js";
+import { atomically } from "../platform/transactions.js";
 import { personOf } from "../profiles/person.js";
 import { lockAuthor } from "../profiles/posting.js";
 import { findProfile, lockProfiles } from "../profiles/queries.js";

@@ -5,7 +5,6 @@ import path from "node:path";
 import { openDatabase } from "./database/open.js";
 import { HostError } from "./errors.js";
 import { openFileStore } from "./files.js";
-import { isDeadlock } from "./outages.js";
 import { createRealtime } from "./realtime.js";
 
 export const databaseFileIn = (folder) => path.join(folder, "tarim-agi.sqlite");
@@ -25,7 +24,7 @@ export async function openContext(settings, { temporary = false, now = Date.now,
   const databaseFile = temporary || settings.databaseUrl ? null : databaseFileIn(folder);
   const db = await openDatabase({ url: settings.databaseUrl, file: databaseFile ?? ":memory:", prepare });
 
-  const realtime = createRealtime(settings.databaseUrl);
+  const realtime = createRealtime(settings);
 
   async function close() {
     await realtime.leavePeers();
@@ -34,32 +33,4 @@ export async function openContext(settings, { temporary = false, now = Date.now,
   }
 
   return { settings, db, databaseFile, files, realtime, now, close };
-}
-
-const ATTEMPTS = 3;
-
-async function commit(context, work, attempt = 1) {
-  const effects = [];
-  const afterCommit = (effect) => effects.push(effect);
-  try {
-    const result = await context.db.transaction().execute((db) => work({ ...context, db, afterCommit }));
-    return { result, effects };
-  } catch (error) {
-    if (!isDeadlock(error) || attempt === ATTEMPTS) throw error;
-    return commit(context, work, attempt + 1);
-  }
-}
-
-/**
- * Runs `work` in a transaction, or within the one that is open. `work` gets a context whose `db`
- * is the transaction and whose `afterCommit` holds an effect back until the writes are on disk.
- * Name that parameter `context` too: on SQLite the outer `db` would wait for the transaction forever.
- * An effect is handed that outer context. If PostgreSQL ends `work` to break a deadlock, it runs again.
- */
-export async function atomically(context, work) {
-  if (context.db.isTransaction) return work(context);
-
-  const { result, effects } = await commit(context, work);
-  for (const effect of effects) await effect(context);
-  return result;
 }

@@ -2,6 +2,9 @@ import { Server } from "socket.io";
 
 import { joinPeers } from "./peers.js";
 
+// On each server. A family may share an account, and a lost connection lingers for most of a minute.
+const SOCKETS_PER_ACCOUNT = 50;
+
 const profileRoom = (id) => `profile:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
@@ -9,7 +12,7 @@ const sessionRoom = (id) => `session:${id}`;
  * Live events, which with a `databaseUrl` reach the sockets of every server on that database. Until
  * `attach` gives it a server, as in a command, nobody is there to hear them.
  */
-export function createRealtime(databaseUrl) {
+export function createRealtime({ databaseUrl, rateLimits }) {
   const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });
   let leavePeers;
 
@@ -17,6 +20,9 @@ export function createRealtime(databaseUrl) {
   function dropConnections() {
     for (const connection of Object.values(io.engine.clients)) connection.close(true);
   }
+
+  const hasRoomFor = (profileId) =>
+    !rateLimits || (io.sockets.adapter.rooms.get(profileRoom(profileId))?.size ?? 0) < SOCKETS_PER_ACCOUNT;
 
   function deliver(profileIds, event, payload) {
     const { rooms } = io.sockets.adapter;
@@ -36,6 +42,7 @@ export function createRealtime(databaseUrl) {
         try {
           const caller = typeof token === "string" && (await identify(token));
           if (!caller || caller.deletionRequestedAt) return next(new Error("not_signed_in"));
+          if (!hasRoomFor(caller.id)) return next(new Error("too_many_sockets"));
           socket.data = { profileId: caller.id, sessionId: caller.sessionId };
           return next();
         } catch {

@@ -4,10 +4,10 @@ import { listingColumns, nameKeyOf } from "./listing.js";
 import { lockAuthor } from "./posting.js";
 import { toPublicProfile } from "./publicProfile.js";
 import { findInterests, findProfile, lockProfile, replaceInterests, updateProfile } from "./queries.js";
-import { atomically } from "../platform/context.js";
 import { invalid, validated } from "../platform/errors.js";
 import { toIso } from "../platform/http/shapes.js";
 import { indexForSearch } from "../platform/search.js";
+import { atomically } from "../platform/transactions.js";
 import { attachUploads } from "../uploads/holding.js";
 
 export async function readOwnProfile({ db }, id) {

@@ -3,7 +3,7 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { countPhoneViews, recordPhoneView, wasPhoneShown } from "./phoneViewQueries.js";
 import { lockProfile } from "./queries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 async function mayShowPhone(context, viewerId, ownerId) {
   const since = context.now() - DAY;

@@ -9,9 +9,9 @@ import { countServicesOf, findService, insertService, updateService } from "./qu
 import { readService, serviceNotFound } from "./reading.js";
 import { serviceStatus, toService, toServiceColumns } from "./records.js";
 import { isResent } from "../platform/chosenIds.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, forbidden, validated } from "../platform/errors.js";
 import { indexForSearch, removeFromSearch } from "../platform/search.js";
+import { atomically } from "../platform/transactions.js";
 import { lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
 import { lockProfile } from "../profiles/queries.js";
 

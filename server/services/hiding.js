@@ -1,5 +1,5 @@
 import { setCause } from "./queries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 import { lockProfile } from "../profiles/queries.js";
 
 // For the areas above this one. `{ ownerId }` names all of an owner's services, `{ ownerId, id }` one.

@@ -3,7 +3,7 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { fileNamesOf } from "./addresses.js";
 import { deleteUnusedSince, deleteUsesOf, findSurplusIds, markUnusedIfFree } from "./queries.js";
-import { atomically } from "../platform/context.js";
+import { atomically } from "../platform/transactions.js";
 
 const BATCH = 100;
 

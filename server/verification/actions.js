@@ -11,9 +11,9 @@ import {
 } from "./queries.js";
 import { toRequest } from "./records.js";
 import { isResent } from "../platform/chosenIds.js";
-import { atomically } from "../platform/context.js";
 import { breaksRule, forbidden, invalid, notFound } from "../platform/errors.js";
 import { mapPage } from "../platform/paging.js";
+import { atomically } from "../platform/transactions.js";
 import { lockAuthor } from "../profiles/posting.js";
 import { lockProfile, updateProfile } from "../profiles/queries.js";
 import { uploadAt } from "../uploads/addresses.js";

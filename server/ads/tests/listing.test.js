@@ -7,8 +7,8 @@ import { districtOf, districtsIn } from "@tarim-agi/rules/places";
 import { DAY } from "@tarim-agi/rules/time";
 import fc from "fast-check";
 
-import { atomically } from "../../platform/context.js";
 import { pageToken } from "../../platform/paging.js";
+import { atomically } from "../../platform/transactions.js";
 import { startWorld } from "../../testing/world.js";
 import { insertAd } from "../queries.js";
 import { toAdColumns } from "../records.js";

@@ -10,6 +10,7 @@ import { sized } from "./size.js";
 import { startInstallation } from "../../testing/command.js";
 import { joinAs, publishWithPhoto } from "../../testing/hosted.js";
 import { samplePhoto } from "../../testing/samples.js";
+import { connectSocket } from "../../testing/sockets.js";
 
 const MEMORY_CAP_MB = 640;
 const UPLOADERS = sized({ quick: 5, full: 12 });
@@ -104,6 +105,13 @@ test("excess is refused with a 4xx, under a memory cap", async (t) => {
     assert.deepEqual(statusesOf(answers), [200, 429]);
     assert.ok(answers.at(-1).headers.has("retry-after"));
     await farmer.ok.get("/me");
+  });
+
+  await t.test("too many sockets, which stop only their account", async () => {
+    const eager = await joinAs("member", server.url);
+    await times(50, () => connectSocket(t, eager));
+    await assert.rejects(connectSocket(t, eager), /too_many_sockets/);
+    await connectSocket(t, farmer);
   });
 
   await t.test("clients that stop sending", async () => {

@@ -5,7 +5,7 @@ import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
 import { notify } from "../../notifications/notify.js";
 import { eraseNotifications } from "../../notifications/ownerData.js";
-import { atomically } from "../../platform/context.js";
+import { atomically } from "../../platform/transactions.js";
 import { updateProfile } from "../../profiles/queries.js";
 import { idsOf } from "../../testing/client.js";
 import { GREENHOUSE, heard, postReply, postTopic, sampleTopic, settledInbox } from "../../testing/forums.js";

@@ -4,7 +4,7 @@ import { test } from "node:test";
 
 import { DAY } from "@tarim-agi/rules/time";
 
-import { atomically } from "../../platform/context.js";
+import { atomically } from "../../platform/transactions.js";
 import { connectSocket, nextEvent } from "../../testing/sockets.js";
 import { startWorld } from "../../testing/world.js";
 import { announce } from "../announce.js";

@@ -1,4 +1,5 @@
 import { check } from "@tarim-agi/rules/schemas/check";
+import { LRUCache } from "lru-cache";
 
 import { invalid, notFound, Refusal } from "../errors.js";
 
@@ -11,6 +12,16 @@ function isDeeperThan(depth, value) {
   return depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner));
 }
 
+const mayBeLeftOut = ({ deps, spec }) => deps.length === 0 && spec.optional && spec.default === undefined;
+
+/** Answers the part of a schema that bears on some input: yup takes as long over an absent field. */
+function narrowing(schema) {
+  const names = Object.keys(schema.fields);
+  const always = new Set(names.filter((name) => !mayBeLeftOut(schema.fields[name])));
+  const parts = new LRUCache({ max: 100, memoMethod: (key) => schema.pick(key.split(",")) });
+  return (input) => parts.memo(names.filter((name) => always.has(name) || name in input).join());
+}
+
 const VALIDATORS = {
   body: (schema) => (body) => {
     if (typeof (body ?? {}) !== "object" || Array.isArray(body))
@@ -18,12 +29,14 @@ const VALIDATORS = {
     if (isDeeperThan(MAX_DEPTH, body)) return { error: unreadable("İstek çok fazla iç içe değer içeriyor.") };
     return outcome(check(schema, body ?? {}), invalid);
   },
-  // An empty parameter means "not set".
-  querystring: (schema) => (query) =>
-    outcome(
-      check(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""))),
-      invalid,
-    ),
+  querystring(schema) {
+    const schemaFor = narrowing(schema);
+    return (query) => {
+      // An empty parameter means "not set".
+      const given = Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+      return outcome(check(schemaFor(given), given), invalid);
+    };
+  },
   // A malformed id names nothing.
   params: (schema) => (params) => outcome(check(schema, { ...params }), () => notFound()),
 };

@@ -1,37 +1,42 @@
 import { availableParallelism } from "node:os";
 
+import { MINUTE } from "@tarim-agi/rules/time";
 import { Piscina } from "piscina";
 
-// Enough to keep the thread busy while this one takes requests in and sends answers out.
+// One core stays with this thread, which cannot feed more than two others.
+const THREADS = Math.min(2, availableParallelism() - 1);
+
+// Enough to keep the threads busy while this one takes requests in and sends answers out.
 const READS_IN_HAND = 24;
 
 /**
- * SQLite works on the thread that calls it, so the busiest reads share their load with a second
- * thread, which has a connection of its own. `reads` maps names to `{ read, shape }`, and is what
+ * SQLite works on the thread that calls it, so the busiest reads share their load with other
+ * threads, each with a connection of its own. `reads` maps names to `{ read, shape }`, and is what
  * the module at `moduleUrl` exports. Answers `handlerFor(name)`.
  */
 export function shareReads(app, moduleUrl, reads) {
   const { context } = app;
-  const thread =
-    context.databaseFile && availableParallelism() > 1
+  const pool =
+    context.databaseFile && THREADS > 0
       ? new Piscina({
           filename: import.meta.resolve("./thread.js"),
           workerData: { moduleUrl, file: context.databaseFile },
           minThreads: 1,
-          maxThreads: 1,
+          maxThreads: THREADS,
+          idleTimeout: MINUTE,
           concurrentTasksPerWorker: READS_IN_HAND,
           recordTiming: false,
           resourceLimits: { maxYoungGenerationSizeMb: 8 },
-        }).on("error", (error) => app.log.error({ err: error }, "the reading thread failed"))
+        }).on("error", (error) => app.log.error({ err: error }, "a reading thread failed"))
       : null;
-  app.addHook("onClose", async () => thread?.destroy());
+  app.addHook("onClose", async () => pool?.destroy());
 
   let inHand = 0;
   async function askThread(task) {
-    if (!thread || inHand >= READS_IN_HAND) return null;
+    if (!pool || inHand >= READS_IN_HAND) return null;
     inHand += 1;
     // An error loses its class between threads. Read again here, it is answered as any other.
-    return thread
+    return pool
       .run(task)
       .catch(() => null)
       .finally(() => (inHand -= 1));

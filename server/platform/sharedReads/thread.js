@@ -8,7 +8,7 @@ const { moduleUrl, file } = Piscina.workerData;
 const db = new Kysely({ dialect: sqliteDialect(file) });
 const reads = await import(moduleUrl);
 
-// The serialiser that Fastify uses, on the same shapes, so both threads let out the same fields.
+// The serialiser that Fastify uses, on the same shapes, so all threads let out the same fields.
 const serialisers = new Map(
   Object.entries(reads).map(([name, { shape }]) => [name, compileSerialiser(shape)]),
 );

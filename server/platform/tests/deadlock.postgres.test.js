@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { lockProfile } from "../../profiles/queries.js";
 import { until } from "../../testing/hosted.js";
 import { startWorld } from "../../testing/world.js";
-import { atomically } from "../context.js";
+import { atomically } from "../transactions.js";
 
 test("a transaction that a deadlock ends runs again, and its effects happen once", async (t) => {
   const world = await startWorld(t);
