@@ -56,6 +56,24 @@ test("a hidden profile leaves search, the nearby list and the map", async (t) =>
   assert.deepEqual(await sightings(), [0, 0, 0]);
 });
 
+test("the map's counts follow every change of type, place and point", async (t) => {
+  const world = await startWorld(t);
+  const [mover] = [await world.farmer(), await world.farmer(), await world.expert(), await world.member()];
+  async function pinsAfter(changes) {
+    await mover.ok.put("/me", changes);
+    const { pins } = await world.visitor.ok.get("/profiles/pins");
+    return pins.map((pin) => `${pin.provinceId}: ${pin.expertCount} of ${pin.count}`).sort();
+  }
+
+  assert.deepEqual(await pinsAfter({ theme: "dark" }), ["42: 1 of 3"]);
+  assert.deepEqual(await pinsAfter({ type: "expert" }), ["42: 2 of 3"]);
+  assert.deepEqual(await pinsAfter({ showExactLocation: true, ...KONYA }), ["42: 1 of 1", "42: 1 of 2"]);
+  assert.deepEqual(await pinsAfter({ showExactLocation: false, ...KUMLUCA }), ["42: 1 of 2", "7: 1 of 1"]);
+  assert.deepEqual(await pinsAfter({ type: "member", ...KARATAY }), ["42: 1 of 2"]);
+  assert.equal((await world.visitor.ok.get("/profiles/pins?q=ciftlik")).count, 1);
+  assert.equal((await world.visitor.ok.get("/profiles/pins?type=expert")).pins[0].profile.type, "expert");
+});
+
 test("Explore lists and pins the same Farmers and Experts, at every scale", async (t) => {
   const world = await startWorld(t);
   const { visitor } = world;

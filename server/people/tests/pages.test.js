@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { districtOf } from "@tarim-agi/rules/places";
 
 import { updateProfile } from "../../profiles/queries.js";
+import { insertProfiles, insertRows } from "../../testing/bulkProfiles.js";
 import { idsOf } from "../../testing/client.js";
 import { sampleService } from "../../testing/experts.js";
 import { KARATAY, sampleAd } from "../../testing/samples.js";
@@ -110,6 +112,20 @@ test("counts and lists agree across pages, and leave hidden people out", async (
   for (const list of ["followers", "following"]) {
     assert.deepEqual(idsOf(await world.visitor.all(`/profiles/${farmer.id}/${list}`)), idsOf(people));
   }
+
+  await t.test("a count stops at its limit", async () => {
+    const { db } = world.context;
+    const crowd = await insertProfiles(
+      db,
+      Array(MOST_COUNTED).fill({ type: "member", displayName: "Örnek", ...KARATAY }),
+    );
+    await insertRows(
+      db,
+      "follows",
+      crowd.map(({ id }) => ({ followerId: id, followeeId: farmer.id, createdAt: 0 })),
+    );
+    assert.equal((await pageOf(world.visitor, farmer)).followerCount, MOST_COUNTED);
+  });
 });
 
 test("a block ends follows both ways and bars new ones until it is lifted", async (t) => {
