@@ -10,7 +10,7 @@ const MARKS = {
   a: ({ href }) => href && { href },
 };
 
-const isList = (node) => node.name === "ul" || node.name === "ol";
+const isListTag = (node) => node.name === "ul" || node.name === "ol";
 const looksAlike = (a, b) => a.bold === b.bold && a.italic === b.italic && a.href === b.href;
 
 // The dots keep `tidyText` from trimming the spaces between one span and the next.
@@ -55,7 +55,7 @@ function toBlocks(nodes, outerMarks, depth) {
       return node.children.forEach((child) => visit(child, inner));
     }
     endParagraph();
-    if (isList(node) && depth < MARKUP_LIMITS.listDepth) blocks.push(...toList(node, marks, depth));
+    if (isListTag(node) && depth < MARKUP_LIMITS.listDepth) blocks.push(...toList(node, marks, depth));
     else node.children.forEach((child) => visit(child, marks));
     return endParagraph();
   }

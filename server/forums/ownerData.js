@@ -1,9 +1,7 @@
-import { withoutCause } from "@tarim-agi/rules/hiding";
-
-import { deleteTopicRows, eraseRepliesOf, isAnsweredByOthers } from "./ownerQueries.js";
+import { deleteTopicRows, eraseRepliesOf } from "./ownerQueries.js";
 import { toReply, toTopic } from "./records.js";
-import { findRepliesOf } from "./replyQueries.js";
-import { emptyTopic } from "./topicContent.js";
+import { findRepliesOf, isAnsweredByOthers } from "./replyQueries.js";
+import { leavePlaceholder } from "./topicContent.js";
 import { findTopicsOf } from "./topicQueries.js";
 import { atomically } from "../platform/transactions.js";
 
@@ -12,7 +10,7 @@ export async function exportPosts({ db }, profileId) {
     rows
       .filter(({ state }) => state === "posted")
       .map((row) => present(row, { id: profileId }))
-      .map(({ author, authorBlocked, erased, blocks, excerpt, ...post }) => post);
+      .map(({ author, authorBlocked, erased, withdrawn, blocks, excerpt, ...post }) => post);
   return {
     topics: exported(await findTopicsOf(db, profileId), toTopic),
     replies: exported(await findRepliesOf(db, profileId), toReply),
@@ -27,10 +25,7 @@ export function erasePosts(context, profileId) {
   return atomically(context, async (context) => {
     const { db } = context;
     for (const topic of await findTopicsOf(db, profileId)) {
-      const state = topic.state === "deleted" ? "deleted" : "erased";
-      // The reports go with the account, so no moderator could bring the others' replies back.
-      const hiddenBy = withoutCause(topic.hiddenBy, "reports");
-      await emptyTopic(context, topic.id, { state, hiddenBy, authorId: null });
+      await leavePlaceholder(context, topic, "erased");
       if (!(await isAnsweredByOthers(db, topic))) await deleteTopicRows(db, topic.id);
     }
     await eraseRepliesOf(db, profileId);

@@ -1,29 +1,14 @@
 import { isPublicIn } from "./postQueries.js";
+import { countRows } from "../platform/database/counting.js";
 
 /** How many of a user's posts others can see, as `{ topicCount, replyCount }`. */
-export function countPostsOf(db, profileId) {
+export async function countPostsOf(db, profileId) {
   const publicPosts = (table) =>
-    db
-      .selectFrom(table)
-      .select(db.fn.countAll().as("count"))
-      .where(`${table}.authorId`, "=", profileId)
-      .where(isPublicIn(table));
+    db.selectFrom(table).where(`${table}.authorId`, "=", profileId).where(isPublicIn(table));
   const replies = publicPosts("replies")
     .innerJoin("topics", "topics.id", "replies.topicId")
     .where(isPublicIn("topics"));
-  return db
-    .selectNoFrom([publicPosts("topics").as("topicCount"), replies.as("replyCount")])
-    .executeTakeFirst();
-}
-
-export async function isAnsweredByOthers(db, { id, authorId }) {
-  const answers = db
-    .selectFrom("replies")
-    .select("id")
-    .where("topicId", "=", id)
-    .where("authorId", "!=", authorId)
-    .where("state", "=", "posted");
-  return Boolean(await answers.limit(1).executeTakeFirst());
+  return { topicCount: await countRows(db, publicPosts("topics")), replyCount: await countRows(db, replies) };
 }
 
 export async function deleteTopicRows(db, id) {

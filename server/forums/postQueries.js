@@ -1,7 +1,7 @@
 import { PERSON_COLUMNS } from "../profiles/person.js";
 
-// What topics and replies share. A post's `state` is "posted", "deleted" or, once its author's
-// account is gone and it stays as an empty placeholder, "erased".
+// What topics and replies share. A post's `state` is "posted" or "deleted", or it is an empty
+// placeholder: "erased" with its author's account, or "withdrawn" by the author of an answered topic.
 
 /** A condition for `where`: everyone may see the post in this table. */
 export const isPublicIn = (table) => (row) =>
@@ -16,7 +16,7 @@ export const postsWithAuthor = (db, table) =>
 
 /** Narrows a query to what a list shows. Authors also find their hidden posts among their own. */
 export function listable(query, table, { author, viewerId }) {
-  if (!author) return query.where(isPublicIn(table));
+  if (!author) return query.where(isPublicIn(table)).where(`${table}.state`, "!=", "withdrawn");
   const written = query.where(`${table}.authorId`, "=", author);
   return author === viewerId
     ? written.where(`${table}.state`, "=", "posted")

@@ -77,7 +77,7 @@ export async function readReply({ db }, caller, id) {
 /** What a chat app shows for a link to a topic, or nothing if strangers cannot read it. */
 export async function previewTopic({ db }, id) {
   const topic = await findTopic(db, id);
-  if (!canSee(topic) || topic.state === "erased") return undefined;
+  if (!canSee(topic) || topic.state !== "posted") return undefined;
   return {
     title: topic.title,
     description: `${forumOf(topic.forumId).name} forumu · ${topic.excerpt}`,

@@ -29,6 +29,7 @@ function toPost(row, viewer) {
 export function toTopicSummary(row, viewer) {
   return {
     ...toPost(row, viewer),
+    withdrawn: row.state === "withdrawn",
     forumId: row.forumId,
     categoryId: row.categoryId,
     title: row.title,

@@ -35,6 +35,7 @@ async function addReply(context, author, { id, topicId, body }) {
   await lockTopic(db, topicId);
   const topic = await requireTopic(db, author, topicId);
   if (topic.hiddenBy !== 0) throw breaksRule("topic_hidden", "Bu konu gizlendiği için yanıt yazılamaz.");
+  if (topic.state !== "posted") throw breaksRule("topic_closed", "Bu konu silindiği için yanıt yazılamaz.");
   await admitPost(context, author, "reply");
 
   // Later than every earlier reply whatever the servers' clocks say, so that paging skips none.
@@ -70,7 +71,7 @@ function withOwnReply(context, caller, id, change) {
     const author = await lockProfile(context.db, caller.id);
     const reply = await lockReply(context.db, id);
     if (!canSee(reply, caller)) throw replyNotFound();
-    // Authors can take back a reply even when its topic is gone.
+    // Authors can take back a reply even when its topic is hidden or gone.
     if (reply.authorId !== caller.id) await requireTopic(context.db, caller, reply.topicId);
     requireAuthor(reply, caller);
     return change(context, reply, author);

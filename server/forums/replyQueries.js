@@ -36,3 +36,13 @@ export async function findReplierIds(db, topicId) {
     .execute();
   return rows.map(({ authorId }) => authorId);
 }
+
+export async function isAnsweredByOthers(db, { id, authorId }) {
+  const answers = db
+    .selectFrom("replies")
+    .select("id")
+    .where("topicId", "=", id)
+    .where("authorId", "!=", authorId)
+    .where("state", "=", "posted");
+  return Boolean(await answers.limit(1).executeTakeFirst());
+}

@@ -36,6 +36,7 @@ const postShape = record({
 export const replyShape = extended(postShape, { topicId: text, topicTitle: text, body: text });
 
 export const topicSummaryShape = extended(postShape, {
+  withdrawn: boolean,
   forumId: integer,
   categoryId: integer,
   title: text,

@@ -6,8 +6,8 @@ import { forumOf } from "@tarim-agi/rules/forums";
 import { emitTopicToWatchers } from "./live.js";
 import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
-import { findReply } from "./replyQueries.js";
-import { emptyTopic, linkContent, readBody, toContentColumns } from "./topicContent.js";
+import { findReply, isAnsweredByOthers } from "./replyQueries.js";
+import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
 import { announce } from "../notifications/announce.js";
 import { retitleNotifications } from "../notifications/notify.js";
@@ -106,7 +106,10 @@ export function chooseSolution(context, caller, id, replyId) {
   });
 }
 
-/** The row stays to mark its id as used; what the author wrote does not. */
+/** What the author wrote goes, and what others answered stays. The row also marks its id as used. */
 export function deleteTopic(context, caller, id) {
-  return withOwnTopic(context, caller, id, (context) => emptyTopic(context, id, { state: "deleted" }));
+  return withOwnTopic(context, caller, id, async (context, topic) => {
+    if (await isAnsweredByOthers(context.db, topic)) await leavePlaceholder(context, topic, "withdrawn");
+    else await emptyTopic(context, id, { state: "deleted" });
+  });
 }

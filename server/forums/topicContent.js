@@ -1,3 +1,4 @@
+import { withoutCause } from "@tarim-agi/rules/hiding";
 import { tidyLine } from "@tarim-agi/rules/text";
 import { bodyProblem } from "@tarim-agi/rules/topicBody";
 
@@ -46,4 +47,10 @@ export async function emptyTopic(context, id, changes) {
   await releaseUploads(context, id);
   await removeFromSearch(context.db, id);
   await withdrawNotifications(context, id);
+}
+
+/** Leaves a topic as a nameless, empty frame for its replies, in the `state` that says why. */
+export function leavePlaceholder(context, { id, hiddenBy }, state) {
+  // What was reported is gone, so no moderator could bring the others' replies back.
+  return emptyTopic(context, id, { state, authorId: null, hiddenBy: withoutCause(hiddenBy, "reports") });
 }

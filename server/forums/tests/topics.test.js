@@ -7,6 +7,7 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { idsOf } from "../../testing/client.js";
 import { GREENHOUSE, postReply, postTopic, sampleTopic } from "../../testing/forums.js";
+import { newMembers, reportAs } from "../../testing/moderation.js";
 import { startWorld } from "../../testing/world.js";
 
 test("there is a forum per category and per province, with the caller's own first", async (t) => {
@@ -83,8 +84,7 @@ test("only its author edits or deletes a topic", async (t) => {
   const [user, other] = [await world.member(), await world.member()];
   const topic = await postTopic(user);
   const path = `/topics/${topic.id}`;
-  await postReply(other, topic);
-
+  await postReply(user, topic);
   assert.equal((await world.visitor.post("/topics", sampleTopic())).status, 401);
   assert.equal((await (await world.signUp()).post("/topics", sampleTopic())).status, 403);
   assert.deepEqual(
@@ -104,10 +104,28 @@ test("only its author edits or deletes a topic", async (t) => {
     "/topics",
     "/topics?q=serada",
     `/topics?author=${user.id}`,
-    `/replies?author=${other.id}`,
-    "/notifications",
+    `/replies?author=${user.id}`,
   ])
     assert.deepEqual(await user.all(list), []);
+});
+
+test("deleting an answered topic removes the question, and keeps the replies where their links lead", async (t) => {
+  const world = await startWorld(t);
+  const [asker, expert] = [await world.member(), await world.expert()];
+  const topic = await postTopic(asker, { photos: [(await asker.ok.upload()).url] });
+  const reply = await postReply(expert, topic);
+  await reportAs(await newMembers(world), "topic", topic);
+
+  await asker.ok.delete(`/topics/${topic.id}`);
+
+  const { withdrawn, erased, author, title, body, photos } = await expert.ok.get(`/topics/${topic.id}`);
+  assert.deepEqual([withdrawn, erased, author, title, body, photos], [true, false, null, "", "", []]);
+  for (const list of [`/replies?topic=${topic.id}`, `/replies?author=${expert.id}`])
+    assert.deepEqual(idsOf(await world.visitor.all(list)), [reply.id]);
+  for (const list of ["/topics", "/topics?q=serada", `/topics?author=${asker.id}`, "/notifications"])
+    assert.deepEqual(await asker.all(list), [], list);
+  assert.equal((await expert.post("/replies", { topicId: topic.id, body: "Ek" })).body.code, "topic_closed");
+  assert.equal((await asker.put(`/topics/${topic.id}`, { title: "Geri geldi" })).status, 403);
 });
 
 test("a topic sent twice is posted once, and posting is limited", async (t) => {
