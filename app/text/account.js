@@ -29,7 +29,7 @@ export const ACCOUNT = {
   },
   form: {
     photo: "Profil fotoğrafı",
-    addPhoto: "Fotoğraf ekle",
+
     changePhoto: "Değiştir",
     type: "Profil türü",
     types: {

@@ -11,7 +11,7 @@ export const PHOTOS = {
   remove: "Fotoğrafı kaldır",
   retry: "Yeniden dene",
   preparing: "Fotoğraf hazırlanıyor",
-  none: "Fotoğraf yok",
+
   previous: "Önceki fotoğraf",
   next: "Sonraki fotoğraf",
   zoomIn: "Yakınlaştır",

@@ -5,13 +5,12 @@ import { PHOTOS } from "../../text/photos";
 import { VERIFICATION as TEXT } from "../../text/verification";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { themedStyles, useColors } from "../../theme/ThemeProvider";
+import PhotoButtons from "../photos/PhotoButtons";
 import UploadOverlay from "../photos/UploadOverlay";
 import { usePhotoSource } from "../photos/usePhotoSource";
 import Zoomable from "../photos/Zoomable";
-import Button from "../ui/Button";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
-import IconButton from "../ui/IconButton";
 import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -19,9 +18,6 @@ import Touchable from "../ui/Touchable";
 function Preview({ photo, onReplace }) {
   const styles = useStyles();
   const [tile] = photo.tiles;
-  const action = tile.problem
-    ? { icon: "refresh", label: PHOTOS.retry, onPress: () => photo.retry(tile.key) }
-    : { icon: "camera-outline", label: TEXT.replaceDocument, onPress: onReplace };
 
   return (
     <>
@@ -38,13 +34,11 @@ function Preview({ photo, onReplace }) {
         <UploadOverlay tile={tile} />
       </View>
       <HStack>
-        <Button isSmall kind="soft" isBusy={photo.preparing > 0} style={FLEX.share} {...action} />
-        <IconButton
-          kind="bare"
-          tone="danger"
-          icon="trash-outline"
-          label={PHOTOS.remove}
-          onPress={() => photo.remove(tile.key)}
+        <PhotoButtons
+          photo={photo}
+          chooseLabel={TEXT.replaceDocument}
+          onChoose={onReplace}
+          style={FLEX.share}
         />
       </HStack>
     </>
