@@ -17,8 +17,7 @@ export function useViewerPoint({ enabled = true } = {}) {
   const provinceId = usePreferences((preferences) => preferences.provinceId);
 
   useEffect(() => {
-    const { point, problem, isLocating } = useViewerLocation.getState();
-    if (enabled && !point && !problem && !isLocating) locateViewer({ mayAsk: false });
+    if (enabled && !useViewerLocation.getState().wasTried) locateViewer({ mayAsk: false });
   }, [enabled]);
 
   const home = profile?.districtId ? profile : { provinceId };

@@ -6,13 +6,22 @@ import { locationProblem, readPosition } from "../device/location";
 const FIX_TIMEOUT_MS = 8000;
 
 /** The device's rounded point, in memory only. `problem` is unasked, denied, blocked, off or silent. */
-export const useViewerLocation = create(() => ({ point: null, problem: null, isLocating: false }));
+export const useViewerLocation = create(() => ({
+  point: null,
+  problem: null,
+  isLocating: false,
+  wasTried: false,
+}));
 
-/** Answers `{ point }` or `{ problem }`. `onLateFix` hears of a point that comes after the time limit. */
-export async function findPosition({ mayAsk = true, isExact = false, onLateFix } = {}) {
+/**
+ * Answers `{ point }` or `{ problem }`. `onAllowed` hears that the wait for a point begins, and
+ * `onLateFix` of one that comes after the time limit.
+ */
+export async function findPosition({ mayAsk = true, isExact = false, onAllowed, onLateFix } = {}) {
   const problem = await locationProblem(mayAsk);
   if (problem) return { problem };
 
+  onAllowed?.();
   const reading = readPosition({ isExact });
   let timer;
   const silence = new Promise((resolve) => {
@@ -29,6 +38,7 @@ function settle({ point, problem = null }) {
 }
 
 export async function locateViewer({ mayAsk }) {
-  useViewerLocation.setState({ isLocating: true });
-  settle(await findPosition({ mayAsk, onLateFix: settle }));
+  useViewerLocation.setState({ wasTried: true });
+  const onAllowed = () => useViewerLocation.setState({ isLocating: true });
+  settle(await findPosition({ mayAsk, onAllowed, onLateFix: settle }));
 }
