@@ -1,16 +1,24 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
+import { useGoBack } from "./useNavigationActions";
 import { confirm } from "../stores/messages";
 import { COMMON } from "../text/common";
 
-/** For a form without a draft: asks before its unsaved changes are left behind. */
-export function useLeaveGuard(hasChanges) {
+/**
+ * For a form without a draft: asks before its unsaved changes are left behind. Answers a function
+ * that goes back without asking, for when they have been saved.
+ */
+export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
+  const [isSaved, setIsSaved] = useState(false);
+  const hasChanges = isDirty && !isSaved;
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (await confirm({ ...COMMON.leaveUnsaved, isDestructive: true })) navigation.dispatch(data.action);
+    const question = { ...COMMON.leaveUnsaved, isDestructive: true, isAboutLeaving: true };
+    if (await confirm(question)) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
@@ -19,4 +27,10 @@ export function useLeaveGuard(hasChanges) {
     window.addEventListener("beforeunload", ask);
     return () => window.removeEventListener("beforeunload", ask);
   }, [hasChanges]);
+
+  // After a render, by when the guard has stood down.
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved, goBack]);
+  return () => setIsSaved(true);
 }

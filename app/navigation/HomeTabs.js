@@ -8,6 +8,7 @@ import TabLink from "./TabLink";
 import Icon from "../components/ui/Icon";
 import Text from "../components/ui/Text";
 import { useLayout } from "../hooks/useLayout";
+import { useToastClearance } from "../hooks/useToastClearance";
 import { useIsKeyboardOpen } from "../hooks/useWindowInsets";
 import { COMMON } from "../text/common";
 import { RADIUS } from "../theme/metrics";
@@ -27,7 +28,12 @@ const SCREENS = TAB_ROUTES.map((route) => (
 function TabBar({ state, navigation, bottom }) {
   const styles = useStyles();
   return (
-    <View role="navigation" aria-label={COMMON.mainMenu} style={[styles.bar, { paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      aria-label={COMMON.mainMenu}
+      onLayout={useToastClearance()}
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
       {TAB_ROUTES.map(({ name, title, tab }, index) => {
         const isActive = state.index === index;
         const tone = isActive ? "primary" : "muted";

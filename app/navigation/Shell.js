@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import OverlayHistory from "./OverlayHistory";
 import { TAB_ROUTES } from "./routes";
 import SideRail from "./SideRail";
 import Icon from "../components/ui/Icon";
@@ -74,6 +75,7 @@ export default function Shell({ state, navigation, children }) {
             </View>
           </SafeAreaInsetsContext>
           <MessageHost />
+          <OverlayHistory state={state} navigation={navigation} />
           {hasAccount && <DeferredLiveUpdates navigation={navigation} route={state.routes.at(-1)} />}
         </View>
       </KeyboardAvoidingView>

@@ -6,7 +6,7 @@ export const useMessages = create(() => ({ toast: null, question: null }));
 export const toast = (message, { action, icon, isProblem = false } = {}) =>
   useMessages.setState({ toast: { message, action, icon, isProblem } });
 
-/** Asks `{ title, message, confirmLabel, isDestructive }` in a dialog, and answers true or false. */
+/** Asks `{ title, message, confirmLabel, isDestructive, isAboutLeaving }` in a dialog, and answers true or false. */
 export function confirm(question) {
   return new Promise((resolve) => {
     const answer = (isConfirmed) => {

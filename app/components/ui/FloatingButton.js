@@ -1,13 +1,14 @@
 import { StyleSheet } from "react-native";
 
 import Button from "./Button";
+import { useToastClearance } from "../../hooks/useToastClearance";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 
 /** The room that a list leaves at its end for this button. */
 export const FLOATING_CLEARANCE = 72;
 
 export default function FloatingButton(props) {
-  return <Button icon="add" style={styles.button} {...props} />;
+  return <Button icon="add" onLayout={useToastClearance(GUTTER)} style={styles.button} {...props} />;
 }
 
 const styles = StyleSheet.create({

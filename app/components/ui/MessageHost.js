@@ -5,7 +5,7 @@ import ToastArea from "./ToastArea";
 import { useMessages } from "../../stores/messages";
 import { COMMON } from "../../text/common";
 
-function Question({ title, message, confirmLabel, isDestructive, answer }) {
+function Question({ title, message, confirmLabel, isDestructive, isAboutLeaving, answer }) {
   const buttons = (
     <>
       {confirmLabel && (
@@ -23,7 +23,13 @@ function Question({ title, message, confirmLabel, isDestructive, answer }) {
     </>
   );
   return (
-    <Sheet isDialog title={title} footer={buttons} onClose={() => answer(false)}>
+    <Sheet
+      isDialog
+      isAboutLeaving={isAboutLeaving}
+      title={title}
+      footer={buttons}
+      onClose={() => answer(false)}
+    >
       <Text tone="muted">{message}</Text>
     </Sheet>
   );

@@ -1,11 +1,11 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Icon from "./Icon";
 import { HStack, VStack } from "./Stacks";
 import { GROUNDS } from "./Tag";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { RADIUS } from "../../theme/metrics";
+import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
 import { useColors } from "../../theme/ThemeProvider";
 
 const ICONS = {
@@ -24,11 +24,12 @@ export default function Notice({
   actions = [],
   style,
 }) {
+  const colors = useColors();
   return (
     <HStack
       gap={10}
       role={tone === "danger" ? "alert" : undefined}
-      style={[styles.notice, { backgroundColor: useColors()[GROUNDS[tone]] }, style]}
+      style={[styles.notice, { backgroundColor: colors[GROUNDS[tone]] }, style]}
     >
       <Icon name={icon} tone={tone} style={styles.icon} />
       <VStack gap={0} fills>
@@ -44,9 +45,11 @@ export default function Notice({
           <HStack wraps style={styles.actions}>
             {actions.map(({ label, ...action }) => (
               <Touchable key={label} style={styles.action} {...action}>
-                <Text variant="small" weight="semibold" tone={tone} style={styles.actionLabel}>
-                  {label}
-                </Text>
+                <View style={[styles.pill, { borderColor: colors[tone] }]}>
+                  <Text variant="small" weight="semibold" tone={tone}>
+                    {label}
+                  </Text>
+                </View>
               </Touchable>
             ))}
           </HStack>
@@ -59,7 +62,7 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: { alignItems: "flex-start", padding: 12, borderRadius: RADIUS.card },
   icon: { marginTop: -1 },
-  actions: { columnGap: 20, rowGap: 0, marginTop: -6, marginBottom: -12 },
-  action: { minHeight: 44, justifyContent: "center" },
-  actionLabel: { textDecorationLine: "underline" },
+  actions: { rowGap: 0, marginTop: 2, marginBottom: -6 },
+  action: { minHeight: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center", borderRadius: RADIUS.chip },
+  pill: { paddingHorizontal: 12, paddingVertical: 5, borderRadius: RADIUS.chip, borderWidth: 1 },
 });

@@ -16,7 +16,7 @@ export default function Overlay({ label, onClose, children }) {
       style={FLEX.share}
     >
       {children}
-      <ToastArea />
+      <ToastArea isOnOverlay />
     </KeyboardAvoidingView>
   );
 

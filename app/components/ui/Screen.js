@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "../../hooks/useLayout";
+import { useToastClearance } from "../../hooks/useToastClearance";
 import { GAP, GUTTER } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 
@@ -49,7 +50,10 @@ export function Footer({ size = "form", children }) {
   const styles = useStyles();
   const { column } = useLayout(size);
   return (
-    <View style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + GAP }]}>
+    <View
+      onLayout={useToastClearance()}
+      style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + GAP }]}
+    >
       <View style={[column, styles.footerContent]}>{children}</View>
     </View>
   );

@@ -16,9 +16,9 @@ import { themedStyles } from "../../theme/ThemeProvider";
 
 /**
  * A bottom sheet, open for as long as it is rendered; on wide screens, or with `isDialog`, a dialog.
- * It closes on Escape, on Android's Back, on a tap outside, and when its screen is left.
+ * It closes on Escape, on Back, on a tap outside, and when its screen is left.
  */
-export default function Sheet({ title, onClose, footer, isDialog, children }) {
+export default function Sheet({ title, onClose, footer, isDialog, isAboutLeaving, children }) {
   const styles = useStyles();
   const insets = useWindowInsets();
   const floats = useLayout().isWide || isDialog;
@@ -27,7 +27,7 @@ export default function Sheet({ title, onClose, footer, isDialog, children }) {
   useEffect(() => navigation?.addListener("blur", () => onClose()), [navigation, onClose]);
 
   return (
-    <Overlay label={title} onClose={() => onClose()}>
+    <Overlay label={title} isAboutLeaving={isAboutLeaving} onClose={() => onClose()}>
       <View style={[floats ? styles.centred : styles.docked, { paddingTop: insets.top + GUTTER }]}>
         <Entrance
           aria-hidden

@@ -6,11 +6,20 @@ import { VStack } from "./Stacks";
 import Text from "./Text";
 
 /** What stands where there is nothing to show, with the next step as `action`: a `Button`'s props. */
-export default function StateMessage({ icon, tone, title, message, action, heading = 2, children }) {
+export default function StateMessage({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  heading = 2,
+  titleRef,
+  children,
+}) {
   return (
     <VStack gap={8} style={styles.message}>
       <IconTile icon={icon} tone={tone} size={72} />
-      <Text variant="heading" heading={heading} isCentred style={styles.title}>
+      <Text ref={titleRef} variant="heading" heading={heading} isCentred style={styles.title}>
         {title}
       </Text>
       <Text tone="muted" isCentred>

@@ -1,12 +1,15 @@
 import Button from "./Button";
 import Notice from "./Notice";
-import { VStack } from "./Stacks";
+import { FLEX, HStack, VStack } from "./Stacks";
 import Text from "./Text";
 import { useIsOnline } from "../../stores/connection";
 import { COMMON } from "../../text/common";
 
-/** Sends a `useForm` form, under its last failure. Offline, or while `blockedBy` gives a reason, it is disabled and says why. */
-export default function SubmitButton({ form, blockedBy, ...button }) {
+/**
+ * Sends a `useForm` form, under its last failure and maybe `beside` another button. Offline, or while
+ * `blockedBy` gives a reason, it is disabled and says why.
+ */
+export default function SubmitButton({ form, blockedBy, beside, ...button }) {
   const reason = useIsOnline() ? blockedBy : COMMON.offline.cannotWrite;
   return (
     <VStack gap={8}>
@@ -17,7 +20,16 @@ export default function SubmitButton({ form, blockedBy, ...button }) {
       ) : (
         form.failure && <Notice tone="danger" message={form.failure} />
       )}
-      <Button onPress={form.submit} isBusy={form.isSaving} disabled={Boolean(reason)} {...button} />
+      <HStack>
+        {beside}
+        <Button
+          onPress={form.submit}
+          isBusy={form.isSaving}
+          disabled={Boolean(reason)}
+          style={FLEX.share}
+          {...button}
+        />
+      </HStack>
     </VStack>
   );
 }

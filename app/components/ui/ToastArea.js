@@ -8,14 +8,13 @@ import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
 import { useLayout } from "../../hooks/useLayout";
+import { useBottomTaken } from "../../hooks/useToastClearance";
 import { useWindowInsets } from "../../hooks/useWindowInsets";
 import { useMessages } from "../../stores/messages";
-import { GUTTER, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH, TOUCH_TARGET } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
 
 const SHOWN_MS = { note: 4000, needsReading: 9000 };
-// Above a floating button, which on a narrow screen sits on the tab bar.
-const LIFT = { narrow: 144, wide: 88 };
 
 const dismiss = () => useMessages.setState({ toast: null });
 
@@ -56,13 +55,19 @@ function Toast({ toast }) {
 
 const useAreas = create(() => ({ ids: [] }));
 
-/** Shows the toast. A phone's sheets cover the app's own area, so each has one, and the topmost serves. */
-export default function ToastArea() {
+/**
+ * Shows the toast, just above whatever is pinned to the bottom. An overlay covers the app's own area,
+ * so each has one, at the top where its controls are not. The topmost serves.
+ */
+export default function ToastArea({ isOnOverlay }) {
   const styles = useStyles();
   const id = useId();
   const isTopmost = useAreas(({ ids }) => ids.at(-1) === id);
   const toast = useMessages((messages) => messages.toast);
-  const lift = useLayout().isWide ? LIFT.wide : LIFT.narrow;
+  const insets = useWindowInsets();
+  const bottom = Math.max(insets.bottom, useBottomTaken()) + GAP;
+  // Centred on the screen, which on a wide window begins after the rail.
+  const left = useLayout().isWide ? RAIL_WIDTH + GUTTER : GUTTER;
 
   useEffect(() => {
     useAreas.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -70,7 +75,10 @@ export default function ToastArea() {
   }, [id]);
 
   return (
-    <View role="status" style={[styles.toastArea, { bottom: useWindowInsets().bottom + lift }]}>
+    <View
+      role="status"
+      style={[styles.toastArea, isOnOverlay ? { top: insets.top + GAP } : { bottom, left }]}
+    >
       {toast && isTopmost && <Toast toast={toast} />}
     </View>
   );

@@ -1,29 +1,22 @@
-import { useEffect, useState } from "react";
-
 import ProfileFields from "../../components/account/ProfileFields";
 import { photosBlocker } from "../../components/photos/PhotoWell";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
 import SubmitButton from "../../components/ui/SubmitButton";
 import TopBar from "../../components/ui/TopBar";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useGoBack } from "../../hooks/useNavigationActions";
 import { useProfileForm } from "../../hooks/useProfileForm";
 import { toast } from "../../stores/messages";
 import { ACCOUNT } from "../../text/account";
 import { COMMON } from "../../text/common";
 
 export default function ProfileEditorScreen() {
-  const goBack = useGoBack();
-  const [isSaved, setIsSaved] = useState(false);
-  const { form, photo, hasChanges } = useProfileForm({ onSaved: () => setIsSaved(true) });
-  useLeaveGuard(hasChanges && !isSaved);
-
-  // After a render, by when the guard has stood down.
-  useEffect(() => {
-    if (!isSaved) return;
-    toast(ACCOUNT.saved);
-    goBack();
-  }, [isSaved, goBack]);
+  const { form, photo, hasChanges } = useProfileForm({
+    onSaved() {
+      toast(ACCOUNT.saved);
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(hasChanges);
 
   return (
     <Screen>
