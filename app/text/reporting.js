@@ -12,6 +12,6 @@ export const REPORTING = {
   sent: {
     title: "Şikâyetiniz alındı",
     message: "Teşekkür ederiz. Bir moderatör inceleyip karar verecek.",
-    back: "Geri dön",
+    backLabel: "Geri dön",
   },
 };

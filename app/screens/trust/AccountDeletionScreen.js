@@ -3,16 +3,15 @@ import { useState } from "react";
 
 import Avatar from "../../components/people/Avatar";
 import DownloadRow from "../../components/trust/DownloadRow";
+import Receipt from "../../components/trust/Receipt";
 import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
 import Button from "../../components/ui/Button";
 import CheckField from "../../components/ui/CheckField";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
 import { HStack, VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { useDeletionRequest } from "../../hooks/useLeaving";
-import { useGoBack } from "../../hooks/useNavigationActions";
 import { confirm } from "../../stores/messages";
 import { useOwnProfile } from "../../stores/session";
 import { COMMON } from "../../text/common";
@@ -83,19 +82,14 @@ function RequestForm({ profile, onRequested }) {
   );
 }
 
-function Receipt({ request }) {
-  const action = { label: COMMON.close, onPress: useGoBack() };
-  return (
-    <ScrollBody size="form">
-      <StateMessage icon="checkmark-done" {...DELETION.receipt(request)} action={action} />
-    </ScrollBody>
-  );
-}
-
 export default function AccountDeletionScreen() {
   const profile = useOwnProfile();
   const [request, setRequest] = useState(null);
-  const signedOut = request ? <Receipt request={request} /> : <ForVisitor />;
+  const signedOut = request ? (
+    <Receipt {...DELETION.receipt(request)} backLabel={COMMON.close} />
+  ) : (
+    <ForVisitor />
+  );
 
   return (
     <Screen>

@@ -1,13 +1,12 @@
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 
 import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
+import BrandHeader from "../../components/ui/BrandHeader";
 import Chapter from "../../components/ui/Chapter";
-import GreenHeader from "../../components/ui/GreenHeader";
-import LeafDisc from "../../components/ui/LeafDisc";
 import Notice from "../../components/ui/Notice";
 import Passages from "../../components/ui/Passages";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
+import { FLEX, HStack } from "../../components/ui/Stacks";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { FREE_USE } from "../../text/freeUse";
@@ -19,19 +18,7 @@ export default function FreeUseScreen() {
   const styles = useStyles();
   const { lead, promises, warning, limits, order } = FREE_USE;
 
-  const header = (
-    <GreenHeader bar={<TopBar />}>
-      <VStack gap={8} style={styles.brand}>
-        <LeafDisc size={72} />
-        <Text variant="headline" tone="onHeader" heading={1} isCentred>
-          {TRUST_TITLES.freeUse}
-        </Text>
-        <Text tone="onHeader" isCentred>
-          {lead}
-        </Text>
-      </VStack>
-    </GreenHeader>
-  );
+  const header = <BrandHeader title={TRUST_TITLES.freeUse} about={lead} bar={<TopBar />} />;
 
   return (
     <Screen>
@@ -71,7 +58,6 @@ export default function FreeUseScreen() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  brand: { alignItems: "center" },
   limit: { paddingVertical: GAP },
   divided: { borderTopWidth: 1, borderColor: colors.line },
 }));

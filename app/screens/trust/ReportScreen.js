@@ -6,12 +6,12 @@ import { useState } from "react";
 
 import DecisionButton from "../../components/moderation/DecisionButton";
 import BlockButton from "../../components/trust/BlockButton";
+import Receipt from "../../components/trust/Receipt";
 import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
 import Field from "../../components/ui/Field";
 import Notice from "../../components/ui/Notice";
 import { dataOf, Missing } from "../../components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
 import SubmitButton from "../../components/ui/SubmitButton";
 import TextField from "../../components/ui/TextField";
 import TopBar from "../../components/ui/TopBar";
@@ -74,18 +74,9 @@ function ReportForm({ target, onSent }) {
   );
 }
 
-function Receipt({ ownerId }) {
+function ReportReceipt({ ownerId }) {
   const owner = dataOf(useProfile(ownerId));
-  const { title, message, back } = REPORTING.sent;
-  const action = { label: back, onPress: useGoBack() };
-
-  return (
-    <ScrollBody size="form">
-      <StateMessage icon="checkmark-done" {...{ title, message, action }}>
-        {owner && <BlockButton person={owner} kind="plain" />}
-      </StateMessage>
-    </ScrollBody>
-  );
+  return <Receipt {...REPORTING.sent}>{owner && <BlockButton person={owner} kind="plain" />}</Receipt>;
 }
 
 export default function ReportScreen({ route }) {
@@ -94,7 +85,7 @@ export default function ReportScreen({ route }) {
 
   function content() {
     if (!REPORT_TARGETS.includes(targetType)) return <Missing />;
-    if (isSent) return <Receipt ownerId={ownerId} />;
+    if (isSent) return <ReportReceipt ownerId={ownerId} />;
     return <ReportForm target={{ targetType, targetId }} onSent={() => setIsSent(true)} />;
   }
 

@@ -1,0 +1,18 @@
+import { useEffect, useRef } from "react";
+
+import { moveFocusTo } from "../../device/focus";
+import { useGoBack } from "../../hooks/useNavigationActions";
+import { ScrollBody } from "../ui/Screen";
+import StateMessage from "../ui/StateMessage";
+
+/** Takes the place of a form that was sent, and with it the focus, since the button that had it is gone. */
+export default function Receipt({ backLabel, ...message }) {
+  const title = useRef(null);
+  const action = { label: backLabel, onPress: useGoBack() };
+  useEffect(() => void moveFocusTo(title.current), []);
+  return (
+    <ScrollBody size="form">
+      <StateMessage icon="checkmark-done" titleRef={title} action={action} {...message} />
+    </ScrollBody>
+  );
+}
