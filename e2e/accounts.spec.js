@@ -63,6 +63,7 @@ test("a newcomer signs up, keeps the recovery code and sets up a profile @wide",
 });
 
 test("a visitor is welcomed once, and a forgotten password is recovered", async ({ open, world }) => {
+  world.context.settings.operatorContact = "bilgi@ornek.example";
   const user = await world.member();
   const page = await open("/");
   await button(page, "Ziyaretçi olarak devam et").click();
@@ -75,6 +76,7 @@ test("a visitor is welcomed once, and a forgotten password is recovered", async 
   await expect(text(page, "şifre hatalı")).toBeVisible();
   await button(page, "Şifremi unuttum").click();
   await expect(field(page, "Yeni şifre")).toHaveValue("");
+  await expect(text(page, "yenisini isteyin: bilgi@ornek.example")).toBeVisible();
   await fillIn(page, { "Kurtarma kodu": user.recoveryCode.toLowerCase(), "Yeni şifre": "yeni-harman-7" });
   await button(page, "Şifremi yenile").click();
   await button(page, "Kodu kaydettim").click();
@@ -108,6 +110,9 @@ test("editing the profile asks before changes are lost, and before ads are hidde
   await page.getByRole("radio", { name: /Üye/ }).click();
   await button(page, "Geri").click();
   await button(dialog(page), "Vazgeç").click();
+  await page.goBack();
+  await button(dialog(page), "Vazgeç").click();
+  await expect(page).toHaveURL("/hesap/duzenle");
 
   await button(page, "Kaydet").click();
   await expect(dialog(page)).toContainText("İlanlarınız yayından kalkacak");
@@ -169,10 +174,15 @@ test("a visitor who would rather not sign in is back where they were", async ({ 
   await expect(page).toHaveURL("/pazar");
 
   await link(page, "İlan ver").click();
-  await expect(page).toHaveURL("/giris");
+  await expect(text(page, "İlan vermek için giriş yapın")).toBeVisible();
+  await expect(page).toHaveURL("/giris?neden=ilan&sonra=%2Filan-ver");
   await page.goBack();
   await expect(heading(page, "Pazar")).toBeVisible();
   await expect(page).toHaveURL("/pazar");
+
+  await page.goto("/giris?neden=ilan&sonra=%2Filan-ver");
+  await button(page, "Geri").click();
+  await expect(heading(page, "Pazar")).toBeVisible();
 });
 
 test("two tabs sign out and in together, and neither loses the other's draft", async ({ open, world }) => {

@@ -28,6 +28,12 @@ test("filters live in the address, count as they change, and can be cleared @wid
   );
   const page = await open("/pazar");
   await button(page, "Filtreler").click();
+  await expect(dialog(page)).toBeVisible();
+  await page.goBack();
+  await expect(dialog(page)).toBeHidden();
+  await expect(adCards(page)).toHaveCount(2);
+
+  await button(page, "Filtreler").click();
   await fillIn(dialog(page), { "En az fiyat (₺)": "1.2.3" });
   await expect(text(page, "yanlış yerde")).toBeVisible();
   await fillIn(dialog(page), { "En az fiyat (₺)": "12.500", "En çok fiyat (₺)": "20" });
@@ -100,7 +106,10 @@ test("nearest first uses a picked province, then the device, and keeps the point
     {},
   );
   const page = await open("/pazar", { geolocation: { latitude: 36.37123, longitude: 30.28765 } });
+  // A browser that is slow to tell whether it may give its location is not yet looking for it.
+  await page.evaluate(() => void (navigator.permissions.query = () => new Promise(() => {})));
   await sortBy(page, "En yakın");
+  await expect(button(page, "Konumumu kullan")).toBeVisible();
   await button(page, "İl seç").click();
   await fillIn(dialog(page), { İl: "Trabzon" });
   await button(page, "Tamam").click();
@@ -186,6 +195,11 @@ test("an ad's page has a gallery, following, sharing and the seller's other ads 
   });
   await expect(text(page, /^2[56]\d km$/)).toBeVisible();
 
+  await button(page, "1. fotoğrafı büyüt").click();
+  await expect(dialog(page)).toBeVisible();
+  await page.goBack();
+  await expect(dialog(page)).toBeHidden();
+
   await button(page, "Sonraki fotoğraf").click();
   await button(page, "2. fotoğrafı büyüt").click();
   await expect(text(dialog(page), "2 / 2")).toBeVisible();
@@ -213,6 +227,7 @@ test("a visitor's favourite is kept through sign-in, and shows when it is sold @
   const buyer = await world.member();
   const page = await open("/pazar");
   await page.getByRole("checkbox", { name: /Favori/ }).click();
+  await expect(text(page, "Favorilerinizi saklamak için")).toBeVisible();
   await signIn(page, buyer);
   await expect(page.getByRole("checkbox", { name: /Favori/ })).toBeChecked();
   await expect.poll(() => buyer.all("/me/favourites")).toHaveLength(1);

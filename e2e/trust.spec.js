@@ -20,7 +20,7 @@ async function downloadData(page) {
 async function requestDeletion(page) {
   await button(page, "Hesabımın silinmesini iste").click();
   await button(dialog(page), "Hesabımı sil").click();
-  await expect(heading(page, "Silme isteğiniz alındı")).toBeVisible();
+  await expect(heading(page, "Silme isteğiniz alındı")).toBeFocused();
 }
 
 test("a visitor reads the promise and the privacy page, from the sign-in", async ({ open, world }) => {
@@ -85,6 +85,8 @@ test("a visitor signs in to delete the account, and later comes back and cancels
   await farmer.ok.post("/ads", sampleAd());
   const page = await open("/hesap-silme");
   await link(page, "Giriş yap ve devam et").click();
+  await expect(page).toHaveURL("/giris?sonra=%2Fhesap-silme");
+  await page.reload();
   await signIn(page, farmer);
   await page.getByRole("checkbox", { name: /Beklemek istemiyorum/ }).click();
   await requestDeletion(page);
@@ -136,7 +138,7 @@ test("a visitor signs in to report an ad, blocks its seller and lifts the block"
   await expect(text(page, "Şikâyet nedenini seçin.")).toBeInViewport();
   await page.getByRole("radio", { name: /kapora isteme/ }).click();
   await button(page, "Şikâyeti gönder").click();
-  await expect(heading(page, "Şikâyetiniz alındı")).toBeVisible();
+  await expect(heading(page, "Şikâyetiniz alındı")).toBeFocused();
   expect((await moderator.ok.get("/moderation/reports")).items).toMatchObject([
     { targetId: ad.id, reports: [{ note: "Görmeden para istedi." }] },
   ]);

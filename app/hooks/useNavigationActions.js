@@ -29,15 +29,18 @@ export function takeAwaitingAction() {
   return action;
 }
 
-/** `withAccount(action)` runs it at once or, for a visitor, when they have signed in and are back. */
-export function useWithAccount() {
+/**
+ * `withAccount(action)` runs it at once or, for a visitor, when they have signed in and are back.
+ * `reason` names the line of `WELCOME.reasons` that tells them why.
+ */
+export function useWithAccount(reason = "devam") {
   const navigation = useNavigation();
   return useCallback(
     (action) => {
       if (!welcomeStep(useSession.getState())) return action?.();
       awaitingAccount = action;
-      return navigation.navigate("Welcome");
+      return navigation.navigate("Welcome", { neden: reason });
     },
-    [navigation],
+    [navigation, reason],
   );
 }

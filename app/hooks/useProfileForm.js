@@ -9,7 +9,7 @@ import { useOwnProfile } from "../stores/session";
 import { ACCOUNT } from "../text/account";
 
 /** The own profile as a form, for Profile Setup and for editing. Leaving a type asks first. */
-export function useProfileForm({ onSaved } = {}) {
+export function useProfileForm({ suggestedType, onSaved } = {}) {
   const profile = useOwnProfile();
   const { type, displayName, provinceId, districtId, profession, phone, website, description, interests } =
     profile;
@@ -20,7 +20,7 @@ export function useProfileForm({ onSaved } = {}) {
     schema: profileSchema,
     // In the order of the screen, since the first field with a problem is the one pointed out.
     initialValues: {
-      type,
+      type: type ?? suggestedType,
       displayName,
       provinceId,
       districtId,

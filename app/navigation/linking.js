@@ -1,4 +1,4 @@
-import { getStateFromPath } from "@react-navigation/native";
+import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { getLinkingURL } from "expo-linking";
 
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
@@ -27,8 +27,29 @@ function stateWithTabBeneath(address, config) {
   return tab ? { ...state, routes: [{ ...home, state: { routes: [{ name: tab }] } }, linked] } : state;
 }
 
+const isWelcome = (state) => state?.routes.at(-1).name === "Welcome";
+
+/** The welcome's address names the screen beneath it in `sonra`, so that a reload still returns there. */
+function addressOf(state, config) {
+  if (!isWelcome(state) || state.routes.length === 1) return getPathFromState(state, config);
+  const beneath = state.routes.slice(0, -1);
+  const address = getPathFromState({ routes: beneath, index: beneath.length - 1 }, config);
+  const sonra = ["/", "/pazar"].includes(address) ? undefined : address;
+  const { name, params } = state.routes.at(-1);
+  return getPathFromState({ routes: [{ name, params: { ...params, sonra } }] }, config);
+}
+
+function stateAt(address, config) {
+  const state = stateWithTabBeneath(address, config);
+  const top = state?.routes.at(-1);
+  const beneath =
+    isWelcome(state) && top.params?.sonra && stateWithTabBeneath(String(top.params.sonra), config);
+  return beneath && !isWelcome(beneath) ? { routes: [...beneath.routes, top] } : state;
+}
+
 export const LINKING = {
-  getStateFromPath: stateWithTabBeneath,
+  getStateFromPath: stateAt,
+  getPathFromState: addressOf,
   prefixes: ["tarimagi://", SERVER_URL].filter(Boolean),
   // The default gives up after 150 ms, which loses the link on a slow phone.
   getInitialURL: getLinkingURL,

@@ -12,9 +12,10 @@ import welcomeRoutes from "../screens/welcome/routes";
 import { COMMON } from "../text/common";
 
 /**
- * Every screen: `{ name, path, title }`, with `needsAccount` if visitors must sign in first, `tab`
- * if it is one, and `component` if it is part of the first load. With `hasDeferredPart` that gets the
- * deferred screen of the same name as its child. Tabs appear in this order.
+ * Every screen: `{ name, path, title }`, with `needsAccount` if visitors must sign in first (and
+ * maybe a `signInReason` of `WELCOME.reasons`), `tab` if it is one, and `component` if it is part of the
+ * first load. With `hasDeferredPart` that gets the deferred screen of the same name as its child. Tabs
+ * appear in this order.
  */
 export const ROUTES = [
   ...adRoutes,

@@ -49,14 +49,15 @@ function Deferred({ definition, ...props }) {
 }
 
 /** Sends a visitor to sign in. The screen appears here when they have, and closes if they would rather not. */
-function SignInGate({ definition, navigation }) {
-  const hasAsked = useRef(false);
+function SignInGate({ definition, navigation, startedCovered }) {
+  // After a reload, the welcome was over it from the start.
+  const hasAsked = useRef(startedCovered);
   useFocusEffect(
     useCallback(() => {
       if (hasAsked.current) navigation.goBack();
-      else navigation.navigate("Welcome");
+      else navigation.navigate("Welcome", { neden: definition.signInReason ?? "devam" });
       hasAsked.current = true;
-    }, [navigation]),
+    }, [navigation, definition]),
   );
   return <Placeholder definition={definition} />;
 }
@@ -70,18 +71,23 @@ export function screenOf(definition) {
     // Home lies beneath a shared link, and should cost no data until it is looked at.
     const isFocused = useIsFocused();
     const [wasSeen, setWasSeen] = useState(isFocused);
+    const startedCovered = useRef(!isFocused).current;
     if (isFocused && !wasSeen) setWasSeen(true);
     if (!wasSeen) return null;
 
-    const Shown = definition.needsAccount && !profile?.type ? SignInGate : Component;
-
+    const isGated = definition.needsAccount && !profile?.type;
+    const shared = { definition, ...props };
     return (
       <MainArea style={FLEX.share}>
         <CrashBoundary>
-          {/* What one account had open is never handed to the next. */}
-          <Shown key={definition.needsAccount ? profile?.id : undefined} definition={definition} {...props}>
-            {definition.hasDeferredPart && <Deferred definition={definition} {...props} />}
-          </Shown>
+          {isGated ? (
+            <SignInGate {...shared} startedCovered={startedCovered} />
+          ) : (
+            // What one account had open is never handed to the next.
+            <Component key={definition.needsAccount ? profile.id : undefined} {...shared}>
+              {definition.hasDeferredPart && <Deferred {...shared} />}
+            </Component>
+          )}
         </CrashBoundary>
       </MainArea>
     );

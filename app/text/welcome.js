@@ -2,6 +2,13 @@ import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
 
 export const WELCOME = {
   tagline: "Üreticiden doğrudan alın, uzmana kolayca ulaşın. Her şey ücretsiz.",
+  // Why a visitor's tap led here, by the name in the web address.
+  reasons: {
+    devam: "Devam etmek için giriş yapın veya ücretsiz kayıt olun.",
+    ilan: "İlan vermek için giriş yapın veya ücretsiz kayıt olun.",
+    favori: "Favorilerinizi saklamak için giriş yapın veya ücretsiz kayıt olun.",
+    numara: "Numarayı görmek için giriş yapın veya ücretsiz kayıt olun.",
+  },
   promises: ["Ücret yok", "Komisyon yok", "Reklam yok"],
   signIn: "Giriş yap",
   signUp: "Kayıt ol",
@@ -19,8 +26,9 @@ export const WELCOME = {
   forgot: "Şifremi unuttum",
   recovery: {
     title: "Şifrenizi yenileyin",
-    about:
-      "Kayıt olurken verilen kurtarma kodunu yazın. Kodu kaybettiyseniz bu sunucuyu işletenlerden yenisini isteyebilirsiniz.",
+    about: "Kayıt olurken verilen kurtarma kodunu yazın ve yeni bir şifre belirleyin.",
+    lostCode: (contact) =>
+      `Kodu kaybettiyseniz Tarım Ağı yöneticisinden yenisini isteyin${contact ? `: ${contact}` : "."}`,
     code: "Kurtarma kodu",
     submit: "Şifremi yenile",
     back: "Girişe dön",

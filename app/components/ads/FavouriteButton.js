@@ -5,7 +5,7 @@ import IconButton from "../ui/IconButton";
 
 export default function FavouriteButton({ ad: { id, title, isFavourite = false }, ...button }) {
   const { mutate } = useSetFavourite();
-  const withAccount = useWithAccount();
+  const withAccount = useWithAccount("favori");
 
   return (
     <IconButton

@@ -1,3 +1,5 @@
+import { useRoute } from "@react-navigation/native";
+
 import WelcomeFrame from "./WelcomeFrame";
 import ProfileFields, { InterestsField } from "../../components/account/ProfileFields";
 import { photosBlocker } from "../../components/photos/PhotoWell";
@@ -12,7 +14,9 @@ import { TRUST_TITLES } from "../../text/trustTitles";
 import { WELCOME } from "../../text/welcome";
 
 export default function ProfileSetupStep() {
-  const { form, photo } = useProfileForm();
+  // Only a farmer can do what this newcomer came for.
+  const cameToSell = useRoute().params?.neden === "ilan";
+  const { form, photo } = useProfileForm({ suggestedType: cameToSell ? "farmer" : null });
   const signOut = useSignOut();
 
   return (

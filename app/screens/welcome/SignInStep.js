@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/schemas/account";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -17,6 +17,7 @@ import Touchable from "../../components/ui/Touchable";
 import { recoverAccount, signIn, signUp } from "../../hooks/useAccount";
 import { useForm } from "../../hooks/useForm";
 import { useGoBack } from "../../hooks/useNavigationActions";
+import { useSite } from "../../hooks/useSite";
 import { useOwnProfile } from "../../stores/session";
 import { APP_NAME } from "../../text/common";
 import { TRUST_TITLES } from "../../text/trustTitles";
@@ -49,7 +50,22 @@ function Promises() {
   );
 }
 
+function RecoveryCodeField(field) {
+  return (
+    <TextField
+      label={WELCOME.recovery.code}
+      hint={WELCOME.recovery.lostCode(useSite().data?.operatorContact)}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+      {...field}
+    />
+  );
+}
+
 export default function SignInStep() {
+  const { neden } = useRoute().params ?? {};
+  const reason = Object.hasOwn(WELCOME.reasons, neden) ? WELCOME.reasons[neden] : undefined;
   const [mode, setMode] = useState("signIn");
   const hasExpired = Boolean(useOwnProfile());
   const navigation = useNavigation();
@@ -77,7 +93,12 @@ export default function SignInStep() {
   );
 
   return (
-    <WelcomeFrame title={APP_NAME} about={WELCOME.tagline} below={below}>
+    <WelcomeFrame
+      title={APP_NAME}
+      about={reason ?? WELCOME.tagline}
+      onBack={reason && goOnAsVisitor}
+      below={below}
+    >
       {mode === "recover" ? (
         <VStack gap={4}>
           <Text variant="heading" heading={2}>
@@ -104,15 +125,7 @@ export default function SignInStep() {
         autoComplete="username"
         {...form.field("login")}
       />
-      {mode === "recover" && (
-        <TextField
-          label={WELCOME.recovery.code}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-          {...form.field("recoveryCode")}
-        />
-      )}
+      {mode === "recover" && <RecoveryCodeField {...form.field("recoveryCode")} />}
       <PasswordField
         label={mode === "recover" ? WELCOME.newPassword : WELCOME.password}
         isNew={isNewPassword}
