@@ -125,7 +125,7 @@ test("the browser's Back steps through the editor, and a reload keeps the result
   await expect(page).toHaveURL("/pazar");
 });
 
-test("a draft whose ad got through unnoticed and was then deleted can still be published", async ({
+test("a draft can still be published when the ad that it made, or edits, has been deleted", async ({
   open,
   world,
 }) => {
@@ -139,7 +139,20 @@ test("a draft whose ad got through unnoticed and was then deleted can still be p
   await continueToPreview(page);
   await button(page, "Yayınla").click();
   await expect(text(page, "İlanınız yayında")).toBeVisible();
-  expect(await farmer.all("/me/ads")).toMatchObject([{ title: PRODUCT.Başlık }]);
+  const ads = await farmer.all("/me/ads");
+  expect(ads).toMatchObject([{ title: PRODUCT.Başlık }]);
+
+  await page.goto(`/ilan-ver?duzenle=${ads[0].id}`);
+  await fillIn(page, { Başlık: "Pembe domates" });
+  await farmer.ok.delete(`/ads/${ads[0].id}`);
+  await button(page, "Kaydet").click();
+  await expect(text(page, "Düzenlediğiniz ilan silinmiş")).toBeVisible();
+  await page.reload();
+  await expect(text(page, "Düzenlediğiniz ilan silinmiş")).toBeVisible();
+  await continueToPreview(page, {});
+  await button(page, "Yayınla").click();
+  await expect(text(page, "İlanınız yayında")).toBeVisible();
+  expect(await farmer.all("/me/ads")).toMatchObject([{ title: "Pembe domates" }]);
 });
 
 test("a full account says so, and abandoned replies can be found and deleted to make room", async ({

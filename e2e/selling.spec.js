@@ -31,6 +31,10 @@ test("a farmer publishes an ad with two photos, and it is first in the market an
     await photoFile({ colour: "blue" }),
   ];
   await chooseFiles(page, button(page, "Fotoğraf ekle"), photos);
+  await fillIn(page, { Başlık: "Domates fidesi" });
+  await expect(field(page, "Kategori").locator(":checked")).toHaveText("Tohum, Fide ve Fidan");
+  await fillIn(page, { Kategori: "Diğer", Başlık: "Domates" });
+  await expect(field(page, "Kategori").locator(":checked")).toHaveText("Diğer");
   await fillIn(page, PRODUCT);
   await button(page, "2. fotoğraf").click();
   await button(page, "Kapak yap").click();
@@ -136,6 +140,7 @@ test("a sold ad leaves the market and stays under My Profile; the sale can be un
   const page = await open("/pazar", { as: farmer });
   await adCards(page).click();
   await button(page, "Satıldı olarak işaretle").click();
+  await expect(text(page, "Bu ürün satıldı.")).toBeVisible();
   await button(page, "Geri al").click();
   await button(page, "Satıldı olarak işaretle").click();
   await expect(text(page, "Bu ürün satıldı.")).toBeVisible();
@@ -162,10 +167,12 @@ test("an owner reprices in place, edits, copies and deletes @wide", async ({ ope
   await fillIn(dialog(page), { "Yeni fiyat": "14.250" });
   await button(page, "Kaydet").click();
   await expect(adCards(page)).toContainText("14.250 ₺/ ton(14,25 ₺/kg)");
+  // Nothing is pinned to the bottom here, so the toast goes all the way down.
+  const note = await text(page, "İlanınız güncellendi.").boundingBox();
+  expect(page.viewportSize().height - note.y).toBeLessThan(60);
 
   await choose("Düzenle");
   await fillIn(page, { Başlık: "Ekmeklik sert buğday" });
-  await continueToPreview(page, {});
   await button(page, "Kaydet").click();
   await expect(adCards(page)).toContainText("Ekmeklik sert buğday");
 
@@ -176,6 +183,14 @@ test("an owner reprices in place, edits, copies and deletes @wide", async ({ ope
   await expect(heading(page, "İlanınız yayında")).toBeVisible();
   await button(page, "Geri").click();
   await expect(text(page, "Yayındaki ilanlar: 2 / 50")).toBeVisible();
+
+  await link(page, "Fiyatları güncelle").click();
+  await fillIn(page, { "Ekmeklik sert buğday": "15.000", "Makarnalık buğday": "0" });
+  await button(page, "2 fiyatı kaydet").click();
+  await expect(text(page, "Fiyat sıfırdan büyük olmalı.")).toBeVisible();
+  await fillIn(page, { "Makarnalık buğday": "14250" });
+  await button(page, "1 fiyatı kaydet").click();
+  await expect(adCards(page)).toHaveText([/Makarnalık.*14\.250 ₺/, /Ekmeklik.*15\.000 ₺/]);
 
   await choose("Sil");
   await button(page, "İlanı sil").click();

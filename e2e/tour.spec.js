@@ -33,6 +33,7 @@ const TOURS = {
     "/hesap/duzenle",
     "/hesap/guvenlik",
     "/hesap/ilanlarim>Fiyatı değiştir>Kapat>Diğer işlemler",
+    "/hesap/fiyatlarim",
     "/hesap/favorilerim",
     "/hesap/engellediklerim",
     "/hesap/sikayet/:targetType/:targetId",

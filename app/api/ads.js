@@ -1,4 +1,4 @@
-import { api, createOnce, path } from "./client";
+import { allPages, api, createOnce, path } from "./client";
 
 export const adsApi = {
   list: (query) => api.get("/ads", query),
@@ -11,6 +11,7 @@ export const adsApi = {
   remove: (id) => api.delete(path`/ads/${id}`),
 
   listOwn: (query) => api.get("/me/ads", query),
+  listAllOwnActive: () => allPages("/me/ads", { status: "active" }),
   summariseOwn: () => api.get("/me/ads/summary"),
   renewAll: () => api.post("/me/ads/renew"),
 

@@ -68,6 +68,12 @@ export const api = {
   delete: (path) => http.delete(path).then(bodyOf),
 };
 
+/** Every item of a list that a limit keeps short. */
+export async function allPages(path, query) {
+  const { items, nextPage } = await api.get(path, query);
+  return nextPage ? [...items, ...(await allPages(path, { ...query, page: nextPage }))] : items;
+}
+
 /** A path with its values escaped: an id may come straight from the address bar. */
 export const path = (parts, ...values) => String.raw({ raw: parts }, ...values.map(encodeURIComponent));
 

@@ -1,4 +1,4 @@
-import { api, path } from "./client";
+import { allPages, api, path } from "./client";
 import { isOnline } from "../stores/connection";
 import { draftsOf, draftWithId, dropDraft, putDraft, useDraftStore } from "../stores/drafts";
 import { isLeaving, useSession } from "../stores/session";
@@ -42,13 +42,8 @@ function noteRefusal(id, error) {
   return draft && error.code === "draft_limit" ? putDraft({ ...draft, isOverLimit: true }) : undefined;
 }
 
-async function fetchAll(page) {
-  const { items, nextPage } = await api.get("/me/drafts", { page });
-  return nextPage ? [...items, ...(await fetchAll(nextPage))] : items;
-}
-
 async function pull(ownerId) {
-  const stored = await fetchAll();
+  const stored = await allPages("/me/drafts");
   const mayReplace = (local) => local.isSynced && !openDraftIds.has(local.id);
 
   for (const { missingPhotos, ...draft } of stored) {

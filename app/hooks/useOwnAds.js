@@ -6,6 +6,7 @@ import { usePagedList } from "./usePagedList";
 import { adsApi } from "../api/ads";
 import { queryClient, refetch } from "../api/cache";
 import { confirm, toast } from "../stores/messages";
+import { COMMON } from "../text/common";
 import { OWN_ADS } from "../text/ownAds";
 
 const OUTDATED = ["ads", "profiles"];
@@ -24,6 +25,28 @@ function adopt(ad) {
 
 export const publishAd = (ad) => adsApi.publish(ad).then(adopt);
 export const changeAd = (changes) => adsApi.change(changes).then(adopt);
+
+/** Never from the cache: a price list must start from today's prices. */
+export const useAdsOnSale = () =>
+  useQuery({
+    queryKey: ["ads", "onSale"],
+    queryFn: adsApi.listAllOwnActive,
+    gcTime: 0,
+    meta: { isPrivate: true },
+  });
+
+/** Saves `{ id, price }` changes. An ad that is refused holds up no other, and is named in the error's `fields`. */
+export async function changePrices(changes) {
+  const fields = {};
+  for (const change of changes) {
+    await adsApi.change(change).then(updateCards, (error) => {
+      if (!error.status) throw error;
+      fields[change.id] = error.message;
+    });
+  }
+  refetch("ads");
+  if (Object.keys(fields).length > 0) throw Object.assign(new Error(COMMON.failure.unknown), { fields });
+}
 
 /** What an owner does to an ad with one tap. Each takes the ad's id. */
 export function useAdActions({ onRemoved } = {}) {

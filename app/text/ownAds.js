@@ -10,6 +10,11 @@ export const OWN_ADS = {
   renewAll: "Tümünü yenile",
   changePrice: "Fiyatı değiştir",
   newPrice: "Yeni fiyat",
+  priceList: {
+    title: "Fiyatları güncelle",
+    save: (count) => (count > 0 ? `${count} fiyatı kaydet` : "Kaydet"),
+    saved: (count) => `${count} ilanın fiyatı güncellendi.`,
+  },
   duplicate: "Kopyasını oluştur",
   more: "Diğer işlemler",
   moreFor: (title) => `Diğer işlemler: ${title}`,
@@ -89,6 +94,7 @@ export const AD_EDITOR = {
     message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
     action: "Profilimi düzenle",
   },
+  wasDeleted: "Düzenlediğiniz ilan silinmiş. Yazdıklarınızı yeni bir ilan olarak yayınlayabilirsiniz.",
   full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
   published: {
     title: "İlanınız yayında",

@@ -1,7 +1,7 @@
 import { formatLira } from "@tarim-agi/rules/money";
 import { readAdPrice } from "@tarim-agi/rules/schemas/ad";
 
-import { kiloPriceOfTon, priceWithUnit } from "../../text/ads";
+import { kiloPriceOfTon, perUnit, priceWithUnit } from "../../text/ads";
 import { AD_EDITOR } from "../../text/ownAds";
 import TextField from "../ui/TextField";
 
@@ -16,7 +16,7 @@ export default function PriceField({ unit, ...field }) {
   return (
     <TextField
       inputMode="decimal"
-      suffix="₺"
+      suffix={unit ? `₺ ${perUnit(unit)}` : "₺"}
       hint={price ? AD_EDITOR.readAs(readBack({ price, unit })) : undefined}
       {...field}
     />

@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
-import { useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
 import { STEPS } from "./AdFormSteps";
@@ -12,11 +11,14 @@ import Button from "../../components/ui/Button";
 import DraftNote from "../../components/ui/DraftNote";
 import Notice from "../../components/ui/Notice";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
+import { FLEX } from "../../components/ui/Stacks";
 import StepBar from "../../components/ui/StepBar";
 import SubmitButton from "../../components/ui/SubmitButton";
 import TopBar from "../../components/ui/TopBar";
 import { feelSuccess } from "../../device/haptics";
 import { saveProfile } from "../../hooks/useAccount";
+import { useAd } from "../../hooks/useAds";
+import { useBackAsStep } from "../../hooks/useBackAsStep";
 import { useDraft } from "../../hooks/useDrafts";
 import { useForm } from "../../hooks/useForm";
 import { useLayout } from "../../hooks/useLayout";
@@ -30,27 +32,16 @@ import { AD_EDITOR, OWN_ADS } from "../../text/ownAds";
 const schema = adSchema.shape({ phone: profileSchema.fields.phone });
 const LAST_STEP = STEPS.length - 1;
 
-// What Android's Back button and the browser's ask of the navigator.
-const BACK_ACTIONS = ["GO_BACK", "RESET"];
-
-/** While `isOn`, the system's Back steps back through the form instead of leaving it. */
-function useBackAsStep(isOn, stepBack) {
-  const navigation = useNavigation();
-  const onLeaving = useEffectEvent((event) => {
-    if (!isOn || !navigation.isFocused() || !BACK_ACTIONS.includes(event.data.action.type)) return;
-    event.preventDefault();
-    stepBack();
-  });
-  useEffect(() => navigation.addListener("beforeRemove", (event) => onLeaving(event)), [navigation]);
-}
-
 /** The three steps of publishing or editing an ad. `unfinished` is an earlier draft to offer instead. */
 export default function AdForm({ start, unfinished }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const goBack = useGoBack();
   const { column } = useLayout("form");
-  const { adId } = start.content;
+  const original = useAd(start.content.adId);
+  // What was typed into an ad that has since been deleted becomes a new one.
+  const wasDeleted = original.error?.status === 404;
+  const adId = wasDeleted ? undefined : start.content.adId;
   const isFull = useOwnAdCounts().data?.active >= AD_LIMITS.active && !adId;
   const showStep = (index) => navigation.setParams({ adim: index > 0 ? String(index + 1) : undefined });
 
@@ -65,7 +56,8 @@ export default function AdForm({ start, unfinished }) {
         ...content,
         id: adId ?? draft.id,
         photos: photos.urls,
-      });
+      }).catch((error) => (adId && error.status === 404 ? void original.refetch() : Promise.reject(error)));
+      if (!ad) return undefined;
       draft.finish();
       feelSuccess();
       if (!adId) return navigation.replace("AdPublished", { id: ad.id });
@@ -83,6 +75,15 @@ export default function AdForm({ start, unfinished }) {
   const { Content } = STEPS[step];
   const stepBack = () => showStep(step - 1);
   useBackAsStep(step > 0 && !form.isSaving, stepBack);
+  // A change to a published ad can be saved from any step.
+  const next = (
+    <Button
+      kind={adId ? "soft" : "primary"}
+      label={COMMON.continue}
+      onPress={() => goTo(step + 1)}
+      style={adId && FLEX.share}
+    />
+  );
 
   return (
     <Screen>
@@ -96,6 +97,7 @@ export default function AdForm({ start, unfinished }) {
       </View>
       <ScrollBody key={step} size="form">
         {unfinished && !draft.state && <UnfinishedDraft draft={unfinished} />}
+        {wasDeleted && <Notice tone="warning" message={AD_EDITOR.wasDeleted} />}
         {isFull && (
           <Notice
             tone="warning"
@@ -107,13 +109,14 @@ export default function AdForm({ start, unfinished }) {
       </ScrollBody>
       <Footer>
         <DraftNote state={draft.state} />
-        {step < LAST_STEP ? (
-          <Button label={COMMON.continue} onPress={() => goTo(step + 1)} />
+        {step < LAST_STEP && !adId ? (
+          next
         ) : (
           <SubmitButton
             form={form}
             label={adId ? COMMON.save : AD_EDITOR.publish}
             blockedBy={photosBlocker(photos)}
+            beside={step < LAST_STEP && next}
           />
         )}
       </Footer>

@@ -2,7 +2,9 @@ import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { readAdQuantity } from "@tarim-agi/rules/schemas/ad";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
+import { useRef } from "react";
 
+import { suggestCategory } from "./suggestCategory";
 import { AdDescription, AdOverview } from "../../components/ads/AdOverview";
 import PriceField from "../../components/ads/PriceField";
 import Photo from "../../components/photos/Photo";
@@ -21,6 +23,17 @@ import { RADIUS } from "../../theme/metrics";
 const UNIT_OPTIONS = Object.entries(UNIT_NAMES).map(([id, name]) => ({ id, name }));
 
 function ProductStep({ form, photos }) {
+  // The category follows the title until the seller picks one, or comes to this step with one.
+  const isCategoryChosen = useRef(form.values.categoryId !== null);
+  function chooseCategory(id) {
+    isCategoryChosen.current = id !== null;
+    form.set("categoryId", id);
+  }
+  function changeTitle(title) {
+    if (!isCategoryChosen.current) form.set("categoryId", suggestCategory(title));
+    form.set("title", title);
+  }
+
   return (
     <>
       <PhotoWell photos={photos} hasCover />
@@ -29,11 +42,13 @@ function ProductStep({ form, photos }) {
         placeholder={AD_EDITOR.titleExample}
         limit={AD_LIMITS.title.max}
         {...form.field("title")}
+        onChange={changeTitle}
       />
       <SelectField
         label={AD_EDITOR.category}
         options={categoriesOfKind("product")}
         {...form.field("categoryId")}
+        onChange={chooseCategory}
       />
       <TextField
         label={AD_EDITOR.description}

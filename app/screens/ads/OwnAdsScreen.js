@@ -1,63 +1,33 @@
-import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
-import { View } from "react-native";
 
 import { useAdColumns } from "../../components/ads/AdCard";
 import OwnAdCard from "../../components/ads/OwnAdCard";
+import OwnAdsSummary from "../../components/ads/OwnAdsSummary";
 import DraftCard from "../../components/drafts/DraftCard";
 import Button from "../../components/ui/Button";
 import Chip from "../../components/ui/Chip";
 import PagedList from "../../components/ui/PagedList";
-import Panel from "../../components/ui/Panel";
 import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { HStack, VStack } from "../../components/ui/Stacks";
+import { HStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { useDraftList } from "../../hooks/useDrafts";
 import { useLayout } from "../../hooks/useLayout";
-import { useAdActions, useOwnAdCounts, useOwnAdList, useRenewAllAds } from "../../hooks/useOwnAds";
+import { useAdActions, useOwnAdCounts, useOwnAdList } from "../../hooks/useOwnAds";
 import { useOwnProfile } from "../../stores/session";
 import { ADS } from "../../text/ads";
 import { DRAFTS } from "../../text/drafts";
 import { OWN_ADS } from "../../text/ownAds";
 import { GAP } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** Each tab by its name in the web address. */
-const STANDINGS = {
+const AD_GROUPS = {
   yayinda: "active",
   satilan: "sold",
   dolan: "expired",
   gizlenen: "hidden",
   taslaklar: "drafts",
 };
-
-function Places({ used, canRenew }) {
-  const styles = useStyles();
-  const renewAll = useRenewAllAds();
-  return (
-    <Panel style={styles.places}>
-      <VStack gap={8} style={styles.gauge}>
-        <Text variant="small" weight="semibold">
-          {OWN_ADS.placesUsed(used)}
-        </Text>
-        <View style={styles.track}>
-          <View style={[styles.filled, { width: `${(100 * used) / AD_LIMITS.active}%` }]} />
-        </View>
-      </VStack>
-      {canRenew && (
-        <Button
-          isSmall
-          kind="soft"
-          label={OWN_ADS.renewAll}
-          isBusy={renewAll.isPending}
-          onPress={() => renewAll.mutate()}
-        />
-      )}
-    </Panel>
-  );
-}
 
 function AdsOfStatus({ status, header, empty, onRefresh }) {
   const actions = useAdActions();
@@ -79,13 +49,13 @@ export default function OwnAdsScreen({ navigation, route }) {
   const drafts = useDraftList("ad").items;
   const summary = useOwnAdCounts();
   const counts = { ...summary.data, drafts: drafts.length };
-  const tab = STANDINGS[route.params?.durum] ?? "active";
+  const tab = AD_GROUPS[route.params?.durum] ?? "active";
 
   // Only those with something in them, so that all are in sight on a small phone.
-  const tabs = Object.entries(STANDINGS).filter(
+  const tabs = Object.entries(AD_GROUPS).filter(
     ([, name]) => counts[name] > 0 || ["active", tab].includes(name),
   );
-  const showsPlaces = summary.data && ["active", "expired"].includes(tab);
+  const showsSummary = summary.data && ["active", "expired"].includes(tab);
   const publish =
     isFarmer && tab === "active" ? { label: ADS.publish, icon: "add", to: ["AdEditor"] } : undefined;
   const empty = <StateMessage icon="pricetags-outline" {...OWN_ADS.empty[tab]} action={publish} />;
@@ -129,27 +99,9 @@ export default function OwnAdsScreen({ navigation, route }) {
           status={tab}
           empty={empty}
           onRefresh={summary.refetch}
-          header={
-            showsPlaces && (
-              <Places used={counts.active} canRenew={isFarmer && counts.active + counts.expired > 0} />
-            )
-          }
+          header={showsSummary && <OwnAdsSummary counts={counts} isFarmer={isFarmer} />}
         />
       )}
     </Screen>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  places: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    marginTop: 4,
-    marginBottom: 8,
-    padding: GAP,
-  },
-  gauge: { flex: 1, minWidth: 150 },
-  track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: colors.line },
-  filled: { height: 6, backgroundColor: colors.primary },
-}));

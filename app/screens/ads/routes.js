@@ -12,8 +12,9 @@ export default [
     tab: { icon: "storefront-outline", activeIcon: "storefront" },
   },
   { name: "AdDetail", path: "ilan/:id", title: ADS.detail.title, component: AdDetailScreen },
-  { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true },
+  { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true, signInReason: "ilan" },
   { name: "AdPublished", path: "ilan-ver/:id", title: AD_EDITOR.published.title, needsAccount: true },
   { name: "OwnAds", path: "hesap/ilanlarim", title: OWN_ADS.title, needsAccount: true },
+  { name: "PriceList", path: "hesap/fiyatlarim", title: OWN_ADS.priceList.title, needsAccount: true },
   { name: "Favourites", path: "hesap/favorilerim", title: ADS.favourites.title, needsAccount: true },
 ];
