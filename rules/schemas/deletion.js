@@ -1,3 +1,6 @@
+import { pageQuery } from "./query.js";
 import { boolean, object } from "./yup.js";
 
 export const deletionRequestSchema = object({ early: boolean().default(false) });
+
+export const deletionQueueQuery = pageQuery.shape({ early: boolean() });

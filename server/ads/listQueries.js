@@ -15,8 +15,7 @@ import { PERSON_COLUMNS } from "../profiles/person.js";
 function shelfIndex({ ownerId, provinceId, districtId, districtIds, categoryId }, by) {
   if (ownerId) return "adsByOwner";
   if ((districtId || districtIds) && by === "publishedAt") return "shelf_districtId_publishedAt";
-  if (provinceId) return `shelf_provinceId_${by}`;
-  return categoryId ? `shelf_categoryId_${by}` : `shelf_${by}`;
+  return ["shelf", provinceId && "provinceId", categoryId && "categoryId", by].filter(Boolean).join("_");
 }
 
 /** The matching ads, under the name `ads` whichever table they are read from. */

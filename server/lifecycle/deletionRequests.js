@@ -54,8 +54,8 @@ export function cancelDeletion(context, caller) {
   });
 }
 
-export async function listDeletionRequests({ db }, { page }) {
-  const { items, nextPage } = await findLeavingPage(db, page);
+export async function listDeletionRequests({ db }, query) {
+  const { items, nextPage } = await findLeavingPage(db, query);
   const present = async (profile) => ({
     ...toDeletionRequest(profile),
     profile: toParty(profile),

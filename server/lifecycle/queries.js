@@ -5,7 +5,10 @@ const OLDEST_FIRST = { by: { deletionRequestedAt: "integer", id: "text" }, direc
 
 const leaving = (db) => db.selectFrom("profiles").where("deletionRequestedAt", "is not", null);
 
-export const findLeavingPage = (db, page) => fetchPage(leaving(db).selectAll(), OLDEST_FIRST, page);
+export function findLeavingPage(db, { early, page }) {
+  const profiles = leaving(db).$if(Boolean(early), (rest) => rest.where("allowsEarlyErasure", "=", 1));
+  return fetchPage(profiles.selectAll(), OLDEST_FIRST, page);
+}
 
 export const countLeaving = (db) => countRows(db, leaving(db));
 

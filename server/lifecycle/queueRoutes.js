@@ -1,4 +1,5 @@
-import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
+import { deletionQueueQuery } from "@tarim-agi/rules/schemas/deletion";
+import { idParams } from "@tarim-agi/rules/schemas/query";
 
 import { listDeletionRequests } from "./deletionRequests.js";
 import { eraseEarly } from "./erasure.js";
@@ -30,7 +31,7 @@ export default async function queueRoutes(app) {
     config: { access: "moderator" },
     schema: {
       summary: "List the accounts that wait for erasure, oldest request first",
-      querystring: pageQuery,
+      querystring: deletionQueueQuery,
       response: { 200: listOf(queuedDeletionShape) },
     },
     handler: ({ query }) => listDeletionRequests(context, query),

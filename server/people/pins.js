@@ -1,8 +1,10 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { districtOf, DISTRICTS, provinceOf } from "@tarim-agi/rules/places";
 
 import { admitsDistrict } from "./exploreQueries.js";
 import { countByDistrict, findAtExactPoints, findInDistricts } from "./pinQueries.js";
+import { invalid } from "../platform/errors.js";
 import { planNameSearch } from "../profiles/nameQueries.js";
 import { personOf } from "../profiles/person.js";
 
@@ -100,7 +102,11 @@ async function groupPeople(db, filters, circles) {
 /** The pins of a map. One that stands for a single person carries their `profile`. */
 export async function listPins({ db }, { bounds, near, radius, q, ...filters }) {
   const circles = [bounds && circleAround(bounds), radius && { centre: near, km: radius }].filter(Boolean);
-  const search = q && (await planNameSearch(db, q));
+  const search = q && (await planNameSearch(db, q, MOST_COUNTED));
+  if (search?.areCommon)
+    throw invalid({
+      q: "Bu adı taşıyanlar haritaya sığmayacak kadar çok. Listeye geçin veya adın tamamını yazın.",
+    });
   const { level, pins } = await groupPeople(db, { ...filters, search }, circles);
   return { level, count: total(pins, "count"), pins };
 }

@@ -1,8 +1,9 @@
-import { SEARCH_LIMITS } from "@tarim-agi/rules/limits";
+import { PAGE_SIZE, SEARCH_LIMITS } from "@tarim-agi/rules/limits";
 import { searchTerms, wordsOf } from "@tarim-agi/rules/text";
 import { sql } from "kysely";
 
 import { countUpTo } from "./database/counting.js";
+import { estimateRows } from "./database/dialects.js";
 import { reusable } from "./database/reusable.js";
 import { fetchPage, inPageOrder } from "./paging.js";
 
@@ -11,11 +12,8 @@ import { fetchPage, inPageOrder } from "./paging.js";
 
 export const AFTER_EVERY_LETTER = "\u{10ffff}";
 
-/** A word is rare while fewer records than this hold it, so that reading them all is quick. */
+/** A word that fewer records hold is always rare: reading them all is quick. */
 export const RARE_BELOW = 300;
-
-// Several words meet far less often than one occurs, so reading the holders pays for longer.
-const RARE_AMONG_OTHERS_BELOW = 2000;
 
 // How many rows of a list are asked for common words, before all their holders are read after all.
 const MOST_ASKED = 4000;
@@ -70,11 +68,22 @@ function holdsItself(idColumns, ranges) {
   return sql`(${sql.join([sql`true`, ...ranges.map(holds)], sql` and `)})`;
 }
 
-async function findRarest(db, ranges, kinds) {
-  const most = ranges.length > 1 ? RARE_AMONG_OTHERS_BELOW : RARE_BELOW;
-  let [rarest, fewest] = [undefined, most];
+/**
+ * The number of holders up to which reading a word's holders is quicker than asking row after row.
+ * If each of k words is in h of n rows, one row in (n / h)^k matches, and a page needs that many.
+ * Reading a holder costs about as much as asking three rows.
+ */
+async function breakEven(db, table, wordCount) {
+  const rows = await estimateRows(db, table);
+  const holders = ((PAGE_SIZE / 3) * rows ** wordCount) ** (1 / (wordCount + 1));
+  // In steps, since each number makes a statement of its own.
+  return RARE_BELOW * Math.max(1, Math.round(holders / RARE_BELOW));
+}
+
+async function findRarest(db, ranges, { kinds, rareBelow }) {
+  let [rarest, fewest] = [undefined, rareBelow];
   for (const range of ranges) {
-    const [{ count }] = await selectHolderCount(db, range, { kinds, most });
+    const [{ count }] = await selectHolderCount(db, range, { kinds, most: rareBelow });
     if (count < fewest) [rarest, fewest] = [range, count];
   }
   return rarest;
@@ -84,7 +93,7 @@ async function findRarest(db, ranges, kinds) {
  * Plans a search of `table`, whose `idColumns` name by kind the records that may hold each word.
  * It answers two conditions for `where` that match the same rows: `fromWords` reads the words'
  * holders, and `rowByRow` asks each row by its `ids`, which can pay only if the words `areCommon`.
- * A query without words matches nothing.
+ * A query without words matches nothing. `rareBelow` may set from how many holders a word is common.
  */
 export async function planSearch(db, query, subject) {
   const { table, idColumns } = subject;
@@ -92,7 +101,8 @@ export async function planSearch(db, query, subject) {
   if (ranges.length === 0) return { areCommon: false, fromWords: sql`false`, ids: [] };
 
   const ids = Object.values(idColumns).map((column) => `${table}.${column}`);
-  const rare = await findRarest(db, ranges, Object.keys(idColumns));
+  const rareBelow = subject.rareBelow ?? (await breakEven(db, table, ranges.length));
+  const rare = await findRarest(db, ranges, { kinds: Object.keys(idColumns), rareBelow });
   const [listed, asked] = rare ? [[rare], ranges.filter((range) => range !== rare)] : [ranges, []];
   return {
     table,
@@ -108,7 +118,7 @@ export async function planSearch(db, query, subject) {
  * The matches among the first `count` of some ordered rows that select the search's `ids`. Read in
  * the same order, it asks no more of them than a page takes.
  */
-export function matchesAtTop(db, ordered, { table, rowByRow }, count) {
+function matchesAtTop(db, ordered, { table, rowByRow }, count) {
   return db
     .selectFrom(ordered.limit(sql.lit(count)).as(table))
     .selectAll()

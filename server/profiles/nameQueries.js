@@ -5,8 +5,8 @@ import { planSearch, sortedHolders } from "../platform/search.js";
 
 export const BY_NAME = { by: { "profiles.nameKey": "text", "profiles.id": "text" }, direction: "asc" };
 
-export const planNameSearch = (db, query) =>
-  planSearch(db, query, { table: "profiles", idColumns: { profile: "id" } });
+export const planNameSearch = (db, query, rareBelow) =>
+  planSearch(db, query, { table: "profiles", idColumns: { profile: "id" }, rareBelow });
 
 /** One page of the ids of those `profiles` whose name matches a query, in the order `BY_NAME`. */
 export async function fetchNamed(db, profiles, query, page) {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { categoryOf } from "@tarim-agi/rules/categories";
 import { withoutCause } from "@tarim-agi/rules/hiding";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
@@ -30,8 +31,8 @@ async function requireFreePlace(db, ownerId) {
   }
 }
 
-const indexService = (db, id, { title, description }) =>
-  indexForSearch(db, "service", id, [title, description]);
+const indexService = (db, id, { title, description, categoryId }) =>
+  indexForSearch(db, "service", id, [title, description, categoryOf(categoryId).name]);
 
 /** Publishes a service. Sent again under the same id, it answers the first one and `isNew` is false. */
 export function publishService(context, caller, { id = randomUUID(), ...content }) {

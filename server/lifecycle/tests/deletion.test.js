@@ -68,6 +68,8 @@ test("a moderator erases early only for those who allowed it, and once", async (
     ],
   );
 
+  assert.deepEqual(await moderator.all("/moderation/deletion-requests?early=true"), queue.slice(1));
+
   const complete = async ({ id }) =>
     (await moderator.post(`/moderation/deletion-requests/${id}/complete`)).status;
   assert.deepEqual([await complete(patient), await complete(staying)], [403, 404]);

@@ -113,7 +113,7 @@ test("counts and lists agree across pages, and leave hidden people out", async (
     assert.deepEqual(idsOf(await world.visitor.all(`/profiles/${farmer.id}/${list}`)), idsOf(people));
   }
 
-  await t.test("a count stops at its limit", async () => {
+  await t.test("a count stops at its limit, and so does a search of the map", async () => {
     const { db } = world.context;
     const crowd = await insertProfiles(
       db,
@@ -125,6 +125,7 @@ test("counts and lists agree across pages, and leave hidden people out", async (
       crowd.map(({ id }) => ({ followerId: id, followeeId: farmer.id, createdAt: 0 })),
     );
     assert.equal((await pageOf(world.visitor, farmer)).followerCount, MOST_COUNTED);
+    assert.match((await world.visitor.get("/profiles/pins?q=ornek")).body.fields.q, /Listeye geçin/);
   });
 });
 

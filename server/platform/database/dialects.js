@@ -34,6 +34,14 @@ export function throughIndex(db, table, index, alias = table) {
   return isPostgres(db) ? name : sql`${name} indexed by ${sql.id(index)}`;
 }
 
+/** About how many rows a table has, without reading them. */
+export async function estimateRows(db, table) {
+  const query = isPostgres(db)
+    ? sql`select reltuples as estimate from pg_class where oid = ${`"${table}"`}::regclass`
+    : sql`select max(rowid) as estimate from ${sql.table(table)}`;
+  return Math.max(0, (await query.execute(db)).rows[0].estimate);
+}
+
 /** Whether no other open transaction has claimed this number. SQLite has one writer at a time. */
 export async function claimNumber(db, number) {
   if (!isPostgres(db)) return true;

@@ -99,4 +99,9 @@ test("search reads the service and the expert's current name together", async (t
   for (const q of ["ışıl budama", "%", "a' OR 1"]) assert.equal(await count(q), 0, q);
   await expert.ok.put("/me", { displayName: "Işıl Demir" });
   assert.deepEqual([await count("çağlar"), await count("demir")], [0, 1]);
+
+  const { id } = await expert.ok.post("/services", sampleService({ categoryId: 107 }));
+  assert.equal(await count("veteriner"), 1, "the name of its category");
+  await expert.ok.put(`/services/${id}`, { categoryId: 101 });
+  assert.equal(await count("veteriner"), 0);
 });

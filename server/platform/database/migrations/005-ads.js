@@ -52,7 +52,8 @@ async function createAds(db) {
   await index("adsByExpiry", ["expiryStep", "updatedAt"]).where(ON_SHELF).execute();
 
   const orders = ["publishedAt", "priceKurus", "tonKurus"];
-  const shelves = [[], ["provinceId"], ["categoryId"]].flatMap((group) => orders.map((by) => [...group, by]));
+  const groups = [[], ["provinceId"], ["categoryId"], ["provinceId", "categoryId"]];
+  const shelves = groups.flatMap((group) => orders.map((by) => [...group, by]));
   for (const leading of [...shelves, ["districtId", "publishedAt"]]) {
     await index(`shelf_${leading.join("_")}`, [...new Set([...leading, ...FACETS])])
       .where(ON_SHELF)

@@ -49,11 +49,13 @@ export async function up(db) {
   await index("servicesByNewest", ["createdAt", "id"]).execute();
   await index("servicesByCategoryNewest", ["categoryId", "createdAt", "id"]).execute();
 
-  const filters = ["categoryId", "state", "hiddenBy", "verification", "areaLow", "areaHigh", "ownerId"];
-  await index("servicesByCentre", ["centreId", "id", ...filters])
-    .where(sql`"centreId" > 0`)
-    .execute();
-  await index("servicesByPosition", ["centreId", "z", "x", "y", "id", ...filters])
-    .where(sql`"centreId" = 0`)
-    .execute();
+  const filters = ["state", "hiddenBy", "verification", "areaLow", "areaHigh", "ownerId"];
+  for (const [name, group] of Object.entries({ services: [], servicesOfCategory: ["categoryId"] })) {
+    await index(`${name}ByCentre`, [...group, "centreId", "id", ...filters])
+      .where(sql`"centreId" > 0`)
+      .execute();
+    await index(`${name}ByPosition`, [...group, "centreId", "z", "x", "y", "id", ...filters])
+      .where(sql`"centreId" = 0`)
+      .execute();
+  }
 }

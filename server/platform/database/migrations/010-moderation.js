@@ -25,7 +25,7 @@ export async function up(db) {
   await index("reportsByTarget", "reports", ["targetId", "targetType", "status", "createdAt", "id"]);
   await index("reportsToCount", "reports", ["status", "targetId", "ownerId"]);
   await index("reportsByReporter", "reports", ["reporterId", "createdAt"]);
-  await index("reportsByOwner", "reports", ["ownerId"]);
+  await index("reportsByOwner", "reports", ["ownerId", "status"]);
 
   // The moderators' decisions that are in force: each hidden item and each suspended account.
   await db.schema
