@@ -1,9 +1,14 @@
 import { launchAs } from "./support/app";
 import { server } from "./support/server";
 
-test("Mapbox gets the host's token, and has its telemetry turned off before it shows a map", async () => {
+const styleNaming = (field) => ({
+  layers: [{ layout: { "text-field": ["coalesce", ["get", field], ["get", "name"]] } }],
+});
+
+test("Mapbox gets the host's token and local place names, and has its telemetry turned off first", async () => {
   const told = [];
   function prepare() {
+    jest.spyOn(require("axios"), "get").mockResolvedValue({ data: styleNaming("name_en") });
     require("@rnmapbox/maps/setup-jest");
     const { RNMBXModule } = require("react-native").NativeModules;
     // Both platforms have this event, and the library's stand-in lacks it.
@@ -19,6 +24,7 @@ test("Mapbox gets the host's token, and has its telemetry turned off before it s
 
   const frame = await app.waitFor(() => app.screen.UNSAFE_getByProps({ role: "region" }));
   app.fireEvent(frame, "layout", { nativeEvent: { layout: { width: 360, height: 500 } } });
-  await app.waitFor(() => app.screen.UNSAFE_getByType(MapView));
+  const map = await app.waitFor(() => app.screen.UNSAFE_getByType(MapView));
+  expect(JSON.parse(map.props.styleJSON)).toEqual(styleNaming("name"));
   expect(told).toEqual([{ token: "pk.sample" }, { telemetry: false }]);
 });

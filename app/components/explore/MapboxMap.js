@@ -1,11 +1,9 @@
 import { Component, useEffect, useRef, useState } from "react";
 
 import MapSpinner from "./MapSpinner";
-import { useMapLibrary } from "../../hooks/useExplore";
+import { useMapLibrary, useMapStyle } from "../../hooks/useExplore";
 import { MAP } from "../../text/explore";
 import { useScheme } from "../../theme/ThemeProvider";
-
-const STYLES = { light: "mapbox://styles/mapbox/outdoors-v12", dark: "mapbox://styles/mapbox/dark-v11" };
 
 const cameraStop = ({ lat, lng, zoom }) => ({
   centerCoordinate: [lng, lat],
@@ -28,7 +26,15 @@ class Attempt extends Component {
   }
 }
 
-function Tiles({ library: { MapView, Camera, MarkerView }, token, styleURL, view, markers, onMove, onFail }) {
+function Tiles({
+  library: { MapView, Camera, MarkerView },
+  token,
+  styleJSON,
+  view,
+  markers,
+  onMove,
+  onFail,
+}) {
   const [camera, setCamera] = useState(null);
   const [opening] = useState(() => cameraStop(view));
   // The view that the map itself last reported, and so need not be sent to.
@@ -49,7 +55,7 @@ function Tiles({ library: { MapView, Camera, MarkerView }, token, styleURL, view
     <MapView
       token={token}
       controlNames={MAP.mapboxControls}
-      styleURL={styleURL}
+      styleJSON={styleJSON}
       onIdle={report}
       onError={onFail}
     >
@@ -65,9 +71,12 @@ function Tiles({ library: { MapView, Camera, MarkerView }, token, styleURL, view
 
 /** Mapbox's map. Render it only with a token: without one it shows nothing, or crashes. */
 export default function MapboxMap(props) {
-  const { onFail } = props;
-  const styleURL = STYLES[useScheme()];
-  const { data: library, isError } = useMapLibrary("mapbox", () => import("./mapboxLibrary"));
+  const { token, onFail } = props;
+  const scheme = useScheme();
+  const style = useMapStyle(scheme, token);
+  const library = useMapLibrary("mapbox", () => import("./mapboxLibrary"));
+  const isError = style.isError || library.isError;
+
   useEffect(() => {
     if (isError) onFail();
   }, [isError, onFail]);
@@ -75,7 +84,11 @@ export default function MapboxMap(props) {
   // On the web a map keeps the style that it was made with.
   return (
     <Attempt onFail={onFail}>
-      {library ? <Tiles key={styleURL} library={library} styleURL={styleURL} {...props} /> : <MapSpinner />}
+      {library.data && style.data ? (
+        <Tiles key={scheme} library={library.data} styleJSON={style.data} {...props} />
+      ) : (
+        <MapSpinner />
+      )}
     </Attempt>
   );
 }

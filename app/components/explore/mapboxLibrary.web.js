@@ -1,6 +1,6 @@
 // Loaded on demand. Import nothing of the app here: Metro would move it into the first load.
 import Mapbox from "@rnmapbox/maps";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 
 export const { Camera } = Mapbox;
 
@@ -12,15 +12,6 @@ export function MarkerView(props) {
   return (
     <Mapbox.MarkerView ref={(marker) => marker?.getElement().removeAttribute("aria-label")} {...props} />
   );
-}
-
-/** Mapbox's styles prefer English names. Its tiles have no Turkish ones, but in Türkiye the local ones are. */
-function showLocalNames(map) {
-  for (const { id, layout } of map.getStyle().layers) {
-    const label = JSON.stringify(layout?.["text-field"] ?? null);
-    if (label.includes('"name_en"'))
-      map.setLayoutProperty(id, "text-field", JSON.parse(label.replaceAll('"name_en"', '"name"')));
-  }
 }
 
 /** The library passes no `locale` to the map, so its controls are named afterwards. */
@@ -38,8 +29,9 @@ function nameControls(map, names) {
 }
 
 /** The library's web view takes no events and never removes its map, so both are done on the map itself. */
-export function MapView({ token, controlNames, onIdle, onError, ...props }) {
+export function MapView({ token, styleJSON, controlNames, onIdle, onError, ...props }) {
   const view = useRef(null);
+  const style = useMemo(() => JSON.parse(styleJSON), [styleJSON]);
   const reportIdle = useEffectEvent(onIdle);
   Mapbox.setAccessToken(token);
 
@@ -51,7 +43,6 @@ export function MapView({ token, controlNames, onIdle, onError, ...props }) {
     map.keyboard.disableRotation();
     map.on("moveend", () => reportIdle({ ...map.getCenter(), zoom: map.getZoom() }));
     map.on("error", onError);
-    map.on("style.load", () => showLocalNames(map));
     nameControls(map, controlNames);
 
     // By itself the map follows only the window's size.
@@ -63,5 +54,6 @@ export function MapView({ token, controlNames, onIdle, onError, ...props }) {
     };
   }, [controlNames, onError]);
 
-  return <Mapbox.MapView ref={view} {...props} />;
+  // It hands `styleURL` on as the map's style, which may be the style itself.
+  return <Mapbox.MapView ref={view} styleURL={style} {...props} />;
 }
