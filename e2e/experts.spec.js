@@ -195,6 +195,7 @@ test("a new expert works through the first steps, then edits, pauses and deletes
   await fillIn(page, { "Telefon numaranız": "0 (532) 111 22 33" });
   await button(page, "Yayınla").click();
   await expect(heading(page, "Zeytinde budama")).toBeVisible();
+  await expect(link(page, "Doğrulama için başvurun")).toHaveAttribute("href", "/hesap/dogrulama");
   expect(await listed()).toMatchObject([{ areaProvinceIds: [9, 35], owner: { hasPhone: true } }]);
 
   await link(page, "Düzenle").click();
@@ -223,7 +224,7 @@ test("leaving Expert warns and hides the services, until the type is back", asyn
   const expert = await world.expert();
   const service = await expert.ok.post("/services", sampleService());
   const page = await open("/uzmanlar", { as: expert });
-  await expect(serviceCards(page)).toHaveCount(1);
+  await expect(serviceCards(page)).toHaveText([/Örnek DanışmanlıkSiz/]);
 
   await tab(page, "Profil").click();
   await link(page, "Profili düzenle").click();
@@ -233,6 +234,7 @@ test("leaving Expert warns and hides the services, until the type is back", asyn
   await button(page, "Türü değiştir").click();
   await tab(page, "Uzmanlar").click();
   await expect(heading(page, "Henüz hizmet yok")).toBeVisible();
+  await expect(link(page, "Sorunuzu forumda sorun")).toBeVisible();
   await expect(link(page, "Hizmet ekle")).toHaveCount(0);
   await expect(heading(await open(`/hizmet/${service.id}`), "Bu hizmet yayında değil")).toBeVisible();
 

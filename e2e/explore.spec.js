@@ -86,13 +86,14 @@ test("near me keeps to its radius, on the map and in the list, and search finds 
   await expect(button(page, "Orta Danışman, Uzman")).toBeVisible();
   await expect(pins(page)).toHaveCount(2);
   await choice(page, "radio", "10 km").click();
+  await expect(choice(page, "checkbox", "Uzman")).toBeInViewport({ ratio: 1 });
   await expect(pins(page)).toHaveCount(1);
 
   await button(page, "Liste").click();
   await choice(page, "radio", "50 km").click();
   await expect(people(page)).toContainText([/Yakın Bahçe6 km/, /Orta Danışman20 km/, /Uzak Tarla45 km/]);
   expect(page.url()).not.toContain("37.87");
-  await choice(page, "checkbox", "Uzmanlar").click();
+  await choice(page, "checkbox", "Uzman").click();
   await expect(people(page)).toHaveText([/Orta Danışman/]);
 
   await page.getByRole("searchbox").fill("incir");
@@ -137,17 +138,20 @@ test.describe("with a Mapbox token", () => {
     ],
   };
 
-  /** Answers, or fails, every request that is not for our server, and notes their hosts. */
+  const TILED_STYLE = { ...STYLE, sources: { fields: { type: "vector", url: "mapbox://ornek.tarlalar" } } };
+
+  /** Answers with `mapbox.style`, fails every other request that is not for our server, and notes their hosts. */
   const standInForMapbox = (world, mapbox) => async (page) => {
     // The content policy stops Mapbox's usage events, and the browser logs each of them as an error.
     page.removeAllListeners("console");
     await page.context().route(
       (url) => url.protocol.startsWith("http") && url.origin !== world.url,
       (route) => {
-        mapbox.hosts.add(new URL(route.request().url()).host);
-        return mapbox.isDown
-          ? route.abort()
-          : route.fulfill({ json: STYLE, headers: { "access-control-allow-origin": "*" } });
+        const { host, pathname } = new URL(route.request().url());
+        mapbox.hosts.add(host);
+        return mapbox.style && pathname.startsWith("/styles/")
+          ? route.fulfill({ json: mapbox.style, headers: { "access-control-allow-origin": "*" } })
+          : route.abort();
       },
     );
   };
@@ -155,14 +159,18 @@ test.describe("with a Mapbox token", () => {
   test("the pins stand on Mapbox's map, and on the drawing while its tiles fail", async ({ open, world }) => {
     await world.farmer({ displayName: "Ova Çiftliği", ...KARATAY });
     await world.expert({ displayName: "Çumra Veteriner", ...place(42, "Çumra") });
-    const mapbox = { hosts: new Set(), isDown: true };
+    const mapbox = { hosts: new Set(), style: TILED_STYLE };
     const page = await open("/kesfet", { prepare: standInForMapbox(world, mapbox) });
 
     await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeVisible();
     await expect(text(page, "© OpenStreetMap katkıda bulunanlar")).toBeVisible();
     await expect(button(page, "Konya: 2 kişi")).toBeVisible();
 
-    mapbox.isDown = false;
+    mapbox.style = null;
+    await page.reload();
+    await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeVisible();
+
+    mapbox.style = STYLE;
     await button(page, "Yeniden dene").click();
     await expect(map(page).locator("canvas")).toBeVisible();
     await expect(link(page, "Mapbox logosu")).toBeVisible();

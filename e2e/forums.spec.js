@@ -153,6 +153,16 @@ test("a reply arrives live, is pinned as the solution, and is edited and deleted
   await button(expertPage, "Sil").click();
   await button(expertPage, "Yanıtı sil").click();
   await expect(replies(expertPage)).toHaveText([/Bende de oldu/]);
+
+  // The first reply is pinned where it stands, and outlasts the question.
+  await askerPage.reload();
+  await button(askerPage, "Çözüm olarak işaretle").click();
+  await expect(replies(askerPage)).toHaveText([/^Çözüm.*Bende de oldu.*işaretini kaldır/]);
+  await asker.ok.delete(`/topics/${topic.id}`);
+  await expertPage.reload();
+  await expect(text(expertPage, "Yazarı bu konuyu sildi.")).toBeVisible();
+  await expect(replies(expertPage)).toHaveText([/Bende de oldu/]);
+  await expect(field(expertPage, "Yanıtınız")).toHaveCount(0);
 });
 
 test("offline, a cached topic opens and Reply is disabled, and what was typed waits", async ({
@@ -275,12 +285,13 @@ test("a long thread points out a linked reply, pages in order and scrolls to a s
   world,
 }) => {
   const [asker, member] = await Promise.all([world.farmer(), world.member()]);
-  const topic = await postTopic(asker);
+  const topic = await postTopic(asker, { body: "<p>Uzun bir soru.</p>".repeat(30) });
   let last;
   for (let number = 1; number <= 45; number += 1) last = await postReply(member, topic, `Deneme ${number}.`);
 
   const page = await open(`/konu/${topic.id}?yanit=${last.id}`, { as: asker });
   await expect(replies(page).first()).toHaveText(/^İlgili yanıt.*Deneme 45\./);
+  await expect(replies(page).first()).toBeInViewport({ ratio: 1 });
   await expect(replies(page).nth(1)).toContainText("Deneme 1.");
 
   await reply(page, "Hepinize teşekkürler.");

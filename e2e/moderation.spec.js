@@ -49,7 +49,7 @@ test("reports hide an ad until a moderator dismisses them, or hides it and undoe
 
   const page = await open("/hesap", { as: await world.moderator() });
   await link(page, /Moderasyon\s*2/).click();
-  await choose(page, /2\s*Şikâyet/);
+  await expect(page.getByRole("radio", { name: /2\s*Şikâyet/ })).toBeChecked();
   await expect(card(page, "Ekmeklik buğday")).toContainText(/Şikâyetlerle gizlendi.*3 şikâyet/s);
   await expect(card(page, "Etiketsiz ot ilacı")).toContainText(/Şimdiki hâli\s*Masum bidon/);
   await decide(page, card(page, "Ekmeklik buğday"), "Şikâyeti reddet");
@@ -182,9 +182,13 @@ test("a document is reviewed without being kept, and a badge is refused, given a
   expect(await verification()).toBe("none");
 });
 
-test("a moderator who comes second is told so, and changes nothing", async ({ open, world }) => {
+test("a moderator who comes second is told so, changes nothing, and is led to the next application", async ({
+  open,
+  world,
+}) => {
   const expert = await world.expert();
   const { id } = await applyForBadge(expert);
+  const next = await applyForBadge(await world.expert({ displayName: "Sıradaki Uzman" }));
   const page = await open(`/moderasyon/basvuru/${id}`, { as: await world.moderator() });
   await expect(page.getByRole("img", { name: "Başvuru belgesi" })).toBeVisible();
 
@@ -193,5 +197,8 @@ test("a moderator who comes second is told so, and changes nothing", async ({ op
   const { body } = await colleague.post(`/moderation/verification-requests/${id}/approve`);
   await decide(page, page, "Reddet", "Belge okunmuyor");
   await expect(text(page, body.message)).toBeVisible();
+  await expect(page).toHaveURL(`/moderasyon/basvuru/${next.id}`);
+  await expect(link(page, "Sıradaki Uzman")).toBeVisible();
+  await expect(text(page, "1 bekliyor")).toBeVisible();
   expect((await expert.ok.get("/me")).verification).toBe("verified");
 });

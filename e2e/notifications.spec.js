@@ -147,6 +147,12 @@ test("a reply is announced on returning, even under more than a page of quiet no
   await page.goto("/pazar");
   await button(page, "Aç").click();
   await expect(page).toHaveURL(`/konu/${topic.id}?yanit=${reply.id}`);
+
+  await page.goto("/forum");
+  await expect(link(page, topic.title)).toContainText("1 yanıt");
+  await untilConnected(world, 1);
+  await postReply(farmer, topic);
+  await expect(link(page, topic.title)).toContainText("2 yanıt");
 });
 
 test("a toast opens its target, the inbox marks read, and a target that is gone says so", async ({
@@ -238,7 +244,12 @@ test("a notice about a reply opens its topic", async ({ open, world }) => {
   const topic = await postTopic(await world.farmer());
   await hideAs(await world.moderator(), "reply", await postReply(author, topic));
 
-  const page = await open("/bildirimler", { as: author });
-  await button(page, /Yanıtınız moderatör kararıyla gizlendi/).click();
+  const page = await open("/forum", { as: author });
+  await expect(button(page, "Aç")).toBeVisible();
+  await bell(page).click();
+  const notice = button(page, /Yanıtınız moderatör kararıyla gizlendi/);
+  await expect(notice).toBeVisible();
+  expect(await button(page, "Aç").count()).toBe(0);
+  await notice.click();
   await expect(heading(page, topic.title)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
 import {
@@ -72,6 +73,7 @@ test("an expert applies, a moderator approves, and the badge and a notification 
 
   await expect(text(page, "Profiliniz doğrulandı. Veteriner Hekim")).toBeVisible();
   await expect(button(page, BADGE)).toBeVisible();
+
   await page.goto("/uzmanlar");
   await link(page, "Bildirimler, 1 okunmamış").click();
   await expect(text(page, "Doğrulama başvurunuz onaylandı")).toBeVisible();
@@ -124,11 +126,14 @@ test("a rejection gives its reason and a way to apply again, also after a failed
 test("the badge keeps what was approved through edits, until it is revoked", async ({ open, world }) => {
   const [expert, moderator] = [await world.expert({ displayName: "Ayşe Demir" }), await world.moderator()];
   await grantBadge(moderator, expert);
-  const page = await open("/hesap", { as: expert });
+  const nextWeek = (page) => page.clock.install({ time: Date.now() + 8 * DAY });
+  const page = await open("/hesap", { as: expert, prepare: nextWeek });
   await link(page, "Profili düzenle").click();
   await fillIn(page, { "Adınız veya işletmenizin adı": "Demir Tarım", Meslek: "Sera Uzmanı" });
   await button(page, "Kaydet").click();
   await expect(heading(page, "Demir Tarım")).toBeVisible();
+  await expect(text(page, "1 / 3")).toBeVisible();
+  await expect(text(page, "Profiliniz doğrulandı.")).toHaveCount(0);
 
   const visitor = await open(`/profil/${expert.id}`);
   await expect(text(visitor, "Uzman · Sera Uzmanı")).toBeVisible();

@@ -100,6 +100,8 @@ function changeLists(root, id, replace) {
 /** Changes a record in the lists under `root`. */
 export const patchListed = (root, id, changes) => changeLists(root, id, (item) => [{ ...item, ...changes }]);
 
+export const dropListed = (root, id) => changeLists(root, id, () => []);
+
 /** Changes a record wherever it is cached under `root`: by itself, or as an item of a list. */
 export function patchCached(root, id, changes) {
   patchListed(root, id, changes);

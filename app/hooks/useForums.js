@@ -12,13 +12,14 @@ const TOPIC_LISTS = ["topics", "list"];
 const REPLY_LISTS = ["replies", "list"];
 const topicKey = (id) => ["topics", "one", id];
 
-/** The topics of a `forum`, or of all, that match `q`. A forum's new topics arrive by themselves. */
+/** The topics of a `forum`, or of all, that match `q`. It keeps up with the posts that the socket brings. */
 export function useTopicList({ forum, q }) {
+  const list = usePagedList(TOPIC_LISTS, topicsApi.list, { forum, q }, { placeholderData: usePlaceholder() });
+
   useLiveWatch("forum", forum);
-  useLiveEvent("topic:new", ({ forumId }) => {
-    if (forumId === forum) queryClient.invalidateQueries({ queryKey: [...TOPIC_LISTS, { forum }] });
-  });
-  return usePagedList(TOPIC_LISTS, topicsApi.list, { forum, q }, { placeholderData: usePlaceholder() });
+  useLiveEvent("topic:new", ({ forumId }) => (!forum || forumId === forum) && list.refetch());
+  useLiveEvent("reply:new", ({ topicId }) => list.items?.some(({ id }) => id === topicId) && list.refetch());
+  return list;
 }
 
 export const useTopic = (id) =>
@@ -82,7 +83,7 @@ function useRemoval(remove, text, { refetches, onRemoved }) {
 }
 
 export const useRemoveTopic = (onRemoved) =>
-  useRemoval(topicsApi.remove, TOPIC, { refetches: ["topics", "profiles"], onRemoved });
+  useRemoval(topicsApi.remove, TOPIC, { refetches: ["topics", "profiles", "notifications"], onRemoved });
 
 export const useRemoveReply = () =>
   useRemoval(repliesApi.remove, REPLIES, { refetches: ["replies", "topics", "profiles"] });

@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { onLive, watchLive } from "../api/live";
+import { useSession } from "../stores/session";
+
+/** The token, while its account is one that the server lets listen. */
+export const useListeningToken = () =>
+  useSession(({ token, profile }) => (profile?.type && !profile.deletionRequestedAt ? token : null));
 
 /** Calls `handler` with each such event of the server. A visitor has no socket, and hears none. */
 export function useLiveEvent(event, handler) {

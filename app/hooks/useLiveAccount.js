@@ -1,17 +1,13 @@
 import debounce from "lodash.debounce";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 
 import { useLatestNotifications } from "./useInbox";
-import { useLiveEvent } from "./useLive";
-import { accountApi } from "../api/account";
+import { useListeningToken, useLiveEvent } from "./useLive";
 import { queryClient, refetch } from "../api/cache";
 import { connectLive } from "../api/live";
-import { pushGateway } from "../api/pushGateway";
 import { refreshProfile } from "../api/session";
-import { notificationTray } from "../device/notificationTray";
 import { useIsOnline } from "../stores/connection";
 import { useUnreadCount } from "../stores/inbox";
-import { useSession } from "../stores/session";
 
 const DECISIONS = ["verification_result", "moderation_notice"];
 
@@ -28,10 +24,6 @@ const refetchInbox = debounce(
   250,
   { maxWait: 2000 },
 );
-
-/** The token, while its account is one that the server lets listen. */
-const useListeningToken = () =>
-  useSession(({ token, profile }) => (profile?.type && !profile.deletionRequestedAt ? token : null));
 
 /** Keeps the socket open, and the inbox, the bell and the own profile in step with it. */
 export function useLiveAccount() {
@@ -62,33 +54,4 @@ export function useLiveAccount() {
     checkProfile();
     refetch("verification", "profiles", "ads", "services", "topics", "replies");
   }, [decisionId]);
-}
-
-async function registerDevice() {
-  const pushToken = await pushGateway.register();
-  if (!useSession.getState().profile.pushToken) await accountApi.change({ pushToken });
-}
-
-/** Registers this device for the account's pushes, until sign-out. `onTap` hears of a tap in the system's tray. */
-export function usePushes({ onReceive, onTap }) {
-  const token = useListeningToken();
-  const receive = useEffectEvent(onReceive);
-  const tap = useEffectEvent(onTap);
-
-  useEffect(() => {
-    // Nothing waits for the token, and the next start sends it.
-    if (token) registerDevice().catch(() => {});
-  }, [token]);
-
-  useEffect(() => {
-    const stops = [
-      pushGateway.onReceive((pushes) => receive(pushes)),
-      notificationTray.onTap((notification) => tap(notification)),
-      // Not on unmounting: Android also unmounts a closed app, whose background check must go on.
-      useSession.subscribe(({ profile }, before) => {
-        if (before.profile && profile?.id !== before.profile.id) pushGateway.unregister();
-      }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, []);
 }

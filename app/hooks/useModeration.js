@@ -2,9 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 
 import { showFailure } from "./useAction";
 import { usePagedList } from "./usePagedList";
-import { refetch } from "../api/cache";
+import { dropListed, refetch } from "../api/cache";
 import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "../api/moderation";
 import { toast } from "../stores/messages";
+import { useOwnProfile } from "../stores/session";
 import { DECISIONS } from "../text/decisions";
 
 // Nothing that a moderator reads is kept on the device.
@@ -24,6 +25,14 @@ export const useVerificationCase = (id) =>
     ...PRIVATE,
   });
 
+/** The application that has waited longest after this one, leaving out the moderator's own. */
+export function useNextApplication({ id, createdAt }) {
+  const ownId = useOwnProfile().id;
+  return useModerationList("verificationRequests").items?.find(
+    (other) => other.createdAt >= createdAt && other.id !== id && other.profileId !== ownId,
+  );
+}
+
 /** A document, forgotten as soon as it leaves the screen. Its key is apart, so no decision fetches it again. */
 export const useDocument = (url) =>
   useQuery({
@@ -33,6 +42,9 @@ export const useDocument = (url) =>
     gcTime: 0,
     ...PRIVATE,
   });
+
+// After these the case is gone from its list. It leaves at once, since a long queue is slow to fetch again.
+const CLOSING = ["approve", "reject", "uphold", "dismiss", "undo", "erase"];
 
 const refetchModerated = () => refetch("moderation", "ads", "services", "profiles", "topics", "replies");
 
@@ -45,5 +57,6 @@ export async function decide(name, subject, why) {
     if (error.status !== 404 && !["already_decided", "not_verified"].includes(error.code)) throw error;
     showFailure(error);
   }
+  if (CLOSING.includes(name)) dropListed("moderation", subject.id);
   refetchModerated();
 }

@@ -29,7 +29,7 @@ export const PEOPLE_LISTS = {
     followers: { title: "Henüz takipçi yok", message: "Bu sayfayı takip edenler burada görünür." },
     following: {
       title: "Takip edilen kimse yok",
-      message: "Takip edilen çiftçilerin yeni ilanları bildirilir.",
+      message: "Bir çiftçiyi takip edenler, yeni ilanlarından hemen haberdar olur.",
     },
   },
 };

@@ -16,7 +16,7 @@ export const DECISIONS = {
   approve: {
     label: "Onayla",
     title: "Başvuru onaylansın mı?",
-    message: "Uzman rozetini alır ve kendisine bildirilir. Belge hemen silinir.",
+    message: "Uzmana rozeti verilir ve sonuç bildirilir. Belge hemen silinir.",
     done: "Başvuru onaylandı.",
   },
   reject: {

@@ -6,14 +6,13 @@ export const EXPLORE = {
   showMap: "Harita",
   nearMe: "Yakınımda",
   radius: (km) => `${km} km`,
-  types: { farmer: "Çiftçiler", expert: "Uzmanlar" },
   openPage: "Profili gör",
   more: "Daha fazla göster",
   noMatch: { title: "Kimse bulunamadı", message: "Daha geniş bir alanda veya başka bir adla arayın." },
   clear: "Filtreleri temizle",
   none: {
     title: "Henüz kimse yok",
-    message: "Çiftçiler ve uzmanlar katıldıkça burada, size en yakın olandan başlayarak görünür.",
+    message: "Katılan çiftçiler ve uzmanlar burada, size en yakın olandan başlayarak sıralanır.",
   },
 };
 

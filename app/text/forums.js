@@ -15,7 +15,7 @@ export const FORUMS = {
 
 export const POSTS = {
   author: ({ author, erased }) => author?.displayName ?? (erased ? "Silinmiş kullanıcı" : "Gizli kullanıcı"),
-  // Erasure empties a title.
+  // A placeholder has no title.
   title: (title) => title || "Silinmiş konu",
   erased: "Yazarı hesabını sildiği için bu yazı kaldırıldı.",
   blocked: "Engellediğiniz bir kullanıcının yazısı",
@@ -40,8 +40,13 @@ export const TOPIC = {
   removed: "Konunuz silindi.",
   removeQuestion: {
     title: "Konu silinsin mi?",
-    message: "Yanıtları da artık görünmez. Bu işlem geri alınamaz.",
+    message:
+      "Sorunuz ve fotoğraflarınız silinir, konu forumdan kalkar. Başkaları yanıt yazdıysa yanıtlar kalır. Bu işlem geri alınamaz.",
     confirmLabel: "Konuyu sil",
+  },
+  withdrawn: {
+    title: "Yazarı bu konuyu sildi.",
+    message: "Yanıtları okuyabilirsiniz; yeni yanıt yazılamaz.",
   },
 };
 

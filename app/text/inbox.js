@@ -19,8 +19,8 @@ export const PUSH = {
   permission: {
     granted: { title: "Bu cihazda bildirimler açık." },
     unasked: {
-      title: "Yanıtları kaçırmayın.",
-      message: "Siz başka bir işle uğraşırken de haber verebilmemiz için bildirimlere izin verin.",
+      title: "Gelişmeleri kaçırmayın.",
+      message: "İzin verirseniz başka bir işle meşgulken de size haber veririz.",
     },
     blocked: {
       title: "Bu cihazda bildirimler kapalı.",
@@ -34,7 +34,7 @@ export const PUSH = {
   allow: "Bildirimlere izin ver",
   openSettings: "Ayarları aç",
   kindsTitle: "Neleri haber verelim?",
-  kindsAbout: "Kapattıklarınız için uyarı gelmez; yine de Bildirimler sayfasında listelenirler.",
+  kindsAbout: "Kapattıklarınız için uyarı almazsınız, ama onları Bildirimler sayfasında yine görürsünüz.",
   kinds: {
     new_topic: {
       label: "Yeni konular",

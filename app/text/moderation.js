@@ -1,8 +1,10 @@
+import { formatCount } from "@tarim-agi/rules/numbers";
+
 import { longDate, timeAgo } from "./dates";
 
 export const MODERATION = {
   refusal: { title: "Bu bölüm moderatörler içindir", message: "Hesabınızın bu sayfayı açma yetkisi yok." },
-  waiting: (count) => `${count} bekliyor`,
+  waiting: (count) => `${formatCount(count)} bekliyor`,
   groups: { waiting: "Bekleyenler", inForce: "Kararlar", log: "Günlük" },
   lists: {
     verificationRequests: "Doğrulama",
@@ -51,7 +53,7 @@ export const MODERATION = {
     },
   },
   reports: {
-    count: (count) => `${count} şikâyet`,
+    count: (count) => `${formatCount(count)} şikâyet`,
     asReported: "Şikâyet edildiği hâli",
     asItIs: "Sonradan düzenlendi. Şimdiki hâli",
     asSeen: "Bu kişinin gördüğü hâli",
@@ -59,6 +61,7 @@ export const MODERATION = {
     more: (count) => `ve ${count} şikâyet daha`,
   },
   verification: {
+    title: "Başvuru",
     applied: (date) => `${timeAgo(date)} başvurdu`,
     again: (count) => `${count} eski başvuru`,
     document: "Başvuru belgesi",
@@ -68,6 +71,8 @@ export const MODERATION = {
     description: "Tanıtımı",
     earlier: "Önceki başvuruları",
     decided: "Bu başvuru sonuçlandı ve belgesi silindi.",
+    next: "Sıradaki başvuru",
+    toQueue: "Başvurulara dön",
     own: "Kendi başvurunuza başka bir moderatör karar verir.",
     statuses: {
       approved: "Onaylandı",
@@ -82,7 +87,7 @@ export const MODERATION = {
     early: "Erken silinmeyi istedi",
     waits: "Süre dolmadan silinemez",
     openReports: (count) =>
-      `Hakkında ${count} açık şikâyet var. Hesap silinince bunlar da silinir; önce inceleyin.`,
+      `Hakkında ${formatCount(count)} açık şikâyet var. Hesap silinince bunlar da silinir; önce inceleyin.`,
   },
   log: {
     actions: {

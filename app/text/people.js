@@ -2,13 +2,16 @@ import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
 
 export const TYPE_NAMES = { member: "Üye", farmer: "Çiftçi", expert: "Uzman" };
 
+/** What stands under a name: the profession that a moderator approved, or else the type. */
+export const standingOf = ({ verifiedProfession, type }) => verifiedProfession ?? TYPE_NAMES[type];
+
 export const PEOPLE = {
   verified: "Doğrulanmış",
+  you: "Siz",
   follow: "Takip et",
   following: "Takiptesiniz",
   call: "Ara",
   whatsApp: "WhatsApp",
-  phone: "Telefon numarası",
   phoneCopied: "Numara kopyalandı.",
   landline: "Bu bir sabit hat olduğu için yalnızca aranabilir.",
   phoneLimit: `Bir günde en çok ${ACCOUNT_LIMITS.phonesShownPerDay} kişinin numarasını görebilirsiniz. Yarın yeniden deneyin.`,

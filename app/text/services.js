@@ -21,8 +21,9 @@ export const SERVICES = {
   chosen: (filter, choice) => `${filter}: ${choice}`,
   none: {
     title: "Henüz hizmet yok",
-    message: "Uzmanlar hizmet ekledikçe burada, en yakından başlayarak görünür.",
+    message: "Eklenen hizmetler burada, size en yakın olandan başlayarak sıralanır.",
   },
+  askInForum: "Sorunuzu forumda sorun",
   noMatch: { title: "Uygun hizmet bulunamadı", message: "Aramayı genişletmeyi deneyin." },
   widen: {
     province: "Tüm Türkiye’de ara",
@@ -50,7 +51,7 @@ export const PROVINCE_CHOICE = {
 
 export const OWN_SERVICES = {
   add: "Ekle",
-  placesUsed: (used) => `${SERVICE_LIMITS.perExpert} hizmet hakkınızın ${used} tanesi dolu`,
+  placesUsed: (used) => `${used} hizmet · En çok ${SERVICE_LIMITS.perExpert} hizmet ekleyebilirsiniz`,
   status: { active: "Yayında", paused: "Duraklatıldı", hidden: "Gizli" },
   pause: "Duraklat",
   resume: "Yayına al",

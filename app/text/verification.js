@@ -3,6 +3,10 @@ import { longDate } from "./dates";
 export const VERIFICATION = {
   row: "Doğrulama",
   states: { none: "Başvurun", pending: "İnceleniyor", verified: "Doğrulandı", rejected: "Reddedildi" },
+  invitation: {
+    title: "Rozetinizi alın.",
+    message: "Diplomanızı veya oda kayıt belgenizi gönderin, doğrulanmış uzmanlar arasında görünün.",
+  },
   intro: "Belgenizi bir moderatör inceler. Onaylanırsa adınızın yanında rozetiniz ve mesleğiniz görünür.",
   profession: "Meslek veya unvan",
   suggestions: "Önerilen meslekler",
@@ -21,7 +25,6 @@ export const VERIFICATION = {
   },
   free: "Doğrulama ücretsizdir.",
   submit: "Başvuruyu gönder",
-  sent: "Başvurunuz gönderildi.",
   underReview: "Başvurunuz inceleniyor",
   sentOn: "Başvuru tarihi",
   cancel: "Başvuruyu geri çek",
@@ -38,7 +41,7 @@ export const VERIFICATION = {
   },
   approved: {
     title: "Profiliniz doğrulandı",
-    message: "Belgeniz silindi. Adınızı veya mesleğinizi değiştirseniz de rozetiniz kalır.",
+    message: "Rozetiniz artık adınızın yanında görünüyor. Gönderdiğiniz belgeyi sildik.",
   },
   /** Where a request stands, by its status. */
   outcomes: {
@@ -46,9 +49,9 @@ export const VERIFICATION = {
       title: "Başvurunuz inceleniyor.",
       message: `${longDate(createdAt)} tarihinde gönderildi. Sonucu bildireceğiz.`,
     }),
-    approved: ({ profession, reviewedAt }) => ({
+    approved: ({ profession }) => ({
       title: "Profiliniz doğrulandı.",
-      message: `${profession}, ${longDate(reviewedAt)}`,
+      message: `${profession} rozetiniz artık herkese görünüyor.`,
     }),
     rejected: ({ reason }) => ({ title: "Başvurunuz reddedildi.", message: `Gerekçe: ${reason}` }),
     revoked: ({ reason }) => ({ title: "Rozetiniz geri alındı.", message: `Gerekçe: ${reason}` }),

@@ -1,5 +1,6 @@
-import { ServiceSummary } from "./ServiceCard";
-import { ServiceCauses, ServiceControls } from "./ServiceControls";
+import ServiceCauses from "./ServiceCauses";
+import ServiceControls from "./ServiceControls";
+import { ServiceSummary } from "./ServiceSummary";
 import { OWN_SERVICES } from "../../text/services";
 import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";

@@ -4,24 +4,13 @@ import { StyleSheet } from "react-native";
 import { useServiceActions } from "../../hooks/useServices";
 import { useOwnProfile } from "../../stores/session";
 import { COMMON } from "../../text/common";
-import { OWN_ADS } from "../../text/ownAds";
 import { OWN_SERVICES } from "../../text/services";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
-import Notice from "../ui/Notice";
 import { HStack } from "../ui/Stacks";
 
-const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
-
-/** Tells an owner each reason why their service is hidden. */
-export function ServiceCauses({ service }) {
-  return service.hiddenCauses?.map((cause) => (
-    <Notice key={cause} tone="warning" icon="eye-off-outline" message={CAUSES[cause]} />
-  ));
-}
-
 /** The owner's buttons: edit, pause or resume where that is theirs to do, and delete. */
-export function ServiceControls({ service: { id, title, status }, isSmall, onRemoved }) {
+export default function ServiceControls({ service: { id, title, status }, isSmall, onRemoved }) {
   const actions = useServiceActions(id, { onRemoved });
   const isExpert = canOfferServices(useOwnProfile());
   const toggle = {

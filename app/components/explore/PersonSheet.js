@@ -2,7 +2,7 @@ import { useProfile } from "../../hooks/useProfiles";
 import { EXPLORE } from "../../text/explore";
 import { TYPE_NAMES } from "../../text/people";
 import FollowButton from "../people/FollowButton";
-import { PersonSummary } from "../people/PersonRow";
+import PersonSummary from "../people/PersonSummary";
 import PlaceLine from "../places/PlaceLine";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";

@@ -8,7 +8,7 @@ const PROVINCE_RADIUS_KM = 70;
 // Keeps pins that have just come apart clear of the map's buttons.
 const MARGIN = 72;
 
-const total = (pins, field) => pins.reduce((sum, pin) => sum + pin[field], 0);
+const sumOf = (pins, field) => pins.reduce((sum, pin) => sum + pin[field], 0);
 const shared = (pins, field) => (pins.every((pin) => pin[field] === pins[0][field]) ? pins[0][field] : null);
 
 function clusterOf(pins) {
@@ -23,8 +23,8 @@ function clusterOf(pins) {
     name: provinceId
       ? placeName({ provinceId, districtId })
       : MAP.around(placeName({ provinceId: pins[0].provinceId })),
-    count: total(pins, "count"),
-    expertCount: total(pins, "expertCount"),
+    count: sumOf(pins, "count"),
+    expertCount: sumOf(pins, "expertCount"),
     person: pins.length === 1 ? profile : null,
   };
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { timeAgo } from "../../text/dates";
 import { POSTS } from "../../text/forums";
-import { TYPE_NAMES } from "../../text/people";
+import { standingOf } from "../../text/people";
 import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
 import Avatar from "../people/Avatar";
 import VerifiedTag from "../people/VerifiedTag";
@@ -14,7 +14,7 @@ import Touchable from "../ui/Touchable";
 export default function Byline({ post, isByAsker, children }) {
   const { author } = post;
   const Person = author ? Touchable : HStack;
-  const standing = isByAsker ? POSTS.asker : (author?.verifiedProfession ?? TYPE_NAMES[author?.type]);
+  const standing = isByAsker ? POSTS.asker : author && standingOf(author);
 
   return (
     <HStack gap={0} style={styles.byline}>

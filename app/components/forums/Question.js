@@ -11,6 +11,7 @@ import { useGoBack } from "../../hooks/useNavigationActions";
 import { POSTS, TOPIC } from "../../text/forums";
 import { RADIUS } from "../../theme/metrics";
 import PhotoPager from "../photos/PhotoPager";
+import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
@@ -19,6 +20,7 @@ import Text from "../ui/Text";
 export default function Question({ topic }) {
   const navigation = useNavigation();
   const remove = useRemoveTopic(useGoBack());
+  if (topic.withdrawn) return <Notice tone="muted" icon="trash-outline" {...TOPIC.withdrawn} />;
 
   return (
     <UnlessBlocked post={topic}>

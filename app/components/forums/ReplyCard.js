@@ -10,7 +10,7 @@ import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
 
-/** A reply in its `topic`. A solution shows twice: pinned, and in its place. `isLinked` if a link led to it. */
+/** A reply in its `topic`. A solution may show twice: pinned, and in its place. `isLinked` if a link led to it. */
 export default function ReplyCard({ reply, topic, isPinned, isLinked, onEdit, ...card }) {
   const styles = useStyles();
   const viewerId = useOwnProfile()?.id;

@@ -1,5 +1,3 @@
-import { formatDecimal } from "@tarim-agi/rules/numbers";
-
 import { useQueueSizes } from "../../hooks/useModeration";
 import { MODERATION } from "../../text/moderation";
 import { TRUST_TITLES } from "../../text/trustTitles";
@@ -15,7 +13,7 @@ export default function ModerationRow() {
         icon="shield-half-outline"
         tone={waiting ? "warning" : "primary"}
         label={TRUST_TITLES.moderation}
-        value={waiting ? MODERATION.waiting(formatDecimal(waiting)) : undefined}
+        value={waiting ? MODERATION.waiting(waiting) : undefined}
         to={["Moderation"]}
       />
     </RowGroup>

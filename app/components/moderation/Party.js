@@ -1,11 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import DecisionButton from "./DecisionButton";
-import { useOwnProfile } from "../../stores/session";
 import { MODERATION, nameOf } from "../../text/moderation";
 import { RADIUS } from "../../theme/metrics";
-import { PersonSummary } from "../people/PersonRow";
-import Button from "../ui/Button";
+import PersonSummary from "../people/PersonSummary";
 import { HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
@@ -27,24 +24,6 @@ export default function Party({ party, children }) {
       </PersonSummary>
     </Touchable>
   );
-}
-
-export function HistoryButton({ party }) {
-  return (
-    <Button
-      isSmall
-      kind="plain"
-      icon="time-outline"
-      label={MODERATION.party.history}
-      to={["Moderation", { bolum: "gunluk", kisi: party.id }]}
-    />
-  );
-}
-
-export function SuspensionButton({ party, ...button }) {
-  const decision = party.suspendedAt ? "lift" : "suspend";
-  if (useOwnProfile().id === party.id) return null;
-  return <DecisionButton key={decision} decision={decision} subject={party} {...button} />;
 }
 
 const styles = StyleSheet.create({ link: { borderRadius: RADIUS.card } });

@@ -1,4 +1,4 @@
-import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { formatCount } from "@tarim-agi/rules/numbers";
 
 import { MODERATION } from "../../text/moderation";
 import { themedStyles } from "../../theme/ThemeProvider";
@@ -26,7 +26,7 @@ export default function QueueTiles({ queues, sizes, value, onChange }) {
             <HStack wraps gap={6} style={styles.figure}>
               <Icon name={queue.icon} size={20} tone={tone} />
               <Text variant="title" tone={isSelected ? "primary" : "text"}>
-                {sizes ? formatDecimal(sizes[queue.name]) : "–"}
+                {sizes ? formatCount(sizes[queue.name]) : "–"}
               </Text>
             </HStack>
             <Text variant="small" weight="semibold" tone={tone} isCentred>

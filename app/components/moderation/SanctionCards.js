@@ -1,7 +1,8 @@
 import DecisionButton from "./DecisionButton";
 import ItemCopy from "./ItemCopy";
 import ItemHeading from "./ItemHeading";
-import Party, { HistoryButton, SuspensionButton } from "./Party";
+import Party from "./Party";
+import { HistoryButton, SuspensionButton } from "./PartyButtons";
 import { longDate } from "../../text/dates";
 import { REASON_FIELD } from "../../text/decisions";
 import { MODERATION } from "../../text/moderation";

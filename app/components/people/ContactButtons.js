@@ -1,7 +1,8 @@
-import { formatPhone, isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
+import { isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
 import { useState } from "react";
 
-import { canDial, copyText, dial, openLink } from "../../device/links";
+import PhoneSheet from "./PhoneSheet";
+import { canDial, dial, openLink } from "../../device/links";
 import { useWithAccount } from "../../hooks/useNavigationActions";
 import { isOnline } from "../../stores/connection";
 import { toast } from "../../stores/messages";
@@ -9,44 +10,7 @@ import { useSession } from "../../stores/session";
 import { COMMON } from "../../text/common";
 import { PEOPLE } from "../../text/people";
 import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
 import { FLEX } from "../ui/Stacks";
-import Text from "../ui/Text";
-
-function PhoneSheet({ person: { displayName, phone }, message, onClose }) {
-  async function copy() {
-    await copyText(formatPhone(phone));
-    onClose();
-    toast(PEOPLE.phoneCopied);
-  }
-
-  const buttons = (
-    <>
-      <Button icon="call" label={PEOPLE.call} onPress={() => dial(phone).catch(copy)} />
-      {isMobile(phone) && (
-        <Button
-          kind="soft"
-          icon="logo-whatsapp"
-          label={PEOPLE.whatsApp}
-          onPress={() => openLink(whatsAppLink(phone, message))}
-        />
-      )}
-      <Button kind="neutral" icon="copy-outline" label={COMMON.copy} onPress={copy} />
-    </>
-  );
-  return (
-    <Sheet title={displayName} footer={buttons} onClose={onClose}>
-      <Text variant="title" isCentred selectable>
-        {formatPhone(phone)}
-      </Text>
-      {!isMobile(phone) && (
-        <Text variant="small" tone="muted" isCentred>
-          {PEOPLE.landline}
-        </Text>
-      )}
-    </Sheet>
-  );
-}
 
 /**
  * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes

@@ -1,7 +1,7 @@
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
-import { useExactLocation } from "../../hooks/usePeople";
+import { useExactLocation } from "../../hooks/useExactLocation";
 import { useOwnProfile } from "../../stores/session";
 import { EXACT_LOCATION as TEXT } from "../../text/businessPage";
 import ActionRow from "../ui/ActionRow";

@@ -1,4 +1,5 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { DAY } from "@tarim-agi/rules/time";
 
 import RequestOutcome, { isRefused } from "./RequestOutcome";
 import { useOwnServices } from "../../hooks/useServices";
@@ -9,6 +10,10 @@ import ActionRow, { RowGroup } from "../ui/ActionRow";
 import { FLEX, HStack } from "../ui/Stacks";
 import Tag from "../ui/Tag";
 import Text from "../ui/Text";
+
+// After that the badge beside the name says it.
+const isOldNews = (request) =>
+  request?.status === "approved" && Date.now() - Date.parse(request.reviewedAt) > 7 * DAY;
 
 function FirstSteps({ steps }) {
   const doneCount = steps.filter(({ isDone }) => isDone).length;
@@ -54,7 +59,9 @@ function Standing({ profile }) {
 
   return (
     <>
-      <RequestOutcome request={latest} actions={isRefused(latest) ? [applyAgain] : []} />
+      {!isOldNews(latest) && (
+        <RequestOutcome request={latest} actions={isRefused(latest) ? [applyAgain] : []} />
+      )}
       <FirstSteps steps={steps.filter(Boolean)} />
     </>
   );

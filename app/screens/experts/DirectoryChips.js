@@ -1,6 +1,7 @@
 import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
 import { useState } from "react";
 
+import { CATEGORY_ICONS } from "../../components/experts/categoryIcons";
 import FilterChip from "../../components/experts/FilterChip";
 import ProvinceFilter from "../../components/experts/ProvinceFilter";
 import Chip from "../../components/ui/Chip";
@@ -13,6 +14,7 @@ const CATEGORIES = [{ id: undefined, name: SERVICES.everyCategory }, ...categori
 function CategoryChoice({ value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const rows = CATEGORIES.map(({ id, name }) => ({
+    icon: CATEGORY_ICONS[id] ?? "grid-outline",
     label: name,
     isSelected: id === value,
     onPress: () => onChange(id),

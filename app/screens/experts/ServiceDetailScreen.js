@@ -1,23 +1,26 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { StyleSheet } from "react-native";
 
+import { CATEGORY_ICONS } from "../../components/experts/categoryIcons";
 import ExpertCard from "../../components/experts/ExpertCard";
-import { ServiceSummaryCard } from "../../components/experts/ServiceCard";
-import { ServiceCauses, ServiceControls } from "../../components/experts/ServiceControls";
+import ServiceCauses from "../../components/experts/ServiceCauses";
+import ServiceControls from "../../components/experts/ServiceControls";
+import { ServiceSummaryCard } from "../../components/experts/ServiceSummary";
 import ContactButtons from "../../components/people/ContactButtons";
 import ReportButton from "../../components/trust/ReportButton";
 import SafetyNote from "../../components/trust/SafetyNote";
 import Fact from "../../components/ui/Fact";
 import IconButton from "../../components/ui/IconButton";
+import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
 import Panel from "../../components/ui/Panel";
 import { Passage } from "../../components/ui/Passages";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
 import { HStack, VStack } from "../../components/ui/Stacks";
-import Tag from "../../components/ui/Tag";
 import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
+import InvitationToApply from "../../components/verification/InvitationToApply";
 import { useLayout } from "../../hooks/useLayout";
 import { useGoBack, usePageTitle } from "../../hooks/useNavigationActions";
 import { useService, useServiceList } from "../../hooks/useServices";
@@ -35,12 +38,17 @@ const OTHERS_SHOWN = 3;
 function Heading({ service }) {
   return (
     <>
-      <VStack gap={6}>
-        <Tag label={categoryOf(service.categoryId).name} />
-        <Text variant="headline" heading={1} selectable>
-          {service.title}
-        </Text>
-      </VStack>
+      <HStack gap={GAP} style={styles.columns}>
+        <IconTile icon={CATEGORY_ICONS[service.categoryId]} size={56} />
+        <VStack gap={2} fills>
+          <Text variant="small" weight="semibold" tone="primary">
+            {categoryOf(service.categoryId).name}
+          </Text>
+          <Text variant="headline" heading={1} selectable>
+            {service.title}
+          </Text>
+        </VStack>
+      </HStack>
       {service.status === "paused" && (
         <Notice tone="warning" icon="pause-circle" message={OWN_SERVICES.paused} />
       )}
@@ -85,7 +93,8 @@ function ServicePage({ service, reload }) {
   const isOwn = useOwnProfile()?.id === owner.id;
 
   const expert = <ExpertCard expert={owner} from={isOwn ? null : point} />;
-  const note = !isOwn && (owner.hasPhone ? <SafetyNote /> : <Notice tone="muted" message={TEXT.noPhone} />);
+  const visitorsNote = owner.hasPhone ? <SafetyNote /> : <Notice tone="muted" message={TEXT.noPhone} />;
+  const note = isOwn ? <InvitationToApply /> : visitorsNote;
   const actions = isOwn ? (
     <ServiceControls service={service} onRemoved={goBack} />
   ) : (

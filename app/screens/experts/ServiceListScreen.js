@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import DirectoryChips from "./DirectoryChips";
 import { filtersFrom, NO_FILTERS, paramsFor } from "./directoryFilters";
-import { ServiceCard } from "../../components/experts/ServiceCard";
+import ServiceCard from "../../components/experts/ServiceCard";
 import InboxBell from "../../components/inbox/InboxBell";
 import LocationBanner from "../../components/places/LocationBanner";
 import Button from "../../components/ui/Button";
@@ -27,7 +27,9 @@ const NARROWEST_CARD = 340;
 /** An empty result, with a way to loosen each filter that narrows it. */
 function NoServices({ filters, onChange }) {
   const narrowing = ["province", "verified", "category"].filter((name) => filters[name]);
-  if (narrowing.length === 0 && !filters.q) return <StateMessage icon="ribbon-outline" {...SERVICES.none} />;
+  const ask = { label: SERVICES.askInForum, to: ["TopicEditor"] };
+  if (narrowing.length === 0 && !filters.q)
+    return <StateMessage icon="ribbon-outline" {...SERVICES.none} action={ask} />;
 
   return (
     <StateMessage icon="search-outline" {...SERVICES.noMatch}>

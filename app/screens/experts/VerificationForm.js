@@ -19,7 +19,6 @@ import { useForm } from "../../hooks/useForm";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { usePhotos } from "../../hooks/usePhotos";
 import { applyForVerification } from "../../hooks/useVerification";
-import { toast } from "../../stores/messages";
 import { useOwnProfile } from "../../stores/session";
 import { VERIFICATION as TEXT } from "../../text/verification";
 
@@ -42,7 +41,6 @@ export default function VerificationForm({ earlier }) {
     async save(request) {
       await applyForVerification({ ...request, id });
       feelSuccess();
-      toast(TEXT.sent);
     },
   });
   useLeaveGuard(form.isDirty || photo.tiles.length > 0);

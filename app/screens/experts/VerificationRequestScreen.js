@@ -2,6 +2,7 @@ import { canOfferServices } from "@tarim-agi/rules/permissions";
 
 import VerificationForm from "./VerificationForm";
 import ExpertsOnly from "../../components/experts/ExpertsOnly";
+import PermissionNotice from "../../components/inbox/PermissionNotice";
 import BadgeButton from "../../components/people/BadgeButton";
 import Button from "../../components/ui/Button";
 import Fact from "../../components/ui/Fact";
@@ -14,6 +15,7 @@ import Text from "../../components/ui/Text";
 import TopBar from "../../components/ui/TopBar";
 import { useCancelRequest, useOwnVerification } from "../../hooks/useVerification";
 import { useOwnProfile } from "../../stores/session";
+import { ACCOUNT } from "../../text/account";
 import { longDate } from "../../text/dates";
 import { EXPERT_TITLES } from "../../text/expertTitles";
 import { VERIFICATION as TEXT } from "../../text/verification";
@@ -29,7 +31,8 @@ function UnderReview({ request: { id, profession, note, createdAt } }) {
           <Fact icon="calendar-outline" label={TEXT.sentOn} value={longDate(createdAt)} />
           {note && <Fact icon="document-text-outline" label={TEXT.note} value={note} />}
         </Panel>
-        <Notice icon="lock-closed-outline" {...TEXT.privacy} />
+        <PermissionNotice onlyToAsk />
+        <Notice tone="muted" icon="lock-closed-outline" {...TEXT.privacy} />
         <Button kind="neutral" label={TEXT.cancel} isBusy={isPending} onPress={cancel} />
       </ScrollBody>
       <Footer>
@@ -46,6 +49,12 @@ function Approved({ profile }) {
   return (
     <StateMessage icon="shield-checkmark" {...TEXT.approved}>
       <BadgeButton person={profile} showsProfession style={{ alignSelf: "center", marginTop: 0 }} />
+      <Button
+        kind="soft"
+        label={ACCOUNT.publicPage}
+        to={["BusinessPage", { id: profile.id }]}
+        style={{ marginTop: 16 }}
+      />
     </StateMessage>
   );
 }

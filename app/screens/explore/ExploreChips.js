@@ -2,10 +2,12 @@ import { RADII_KM, USUAL_RADIUS_KM } from "./exploreChoices";
 import { TYPE_ICONS } from "../../components/explore/Pin";
 import { askForLocation } from "../../components/places/LocationBanner";
 import Chip from "../../components/ui/Chip";
-import Strip from "../../components/ui/Strip";
+import { HStack } from "../../components/ui/Stacks";
 import { useViewerLocation } from "../../stores/viewerLocation";
 import { EXPLORE } from "../../text/explore";
+import { TYPE_NAMES } from "../../text/people";
 
+/** They wrap, so that none that is set is out of sight. */
 export default function ExploreChips({ type, radius, onChange }) {
   function toggleNearMe() {
     onChange({ radius: radius ? null : USUAL_RADIUS_KM });
@@ -14,10 +16,20 @@ export default function ExploreChips({ type, radius, onChange }) {
   }
 
   return (
-    <Strip>
+    <HStack wraps gap={6} style={{ rowGap: 0 }}>
+      {Object.entries(TYPE_ICONS).map(([name, icon]) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          icon={icon}
+          label={TYPE_NAMES[name]}
+          isSelected={name === type}
+          onPress={() => onChange({ type: name === type ? null : name })}
+        />
+      ))}
       <Chip
         role="checkbox"
-        icon={radius ? undefined : "navigate"}
+        icon="navigate"
         label={EXPLORE.nearMe}
         isSelected={Boolean(radius)}
         onPress={toggleNearMe}
@@ -33,16 +45,6 @@ export default function ExploreChips({ type, radius, onChange }) {
             onPress={() => onChange({ radius: km })}
           />
         ))}
-      {Object.entries(EXPLORE.types).map(([name, label]) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          icon={TYPE_ICONS[name]}
-          label={label}
-          isSelected={name === type}
-          onPress={() => onChange({ type: name === type ? null : name })}
-        />
-      ))}
-    </Strip>
+    </HStack>
   );
 }

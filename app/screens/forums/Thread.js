@@ -1,11 +1,12 @@
-import { PAGE_SIZE } from "@tarim-agi/rules/limits";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { useThreadScroll } from "./useThreadScroll";
 import Question from "../../components/forums/Question";
 import ReplyBar from "../../components/forums/ReplyBar";
 import ReplyCard from "../../components/forums/ReplyCard";
 import ReplyEditBar from "../../components/forums/ReplyEditBar";
+import PermissionNotice from "../../components/inbox/PermissionNotice";
 import Notice from "../../components/ui/Notice";
 import PagedList from "../../components/ui/PagedList";
 import { dataOf } from "../../components/ui/QueryState";
@@ -19,11 +20,24 @@ import { toast } from "../../stores/messages";
 import { useOwnProfile } from "../../stores/session";
 import { POSTS, REPLIES, TOPIC } from "../../text/forums";
 
-/** The linked reply if it lies beyond the first page, where nobody would find it. */
+// As many as a list draws at once, so that it can scroll to any of them.
+const NEAR_REPLIES = 6;
+
+/** The linked reply if it lies further down, to be shown right under the question. */
 function useFarReply(id, topic, replies) {
-  const isFar = replies && !replies.slice(0, PAGE_SIZE).some((reply) => reply.id === id);
+  const isFar = replies && !replies.slice(0, NEAR_REPLIES).some((reply) => reply.id === id);
   const reply = dataOf(useReply(isFar && id !== topic.solutionReplyId ? id : undefined));
   return reply?.topicId === topic.id ? reply : undefined;
+}
+
+/** The asker is promised a notification, so this is where they are asked to allow one. */
+function NoReplies({ isOwn }) {
+  return (
+    <>
+      {isOwn && <PermissionNotice onlyToAsk />}
+      <StateMessage icon="chatbubbles-outline" {...(isOwn ? TOPIC.awaitsReplies : TOPIC.noReplies)} />
+    </>
+  );
 }
 
 /** A question, its pinned solution, its replies and the bar for writing one. */
@@ -31,40 +45,29 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
   const isOwn = useOwnProfile()?.id === topic.authorId;
   const farReply = useFarReply(linkedId, topic, replies.items);
   const [edited, setEdited] = useState(null);
-  const list = useRef(null);
-  const sentId = useRef(null);
-  const scrollToEnd = () => list.current?.getScrollResponder().scrollToEnd();
+  const { listRef, propsOf, showSent } = useThreadScroll(linkedId);
+  const onSent = (id) => (replies.hasNextPage ? toast(REPLIES.sent) : showSent(id));
 
-  function showSent(id) {
-    if (replies.hasNextPage) return toast(REPLIES.sent);
-    sentId.current = id;
-    return scrollToEnd();
-  }
-
-  // The end moves once more when the sent reply has taken its room.
-  function onReplyLaidOut(id) {
-    if (id !== sentId.current) return;
-    sentId.current = null;
-    scrollToEnd();
-  }
-
-  const card = (reply, isPinned) => (
+  // A solution that is the first reply anyway is pinned where it stands.
+  const solutionOnTop = replies.items?.[0]?.id === topic.solutionReplyId && topic.solutionReplyId;
+  const card = (reply, isPinned = reply.id === solutionOnTop) => (
     <ReplyCard
       reply={reply}
       isPinned={isPinned}
       topic={topic}
       isLinked={reply.id === linkedId}
       onEdit={edited ? undefined : setEdited}
-      onLayout={() => onReplyLaidOut(reply.id)}
+      {...((isPinned || reply.id !== topic.solutionReplyId) && propsOf(reply))}
     />
   );
 
   const isHidden = topic.status === "hidden";
+  const takesReplies = !isHidden && !topic.erased && !topic.withdrawn;
   const header = (
     <VStack style={styles.header}>
       {isHidden && <Notice tone="warning" icon="eye-off-outline" message={TOPIC.hidden} />}
       <Question topic={topic} />
-      {topic.solution && card(topic.solution, true)}
+      {topic.solution && !solutionOnTop && card(topic.solution, true)}
       {farReply && card(farReply)}
       {topic.replyCount > 0 && (
         <Text variant="heading" heading={2} style={styles.count}>
@@ -77,22 +80,20 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
   return (
     <>
       <PagedList
-        ref={list}
+        ref={listRef}
         list={replies}
         renderItem={card}
         header={header}
-        empty={
-          <StateMessage icon="chatbubbles-outline" {...(isOwn ? TOPIC.awaitsReplies : TOPIC.noReplies)} />
-        }
+        empty={takesReplies && <NoReplies isOwn={isOwn} />}
         skeleton={<RowsSkeleton count={2} />}
         onRefresh={onRefresh}
       />
-      {(edited || !isHidden) && (
+      {(edited || takesReplies) && (
         <Footer size="reading">
           {edited ? (
             <ReplyEditBar reply={edited} onClose={() => setEdited(null)} />
           ) : (
-            <ReplyBar topicId={topic.id} replies={replies.items} onSent={showSent} />
+            <ReplyBar topicId={topic.id} replies={replies.items} onSent={onSent} />
           )}
         </Footer>
       )}

@@ -23,7 +23,7 @@ export default function TopicDetailScreen({ route: { params } }) {
   return (
     <Screen>
       <TopBar title={topic ? FORUMS.name(forumOf(topic.forumId)) : FORUM_TITLES.topic}>
-        {topic?.status === "visible" && (
+        {topic?.status === "visible" && topic.title !== "" && (
           <IconButton
             icon="share-social-outline"
             label={COMMON.share}

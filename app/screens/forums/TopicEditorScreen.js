@@ -15,8 +15,8 @@ import { FORUM_TITLES } from "../../text/forumTitles";
 // A general forum follows from the category, so `forumId` only ever names a regional one.
 const blankIn = (forum) => ({
   title: "",
-  body: "",
   categoryId: forum?.categoryId ?? null,
+  body: "",
   forumId: forum?.scope === "regional" ? forum.id : null,
 });
 

@@ -60,13 +60,13 @@ export default function TopicForm({ start, unfinished }) {
           limit={FORUM_LIMITS.title.max}
           {...form.field("title")}
         />
-        <BodyField {...form.field("body")} />
-        <PhotoWell photos={photos} />
         <SelectField
           label={TOPIC_EDITOR.category}
           options={categoriesOfKind("forum")}
           {...form.field("categoryId")}
         />
+        <BodyField {...form.field("body")} />
+        <PhotoWell photos={photos} />
         {!topicId && (
           <SelectField
             label={TOPIC_EDITOR.forum}

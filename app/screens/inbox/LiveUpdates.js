@@ -1,11 +1,17 @@
+import { useEffect } from "react";
+
 import { openNotification } from "./openNotification";
 import { markRead } from "../../hooks/useInbox";
-import { useLiveAccount, usePushes } from "../../hooks/useLiveAccount";
-import { toast } from "../../stores/messages";
+import { useLiveAccount } from "../../hooks/useLiveAccount";
+import { usePushes } from "../../hooks/usePushes";
+import { toast, useMessages } from "../../stores/messages";
 import { INBOX } from "../../text/inbox";
+
+const TOAST_ICON = "notifications";
 
 /** Runs beside the screens for as long as there is an account. `route` is the screen on top. */
 export default function LiveUpdates({ navigation, route }) {
+  const isInInbox = route.name === "Inbox";
   const openInbox = () => navigation.navigate("Inbox");
   const open = (notification) => openNotification(navigation, notification);
   const isInSight = ({ kind, targetId }) => kind === "new_reply" && targetId === route.params?.id;
@@ -13,15 +19,20 @@ export default function LiveUpdates({ navigation, route }) {
   function announce(pushes) {
     pushes.filter(isInSight).forEach(markRead);
     const news = pushes.filter((push) => !isInSight(push));
-    if (news.length === 0 || route.name === "Inbox") return;
+    if (news.length === 0 || isInInbox) return;
 
     const [{ title, body }] = news;
     const [message, onPress] =
       news.length > 1
         ? [INBOX.several(news.length), openInbox]
         : [[title, body].filter(Boolean).join("\n"), () => open(news[0])];
-    toast(message, { icon: "notifications", action: { label: INBOX.open, onPress } });
+    toast(message, { icon: TOAST_ICON, action: { label: INBOX.open, onPress } });
   }
+
+  // The inbox tells the same news, and the toast would cover it.
+  useEffect(() => {
+    if (isInInbox && useMessages.getState().toast?.icon === TOAST_ICON) useMessages.setState({ toast: null });
+  }, [isInInbox]);
 
   usePushes({ onReceive: announce, onTap: open });
   useLiveAccount();

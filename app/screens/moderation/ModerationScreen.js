@@ -39,11 +39,13 @@ function ListChips({ value, onChange }) {
 function Desk({ navigation, route: { params = {} } }) {
   const { column } = useLayout();
   const [search, setSearch] = useState("");
-  const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? LISTS[0];
+  const sizes = useQueueSizes();
+  // It opens where there is work, and stays there when that is done.
+  const [opening] = useState(() => LISTS.find(({ name }) => sizes.data?.[name] > 0) ?? LISTS[0]);
+  const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? opening;
   const { name, group, icon, Item } = shown;
   const filters = { verifiedProfiles: { q: search || undefined }, log: { subject: params.kisi } }[name];
   const list = useModerationList(name, filters);
-  const sizes = useQueueSizes();
 
   function show({ slug }) {
     navigation.setParams({ bolum: slug, kisi: undefined });

@@ -7,19 +7,20 @@ import DocumentView from "../../components/moderation/DocumentView";
 import Party from "../../components/moderation/Party";
 import PlaceLine from "../../components/places/PlaceLine";
 import Detail from "../../components/trust/Detail";
+import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import Panel from "../../components/ui/Panel";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import { Footer, ScrollBody } from "../../components/ui/Screen";
 import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
+import Tag from "../../components/ui/Tag";
 import Text from "../../components/ui/Text";
 import { useLayout } from "../../hooks/useLayout";
-import { useVerificationCase } from "../../hooks/useModeration";
+import { useNextApplication, useQueueSizes, useVerificationCase } from "../../hooks/useModeration";
 import { useOwnProfile } from "../../stores/session";
 import { longDate } from "../../text/dates";
 import { REASON_FIELD } from "../../text/decisions";
 import { MODERATION } from "../../text/moderation";
-import { TRUST_TITLES } from "../../text/trustTitles";
 import { GUTTER } from "../../theme/metrics";
 
 const WORDS = MODERATION.verification;
@@ -60,12 +61,18 @@ function EarlierRequests({ requests }) {
   );
 }
 
+/** A decision leads on to the next application, and the last one back to the queue. */
 function Verdict({ request }) {
   const navigation = useNavigation();
-  // Also after a reload, when no queue lies beneath.
-  const toQueue = () => navigation.popTo("Moderation");
-  const decision = { subject: request, onDecided: toQueue, isSmall: false, style: FLEX.share };
-  if (useOwnProfile().id === request.profileId) return <Notice tone="muted" message={WORDS.own} />;
+  const isOwn = useOwnProfile().id === request.profileId;
+  const next = useNextApplication(request);
+  const moveOn = () =>
+    next ? navigation.replace("VerificationReview", { id: next.id }) : navigation.popTo("Moderation");
+  const decision = { subject: request, onDecided: moveOn, isSmall: false, style: FLEX.share };
+
+  if (request.status !== "pending")
+    return <Button kind="soft" label={next ? WORDS.next : WORDS.toQueue} onPress={moveOn} />;
+  if (isOwn) return <Notice tone="muted" message={WORDS.own} />;
   return (
     <HStack>
       <DecisionButton decision="reject" {...decision} />
@@ -105,7 +112,7 @@ function Review({ id }) {
       <EarlierRequests requests={request.earlierRequests} />
     </>
   );
-  const verdict = isPending && <Verdict request={request} />;
+  const verdict = <Verdict request={request} />;
 
   if (isWide) {
     return (
@@ -126,17 +133,26 @@ function Review({ id }) {
         {evidence}
         {about}
       </ScrollBody>
-      {verdict && <Footer>{verdict}</Footer>}
+      <Footer>{verdict}</Footer>
     </>
   );
 }
 
+function QueueSize() {
+  const size = useQueueSizes().data?.verificationRequests;
+  return size > 0 && <Tag tone="warning" label={MODERATION.waiting(size)} style={styles.size} />;
+}
+
 export default function VerificationReviewScreen({ route }) {
   return (
-    <ModeratorsOnly size="wide" title={TRUST_TITLES.review}>
+    <ModeratorsOnly size="wide" title={WORDS.title} end={<QueueSize />}>
       <Review id={route.params.id} />
     </ModeratorsOnly>
   );
 }
 
-const styles = StyleSheet.create({ columns: { alignItems: "flex-start" }, evidence: { flex: 1.6 } });
+const styles = StyleSheet.create({
+  columns: { alignItems: "flex-start" },
+  evidence: { flex: 1.6 },
+  size: { alignSelf: "center" },
+});

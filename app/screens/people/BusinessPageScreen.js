@@ -1,7 +1,7 @@
 import BusinessDetails from "./BusinessDetails";
 import BusinessHeader from "./BusinessHeader";
 import AdCard, { useAdColumns } from "../../components/ads/AdCard";
-import { ServiceSummaryCard } from "../../components/experts/ServiceCard";
+import { ServiceSummaryCard } from "../../components/experts/ServiceSummary";
 import PostCard from "../../components/forums/PostCard";
 import Figures from "../../components/ui/Figures";
 import PagedList from "../../components/ui/PagedList";

@@ -1,6 +1,7 @@
 import { provinceOf } from "@tarim-agi/rules/places";
 import { View } from "react-native";
 
+import { TYPE_SLUGS, typeNamed } from "./typeSlugs";
 import ProvinceFilter from "../../components/experts/ProvinceFilter";
 import PersonRow from "../../components/people/PersonRow";
 import Chip from "../../components/ui/Chip";
@@ -17,25 +18,18 @@ import { EXPERT_TITLES } from "../../text/expertTitles";
 import { TYPE_NAMES } from "../../text/people";
 import { SERVICES } from "../../text/services";
 
-/** Each type by its name in the web address. */
-const TYPES = new Map([
-  ["ciftci", "farmer"],
-  ["uzman", "expert"],
-  ["uye", "member"],
-]);
-
 export default function PeopleSearchScreen({ navigation, route: { params = {} } }) {
   const { column } = useLayout();
   const filters = {
     q: String(params.ara ?? "") || undefined,
-    type: TYPES.get(params.tur),
+    type: typeNamed(params.tur),
     province: provinceOf(Number(params.il))?.id,
   };
   const clear = () => navigation.setParams({ ara: undefined, tur: undefined, il: undefined });
 
   const chips = (
     <HStack wraps gap={6} style={{ rowGap: 0, paddingBottom: 4 }}>
-      {[...TYPES].map(([tur, type]) => (
+      {Object.entries(TYPE_SLUGS).map(([type, tur]) => (
         <Chip
           key={type}
           role="checkbox"

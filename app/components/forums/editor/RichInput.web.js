@@ -10,7 +10,7 @@ import { useColors } from "../../../theme/ThemeProvider";
 import { TYPE } from "../../../theme/type";
 import Notice from "../../ui/Notice";
 
-const HEIGHT = 180;
+const HEIGHT = 120;
 
 const COMMANDS = {
   bold: "toggleBold",

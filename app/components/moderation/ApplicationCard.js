@@ -1,6 +1,5 @@
-import DecisionButton from "./DecisionButton";
 import { MODERATION } from "../../text/moderation";
-import PersonRow, { PersonSummary } from "../people/PersonRow";
+import PersonSummary from "../people/PersonSummary";
 import Icon from "../ui/Icon";
 import Panel from "../ui/Panel";
 import { HStack, VStack } from "../ui/Stacks";
@@ -10,12 +9,12 @@ import Text from "../ui/Text";
 const WORDS = MODERATION.verification;
 
 /** A pending request, as a link to its review. */
-export function ApplicationCard({ item: { id, profile, profession, createdAt, earlierRequests } }) {
+export default function ApplicationCard({ item: { id, profile, profession, createdAt, earlierRequests } }) {
   return (
     <Panel to={["VerificationReview", { id }]}>
       <HStack>
         <VStack fills>
-          <PersonSummary person={{ ...profile, verifiedProfession: profession }}>
+          <PersonSummary person={profile} standing={profession}>
             <HStack wraps gap={6}>
               <Tag tone="warning" icon="time-outline" label={WORDS.applied(createdAt)} />
               {earlierRequests.length > 0 && (
@@ -30,8 +29,4 @@ export function ApplicationCard({ item: { id, profile, profession, createdAt, ea
       </HStack>
     </Panel>
   );
-}
-
-export function BadgeHolderCard({ item }) {
-  return <PersonRow person={item} end={<DecisionButton decision="revoke" subject={item} />} />;
 }

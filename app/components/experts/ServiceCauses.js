@@ -1,0 +1,12 @@
+import { OWN_ADS } from "../../text/ownAds";
+import { OWN_SERVICES } from "../../text/services";
+import Notice from "../ui/Notice";
+
+const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
+
+/** Tells an owner each reason why their service is hidden. */
+export default function ServiceCauses({ service }) {
+  return service.hiddenCauses?.map((cause) => (
+    <Notice key={cause} tone="warning" icon="eye-off-outline" message={CAUSES[cause]} />
+  ));
+}

@@ -1,0 +1,47 @@
+import { distanceKm } from "@tarim-agi/rules/distance";
+import { StyleSheet } from "react-native";
+
+import Avatar from "./Avatar";
+import VerifiedTag from "./VerifiedTag";
+import { useOwnProfile } from "../../stores/session";
+import { PEOPLE, standingOf } from "../../text/people";
+import { PLACES } from "../../text/places";
+import { GAP } from "../../theme/metrics";
+import { FLEX, HStack, VStack } from "../ui/Stacks";
+import Text from "../ui/Text";
+
+/** A person's photo, name and `standing`, above `children`. With `from`, a point, it tells how far away they are. */
+export default function PersonSummary({ person, standing = standingOf(person), from, children }) {
+  const isViewer = useOwnProfile()?.id === person.id;
+
+  return (
+    <HStack gap={GAP}>
+      <Avatar person={person} />
+      <VStack gap={3} fills>
+        <HStack wraps style={styles.nameLine}>
+          <Text weight="semibold" style={styles.name}>
+            {person.displayName}
+          </Text>
+          {from && (
+            <Text variant="small" weight="bold" tone="primary">
+              {isViewer ? PEOPLE.you : PLACES.distance(distanceKm(from, person))}
+            </Text>
+          )}
+        </HStack>
+        <HStack wraps gap={6} style={styles.standing}>
+          <VerifiedTag person={person} />
+          <Text variant="caption" tone="muted" style={FLEX.shrink}>
+            {standing}
+          </Text>
+        </HStack>
+        {children}
+      </VStack>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameLine: { alignItems: "baseline", rowGap: 0 },
+  name: { flex: 1, minWidth: 130 },
+  standing: { rowGap: 2 },
+});

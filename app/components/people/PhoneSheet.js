@@ -1,0 +1,45 @@
+import { formatPhone, isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
+
+import { copyText, dial, openLink } from "../../device/links";
+import { toast } from "../../stores/messages";
+import { COMMON } from "../../text/common";
+import { PEOPLE } from "../../text/people";
+import Button from "../ui/Button";
+import Sheet from "../ui/Sheet";
+import Text from "../ui/Text";
+
+/** A person's number, where no dialer can be opened straight away. */
+export default function PhoneSheet({ person: { displayName, phone }, message, onClose }) {
+  async function copy() {
+    await copyText(formatPhone(phone));
+    onClose();
+    toast(PEOPLE.phoneCopied);
+  }
+
+  const buttons = (
+    <>
+      <Button icon="call" label={PEOPLE.call} onPress={() => dial(phone).catch(copy)} />
+      {isMobile(phone) && (
+        <Button
+          kind="soft"
+          icon="logo-whatsapp"
+          label={PEOPLE.whatsApp}
+          onPress={() => openLink(whatsAppLink(phone, message))}
+        />
+      )}
+      <Button kind="neutral" icon="copy-outline" label={COMMON.copy} onPress={copy} />
+    </>
+  );
+  return (
+    <Sheet title={displayName} footer={buttons} onClose={onClose}>
+      <Text variant="title" isCentred selectable>
+        {formatPhone(phone)}
+      </Text>
+      {!isMobile(phone) && (
+        <Text variant="small" tone="muted" isCentred>
+          {PEOPLE.landline}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

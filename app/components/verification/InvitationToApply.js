@@ -1,0 +1,14 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
+
+import { useOwnProfile } from "../../stores/session";
+import { FIRST_STEPS, VERIFICATION } from "../../text/verification";
+import Notice from "../ui/Notice";
+
+/** Shows an Expert who has no badge, and has not applied, the way to one. */
+export default function InvitationToApply() {
+  const profile = useOwnProfile();
+  if (!canOfferServices(profile) || profile.verification !== "none") return null;
+
+  const apply = { label: FIRST_STEPS.verification.label, to: ["VerificationRequest"] };
+  return <Notice icon="shield-checkmark-outline" {...VERIFICATION.invitation} actions={[apply]} />;
+}
