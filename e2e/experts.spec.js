@@ -225,6 +225,9 @@ test("leaving Expert warns and hides the services, until the type is back", asyn
   const service = await expert.ok.post("/services", sampleService());
   const page = await open("/uzmanlar", { as: expert });
   await expect(serviceCards(page)).toHaveText([/Örnek DanışmanlıkSiz/]);
+  await serviceCards(page).click();
+  await expect(link(page, "Telefonunuzu ekleyin")).toHaveAttribute("href", "/hesap/duzenle");
+  await button(page, "Geri").click();
 
   await tab(page, "Profil").click();
   await link(page, "Profili düzenle").click();

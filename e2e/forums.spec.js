@@ -241,11 +241,14 @@ test("markup that people type stays text, and a new topic reaches its open forum
   const page = await open("/konu-ac?forum=204", { as: author });
   await fillIn(page, { Başlık: ODD_TEXT });
   await bodyEditor(page).fill(ODD_TEXT);
+  await chooseFiles(page, button(page, "Fotoğraf ekle"), [await photoFile()]);
   await button(page, "Yayınla").click();
   await reply(page, ODD_TEXT);
 
   await expect(replies(page)).toHaveCount(1);
   await expect(field(page, "Yanıtınız")).toHaveValue("");
+  await expect(heading(page, "1 yanıt")).toBeVisible();
+  await expect(replies(page)).toBeInViewport({ ratio: 1 });
   await expect(page.getByText(ODD_TEXT, { exact: true })).toHaveCount(3);
   await expect(page).toHaveTitle(`${ODD_TEXT} · Tarım Ağı`);
   await expect(link(forum, ODD_TEXT)).toBeVisible();

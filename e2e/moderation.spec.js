@@ -112,7 +112,12 @@ test("a moderator hides without a report, suspends, lifts it, and erases an acco
 
   await segment(page, "Bekleyenler");
   await choose(page, /2\s*Silme/);
+  const earlyOnly = page.getByRole("checkbox", { name: "Şimdi silinebilenler" });
+  await earlyOnly.click();
+  await expect(page.getByRole("article")).toHaveText([/Aceleci Kişi/]);
   await decide(page, card(page, "Aceleci Kişi"), "Şimdi sil");
+  await expect(heading(page, "Erken silinmeyi isteyen yok")).toBeVisible();
+  await earlyOnly.click();
   await expect(page.getByRole("article")).toHaveText([/Bekleyen Kişi.*Süre dolmadan silinemez$/]);
 });
 

@@ -24,6 +24,10 @@ export const MODERATION = {
       title: "Silme isteği yok",
       message: "Silinmeyi bekleyen hesaplar burada görünür ve günü gelince kendiliğinden silinir.",
     },
+    earlyDeletionRequests: {
+      title: "Erken silinmeyi isteyen yok",
+      message: "Diğer hesaplar günü gelince kendiliğinden silinir.",
+    },
     hidings: { title: "Gizlenen içerik yok", message: "Gizlediklerinizi buradan geri alabilirsiniz." },
     suspensions: { title: "Askıda hesap yok", message: "Askıya aldığınız hesapları buradan açabilirsiniz." },
     verifiedProfiles: { title: "Rozetli uzman bulunamadı", message: "Onaylanan uzmanlar burada listelenir." },
@@ -85,6 +89,7 @@ export const MODERATION = {
     requested: "İstek",
     due: "Kendiliğinden silinme",
     early: "Erken silinmeyi istedi",
+    earlyOnly: "Şimdi silinebilenler",
     waits: "Süre dolmadan silinemez",
     openReports: (count) =>
       `Hakkında ${formatCount(count)} açık şikâyet var. Hesap silinince bunlar da silinir; önce inceleyin.`,

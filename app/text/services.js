@@ -61,6 +61,7 @@ export const OWN_SERVICES = {
     message: "Bir hizmet ekleyin, çevrenizdeki üreticiler sizi bulsun.",
   },
   paused: "Bu hizmeti duraklattınız. Yayına alana kadar başkaları göremez.",
+  noPhone: "Profilinizde telefon numarası olmadığı için üreticiler size ulaşamıyor.",
   typeChanged: "Profil türünüz değişince yayından kalktı. Yeniden Uzman olursanız geri gelir.",
   removeQuestion: {
     title: "Hizmet silinsin mi?",

@@ -17,7 +17,7 @@ import { FLEX } from "../ui/Stacks";
  * only to signed-in users, so `reload` must fetch the record again and answer its person.
  */
 export default function ContactButtons({ person, message, reload }) {
-  const withAccount = useWithAccount();
+  const withAccount = useWithAccount("numara");
   const [revealed, setRevealed] = useState(null);
   if (!person.hasPhone) return null;
 

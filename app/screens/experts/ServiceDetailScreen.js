@@ -30,6 +30,7 @@ import { useOwnProfile } from "../../stores/session";
 import { COMMON } from "../../text/common";
 import { EXPERT_TITLES } from "../../text/expertTitles";
 import { areaName, OWN_SERVICES, SERVICES } from "../../text/services";
+import { FIRST_STEPS } from "../../text/verification";
 import { GAP, GUTTER } from "../../theme/metrics";
 
 const TEXT = SERVICES.detail;
@@ -84,17 +85,26 @@ function OtherServices({ service }) {
   );
 }
 
+/** For a reader, what to know before calling; for the owner, what would bring more calls. */
+function Advice({ isOwn, hasPhone }) {
+  if (hasPhone) return isOwn ? <InvitationToApply /> : <SafetyNote />;
+  if (!isOwn) return <Notice tone="muted" message={TEXT.noPhone} />;
+
+  const addPhone = { label: FIRST_STEPS.phone.label, to: ["ProfileEditor"] };
+  return <Notice tone="warning" icon="call-outline" message={OWN_SERVICES.noPhone} actions={[addPhone]} />;
+}
+
 function ServicePage({ service, reload }) {
   const { id, owner, status } = service;
   const { isWide } = useLayout();
   const { point } = useViewerPoint();
   const share = useShare();
   const goBack = useGoBack();
-  const isOwn = useOwnProfile()?.id === owner.id;
+  const viewer = useOwnProfile();
+  const isOwn = viewer?.id === owner.id;
 
   const expert = <ExpertCard expert={owner} from={isOwn ? null : point} />;
-  const visitorsNote = owner.hasPhone ? <SafetyNote /> : <Notice tone="muted" message={TEXT.noPhone} />;
-  const note = isOwn ? <InvitationToApply /> : visitorsNote;
+  const note = <Advice isOwn={isOwn} hasPhone={isOwn ? Boolean(viewer.phone) : owner.hasPhone} />;
   const actions = isOwn ? (
     <ServiceControls service={service} onRemoved={goBack} />
   ) : (

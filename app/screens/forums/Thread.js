@@ -61,6 +61,8 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
     />
   );
 
+  // A new reply is listed before the topic has been fetched again.
+  const replyCount = Math.max(topic.replyCount, replies.items?.length ?? 0);
   const isHidden = topic.status === "hidden";
   const takesReplies = !isHidden && !topic.erased && !topic.withdrawn;
   const header = (
@@ -69,9 +71,9 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
       <Question topic={topic} />
       {topic.solution && !solutionOnTop && card(topic.solution, true)}
       {farReply && card(farReply)}
-      {topic.replyCount > 0 && (
+      {replyCount > 0 && (
         <Text variant="heading" heading={2} style={styles.count}>
-          {POSTS.replyCount(topic.replyCount)}
+          {POSTS.replyCount(replyCount)}
         </Text>
       )}
     </VStack>

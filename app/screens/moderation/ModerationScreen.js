@@ -9,7 +9,7 @@ import Notice from "../../components/ui/Notice";
 import PagedList from "../../components/ui/PagedList";
 import SearchField from "../../components/ui/SearchField";
 import Segments from "../../components/ui/Segments";
-import { VStack } from "../../components/ui/Stacks";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import Strip from "../../components/ui/Strip";
 import { useLayout } from "../../hooks/useLayout";
@@ -39,12 +39,17 @@ function ListChips({ value, onChange }) {
 function Desk({ navigation, route: { params = {} } }) {
   const { column } = useLayout();
   const [search, setSearch] = useState("");
+  const [isEarlyOnly, setIsEarlyOnly] = useState(false);
   const sizes = useQueueSizes();
   // It opens where there is work, and stays there when that is done.
   const [opening] = useState(() => LISTS.find(({ name }) => sizes.data?.[name] > 0) ?? LISTS[0]);
   const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? opening;
   const { name, group, icon, Item } = shown;
-  const filters = { verifiedProfiles: { q: search || undefined }, log: { subject: params.kisi } }[name];
+  const filters = {
+    deletionRequests: { early: isEarlyOnly || undefined },
+    verifiedProfiles: { q: search || undefined },
+    log: { subject: params.kisi },
+  }[name];
   const list = useModerationList(name, filters);
 
   function show({ slug }) {
@@ -58,6 +63,17 @@ function Desk({ navigation, route: { params = {} } }) {
         <QueueTiles queues={listsIn(group)} sizes={sizes.data} value={shown} onChange={show} />
       )}
       {group === "inForce" && <ListChips value={shown} onChange={show} />}
+      {name === "deletionRequests" && (
+        <HStack>
+          <Chip
+            role="checkbox"
+            icon="time-outline"
+            label={MODERATION.deletion.earlyOnly}
+            isSelected={isEarlyOnly}
+            onPress={() => setIsEarlyOnly(!isEarlyOnly)}
+          />
+        </HStack>
+      )}
       {name === "verifiedProfiles" && (
         <SearchField label={MODERATION.searchBadges} value={search} onChange={setSearch} />
       )}
@@ -86,7 +102,9 @@ function Desk({ navigation, route: { params = {} } }) {
         resetKey={name}
         header={header}
         renderItem={(item) => <Item item={item} />}
-        empty={<StateMessage icon={icon} {...MODERATION.empty[name]} />}
+        empty={
+          <StateMessage icon={icon} {...MODERATION.empty[filters?.early ? "earlyDeletionRequests" : name]} />
+        }
         onRefresh={sizes.refetch}
       />
     </>
