@@ -22,10 +22,10 @@ const blank = (width, height = width) =>
   sharp({ create: { width, height, channels: 3, background: "white" }, limitInputPixels: false });
 
 /** Sends these bytes and no more, and answers all that comes back until the server hangs up. */
-function sendRaw(url, request) {
+function sendRaw(url, ...parts) {
   const { hostname, port } = new URL(url);
   const socket = connect(port, hostname);
-  socket.write(request);
+  for (const part of parts) socket.write(part);
   return text(socket);
 }
 
@@ -35,8 +35,8 @@ test("excess is refused with a 4xx, under a memory cap", async (t) => {
   });
   const server = await installation.start();
   const farmer = await joinAs("farmer", server.url);
-  const post = (path, type, length) =>
-    `POST ${path} HTTP/1.1\r\nhost: a\r\nauthorization: Bearer ${farmer.token}\r\n` +
+  const post = (path, type, length, { token } = farmer) =>
+    `POST ${path} HTTP/1.1\r\nhost: a\r\nauthorization: Bearer ${token}\r\n` +
     `connection: close\r\ncontent-type: ${type}\r\ncontent-length: ${length}\r\n\r\n`;
 
   // These wait for the server's patience to end while the rest is tried.
@@ -86,14 +86,20 @@ test("excess is refused with a 4xx, under a memory cap", async (t) => {
 
   await t.test("many large uploads at once", async () => {
     const photo = await samplePhoto({ width: 6000, height: 4000 });
-    // A blob is shared by the requests, where a buffer would be copied for each.
-    const largest = new Blob([Buffer.concat([photo], PHOTO_LIMITS.bytes)]);
-    assert.equal((await farmer.upload(new Blob([largest, largest]))).status, 413);
+    const largest = Buffer.concat([photo], PHOTO_LIMITS.bytes);
+    assert.equal((await farmer.upload(Buffer.concat([largest, photo]))).status, 413);
 
+    // Not by `fetch`, which copies each body, and then is silent for so long that the server hangs up.
+    const form = Buffer.concat([
+      Buffer.from('--b\r\ncontent-disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n'),
+      largest,
+      Buffer.from("\r\n--b--\r\n"),
+    ]);
+    const upload = (user) =>
+      sendRaw(server.url, post("/uploads", "multipart/form-data; boundary=b", form.length, user), form);
     const uploaders = await times(UPLOADERS, () => joinAs("farmer", server.url));
-    const eightEach = await Promise.all(uploaders.map((user) => times(8, () => user.upload(largest))));
-    assert.ok(statusesOf(eightEach.flat()).every((status) => status === 201 || status === 429));
-    assert.ok(statusesOf(eightEach.flat()).includes(201));
+    const eightEach = await Promise.all(uploaders.map((user) => times(8, () => upload(user))));
+    for (const answer of eightEach.flat()) assert.match(answer, /^HTTP\/1.1 201/);
   });
 
   await t.test("too many requests, which stop only their sender", async () => {
