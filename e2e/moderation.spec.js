@@ -205,5 +205,9 @@ test("a moderator who comes second is told so, changes nothing, and is led to th
   await expect(page).toHaveURL(`/moderasyon/basvuru/${next.id}`);
   await expect(link(page, "Sıradaki Uzman")).toBeVisible();
   await expect(text(page, "1 bekliyor")).toBeVisible();
+
+  await page.goto(`/moderasyon/basvuru/${id}`);
+  await button(page, "Sıradaki başvuru").click();
+  await expect(page).toHaveURL(`/moderasyon/basvuru/${next.id}`);
   expect((await expert.ok.get("/me")).verification).toBe("verified");
 });

@@ -153,6 +153,9 @@ test("a reply is announced on returning, even under more than a page of quiet no
   await untilConnected(world, 1);
   await postReply(farmer, topic);
   await expect(link(page, topic.title)).toContainText("2 yanıt");
+  await expectUnread(page, 26);
+  await link(page, topic.title).click();
+  await expect.poll(async () => (await asker.ok.get("/notifications")).unreadCount).toBe(25);
 });
 
 test("a toast opens its target, the inbox marks read, and a target that is gone says so", async ({

@@ -1,7 +1,8 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
 
 import { openNotification } from "./openNotification";
-import { markRead } from "../../hooks/useInbox";
+import { markRead, useLatestNotifications } from "../../hooks/useInbox";
 import { useLiveAccount } from "../../hooks/useLiveAccount";
 import { usePushes } from "../../hooks/usePushes";
 import { toast, useMessages } from "../../stores/messages";
@@ -17,7 +18,6 @@ export default function LiveUpdates({ navigation, route }) {
   const isInSight = ({ kind, targetId }) => kind === "new_reply" && targetId === route.params?.id;
 
   function announce(pushes) {
-    pushes.filter(isInSight).forEach(markRead);
     const news = pushes.filter((push) => !isInSight(push));
     if (news.length === 0 || isInInbox) return;
 
@@ -28,6 +28,13 @@ export default function LiveUpdates({ navigation, route }) {
         : [[title, body].filter(Boolean).join("\n"), () => open(news[0])];
     toast(message, { icon: TOAST_ICON, action: { label: INBOX.open, onPress } });
   }
+
+  // Reading a topic reads the notifications of its replies, by whatever way it was opened.
+  const latest = useLatestNotifications({ enabled: false }).data;
+  const readInSight = useEffectEvent(() => latest?.items.filter(isInSight).forEach(markRead));
+  useEffect(() => {
+    if (AppState.currentState === "active") readInSight();
+  }, [latest, route.key]);
 
   // The inbox tells the same news, and the toast would cover it.
   useEffect(() => {

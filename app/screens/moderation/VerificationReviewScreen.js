@@ -1,23 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import ModeratorsOnly from "./ModeratorsOnly";
-import DecisionButton from "../../components/moderation/DecisionButton";
+import Verdict from "./Verdict";
 import DocumentView from "../../components/moderation/DocumentView";
 import Party from "../../components/moderation/Party";
 import PlaceLine from "../../components/places/PlaceLine";
 import Detail from "../../components/trust/Detail";
-import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import Panel from "../../components/ui/Panel";
 import QueryState, { dataOf } from "../../components/ui/QueryState";
 import { Footer, ScrollBody } from "../../components/ui/Screen";
-import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
+import { HStack, VStack } from "../../components/ui/Stacks";
 import Tag from "../../components/ui/Tag";
 import Text from "../../components/ui/Text";
 import { useLayout } from "../../hooks/useLayout";
-import { useNextApplication, useQueueSizes, useVerificationCase } from "../../hooks/useModeration";
-import { useOwnProfile } from "../../stores/session";
+import { useQueueSizes, useVerificationCase } from "../../hooks/useModeration";
 import { longDate } from "../../text/dates";
 import { REASON_FIELD } from "../../text/decisions";
 import { MODERATION } from "../../text/moderation";
@@ -58,26 +55,6 @@ function EarlierRequests({ requests }) {
         </VStack>
       ))}
     </Panel>
-  );
-}
-
-/** A decision leads on to the next application, and the last one back to the queue. */
-function Verdict({ request }) {
-  const navigation = useNavigation();
-  const isOwn = useOwnProfile().id === request.profileId;
-  const next = useNextApplication(request);
-  const moveOn = () =>
-    next ? navigation.replace("VerificationReview", { id: next.id }) : navigation.popTo("Moderation");
-  const decision = { subject: request, onDecided: moveOn, isSmall: false, style: FLEX.share };
-
-  if (request.status !== "pending")
-    return <Button kind="soft" label={next ? WORDS.next : WORDS.toQueue} onPress={moveOn} />;
-  if (isOwn) return <Notice tone="muted" message={WORDS.own} />;
-  return (
-    <HStack>
-      <DecisionButton decision="reject" {...decision} />
-      <DecisionButton decision="approve" kind="primary" icon="shield-checkmark" {...decision} />
-    </HStack>
   );
 }
 
