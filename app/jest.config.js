@@ -7,6 +7,7 @@ const COMPILED =
 const project = ({ watchPlugins: _forWatching, ...preset }) => ({
   ...preset,
   roots: ["<rootDir>/tests"],
+  testEnvironment: "<rootDir>/tests/support/environment.js",
   testMatch: ["**/*.test.js"],
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUp.js"],

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { INBOX_TITLES } from "../text/inboxTitles";
 
@@ -14,8 +15,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android asks for permission only once there is a channel. On iOS this does nothing.
-const openChannel = () =>
+// Android asks for permission only once there is a channel. iOS has none.
+const openChannel = async () =>
+  Platform.OS === "android" &&
   Notifications.setNotificationChannelAsync(CHANNEL, {
     name: INBOX_TITLES.inbox,
     importance: Notifications.AndroidImportance.HIGH,

@@ -1,8 +1,9 @@
-/* global ErrorUtils */
 import { launchAs } from "./support/app";
 import { phone } from "./support/phone";
 import { server } from "./support/server";
 import { expectComplaintsAbout } from "./support/setUp";
+
+/* global ErrorUtils */
 
 const PRIVATE = "Ayşe Yılmaz 0532 123 45 67";
 
@@ -17,7 +18,7 @@ async function openCrashingScreen() {
   function prepare() {
     const passages = require("../components/ui/Passages");
     const draw = passages.default;
-    passages.default = function BrokenSections(props) {
+    passages.default = function BrokenPassages(props) {
       if (!fault.isFixed) throw new TypeError(`Cannot show ${PRIVATE}`);
       return draw(props);
     };
