@@ -40,11 +40,11 @@ export async function refreshProfile() {
   return adoptProfile(profile);
 }
 
-export async function beginSession({ token, profile, recoveryCode = null }) {
+export async function beginSession({ token, profile, recoveryCode = null, newLogin = null }) {
   const before = useSession.getState().profile;
   // On a full device the sign-in still lasts until the app closes.
   await tokenStore.write(token).catch(() => {});
-  useSession.setState({ token, profile, recoveryCode });
+  useSession.setState({ token, profile, recoveryCode, newLogin });
   usePreferences.setState({ hasBeenWelcomed: true });
   adoptProfile(profile);
   if (before && before.id !== profile.id) await wipeCache();
@@ -57,13 +57,18 @@ export async function abandonSession() {
   await wipeCache();
 }
 
-/** Wipes the device first, so that signing out works offline too. */
-export async function endSession() {
-  const { token } = useSession.getState();
+/** Leaves nothing of the account on the device. */
+export async function wipeSession() {
   useSession.setState(NO_SESSION);
   await Promise.allSettled([tokenStore.erase(), wipeDrafts(), forgetPhotosExcept([]), forgetSavedFiles()]);
   // Last: by now the account's screens have gone, and do not fetch their pages into the empty cache.
   await wipeCache();
+}
+
+/** Wipes the device first, so that signing out works offline too. */
+export async function endSession() {
+  const { token } = useSession.getState();
+  await wipeSession();
   if (token)
     http.post("/auth/sign-out", {}, { headers: { Authorization: `Bearer ${token}` } }).catch(() => {});
 }

@@ -11,7 +11,8 @@ import { ACCOUNT } from "../text/account";
 
 export { abandonSession } from "../api/session";
 
-export const signUp = (form) => accountApi.signUp(form).then(beginSession);
+export const signUp = (form) =>
+  accountApi.signUp(form).then((session) => beginSession({ ...session, newLogin: form.login }));
 export const signIn = (form) => accountApi.signIn(form).then(beginSession);
 export const recoverAccount = (form) => accountApi.recover(form).then(beginSession);
 export const { changePassword, renewRecoveryCode } = accountApi;

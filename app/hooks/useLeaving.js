@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 
 import { useAction } from "./useAction";
 import { queryClient } from "../api/cache";
-import { adoptProfile, endSession } from "../api/session";
+import { adoptProfile, wipeSession } from "../api/session";
 import { trustApi } from "../api/trust";
 import { saveJsonFile } from "../device/savedFile";
 import { toast } from "../stores/messages";
@@ -27,7 +27,7 @@ export function useDeletionRequest({ onRequested }) {
     onSuccess(request) {
       onRequested(request);
       navigation.reset({ index: 1, routes: [{ name: "Home" }, { key, name }] });
-      return endSession();
+      return wipeSession();
     },
   });
 }

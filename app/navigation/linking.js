@@ -42,8 +42,8 @@ function addressOf(state, config) {
 function stateAt(address, config) {
   const state = stateWithTabBeneath(address, config);
   const top = state?.routes.at(-1);
-  const beneath =
-    isWelcome(state) && top.params?.sonra && stateWithTabBeneath(String(top.params.sonra), config);
+  if (!isWelcome(state) || !/^\/\w/.test(top.params?.sonra)) return state;
+  const beneath = stateWithTabBeneath(String(top.params.sonra), config);
   return beneath && !isWelcome(beneath) ? { routes: [...beneath.routes, top] } : state;
 }
 

@@ -4,12 +4,12 @@ import { persist } from "zustand/middleware";
 import { keptOnDevice } from "./storage";
 
 export const SESSION_KEY = "session";
-export const NO_SESSION = { token: null, profile: null, recoveryCode: null };
+export const NO_SESSION = { token: null, profile: null, recoveryCode: null, newLogin: null };
 
 /**
  * Who is signed in. A profile without a token is a sign-in that has expired: screens stay as they
- * are beneath the sign-in form. The token is kept in the token store, and the recovery code only
- * in memory, until it has been shown.
+ * are beneath the sign-in form. The token is kept in the token store. The recovery code, until it has
+ * been shown, and the login that was just signed up with are only in memory.
  */
 export const useSession = create(
   persist(

@@ -43,6 +43,7 @@ export const ACCOUNT = {
     profession: "Meslek",
     phone: "Telefon",
     phoneHint: "Yalnızca giriş yapmış kullanıcılara gösterilir.",
+    useLoginPhone: "Giriş numaramı kullan",
     website: "İnternet sitesi",
     description: "İşletme tanıtımı",
   },

@@ -37,7 +37,7 @@ export const COMMON = {
   },
   missing: {
     title: "Bulunamadı",
-    message: "Bağlantı hatalı olabilir veya içerik kaldırılmış olabilir.",
+    message: "Bağlantı hatalı veya içerik kaldırılmış olabilir.",
     home: "Pazara git",
   },
   crash: {

@@ -18,7 +18,7 @@ export const DELETION = {
       tone: "danger",
       label: longDate(date),
       about:
-        "Hesabınız, yazdıklarınız ve fotoğraflarınız kalıcı olarak silinir. Forumda yerlerinde yalnızca “Silinmiş kullanıcı” yazar.",
+        "Hesabınız, yazdıklarınız ve fotoğraflarınız kalıcı olarak silinir. Forum yazılarınızın yerinde yalnızca “Silinmiş kullanıcı” yazar.",
     },
   ],
   account: "Silinecek hesap",

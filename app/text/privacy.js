@@ -1,4 +1,4 @@
-import { ACCOUNT_LIMITS, PHOTO_LIMITS, NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
+import { ACCOUNT_LIMITS, NOTIFICATION_LIMITS, PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 
 const UNTIL_ERASURE = "Hesabınız silinene kadar";
 const UNTIL_CHANGED = "Siz değiştirene kadar";
@@ -10,7 +10,7 @@ const STORED = [
     name: "Giriş bilgileriniz",
     why: "Giriş yapabilmeniz için telefonunuz veya e-postanız. Şifreniz, kurtarma kodunuz ve oturumlarınız geri çevrilemeyen özetler olarak tutulur.",
     seenBy: "Başka hiçbir kullanıcı",
-    kept: `${UNTIL_ERASURE}; oturumlar çıkışa veya bir yıl kullanılmayana kadar`,
+    kept: `${UNTIL_ERASURE}. Oturumlar, çıkış yapınca veya bir yıl kullanılmayınca silinir.`,
   },
   {
     icon: "person-outline",
@@ -52,7 +52,7 @@ const STORED = [
     name: "Doğrulama başvurunuz",
     why: "Mesleğinizi doğrulamak için belgeniz, notunuz ve başvurunun sonucu.",
     seenBy: "Siz ve moderatörler; onaylanan mesleği, adı ve tarihi herkes",
-    kept: "Belge karara veya iptale kadar; sonuç hesabınız silinene kadar",
+    kept: "Belge, başvuru sonuçlanınca veya iptal edilince silinir. Sonuç, hesabınız silinene kadar kalır.",
   },
   {
     icon: "notifications-outline",
@@ -66,7 +66,7 @@ const STORED = [
     name: "Şikâyetler ve kararlar",
     why: "Kötüye kullanımı incelemek için şikâyetleriniz, şikâyet edilen içeriğin kopyası ve hakkınızdaki moderatör kararları.",
     seenBy: "Siz ve moderatörler",
-    kept: "Kopya karara kadar; hesabınız silinince kalan kayıtlardan bilgileriniz çıkarılır",
+    kept: "Kopya, karar verilince silinir. Hesabınız silinince kalan kayıtlardan bilgileriniz çıkarılır.",
   },
   {
     icon: "speedometer-outline",
@@ -86,7 +86,7 @@ export const PRIVACY = {
     failed: "Dosya kaydedilemedi. Cihazınızda yer açıp yeniden deneyin.",
   },
   deletionAbout: `Hemen gizlenir, ${ACCOUNT_LIMITS.erasureDays} gün sonra silinir`,
-  stored: { title: "Neyi, neden saklıyoruz?", seenBy: "Kim görür", kept: "Ne kadar", items: STORED },
+  stored: { title: "Neyi, neden saklıyoruz?", seenBy: "Kim görür", kept: "Saklama süresi", items: STORED },
   more: "Bilmeniz gerekenler",
   sections: ({ operatorName, operatorContact, mapboxToken }) =>
     [

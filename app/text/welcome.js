@@ -36,6 +36,10 @@ export const WELCOME = {
   code: {
     title: "Kurtarma kodunuz",
     about: "Şifrenizi unutursanız hesabınıza bu kodla girersiniz. SMS veya e-posta göndermiyoruz.",
+    afterRecovery: {
+      title: "Yeni kurtarma kodunuz",
+      about: "Şifreniz yenilendi. Eski kodunuz artık geçersiz, yerine bunu saklayın.",
+    },
     warning: "Bu kod bir daha gösterilmez. Bir kâğıda yazın veya fotoğrafını çekin, kimseyle paylaşmayın.",
     copied: "Kod kopyalandı.",
     done: "Kodu kaydettim",

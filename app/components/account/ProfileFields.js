@@ -1,15 +1,19 @@
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { PROFILE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
+import { formatPhone, readPhone } from "@tarim-agi/rules/phone";
 import { View } from "react-native";
 
 import AvatarField from "./AvatarField";
+import { useSession } from "../../stores/session";
 import { ACCOUNT } from "../../text/account";
 import { TYPE_NAMES } from "../../text/people";
 import PlaceFields from "../places/PlaceFields";
 import ActionRow from "../ui/ActionRow";
+import Chip from "../ui/Chip";
 import ChipsField from "../ui/ChipsField";
 import Field from "../ui/Field";
+import { HStack, VStack } from "../ui/Stacks";
 import TextField from "../ui/TextField";
 
 const TEXT = ACCOUNT.form;
@@ -31,6 +35,33 @@ function TypeField({ value, onChange, error, pointedOut }) {
         ))}
       </View>
     </Field>
+  );
+}
+
+/** A login is never made public unasked, but a newcomer need not type the same number twice. */
+function PhoneField(field) {
+  const { value: loginPhone } = readPhone(useSession((session) => session.newLogin) ?? "");
+  return (
+    <VStack gap={0}>
+      <TextField
+        label={TEXT.phone}
+        isOptional
+        hint={TEXT.phoneHint}
+        inputMode="tel"
+        autoComplete="tel"
+        {...field}
+      />
+      {loginPhone && !field.value && (
+        <HStack>
+          <Chip
+            isTinted
+            icon="call-outline"
+            label={TEXT.useLoginPhone}
+            onPress={() => field.onChange(formatPhone(loginPhone))}
+          />
+        </HStack>
+      )}
+    </VStack>
   );
 }
 
@@ -61,16 +92,7 @@ export default function ProfileFields({ form, photo }) {
       {shows("profession", canOfferServices(values)) && (
         <TextField label={TEXT.profession} isOptional {...field("profession")} />
       )}
-      {shows("phone", isBusiness) && (
-        <TextField
-          label={TEXT.phone}
-          isOptional
-          hint={TEXT.phoneHint}
-          inputMode="tel"
-          autoComplete="tel"
-          {...field("phone")}
-        />
-      )}
+      {shows("phone", isBusiness) && <PhoneField {...field("phone")} />}
       {shows("website", isBusiness) && (
         <TextField
           label={TEXT.website}

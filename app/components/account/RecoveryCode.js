@@ -12,7 +12,7 @@ export default function RecoveryCode({ code }) {
   const styles = useStyles();
   return (
     <>
-      <Text variant="heading" isCentred selectable style={styles.code}>
+      <Text variant="headline" isCentred selectable style={styles.code}>
         {code}
       </Text>
       <Notice tone="warning" message={WELCOME.code.warning} />
@@ -29,7 +29,8 @@ export default function RecoveryCode({ code }) {
 const useStyles = themedStyles((colors) => ({
   code: {
     paddingVertical: 18,
-    paddingHorizontal: 4,
+    paddingHorizontal: 16,
+    letterSpacing: 1.5,
     borderRadius: RADIUS.field,
     backgroundColor: colors.well,
   },

@@ -38,6 +38,7 @@ function PasswordCard() {
         isNew
         label={WELCOME.newPassword}
         hint={WELCOME.passwordHint}
+        onSubmitEditing={form.submit}
         {...form.field("password")}
       />
       <SubmitButton form={form} label={TEXT.changePassword} />
@@ -65,7 +66,11 @@ function RecoveryCard() {
           <Text variant="small" tone="muted">
             {TEXT.recoveryAbout}
           </Text>
-          <PasswordField label={TEXT.yourPassword} {...form.field("password")} />
+          <PasswordField
+            label={TEXT.yourPassword}
+            onSubmitEditing={form.submit}
+            {...form.field("password")}
+          />
           <SubmitButton form={form} kind="soft" label={TEXT.renewCode} />
         </>
       )}

@@ -43,7 +43,11 @@ export default function SettingsRows({ profile }) {
     <>
       <RowGroup>
         {profile && (
-          <ActionRow icon="notifications-outline" label={INBOX_TITLES.inbox} to={["NotificationSettings"]} />
+          <ActionRow
+            icon="notifications-outline"
+            label={INBOX_TITLES.settings}
+            to={["NotificationSettings"]}
+          />
         )}
         <ThemeRow />
         {profile && <ActionRow icon="key-outline" label={ACCOUNT.security.title} to={["Security"]} />}

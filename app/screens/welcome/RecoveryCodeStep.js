@@ -5,9 +5,10 @@ import { useSession } from "../../stores/session";
 import { WELCOME } from "../../text/welcome";
 
 export default function RecoveryCodeStep() {
-  const code = useSession((session) => session.recoveryCode);
+  const { recoveryCode: code, newLogin } = useSession();
+  const { title, about } = newLogin ? WELCOME.code : WELCOME.code.afterRecovery;
   return (
-    <WelcomeFrame title={WELCOME.code.title} about={WELCOME.code.about}>
+    <WelcomeFrame title={title} about={about}>
       <RecoveryCode code={code} />
       <Button label={WELCOME.code.done} onPress={() => useSession.setState({ recoveryCode: null })} />
     </WelcomeFrame>

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/schemas/account";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import WelcomeFrame from "./WelcomeFrame";
@@ -77,6 +77,8 @@ export default function SignInStep() {
     ...MODES[mode],
     initialValues: { login: "", recoveryCode: "", password: "", acceptTerms: false },
   });
+  const recoveryInput = useRef(null);
+  const passwordInput = useRef(null);
   const isNewPassword = mode !== "signIn";
 
   function switchTo(next) {
@@ -123,10 +125,13 @@ export default function SignInStep() {
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => (recoveryInput.current ?? passwordInput.current).focus()}
         {...form.field("login")}
       />
-      {mode === "recover" && <RecoveryCodeField {...form.field("recoveryCode")} />}
+      {mode === "recover" && <RecoveryCodeField ref={recoveryInput} {...form.field("recoveryCode")} />}
       <PasswordField
+        ref={passwordInput}
         label={mode === "recover" ? WELCOME.newPassword : WELCOME.password}
         isNew={isNewPassword}
         hint={isNewPassword ? WELCOME.passwordHint : undefined}

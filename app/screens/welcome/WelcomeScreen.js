@@ -6,10 +6,15 @@ import { takeAwaitingAction, useGoBack } from "../../hooks/useNavigationActions"
 import { usePreferences } from "../../stores/preferences";
 import { useSession, welcomeStep } from "../../stores/session";
 
-function onLeaving() {
+function onLeaving(event) {
   const session = useSession.getState();
   usePreferences.setState({ hasBeenWelcomed: true });
   if (!welcomeStep(session)) return;
+  // An account has to finish its steps, and what was tapped and typed waits for that.
+  if (session.token && event.data.action.type === "GO_BACK") {
+    event.preventDefault();
+    return;
+  }
   // What this visitor tapped must not run for whoever signs in next.
   takeAwaitingAction();
   if (session.profile && !session.token) abandonSession();
