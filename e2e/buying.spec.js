@@ -86,7 +86,9 @@ test("a search understands Turkish, tells the going price and compares by the ki
   await field(page, "Ürün ara").pressSequentially("incir");
   await expect(adCards(page)).toHaveText([/Kuru İncir/]);
   await field(page, "Ürün ara").fill("BUGD");
-  await expect(text(page, "5 ilanda ortanca 14 ₺/kg")).toBeVisible();
+  await expect(
+    text(page, "İstenen fiyat 14 ₺/kg civarında. 5 ilanın yaklaşık yarısı 13 ₺ ile 15 ₺"),
+  ).toBeVisible();
   await button(page, "Kilo fiyatına göre sırala").click();
   await expect(adCards(page)).toHaveText([/12 ₺/, /13 ₺\/kg/, /14 ₺/, /15 ₺\/kg/, /18 ₺/]);
 
@@ -115,6 +117,13 @@ test("nearest first uses a picked province, then the device, and keeps the point
   await button(page, "Tamam").click();
   await expect(text(page, "Uzaklıklar Trabzon merkezine göre.")).toBeVisible();
   await expect(adCards(page)).toHaveText([/Rize.*6\d km/, /Karatay/, /Kumluca/]);
+
+  await field(page, "Ürün ara").fill("kumluca");
+  await button(page, "Yalnız Trabzon").click();
+  await button(page, "Tüm Türkiye’de ara").click();
+  await expect(adCards(page)).toHaveText([/Kumluca/]);
+  await button(page, "Aramayı temizle").click();
+  await expect(page).toHaveURL("/pazar?sirala=yakin");
 
   await page.context().grantPermissions(["geolocation"]);
   const request = page.waitForRequest(/near=36\.37(,|%2C)30\.29/);

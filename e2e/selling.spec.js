@@ -49,6 +49,7 @@ test("a farmer publishes an ad with two photos, and it is first in the market an
   await button(page, "Pazara dön").click();
 
   await expect(adCards(page)).toHaveText([/Salkım domates1\.250,50 ₺.*Konya \/ Karatay/, /buğday/]);
+  await expect(page.getByRole("checkbox", { name: /Favori/ })).toHaveAccessibleName(/buğday/);
   await button(page, "Filtreler").click();
   await fillIn(dialog(page), { İl: "Konya" });
   await button(page, "2 ilanı göster").click();
@@ -140,7 +141,7 @@ test("a sold ad leaves the market and stays under My Profile; the sale can be un
   const page = await open("/pazar", { as: farmer });
   await adCards(page).click();
   await button(page, "Satıldı olarak işaretle").click();
-  await expect(text(page, "Bu ürün satıldı.")).toBeVisible();
+  await expect(text(page, "Bu ürün satıldı.")).toBeInViewport();
   await button(page, "Geri al").click();
   await button(page, "Satıldı olarak işaretle").click();
   await expect(text(page, "Bu ürün satıldı.")).toBeVisible();

@@ -12,6 +12,11 @@ export function useGoBack() {
   );
 }
 
+export function useGoToMarket() {
+  const navigation = useNavigation();
+  return () => navigation.popTo("Home", { screen: "AdList" });
+}
+
 /** Names the browser's tab after what the screen shows, once that is known. */
 export function usePageTitle(title) {
   const navigation = useNavigation();

@@ -60,8 +60,13 @@ export function useAdActions({ onRemoved } = {}) {
   });
 
   const remove = useAction(adsApi.remove, {
-    refetches: OUTDATED,
-    onSuccess() {
+    refetches: ["profiles"],
+    onSuccess(_answer, id) {
+      // Its own page is about to close, and would flash "not found" first.
+      queryClient.invalidateQueries({
+        queryKey: ["ads"],
+        predicate: ({ queryKey }) => !queryKey.includes(id),
+      });
       toast(OWN_ADS.done.removed);
       onRemoved?.();
     },

@@ -1,58 +1,21 @@
 import { useRoute } from "@react-navigation/native";
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Linking, Platform } from "react-native";
 import { v4 as uuid } from "uuid";
 
-import { sendPhoto } from "../api/uploads";
+import { useUploads } from "./useUploads";
 import { keepPhoto, openPhoto } from "../device/photoFiles";
 import { pickPictures, recoverPictures } from "../device/photoPicker";
 import { fileAddress } from "../device/serverAddress";
-import { useIsOnline } from "../stores/connection";
 import { toast } from "../stores/messages";
 import { usePreferences } from "../stores/preferences";
-import { useSession } from "../stores/session";
 import { PHOTOS } from "../text/photos";
 
 /** Photos that are on the server already, as an editor starts from them. */
 export const uploadedPhotos = (urls) =>
   urls.filter(Boolean).map((url) => ({ key: url.split("/").at(-1), url }));
-
-/** Uploads the photos that have no URL yet, one at a time: on a weak signal, two only stall each other. */
-function useUploads(photos, purpose, onUploaded) {
-  const [states, setStates] = useState({});
-  const [isBusy, setIsBusy] = useState(false);
-  const update = (key, changes) => setStates((all) => ({ ...all, [key]: { ...all[key], ...changes } }));
-
-  const upload = useEffectEvent(async (key) => {
-    setIsBusy(true);
-    try {
-      const file = await openPhoto(key);
-      if (!file) throw new Error(PHOTOS.gone);
-      onUploaded(
-        key,
-        await sendPhoto(file.part, { purpose, onProgress: (progress) => update(key, { progress }) }),
-      );
-    } catch (error) {
-      update(key, { problem: error.message, progress: 0 });
-    }
-    setIsBusy(false);
-  });
-
-  const next = photos.find(({ key, url }) => !url && !states[key]?.problem)?.key;
-  useEffect(() => {
-    if (next && !isBusy) upload(next);
-  }, [next, isBusy]);
-
-  // Failed uploads start again by themselves when the signal, or the sign-in, is back.
-  const canSend = [useIsOnline(), useSession((session) => session.token)].every(Boolean);
-  useEffect(() => {
-    if (canSend) setStates({});
-  }, [canSend]);
-
-  return { states, retry: (key) => update(key, { problem: null }) };
-}
 
 /** Where each photo can be shown from: this device's file if there is one, else the server. */
 function usePreviews(photos) {

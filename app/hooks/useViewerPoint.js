@@ -29,6 +29,7 @@ export function useViewerPoint({ enabled = true } = {}) {
     near: point ? `${point.lat},${point.lng}` : undefined,
     isFromDevice: Boolean(device.point),
     place: device.point || !centre ? null : placeName(home),
+    homeProvince: provinceOf(home.provinceId),
     canPickProvince: !profile?.districtId,
     problem: device.problem,
     isLocating: device.isLocating,

@@ -1,7 +1,10 @@
+import { distanceKm } from "@tarim-agi/rules/distance";
 import { formatLira } from "@tarim-agi/rules/money";
-import { formatDecimal } from "@tarim-agi/rules/numbers";
-import { placeName } from "@tarim-agi/rules/places";
+import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
+import { districtOf, placeName } from "@tarim-agi/rules/places";
 import { pricePerKg, UNIT_NAMES } from "@tarim-agi/rules/units";
+
+import { PLACES } from "./places";
 
 export const perUnit = (unit) => `/ ${UNIT_NAMES[unit]}`;
 export const priceWithUnit = ({ price, unit }) => `${formatLira(price)} ${perUnit(unit)}`;
@@ -10,6 +13,8 @@ const kiloPrice = (lira) => (lira < 0.01 ? "0,01 ₺/kg’dan az" : `${formatLir
 
 /** A price by the ton always comes with its price by the kilogram. */
 export const kiloPriceOfTon = (ad) => (ad.unit === "ton" ? kiloPrice(pricePerKg(ad)) : null);
+
+export const distanceToAd = (from, ad) => PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
 
 export const sharingOf = (ad) => ({
   text: `${ad.title} · ${priceWithUnit(ad)} · ${placeName(ad)}`,
@@ -49,6 +54,7 @@ export const ADS = {
       if (max === undefined) return `En az ${price(min)}`;
       return min === undefined ? `En çok ${price(max)}` : `${formatLira(min)} – ${price(max)}`;
     },
+    only: (province) => `Yalnız ${province}`,
     all: "Tümü",
     clear: "Temizle",
     show: (summary) => {
@@ -57,15 +63,16 @@ export const ADS = {
     },
   },
   goingPrice: {
-    median: ({ count, median }) => `${formatDecimal(count)} ilanda ortanca ${kiloPrice(median)}`,
-    range: ({ low, high }) =>
-      `İstenen fiyatların yarısı ${formatLira(low)} ile ${formatLira(high)} arasında.`,
+    median: ({ median }) => `İstenen fiyat ${kiloPrice(median)} civarında.`,
+    range: ({ count, low, high }) =>
+      `${formatDecimal(count)}\u00a0ilanın yaklaşık yarısı ${formatLira(low)} ile ${formatLira(high)} arasında.`,
     compare: "Kilo fiyatına göre sırala",
   },
   noMatch: {
     title: "Bu filtrelere uyan ilan yok",
     message: "Başka bir sözcük deneyin veya daha geniş bir bölgeye bakın.",
     clear: "Filtreleri temizle",
+    everywhere: "Tüm Türkiye’de ara",
   },
   none: {
     title: "Henüz ilan yok",
@@ -84,7 +91,7 @@ export const ADS = {
     noPhone: "Satıcı telefon numarası paylaşmamış.",
     sellerFigures: ({ adCount, followerCount }) => [
       `${formatDecimal(adCount)} ilan`,
-      `${formatDecimal(followerCount)} takipçi`,
+      `${formatCount(followerCount)} takipçi`,
     ],
     whatsAppMessage: (ad) => `Merhaba, Tarım Ağı’ndaki “${ad.title}” ilanınız için yazıyorum.`,
   },

@@ -6,6 +6,7 @@ export const OWN_ADS = {
   markSold: "Satıldı",
   markSoldLabel: "Satıldı olarak işaretle",
   renew: "Yenile",
+  renewAbout: `Süresi yeniden ${AD_LIMITS.lifeDays} gün olur`,
   relist: "Yeniden yayınla",
   renewAll: "Tümünü yenile",
   changePrice: "Fiyatı değiştir",
@@ -45,13 +46,13 @@ export const OWN_ADS = {
     },
   },
   causes: {
-    expired: "Süresi doldu. Yenileyerek yeniden yayınlayabilirsiniz.",
+    expired: "Süresi doldu. Yeniden yayınlayabilirsiniz.",
     reports: "Şikâyetler nedeniyle inceleniyor. Sonucu size bildireceğiz.",
     moderator: "Moderatör tarafından kaldırıldı. Gerekçesi bildirimlerinizde.",
     type_change: "Profil türünüz değişince yayından kalktı. Çiftçi profiliyle yenileyebilirsiniz.",
     deletion_request: "Hesap silme isteğiniz nedeniyle gizli.",
     owner_moderated: "Profilinizle birlikte moderatör tarafından gizlendi.",
-    no_place: "İlan hakkınız dolu olduğu için bekliyor. Yer açıp yenileyin.",
+    no_place: "İlan sınırınız dolduğu için bekliyor. Yer açıp yeniden yayınlayın.",
   },
   removeQuestion: {
     title: "İlan silinsin mi?",

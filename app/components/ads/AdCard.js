@@ -1,14 +1,11 @@
-import { distanceKm } from "@tarim-agi/rules/distance";
-import { districtOf } from "@tarim-agi/rules/places";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import FavouriteButton from "./FavouriteButton";
 import PriceLine from "./PriceLine";
 import { useLayout } from "../../hooks/useLayout";
-import { ADS } from "../../text/ads";
+import { ADS, distanceToAd } from "../../text/ads";
 import { timeAgo } from "../../text/dates";
-import { PLACES } from "../../text/places";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
 import Photo from "../photos/Photo";
 import PlaceLine from "../places/PlaceLine";
@@ -33,7 +30,7 @@ export function useAdColumns({ asRows, size = "wide" } = {}) {
 /** An ad in a grid, or with `isRow` in a list. With `from`, a point, it tells how far away it is. */
 function AdCard({ ad, isRow, from }) {
   const { fontScale } = useLayout();
-  const distance = from && PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
+  const distance = from && distanceToAd(from, ad);
 
   return (
     <View style={styles.fill}>

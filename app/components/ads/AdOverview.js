@@ -1,12 +1,10 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { distanceKm } from "@tarim-agi/rules/distance";
-import { districtOf, placeName } from "@tarim-agi/rules/places";
+import { placeName } from "@tarim-agi/rules/places";
 import { StyleSheet } from "react-native";
 
 import PriceLine from "./PriceLine";
-import { ADS, quantityWithUnit } from "../../text/ads";
+import { ADS, distanceToAd, quantityWithUnit } from "../../text/ads";
 import { longDate } from "../../text/dates";
-import { PLACES } from "../../text/places";
 import Fact from "../ui/Fact";
 import Panel from "../ui/Panel";
 import { Passage } from "../ui/Passages";
@@ -17,8 +15,6 @@ import Text from "../ui/Text";
 const TEXT = ADS.detail;
 
 const AdFact = (fact) => <Fact style={styles.fact} {...fact} />;
-
-const distanceText = (from, ad) => PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {
@@ -37,9 +33,10 @@ export function AdOverview({ ad, from, heading = 1 }) {
           label={TEXT.quantity}
           value={ad.quantity ? quantityWithUnit(ad) : TEXT.quantityUnknown}
         />
-        <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
+
         <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
-        {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceText(from, ad)} />}
+        <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
+        {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceToAd(from, ad)} />}
       </Panel>
     </VStack>
   );

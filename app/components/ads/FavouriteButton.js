@@ -1,11 +1,14 @@
 import { useSetFavourite } from "../../hooks/useAds";
 import { useWithAccount } from "../../hooks/useNavigationActions";
+import { useOwnProfile } from "../../stores/session";
 import { ADS } from "../../text/ads";
 import IconButton from "../ui/IconButton";
 
-export default function FavouriteButton({ ad: { id, title, isFavourite = false }, ...button }) {
+/** The heart of an ad. Its owner sees none. */
+export default function FavouriteButton({ ad: { id, ownerId, title, isFavourite = false }, ...button }) {
   const { mutate } = useSetFavourite();
   const withAccount = useWithAccount("favori");
+  if (useOwnProfile()?.id === ownerId) return null;
 
   return (
     <IconButton

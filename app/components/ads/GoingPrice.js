@@ -8,7 +8,7 @@ export default function GoingPrice({ perKg, onCompare }) {
   return (
     <Notice
       icon="scale-outline"
-      title={`${TEXT.median(perKg)}.`}
+      title={TEXT.median(perKg)}
       message={TEXT.range(perKg)}
       actions={onCompare ? [{ label: TEXT.compare, onPress: onCompare }] : []}
     />

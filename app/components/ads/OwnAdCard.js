@@ -2,7 +2,8 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { HiddenCauses, nextStepFor } from "./AdStanding";
+import HiddenCauses from "./HiddenCauses";
+import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
 import PriceSheet from "./PriceSheet";

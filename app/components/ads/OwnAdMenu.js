@@ -13,7 +13,12 @@ export default function OwnAdMenu({ ad: { id, title, status }, actions, onClose 
       label: COMMON.edit,
       onPress: () => navigation.push("AdEditor", { duzenle: id }),
     },
-    status === "active" && { icon: "refresh", label: OWN_ADS.renew, onPress: () => actions.renew(id) },
+    status === "active" && {
+      icon: "refresh",
+      label: OWN_ADS.renew,
+      about: OWN_ADS.renewAbout,
+      onPress: () => actions.renew(id),
+    },
     {
       icon: "copy-outline",
       label: OWN_ADS.duplicate,

@@ -13,11 +13,11 @@ export default function Photo({ url, uri, isFull, label = "", fit = "cover", sty
   const source = uri ?? (isFull && url ? fileAddress(url) : small);
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, !source && styles.blank, style]}>
       {source ? (
         <Picture source={source} placeholder={isFull ? small : undefined} fit={fit} label={label} />
       ) : (
-        <Icon name="leaf-outline" size={36} tone="muted" />
+        <Icon name="leaf" size={36} tone="primary" style={styles.leaf} />
       )}
     </View>
   );
@@ -25,4 +25,6 @@ export default function Photo({ url, uri, isFull, label = "", fit = "cover", sty
 
 const useStyles = themedStyles((colors) => ({
   frame: { alignItems: "center", justifyContent: "center", overflow: "hidden", backgroundColor: colors.well },
+  blank: { backgroundColor: colors.tint },
+  leaf: { opacity: 0.45 },
 }));

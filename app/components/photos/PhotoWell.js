@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
+import DashedWell from "./DashedWell";
 import Photo from "./Photo";
 import UploadOverlay from "./UploadOverlay";
 import { usePhotoSource } from "./usePhotoSource";
@@ -77,12 +78,12 @@ export default function PhotoWell({ photos, hasCover, error, pointedOut }) {
         ))}
         {canAdd && (
           <View style={tiles.length + preparing === 0 ? styles.wideCell : styles.cell}>
-            <Touchable aria-label={PHOTOS.addLabel} onPress={source.choose} style={[styles.tile, styles.add]}>
+            <DashedWell aria-label={PHOTOS.addLabel} onPress={source.choose} style={FLEX.share}>
               <Icon name="camera-outline" size={26} tone="primary" />
               <Text variant="small" weight="semibold" tone="primary">
                 {tiles.length + preparing === 0 ? PHOTOS.addLabel : PHOTOS.add}
               </Text>
-            </Touchable>
+            </DashedWell>
           </View>
         )}
       </View>
@@ -100,13 +101,5 @@ const useStyles = themedStyles((colors) => ({
   wideCell: { width: "100%", aspectRatio: 4, padding: 4 },
   tile: { flex: 1, overflow: "hidden", borderRadius: RADIUS.card },
   preparing: { backgroundColor: colors.well },
-  add: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderStyle: "dashed",
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
-  },
   cover: { position: "absolute", bottom: 4, alignSelf: "center" },
 }));

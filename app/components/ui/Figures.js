@@ -1,4 +1,4 @@
-import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { formatCount } from "@tarim-agi/rules/numbers";
 import { View } from "react-native";
 
 import Panel from "./Panel";
@@ -16,7 +16,7 @@ export default function Figures({ figures }) {
         const Surface = action.to || action.onPress ? Touchable : View;
         return (
           <Surface key={label} style={[styles.figure, index > 0 && styles.divided]} {...action}>
-            <Text variant="heading">{value === undefined ? "–" : formatDecimal(value)}</Text>
+            <Text variant="heading">{value === undefined ? "–" : formatCount(value)}</Text>
             <Text variant="caption" tone="muted" isCentred>
               {label}
             </Text>

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import Icon from "./Icon";
-import { HStack, VStack } from "./Stacks";
+import { FLEX, HStack } from "./Stacks";
 import { GROUNDS } from "./Tag";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import { useLayout } from "../../hooks/useLayout";
 import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
 import { useColors } from "../../theme/ThemeProvider";
 
@@ -25,15 +26,16 @@ export default function Notice({
   style,
 }) {
   const colors = useColors();
+  const { isWide } = useLayout();
   return (
     <HStack
       gap={10}
       role={tone === "danger" ? "alert" : undefined}
-      style={[styles.notice, { backgroundColor: colors[GROUNDS[tone]] }, style]}
+      style={[styles.notice, isWide && styles.wide, { backgroundColor: colors[GROUNDS[tone]] }, style]}
     >
       <Icon name={icon} tone={tone} style={styles.icon} />
-      <VStack gap={0} fills>
-        <Text variant="small" tone={tone}>
+      <HStack wraps isSpread fills>
+        <Text variant="small" tone={tone} style={FLEX.shrink}>
           {title && (
             <Text variant="small" weight="semibold" tone={tone}>
               {title}{" "}
@@ -54,15 +56,16 @@ export default function Notice({
             ))}
           </HStack>
         )}
-      </VStack>
+      </HStack>
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { alignItems: "flex-start", padding: 12, borderRadius: RADIUS.card },
+  wide: { alignItems: "center" },
   icon: { marginTop: -1 },
-  actions: { rowGap: 0, marginTop: 2, marginBottom: -6 },
+  actions: { flexShrink: 1, rowGap: 0, marginVertical: -6 },
   action: { minHeight: TOUCH_TARGET, maxWidth: "100%", justifyContent: "center", borderRadius: RADIUS.chip },
   pill: { paddingHorizontal: 12, paddingVertical: 5, borderRadius: RADIUS.chip, borderWidth: 1 },
 });

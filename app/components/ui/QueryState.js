@@ -1,7 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { RowsSkeleton } from "./Skeleton";
 import StateMessage from "./StateMessage";
+import { useGoToMarket } from "../../hooks/useNavigationActions";
 import { probeServer } from "../../hooks/useSite";
 import { COMMON } from "../../text/common";
 
@@ -9,11 +8,7 @@ import { COMMON } from "../../text/common";
 export const dataOf = ({ data, error }) => ([403, 404].includes(error?.status) ? undefined : data);
 
 export function Missing({ title = COMMON.missing.title, heading }) {
-  const navigation = useNavigation();
-  const action = {
-    label: COMMON.missing.home,
-    onPress: () => navigation.popTo("Home", { screen: "AdList" }),
-  };
+  const action = { label: COMMON.missing.home, onPress: useGoToMarket() };
   return (
     <StateMessage
       icon="search-outline"

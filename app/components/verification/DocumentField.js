@@ -5,6 +5,7 @@ import { PHOTOS } from "../../text/photos";
 import { VERIFICATION as TEXT } from "../../text/verification";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { themedStyles, useColors } from "../../theme/ThemeProvider";
+import DashedWell from "../photos/DashedWell";
 import PhotoButtons from "../photos/PhotoButtons";
 import UploadOverlay from "../photos/UploadOverlay";
 import { usePhotoSource } from "../photos/usePhotoSource";
@@ -13,7 +14,6 @@ import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 import { FLEX, HStack } from "../ui/Stacks";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 
 function Preview({ photo, onReplace }) {
   const styles = useStyles();
@@ -62,7 +62,7 @@ export default function DocumentField({ photo, error, pointedOut }) {
       {hasPhoto ? (
         <Preview photo={photo} onReplace={source.choose} />
       ) : (
-        <Touchable onPress={source.choose} style={styles.well}>
+        <DashedWell onPress={source.choose} style={styles.well}>
           {photo.preparing > 0 ? (
             <ActivityIndicator color={colors.primary} aria-label={PHOTOS.preparing} />
           ) : (
@@ -74,7 +74,7 @@ export default function DocumentField({ photo, error, pointedOut }) {
           <Text variant="small" tone="muted" isCentred>
             {TEXT.documentKinds}
           </Text>
-        </Touchable>
+        </DashedWell>
       )}
       {source.sheet}
     </Field>
@@ -82,18 +82,7 @@ export default function DocumentField({ photo, error, pointedOut }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  well: {
-    minHeight: 132,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 4,
-    padding: GUTTER,
-    borderRadius: RADIUS.field,
-    borderWidth: 2,
-    borderStyle: "dashed",
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
-  },
+  well: { minHeight: 132, gap: 4, padding: GUTTER },
   preview: {
     aspectRatio: 4 / 3,
     overflow: "hidden",

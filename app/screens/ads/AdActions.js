@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { nextStepFor } from "../../components/ads/AdStanding";
+import { nextStepFor } from "../../components/ads/nextStepFor";
 import OwnAdMenu from "../../components/ads/OwnAdMenu";
 import ContactButtons from "../../components/people/ContactButtons";
 import Button from "../../components/ui/Button";

@@ -1,7 +1,9 @@
+import { useState } from "react";
+
 import { BuyerActions, OwnerActions } from "./AdActions";
 import { AdDescription, AdOverview } from "../../components/ads/AdOverview";
-import { HiddenCauses } from "../../components/ads/AdStanding";
 import FavouriteButton from "../../components/ads/FavouriteButton";
+import HiddenCauses from "../../components/ads/HiddenCauses";
 import OtherAds from "../../components/ads/OtherAds";
 import SellerCard from "../../components/ads/SellerCard";
 import PhotoPager from "../../components/photos/PhotoPager";
@@ -26,6 +28,9 @@ import { daysUntil } from "../../text/dates";
 import { OWN_ADS } from "../../text/ownAds";
 import { GUTTER, RADIUS } from "../../theme/metrics";
 import { themedStyles } from "../../theme/ThemeProvider";
+
+// Before any text can pass beneath its buttons, also on an ad without photos.
+const BAR_TURNS_SOLID_AT = 64;
 
 const skeleton = (
   <Loading>
@@ -53,20 +58,22 @@ function AdPage({ ad, reload }) {
   const { point } = useViewerPoint();
   const share = useShare();
   const isOwn = useOwnProfile()?.id === ad.ownerId;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasPhotos = ad.photos.length > 0;
 
   const bar = (
-    <TopBar size="wide" style={!isWide && styles.barOnPhoto}>
+    <TopBar size="wide" style={!isWide && [styles.barOnPhoto, isScrolled && styles.barOnText]}>
       {ad.status !== "hidden" && (
         <IconButton icon="share-social-outline" label={COMMON.share} onPress={() => share(sharingOf(ad))} />
       )}
-      {!isOwn && <FavouriteButton ad={ad} />}
+      <FavouriteButton ad={ad} />
       <ReportButton targetType="ad" targetId={ad.id} ownerId={ad.ownerId} />
     </TopBar>
   );
   const overview = (
     <>
-      <AdOverview ad={ad} from={isOwn ? null : point} />
       <Standing ad={ad} isOwn={isOwn} />
+      <AdOverview ad={ad} from={isOwn ? null : point} />
       <SellerCard seller={ad.owner} />
     </>
   );
@@ -81,7 +88,7 @@ function AdPage({ ad, reload }) {
         <ScrollBody size="wide">
           <HStack gap={32} style={styles.columns}>
             <VStack gap={24} style={styles.leftColumn}>
-              <PhotoPager urls={ad.photos} style={styles.widePager} />
+              <PhotoPager urls={ad.photos} style={[styles.widePager, !hasPhotos && styles.wideBlank]} />
               <AdDescription ad={ad} />
             </VStack>
             <VStack gap={GUTTER} fills>
@@ -100,7 +107,15 @@ function AdPage({ ad, reload }) {
     <>
       {bar}
       <ScrollBody
-        header={<PhotoPager urls={ad.photos} counterInset={GUTTER + RADIUS.sheet} style={styles.pager} />}
+        header={
+          <PhotoPager
+            urls={ad.photos}
+            counterInset={GUTTER + RADIUS.sheet}
+            style={hasPhotos ? styles.pager : styles.blank}
+          />
+        }
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > BAR_TURNS_SOLID_AT)}
         style={styles.sheet}
       >
         {overview}
@@ -136,6 +151,8 @@ export default function AdDetailScreen({ route }) {
 
 const useStyles = themedStyles((colors) => ({
   barOnPhoto: { position: "absolute", top: 0, zIndex: 1 },
+  barOnText: { backgroundColor: colors.page, boxShadow: colors.shadow, pointerEvents: "auto" },
+  blank: { height: 184 },
   pager: { width: "100%", aspectRatio: 1.1, maxHeight: 440 },
   sheet: {
     marginTop: -RADIUS.sheet,
@@ -146,5 +163,6 @@ const useStyles = themedStyles((colors) => ({
   },
   columns: { alignItems: "flex-start" },
   leftColumn: { flex: 1.3 },
+  wideBlank: { aspectRatio: 3 },
   widePager: { aspectRatio: 4 / 3, borderRadius: RADIUS.sheet },
 }));

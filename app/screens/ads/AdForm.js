@@ -52,11 +52,7 @@ export default function AdForm({ start, unfinished }) {
     onProblem: (name) => showStep(STEPS.findIndex(({ fields }) => fields.includes(name))),
     async save({ phone, ...content }) {
       if (phone) await saveProfile({ phone });
-      const ad = await (adId ? changeAd : publishAd)({
-        ...content,
-        id: adId ?? draft.id,
-        photos: photos.urls,
-      }).catch((error) => (adId && error.status === 404 ? void original.refetch() : Promise.reject(error)));
+      const ad = await send({ ...content, photos: photos.urls });
       if (!ad) return undefined;
       draft.finish();
       feelSuccess();
@@ -66,6 +62,15 @@ export default function AdForm({ start, unfinished }) {
     },
   });
   const draft = useDraft({ kind: "ad", draftId: start.draftId, content: form.values, photos: photos.photos });
+
+  /** Answers nothing if the ad turns out to be deleted, which the form then says. */
+  async function send(content) {
+    if (!adId) return publishAd({ ...content, id: draft.id });
+    return changeAd({ ...content, id: adId }).catch((error) => {
+      if (error.status !== 404) throw error;
+      original.refetch();
+    });
+  }
 
   const asked = Number(params?.adim) - 1;
   // An address can name the preview before there is anything to preview.

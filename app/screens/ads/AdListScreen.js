@@ -33,6 +33,29 @@ function SortSheet({ order, onChange, onClose }) {
   return <MenuSheet title={ADS.sort.title} rows={rows} onClose={onClose} />;
 }
 
+function NoAds({ filters, order, onChange }) {
+  const { per } = SORTS[order];
+  if (!per && Object.values(filters).every((value) => value === undefined))
+    return <StateMessage icon="storefront-outline" {...ADS.none} />;
+
+  const { title, message, clear, everywhere } = ADS.noMatch;
+  const action = {
+    label: clear,
+    onPress: () => onChange({ ...NO_FILTERS, q: null, order: per ? null : order }),
+  };
+  return (
+    <StateMessage icon="search-outline" {...{ title, message, action }}>
+      {filters.q && filters.province && (
+        <Button
+          kind="plain"
+          label={everywhere}
+          onPress={() => onChange({ province: null, district: null })}
+        />
+      )}
+    </StateMessage>
+  );
+}
+
 export default function AdListScreen({ navigation, route }) {
   const { column, isWide } = useLayout("wide");
   const asRows = usePreferences((preferences) => preferences.adLayout === "list");
@@ -45,7 +68,7 @@ export default function AdListScreen({ navigation, route }) {
   const { sort, per } = SORTS[order];
 
   const wantsNearest = sort === "nearest";
-  const viewer = useViewerPoint({ enabled: wantsNearest });
+  const viewer = useViewerPoint({ enabled: Boolean(sort) });
   // Until there is a point to measure from, the newest show under the banner that asks for one.
   const ordering = wantsNearest ? viewer.near && { sort, near: viewer.near } : { sort };
   const list = useAdList({ ...filters, per, ...ordering });
@@ -53,7 +76,12 @@ export default function AdListScreen({ navigation, route }) {
 
   const header = (
     <>
-      <CategoryChips filters={filters} onChange={change} onOpenSheet={() => setSheet("filters")} />
+      <CategoryChips
+        filters={filters}
+        homeProvince={viewer.homeProvince}
+        onChange={change}
+        onOpenSheet={() => setSheet("filters")}
+      />
       <SetFilterChips filters={filters} per={per} onChange={change} />
       {wantsNearest && <LocationBanner />}
       {filters.q && summary.data?.perKg && (
@@ -77,12 +105,6 @@ export default function AdListScreen({ navigation, route }) {
       </HStack>
     </>
   );
-
-  const isNarrowed = Boolean(per) || Object.values(filters).some((value) => value !== undefined);
-  const clear = {
-    label: ADS.noMatch.clear,
-    onPress: () => change({ ...NO_FILTERS, q: null, order: per ? null : order }),
-  };
 
   return (
     <Screen>
@@ -114,13 +136,7 @@ export default function AdListScreen({ navigation, route }) {
         // Whoever compares prices also weighs the way there.
         from={sort && viewer.point}
         header={header}
-        empty={
-          isNarrowed ? (
-            <StateMessage icon="search-outline" {...ADS.noMatch} action={clear} />
-          ) : (
-            <StateMessage icon="storefront-outline" {...ADS.none} />
-          )
-        }
+        empty={<NoAds filters={filters} order={order} onChange={change} />}
         resetKey={JSON.stringify([filters, order])}
         clearance={showsPublish ? FLOATING_CLEARANCE : 0}
         onRefresh={summary.refetch}

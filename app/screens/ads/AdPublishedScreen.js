@@ -7,6 +7,7 @@ import { VStack } from "../../components/ui/Stacks";
 import StateMessage from "../../components/ui/StateMessage";
 import TopBar from "../../components/ui/TopBar";
 import { useAd } from "../../hooks/useAds";
+import { useGoToMarket } from "../../hooks/useNavigationActions";
 import { useShare } from "../../hooks/useShare";
 import { sharingOf } from "../../text/ads";
 import { AD_EDITOR } from "../../text/ownAds";
@@ -16,6 +17,7 @@ const TEXT = AD_EDITOR.published;
 export default function AdPublishedScreen({ navigation, route }) {
   const ad = dataOf(useAd(route.params.id));
   const share = useShare();
+  const goToMarket = useGoToMarket();
   // The browser's history can lead back here when the ad is no longer on sale.
   if (ad?.status !== "active") return <AdDetailScreen route={route} />;
 
@@ -28,11 +30,7 @@ export default function AdPublishedScreen({ navigation, route }) {
         <VStack gap={8}>
           <Button icon="share-social-outline" label={TEXT.share} onPress={() => share(sharingOf(ad))} />
           <Button kind="soft" label={TEXT.another} onPress={() => navigation.replace("AdEditor")} />
-          <Button
-            kind="plain"
-            label={TEXT.market}
-            onPress={() => navigation.popTo("Home", { screen: "AdList" })}
-          />
+          <Button kind="plain" label={TEXT.market} onPress={goToMarket} />
         </VStack>
       </ScrollBody>
     </Screen>

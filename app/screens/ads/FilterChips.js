@@ -13,8 +13,8 @@ import { PLACES } from "../../text/places";
 const TEXT = ADS.filters;
 const CATEGORIES = [{ name: TEXT.all }, ...categoriesOfKind("product")];
 
-/** The way to choose a place while none is set, and the categories, which keep their places. */
-export function CategoryChips({ filters: { province, category }, onChange, onOpenSheet }) {
+/** The ways to choose a place while none is set, and the categories. A search can go to `homeProvince` in one tap. */
+export function CategoryChips({ filters: { q, province, category }, homeProvince, onChange, onOpenSheet }) {
   return (
     <Strip>
       {!province && (
@@ -25,6 +25,9 @@ export function CategoryChips({ filters: { province, category }, onChange, onOpe
           label={PLACES.everywhere}
           onPress={onOpenSheet}
         />
+      )}
+      {!province && q && homeProvince && (
+        <Chip label={TEXT.only(homeProvince.name)} onPress={() => onChange({ province: homeProvince.id })} />
       )}
       <HStack role="radiogroup" aria-label={TEXT.category}>
         {CATEGORIES.map(({ id, name }) => (

@@ -65,22 +65,24 @@ export default function OwnAdsScreen({ navigation, route }) {
       <TopBar size="wide" title={OWN_ADS.title}>
         {isFarmer && <Button isSmall kind="soft" icon="add" label={ADS.publish} to={["AdEditor"]} />}
       </TopBar>
-      <HStack
-        wraps
-        role="radiogroup"
-        aria-label={OWN_ADS.title}
-        style={[column, { rowGap: 0, paddingBottom: 4 }]}
-      >
-        {tabs.map(([durum, name]) => (
-          <Chip
-            key={name}
-            role="radio"
-            isSelected={name === tab}
-            label={OWN_ADS.tabs[name] + (counts[name] ? ` (${counts[name]})` : "")}
-            onPress={() => navigation.setParams({ durum })}
-          />
-        ))}
-      </HStack>
+      {tabs.length > 1 && (
+        <HStack
+          wraps
+          role="radiogroup"
+          aria-label={OWN_ADS.title}
+          style={[column, { rowGap: 0, paddingBottom: 4 }]}
+        >
+          {tabs.map(([durum, name]) => (
+            <Chip
+              key={name}
+              role="radio"
+              isSelected={name === tab}
+              label={OWN_ADS.tabs[name] + (counts[name] ? ` (${counts[name]})` : "")}
+              onPress={() => navigation.setParams({ durum })}
+            />
+          ))}
+        </HStack>
+      )}
       {tab === "drafts" ? (
         <ScrollBody size="wide" style={{ gap: GAP }}>
           {drafts.length === 0
