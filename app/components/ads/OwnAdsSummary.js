@@ -59,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
     padding: GAP,
   },
   // On one line the gauge takes the spare room; on a line of their own the buttons do.
-  gauge: { flexGrow: 100, minWidth: 150 },
+  gauge: { flexGrow: 100, flexShrink: 1, minWidth: 150 },
   buttons: { flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
   track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: colors.line },

@@ -10,8 +10,8 @@ function onLeaving(event) {
   const session = useSession.getState();
   usePreferences.setState({ hasBeenWelcomed: true });
   if (!welcomeStep(session)) return;
-  // An account has to finish its steps, and what was tapped and typed waits for that.
-  if (session.token && event.data.action.type === "GO_BACK") {
+  // Only a screen's own action, such as signing out, leaves an account's steps. The system's Back has no source.
+  if (session.token && !event.data.action.source) {
     event.preventDefault();
     return;
   }
