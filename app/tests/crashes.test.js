@@ -42,7 +42,7 @@ test("a crash is reported with its place in the code, and without its message", 
   await app.waitFor(() => expect(phone.crashlytics.reports).toHaveLength(1));
 
   const report = JSON.stringify(phone.crashlytics.reports);
-  expect(report).toMatch(/TypeError.*BrokenSections/);
+  expect(report).toMatch(/TypeError.*BrokenPassages/);
   expect(report).not.toMatch(/Ayşe|0532/);
 });
 
