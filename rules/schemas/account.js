@@ -12,7 +12,11 @@ const login = readField(readLogin).required("Telefon numaranızı veya e-posta a
 const password = string()
   .transform((value) => (typeof value === "string" ? value.normalize("NFC") : value))
   .required("Şifrenizi yazın.")
-  .max(max, `Şifre en çok ${max} karakter olabilir.`);
+  .test(
+    "short-enough",
+    `Şifre en çok ${max} karakter olabilir.`,
+    (value) => !value || countCharacters(value) <= max,
+  );
 
 const newPassword = password.test(
   "long-enough",

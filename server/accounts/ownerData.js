@@ -1,5 +1,6 @@
-import { findAccount, findPhoneViewsBy, findSessionsOf } from "./queries.js";
+import { findAccount, findSessionsOf } from "./queries.js";
 import { toIso } from "../platform/http/shapes.js";
+import { findPhoneViewsBy } from "../profiles/phoneViewQueries.js";
 
 /** The account without the hashes of its secrets, which are of use only to an attacker. */
 export async function exportAccount({ db }, profileId) {

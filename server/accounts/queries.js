@@ -1,4 +1,5 @@
 import { reusable } from "../platform/database/reusable.js";
+import { insertIfNew, lockRow } from "../platform/database/writing.js";
 
 /** An account with its profile's id, by `{ login }` or `{ profileId }`. */
 export function findAccount(db, { login, profileId }) {
@@ -12,29 +13,15 @@ export function findAccount(db, { login, profileId }) {
 }
 
 /** Answers whether the login was free. */
-export async function insertAccount(db, account) {
-  const inserted = await db
-    .insertInto("accounts")
-    .values(account)
-    .onConflict((conflict) => conflict.column("login").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  return Boolean(inserted);
-}
+export const insertAccount = (db, account) => insertIfNew(db, "accounts", account);
 
 export async function updateAccount(db, id, changes) {
   await db.updateTable("accounts").set(changes).where("id", "=", id).execute();
 }
 
 /** Locks an account's row, and answers it as it now stands. */
-export function lockAccount(db, id) {
-  return db
-    .updateTable("accounts")
-    .set((row) => ({ termsAcceptedAt: row.ref("termsAcceptedAt") }))
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirst();
-}
+export const lockAccount = (db, id) =>
+  lockRow(db, "accounts", id, "termsAcceptedAt").returningAll().executeTakeFirst();
 
 export async function insertSession(db, session) {
   await db.insertInto("sessions").values(session).execute();
@@ -76,14 +63,6 @@ export async function deleteExpiredSessions(db, now) {
 
 export function findSessionsOf(db, profileId) {
   return db.selectFrom("sessions").select("expiresAt").where("profileId", "=", profileId).execute();
-}
-
-export function findPhoneViewsBy(db, viewerId) {
-  return db
-    .selectFrom("phoneViews")
-    .select(["ownerId", "shownAt"])
-    .where("viewerId", "=", viewerId)
-    .execute();
 }
 
 /** Deletes an account, and with it the profile and every row that belongs to that. */

@@ -11,6 +11,7 @@ import {
   renewed,
   sold,
 } from "@tarim-agi/rules/adLife";
+import { hasCause } from "@tarim-agi/rules/hiding";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
@@ -20,7 +21,7 @@ import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries
 import { adNotFound, readAd } from "./reading.js";
 import { toAd, toAdColumns } from "./records.js";
 import { announce } from "../notifications/announce.js";
-import { withdrawNotifications } from "../notifications/notify.js";
+import { rewordNotifications, withdrawNotifications } from "../notifications/notify.js";
 import { isResent } from "../platform/chosenIds.js";
 import { breaksRule, forbidden, validated } from "../platform/errors.js";
 import { atomically } from "../platform/transactions.js";
@@ -101,14 +102,17 @@ export function editAd(context, caller, id, changes) {
   return withOwnAd(context, caller, id, async (context, ad) => {
     const content = validated(adSchema, { ...toAd(ad, context.now()), ...changes });
     await attachPhotos(context, ad, content);
+    if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
     return saveAd(context, caller, id, { ...toAdColumns(content), ...edited(ad, context.now()) });
   });
 }
 
 export function markAdSold(context, caller, id) {
-  return withOwnAd(context, caller, id, (context, ad) =>
-    saveAd(context, caller, id, sold(ad, context.now())),
-  );
+  return withOwnAd(context, caller, id, (context, ad, owner) => {
+    // Its link would show it again, as sold.
+    if (hasCause(ad.hiddenBy, "type_change")) requireSeller(owner);
+    return saveAd(context, caller, id, sold(ad, context.now()));
+  });
 }
 
 export function renewAd(context, caller, id) {

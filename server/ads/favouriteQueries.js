@@ -3,6 +3,7 @@ import { expiryCutoff } from "@tarim-agi/rules/adLife";
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { isAmong } from "../platform/database/dialects.js";
 import { reusable } from "../platform/database/reusable.js";
+import { insertIfNew } from "../platform/database/writing.js";
 import { fetchPage } from "../platform/paging.js";
 
 const LATEST_FIRST = {
@@ -44,11 +45,7 @@ export async function findFavouredIds(db, profileId, adIds) {
 }
 
 export async function insertFavourite(db, favourite) {
-  await db
-    .insertInto("favourites")
-    .values(favourite)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertIfNew(db, "favourites", favourite);
 }
 
 export async function deleteFavourite(db, profileId, adId) {

@@ -10,7 +10,7 @@ import { findReply, isAnsweredByOthers } from "./replyQueries.js";
 import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
 import { announce } from "../notifications/announce.js";
-import { retitleNotifications } from "../notifications/notify.js";
+import { rewordNotifications } from "../notifications/notify.js";
 import { isResent } from "../platform/chosenIds.js";
 import { invalid } from "../platform/errors.js";
 import { atomically } from "../platform/transactions.js";
@@ -89,7 +89,7 @@ export function editTopic(context, caller, id, changes) {
       forumId,
       editedAt: context.now(),
     });
-    if (title !== topic.title) await retitleNotifications(context, id, title);
+    if (title !== topic.title) await rewordNotifications(context, id, { title });
     return readTopic(context, caller, id);
   });
 }

@@ -1,4 +1,5 @@
 import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
+import { lockRow } from "../platform/database/writing.js";
 import { fetchPage, loadPage } from "../platform/paging.js";
 import { fetchMatches, planSearch } from "../platform/search.js";
 
@@ -45,13 +46,7 @@ export async function findTopicPage(db, { forum, q, author, page }, viewerId) {
 }
 
 /** Whatever changes a topic or its replies takes this lock first, after that of a profile. */
-export async function lockTopic(db, id) {
-  await db
-    .updateTable("topics")
-    .set((topic) => ({ createdAt: topic.ref("createdAt") }))
-    .where("id", "=", id)
-    .execute();
-}
+export const lockTopic = (db, id) => lockRow(db, "topics", id, "createdAt").execute();
 
 /** Sets a topic's count and last activity from the replies that show. */
 export async function recountReplies(db, id) {

@@ -7,6 +7,7 @@ import { hideListings, hideProfile, restoreListings, restoreProfile } from "../m
 import { countOpenReportsAbout } from "../moderation/reportQueries.js";
 import { notSignedIn } from "../platform/errors.js";
 import { toIso } from "../platform/http/shapes.js";
+import { mapPageAsync } from "../platform/paging.js";
 import { atomically } from "../platform/transactions.js";
 import { readOwnProfile } from "../profiles/actions.js";
 import { lockProfile, updateProfile } from "../profiles/queries.js";
@@ -55,11 +56,9 @@ export function cancelDeletion(context, caller) {
 }
 
 export async function listDeletionRequests({ db }, query) {
-  const { items, nextPage } = await findLeavingPage(db, query);
-  const present = async (profile) => ({
+  return mapPageAsync(await findLeavingPage(db, query), async (profile) => ({
     ...toDeletionRequest(profile),
     profile: toParty(profile),
     openReportCount: await countOpenReportsAbout(db, profile.id),
-  });
-  return { items: await Promise.all(items.map(present)), nextPage };
+  }));
 }

@@ -7,7 +7,7 @@ import { exportDrafts } from "../drafts/ownerData.js";
 import { exportPosts } from "../forums/ownerData.js";
 import { exportModeration } from "../moderation/ownerData.js";
 import { exportNotifications } from "../notifications/ownerData.js";
-import { exportBlocks, exportFollows } from "../people/ownerData.js";
+import { exportBlocks, exportFollowers, exportFollows } from "../people/ownerData.js";
 import { toIso } from "../platform/http/shapes.js";
 import { readOwnProfile } from "../profiles/actions.js";
 import { exportServices } from "../services/ownerData.js";
@@ -51,6 +51,7 @@ export async function exportOwnData(context, id, origin) {
     verificationRequests: await exportVerificationRequests(context, id),
     drafts: await exportDrafts(context, id),
     follows: await exportFollows(context, id),
+    followers: await exportFollowers(context, id),
     blocks: await exportBlocks(context, id),
     notifications: await exportNotifications(context, id),
     ...(await exportModeration(context, id)),

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { isPostgres } from "../platform/database/columns.js";
+import { insertIfNew } from "../platform/database/writing.js";
 
 // SQLite overwrites a deleted row, but copies of it outlast that in two places: the write-ahead
 // log, and the free space of pages that the row once moved out of. PostgreSQL's files are its host's.
@@ -10,12 +11,7 @@ export async function emptyWriteAheadLog(db) {
 }
 
 export async function noteErasure(db, erasedAt) {
-  if (isPostgres(db)) return;
-  await db
-    .insertInto("recentErasures")
-    .values({ erasedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  if (!isPostgres(db)) await insertIfNew(db, "recentErasures", { erasedAt });
 }
 
 /** Rewrites the whole file, which holds up every request: so only at night, and only when needed. */

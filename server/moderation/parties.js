@@ -1,6 +1,6 @@
-import { findProfiles } from "./partyQueries.js";
 import { toIso } from "../platform/http/shapes.js";
 import { toPerson } from "../profiles/person.js";
+import { findProfiles } from "../profiles/queries.js";
 
 /** A person as moderators see them: with the account's age and standing. */
 export const toParty = (profile) => ({

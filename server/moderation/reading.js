@@ -7,17 +7,13 @@ import { countOpenReports, findOpenReports, findQueuePage } from "./reportQuerie
 import { findSanctionPage } from "./sanctionQueries.js";
 import { findTarget } from "./targets.js";
 import { toIso } from "../platform/http/shapes.js";
-import { mapPage } from "../platform/paging.js";
+import { mapPage, mapPageAsync } from "../platform/paging.js";
 
 const REPORTS_SHOWN = 10;
 
 function standingOf(target) {
   if (!target) return { itemStatus: "deleted", hiddenCauses: [] };
   return { itemStatus: target.isVisible ? "visible" : "hidden", hiddenCauses: causesOf(target.hiddenBy) };
-}
-
-async function mapPageAsync(page, present) {
-  return { ...page, items: await Promise.all(page.items.map(present)) };
 }
 
 async function toCase(context, first) {

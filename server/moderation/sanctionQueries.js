@@ -1,17 +1,10 @@
+import { insertIfNew } from "../platform/database/writing.js";
 import { fetchPage } from "../platform/paging.js";
 
 const NEWEST_FIRST = { by: { createdAt: "integer", id: "text" }, direction: "desc" };
 
 /** Answers whether it was not yet in force. */
-export async function insertSanction(db, sanction) {
-  const inserted = await db
-    .insertInto("sanctions")
-    .values(sanction)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  return Boolean(inserted);
-}
+export const insertSanction = (db, sanction) => insertIfNew(db, "sanctions", sanction);
 
 export function findSanction(db, kind, id) {
   return db

@@ -21,7 +21,7 @@ function lockSubject(db, moderator, profileId) {
   return lockProfile(db, profileId);
 }
 
-async function announce(context, moderator, subjectId, { action, reason = null, body = reason }) {
+async function logAndTell(context, moderator, subjectId, { action, reason = null, body = reason }) {
   const target = { targetType: "profile", targetId: subjectId };
   await logDecision(context, { moderatorId: moderator.id, action, subjectId, ...target, reason });
   await notify(context, [subjectId], {
@@ -49,7 +49,7 @@ function withPendingRequest(context, moderator, id, decide) {
 export function approveRequest(context, moderator, id) {
   return withPendingRequest(context, moderator, id, async (context, request, applicant) => {
     const now = context.now();
-    await announce(context, moderator, applicant.id, {
+    await logAndTell(context, moderator, applicant.id, {
       action: "approve_verification",
       body: `Profilinizde artık doğrulama rozeti görünüyor: ${request.profession}`,
     });
@@ -68,7 +68,7 @@ export function approveRequest(context, moderator, id) {
 
 export function rejectRequest(context, moderator, id, reason) {
   return withPendingRequest(context, moderator, id, async (context, request, applicant) => {
-    await announce(context, moderator, applicant.id, { action: "reject_verification", reason });
+    await logAndTell(context, moderator, applicant.id, { action: "reject_verification", reason });
     return closeRequest(context, request, {
       outcome: { status: "rejected", reason, reviewedAt: context.now() },
       profile: { verification: "rejected" },
@@ -86,7 +86,7 @@ export function revokeVerification(context, moderator, profileId, reason) {
 
     await updateProfile(db, profileId, NO_BADGE);
     await revokeApproval(db, profileId, { reason, revokedAt: context.now() });
-    await announce(context, moderator, profileId, { action: "revoke_verification", reason });
+    await logAndTell(context, moderator, profileId, { action: "revoke_verification", reason });
     return toPublicProfile({ ...profile, ...NO_BADGE });
   });
 }

@@ -1,6 +1,7 @@
 import { countRows } from "../platform/database/counting.js";
 import { fetchPage, loadPage } from "../platform/paging.js";
 import { BY_NAME, fetchNamed } from "../profiles/nameQueries.js";
+import { findProfiles } from "../profiles/queries.js";
 import { allRequests, BY_AGE } from "../verification/queries.js";
 
 const pendingRequests = (db) => db.selectFrom("verificationRequests").where("status", "=", "pending");
@@ -21,9 +22,8 @@ export function findDecidedRequestsOf(db, profileId, limit) {
 }
 
 export async function findPageOfVerifiedProfiles(db, { q, page }) {
-  const profiles = db.selectFrom("profiles");
-  const verified = profiles.where("verification", "=", "verified");
+  const verified = db.selectFrom("profiles").where("verification", "=", "verified");
   if (!q) return fetchPage(verified.selectAll(), BY_NAME, page);
   const keys = await fetchNamed(db, verified, q, page);
-  return loadPage(keys, (ids) => profiles.selectAll().where("id", "in", ids).execute());
+  return loadPage(keys, (ids) => findProfiles(db, ids));
 }

@@ -4,7 +4,7 @@ import {
   findPageOfPendingRequests,
   findPageOfVerifiedProfiles,
 } from "./verificationQueries.js";
-import { mapPage } from "../platform/paging.js";
+import { mapPage, mapPageAsync } from "../platform/paging.js";
 import { toPublicProfile } from "../profiles/publicProfile.js";
 import { findProfile } from "../profiles/queries.js";
 import { requestNotFound } from "../verification/actions.js";
@@ -23,10 +23,9 @@ async function withApplicant(db, request) {
 }
 
 export async function listPendingRequests({ db }, { page }) {
-  const { items, nextPage } = await findPageOfPendingRequests(db, page);
+  const requests = await findPageOfPendingRequests(db, page);
   return {
-    items: await Promise.all(items.map((request) => withApplicant(db, request))),
-    nextPage,
+    ...(await mapPageAsync(requests, (request) => withApplicant(db, request))),
     count: await countPendingRequests(db),
   };
 }

@@ -1,5 +1,5 @@
 import { deliver, storeNotice } from "./delivery.js";
-import { retitleNotices, withdrawNotices } from "./queries.js";
+import { rewordNotices, withdrawNotices } from "./queries.js";
 import { atomically } from "../platform/transactions.js";
 
 /**
@@ -20,7 +20,7 @@ export function withdrawNotifications({ db }, targetId) {
   return withdrawNotices(db, { targetId, replyId: targetId });
 }
 
-/** Gives the notifications that users caused about something its new title. */
-export function retitleNotifications({ db }, targetId, title) {
-  return retitleNotices(db, targetId, title);
+/** Gives the notifications that users caused about something a new `title` or `body`. */
+export function rewordNotifications({ db }, targetId, words) {
+  return rewordNotices(db, targetId, words);
 }

@@ -1,12 +1,7 @@
 import { sql } from "kysely";
 
-import { isPostgres } from "../platform/database/columns.js";
-import { isAmong } from "../platform/database/dialects.js";
+import { idTable, isAmong } from "../platform/database/dialects.js";
 import { reusable } from "../platform/database/reusable.js";
-
-/** Ids as the table `ids` with the column `value`. One parameter is far cheaper than one for each. */
-const idTable = (db, ids) =>
-  (isPostgres(db) ? sql`(select unnest(${ids}::text[]) as value)` : sql`json_each(${ids})`).as("ids");
 
 /** Inserts the same `values` once for each recipient. */
 function insertForEach(db, table, recipientIds, values) {
@@ -64,26 +59,33 @@ export async function startPushPauses(db, recipientIds, { source, now, endsAt })
   return started.map(({ recipientId }) => recipientId);
 }
 
-export async function deletePushPausesOf(db, sellerId) {
-  await db.deleteFrom("pushPauses").where("source", "=", sellerId).execute();
+export async function deletePushPausesOf(db, profileId) {
+  await db
+    .deleteFrom("pushPauses")
+    .where((row) => row.or({ source: profileId, recipientId: profileId }))
+    .execute();
 }
 
-export async function retitleNotices(db, targetId, title) {
+export async function rewordNotices(db, targetId, words) {
   await db
     .updateTable("notices")
-    .set({ title })
+    .set(words)
     .where("targetId", "=", targetId)
     .where("actorId", "is not", null)
     .execute();
 }
 
 const emptyNotices = (db) =>
-  db.updateTable("notices").set({ withdrawn: 1, title: "", body: null, actorId: null });
+  db.updateTable("notices").set({ withdrawn: 1, title: "", body: null, actorId: null, targetId: "" });
 
-/** Empties the notices that match any of `{ column: id }`. Their inbox rows wait to be pruned. */
+/**
+ * Empties the notices that match any of `{ column: id }`, but for those that explain a moderator's
+ * decision. Their inbox rows wait to be pruned.
+ */
 export async function withdrawNotices(db, idsByColumn) {
   await emptyNotices(db)
     .where((row) => row.or(idsByColumn))
+    .where("kind", "!=", "moderation_notice")
     .execute();
 }
 

@@ -2,10 +2,10 @@ import { hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
 import { fetchPage, loadPage } from "../platform/paging.js";
-import { visibleProfiles } from "../profiles/headcountQueries.js";
 import { BY_NAME, fetchNamed, planNameSearch } from "../profiles/nameQueries.js";
 import { fetchNearest } from "../profiles/nearestQueries.js";
 import { PERSON_COLUMNS } from "../profiles/person.js";
+import { visibleProfiles } from "../profiles/queries.js";
 
 export const BUSINESS_TYPES = PROFILE_TYPES.filter((type) => hasBusinessPage({ type }));
 
@@ -25,7 +25,13 @@ export const admitsDistrict =
   (id) =>
     (!district || id === district) && (!province || districtOf(id).provinceId === province);
 
-async function findNearest(db, { near, radius, q, ...filters }, page) {
+export const findVisiblePeople = (db, ids) =>
+  visibleProfiles(db)
+    .select(["id", ...PERSON_COLUMNS])
+    .where("id", "in", ids)
+    .execute();
+
+async function findNearestPeople(db, { near, radius, q, ...filters }, page) {
   const search = q && (await planNameSearch(db, q));
   const wanted = { table: "profiles", near, radius, search, isCandidate: admitsDistrict(filters) };
   return fetchNearest(db, filteredBusinesses(db, filters), wanted, page);
@@ -36,11 +42,6 @@ export async function findPeople(db, { page, ...filters }) {
   const people = filteredProfiles(db, filters);
   if (!near && !q) return fetchPage(people.select(["id", "nameKey", ...PERSON_COLUMNS]), BY_NAME, page);
 
-  const keys = await (near ? findNearest(db, filters, page) : fetchNamed(db, people, q, page));
-  return loadPage(keys, (ids) =>
-    visibleProfiles(db)
-      .select(["id", ...PERSON_COLUMNS])
-      .where("id", "in", ids)
-      .execute(),
-  );
+  const keys = await (near ? findNearestPeople(db, filters, page) : fetchNamed(db, people, q, page));
+  return loadPage(keys, (ids) => findVisiblePeople(db, ids));
 }

@@ -1,4 +1,4 @@
-import { BLOCKED, findAllTies, FOLLOWING } from "./tieQueries.js";
+import { BLOCKED, findAllTies, FOLLOWERS, FOLLOWING } from "./tieQueries.js";
 import { toIso } from "../platform/http/shapes.js";
 
 // Erasure needs nothing here: follows and blocks go with either of their profiles.
@@ -9,5 +9,7 @@ async function exportTies(db, tie, profileId) {
 }
 
 export const exportFollows = ({ db }, profileId) => exportTies(db, FOLLOWING, profileId);
+
+export const exportFollowers = ({ db }, profileId) => exportTies(db, FOLLOWERS, profileId);
 
 export const exportBlocks = ({ db }, profileId) => exportTies(db, BLOCKED, profileId);

@@ -17,38 +17,47 @@ const inDistricts =
       .where(isAmong(db, "districtId", districtIds))
       .$if(Boolean(onlyAtCentre), (rest) => rest.where(isAtCentre));
 
-/** Up to `limit` people whose exact point lies within all of the `circles`. */
-export function findAtExactPoints(db, filters, circles, limit) {
-  return circles
-    .reduce(
-      (people, { centre, km }) => people.where(isWithin("profiles", centre, remotenessAt(km))),
-      pinnedPeople(db, filters).where(isAtExactPoint),
-    )
-    .select(PERSON_COLUMNS)
-    .limit(sql.lit(limit))
-    .execute();
-}
+const atExactPoints = (db, filters, circles) =>
+  circles.reduce(
+    (people, { centre, km }) => people.where(isWithin("profiles", centre, remotenessAt(km))),
+    pinnedPeople(db, filters).where(isAtExactPoint),
+  );
 
-export const findInDistricts = (db, filters, districtIds) =>
-  pinnedPeople(db, filters)
-    .$call(inDistricts(db, filters, districtIds))
-    .select(PERSON_COLUMNS)
-    .execute();
-
-/** `{ districtId, count, expertCount }` for each of these districts that has anyone. */
-export function countByDistrict(db, filters, districtIds) {
-  // No counts are kept by name, so a search counts its matches.
-  const [rows, count] = filters.search
-    ? [pinnedPeople(db, filters), sql`1`]
-    : [db.selectFrom("headcounts").where("type", "in", BUSINESS_TYPES).where("count", ">", 0), sql`count`];
-  return rows
-    .$if(Boolean(filters.type), (rest) => rest.where("type", "=", filters.type))
-    .$call(inDistricts(db, filters, districtIds))
+/** `{ districtId, count, expertCount }` for each district of some rows, which each stand for `count`. */
+const byDistrict = (rows, count = sql`1`) =>
+  rows
     .select("districtId")
     .select([
       sql`sum(${count})`.as("count"),
       sql`sum(case when type = 'expert' then ${count} else 0 end)`.as("expertCount"),
     ])
-    .groupBy("districtId")
+    .groupBy("districtId");
+
+export const findPeopleIn = (db, filters, districtIds) =>
+  pinnedPeople(db, filters)
+    .$call(inDistricts(db, filters, districtIds))
+    .select(PERSON_COLUMNS)
     .execute();
+
+export function countPeopleIn(db, filters, districtIds) {
+  const only = inDistricts(db, filters, districtIds);
+  // No counts are kept by name, so a search counts its matches.
+  if (filters.search) return byDistrict(pinnedPeople(db, filters).$call(only)).execute();
+
+  const types = BUSINESS_TYPES.filter((type) => !filters.type || type === filters.type);
+  const kept = db
+    .selectFrom("headcounts")
+    .where(isAmong(db, "type", types))
+    .where("count", ">", 0);
+  return byDistrict(kept.$call(only), sql`count`).execute();
 }
+
+/** Up to `limit` people whose exact point lies within all of the `circles`. */
+export const findPeopleWithin = (db, filters, circles, limit) =>
+  atExactPoints(db, filters, circles).select(PERSON_COLUMNS).limit(sql.lit(limit)).execute();
+
+/** All of those people by district, with their mean point and the id of one of them. */
+export const countPeopleWithin = (db, filters, circles) =>
+  byDistrict(atExactPoints(db, filters, circles))
+    .select(({ fn }) => [fn.avg("lat").as("lat"), fn.avg("lng").as("lng"), fn.min("id").as("personId")])
+    .execute();

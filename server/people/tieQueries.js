@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { countRows } from "../platform/database/counting.js";
 import { throughIndex } from "../platform/database/dialects.js";
+import { insertIfNew } from "../platform/database/writing.js";
 import { fetchPage } from "../platform/paging.js";
 import { PERSON_COLUMNS } from "../profiles/person.js";
 
@@ -21,15 +22,8 @@ export function findTie(db, tie, profileId, otherId) {
 export const hasTie = async (...asked) => Boolean(await findTie(...asked));
 
 /** Answers whether the tie is new. */
-export async function insertTie(db, { table, own, other }, profileId, otherId, createdAt) {
-  const inserted = await db
-    .insertInto(table)
-    .values({ [own]: profileId, [other]: otherId, createdAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(other)
-    .executeTakeFirst();
-  return Boolean(inserted);
-}
+export const insertTie = (db, { table, own, other }, profileId, otherId, createdAt) =>
+  insertIfNew(db, table, { [own]: profileId, [other]: otherId, createdAt });
 
 export async function deleteTie(db, { table, own, other }, profileId, otherId) {
   await db.deleteFrom(table).where(own, "=", profileId).where(other, "=", otherId).execute();

@@ -65,7 +65,7 @@ export function inPageOrder(query, order, page) {
 }
 
 /** The rows that `toPage` takes. The limit is a literal, since SQLite plans anew for a bound one. */
-export const limitToPage = (ordered, offset) =>
+const limitToPage = (ordered, offset) =>
   ordered.limit(sql.lit(PAGE_SIZE + 1)).$if(offset > 0, (rest) => rest.offset(offset));
 
 /** One page of a query that selects each column of `order` under its own name, as `ads.id` is as `id`. */
@@ -83,3 +83,7 @@ export async function loadPage({ items, nextPage }, load) {
 }
 
 export const mapPage = (page, present) => ({ ...page, items: page.items.map(present) });
+
+export async function mapPageAsync(page, present) {
+  return { ...page, items: await Promise.all(page.items.map(present)) };
+}

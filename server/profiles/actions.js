@@ -25,10 +25,15 @@ export async function readOwnProfile({ db }, id) {
 }
 
 /** An exact point is stored only while it is shown, so that no answer can betray a hidden one. */
-function exactPoint(
-  profile,
-  { showExactLocation = profile.lat !== null, lat = profile.lat, lng = profile.lng },
-) {
+function exactPoint(profile, changes) {
+  // The old farm's point does not move along to another district.
+  const kept =
+    (changes.districtId ?? profile.districtId) === profile.districtId ? profile : { lat: null, lng: null };
+  const {
+    lat = kept.lat,
+    lng = kept.lng,
+    showExactLocation = profile.lat !== null && lat !== null,
+  } = changes;
   if (!showExactLocation) return { lat: null, lng: null };
   if (lat === null || lng === null)
     throw invalid({ showExactLocation: "Tam konumu göstermek için konumunuzu paylaşın." });
@@ -37,7 +42,7 @@ function exactPoint(
 
 /** Applies validated changes to a profile, and answers its row from before them. */
 export function changeProfile(context, id, changes) {
-  const { interests, mutedPushes, showExactLocation, lat, lng, ...columns } = changes;
+  const { interests, mutedPushes, showExactLocation: _isShown, ...columns } = changes;
 
   return atomically(context, async (context) => {
     const { db } = context;
@@ -50,7 +55,7 @@ export function changeProfile(context, id, changes) {
     if (touchesPage)
       validated(profileSchema, { ...before, interests: await findInterests(db, id), ...changes });
 
-    const point = exactPoint(before, { showExactLocation, lat, lng });
+    const point = exactPoint(before, changes);
     await updateProfile(db, id, {
       ...columns,
       ...point,

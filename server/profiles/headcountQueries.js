@@ -8,15 +8,9 @@ const KEY = ["districtId", "type", "centreId"];
 /** Whether these changes to a profile may count it elsewhere, or not at all. */
 export const affectsHeadcounts = (changes) => [...KEY, "hiddenBy"].some((column) => column in changes);
 
-export const visibleProfiles = (db) =>
-  db.selectFrom("profiles").where("hiddenBy", "=", 0).where("type", "is not", null);
-
-/** Adds these profiles to the counts as they now stand, or with a `sign` of -1 takes them out. */
-export async function addToHeadcounts(db, ids, sign = 1) {
-  const counts = visibleProfiles(db)
-    .select([...KEY, sql`${sql.lit(sign)} * count(*)`.as("count")])
-    .where("id", "in", ids)
-    .groupBy(KEY);
+/** Adds the `profiles` of a query to the counts as they now stand, or with a `sign` of -1 takes them out. */
+export async function addToHeadcounts(db, profiles, sign = 1) {
+  const counts = profiles.select([...KEY, sql`${sql.lit(sign)} * count(*)`.as("count")]).groupBy(KEY);
   await db
     .insertInto("headcounts")
     .columns([...KEY, "count"])

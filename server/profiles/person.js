@@ -1,3 +1,4 @@
+import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
 // A person is the short form of a profile that ads, services, topics and replies carry.
@@ -42,7 +43,7 @@ export function toPerson(profile) {
     districtId: profile.districtId,
     lat,
     lng,
-    hasPhone: profile.phone !== null,
+    hasPhone: profile.phone !== null && hasBusinessPage(profile),
   };
 }
 

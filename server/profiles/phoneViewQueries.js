@@ -11,6 +11,9 @@ export async function wasPhoneShown(db, { viewerId, ownerId }, since) {
 
 export const countPhoneViews = (db, viewerId, since) => countRows(db, viewsSince(db, viewerId, since));
 
+export const findPhoneViewsBy = (db, viewerId) =>
+  viewsSince(db, viewerId, 0).select(["ownerId", "shownAt"]).execute();
+
 export async function recordPhoneView(db, view) {
   await db
     .insertInto("phoneViews")

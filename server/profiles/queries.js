@@ -1,4 +1,8 @@
 import { addToHeadcounts, affectsHeadcounts } from "./headcountQueries.js";
+import { lockRow } from "../platform/database/writing.js";
+
+export const visibleProfiles = (db) =>
+  db.selectFrom("profiles").where("hiddenBy", "=", 0).where("type", "is not", null);
 
 export async function insertProfile(db, profile) {
   await db.insertInto("profiles").values(profile).execute();
@@ -8,18 +12,15 @@ export function findProfile(db, id) {
   return db.selectFrom("profiles").selectAll().where("id", "=", id).executeTakeFirst();
 }
 
+export const findProfiles = (db, ids) =>
+  db.selectFrom("profiles").selectAll().where("id", "in", ids).execute();
+
 /**
  * Locks a profile's row until the transaction ends, and answers it. Whatever counts or changes
  * what a user owns takes this lock first, so that parallel requests take turns on both databases.
  */
-export function lockProfile(db, id) {
-  return db
-    .updateTable("profiles")
-    .set((row) => ({ createdAt: row.ref("createdAt") }))
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirst();
-}
+export const lockProfile = (db, id) =>
+  lockRow(db, "profiles", id, "createdAt").returningAll().executeTakeFirst();
 
 /** Locks in the order of the ids, so that two users who act on each other cannot deadlock. */
 export async function lockProfiles(db, ids) {
@@ -29,9 +30,10 @@ export async function lockProfiles(db, ids) {
 /** Changes of type, place or hiding need the profile's lock. */
 export async function updateProfile(db, id, changes) {
   const isRecounted = affectsHeadcounts(changes);
-  if (isRecounted) await addToHeadcounts(db, [id], -1);
+  const ifVisible = visibleProfiles(db).where("id", "=", id);
+  if (isRecounted) await addToHeadcounts(db, ifVisible, -1);
   await db.updateTable("profiles").set(changes).where("id", "=", id).execute();
-  if (isRecounted) await addToHeadcounts(db, [id]);
+  if (isRecounted) await addToHeadcounts(db, ifVisible);
 }
 
 export async function findInterests(db, profileId) {

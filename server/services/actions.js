@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { withoutCause } from "@tarim-agi/rules/hiding";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
@@ -86,17 +85,16 @@ export function pauseService(context, caller, id) {
   );
 }
 
-/** Ends a pause, and brings back a service that a change of type had hidden. */
 export function resumeService(context, caller, id) {
   return withOwnService(context, caller, id, (context, service, owner) => {
     requireExpert(owner);
-    if (withoutCause(service.hiddenBy, "type_change") !== 0) {
+    if (service.hiddenBy !== 0) {
       throw breaksRule(
         "service_moderated",
         "Bu hizmet şikâyet veya moderatör kararıyla gizlendiği için yayına alınamaz.",
       );
     }
-    return saveService(context, caller, id, { state: "active", hiddenBy: 0 });
+    return saveService(context, caller, id, { state: "active" });
   });
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { termRowsOf } from "../platform/search.js";
 import { addToHeadcounts } from "../profiles/headcountQueries.js";
 import { listingColumns } from "../profiles/listing.js";
+import { visibleProfiles } from "../profiles/queries.js";
 
 const ROWS_AT_ONCE = 500;
 
@@ -18,7 +19,7 @@ export async function insertRows(db, table, rows) {
 /** For profiles that were written straight into the database. */
 export async function recountHeads(db) {
   await db.deleteFrom("headcounts").execute();
-  await addToHeadcounts(db, db.selectFrom("profiles").select("id"));
+  await addToHeadcounts(db, visibleProfiles(db));
 }
 
 /** Writes finished profiles straight into the database, without a password hash each. Answers their rows. */

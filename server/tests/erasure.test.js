@@ -59,6 +59,7 @@ test("a user can take all their data along, and erasure then leaves none of it",
       written.filter((word) => !new RegExp(`${MARK}${word}\\b`).test(json)),
       [],
     );
+    assert.equal(exported.followers[0].profileId, neighbour.id);
     assert.deepEqual([exported.profile.district, exported.profile.lat], ["Karatay", POINT.lat]);
     assert.deepEqual(
       photos.filter((url) => !exported.files.some((file) => file.url === server.url + url)),
@@ -86,13 +87,9 @@ test("a user can take all their data along, and erasure then leaves none of it",
       [],
     );
 
-    // An emptied notice keeps the random id of its target until it is pruned. Nothing else may.
     const tables = Object.entries(await installation.withDatabase(dumpRecords));
     assert.deepEqual(
-      tables
-        .filter(([, rows]) => rows.join().includes(user.id))
-        .map(([name]) => name)
-        .filter((name) => name !== "notices"),
+      tables.filter(([, rows]) => rows.join().includes(user.id)),
       [],
     );
   });

@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { idsOf } from "../../testing/client.js";
 import { applyForBadge, sampleService } from "../../testing/experts.js";
+import { sampleAd } from "../../testing/samples.js";
 import { startWorld } from "../../testing/world.js";
 
 test("leaving Expert hides services and cancels the request; coming back restores them as they were", async (t) => {
@@ -20,4 +21,13 @@ test("leaving Expert hides services and cancels the request; coming back restore
   await expert.ok.put("/me", { type: "expert" });
   assert.deepEqual(idsOf(await world.visitor.all("/services")), [active.id]);
   assert.equal((await expert.ok.get(`/services/${paused.id}`)).status, "paused");
+});
+
+test("a former Farmer cannot bring a hidden ad back by marking it sold", async (t) => {
+  const world = await startWorld(t);
+  const farmer = await world.farmer();
+  const { id } = await farmer.ok.post("/ads", sampleAd());
+  await farmer.ok.put("/me", { type: "member" });
+  assert.equal((await farmer.post(`/ads/${id}/sold`)).body.code, "farmers_only");
+  assert.equal((await world.visitor.get(`/ads/${id}`)).status, 404);
 });

@@ -5,6 +5,9 @@ import { test } from "node:test";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { atomically } from "../../platform/transactions.js";
+import { settledInbox } from "../../testing/forums.js";
+import { hideAs } from "../../testing/moderation.js";
+import { sampleAd } from "../../testing/samples.js";
 import { connectSocket, nextEvent } from "../../testing/sockets.js";
 import { startWorld } from "../../testing/world.js";
 import { announce } from "../announce.js";
@@ -119,4 +122,18 @@ test("old notifications and ended push pauses are pruned", async (t) => {
   );
   assert.equal((await rowsIn(world, "notifications")).length, 1);
   assert.deepEqual(await rowsIn(world, "pushPauses"), []);
+});
+
+test("an ad's notification follows its title and goes with it, but a moderator's reason stays", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, follower, moderator] = [await world.farmer(), await world.member(), await world.moderator()];
+  await follower.ok.post("/follows", { followeeId: farmer.id });
+  const ad = await farmer.ok.post("/ads", sampleAd({ title: "Buğday 0532 123 45 67" }));
+  await farmer.ok.put(`/ads/${ad.id}`, { title: "Makarnalık buğday" });
+  assert.equal((await settledInbox(world, follower)).items[0].body, "Makarnalık buğday");
+
+  await hideAs(moderator, "ad", ad);
+  await farmer.ok.delete(`/ads/${ad.id}`);
+  assert.deepEqual(await follower.all("/notifications"), []);
+  assert.equal((await farmer.all("/notifications"))[0].kind, "moderation_notice");
 });

@@ -9,7 +9,7 @@ import { updateProfile } from "../../profiles/queries.js";
 import { insertProfiles } from "../../testing/bulkProfiles.js";
 import { idsOf } from "../../testing/client.js";
 import { nearestIds, nthPlace, referenceKm } from "../../testing/experts.js";
-import { KARATAY, KUMLUCA } from "../../testing/samples.js";
+import { KARATAY, KUMLUCA, place } from "../../testing/samples.js";
 import { startWorld } from "../../testing/world.js";
 
 const KONYA = { lat: 37.87, lng: 32.49 };
@@ -84,7 +84,7 @@ test("Explore lists and pins the same Farmers and Experts, at every scale", asyn
   ];
   const everyone = await insertProfiles(
     world.context.db,
-    places.map((place, index) => ({ displayName: `Kişi ${index}`, type: TYPES[index % 3], ...place })),
+    places.map((where, index) => ({ displayName: `Kişi ${index}`, type: TYPES[index % 3], ...where })),
   );
   const businesses = everyone.filter(({ type }) => type !== "member");
   const within = (km) => businesses.filter((profile) => referenceKm(KONYA, publicPoint(profile)) <= km);
@@ -120,6 +120,29 @@ test("Explore lists and pins the same Farmers and Experts, at every scale", asyn
       [people.length, people.filter(({ type }) => type === "expert").length, districtOf(pin.districtId).lat],
     );
   });
+});
+
+test("a crowd at exact points, far from any centre, is pinned whole and in view", async (t) => {
+  const { visitor, context } = await startWorld(t);
+  const village = { lat: 39.5, lng: 32.32 };
+  const districtOfNth = (index) => place(6, index < 160 ? "Polatlı" : index < 165 ? "Haymana" : "Bala");
+  const farmer = (index) => ({
+    type: "farmer",
+    displayName: "Örnek",
+    ...districtOfNth(index),
+    ...village,
+    lat: village.lat + index / 1e4,
+  });
+  await insertProfiles(context.db, times(166, farmer));
+
+  const { level, pins } = await visitor.ok.get("/profiles/pins?near=39.5,32.32&radius=10");
+  assert.equal(level, "district");
+  assert.deepEqual(
+    pins.map(({ count }) => count).sort((a, b) => a - b),
+    [1, 5, 160],
+  );
+  assert.ok(pins.every((pin) => referenceKm(village, pin) < 3));
+  assert.ok(pins.find(({ count }) => count === 1).profile);
 });
 
 test("a wrong radius, view or page is refused by name", async (t) => {

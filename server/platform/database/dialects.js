@@ -11,6 +11,10 @@ export function isAmong(db, column, list) {
     : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
 }
 
+/** Ids as the table `ids` with the column `value`. One parameter is far cheaper than one for each. */
+export const idTable = (db, ids) =>
+  (isPostgres(db) ? sql`(select unnest(${ids}::text[]) as value)` : sql`json_each(${ids})`).as("ids");
+
 /**
  * Runs the ordered query `idsOf(number)` for one number after another, until it has `limit` ids.
  * Answers them as `{ id, index }`, where `index` is that of their number.

@@ -62,4 +62,10 @@ test("an exact point is stored only while it is shown", async (t) => {
   assert.deepEqual(await stored(), point);
   await user.ok.put("/me", { showExactLocation: false });
   assert.deepEqual(await stored(), { lat: null, lng: null });
+
+  await user.ok.put("/me", { ...point, showExactLocation: true });
+  await user.ok.put("/me", KARATAY);
+  assert.deepEqual(await stored(), point);
+  await user.ok.put("/me", place(7, "Kumluca"));
+  assert.deepEqual(await stored(), { lat: null, lng: null }, "it does not move to another district");
 });

@@ -126,9 +126,8 @@ test("each cause of hiding is lifted by itself, and never by the owner", async (
 });
 
 test("a service hidden by a change of type is resumed only by an Expert", async (t) => {
-  const { world, expert, path, isPublic } = await startWithService(t);
+  const { expert, path, isPublic } = await startWithService(t);
   await expert.ok.put("/me", { type: "member" });
-  await hideServices(world.context, { ownerId: expert.id }, "type_change");
   assert.equal((await expert.post(`${path}/resume`)).body.code, "experts_only");
 
   await expert.ok.put("/me", { type: "expert" });

@@ -62,7 +62,7 @@ export async function up(db) {
   await index("profilesByCentre", ["centreId", "id", ...filters])
     .where(sql`"centreId" > 0`)
     .execute();
-  await index("profilesByPosition", ["centreId", "z", "x", "y", "id", ...filters])
+  await index("profilesByPosition", ["centreId", "z", "x", "y", "id", "lat", "lng", ...filters])
     .where(sql`"centreId" = 0`)
     .execute();
 
