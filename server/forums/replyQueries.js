@@ -46,3 +46,12 @@ export async function isAnsweredByOthers(db, { id, authorId }) {
     .where("state", "=", "posted");
   return Boolean(await answers.limit(1).executeTakeFirst());
 }
+
+/** The rows stay to mark their ids as used. */
+export async function deleteRepliesTo(db, topicId) {
+  await db
+    .updateTable("replies")
+    .set({ state: "deleted", body: "" })
+    .where("topicId", "=", topicId)
+    .execute();
+}

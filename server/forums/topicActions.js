@@ -6,7 +6,7 @@ import { forumOf } from "@tarim-agi/rules/forums";
 import { emitTopicToWatchers } from "./live.js";
 import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
-import { findReply, isAnsweredByOthers } from "./replyQueries.js";
+import { deleteRepliesTo, findReply, isAnsweredByOthers } from "./replyQueries.js";
 import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
 import { announce } from "../notifications/announce.js";
@@ -109,7 +109,8 @@ export function chooseSolution(context, caller, id, replyId) {
 /** What the author wrote goes, and what others answered stays. The row also marks its id as used. */
 export function deleteTopic(context, caller, id) {
   return withOwnTopic(context, caller, id, async (context, topic) => {
-    if (await isAnsweredByOthers(context.db, topic)) await leavePlaceholder(context, topic, "withdrawn");
-    else await emptyTopic(context, id, { state: "deleted" });
+    if (await isAnsweredByOthers(context.db, topic)) return leavePlaceholder(context, topic, "withdrawn");
+    await deleteRepliesTo(context.db, id);
+    return emptyTopic(context, id, { state: "deleted" });
   });
 }

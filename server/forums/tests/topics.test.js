@@ -122,8 +122,12 @@ test("deleting an answered topic removes the question, and keeps the replies whe
   assert.deepEqual([withdrawn, erased, author, title, body, photos], [true, false, null, "", "", []]);
   for (const list of [`/replies?topic=${topic.id}`, `/replies?author=${expert.id}`])
     assert.deepEqual(idsOf(await world.visitor.all(list)), [reply.id]);
-  for (const list of ["/topics", "/topics?q=serada", `/topics?author=${asker.id}`, "/notifications"])
+  for (const list of ["/topics", "/topics?q=serada", `/topics?author=${asker.id}`])
     assert.deepEqual(await asker.all(list), [], list);
+  assert.deepEqual(
+    (await asker.all("/notifications")).map(({ kind }) => kind),
+    ["moderation_notice"],
+  );
   assert.equal((await expert.post("/replies", { topicId: topic.id, body: "Ek" })).body.code, "topic_closed");
   assert.equal((await asker.put(`/topics/${topic.id}`, { title: "Geri geldi" })).status, 403);
 });
@@ -143,4 +147,12 @@ test("a topic sent twice is posted once, and posting is limited", async (t) => {
   assert.equal((await user.post("/topics", draft)).status, 200);
   world.travel(DAY);
   await postTopic(user);
+});
+
+test("deleting a topic that only its author replied to takes those replies along", async (t) => {
+  const author = await (await startWorld(t)).member();
+  const topic = await postTopic(author);
+  await postReply(author, topic, "Numaram 0532 123 45 67");
+  await author.ok.delete(`/topics/${topic.id}`);
+  assert.doesNotMatch(JSON.stringify(await author.ok.get("/me/export")), /Numaram/);
 });
