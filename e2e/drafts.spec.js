@@ -144,6 +144,12 @@ test("a draft can still be published when the ad that it made, or edits, has bee
 
   await page.goto(`/ilan-ver?duzenle=${ads[0].id}`);
   await fillIn(page, { Başlık: "Pembe domates" });
+  await expect(page).toHaveURL(/taslak=/);
+  await expect(text(page, "Taslak kaydedildi")).toBeVisible();
+  const resumed = await open(page.url(), { as: farmer });
+  await expect(field(resumed, "Başlık")).toHaveValue("Pembe domates");
+  await expect(button(resumed, "Kaydet")).toBeHidden();
+
   await farmer.ok.delete(`/ads/${ads[0].id}`);
   await button(page, "Kaydet").click();
   await expect(text(page, "Düzenlediğiniz ilan silinmiş")).toBeVisible();

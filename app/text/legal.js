@@ -32,8 +32,13 @@ export const ABOUT = {
   sections: [
     ["Tarım Ağı", "Türkiye’de tarımla uğraşan herkes için ücretsiz pazar, uzman rehberi ve forum."],
     [
-      "Coğrafi veriler",
-      "Coğrafi veriler (uyarlanmıştır): © OpenStreetMap katkıda bulunanlar (ODbL, openstreetmap.org/copyright); GeoNames (geonames.org) ve geoBoundaries (geoboundaries.org), CC BY 4.0 (creativecommons.org/licenses/by/4.0); Countries States Cities Database (dr5hn, ODbL); TurkiyeAPI (© Ubeyde Emir Özdemir, MIT).",
+      "Coğrafi veriler (uyarlanmıştır)",
+      [
+        "© OpenStreetMap katkıda bulunanlar (ODbL, openstreetmap.org/copyright)",
+        "GeoNames (geonames.org) ve geoBoundaries (geoboundaries.org), CC BY 4.0 (creativecommons.org/licenses/by/4.0)",
+        "Countries States Cities Database (dr5hn, ODbL)",
+        "TurkiyeAPI (© Ubeyde Emir Özdemir, MIT)",
+      ].join("\n\n"),
     ],
     [
       "Yazı tipi ve simgeler",

@@ -19,7 +19,7 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
 
   return (
     <Panel style={styles.card}>
-      <HStack gap={GAP}>
+      <HStack gap={GAP} style={styles.summary}>
         {photos[0]?.url && <Photo url={photos[0].url} style={styles.photo} />}
         <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
@@ -31,7 +31,7 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
           {!isSynced && <Tag tone="warning" label={DRAFTS.onlyHere} />}
         </VStack>
       </HStack>
-      <HStack>
+      <HStack style={styles.buttons}>
         <Button isSmall kind="soft" label={DRAFTS.resume} to={to} style={FLEX.share} />
         <IconButton
           kind="bare"
@@ -46,6 +46,9 @@ export default function DraftCard({ draft, title = draft.content.title, note, to
 }
 
 const styles = StyleSheet.create({
-  card: { padding: GAP },
+  card: { flexDirection: "row", flexWrap: "wrap", padding: GAP },
+  // On one line the summary takes the spare room; on a line of their own the buttons do.
+  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
+  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   photo: { width: 56, height: 56, borderRadius: 10 },
 });

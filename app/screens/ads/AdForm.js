@@ -80,13 +80,14 @@ export default function AdForm({ start, unfinished }) {
   const { Content } = STEPS[step];
   const stepBack = () => showStep(step - 1);
   useBackAsStep(step > 0 && !form.isSaving, stepBack);
-  // A change to a published ad can be saved from any step.
+  // An edit is saved from any step, unless it was resumed: its price may be older than the ad's by now.
+  const savesEarly = Boolean(adId) && !start.draftId;
   const next = (
     <Button
-      kind={adId ? "soft" : "primary"}
+      kind={savesEarly ? "soft" : "primary"}
       label={COMMON.continue}
       onPress={() => goTo(step + 1)}
-      style={adId && FLEX.share}
+      style={savesEarly && FLEX.share}
     />
   );
 
@@ -114,7 +115,7 @@ export default function AdForm({ start, unfinished }) {
       </ScrollBody>
       <Footer>
         <DraftNote state={draft.state} />
-        {step < LAST_STEP && !adId ? (
+        {step < LAST_STEP && !savesEarly ? (
           next
         ) : (
           <SubmitButton
