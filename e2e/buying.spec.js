@@ -113,8 +113,7 @@ test("nearest first uses a picked province, then the device, and keeps the point
   await sortBy(page, "En yakın");
   await expect(button(page, "Konumumu kullan")).toBeVisible();
   await button(page, "İl seç").click();
-  await fillIn(dialog(page), { İl: "Trabzon" });
-  await button(page, "Tamam").click();
+  await dialog(page).getByRole("radio", { name: "Trabzon" }).click();
   await expect(text(page, "Uzaklıklar Trabzon merkezine göre.")).toBeVisible();
   await expect(adCards(page)).toHaveText([/Rize.*6\d km/, /Karatay/, /Kumluca/]);
 
@@ -146,8 +145,12 @@ test("the list loads as it scrolls, and Back returns to the same place @wide", a
   }).toPass();
 
   await oldest.hover();
-  const { y } = await oldest.evaluate((card) => card.parentElement.getBoundingClientRect());
+  // Read at the tap: until then the list still swaps far rows for spacers, which moves it by a fraction.
+  await oldest.evaluate((card) =>
+    card.addEventListener("click", () => (window.tappedAt = card.parentElement.getBoundingClientRect().y)),
+  );
   await oldest.click();
+  const y = await page.evaluate("tappedAt");
   await expect(heading(page, "Buğday, parti 1.")).toBeVisible();
   await page.goBack();
   expect((await oldest.evaluate((card) => card.parentElement.getBoundingClientRect())).y).toBeCloseTo(y, 0);
@@ -273,6 +276,7 @@ test("offline, cached ads open under a banner and following is refused", async (
 
   await expect(text(page, "Çevrimdışısınız. Kayıtlı sayfalar")).toBeVisible();
   await adCards(page).click();
+  await expect(button(page, "Takip et")).toHaveCSS("background-color", "rgb(229, 231, 235)");
   await button(page, "Takip et").click();
   await expect(text(page, "Bağlantı gelince yeniden deneyin")).toBeVisible();
   await page.goBack();

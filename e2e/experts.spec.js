@@ -60,8 +60,7 @@ test("a visitor picks a province, then shares a point that stays out of the addr
   await expect(text(page, /\d km/)).toHaveCount(0);
 
   await button(page, "İl seç").click();
-  await fillIn(dialog(page), { İl: "Ankara" });
-  await button(page, "Tamam").click();
+  await dialog(page).getByRole("radio", { name: "Ankara" }).click();
   await expect(text(page, "Uzaklıklar Ankara merkezine göre.")).toBeVisible();
   await expect(serviceCards(page)).toHaveText([/Polatlı/, /Çumra/, /Kumluca/]);
 

@@ -105,6 +105,12 @@ test("near me keeps to its radius, on the map and in the list, and search finds 
   await far.ok.post("/me/deletion-request");
   await page.reload();
   await expect(heading(page, "Kimse bulunamadı")).toBeVisible();
+
+  const tooCommon = { code: "invalid", message: "Geçersiz.", fields: { q: "Adın tamamını yazın." } };
+  await page.route(/profiles\/pins/, (route) => route.fulfill({ status: 422, json: tooCommon }));
+  await page.goto("/kesfet?ara=mehmet");
+  await expect(text(page, "Adın tamamını yazın.")).toBeVisible();
+  await expect(button(page, "Yeniden dene")).toBeHidden();
 });
 
 test("without the device's location, near me measures from the profile's district and says so", async ({

@@ -1,4 +1,4 @@
-import { button, dialog, field, heading, link, text } from "./support/controls.js";
+import { button, dialog, field, fillIn, heading, link, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, signIn } from "./support/journeys.js";
 import { grantBadge, sampleService } from "../server/testing/experts.js";
@@ -92,6 +92,12 @@ test("an owner shows an exact location after a warning, and takes it back", asyn
   await showLocation();
   await expect(button(page, /Tam konumum/)).toContainText("Herkese açık");
   expect(await seen()).toMatchObject({ showExactLocation: true, lat: 37.91234, lng: 32.65432 });
+
+  await link(page, "Profili düzenle").click();
+  await fillIn(page, { İlçe: "Meram" });
+  await expect(text(page, "tam konumunuz kaldırılır")).toBeVisible();
+  await button(page, "Geri").click();
+  await button(page, "Kaydetmeden çık").click();
 
   await button(page, /Tam konumum/).click();
   await button(page, "Tam konumu kaldır").click();

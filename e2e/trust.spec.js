@@ -91,6 +91,8 @@ test("a visitor signs in to delete the account, and later comes back and cancels
   await page.getByRole("checkbox", { name: /Beklemek istemiyorum/ }).click();
   await requestDeletion(page);
   expect((await moderator.ok.get("/moderation/deletion-requests")).items).toMatchObject([{ early: true }]);
+  await (await world.member()).ok.post("/me/deletion-request", {});
+  await expect(link(await open("/hesap", { as: moderator }), "Moderasyon")).toContainText("1 bekliyor");
 
   await button(page, "Kapat").click();
   await tab(page, "Profil").click();

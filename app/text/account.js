@@ -40,6 +40,8 @@ export const ACCOUNT = {
     name: "Adınız veya işletmenizin adı",
     interests: "İlgi alanları",
     interestsHint: "Bu alanlarda yeni bir forum konusu açılınca haber veririz.",
+    losesExactPoint:
+      "İlçeniz değişince haritadaki tam konumunuz kaldırılır. Profil sayfanızdan yeniden ekleyebilirsiniz.",
     profession: "Meslek",
     phone: "Telefon",
     phoneHint: "Yalnızca giriş yapmış kullanıcılara gösterilir.",

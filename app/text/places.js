@@ -13,6 +13,8 @@ export const PLACES = {
   district: "İlçe",
   everywhere: "Tüm Türkiye",
   everyDistrict: "Tüm ilçeler",
+  provinceSearch: "İl adı veya plaka",
+  noSuchProvince: "Bu adla bir il yok. Yazımı kontrol edin.",
   provinceFirst: "Önce il seçin",
   // Most points are only a district's centre, so no distance at all means no more than this.
   distance: (km) => (km < 1 ? "Aynı ilçe" : `${formatDecimal(Math.round(km))} km`),
@@ -24,7 +26,7 @@ export const PLACES = {
     allow: "Konumumu kullan",
     pickProvince: "İl seç",
     yourProvince: "Bulunduğunuz il",
-    done: "Tamam",
+
     reason: {
       title: "Konumunuz kullanılsın mı?",
       message:

@@ -44,11 +44,6 @@ export const SERVICES = {
   },
 };
 
-export const PROVINCE_CHOICE = {
-  search: "İl adı veya plaka",
-  noMatch: "Bu adla bir il yok. Yazımı kontrol edin.",
-};
-
 export const OWN_SERVICES = {
   add: "Ekle",
   placesUsed: (used) => `${used} hizmet · En çok ${SERVICE_LIMITS.perExpert} hizmet ekleyebilirsiniz`,

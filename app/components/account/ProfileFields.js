@@ -5,7 +5,7 @@ import { formatPhone, readPhone } from "@tarim-agi/rules/phone";
 import { View } from "react-native";
 
 import AvatarField from "./AvatarField";
-import { useSession } from "../../stores/session";
+import { useOwnProfile, useSession } from "../../stores/session";
 import { ACCOUNT } from "../../text/account";
 import { TYPE_NAMES } from "../../text/people";
 import PlaceFields from "../places/PlaceFields";
@@ -13,6 +13,7 @@ import ActionRow from "../ui/ActionRow";
 import Chip from "../ui/Chip";
 import ChipsField from "../ui/ChipsField";
 import Field from "../ui/Field";
+import Notice from "../ui/Notice";
 import { HStack, VStack } from "../ui/Stacks";
 import TextField from "../ui/TextField";
 
@@ -81,6 +82,8 @@ export default function ProfileFields({ form, photo }) {
   const { values, field } = form;
   // A field that the chosen type does not use stays in sight for as long as it holds a mistake.
   const shows = (name, isUsed) => isUsed || Boolean(field(name).error);
+  const profile = useOwnProfile();
+  const losesExactPoint = profile.showExactLocation && values.districtId !== profile.districtId;
   const isBusiness = hasBusinessPage(values);
 
   return (
@@ -89,6 +92,7 @@ export default function ProfileFields({ form, photo }) {
       <TextField label={TEXT.name} autoCapitalize="words" autoComplete="name" {...field("displayName")} />
       <AvatarField photo={photo} displayName={values.displayName} />
       <PlaceFields province={field("provinceId")} district={field("districtId")} />
+      {losesExactPoint && <Notice tone="warning" message={TEXT.losesExactPoint} />}
       {shows("profession", canOfferServices(values)) && (
         <TextField label={TEXT.profession} isOptional {...field("profession")} />
       )}

@@ -1,10 +1,10 @@
 import { coversCountry, provincesIn, WHOLE_COUNTRY } from "@tarim-agi/rules/serviceArea";
 import { useState } from "react";
 
-import ProvinceSheet from "./ProvinceSheet";
 import { COMMON } from "../../text/common";
 import { PLACES } from "../../text/places";
 import { SERVICE_EDITOR as TEXT, SERVICES } from "../../text/services";
+import ProvinceSheet from "../places/ProvinceSheet";
 import Button from "../ui/Button";
 import CheckField from "../ui/CheckField";
 import Chip from "../ui/Chip";

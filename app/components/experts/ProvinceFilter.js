@@ -2,8 +2,8 @@ import { provinceOf } from "@tarim-agi/rules/places";
 import { useState } from "react";
 
 import FilterChip from "./FilterChip";
-import ProvinceSheet from "./ProvinceSheet";
 import { PLACES } from "../../text/places";
+import ProvinceSheet from "../places/ProvinceSheet";
 import Button from "../ui/Button";
 
 /** A chip that narrows a list to one province. `onChange` hears its id, or null for the whole country. */

@@ -49,6 +49,8 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
   if (circle) markers.unshift({ ...circle, key: "viewer", element: <ViewerDot /> });
 
   const map = { view, frame, markers, onMove };
+  // Of a name that too many share, the server says what to change. Trying again would not help.
+  const searchProblem = pins.error?.fields?.q;
   const isEmpty =
     pins.isSuccess && !pins.isFetching && !clusters.some((cluster) => isInFrame(cluster, view, frame));
 
@@ -71,8 +73,8 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
         {pins.isError && (
           <Notice
             tone="warning"
-            message={MAP.pinsFailed}
-            actions={retryAction(pins.refetch)}
+            message={searchProblem ?? MAP.pinsFailed}
+            actions={searchProblem ? [] : retryAction(pins.refetch)}
             style={styles.notice}
           />
         )}

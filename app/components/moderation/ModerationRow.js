@@ -1,12 +1,13 @@
-import { useQueueSizes } from "../../hooks/useModeration";
+import { useModerationList, useQueueSizes } from "../../hooks/useModeration";
 import { MODERATION } from "../../text/moderation";
 import { TRUST_TITLES } from "../../text/trustTitles";
 import ActionRow, { RowGroup } from "../ui/ActionRow";
 
-/** A moderator's way in, with how much waits in all the queues. */
+/** A moderator's way in, with how much waits for a decision. Other deletions run by themselves. */
 export default function ModerationRow() {
   const sizes = useQueueSizes().data;
-  const waiting = sizes && Object.values(sizes).reduce((sum, size) => sum + size);
+  const earlyDeletions = useModerationList("deletionRequests", { early: true }).items ?? [];
+  const waiting = sizes && sizes.verificationRequests + sizes.reports + earlyDeletions.length;
   return (
     <RowGroup>
       <ActionRow

@@ -1,5 +1,6 @@
 import { useWithAccount } from "../../hooks/useNavigationActions";
 import { useProfile, useSetFollowing } from "../../hooks/useProfiles";
+import { useIsOnline } from "../../stores/connection";
 import { useOwnProfile, useSession } from "../../stores/session";
 import { PEOPLE } from "../../text/people";
 import Button from "../ui/Button";
@@ -9,6 +10,7 @@ export default function FollowButton({ profileId, ...button }) {
   const isFollowed = Boolean(useProfile(profileId).data?.isFollowed);
   const setFollowing = useSetFollowing(profileId);
   const withAccount = useWithAccount();
+  const isOnline = useIsOnline();
   if (useOwnProfile()?.id === profileId) return null;
 
   // A visitor may turn out to be the owner of this very profile.
@@ -18,6 +20,7 @@ export default function FollowButton({ profileId, ...button }) {
     <Button
       kind={isFollowed ? "neutral" : "soft"}
       label={isFollowed ? PEOPLE.following : PEOPLE.follow}
+      isGreyed={!isOnline}
       isBusy={setFollowing.isPending}
       onPress={() => withAccount(toggle)}
       {...button}

@@ -1,16 +1,13 @@
-import { PROVINCES } from "@tarim-agi/rules/places";
 import { useState } from "react";
 import { Linking, Platform } from "react-native";
 
+import ProvinceSheet from "./ProvinceSheet";
 import { useViewerPoint } from "../../hooks/useViewerPoint";
 import { confirm } from "../../stores/messages";
 import { usePreferences } from "../../stores/preferences";
 import { locateViewer, useViewerLocation } from "../../stores/viewerLocation";
 import { PLACES } from "../../text/places";
-import Button from "../ui/Button";
 import Notice from "../ui/Notice";
-import SelectField from "../ui/SelectField";
-import Sheet from "../ui/Sheet";
 
 const TEXT = PLACES.banner;
 
@@ -26,29 +23,16 @@ export async function askForLocation() {
     Linking.openSettings();
 }
 
-function ProvinceSheet({ onClose }) {
-  const provinceId = usePreferences((preferences) => preferences.provinceId);
-  return (
-    <Sheet
-      title={TEXT.yourProvince}
-      onClose={onClose}
-      footer={<Button label={TEXT.done} onPress={onClose} />}
-    >
-      <SelectField
-        label={PLACES.province}
-        options={PROVINCES}
-        value={provinceId}
-        onChange={(id) => usePreferences.setState({ provinceId: id })}
-      />
-    </Sheet>
-  );
-}
-
 /** Names the place that distances are measured from while that is not the device, and offers to change it. */
 export default function LocationBanner() {
-  const { isFromDevice, isLocating, place, problem, canPickProvince } = useViewerPoint();
+  const { isFromDevice, isLocating, place, problem, canPickProvince, homeProvince } = useViewerPoint();
   const [isPicking, setIsPicking] = useState(false);
   if (isFromDevice) return null;
+
+  function pick(provinceId) {
+    setIsPicking(false);
+    usePreferences.setState({ provinceId });
+  }
 
   const fallback = place ? TEXT.fallback(problem, place) : TEXT.nowhere(problem);
   const actions = [
@@ -64,7 +48,14 @@ export default function LocationBanner() {
         message={fallback}
         actions={actions.filter(Boolean)}
       />
-      {isPicking && <ProvinceSheet onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <ProvinceSheet
+          title={TEXT.yourProvince}
+          value={homeProvince?.id}
+          onChange={pick}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,10 @@ import { themedStyles, useColors } from "../../theme/ThemeProvider";
 
 const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "primary", danger: "danger" };
 
-/** `kind` is primary, soft, neutral, plain or danger. Takes `onPress`, or `to` for a link. */
+/**
+ * `kind` is primary, soft, neutral, plain or danger. Takes `onPress`, or `to` for a link.
+ * With `isGreyed` it looks disabled but still hears a tap, to tell why.
+ */
 export default function Button({
   label,
   icon,
@@ -16,12 +19,13 @@ export default function Button({
   isSmall,
   isBusy,
   disabled,
+  isGreyed = disabled,
   style,
   ...props
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const tone = disabled ? "muted" : TONES[kind];
+  const tone = isGreyed ? "muted" : TONES[kind];
 
   return (
     <Touchable
@@ -31,7 +35,7 @@ export default function Button({
         styles.button,
         isSmall && styles.small,
         styles[kind],
-        disabled && kind !== "plain" && styles.disabled,
+        isGreyed && kind !== "plain" && styles.disabled,
         style,
       ]}
       {...props}

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { PLACES } from "../../text/places";
-import { PROVINCE_CHOICE } from "../../text/services";
 import ChipsField from "../ui/ChipsField";
 import SearchField from "../ui/SearchField";
 import Sheet from "../ui/Sheet";
@@ -15,10 +14,10 @@ export default function ProvinceSheet({ value, onChange, ...sheet }) {
 
   return (
     <Sheet {...sheet}>
-      <SearchField label={PROVINCE_CHOICE.search} value={typed} onChange={setTyped} />
+      <SearchField label={PLACES.provinceSearch} value={typed} onChange={setTyped} />
       <ChipsField
         label={PLACES.province}
-        hint={options.length === 0 ? PROVINCE_CHOICE.noMatch : undefined}
+        hint={options.length === 0 ? PLACES.noSuchProvince : undefined}
         style={styles.choices}
         {...{ options, value, onChange }}
       />
