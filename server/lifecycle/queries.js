@@ -3,14 +3,16 @@ import { fetchPage } from "../platform/paging.js";
 
 const OLDEST_FIRST = { by: { deletionRequestedAt: "integer", id: "text" }, direction: "asc" };
 
-const leaving = (db) => db.selectFrom("profiles").where("deletionRequestedAt", "is not", null);
+const leaving = (db, { early } = {}) =>
+  db
+    .selectFrom("profiles")
+    .where("deletionRequestedAt", "is not", null)
+    .$if(Boolean(early), (rest) => rest.where("allowsEarlyErasure", "=", 1));
 
-export function findLeavingPage(db, { early, page }) {
-  const profiles = leaving(db).$if(Boolean(early), (rest) => rest.where("allowsEarlyErasure", "=", 1));
-  return fetchPage(profiles.selectAll(), OLDEST_FIRST, page);
-}
+export const findLeavingPage = (db, query) =>
+  fetchPage(leaving(db, query).selectAll(), OLDEST_FIRST, query.page);
 
-export const countLeaving = (db) => countRows(db, leaving(db));
+export const countLeaving = (db, filters) => countRows(db, leaving(db, filters));
 
 export function findLeavingSince(db, moment) {
   return leaving(db).select("id").where("deletionRequestedAt", "<=", moment).execute();

@@ -17,13 +17,19 @@ export default async function queueRoutes(app) {
     schema: {
       summary: "How many items wait in each queue",
       response: {
-        200: record({ verificationRequests: integer, reports: integer, deletionRequests: integer }),
+        200: record({
+          verificationRequests: integer,
+          reports: integer,
+          deletionRequests: integer,
+          earlyDeletions: integer,
+        }),
       },
     },
     handler: async ({ caller }) => ({
       verificationRequests: await countPendingRequests(context.db),
       reports: await countQueue(context.db, caller.id),
       deletionRequests: await countLeaving(context.db),
+      earlyDeletions: await countLeaving(context.db, { early: true }),
     }),
   });
 

@@ -1,4 +1,4 @@
-import { useModerationList, useQueueSizes } from "../../hooks/useModeration";
+import { useQueueSizes } from "../../hooks/useModeration";
 import { MODERATION } from "../../text/moderation";
 import { TRUST_TITLES } from "../../text/trustTitles";
 import ActionRow, { RowGroup } from "../ui/ActionRow";
@@ -6,8 +6,7 @@ import ActionRow, { RowGroup } from "../ui/ActionRow";
 /** A moderator's way in, with how much waits for a decision. Other deletions run by themselves. */
 export default function ModerationRow() {
   const sizes = useQueueSizes().data;
-  const earlyDeletions = useModerationList("deletionRequests", { early: true }).items ?? [];
-  const waiting = sizes && sizes.verificationRequests + sizes.reports + earlyDeletions.length;
+  const waiting = sizes && sizes.verificationRequests + sizes.reports + sizes.earlyDeletions;
   return (
     <RowGroup>
       <ActionRow

@@ -69,6 +69,8 @@ test("a moderator erases early only for those who allowed it, and once", async (
   );
 
   assert.deepEqual(await moderator.all("/moderation/deletion-requests?early=true"), queue.slice(1));
+  const sizes = await moderator.ok.get("/moderation/summary");
+  assert.deepEqual([sizes.deletionRequests, sizes.earlyDeletions], [2, 1]);
 
   const complete = async ({ id }) =>
     (await moderator.post(`/moderation/deletion-requests/${id}/complete`)).status;

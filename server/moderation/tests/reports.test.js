@@ -109,6 +109,7 @@ test("the queue groups by item, oldest first, across pages", async (t) => {
     verificationRequests: 0,
     reports: 22,
     deletionRequests: 0,
+    earlyDeletions: 0,
   });
 });
 
