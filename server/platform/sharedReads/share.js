@@ -7,7 +7,7 @@ import { Piscina } from "piscina";
 const THREADS = Math.min(2, availableParallelism() - 1);
 
 // Enough to keep the threads busy while this one takes requests in and sends answers out.
-const READS_IN_HAND = 24;
+const READS_IN_HAND = 28;
 
 /**
  * SQLite works on the thread that calls it, so the busiest reads share their load with other
@@ -24,7 +24,8 @@ export function shareReads(app, moduleUrl, reads) {
           minThreads: 1,
           maxThreads: THREADS,
           idleTimeout: MINUTE,
-          concurrentTasksPerWorker: READS_IN_HAND,
+          // So a second thread starts only when the first has its hands full.
+          concurrentTasksPerWorker: READS_IN_HAND / THREADS,
           recordTiming: false,
           resourceLimits: { maxYoungGenerationSizeMb: 8 },
         }).on("error", (error) => app.log.error({ err: error }, "a reading thread failed"))
