@@ -80,13 +80,16 @@ async function breakEven(db, table, wordCount) {
   return RARE_BELOW * Math.max(1, Math.round(holders / RARE_BELOW));
 }
 
-async function findRarest(db, ranges, { kinds, rareBelow }) {
-  let [rarest, fewest] = [undefined, rareBelow];
-  for (const range of ranges) {
-    const [{ count }] = await selectHolderCount(db, range, { kinds, most: rareBelow });
-    if (count < fewest) [rarest, fewest] = [range, count];
-  }
-  return rarest;
+/** The words whose holders are few enough to read: the rarest, all of them, or none. */
+async function wordsToRead(db, ranges, { kinds, rareBelow }) {
+  // Holders that are read only to be matched against one another cost less.
+  const most = ranges.length > 1 ? 2 * rareBelow : rareBelow;
+  const counts = [];
+  for (const range of ranges) counts.push((await selectHolderCount(db, range, { kinds, most }))[0].count);
+
+  const fewest = Math.min(...counts);
+  if (fewest >= RARE_BELOW && Math.max(...counts) < most) return ranges;
+  return fewest < rareBelow ? [ranges[counts.indexOf(fewest)]] : [];
 }
 
 /**
@@ -102,13 +105,15 @@ export async function planSearch(db, query, subject) {
 
   const ids = Object.values(idColumns).map((column) => `${table}.${column}`);
   const rareBelow = subject.rareBelow ?? (await breakEven(db, table, ranges.length));
-  const rare = await findRarest(db, ranges, { kinds: Object.keys(idColumns), rareBelow });
-  const [listed, asked] = rare ? [[rare], ranges.filter((range) => range !== rare)] : [ranges, []];
+  const few = await wordsToRead(db, ranges, { kinds: Object.keys(idColumns), rareBelow });
+  const areCommon = few.length === 0;
+  const listed = areCommon ? ranges : few;
+  const asked = ranges.filter((range) => !listed.includes(range));
   return {
     table,
     ids,
     firstRange: ranges[0],
-    areCommon: !rare,
+    areCommon,
     fromWords: sql`(${isAmongHolders(db, subject, listed)} and ${holdsItself(ids, asked)})`,
     rowByRow: holdsItself(ids, ranges),
   };
