@@ -87,7 +87,7 @@ test("a search understands Turkish, tells the going price and compares by the ki
   await expect(adCards(page)).toHaveText([/Kuru İncir/]);
   await field(page, "Ürün ara").fill("BUGD");
   await expect(
-    text(page, "İstenen fiyat 14 ₺/kg civarında. 5 ilanın yaklaşık yarısı 13 ₺ ile 15 ₺"),
+    text(page, "5 ilanda ortanca 14 ₺/kg. İstenen fiyatların yaklaşık yarısı 13 ₺ ile 15 ₺"),
   ).toBeVisible();
   await button(page, "Kilo fiyatına göre sırala").click();
   await expect(adCards(page)).toHaveText([/12 ₺/, /13 ₺\/kg/, /14 ₺/, /15 ₺\/kg/, /18 ₺/]);

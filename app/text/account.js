@@ -29,7 +29,6 @@ export const ACCOUNT = {
   },
   form: {
     photo: "Profil fotoğrafı",
-
     changePhoto: "Değiştir",
     type: "Profil türü",
     types: {

@@ -63,9 +63,9 @@ export const ADS = {
     },
   },
   goingPrice: {
-    median: ({ median }) => `İstenen fiyat ${kiloPrice(median)} civarında.`,
-    range: ({ count, low, high }) =>
-      `${formatDecimal(count)}\u00a0ilanın yaklaşık yarısı ${formatLira(low)} ile ${formatLira(high)} arasında.`,
+    median: ({ count, median }) => `${formatDecimal(count)} ilanda ortanca ${kiloPrice(median)}.`,
+    range: ({ low, high }) =>
+      `İstenen fiyatların yaklaşık yarısı ${formatLira(low)} ile ${formatLira(high)} arasında.`,
     compare: "Kilo fiyatına göre sırala",
   },
   noMatch: {

@@ -21,4 +21,9 @@ export function run(program, words, { cwd = ROOT, env } = {}) {
 }
 
 /** Expo neither reports usage nor asks its servers for anything. */
-export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+export const EXPO_ENV = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  // Babel makes so much short-lived garbage that more room for it saves a seventh of the work.
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
+};

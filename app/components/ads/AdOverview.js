@@ -33,7 +33,6 @@ export function AdOverview({ ad, from, heading = 1 }) {
           label={TEXT.quantity}
           value={ad.quantity ? quantityWithUnit(ad) : TEXT.quantityUnknown}
         />
-
         <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
         <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
         {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceToAd(from, ad)} />}
