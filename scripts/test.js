@@ -58,10 +58,7 @@ const STAGES = {
 
   phones: () => run(process.execPath, ["scripts/phones.js"]),
 
-  async package(filters) {
-    await buildWebAppIfStale();
-    runNodeTests("scripts/tests", filters);
-  },
+  package: (filters) => runNodeTests("scripts/tests", filters),
 
   async browser(filters) {
     await buildWebAppIfStale();
@@ -70,17 +67,44 @@ const STAGES = {
   },
 };
 
+// The builds leave most cores idle, so a whole run has them go on beside the other stages.
+const SIDE_BY_SIDE = [
+  ["lint", "rules", "sqlite", "postgres", "app"],
+  ["package", "phones"],
+];
+
+async function runSideBySide() {
+  const { concurrently } = await import("concurrently");
+  const commands = SIDE_BY_SIDE.map((stages) => `node scripts/test.js ${stages.join(" ")}`);
+  await concurrently(commands, { cwd: ROOT, group: true, prefix: "none" }).result.catch(() => {
+    console.error("\nA stage failed. Its report is above.");
+    process.exit(1);
+  });
+}
+
+async function runInTurn(stages, filters) {
+  for (const stage of stages) {
+    announce(stage);
+    try {
+      await STAGES[stage](filters);
+    } catch (error) {
+      console.error(`\nThe ${stage} stage failed: ${error.message.slice(0, 200)}`);
+      process.exit(1);
+    }
+  }
+}
+
 const words = process.argv.slice(2);
 const chosen = words.filter((word) => word in STAGES);
 const filters = words.filter((word) => !chosen.includes(word));
 
 await installPackages();
-for (const stage of chosen.length > 0 ? chosen : Object.keys(STAGES)) {
-  announce(stage);
-  try {
-    await STAGES[stage](filters);
-  } catch (error) {
-    console.error(`\nThe ${stage} stage failed: ${error.message.slice(0, 200)}`);
-    process.exit(1);
-  }
+if (words.length > 0) {
+  await runInTurn(chosen.length > 0 ? chosen : Object.keys(STAGES), filters);
+} else {
+  await runSideBySide();
+  await runInTurn(
+    Object.keys(STAGES).filter((stage) => !SIDE_BY_SIDE.flat().includes(stage)),
+    [],
+  );
 }
