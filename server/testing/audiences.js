@@ -1,5 +1,6 @@
 import { insertProfiles, insertRows } from "./bulkProfiles.js";
 import { KARATAY } from "./samples.js";
+import { countRows } from "../platform/database/counting.js";
 
 /** Writes members who share an interest straight into the database. Answers their ids, in order. */
 export function insertInterested(db, categoryId, count) {
@@ -19,6 +20,4 @@ export function insertInterested(db, categoryId, count) {
   });
 }
 
-export async function countRows(db, table) {
-  return (await db.selectFrom(table).select(db.fn.countAll().as("count")).executeTakeFirst()).count;
-}
+export const sizeOfTable = (db, table) => countRows(db, db.selectFrom(table), Number.MAX_SAFE_INTEGER);

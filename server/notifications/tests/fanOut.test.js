@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { updateProfile } from "../../profiles/queries.js";
-import { countRows, insertInterested } from "../../testing/audiences.js";
+import { sizeOfTable, insertInterested } from "../../testing/audiences.js";
 import { startInstallation } from "../../testing/command.js";
 import { GREENHOUSE, postTopic } from "../../testing/forums.js";
 import { joinAs, until } from "../../testing/hosted.js";
@@ -18,7 +18,7 @@ for (const signal of ["SIGKILL", "SIGTERM"]) {
   test(`${signal} in the middle of a fan-out loses and doubles nothing, pushes included`, async (t) => {
     const installation = await startInstallation(t);
     const { withDatabase } = installation;
-    const count = (table) => withDatabase((db) => countRows(db, table));
+    const count = (table) => withDatabase((db) => sizeOfTable(db, table));
     const first = await installation.start();
     const author = await joinAs("member", first.url);
     const ids = await withDatabase((db) => insertInterested(db, GREENHOUSE, AUDIENCE));
@@ -64,7 +64,7 @@ test("an announcement that keeps failing holds up no other, and goes out once it
   const deliveredAfter = async (change) => {
     await change();
     await world.runJob("deliver-announcements");
-    return countRows(db, "notifications");
+    return sizeOfTable(db, "notifications");
   };
 
   await updateProfile(db, stuckId, { mutedPushes: "unreadable" });
