@@ -11,10 +11,10 @@ const SERVER_LAYERS = [
   ["platform"],
   ["uploads"],
   ["profiles"],
-  ["accounts", "notifications"],
+  ["auth", "notifications"],
   ["ads", "services", "verification", "forums", "drafts"],
-  ["people", "moderation"],
-  ["lifecycle"],
+  ["social", "explore", "moderation"],
+  ["ownProfile", "personalData"],
   ["demo", "backup"],
   ["commands"],
 ];
@@ -78,7 +78,11 @@ export default [
   {
     languageOptions: { ecmaVersion: "latest" },
     plugins: { import: imports },
-    settings: { "import/ignore": ["node_modules", "\\.json$"] },
+    settings: {
+      "import/ignore": ["node_modules", "\\.json$"],
+      "import/internal-regex": "^#",
+      "import/resolver": { [`${import.meta.dirname}/scripts/lint/aliases.cjs`]: {}, node: {} },
+    },
     rules: {
       eqeqeq: "error",
       "no-var": "error",
@@ -86,14 +90,19 @@ export default [
       "object-shorthand": "error",
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "max-lines": ["error", { max: 300, skipBlankLines: true, skipComments: true }],
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ group: ["../../*"], message: "Use an alias: #/, #server/ or #scripts/." }] },
+      ],
       "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-duplicates": "error",
       "import/no-restricted-paths": ["error", { zones: ZONES }],
+      "import/no-unresolved": ["error", { ignore: ["^[^#.]", "/generated/", "/node_modules/"] }],
       "import/order": [
         "error",
         {
-          groups: ["builtin", "external", ["parent", "sibling", "index"]],
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },
@@ -132,6 +141,8 @@ export default [
     },
   },
   { files: TESTS, rules: { "import/no-restricted-paths": "off", "no-restricted-syntax": "off" } },
+  // These reach out of the app's package, where its aliases end.
+  { files: ["app/tests/support/**"], rules: { "no-restricted-imports": "off" } },
   { files: ["app/tests/**"], languageOptions: { globals: globals.jest } },
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
 ];

@@ -8,6 +8,7 @@ const project = ({ watchPlugins: _forWatching, ...preset }) => ({
   ...preset,
   roots: ["<rootDir>/tests"],
   testEnvironment: "<rootDir>/tests/support/environment.js",
+  moduleNameMapper: { "^#/(.*)$": "<rootDir>/$1", ...preset.moduleNameMapper },
   testMatch: ["**/*.test.js"],
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setUp.js"],

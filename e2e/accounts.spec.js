@@ -1,3 +1,5 @@
+import { PASSWORD, sampleAd } from "#server/testing/samples.js";
+
 import {
   button,
   chooseFiles,
@@ -12,7 +14,6 @@ import {
 } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { signIn } from "./support/journeys.js";
-import { PASSWORD, sampleAd } from "../server/testing/samples.js";
 
 const LIGHT = "rgb(249, 250, 251)";
 const DARK = "rgb(15, 23, 42)";

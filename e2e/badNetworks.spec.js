@@ -1,7 +1,8 @@
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, chooseFiles, fillIn, photoFile, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, continueToPreview, PRODUCT } from "./support/journeys.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const UPLOAD = /\/uploads(\?|$)/;
 

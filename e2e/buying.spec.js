@@ -1,7 +1,8 @@
+import { KUMLUCA, place, sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, field, fillIn, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, signIn } from "./support/journeys.js";
-import { KUMLUCA, place, sampleAd } from "../server/testing/samples.js";
 
 async function publish(farmer, ...ads) {
   const published = [];

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
 
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, chooseFiles, field, fillIn, link, photoFile, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { continueToPreview, PRODUCT, signIn } from "./support/journeys.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const savedTitles = async (farmer) =>
   (await farmer.all("/me/drafts")).map(({ content }) => content.title).sort();

@@ -1,8 +1,9 @@
+import { grantBadge, sampleService } from "#server/testing/experts.js";
+import { KUMLUCA, place } from "#server/testing/samples.js";
+
 import { button, dialog, field, fillIn, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { signIn } from "./support/journeys.js";
-import { grantBadge, sampleService } from "../server/testing/experts.js";
-import { KUMLUCA, place } from "../server/testing/samples.js";
 
 const serviceCards = (page) => page.getByRole("main").locator('a[href^="/hizmet/"]');
 

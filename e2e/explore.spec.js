@@ -1,6 +1,7 @@
+import { KARATAY, KUMLUCA, place } from "#server/testing/samples.js";
+
 import { button, dialog, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { KARATAY, KUMLUCA, place } from "../server/testing/samples.js";
 
 const IN_KONYA = { latitude: 37.87, longitude: 32.49 };
 const NORTH_OF_KONYA = (km) => ({ showExactLocation: true, lat: 37.87 + km / 111.2, lng: 32.49 });

@@ -1,5 +1,8 @@
 import { DAY } from "@tarim-agi/rules/time";
 
+import { grantBadge } from "#server/testing/experts.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
+
 import {
   button,
   chooseFiles,
@@ -14,8 +17,6 @@ import {
 } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { signIn } from "./support/journeys.js";
-import { grantBadge } from "../server/testing/experts.js";
-import { postReply, postTopic } from "../server/testing/forums.js";
 
 const OFFLINE = "Çevrimdışısınız. Bağlantı gelince yeniden deneyin.";
 const ODD_TEXT = `<b>Taze</b> & "ucuz" $& </script>`;

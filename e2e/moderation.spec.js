@@ -1,8 +1,9 @@
+import { applyForBadge } from "#server/testing/experts.js";
+import { newMembers, reportAs } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, field, heading, link, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { applyForBadge } from "../server/testing/experts.js";
-import { newMembers, reportAs } from "../server/testing/moderation.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const choose = (page, name) => page.getByRole("radio", { name }).click();
 const segment = (page, name) => page.getByRole("tab", { name }).click();

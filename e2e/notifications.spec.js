@@ -1,9 +1,10 @@
+import { grantBadge } from "#server/testing/experts.js";
+import { GREENHOUSE, postReply, postTopic } from "#server/testing/forums.js";
+import { hideAs } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { grantBadge } from "../server/testing/experts.js";
-import { GREENHOUSE, postReply, postTopic } from "../server/testing/forums.js";
-import { hideAs } from "../server/testing/moderation.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const TITLE = '<b>Taze</b> & "ucuz" $& </script>';
 

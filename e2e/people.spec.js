@@ -1,8 +1,9 @@
+import { grantBadge, sampleService } from "#server/testing/experts.js";
+import { KUMLUCA, sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, field, fillIn, heading, link, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, signIn } from "./support/journeys.js";
-import { grantBadge, sampleService } from "../server/testing/experts.js";
-import { KUMLUCA, sampleAd } from "../server/testing/samples.js";
 
 const personRows = (page) => page.getByRole("main").locator('a[href^="/profil/"]');
 

@@ -1,6 +1,8 @@
 import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
+import { sampleAd } from "#server/testing/samples.js";
+
 import {
   button,
   chooseFiles,
@@ -15,7 +17,6 @@ import {
 } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, continueToPreview, PRODUCT } from "./support/journeys.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 test("a farmer publishes an ad with two photos, and it is first in the market and in Konya @wide", async ({
   open,

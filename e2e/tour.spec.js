@@ -1,10 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, PRODUCT } from "./support/journeys.js";
 import { cutOffTexts, furnish, hiddenFocusRings, screenPatterns, wording } from "./support/tour.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 // Who looks at which screens. After each ">" comes a control to tap, and what it opens is looked at
 // too. ":id" stands for a fitting record.

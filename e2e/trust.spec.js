@@ -3,10 +3,11 @@ import { readFile } from "node:fs/promises";
 import { erasureAt } from "@tarim-agi/rules/deletion";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { signIn } from "./support/journeys.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const inTurkish = (moment) =>
   new Date(moment).toLocaleDateString("tr", { dateStyle: "long", timeZone: "Europe/Istanbul" });

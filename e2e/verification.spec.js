@@ -1,6 +1,8 @@
 import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
+import { applyForBadge, grantBadge } from "#server/testing/experts.js";
+
 import {
   button,
   chooseFiles,
@@ -13,7 +15,6 @@ import {
   text,
 } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { applyForBadge, grantBadge } from "../server/testing/experts.js";
 
 const BADGE = /rozetin anlamı/;
 

@@ -2,11 +2,12 @@ import { cp, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/p
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { BUILT_WEB_APP } from "#server/platform/http/webApp.js";
+import { sampleAd } from "#server/testing/samples.js";
+
 import { button, field, fillIn, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards } from "./support/journeys.js";
-import { BUILT_WEB_APP } from "../server/platform/http/webApp.js";
-import { sampleAd } from "../server/testing/samples.js";
 
 const KIB = 1024;
 

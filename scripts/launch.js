@@ -3,4 +3,4 @@ import { buildWebAppIfStale, installPackages } from "./lib/setUp.js";
 
 await installPackages();
 await buildWebAppIfStale();
-await import("../server/cli.js");
+await import("#server/cli.js");

@@ -7,11 +7,11 @@ import { gzipSync } from "node:zlib";
 
 import { sql } from "kysely";
 
-import { answersOf, FORMATS } from "../server/backup/tests/storedFormats.js";
-import { databaseFileIn, uploadsFolderIn } from "../server/platform/context.js";
-import { startInstallation } from "../server/testing/command.js";
-import { samplePhoto } from "../server/testing/samples.js";
-import { storeSamples } from "../server/testing/samplesOnDisk.js";
+import { answersOf, FORMATS } from "#server/backup/tests/storedFormats.js";
+import { databaseFileIn, uploadsFolderIn } from "#server/platform/context.js";
+import { startInstallation } from "#server/testing/command.js";
+import { samplePhoto } from "#server/testing/samples.js";
+import { storeSamples } from "#server/testing/samplesOnDisk.js";
 
 const [name] = process.argv.slice(2);
 assert.match(name ?? "", /^\d+$/, "Name the format by its number, such as 1.");

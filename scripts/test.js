@@ -46,7 +46,7 @@ const STAGES = {
     try {
       process.env.TEST_DATABASE_URL = cluster.url;
       // Not at the top, since the packages may have been installed only now.
-      const { createTemplate } = await import("../server/testing/databases.js");
+      const { createTemplate } = await import("#server/testing/databases.js");
       return runNodeTests("server", filters, { TEST_DATABASE_TEMPLATE: await createTemplate() });
     } finally {
       delete process.env.TEST_DATABASE_URL;

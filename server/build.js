@@ -3,7 +3,7 @@ import compress from "@fastify/compress";
 import compileSerialiser from "fast-json-stringify";
 import Fastify, { LogController } from "fastify";
 
-import { identifyCaller } from "./accounts/sessions.js";
+import { identifyCaller } from "./auth/sessions.js";
 import { useAccessControl } from "./platform/http/access.js";
 import { useOpenApi } from "./platform/http/openapi.js";
 import { useRateLimits, useSecurityHeaders } from "./platform/http/protection.js";

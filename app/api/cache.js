@@ -3,8 +3,8 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { RELEASE } from "../device/release";
-import { CACHE_KEY } from "../stores/storage";
+import { RELEASE } from "#/device/release";
+import { CACHE_KEY } from "#/stores/storage";
 
 const KEPT_FOR = 14 * DAY;
 // Android holds about 2 MB in one entry and 6 MB in all, and drafts come first.

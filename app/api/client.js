@@ -1,10 +1,10 @@
 import axios from "axios";
 
-import { SERVER_URL } from "../device/serverAddress";
-import { tokenStore } from "../device/tokenStore";
-import { useConnection } from "../stores/connection";
-import { useSession } from "../stores/session";
-import { COMMON } from "../text/common";
+import { SERVER_URL } from "#/device/serverAddress";
+import { tokenStore } from "#/device/tokenStore";
+import { useConnection } from "#/stores/connection";
+import { useSession } from "#/stores/session";
+import { COMMON } from "#/text/common";
 
 export const TIMEOUT_MS = 15_000;
 

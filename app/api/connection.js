@@ -1,9 +1,10 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
+import { watchNetwork } from "#/device/network";
+import { isOnline, useConnection } from "#/stores/connection";
+
 import { api } from "./client";
-import { watchNetwork } from "../device/network";
-import { isOnline, useConnection } from "../stores/connection";
 
 const PROBE_WAITS_MS = [1000, 2000, 4000, 8000, 15_000];
 

@@ -1,7 +1,8 @@
+import { isOnline } from "#/stores/connection";
+import { draftsOf, draftWithId, dropDraft, putDraft, useDraftStore } from "#/stores/drafts";
+import { isLeaving, useSession } from "#/stores/session";
+
 import { allPages, api, path } from "./client";
-import { isOnline } from "../stores/connection";
-import { draftsOf, draftWithId, dropDraft, putDraft, useDraftStore } from "../stores/drafts";
-import { isLeaving, useSession } from "../stores/session";
 
 /** Drafts in an open editor. Replacing one from the account would let the editor overwrite it unseen. */
 export const openDraftIds = new Set();

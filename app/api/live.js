@@ -1,4 +1,4 @@
-import { SERVER_URL } from "../device/serverAddress";
+import { SERVER_URL } from "#/device/serverAddress";
 
 const WAIT_MS = { first: 1000, longest: 30_000 };
 

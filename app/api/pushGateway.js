@@ -2,12 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
 import { v4 as newId } from "uuid";
 
+import { backgroundTask } from "#/device/backgroundTask";
+import { notificationTray } from "#/device/notificationTray";
+import { useSession } from "#/stores/session";
+import { writeToDevice } from "#/stores/storage";
+
 import { onLive } from "./live";
 import { notificationsApi } from "./notifications";
-import { backgroundTask } from "../device/backgroundTask";
-import { notificationTray } from "../device/notificationTray";
-import { useSession } from "../stores/session";
-import { writeToDevice } from "../stores/storage";
 
 const KEYS = { token: "pushToken", shown: "shownPushes", checkedUntil: "inboxCheckedUntil" };
 const CATCH_UP_PAGES = 5;

@@ -1,13 +1,14 @@
+import { watchOtherTabs } from "#/device/otherTabs";
+import { forgetPhotosExcept } from "#/device/photoFiles";
+import { forgetSavedFiles } from "#/device/savedFile";
+import { tokenStore } from "#/device/tokenStore";
+import { loadDrafts, wipeDrafts } from "#/stores/drafts";
+import { usePreferences } from "#/stores/preferences";
+import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from "#/stores/session";
+
 import { accountApi } from "./account";
 import { queryClient, wipeCache } from "./cache";
 import { http } from "./client";
-import { watchOtherTabs } from "../device/otherTabs";
-import { forgetPhotosExcept } from "../device/photoFiles";
-import { forgetSavedFiles } from "../device/savedFile";
-import { tokenStore } from "../device/tokenStore";
-import { loadDrafts, wipeDrafts } from "../stores/drafts";
-import { usePreferences } from "../stores/preferences";
-import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from "../stores/session";
 
 export async function restoreSession() {
   await useSession.persist.rehydrate();

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { INBOX_TITLES } from "../text/inboxTitles";
+import { INBOX_TITLES } from "#/text/inboxTitles";
 
 const CHANNEL = "inbox";
 

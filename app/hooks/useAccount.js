@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { accountApi } from "../api/account";
-import { refetch } from "../api/cache";
-import { syncDrafts } from "../api/draftSync";
-import { adoptProfile, beginSession, endSession } from "../api/session";
-import { draftsOf, gatherDrafts } from "../stores/drafts";
-import { confirm } from "../stores/messages";
-import { useSession } from "../stores/session";
-import { ACCOUNT } from "../text/account";
+import { accountApi } from "#/api/account";
+import { refetch } from "#/api/cache";
+import { syncDrafts } from "#/api/draftSync";
+import { adoptProfile, beginSession, endSession } from "#/api/session";
+import { draftsOf, gatherDrafts } from "#/stores/drafts";
+import { confirm } from "#/stores/messages";
+import { useSession } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
 
-export { abandonSession } from "../api/session";
+export { abandonSession } from "#/api/session";
 
 export const signUp = (form) =>
   accountApi.signUp(form).then((session) => beginSession({ ...session, newLogin: form.login }));

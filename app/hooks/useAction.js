@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { refetch } from "../api/cache";
-import { offlineError } from "../api/client";
-import { feelError } from "../device/haptics";
-import { isOnline } from "../stores/connection";
-import { toast } from "../stores/messages";
+import { refetch } from "#/api/cache";
+import { offlineError } from "#/api/client";
+import { feelError } from "#/device/haptics";
+import { isOnline } from "#/stores/connection";
+import { toast } from "#/stores/messages";
 
 export function showFailure(error) {
   feelError();

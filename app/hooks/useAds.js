@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
+import { adsApi } from "#/api/ads";
+import { findCached, patchCached, patchListed, queryClient } from "#/api/cache";
+import { useSession } from "#/stores/session";
+
 import { useAction } from "./useAction";
 import { pagedQuery, usePagedList, usePlaceholder } from "./usePagedList";
-import { adsApi } from "../api/ads";
-import { findCached, patchCached, patchListed, queryClient } from "../api/cache";
-import { useSession } from "../stores/session";
 
 /** Whether to show "İlan ver": to farmers, and to visitors, who may be one. */
 export const useIsOfferedPublishing = () => useSession(({ profile }) => !profile || canPublishAds(profile));

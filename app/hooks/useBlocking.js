@@ -1,9 +1,10 @@
+import { patchCached } from "#/api/cache";
+import { trustApi } from "#/api/trust";
+import { confirm, toast } from "#/stores/messages";
+import { BLOCKING } from "#/text/blocking";
+
 import { useAction } from "./useAction";
 import { usePagedList } from "./usePagedList";
-import { patchCached } from "../api/cache";
-import { trustApi } from "../api/trust";
-import { confirm, toast } from "../stores/messages";
-import { BLOCKING } from "../text/blocking";
 
 export const useBlockedPeople = () => usePagedList(["profiles", "blocked"], trustApi.listBlocked);
 

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
-import { refreshProfile } from "../api/session";
-import { applyAppearance } from "../device/appearance";
-import { usePreferences } from "../stores/preferences";
-import { useSession } from "../stores/session";
-import { PALETTES } from "../theme/palettes";
+import { refreshProfile } from "#/api/session";
+import { applyAppearance } from "#/device/appearance";
+import { usePreferences } from "#/stores/preferences";
+import { useSession } from "#/stores/session";
+import { PALETTES } from "#/theme/palettes";
 
 /** "light" or "dark", by the user's choice or else the system's. */
 export function useColorSchemeChoice() {

@@ -3,11 +3,11 @@ import debounce from "lodash.debounce";
 import { useEffect, useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 
-import { openDraftIds, syncDrafts } from "../api/draftSync";
-import { draftWithId, putDraft, useDraftStore } from "../stores/drafts";
-import { confirm } from "../stores/messages";
-import { useOwnProfile } from "../stores/session";
-import { DRAFTS } from "../text/drafts";
+import { openDraftIds, syncDrafts } from "#/api/draftSync";
+import { draftWithId, putDraft, useDraftStore } from "#/stores/drafts";
+import { confirm } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { DRAFTS } from "#/text/drafts";
 
 const sendSoon = debounce(() => syncDrafts({ sendOnly: true }), 1000, { maxWait: 10_000 });
 

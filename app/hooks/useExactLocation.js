@@ -1,8 +1,9 @@
+import { toast } from "#/stores/messages";
+import { findPosition } from "#/stores/viewerLocation";
+import { EXACT_LOCATION } from "#/text/businessPage";
+
 import { saveProfile } from "./useAccount";
 import { useAction } from "./useAction";
-import { toast } from "../stores/messages";
-import { findPosition } from "../stores/viewerLocation";
-import { EXACT_LOCATION } from "../text/businessPage";
 
 async function showDevicePosition() {
   const { point, problem } = await findPosition({ isExact: true });

@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { MINUTE } from "@tarim-agi/rules/time";
 
+import { exploreApi } from "#/api/explore";
+import { profilesApi } from "#/api/profiles";
+import { onDemand } from "#/device/release";
+import { MAP } from "#/text/explore";
+
 import { usePagedList } from "./usePagedList";
-import { exploreApi } from "../api/explore";
-import { profilesApi } from "../api/profiles";
-import { onDemand } from "../device/release";
-import { MAP } from "../text/explore";
 
 export const usePins = (query) =>
   useQuery({

@@ -2,7 +2,7 @@ import { check } from "@tarim-agi/rules/schemas/check";
 import { useFormik } from "formik";
 import { useRef, useState } from "react";
 
-import { feelError } from "../device/haptics";
+import { feelError } from "#/device/haptics";
 
 /**
  * A form held to a schema of the rules. `save` gets the cleaned values; if it is refused, the

@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { patchCached, queryClient, refetch } from "#/api/cache";
+import { repliesApi, topicsApi } from "#/api/forums";
+import { confirm, toast } from "#/stores/messages";
+import { REPLIES, TOPIC } from "#/text/forums";
+
 import { useAction } from "./useAction";
 import { useLiveEvent, useLiveWatch } from "./useLive";
 import { usePagedList, usePlaceholder } from "./usePagedList";
-import { patchCached, queryClient, refetch } from "../api/cache";
-import { repliesApi, topicsApi } from "../api/forums";
-import { confirm, toast } from "../stores/messages";
-import { REPLIES, TOPIC } from "../text/forums";
 
 const TOPIC_LISTS = ["topics", "list"];
 const REPLY_LISTS = ["replies", "list"];

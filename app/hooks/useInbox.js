@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { patchCached, refetch } from "#/api/cache";
+import { repliesApi } from "#/api/forums";
+import { notificationsApi } from "#/api/notifications";
+import { pushGateway } from "#/api/pushGateway";
+
 import { useAction } from "./useAction";
 import { usePagedList } from "./usePagedList";
-import { patchCached, refetch } from "../api/cache";
-import { repliesApi } from "../api/forums";
-import { notificationsApi } from "../api/notifications";
-import { pushGateway } from "../api/pushGateway";
 
 export const useNotifications = () => usePagedList(["notifications", "list"], notificationsApi.list);
 

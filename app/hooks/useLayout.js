@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-import { useFontScale } from "../theme/fonts";
-import { GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "../theme/metrics";
+import { useFontScale } from "#/theme/fonts";
+import { GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "#/theme/metrics";
 
 /** How much room a screen has. `column` is the style that centres its content at a named width. */
 export function useLayout(size = "reading") {

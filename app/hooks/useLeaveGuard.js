@@ -2,9 +2,10 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
+import { confirm } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+
 import { useGoBack } from "./useNavigationActions";
-import { confirm } from "../stores/messages";
-import { COMMON } from "../text/common";
 
 /**
  * For a form without a draft: asks before its unsaved changes are left behind. Answers a function

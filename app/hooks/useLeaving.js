@@ -1,13 +1,14 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 
+import { queryClient } from "#/api/cache";
+import { adoptProfile, wipeSession } from "#/api/session";
+import { trustApi } from "#/api/trust";
+import { saveJsonFile } from "#/device/savedFile";
+import { toast } from "#/stores/messages";
+import { DELETION } from "#/text/deletion";
+import { PRIVACY } from "#/text/privacy";
+
 import { useAction } from "./useAction";
-import { queryClient } from "../api/cache";
-import { adoptProfile, wipeSession } from "../api/session";
-import { trustApi } from "../api/trust";
-import { saveJsonFile } from "../device/savedFile";
-import { toast } from "../stores/messages";
-import { DELETION } from "../text/deletion";
-import { PRIVACY } from "../text/privacy";
 
 async function downloadData() {
   const json = JSON.stringify(await trustApi.exportData(), null, 2);

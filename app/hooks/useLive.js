@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { onLive, watchLive } from "../api/live";
-import { useSession } from "../stores/session";
+import { onLive, watchLive } from "#/api/live";
+import { useSession } from "#/stores/session";
 
 /** The token, while its account is one that the server lets listen. */
 export const useListeningToken = () =>

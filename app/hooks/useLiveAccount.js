@@ -1,13 +1,14 @@
 import debounce from "lodash.debounce";
 import { useEffect } from "react";
 
+import { queryClient, refetch } from "#/api/cache";
+import { connectLive } from "#/api/live";
+import { refreshProfile } from "#/api/session";
+import { useIsOnline } from "#/stores/connection";
+import { useUnreadCount } from "#/stores/inbox";
+
 import { useLatestNotifications } from "./useInbox";
 import { useListeningToken, useLiveEvent } from "./useLive";
-import { queryClient, refetch } from "../api/cache";
-import { connectLive } from "../api/live";
-import { refreshProfile } from "../api/session";
-import { useIsOnline } from "../stores/connection";
-import { useUnreadCount } from "../stores/inbox";
 
 const DECISIONS = ["verification_result", "moderation_notice"];
 

@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { dropListed, refetch } from "#/api/cache";
+import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "#/api/moderation";
+import { toast } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { DECISIONS } from "#/text/decisions";
+
 import { showFailure } from "./useAction";
 import { usePagedList } from "./usePagedList";
-import { dropListed, refetch } from "../api/cache";
-import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "../api/moderation";
-import { toast } from "../stores/messages";
-import { useOwnProfile } from "../stores/session";
-import { DECISIONS } from "../text/decisions";
 
 // Nothing that a moderator reads is kept on the device.
 const PRIVATE = { meta: { isPrivate: true } };

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 
-import { useSession, welcomeStep } from "../stores/session";
+import { useSession, welcomeStep } from "#/stores/session";
 
 /** Goes back, or home where a link opened this screen with nothing beneath it. */
 export function useGoBack() {

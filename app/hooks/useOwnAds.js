@@ -1,13 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { adsApi } from "#/api/ads";
+import { queryClient, refetch } from "#/api/cache";
+import { confirm, toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+import { OWN_ADS } from "#/text/ownAds";
+
 import { useAction } from "./useAction";
 import { updateCards } from "./useAds";
 import { usePagedList } from "./usePagedList";
-import { adsApi } from "../api/ads";
-import { queryClient, refetch } from "../api/cache";
-import { confirm, toast } from "../stores/messages";
-import { COMMON } from "../text/common";
-import { OWN_ADS } from "../text/ownAds";
 
 const OUTDATED = ["ads", "profiles"];
 

@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { firstPages } from "../api/cache";
-import { useIsOnline } from "../stores/connection";
+import { firstPages } from "#/api/cache";
+import { useIsOnline } from "#/stores/connection";
 
 /** While a new search is on its way the old results stay; offline, they would pass for the new ones. */
 export const usePlaceholder = () => (useIsOnline() ? keepPreviousData : undefined);

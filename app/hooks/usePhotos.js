@@ -5,13 +5,14 @@ import { useEffect, useRef, useState } from "react";
 import { Linking, Platform } from "react-native";
 import { v4 as uuid } from "uuid";
 
+import { keepPhoto, openPhoto } from "#/device/photoFiles";
+import { pickPictures, recoverPictures } from "#/device/photoPicker";
+import { fileAddress } from "#/device/serverAddress";
+import { toast } from "#/stores/messages";
+import { usePreferences } from "#/stores/preferences";
+import { PHOTOS } from "#/text/photos";
+
 import { useUploads } from "./useUploads";
-import { keepPhoto, openPhoto } from "../device/photoFiles";
-import { pickPictures, recoverPictures } from "../device/photoPicker";
-import { fileAddress } from "../device/serverAddress";
-import { toast } from "../stores/messages";
-import { usePreferences } from "../stores/preferences";
-import { PHOTOS } from "../text/photos";
 
 /** Photos that are on the server already, as an editor starts from them. */
 export const uploadedPhotos = (urls) =>

@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
+import { repliesApi, topicsApi } from "#/api/forums";
+
 import { usePagedList } from "./usePagedList";
-import { repliesApi, topicsApi } from "../api/forums";
 
 const SOURCES = [topicsApi.list, (query) => repliesApi.list({ ...query, order: "newest" })];
 const ENDED = { items: [], nextPage: null };

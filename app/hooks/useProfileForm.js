@@ -1,12 +1,13 @@
 import { formatPhone } from "@tarim-agi/rules/phone";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 
+import { confirm } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+
 import { saveProfile } from "./useAccount";
 import { useForm } from "./useForm";
 import { uploadedPhotos, usePhotos } from "./usePhotos";
-import { confirm } from "../stores/messages";
-import { useOwnProfile } from "../stores/session";
-import { ACCOUNT } from "../text/account";
 
 /** The own profile as a form, for Profile Setup and for editing. Leaving a type asks first. */
 export function useProfileForm({ suggestedType, onSaved } = {}) {

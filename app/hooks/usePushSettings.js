@@ -1,10 +1,11 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { accountApi } from "#/api/account";
+import { adoptProfile } from "#/api/session";
+import { notificationTray } from "#/device/notificationTray";
+import { useOwnProfile, useSession } from "#/stores/session";
+
 import { useAction } from "./useAction";
-import { accountApi } from "../api/account";
-import { adoptProfile } from "../api/session";
-import { notificationTray } from "../device/notificationTray";
-import { useOwnProfile, useSession } from "../stores/session";
 
 const PERMISSION_KEY = ["pushPermission"];
 

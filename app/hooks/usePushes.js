@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { accountApi } from "#/api/account";
+import { pushGateway } from "#/api/pushGateway";
+import { notificationTray } from "#/device/notificationTray";
+import { useSession } from "#/stores/session";
+
 import { useListeningToken } from "./useLive";
-import { accountApi } from "../api/account";
-import { pushGateway } from "../api/pushGateway";
-import { notificationTray } from "../device/notificationTray";
-import { useSession } from "../stores/session";
 
 async function registerDevice() {
   const pushToken = await pushGateway.register();

@@ -1,5 +1,5 @@
-import { refetch } from "../api/cache";
-import { trustApi } from "../api/trust";
+import { refetch } from "#/api/cache";
+import { trustApi } from "#/api/trust";
 
 export async function fileReport(report) {
   await trustApi.report(report);

@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { findCached, patchCached, queryClient, refetch } from "#/api/cache";
+import { servicesApi } from "#/api/services";
+import { confirm, toast } from "#/stores/messages";
+import { OWN_SERVICES } from "#/text/services";
+
 import { useAction } from "./useAction";
 import { usePagedList, usePlaceholder } from "./usePagedList";
-import { findCached, patchCached, queryClient, refetch } from "../api/cache";
-import { servicesApi } from "../api/services";
-import { confirm, toast } from "../stores/messages";
-import { OWN_SERVICES } from "../text/services";
 
 const OUTDATED = ["services", "profiles"];
 

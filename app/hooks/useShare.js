@@ -1,8 +1,9 @@
+import { canShare, copyText, share } from "#/device/links";
+import { SERVER_URL } from "#/device/serverAddress";
+import { toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+
 import { useSite } from "./useSite";
-import { canShare, copyText, share } from "../device/links";
-import { SERVER_URL } from "../device/serverAddress";
-import { toast } from "../stores/messages";
-import { COMMON } from "../text/common";
 
 /** Shares a page of the web app by its path: in the system's sheet, or else through the clipboard. */
 export function useShare() {

@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { HOUR } from "@tarim-agi/rules/time";
 
-import { siteApi } from "../api/site";
+import { siteApi } from "#/api/site";
 
-export { probeServer } from "../api/connection";
+export { probeServer } from "#/api/connection";
 
 /** What the host has set: `{ publicUrl, operatorName, operatorContact, mapboxToken, isDemo }`. */
 export const useSite = () => useQuery({ queryKey: ["site"], queryFn: siteApi.read, staleTime: HOUR });

@@ -2,15 +2,16 @@ import { focusManager } from "@tanstack/react-query";
 import { getLinkingURL } from "expo-linking";
 import { useEffect, useState } from "react";
 
+import { watchConnection } from "#/api/connection";
+import { syncDrafts } from "#/api/draftSync";
+import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
+import { forgetPhotosExcept } from "#/device/photoFiles";
+import { useIsOnline } from "#/stores/connection";
+import { loadDrafts, useDraftStore } from "#/stores/drafts";
+import { usePreferences } from "#/stores/preferences";
+import { isLeaving, useSession } from "#/stores/session";
+
 import { prefetchNewestAds } from "./useAds";
-import { watchConnection } from "../api/connection";
-import { syncDrafts } from "../api/draftSync";
-import { followOtherTabs, refreshProfile, restoreSession } from "../api/session";
-import { forgetPhotosExcept } from "../device/photoFiles";
-import { useIsOnline } from "../stores/connection";
-import { loadDrafts, useDraftStore } from "../stores/drafts";
-import { usePreferences } from "../stores/preferences";
-import { isLeaving, useSession } from "../stores/session";
 
 async function restoreDrafts() {
   await loadDrafts();

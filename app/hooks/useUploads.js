@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { sendPhoto } from "../api/uploads";
-import { openPhoto } from "../device/photoFiles";
-import { useIsOnline } from "../stores/connection";
-import { useSession } from "../stores/session";
-import { PHOTOS } from "../text/photos";
+import { sendPhoto } from "#/api/uploads";
+import { openPhoto } from "#/device/photoFiles";
+import { useIsOnline } from "#/stores/connection";
+import { useSession } from "#/stores/session";
+import { PHOTOS } from "#/text/photos";
 
 /** Uploads the photos that have no URL yet, one at a time: on a weak signal, two only stall each other. */
 export function useUploads(photos, purpose, onUploaded) {

@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { refetch } from "#/api/cache";
+import { refreshProfile } from "#/api/session";
+import { verificationApi } from "#/api/verification";
+import { confirm, toast } from "#/stores/messages";
+import { VERIFICATION } from "#/text/verification";
+
 import { useAction } from "./useAction";
-import { refetch } from "../api/cache";
-import { refreshProfile } from "../api/session";
-import { verificationApi } from "../api/verification";
-import { confirm, toast } from "../stores/messages";
-import { VERIFICATION } from "../text/verification";
 
 // The own profile holds the badge, so it is read along with the requests and the two never disagree.
 async function readRequests() {

@@ -2,9 +2,9 @@ import { roundPoint } from "@tarim-agi/rules/distance";
 import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
 import { useEffect, useMemo } from "react";
 
-import { usePreferences } from "../stores/preferences";
-import { useOwnProfile } from "../stores/session";
-import { locateViewer, useViewerLocation } from "../stores/viewerLocation";
+import { usePreferences } from "#/stores/preferences";
+import { useOwnProfile } from "#/stores/session";
+import { locateViewer, useViewerLocation } from "#/stores/viewerLocation";
 
 /**
  * Where distances are measured from: the device, else the profile's district, else the province

@@ -1,10 +1,10 @@
 import { Component } from "react";
 
-import Screen, { ScrollBody } from "../components/ui/Screen";
-import StateMessage from "../components/ui/StateMessage";
-import TopBar from "../components/ui/TopBar";
-import { reportCrash } from "../device/crashReports";
-import { COMMON } from "../text/common";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { reportCrash } from "#/device/crashReports";
+import { COMMON } from "#/text/common";
 
 /** Shows a page with a way back in place of a screen that crashed or could not be loaded. */
 export default class CrashBoundary extends Component {

@@ -1,18 +1,19 @@
 import { Platform, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import Icon from "#/components/ui/Icon";
+import Text from "#/components/ui/Text";
+import { useLayout } from "#/hooks/useLayout";
+import { useToastClearance } from "#/hooks/useToastClearance";
+import { useIsKeyboardOpen } from "#/hooks/useWindowInsets";
+import { COMMON } from "#/text/common";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { createTabs } from "./navigators";
 import { TAB_ROUTES } from "./routes";
 import { screenOf } from "./screenOf";
 import TabLink from "./TabLink";
-import Icon from "../components/ui/Icon";
-import Text from "../components/ui/Text";
-import { useLayout } from "../hooks/useLayout";
-import { useToastClearance } from "../hooks/useToastClearance";
-import { useIsKeyboardOpen } from "../hooks/useWindowInsets";
-import { COMMON } from "../text/common";
-import { RADIUS } from "../theme/metrics";
-import { themedStyles } from "../theme/ThemeProvider";
 
 const Tabs = createTabs();
 

@@ -1,7 +1,7 @@
 import { CommonActions } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
-import { useOverlays } from "../stores/overlays";
+import { useOverlays } from "#/stores/overlays";
 
 const withEntry =
   (isWanted) =>

@@ -2,15 +2,16 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
 
+import { keepForOffline } from "#/device/release";
+import { APP_NAME } from "#/text/common";
+import { useColors, useScheme } from "#/theme/ThemeProvider";
+
 import HomeTabs from "./HomeTabs";
 import { LINKING, openingState } from "./linking";
 import { createStack } from "./navigators";
 import { STACK_ROUTES } from "./routes";
 import { loadDeferredScreens, screenOf } from "./screenOf";
 import Shell from "./Shell";
-import { keepForOffline } from "../device/release";
-import { APP_NAME } from "../text/common";
-import { useColors, useScheme } from "../theme/ThemeProvider";
 
 const Root = createStack();
 

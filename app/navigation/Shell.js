@@ -3,20 +3,21 @@ import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import Icon from "#/components/ui/Icon";
+import MessageHost from "#/components/ui/MessageHost";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useLayout } from "#/hooks/useLayout";
+import { useSite } from "#/hooks/useSite";
+import { useIsKeyboardOpen, WindowInsetsContext } from "#/hooks/useWindowInsets";
+import { useIsOnline } from "#/stores/connection";
+import { useSession, welcomeStep } from "#/stores/session";
+import { COMMON } from "#/text/common";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import OverlayHistory from "./OverlayHistory";
 import { TAB_ROUTES } from "./routes";
 import SideRail from "./SideRail";
-import Icon from "../components/ui/Icon";
-import MessageHost from "../components/ui/MessageHost";
-import { FLEX, HStack } from "../components/ui/Stacks";
-import Text from "../components/ui/Text";
-import { useLayout } from "../hooks/useLayout";
-import { useSite } from "../hooks/useSite";
-import { useIsKeyboardOpen, WindowInsetsContext } from "../hooks/useWindowInsets";
-import { useIsOnline } from "../stores/connection";
-import { useSession, welcomeStep } from "../stores/session";
-import { COMMON } from "../text/common";
-import { themedStyles } from "../theme/ThemeProvider";
 
 function useBanner() {
   const isDemo = useSite().data?.isDemo;

@@ -1,17 +1,18 @@
 import { ScrollView } from "react-native";
 
+import Button from "#/components/ui/Button";
+import Icon from "#/components/ui/Icon";
+import LeafDisc from "#/components/ui/LeafDisc";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useIsOfferedPublishing } from "#/hooks/useAds";
+import { ADS } from "#/text/ads";
+import { APP_NAME, COMMON } from "#/text/common";
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { TAB_ROUTES } from "./routes";
 import TabLink from "./TabLink";
-import Button from "../components/ui/Button";
-import Icon from "../components/ui/Icon";
-import LeafDisc from "../components/ui/LeafDisc";
-import { FLEX, HStack } from "../components/ui/Stacks";
-import Text from "../components/ui/Text";
-import { useIsOfferedPublishing } from "../hooks/useAds";
-import { ADS } from "../text/ads";
-import { APP_NAME, COMMON } from "../text/common";
-import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "../theme/metrics";
-import { themedStyles } from "../theme/ThemeProvider";
 
 /** The tabs of a wide screen. Unlike the bar, it stays beside whatever is opened from them. */
 export default function SideRail({ activeTab }) {

@@ -1,6 +1,6 @@
 import { CommonActions, useLinkProps } from "@react-navigation/native";
 
-import { SpringPressable } from "../components/ui/motion";
+import { SpringPressable } from "#/components/ui/motion";
 
 /** A link to a tab, which keeps the filters that it had. `onReselect` hears a tap on the open one. */
 export default function TabLink({ name, isActive, onReselect, ...props }) {

@@ -1,12 +1,12 @@
 // Every screen that a first visit can do without, under its route's name. They load as one file:
 // Metro moves whatever two on-demand files share, such as the form libraries, into the first load.
-export * from "../screens/account/deferred";
-export * from "../screens/ads/deferred";
-export * from "../screens/experts/deferred";
-export * from "../screens/explore/deferred";
-export * from "../screens/forums/deferred";
-export * from "../screens/inbox/deferred";
-export * from "../screens/moderation/deferred";
-export * from "../screens/people/deferred";
-export * from "../screens/trust/deferred";
-export * from "../screens/welcome/deferred";
+export * from "#/screens/account/deferred";
+export * from "#/screens/ads/deferred";
+export * from "#/screens/experts/deferred";
+export * from "#/screens/explore/deferred";
+export * from "#/screens/forums/deferred";
+export * from "#/screens/inbox/deferred";
+export * from "#/screens/moderation/deferred";
+export * from "#/screens/people/deferred";
+export * from "#/screens/trust/deferred";
+export * from "#/screens/welcome/deferred";

@@ -1,9 +1,10 @@
 import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { getLinkingURL } from "expo-linking";
 
+import { SERVER_URL } from "#/device/serverAddress";
+import { usePreferences } from "#/stores/preferences";
+
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
-import { SERVER_URL } from "../device/serverAddress";
-import { usePreferences } from "../stores/preferences";
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 

@@ -1,15 +1,15 @@
-import accountRoutes from "../screens/account/routes";
-import adRoutes from "../screens/ads/routes";
-import expertRoutes from "../screens/experts/routes";
-import exploreRoutes from "../screens/explore/routes";
-import forumRoutes from "../screens/forums/routes";
-import inboxRoutes from "../screens/inbox/routes";
-import MissingScreen from "../screens/MissingScreen";
-import moderationRoutes from "../screens/moderation/routes";
-import peopleRoutes from "../screens/people/routes";
-import trustRoutes from "../screens/trust/routes";
-import welcomeRoutes from "../screens/welcome/routes";
-import { COMMON } from "../text/common";
+import accountRoutes from "#/screens/account/routes";
+import adRoutes from "#/screens/ads/routes";
+import expertRoutes from "#/screens/experts/routes";
+import exploreRoutes from "#/screens/explore/routes";
+import forumRoutes from "#/screens/forums/routes";
+import inboxRoutes from "#/screens/inbox/routes";
+import MissingScreen from "#/screens/MissingScreen";
+import moderationRoutes from "#/screens/moderation/routes";
+import peopleRoutes from "#/screens/people/routes";
+import trustRoutes from "#/screens/trust/routes";
+import welcomeRoutes from "#/screens/welcome/routes";
+import { COMMON } from "#/text/common";
 
 /**
  * Every screen: `{ name, path, title }`, with `needsAccount` if visitors must sign in first (and

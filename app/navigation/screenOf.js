@@ -1,14 +1,15 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import { RowsSkeleton } from "#/components/ui/Skeleton";
+import { FLEX } from "#/components/ui/Stacks";
+import TopBar from "#/components/ui/TopBar";
+import { onDemand } from "#/device/release";
+import { useOwnProfile } from "#/stores/session";
+
 import CrashBoundary from "./CrashBoundary";
 import MainArea from "./MainArea";
-import Screen, { ScrollBody } from "../components/ui/Screen";
-import { RowsSkeleton } from "../components/ui/Skeleton";
-import { FLEX } from "../components/ui/Stacks";
-import TopBar from "../components/ui/TopBar";
-import { onDemand } from "../device/release";
-import { useOwnProfile } from "../stores/session";
 
 let deferredScreens = null;
 

@@ -1,6 +1,6 @@
-import { Missing } from "../components/ui/QueryState";
-import Screen, { ScrollBody } from "../components/ui/Screen";
-import TopBar from "../components/ui/TopBar";
+import { Missing } from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
 
 export default function MissingScreen() {
   return (

@@ -1,7 +1,7 @@
 import { roundPoint } from "@tarim-agi/rules/distance";
 import { create } from "zustand";
 
-import { locationProblem, readPosition } from "../device/location";
+import { locationProblem, readPosition } from "#/device/location";
 
 const FIX_TIMEOUT_MS = 8000;
 

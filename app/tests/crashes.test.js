@@ -16,7 +16,7 @@ beforeAll(async () => {
 async function openCrashingScreen() {
   const fault = { isFixed: false };
   function prepare() {
-    const passages = require("../components/ui/Passages");
+    const passages = require("#/components/ui/Passages");
     const draw = passages.default;
     passages.default = function BrokenPassages(props) {
       if (!fault.isFixed) throw new TypeError(`Cannot show ${PRIVATE}`);

@@ -1,6 +1,6 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 
-import { suggestCategory } from "../screens/ads/suggestCategory";
+import { suggestCategory } from "#/screens/ads/suggestCategory";
 
 test.each([
   ["Ekmeklik BUĞDAY", "Tahıl"],

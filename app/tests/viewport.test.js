@@ -10,7 +10,7 @@ import {
   isInFrame,
   toScreen,
   viewAround,
-} from "../components/explore/viewport";
+} from "#/components/map/viewport";
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const place = {

@@ -1,5 +1,5 @@
 // The web build cuts the fonts down to the letters and icons in use, and links them in this file.
-import "../generated/fonts.css";
+import "#/generated/fonts.css";
 
 const fontFamily = "Inter, system-ui, sans-serif";
 

@@ -1,4 +1,4 @@
-import { samplePhoto } from "../../server/testing/samples.js";
+import { samplePhoto } from "#server/testing/samples.js";
 
 // Covered screens stay in the page, so everything here finds only what can be seen.
 

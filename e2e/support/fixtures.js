@@ -1,6 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 
-import { openWorld } from "../../server/testing/world.js";
+import { openWorld } from "#server/testing/world.js";
 
 // The browser logs every refusal and lost request, which tests cause on purpose.
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection|MIME type .+ is not executable/;

@@ -1,5 +1,6 @@
+import { PASSWORD } from "#server/testing/samples.js";
+
 import { button, fillIn } from "./controls.js";
-import { PASSWORD } from "../../server/testing/samples.js";
 
 export async function signIn(page, { login }, password = PASSWORD) {
   await fillIn(page, { "Telefon veya e-posta": login, Şifre: password });

@@ -3,11 +3,11 @@ import path from "node:path";
 
 import { AD_LIMITS, FORUM_LIMITS, PROFILE_LIMITS, SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 
-import { fillWithSamples } from "../../server/demo/fill.js";
-import { DEMO_PASSWORD } from "../../server/demo/stage.js";
-import { createClient } from "../../server/testing/client.js";
-import { grantBadge } from "../../server/testing/experts.js";
-import { place, sampleAd } from "../../server/testing/samples.js";
+import { fillWithSamples } from "#server/demo/fill.js";
+import { DEMO_PASSWORD } from "#server/demo/stage.js";
+import { createClient } from "#server/testing/client.js";
+import { grantBadge } from "#server/testing/experts.js";
+import { place, sampleAd } from "#server/testing/samples.js";
 
 const SCREENS = path.join(import.meta.dirname, "../../app/screens");
 

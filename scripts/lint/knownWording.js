@@ -1,9 +1,10 @@
 import { readFileSync } from "node:fs";
-import path from "node:path";
+
+import aliases from "./aliases.cjs";
 
 /** The syntax tree of what a text file exports under a name. */
 function exportedValue(context, source, name) {
-  const file = path.resolve(path.dirname(context.filename), `${source}.js`);
+  const file = aliases.resolve(source).path;
   const { body } = context.languageOptions.parser.parse(readFileSync(file, "utf8"), {
     ecmaVersion: "latest",
     sourceType: "module",
@@ -44,7 +45,9 @@ export default {
     return {
       // On leaving, by when every node knows its parent.
       "Program:exit"({ body }) {
-        for (const { source, specifiers } of body.filter((node) => node.source?.value.includes("/text/"))) {
+        for (const { source, specifiers } of body.filter((node) =>
+          node.source?.value.startsWith("#/text/"),
+        )) {
           for (const specifier of specifiers.filter(({ imported }) => imported)) {
             followUses(specifier, exportedValue(context, source.value, specifier.imported.name));
           }

@@ -10,9 +10,10 @@ import { promisify } from "node:util";
 import sqlite from "better-sqlite3/package.json" with { type: "json" };
 import { create as createTar } from "tar";
 
-import { createClient } from "../../server/testing/client.js";
-import { startInstallation } from "../../server/testing/command.js";
-import { joinAs, publishWithPhoto } from "../../server/testing/hosted.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { joinAs, publishWithPhoto } from "#server/testing/hosted.js";
+
 import { ROOT } from "../lib/run.js";
 
 const scratch = mkdtempSync(path.join(tmpdir(), "tarim-agi-package-"));

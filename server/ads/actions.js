@@ -16,18 +16,19 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 
+import { announce } from "#server/notifications/announce.js";
+import { rewordNotifications, withdrawNotifications } from "#server/notifications/notify.js";
+import { breaksRule, forbidden, validated } from "#server/platform/errors.js";
+import { isResent } from "#server/platform/idempotency.js";
+import { atomically } from "#server/platform/transactions.js";
+import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
+import { lockProfile } from "#server/profiles/queries.js";
+import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
+
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
 import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
 import { adNotFound, readAd } from "./reading.js";
 import { toAd, toAdColumns } from "./records.js";
-import { announce } from "../notifications/announce.js";
-import { rewordNotifications, withdrawNotifications } from "../notifications/notify.js";
-import { isResent } from "../platform/chosenIds.js";
-import { breaksRule, forbidden, validated } from "../platform/errors.js";
-import { atomically } from "../platform/transactions.js";
-import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
-import { lockProfile } from "../profiles/queries.js";
-import { attachUploads, releaseUploads } from "../uploads/holding.js";
 
 function requireSeller(profile) {
   if (!canPublishAds(profile))

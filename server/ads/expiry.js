@@ -4,10 +4,11 @@ import { expiryCutoff } from "@tarim-agi/rules/adLife";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
+import { notify } from "#server/notifications/notify.js";
+import { atomically } from "#server/platform/transactions.js";
+
 import { advanceExpiry, EXPIRY_STEPS } from "./shelfQueries.js";
 import { indexAd } from "./wordQueries.js";
-import { notify } from "../notifications/notify.js";
-import { atomically } from "../platform/transactions.js";
 
 const BATCH = 50;
 

@@ -1,10 +1,11 @@
 import { expiryCutoff } from "@tarim-agi/rules/adLife";
 
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { isAmong } from "#server/platform/database/dialects.js";
+import { insertIfNew } from "#server/platform/database/writing.js";
+import { fetchPage } from "#server/platform/paging.js";
+
 import { adsWithOwner, isListedSince } from "./queries.js";
-import { isAmong } from "../platform/database/dialects.js";
-import { reusable } from "../platform/database/reusable.js";
-import { insertIfNew } from "../platform/database/writing.js";
-import { fetchPage } from "../platform/paging.js";
 
 const LATEST_FIRST = {
   by: { "favourites.favouredAt": "integer", "favourites.adId": "text" },
@@ -31,7 +32,7 @@ export function findFavouritesOf(db, profileId) {
     .execute();
 }
 
-const selectFavoured = reusable((db, { profileId, adIds }) =>
+const selectFavoured = compiledQuery((db, { profileId, adIds }) =>
   db
     .selectFrom("favourites")
     .select("adId")

@@ -1,7 +1,8 @@
+import { mapPage } from "#server/platform/paging.js";
+
 import { deleteFavourite, findPageOfFavourites, insertFavourite } from "./favouriteQueries.js";
 import { adNotFound, findPublicAd } from "./reading.js";
 import { toAd } from "./records.js";
-import { mapPage } from "../platform/paging.js";
 
 export async function listFavourites({ db, now }, caller, { page }) {
   const moment = now();

@@ -2,9 +2,10 @@ import { isListed, restored } from "@tarim-agi/rules/adLife";
 import { hasCause, withCause } from "@tarim-agi/rules/hiding";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
+import { atomically } from "#server/platform/transactions.js";
+import { lockProfile } from "#server/profiles/queries.js";
+
 import { countListedAds, findAdsOf, updateAd } from "./queries.js";
-import { atomically } from "../platform/transactions.js";
-import { lockProfile } from "../profiles/queries.js";
 
 // For the areas above this one. `{ ownerId }` names all of an owner's ads, `{ ownerId, id }` one.
 

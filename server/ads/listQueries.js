@@ -1,13 +1,14 @@
 import { sql } from "kysely";
 
+import { isPostgres } from "#server/platform/database/columns.js";
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { countUpTo } from "#server/platform/database/counting.js";
+import { isAmong, throughIndex } from "#server/platform/database/dialects.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
+
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { ON_SHELF } from "./shelfQueries.js";
 import { hasWord, holdersOfFirstWord, wordValues } from "./wordQueries.js";
-import { isPostgres } from "../platform/database/columns.js";
-import { countUpTo } from "../platform/database/counting.js";
-import { isAmong, throughIndex } from "../platform/database/dialects.js";
-import { reusable } from "../platform/database/reusable.js";
-import { PERSON_COLUMNS } from "../profiles/person.js";
 
 // A list is read in two steps. The first finds the ads' keys (`publishedAt`) in one index, which
 // for a search is the table of words. The second reads the rows of the few that the page holds.
@@ -19,22 +20,22 @@ function shelfIndex({ ownerId, provinceId, districtId, districtIds, categoryId }
 }
 
 /** The matching ads, under the name `ads` whichever table they are read from. */
-function matches(db, slots, { wordCount, price, byWeight, scanBy }) {
-  const isSearch = wordCount > 0 && !slots.ownerId;
+function matches(db, params, { wordCount, price, byWeight, scanBy }) {
+  const isSearch = wordCount > 0 && !params.ownerId;
   const source = isSearch
-    ? holdersOfFirstWord(db, slots, scanBy)
-    : db.selectFrom(throughIndex(db, "ads", shelfIndex(slots, scanBy))).where(ON_SHELF);
+    ? holdersOfFirstWord(db, params, scanBy)
+    : db.selectFrom(throughIndex(db, "ads", shelfIndex(params, scanBy))).where(ON_SHELF);
 
   const conditions = [
     ...["ownerId", "provinceId", "districtId", "categoryId"].map(
-      (column) => slots[column] && sql`${sql.ref(column)} = ${slots[column]}`,
+      (column) => params[column] && sql`${sql.ref(column)} = ${params[column]}`,
     ),
-    slots.districtIds && isAmong(db, "districtId", slots.districtIds),
-    slots.min && sql`${sql.ref(price)} >= ${slots.min}`,
-    slots.max && sql`${sql.ref(price)} <= ${slots.max}`,
+    params.districtIds && isAmong(db, "districtId", params.districtIds),
+    params.min && sql`${sql.ref(price)} >= ${params.min}`,
+    params.max && sql`${sql.ref(price)} <= ${params.max}`,
     byWeight && sql`"tonKurus" is not null`,
-    sql`"updatedAt" > ${slots.cutoff}`,
-    ...[...Array(wordCount).keys()].slice(isSearch ? 1 : 0).map((index) => hasWord(db, slots, index)),
+    sql`"updatedAt" > ${params.cutoff}`,
+    ...[...Array(wordCount).keys()].slice(isSearch ? 1 : 0).map((index) => hasWord(db, params, index)),
   ];
   return conditions.filter(Boolean).reduce((query, condition) => query.where(condition), source);
 }
@@ -50,14 +51,14 @@ function run(query, db, { words, price, byWeight, ...values }, shape) {
 /** The columns that order a list, and that a token for its next page holds. */
 export const keyColumns = (by) => [...new Set([by, "publishedAt"])];
 
-const selectMatches = reusable((db, slots, shape) => {
+const selectMatches = compiledQuery((db, params, shape) => {
   const { by, direction, limit, also } = shape;
   const keys = keyColumns(by);
-  const after = keys.map((_, index) => slots[`after${index}`]);
+  const after = keys.map((_, index) => params[`after${index}`]);
   return (direction ? keys : [])
-    .reduce((query, key) => query.orderBy(key, direction), matches(db, slots, shape))
+    .reduce((query, key) => query.orderBy(key, direction), matches(db, params, shape))
     .select(also ? [...keys, also] : keys)
-    .$if(Boolean(slots.after0), (rest) =>
+    .$if(Boolean(params.after0), (rest) =>
       rest.where(
         sql`(${sql.join(keys.map(sql.ref))})`,
         direction === "desc" ? "<" : ">",
@@ -67,7 +68,9 @@ const selectMatches = reusable((db, slots, shape) => {
     .limit(sql.lit(limit));
 });
 
-const selectCount = reusable((db, slots, shape) => countUpTo(db, matches(db, slots, shape), shape.limit));
+const selectCount = compiledQuery((db, params, shape) =>
+  countUpTo(db, matches(db, params, shape), shape.limit),
+);
 
 // Sorting fewer ads than this is quicker than looking for them among all the others.
 const FEW = 300;
@@ -103,7 +106,7 @@ export async function findMatches(
 
 const keysOf = (matches) => matches.map(({ publishedAt }) => publishedAt);
 
-const selectSellers = reusable((db, { keys }, limit) =>
+const selectSellers = compiledQuery((db, { keys }, limit) =>
   db
     .selectFrom("ads")
     .select("ownerId")
@@ -124,7 +127,7 @@ const SHOWN_COLUMNS = [
   "districtId", "priceKurus", "unit", "quantityThousandths", "createdAt", "publishedAt", "updatedAt",
 ].map((column) => `ads.${column}`);
 
-const selectRows = reusable((db, { keys, cutoff }) =>
+const selectRows = compiledQuery((db, { keys, cutoff }) =>
   adsWithOwner(db)
     .clearSelect()
     .select([...SHOWN_COLUMNS, ...PERSON_COLUMNS])

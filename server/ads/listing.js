@@ -5,10 +5,11 @@ import { districtOf } from "@tarim-agi/rules/places";
 import { searchTerms } from "@tarim-agi/rules/text";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
+import { readPage, toPage } from "#server/platform/paging.js";
+
 import { findMatches, findRowsOf, keyColumns } from "./listQueries.js";
 import { findNearest } from "./nearest.js";
 import { planWords } from "./wordQueries.js";
-import { readPage, toPage } from "../platform/paging.js";
 
 /** A request's filters as the queries take them, or null if nothing can match. */
 export async function toCriteria(db, { province, district, category, min, max, per, q, owner }, now) {

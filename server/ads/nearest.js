@@ -1,8 +1,9 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
 import { DISTRICTS, districtsIn } from "@tarim-agi/rules/places";
 
+import { badPage } from "#server/platform/paging.js";
+
 import { findMatches } from "./listQueries.js";
-import { badPage } from "../platform/paging.js";
 
 // Several districts are read at once only while they hold fewer matches than this.
 const CROWD = 300;

@@ -1,11 +1,12 @@
 import { favouriteParams, ownAdListQuery } from "@tarim-agi/rules/schemas/ad";
 import { pageQuery } from "@tarim-agi/rules/schemas/query";
 
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { renewAllAds } from "./actions.js";
 import { addFavourite, listFavourites, removeFavourite } from "./favourites.js";
 import { countOwnAds, listOwnAds } from "./reading.js";
 import { adShape, ownAdShape, ownSummaryShape, renewalShape } from "./shapes.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function ownAdRoutes(app) {
   const { context } = app;

@@ -1,8 +1,9 @@
+import { withdrawNotifications } from "#server/notifications/notify.js";
+import { toIso } from "#server/platform/http/shapes.js";
+
 import { findFavouritesOf } from "./favouriteQueries.js";
 import { findAdsOf } from "./queries.js";
 import { toOwnAd } from "./records.js";
-import { withdrawNotifications } from "../notifications/notify.js";
-import { toIso } from "../platform/http/shapes.js";
 
 /** Everything that the marketplace holds about a profile, as `{ ads, favourites }`. */
 export async function exportAds({ db, now }, profileId) {

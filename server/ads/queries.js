@@ -1,12 +1,13 @@
 import { expiryCutoff, WAITING_FOR_RENEWAL } from "@tarim-agi/rules/adLife";
 import { sql } from "kysely";
 
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { claimNumber } from "#server/platform/database/dialects.js";
+import { fetchPage } from "#server/platform/paging.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
+
 import { EXPIRY_STEPS } from "./shelfQueries.js";
 import { indexAd } from "./wordQueries.js";
-import { claimNumber } from "../platform/database/dialects.js";
-import { reusable } from "../platform/database/reusable.js";
-import { fetchPage } from "../platform/paging.js";
-import { PERSON_COLUMNS } from "../profiles/person.js";
 
 const NEWEST_FIRST = { by: { "ads.publishedAt": "integer" }, direction: "desc" };
 
@@ -21,7 +22,7 @@ export const adsWithOwner = (db) =>
 export const isListedSince = (cutoff) =>
   sql`(ads.state = 'active' and ads."hiddenBy" = 0 and ads."updatedAt" > ${cutoff})`;
 
-const selectAd = reusable((db, { id }) => adsWithOwner(db).where("ads.id", "=", id));
+const selectAd = compiledQuery((db, { id }) => adsWithOwner(db).where("ads.id", "=", id));
 
 export const findAd = async (db, id) => (await selectAd(db, { id }))[0];
 
@@ -57,7 +58,7 @@ export function countAdsByGroup(db, ownerId, now) {
 const undeletedAdsOf = (db, ownerId) =>
   adsWithOwner(db).where("ads.ownerId", "=", ownerId).where("ads.state", "!=", "deleted");
 
-const selectListedCount = reusable((db, { ownerId, cutoff }) =>
+const selectListedCount = compiledQuery((db, { ownerId, cutoff }) =>
   db
     .selectFrom("ads")
     .select(db.fn.countAll().as("count"))

@@ -1,14 +1,15 @@
 import { adStatus, OWN_AD_GROUPS } from "@tarim-agi/rules/adLife";
 import { isModerator } from "@tarim-agi/rules/permissions";
 
+import { notFound } from "#server/platform/errors.js";
+import { mapPage } from "#server/platform/paging.js";
+import { contactFor } from "#server/profiles/contact.js";
+import { joinedProfile } from "#server/profiles/person.js";
+
 import { findFavouredIds } from "./favouriteQueries.js";
 import { findListedAds } from "./listing.js";
 import { countAdsByGroup, countListedAds, findAd, findPageOfAdsOf } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
-import { notFound } from "../platform/errors.js";
-import { mapPage } from "../platform/paging.js";
-import { contactFor } from "../profiles/contact.js";
-import { joinedProfile } from "../profiles/person.js";
 
 export const adNotFound = () => notFound("Bu ilan yayında değil.");
 

@@ -2,7 +2,7 @@ import { adStatus, expiresAt, hiddenCauses } from "@tarim-agi/rules/adLife";
 import { toKurus, toLira } from "@tarim-agi/rules/money";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
-import { personOf } from "../profiles/person.js";
+import { personOf } from "#server/profiles/person.js";
 
 // Between an ad as the API has it and its row, where amounts are whole numbers.
 

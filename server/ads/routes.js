@@ -1,19 +1,20 @@
 import { adChangesSchema, adFilterSchema, adListQuery, newAdSchema } from "@tarim-agi/rules/schemas/ad";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { previewRoute } from "#server/platform/http/previews.js";
+import { noContent } from "#server/platform/http/shapes.js";
+import { useReadPool } from "#server/platform/readPool/pool.js";
+
 import { deleteAd, editAd, markAdSold, publishAd, renewAd } from "./actions.js";
-import * as busiest from "./busiestReads.js";
+import * as busiest from "./pooledReads.js";
 import { previewAd } from "./preview.js";
 import { readAd } from "./reading.js";
 import { adDetailShape } from "./shapes.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { previewRoute } from "../platform/http/previews.js";
-import { noContent } from "../platform/http/shapes.js";
-import { shareReads } from "../platform/sharedReads/share.js";
 
 export default async function adRoutes(app) {
   const { context } = app;
-  const sharedRead = shareReads(app, import.meta.resolve("./busiestReads.js"), busiest);
+  const sharedRead = useReadPool(app, import.meta.resolve("./pooledReads.js"), busiest);
 
   app.get("/ads", {
     config: { access: "visitor" },

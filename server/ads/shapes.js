@@ -10,8 +10,8 @@ import {
   record,
   text,
   time,
-} from "../platform/http/shapes.js";
-import { contactShape, personShape } from "../profiles/shapes.js";
+} from "#server/platform/http/shapes.js";
+import { contactShape, personShape } from "#server/profiles/shapes.js";
 
 export const adShape = record({
   id: text,

@@ -1,11 +1,12 @@
 import { wordsOf } from "@tarim-agi/rules/text";
 import { sql } from "kysely";
 
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { countUpTo } from "#server/platform/database/counting.js";
+import { throughIndex } from "#server/platform/database/dialects.js";
+import { AFTER_EVERY_LETTER, RARE_BELOW, stemOf } from "#server/platform/search.js";
+
 import { isOnShelf } from "./shelfQueries.js";
-import { countUpTo } from "../platform/database/counting.js";
-import { throughIndex } from "../platform/database/dialects.js";
-import { reusable } from "../platform/database/reusable.js";
-import { AFTER_EVERY_LETTER, RARE_BELOW, stemOf } from "../platform/search.js";
 
 // `adWords` has a row for each word of each ad on the shelf, ordered by the word's first three
 // letters and then by time. All that a word can match therefore lies together, newest first, and a
@@ -50,28 +51,28 @@ export function wordValues(words) {
   return values;
 }
 
-const beginsWithWord = (slots, index) =>
-  sql`word >= ${slots[`from${index}`]} and word < ${slots[`to${index}`]}`;
+const beginsWithWord = (params, index) =>
+  sql`word >= ${params[`from${index}`]} and word < ${params[`to${index}`]}`;
 
 /** A condition on the innermost `adWords`. */
-const matchesWord = (slots, index) =>
-  sql`stem = ${slots[`stem${index}`]} and ${beginsWithWord(slots, index)}`;
+const matchesWord = (params, index) =>
+  sql`stem = ${params[`stem${index}`]} and ${beginsWithWord(params, index)}`;
 
 // The index of whole words serves only a query that repeats its condition.
-const matchesLongWord = (slots) => sql`word != stem and ${beginsWithWord(slots, 0)}`;
+const matchesLongWord = (params) => sql`word != stem and ${beginsWithWord(params, 0)}`;
 
 // SQLite gives the table's own tree this name.
 const indexBy = (column) => (column === "publishedAt" ? "sqlite_autoindex_adWords_1" : `words_${column}`);
 
 /** One row, under the name `ads`, for each ad that has the first word, read in the order of `scanBy`. */
-export function holdersOfFirstWord(db, slots, scanBy) {
+export function holdersOfFirstWord(db, params, scanBy) {
   return (
     db
       .selectFrom(throughIndex(db, "adWords", indexBy(scanBy), "ads"))
-      .where(scanBy === "word" ? matchesLongWord(slots) : matchesWord(slots, 0))
+      .where(scanBy === "word" ? matchesLongWord(params) : matchesWord(params, 0))
       // Where several of an ad's words match, as "domates" and "domatesler" do, this holds for the
       // first alone: the others have the whole of what was typed in common with the word before them.
-      .where("overlap", "<", slots.length0)
+      .where("overlap", "<", params.length0)
   );
 }
 
@@ -79,12 +80,12 @@ export function holdersOfFirstWord(db, slots, scanBy) {
  * A condition on `ads`. Not `exists`, which the planners turn into a join that may read all of the
  * commoner word first. Under the word's stem, the rows of one ad after another lie close together.
  */
-export const hasWord = (db, slots, index) =>
+export const hasWord = (db, params, index) =>
   sql`1 = (select 1 from ${throughIndex(db, "adWords", indexBy("publishedAt"))}
-    where "adWords"."publishedAt" = ads."publishedAt" and ${matchesWord(slots, index)} limit 1)`;
+    where "adWords"."publishedAt" = ads."publishedAt" and ${matchesWord(params, index)} limit 1)`;
 
-const selectHolderCount = reusable((db, slots) =>
-  countUpTo(db, db.selectFrom("adWords").where(matchesLongWord(slots)).orderBy("word"), RARE_BELOW),
+const selectHolderCount = compiledQuery((db, params) =>
+  countUpTo(db, db.selectFrom("adWords").where(matchesLongWord(params)).orderBy("word"), RARE_BELOW),
 );
 
 async function findRareWord(db, words) {
@@ -95,8 +96,8 @@ async function findRareWord(db, words) {
   return undefined;
 }
 
-const selectDepth = reusable((db, slots) =>
-  holdersOfFirstWord(db, slots, "publishedAt")
+const selectDepth = compiledQuery((db, params) =>
+  holdersOfFirstWord(db, params, "publishedAt")
     .select("publishedAt")
     .orderBy("publishedAt", "desc")
     .limit(sql.lit(1))

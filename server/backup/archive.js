@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 
 import { Header, Parser } from "tar";
 
-import { HostError } from "../platform/errors.js";
+import { HostError } from "#server/platform/errors.js";
 
 // An archive is a plain tar file. Its last entry is the SHA-256 of all before it, so one that was
 // cut short or changed never passes as whole.

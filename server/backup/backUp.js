@@ -2,15 +2,16 @@ import { existsSync } from "node:fs";
 import { open, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import manifest from "#package.json" with { type: "json" };
+import { appliedMigrations } from "#server/platform/database/migrate.js";
+import { listTables } from "#server/platform/database/tables.js";
+import { HostError } from "#server/platform/errors.js";
+import { syncFolder } from "#server/platform/files.js";
+import { fileNamesOf } from "#server/uploads/addresses.js";
+
 import { packArchive } from "./archive.js";
 import { fileEntry, manifestEntry, recordsEntry } from "./entries.js";
 import { batchesOf, inSnapshot } from "./queries.js";
-import manifest from "../../package.json" with { type: "json" };
-import { appliedMigrations } from "../platform/database/migrate.js";
-import { listTables } from "../platform/database/tables.js";
-import { HostError } from "../platform/errors.js";
-import { syncFolder } from "../platform/files.js";
-import { fileNamesOf } from "../uploads/addresses.js";
 
 /** Yields the files of these uploads, and answers the uploads that belong in the archive. */
 async function* filesOf(uploads, files, tally) {
@@ -68,7 +69,7 @@ async function writeNewFile(file, write) {
 /** Writes all records as of one moment, and their files. `tally` counts them as it goes. */
 export function backUp(context, file, { tally, signal }) {
   return writeNewFile(file, (handle) =>
-    context.files.setAside.during(() =>
+    context.files.backupRetention.during(() =>
       inSnapshot(context.db, (db) =>
         handle.writeFile(packArchive(entriesOf({ ...context, db }, tally)), { signal }),
       ),

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { isPostgres } from "../platform/database/columns.js";
+import { isPostgres } from "#server/platform/database/columns.js";
 
 // SQLite binds at most 32,766 values in a statement, which this allows for up to 131 columns.
 const BATCH = 250;

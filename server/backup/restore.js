@@ -1,14 +1,20 @@
 import { readdir, rename, rm, rmdir } from "node:fs/promises";
 import path from "node:path";
 
+import { openContext } from "#server/platform/context.js";
+import {
+  appliedMigrations,
+  migrate,
+  MIGRATIONS,
+  requireKnownFormat,
+} from "#server/platform/database/migrate.js";
+import { listTables } from "#server/platform/database/tables.js";
+import { HostError } from "#server/platform/errors.js";
+import { openFileStore, syncFolder } from "#server/platform/files.js";
+
 import { damaged, unpackArchive } from "./archive.js";
 import { LAYOUT, readEntry } from "./entries.js";
 import { hasRows, inBulkTransaction } from "./queries.js";
-import { openContext } from "../platform/context.js";
-import { appliedMigrations, migrate, MIGRATIONS, requireKnownFormat } from "../platform/database/migrate.js";
-import { listTables } from "../platform/database/tables.js";
-import { HostError } from "../platform/errors.js";
-import { openFileStore, syncFolder } from "../platform/files.js";
 
 // A server that ran without a single user has written only here.
 const HOUSEKEEPING = ["counters", "jobTurns"];

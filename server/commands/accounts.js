@@ -1,10 +1,11 @@
 import { readLogin } from "@tarim-agi/rules/login";
 
+import { issueRecoveryCode } from "#server/auth/actions.js";
+import { findAccount } from "#server/auth/queries.js";
+import { HostError } from "#server/platform/errors.js";
+import { updateProfile } from "#server/profiles/queries.js";
+
 import { withExistingData } from "./existingData.js";
-import { issueRecoveryCode } from "../accounts/actions.js";
-import { findAccount } from "../accounts/queries.js";
-import { HostError } from "../platform/errors.js";
-import { updateProfile } from "../profiles/queries.js";
 
 function withAccount(typed, work) {
   return withExistingData(async (context) => {

@@ -1,11 +1,12 @@
 import { open } from "node:fs/promises";
 
+import { backUp } from "#server/backup/backUp.js";
+import { restore } from "#server/backup/restore.js";
+import { HostError } from "#server/platform/errors.js";
+import { readSettings } from "#server/platform/settings.js";
+
 import { withExistingData } from "./existingData.js";
 import { describeTally, withProgress } from "./progress.js";
-import { backUp } from "../backup/backUp.js";
-import { restore } from "../backup/restore.js";
-import { HostError } from "../platform/errors.js";
-import { readSettings } from "../platform/settings.js";
 
 export async function backUpTo(file) {
   // A backup changes nothing, so it also works between installing a release and starting it.

@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
 
-import { databaseFileIn, openContext } from "../platform/context.js";
-import { appliedMigrations, MIGRATIONS, requireKnownFormat } from "../platform/database/migrate.js";
-import { HostError } from "../platform/errors.js";
-import { readSettings } from "../platform/settings.js";
+import { databaseFileIn, openContext } from "#server/platform/context.js";
+import { appliedMigrations, MIGRATIONS, requireKnownFormat } from "#server/platform/database/migrate.js";
+import { HostError } from "#server/platform/errors.js";
+import { readSettings } from "#server/platform/settings.js";
 
 /**
  * Runs a command on the data of an installation. Creating it would hide a mistyped setting, and

@@ -1,8 +1,9 @@
+import { HostError } from "#server/platform/errors.js";
+import { uploadAt } from "#server/uploads/addresses.js";
+import { findUpload } from "#server/uploads/queries.js";
+import { eraseUpload } from "#server/uploads/removal.js";
+
 import { withExistingData } from "./existingData.js";
-import { HostError } from "../platform/errors.js";
-import { uploadAt } from "../uploads/addresses.js";
-import { findUpload } from "../uploads/queries.js";
-import { eraseUpload } from "../uploads/removal.js";
 
 export function erasePhoto(address) {
   return withExistingData(async (context) => {

@@ -1,4 +1,4 @@
-import { HostError } from "../platform/errors.js";
+import { HostError } from "#server/platform/errors.js";
 
 const count = (number) => number.toLocaleString("en");
 

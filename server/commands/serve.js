@@ -1,9 +1,9 @@
 import { setFlagsFromString } from "node:v8";
 
-import { buildServer } from "../build.js";
-import { listen } from "../listen.js";
-import { openContext } from "../platform/context.js";
-import { readSettings } from "../platform/settings.js";
+import { buildServer } from "#server/build.js";
+import { listen } from "#server/listen.js";
+import { openContext } from "#server/platform/context.js";
+import { readSettings } from "#server/platform/settings.js";
 
 export async function serve() {
   // Where memory is plentiful, V8 lets garbage grow to several times what is in use.

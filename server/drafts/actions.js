@@ -3,13 +3,14 @@ import { isDeepStrictEqual } from "node:util";
 
 import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
 
+import { breaksRule } from "#server/platform/errors.js";
+import { mapPage } from "#server/platform/paging.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockProfile } from "#server/profiles/queries.js";
+import { holdUploads, releaseUploads } from "#server/uploads/holding.js";
+
 import { countDrafts, deleteDraft, findDraft, findPageOfDrafts, upsertDraft } from "./queries.js";
 import { toDraft } from "./records.js";
-import { breaksRule } from "../platform/errors.js";
-import { mapPage } from "../platform/paging.js";
-import { atomically } from "../platform/transactions.js";
-import { lockProfile } from "../profiles/queries.js";
-import { holdUploads, releaseUploads } from "../uploads/holding.js";
 
 // A post takes over its draft's id, so the draft holds its photos under another name.
 const holderOf = (ownerId, id) => `draft:${ownerId}:${id}`;

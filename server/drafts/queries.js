@@ -1,5 +1,5 @@
-import { countRows } from "../platform/database/counting.js";
-import { fetchPage } from "../platform/paging.js";
+import { countRows } from "#server/platform/database/counting.js";
+import { fetchPage } from "#server/platform/paging.js";
 
 const LATEST_FIRST = { by: { "drafts.updatedAt": "integer", "drafts.id": "text" }, direction: "desc" };
 

@@ -1,9 +1,10 @@
 import { draftSchema } from "@tarim-agi/rules/schemas/draft";
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { discardDraft, listDrafts, saveDraft } from "./actions.js";
 import { draftShape } from "./shapes.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function draftRoutes(app) {
   const { context } = app;

@@ -1,4 +1,4 @@
-import { arrayOf, integer, record, text, time } from "../platform/http/shapes.js";
+import { arrayOf, integer, record, text, time } from "#server/platform/http/shapes.js";
 
 export const draftShape = record({
   id: text,

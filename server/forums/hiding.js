@@ -1,9 +1,10 @@
 import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
 
+import { atomically } from "#server/platform/transactions.js";
+
 import { updatePost } from "./postQueries.js";
 import { lockReply } from "./replyActions.js";
 import { findTopic, lockTopic, recountReplies } from "./topicQueries.js";
-import { atomically } from "../platform/transactions.js";
 
 // For the areas above this one. Each takes `(context, id, cause)`, and does nothing for an unknown id.
 

@@ -1,9 +1,10 @@
+import { atomically } from "#server/platform/transactions.js";
+
 import { deleteTopicRows, eraseRepliesOf } from "./ownerQueries.js";
 import { toReply, toTopic } from "./records.js";
 import { findRepliesOf, isAnsweredByOthers } from "./replyQueries.js";
 import { leavePlaceholder } from "./topicContent.js";
 import { findTopicsOf } from "./topicQueries.js";
-import { atomically } from "../platform/transactions.js";
 
 export async function exportPosts({ db }, profileId) {
   const exported = (rows, present) =>

@@ -1,5 +1,6 @@
+import { countRows } from "#server/platform/database/counting.js";
+
 import { isPublicIn } from "./postQueries.js";
-import { countRows } from "../platform/database/counting.js";
 
 /** How many of a user's posts others can see, as `{ topicCount, replyCount }`. */
 export async function countPostsOf(db, profileId) {

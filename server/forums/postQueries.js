@@ -1,4 +1,4 @@
-import { PERSON_COLUMNS } from "../profiles/person.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
 
 // What topics and replies share. A post's `state` is "posted" or "deleted", or it is an empty
 // placeholder: "erased" with its author's account, or "withdrawn" by the author of an answered topic.

@@ -1,12 +1,13 @@
 import { forumOf, forumsFor } from "@tarim-agi/rules/forums";
 
+import { forbidden, notFound } from "#server/platform/errors.js";
+import { mapPage } from "#server/platform/paging.js";
+import { findProfile } from "#server/profiles/queries.js";
+
 import { findBlockedAmong } from "./postQueries.js";
 import { seesHidden, toReply, toTopic, toTopicSummary } from "./records.js";
 import { findReply, findReplyPage } from "./replyQueries.js";
 import { findTopic, findTopicPage } from "./topicQueries.js";
-import { forbidden, notFound } from "../platform/errors.js";
-import { mapPage } from "../platform/paging.js";
-import { findProfile } from "../profiles/queries.js";
 
 const topicNotFound = () => notFound("Bu konu bulunamadı. Silinmiş veya gizlenmiş olabilir.");
 export const replyNotFound = () => notFound("Bu yanıt bulunamadı. Silinmiş veya gizlenmiş olabilir.");

@@ -1,9 +1,10 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
 import { isModerator } from "@tarim-agi/rules/permissions";
 
+import { toIso } from "#server/platform/http/shapes.js";
+import { personOf } from "#server/profiles/person.js";
+
 import { blocksToHtml } from "./blocks.js";
-import { toIso } from "../platform/http/shapes.js";
-import { personOf } from "../profiles/person.js";
 
 // A viewer is a caller's profile with `blockedIds`, or nothing for a visitor.
 

@@ -1,17 +1,18 @@
 import { randomUUID } from "node:crypto";
 
+import { notify, withdrawNotifications } from "#server/notifications/notify.js";
+import { breaksRule, invalid } from "#server/platform/errors.js";
+import { isResent } from "#server/platform/idempotency.js";
+import { atomically } from "#server/platform/transactions.js";
+import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
+import { lockProfile } from "#server/profiles/queries.js";
+
 import { emitReply } from "./live.js";
 import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readReply, replyNotFound, requireAuthor, requireTopic } from "./reading.js";
 import { toReply } from "./records.js";
 import { findReplierIds, findReply } from "./replyQueries.js";
 import { lockTopic, recountReplies } from "./topicQueries.js";
-import { notify, withdrawNotifications } from "../notifications/notify.js";
-import { isResent } from "../platform/chosenIds.js";
-import { breaksRule, invalid } from "../platform/errors.js";
-import { atomically } from "../platform/transactions.js";
-import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
-import { lockProfile } from "../profiles/queries.js";
 
 async function notifyParticipants(context, topic, replyId, author) {
   const participants = [topic.authorId, ...(await findReplierIds(context.db, topic.id))];

@@ -1,5 +1,6 @@
+import { fetchPage } from "#server/platform/paging.js";
+
 import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
-import { fetchPage } from "../platform/paging.js";
 
 const BY_TIME = { "replies.createdAt": "integer", "replies.id": "text" };
 

@@ -1,11 +1,12 @@
 import { newReplySchema, replyListQuery, replySchema } from "@tarim-agi/rules/schemas/forum";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { listReplies, readReply } from "./reading.js";
 import { deleteReply, editReply, postReply } from "./replyActions.js";
 import { replyShape } from "./shapes.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function replyRoutes(app) {
   const { context } = app;

@@ -1,9 +1,10 @@
+import { whenAnnounced } from "#server/notifications/announce.js";
+import { previewRoute } from "#server/platform/http/previews.js";
+import { arrayOf } from "#server/platform/http/shapes.js";
+
 import { emitTopicToNotified, serveWatches } from "./live.js";
 import { listForums, previewTopic } from "./reading.js";
 import { forumShape } from "./shapes.js";
-import { whenAnnounced } from "../notifications/announce.js";
-import { previewRoute } from "../platform/http/previews.js";
-import { arrayOf } from "../platform/http/shapes.js";
 
 export default async function forumRoutes(app) {
   const { context } = app;

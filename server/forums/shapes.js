@@ -1,7 +1,16 @@
 import { MARKUP_LIMITS } from "@tarim-agi/rules/topicBody";
 
-import { arrayOf, boolean, extended, integer, orNull, record, text, time } from "../platform/http/shapes.js";
-import { personShape } from "../profiles/shapes.js";
+import {
+  arrayOf,
+  boolean,
+  extended,
+  integer,
+  orNull,
+  record,
+  text,
+  time,
+} from "#server/platform/http/shapes.js";
+import { personShape } from "#server/profiles/shapes.js";
 
 export const forumShape = record({
   id: integer,

@@ -3,19 +3,20 @@ import { randomUUID } from "node:crypto";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { forumOf } from "@tarim-agi/rules/forums";
 
+import { announce } from "#server/notifications/announce.js";
+import { rewordNotifications } from "#server/notifications/notify.js";
+import { invalid } from "#server/platform/errors.js";
+import { isResent } from "#server/platform/idempotency.js";
+import { atomically } from "#server/platform/transactions.js";
+import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
+import { lockProfile } from "#server/profiles/queries.js";
+
 import { emitTopicToWatchers } from "./live.js";
 import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
 import { deleteRepliesTo, findReply, isAnsweredByOthers } from "./replyQueries.js";
 import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
-import { announce } from "../notifications/announce.js";
-import { rewordNotifications } from "../notifications/notify.js";
-import { isResent } from "../platform/chosenIds.js";
-import { invalid } from "../platform/errors.js";
-import { atomically } from "../platform/transactions.js";
-import { admitPost, lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
-import { lockProfile } from "../profiles/queries.js";
 
 function announceTopic(context, { id, authorId, categoryId, title }) {
   return announce(context, {

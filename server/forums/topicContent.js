@@ -2,13 +2,14 @@ import { withoutCause } from "@tarim-agi/rules/hiding";
 import { tidyLine } from "@tarim-agi/rules/text";
 import { bodyProblem } from "@tarim-agi/rules/topicBody";
 
+import { withdrawNotifications } from "#server/notifications/notify.js";
+import { invalid } from "#server/platform/errors.js";
+import { indexForSearch, removeFromSearch } from "#server/platform/search.js";
+import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
+
 import { blocksToHtml, blocksToText } from "./blocks.js";
 import { htmlToBlocks } from "./htmlToBlocks.js";
 import { updatePost } from "./postQueries.js";
-import { withdrawNotifications } from "../notifications/notify.js";
-import { invalid } from "../platform/errors.js";
-import { indexForSearch, removeFromSearch } from "../platform/search.js";
-import { attachUploads, releaseUploads } from "../uploads/holding.js";
 
 const EXCERPT_LENGTH = 160;
 

@@ -1,7 +1,8 @@
+import { lockRow } from "#server/platform/database/writing.js";
+import { fetchPage, loadPage } from "#server/platform/paging.js";
+import { fetchMatches, planSearch } from "#server/platform/search.js";
+
 import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
-import { lockRow } from "../platform/database/writing.js";
-import { fetchPage, loadPage } from "../platform/paging.js";
-import { fetchMatches, planSearch } from "../platform/search.js";
 
 const LATEST_ACTIVITY_FIRST = {
   by: { "topics.lastActivityAt": "integer", "topics.id": "text" },

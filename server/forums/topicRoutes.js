@@ -6,11 +6,12 @@ import {
 } from "@tarim-agi/rules/schemas/forum";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { listTopics, readTopic } from "./reading.js";
 import { topicShape, topicSummaryShape } from "./shapes.js";
 import { chooseSolution, deleteTopic, editTopic, postTopic } from "./topicActions.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function topicRoutes(app) {
   const { context } = app;

@@ -5,15 +5,16 @@ import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { defaultHidingReason } from "@tarim-agi/rules/reports";
 
+import { breaksRule, forbidden, notFound } from "#server/platform/errors.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockProfile, updateProfile } from "#server/profiles/queries.js";
+
 import { logDecision } from "./log.js";
 import { tellOwner } from "./notices.js";
 import { settleReports, targetNotFound } from "./reporting.js";
 import { findOpenReports, findReport } from "./reportQueries.js";
 import { deleteSanction, findSanction, insertSanction } from "./sanctionQueries.js";
 import { findTarget, hideTarget, restoreTarget } from "./targets.js";
-import { breaksRule, forbidden, notFound } from "../platform/errors.js";
-import { atomically } from "../platform/transactions.js";
-import { lockProfile, updateProfile } from "../profiles/queries.js";
 
 const alreadyDecided = () =>
   breaksRule("already_decided", "Bu konuda zaten karar verilmiş. Listeyi yenileyin.");

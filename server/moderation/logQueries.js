@@ -1,4 +1,4 @@
-import { fetchPage } from "../platform/paging.js";
+import { fetchPage } from "#server/platform/paging.js";
 
 const NEWEST_FIRST = { by: { createdAt: "integer", id: "text" }, direction: "desc" };
 

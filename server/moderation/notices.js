@@ -1,4 +1,4 @@
-import { notify } from "../notifications/notify.js";
+import { notify } from "#server/notifications/notify.js";
 
 const YOURS = {
   ad: "İlanınız",

@@ -1,7 +1,8 @@
+import { toIso } from "#server/platform/http/shapes.js";
+
 import { blankEntriesAbout, findEntriesAbout } from "./logQueries.js";
 import { toReport } from "./reporting.js";
 import { blankReportsBy, findReportsBy } from "./reportQueries.js";
-import { toIso } from "../platform/http/shapes.js";
 
 /** The reports that a profile filed and the decisions about it. Who reported or decided stays private. */
 export async function exportModeration({ db }, profileId) {

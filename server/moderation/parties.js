@@ -1,6 +1,6 @@
-import { toIso } from "../platform/http/shapes.js";
-import { toPerson } from "../profiles/person.js";
-import { findProfiles } from "../profiles/queries.js";
+import { toIso } from "#server/platform/http/shapes.js";
+import { toPerson } from "#server/profiles/person.js";
+import { findProfiles } from "#server/profiles/queries.js";
 
 /** A person as moderators see them: with the account's age and standing. */
 export const toParty = (profile) => ({

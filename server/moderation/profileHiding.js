@@ -1,8 +1,8 @@
 import { isModerated, withCause, withoutCause } from "@tarim-agi/rules/hiding";
 
-import { hideAds, restoreAds } from "../ads/hiding.js";
-import { lockProfile, updateProfile } from "../profiles/queries.js";
-import { hideServices, restoreServices } from "../services/hiding.js";
+import { hideAds, restoreAds } from "#server/ads/hiding.js";
+import { lockProfile, updateProfile } from "#server/profiles/queries.js";
+import { hideServices, restoreServices } from "#server/services/hiding.js";
 
 export async function hideListings(context, ownerId, cause) {
   await hideAds(context, { ownerId }, cause);

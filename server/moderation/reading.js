@@ -1,13 +1,14 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
 
+import { toIso } from "#server/platform/http/shapes.js";
+import { mapPage, mapPageAsync } from "#server/platform/paging.js";
+
 import { findLogPage } from "./logQueries.js";
 import { loadParties } from "./parties.js";
 import { toReport } from "./reporting.js";
 import { countOpenReports, findOpenReports, findQueuePage } from "./reportQueries.js";
 import { findSanctionPage } from "./sanctionQueries.js";
 import { findTarget } from "./targets.js";
-import { toIso } from "../platform/http/shapes.js";
-import { mapPage, mapPageAsync } from "../platform/paging.js";
 
 const REPORTS_SHOWN = 10;
 

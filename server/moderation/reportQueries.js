@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
-import { countRows } from "../platform/database/counting.js";
-import { fetchPage } from "../platform/paging.js";
+import { countRows } from "#server/platform/database/counting.js";
+import { fetchPage } from "#server/platform/paging.js";
 
 const OLDEST_FIRST = { by: { "reports.createdAt": "integer", "reports.id": "text" }, direction: "asc" };
 

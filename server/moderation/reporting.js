@@ -4,6 +4,13 @@ import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { DAY } from "@tarim-agi/rules/time";
 
+import { forbidden, notFound, tooOften } from "#server/platform/errors.js";
+import { toIso } from "#server/platform/http/shapes.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockAuthor } from "#server/profiles/posting.js";
+import { findProfile, lockProfiles } from "#server/profiles/queries.js";
+import { holdUploads, releaseUploads } from "#server/uploads/holding.js";
+
 import { tellOwner } from "./notices.js";
 import {
   closeReports,
@@ -13,12 +20,6 @@ import {
   insertReport,
 } from "./reportQueries.js";
 import { findTarget, hideTarget } from "./targets.js";
-import { forbidden, notFound, tooOften } from "../platform/errors.js";
-import { toIso } from "../platform/http/shapes.js";
-import { atomically } from "../platform/transactions.js";
-import { lockAuthor } from "../profiles/posting.js";
-import { findProfile, lockProfiles } from "../profiles/queries.js";
-import { holdUploads, releaseUploads } from "../uploads/holding.js";
 
 const holderOf = (reportId) => `report:${reportId}`;
 

@@ -7,12 +7,13 @@ import {
 } from "@tarim-agi/rules/schemas/moderation";
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { dismissReport, hideItem, liftSuspension, suspend, undoHiding, upholdReport } from "./decisions.js";
 import { listLog, listReportedItems, listSanctions } from "./reading.js";
 import { fileReport } from "./reporting.js";
 import { logEntryShape, reportedItemShape, reportShape, sanctionShape } from "./shapes.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function moderationRoutes(app) {
   const { context } = app;

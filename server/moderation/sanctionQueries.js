@@ -1,5 +1,5 @@
-import { insertIfNew } from "../platform/database/writing.js";
-import { fetchPage } from "../platform/paging.js";
+import { insertIfNew } from "#server/platform/database/writing.js";
+import { fetchPage } from "#server/platform/paging.js";
 
 const NEWEST_FIRST = { by: { createdAt: "integer", id: "text" }, direction: "desc" };
 

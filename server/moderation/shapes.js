@@ -1,6 +1,15 @@
-import { topicShape } from "../forums/shapes.js";
-import { arrayOf, extended, integer, number, orNull, record, text, time } from "../platform/http/shapes.js";
-import { personShape } from "../profiles/shapes.js";
+import { topicShape } from "#server/forums/shapes.js";
+import {
+  arrayOf,
+  extended,
+  integer,
+  number,
+  orNull,
+  record,
+  text,
+  time,
+} from "#server/platform/http/shapes.js";
+import { personShape } from "#server/profiles/shapes.js";
 
 export const partyShape = extended(personShape, { createdAt: time, suspendedAt: orNull(time) });
 

@@ -1,19 +1,20 @@
 import { adStatus } from "@tarim-agi/rules/adLife";
 
+import { hideAds, restoreAds } from "#server/ads/hiding.js";
+import { findAd } from "#server/ads/queries.js";
+import { toAd } from "#server/ads/records.js";
+import { blocksToText } from "#server/forums/blocks.js";
+import { hideReply, hideTopic, restoreReply, restoreTopic } from "#server/forums/hiding.js";
+import { canSee } from "#server/forums/reading.js";
+import { toTopic } from "#server/forums/records.js";
+import { findReply } from "#server/forums/replyQueries.js";
+import { findTopic } from "#server/forums/topicQueries.js";
+import { findProfile } from "#server/profiles/queries.js";
+import { hideServices, restoreServices } from "#server/services/hiding.js";
+import { findService } from "#server/services/queries.js";
+import { serviceStatus } from "#server/services/records.js";
+
 import { hideProfile, restoreProfile } from "./profileHiding.js";
-import { hideAds, restoreAds } from "../ads/hiding.js";
-import { findAd } from "../ads/queries.js";
-import { toAd } from "../ads/records.js";
-import { blocksToText } from "../forums/blocks.js";
-import { hideReply, hideTopic, restoreReply, restoreTopic } from "../forums/hiding.js";
-import { canSee } from "../forums/reading.js";
-import { toTopic } from "../forums/records.js";
-import { findReply } from "../forums/replyQueries.js";
-import { findTopic } from "../forums/topicQueries.js";
-import { findProfile } from "../profiles/queries.js";
-import { hideServices, restoreServices } from "../services/hiding.js";
-import { findService } from "../services/queries.js";
-import { serviceStatus } from "../services/records.js";
 
 // All that moderation knows about each kind of item. `find` answers
 // `{ ownerId, hiddenBy, isVisible, content }`, or null for an item that is gone.

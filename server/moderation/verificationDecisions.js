@@ -1,11 +1,12 @@
+import { notify } from "#server/notifications/notify.js";
+import { breaksRule, forbidden, notFound } from "#server/platform/errors.js";
+import { atomically } from "#server/platform/transactions.js";
+import { toPublicProfile } from "#server/profiles/publicProfile.js";
+import { lockProfile, updateProfile } from "#server/profiles/queries.js";
+import { alreadyDecided, closeRequest, requestNotFound } from "#server/verification/actions.js";
+import { findRequest, revokeApproval } from "#server/verification/queries.js";
+
 import { logDecision } from "./log.js";
-import { notify } from "../notifications/notify.js";
-import { breaksRule, forbidden, notFound } from "../platform/errors.js";
-import { atomically } from "../platform/transactions.js";
-import { toPublicProfile } from "../profiles/publicProfile.js";
-import { lockProfile, updateProfile } from "../profiles/queries.js";
-import { alreadyDecided, closeRequest, requestNotFound } from "../verification/actions.js";
-import { findRequest, revokeApproval } from "../verification/queries.js";
 
 const NOTICES = {
   approve_verification: "Doğrulama başvurunuz onaylandı",

@@ -1,8 +1,8 @@
-import { countRows } from "../platform/database/counting.js";
-import { fetchPage, loadPage } from "../platform/paging.js";
-import { BY_NAME, fetchNamed } from "../profiles/nameQueries.js";
-import { findProfiles } from "../profiles/queries.js";
-import { allRequests, BY_AGE } from "../verification/queries.js";
+import { countRows } from "#server/platform/database/counting.js";
+import { fetchPage, loadPage } from "#server/platform/paging.js";
+import { BY_NAME, fetchNamed } from "#server/profiles/nameQueries.js";
+import { findProfiles } from "#server/profiles/queries.js";
+import { allRequests, BY_AGE } from "#server/verification/queries.js";
 
 const pendingRequests = (db) => db.selectFrom("verificationRequests").where("status", "=", "pending");
 

@@ -1,15 +1,16 @@
+import { mapPage, mapPageAsync } from "#server/platform/paging.js";
+import { toPublicProfile } from "#server/profiles/publicProfile.js";
+import { findProfile } from "#server/profiles/queries.js";
+import { requestNotFound } from "#server/verification/actions.js";
+import { findRequest } from "#server/verification/queries.js";
+import { toRequest } from "#server/verification/records.js";
+
 import {
   countPendingRequests,
   findDecidedRequestsOf,
   findPageOfPendingRequests,
   findPageOfVerifiedProfiles,
 } from "./verificationQueries.js";
-import { mapPage, mapPageAsync } from "../platform/paging.js";
-import { toPublicProfile } from "../profiles/publicProfile.js";
-import { findProfile } from "../profiles/queries.js";
-import { requestNotFound } from "../verification/actions.js";
-import { findRequest } from "../verification/queries.js";
-import { toRequest } from "../verification/records.js";
 
 const EARLIER_REQUESTS_SHOWN = 10;
 

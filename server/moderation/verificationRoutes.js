@@ -1,11 +1,12 @@
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 import { verificationReasonSchema, verifiedProfilesQuery } from "@tarim-agi/rules/schemas/verification";
 
+import { arrayOf, extended, integer, listOf } from "#server/platform/http/shapes.js";
+import { publicProfileShape } from "#server/profiles/shapes.js";
+import { requestShape } from "#server/verification/shapes.js";
+
 import { approveRequest, rejectRequest, revokeVerification } from "./verificationDecisions.js";
 import { listPendingRequests, listVerifiedProfiles, readRequest } from "./verificationQueue.js";
-import { arrayOf, extended, integer, listOf } from "../platform/http/shapes.js";
-import { publicProfileShape } from "../profiles/shapes.js";
-import { requestShape } from "../verification/shapes.js";
 
 const caseShape = extended(requestShape, {
   profile: publicProfileShape,

@@ -1,3 +1,5 @@
+import { atomically } from "#server/platform/transactions.js";
+
 import {
   advanceAnnouncement,
   claimAnnouncement,
@@ -7,7 +9,6 @@ import {
   insertAnnouncement,
 } from "./announcementQueries.js";
 import { chunkSize, deliver, storeNotice } from "./delivery.js";
-import { atomically } from "../platform/transactions.js";
 
 /**
  * Like `notify`, for an audience of any size: `{ followersOf: profileId }` or

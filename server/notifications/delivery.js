@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { isPostgres } from "#server/platform/database/columns.js";
+
 import { choosePushed } from "./pushes.js";
 import { findRecipients, insertNotice, insertNotifications } from "./queries.js";
 import { toNotification } from "./records.js";
 import { isNoticeShown } from "./visibilityQueries.js";
-import { isPostgres } from "../platform/database/columns.js";
 
 /**
  * How many inboxes one step writes to. SQLite holds up other requests meanwhile, so its steps are

@@ -1,6 +1,7 @@
+import { mapPage } from "#server/platform/paging.js";
+
 import { countUnread, findInboxPage, markAsRead } from "./inboxQueries.js";
 import { toNotification } from "./records.js";
-import { mapPage } from "../platform/paging.js";
 
 export async function listInbox({ db }, caller, { page }) {
   return {

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
+import { countRows } from "#server/platform/database/counting.js";
+import { fetchPage } from "#server/platform/paging.js";
+
 import { isShown } from "./visibilityQueries.js";
-import { countRows } from "../platform/database/counting.js";
-import { fetchPage } from "../platform/paging.js";
 
 const NEWEST_FIRST = {
   by: { "notifications.createdAt": "integer", "notifications.noticeId": "text" },

@@ -1,6 +1,7 @@
+import { atomically } from "#server/platform/transactions.js";
+
 import { deliver, storeNotice } from "./delivery.js";
 import { rewordNotices, withdrawNotices } from "./queries.js";
-import { atomically } from "../platform/transactions.js";
 
 /**
  * Stores a notification for each recipient within the caller's transaction, and sends it once that

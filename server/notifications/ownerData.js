@@ -1,7 +1,8 @@
+import { atomically } from "#server/platform/transactions.js";
+
 import { deleteInbox, findWholeInbox } from "./inboxQueries.js";
 import { deletePushPausesOf, withdrawNotices, withdrawNoticesSentTo } from "./queries.js";
 import { toNotification } from "./records.js";
-import { atomically } from "../platform/transactions.js";
 
 export async function exportNotifications({ db }, profileId) {
   return (await findWholeInbox(db, profileId)).map(toNotification);

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
-import { idTable, isAmong } from "../platform/database/dialects.js";
-import { reusable } from "../platform/database/reusable.js";
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { idTable, isAmong } from "#server/platform/database/dialects.js";
 
 /** Inserts the same `values` once for each recipient. */
 function insertForEach(db, table, recipientIds, values) {
@@ -25,7 +25,7 @@ export async function insertNotifications(db, recipientIds, notification) {
   if (recipientIds.length > 0) await insertForEach(db, "notifications", recipientIds, notification).execute();
 }
 
-const selectRecipients = reusable((db, { ids, actorId }) =>
+const selectRecipients = compiledQuery((db, { ids, actorId }) =>
   db
     .selectFrom("profiles")
     .select(["id", "mutedPushes"])

@@ -1,4 +1,4 @@
-import { toIso } from "../platform/http/shapes.js";
+import { toIso } from "#server/platform/http/shapes.js";
 
 export function toNotification(row) {
   return {

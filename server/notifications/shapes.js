@@ -1,4 +1,4 @@
-import { boolean, integer, listOf, orNull, record, text, time } from "../platform/http/shapes.js";
+import { boolean, integer, listOf, orNull, record, text, time } from "#server/platform/http/shapes.js";
 
 const notificationShape = record({
   id: text,

@@ -1,7 +1,7 @@
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { createSetAside } from "./setAside.js";
+import { createBackupRetention } from "./backupRetention.js";
 
 /** A new file's name reaches the disk with its folder. Windows cannot sync one, and need not. */
 export async function syncFolder(folder) {
@@ -17,12 +17,12 @@ export async function openFileStore(root) {
   await mkdir(root, { recursive: true, mode: 0o700 });
   const relativePath = (name) => path.join(name.slice(0, 2), name);
   const pathOf = (name) => path.join(root, relativePath(name));
-  const setAside = createSetAside(`${root}-set-aside`);
+  const backupRetention = createBackupRetention(`${root}-set-aside`);
 
   return {
     root,
     relativePath,
-    setAside,
+    backupRetention,
 
     /** A file has its name only once it is whole and on disk. */
     async write(name, bytes) {
@@ -41,11 +41,11 @@ export async function openFileStore(root) {
 
     async remove(name) {
       const file = pathOf(name);
-      await setAside.offer(file);
+      await backupRetention.offer(file);
       await Promise.all([file, unfinished(file)].map((each) => rm(each, { force: true })));
     },
 
     /** A file's bytes, also if it was removed during the backup that asks; else undefined. */
-    readForBackup: (name) => setAside.read(pathOf(name)),
+    readForBackup: (name) => backupRetention.read(pathOf(name)),
   };
 }

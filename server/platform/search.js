@@ -2,9 +2,9 @@ import { PAGE_SIZE, SEARCH_LIMITS } from "@tarim-agi/rules/limits";
 import { searchTerms, wordsOf } from "@tarim-agi/rules/text";
 import { sql } from "kysely";
 
+import { compiledQuery } from "./database/compiledQuery.js";
 import { countUpTo } from "./database/counting.js";
 import { estimateRows } from "./database/dialects.js";
-import { reusable } from "./database/reusable.js";
 import { fetchPage, inPageOrder } from "./paging.js";
 
 // One table of folded words serves every kind of record, on both databases, by range scans. Ads
@@ -44,7 +44,7 @@ const isIn = ({ from, to }) => sql`term between ${from} and ${to}`;
 const holdersOf = (db, kind, range) =>
   db.selectFrom("searchTerms").where("kind", "=", kind).where(isIn(range));
 
-const selectHolderCount = reusable((db, range, { kinds, most }) => {
+const selectHolderCount = compiledQuery((db, range, { kinds, most }) => {
   const counts = kinds.map((kind) => countUpTo(db, holdersOf(db, kind, range).orderBy("term"), most));
   return db.selectNoFrom(sql`${sql.join(counts, sql` + `)}`.as("count"));
 });

@@ -1,14 +1,15 @@
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 
+import { invalid, validated } from "#server/platform/errors.js";
+import { toIso } from "#server/platform/http/shapes.js";
+import { indexForSearch } from "#server/platform/search.js";
+import { atomically } from "#server/platform/transactions.js";
+import { attachUploads } from "#server/uploads/holding.js";
+
 import { listingColumns, nameKeyOf } from "./listing.js";
 import { lockAuthor } from "./posting.js";
 import { toPublicProfile } from "./publicProfile.js";
 import { findInterests, findProfile, lockProfile, replaceInterests, updateProfile } from "./queries.js";
-import { invalid, validated } from "../platform/errors.js";
-import { toIso } from "../platform/http/shapes.js";
-import { indexForSearch } from "../platform/search.js";
-import { atomically } from "../platform/transactions.js";
-import { attachUploads } from "../uploads/holding.js";
 
 export async function readOwnProfile({ db }, id) {
   const profile = await findProfile(db, id);

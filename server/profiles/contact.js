@@ -1,9 +1,10 @@
 import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
+import { atomically } from "#server/platform/transactions.js";
+
 import { countPhoneViews, recordPhoneView, wasPhoneShown } from "./phoneViewQueries.js";
 import { lockProfile } from "./queries.js";
-import { atomically } from "../platform/transactions.js";
 
 async function mayShowPhone(context, viewerId, ownerId) {
   const since = context.now() - DAY;

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
-import { fetchPage } from "../platform/paging.js";
-import { planSearch, sortedHolders } from "../platform/search.js";
+import { fetchPage } from "#server/platform/paging.js";
+import { planSearch, sortedHolders } from "#server/platform/search.js";
 
 export const BY_NAME = { by: { "profiles.nameKey": "text", "profiles.id": "text" }, direction: "asc" };
 

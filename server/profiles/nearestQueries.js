@@ -1,16 +1,17 @@
 import { PAGE_SIZE } from "@tarim-agi/rules/limits";
 import { sql } from "kysely";
 
+import { firstIdsOfEach } from "#server/platform/database/dialects.js";
+import { readPage, toPage } from "#server/platform/paging.js";
+
 import {
   centresAround,
   isAtCentre,
   isAtExactPoint,
   isWithin,
-  remotenessAt,
-  remotenessOf,
+  squaredDistanceAt,
+  squaredDistanceOf,
 } from "./nearness.js";
-import { firstIdsOfEach } from "../platform/database/dialects.js";
-import { readPage, toPage } from "../platform/paging.js";
 
 // Most people stand at their district's centre, thousands to a point, and the others each on a
 // point of their own. So a page is the nearest of both kinds, and each is found in its own way.
@@ -18,16 +19,18 @@ import { readPage, toPage } from "../platform/paging.js";
 // How far past the previous page to look for exact points, one try after another.
 const STEPS_KM = [2, 15, 100];
 
-const nearerFirst = (a, b) => a.remoteness - b.remoteness || (a.id < b.id ? -1 : 1);
+const nearerFirst = (a, b) => a.squaredDistance - b.squaredDistance || (a.id < b.id ? -1 : 1);
 
 /** Sorts all the rows within reach. */
 function findWithin(rows, { table, near, after, limit }, reach) {
-  const [remoteness, id] = [remotenessOf(table, near), sql.ref(`${table}.id`)];
+  const [squaredDistance, id] = [squaredDistanceOf(table, near), sql.ref(`${table}.id`)];
   return rows
-    .select([id.as("id"), remoteness.as("remoteness")])
+    .select([id.as("id"), squaredDistance.as("squaredDistance")])
     .where(isWithin(table, near, reach))
-    .$if(Boolean(after), (rest) => rest.where(sql`(${remoteness}, ${id})`, ">", sql`(${sql.join(after)})`))
-    .orderBy("remoteness")
+    .$if(Boolean(after), (rest) =>
+      rest.where(sql`(${squaredDistance}, ${id})`, ">", sql`(${sql.join(after)})`),
+    )
+    .orderBy("squaredDistance")
     .orderBy(id)
     .limit(sql.lit(limit))
     .execute();
@@ -35,11 +38,14 @@ function findWithin(rows, { table, near, after, limit }, reach) {
 
 /** Goes from centre to centre, and reads no more of each one's rows than it still lacks. */
 async function findAtCentres(db, rows, { table, near, after, limit, isCandidate }, reach) {
-  const [lastRemoteness, lastId] = after ?? [-1, ""];
+  const [lastSquaredDistance, lastId] = after ?? [-1, ""];
   const centres = centresAround(near)
-    .filter(({ id, remoteness }) => remoteness >= lastRemoteness && remoteness <= reach && isCandidate(id))
+    .filter(
+      ({ id, squaredDistance }) =>
+        squaredDistance >= lastSquaredDistance && squaredDistance <= reach && isCandidate(id),
+    )
     .sort(nearerFirst);
-  const resumedId = centres[0]?.remoteness === lastRemoteness ? centres[0].id : 0;
+  const resumedId = centres[0]?.squaredDistance === lastSquaredDistance ? centres[0].id : 0;
 
   const id = `${table}.id`;
   const idsAt = (centreId) =>
@@ -55,7 +61,7 @@ async function findAtCentres(db, rows, { table, near, after, limit, isCandidate 
     idsAt,
     limit,
   );
-  return found.map(({ id, index }) => ({ id, remoteness: centres[index].remoteness }));
+  return found.map(({ id, index }) => ({ id, squaredDistance: centres[index].squaredDistance }));
 }
 
 async function findAtExactPoints(rows, wanted, reach) {
@@ -75,7 +81,7 @@ async function findAmongMany(db, rows, wanted, reach) {
   const atExactPoints = await findAtExactPoints(
     rows,
     wanted,
-    atCentres[wanted.limit - 1]?.remoteness ?? reach,
+    atCentres[wanted.limit - 1]?.squaredDistance ?? reach,
   );
   return [...atCentres, ...atExactPoints].sort(nearerFirst);
 }
@@ -93,11 +99,11 @@ export async function fetchNearest(
 ) {
   const { offset, after } = readPage(page, ["number", "text"]);
   const wanted = { ...where, isCandidate, after, limit: offset + PAGE_SIZE + 1 };
-  const reach = radius ? remotenessAt(radius) : Infinity;
+  const reach = radius ? squaredDistanceAt(radius) : Infinity;
 
   const matches = search ? rows.where(search.areCommon ? search.rowByRow : search.fromWords) : rows;
   const found = await (areFew || search?.areCommon === false
     ? findWithin(matches, wanted, reach)
     : findAmongMany(db, matches, wanted, reach));
-  return toPage(found.slice(offset), ({ remoteness, id }) => [remoteness, id]);
+  return toPage(found.slice(offset), ({ squaredDistance, id }) => [squaredDistance, id]);
 }

@@ -1,4 +1,4 @@
-import { countRows } from "../platform/database/counting.js";
+import { countRows } from "#server/platform/database/counting.js";
 
 const viewsSince = (db, viewerId, since) =>
   db.selectFrom("phoneViews").where("viewerId", "=", viewerId).where("shownAt", ">", since);

@@ -2,9 +2,10 @@ import { hasCause } from "@tarim-agi/rules/hiding";
 import { POSTING_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY, HOUR } from "@tarim-agi/rules/time";
 
+import { countTowardLimit } from "#server/platform/counters.js";
+import { forbidden, notSignedIn, suspended, tooOften } from "#server/platform/errors.js";
+
 import { lockProfile } from "./queries.js";
-import { countTowardLimit } from "../platform/counters.js";
-import { forbidden, notSignedIn, suspended, tooOften } from "../platform/errors.js";
 
 // What is asked of anyone who publishes, whatever they publish.
 

@@ -1,7 +1,8 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
 
+import { toIso } from "#server/platform/http/shapes.js";
+
 import { toPerson } from "./person.js";
-import { toIso } from "../platform/http/shapes.js";
 
 /** What a moderator checked, as it stood then: later edits of name or profession leave it alone. */
 function badgeOf({ verification, verifiedProfession, verifiedAt, verifiedName }) {

@@ -1,5 +1,6 @@
+import { lockRow } from "#server/platform/database/writing.js";
+
 import { addToHeadcounts, affectsHeadcounts } from "./headcountQueries.js";
-import { lockRow } from "../platform/database/writing.js";
 
 export const visibleProfiles = (db) =>
   db.selectFrom("profiles").where("hiddenBy", "=", 0).where("type", "is not", null);

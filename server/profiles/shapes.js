@@ -8,7 +8,7 @@ import {
   record,
   text,
   time,
-} from "../platform/http/shapes.js";
+} from "#server/platform/http/shapes.js";
 
 export const personShape = record({
   id: text,

@@ -5,15 +5,16 @@ import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
 
+import { breaksRule, forbidden, validated } from "#server/platform/errors.js";
+import { isResent } from "#server/platform/idempotency.js";
+import { indexForSearch, removeFromSearch } from "#server/platform/search.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
+import { lockProfile } from "#server/profiles/queries.js";
+
 import { countServicesOf, findService, insertService, updateService } from "./queries.js";
 import { readService, serviceNotFound } from "./reading.js";
 import { serviceStatus, toService, toServiceColumns } from "./records.js";
-import { isResent } from "../platform/chosenIds.js";
-import { breaksRule, forbidden, validated } from "../platform/errors.js";
-import { indexForSearch, removeFromSearch } from "../platform/search.js";
-import { atomically } from "../platform/transactions.js";
-import { lockAuthor, requireUnsanctioned } from "../profiles/posting.js";
-import { lockProfile } from "../profiles/queries.js";
 
 function requireExpert(profile) {
   if (!canOfferServices(profile))

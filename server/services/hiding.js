@@ -1,6 +1,7 @@
+import { atomically } from "#server/platform/transactions.js";
+import { lockProfile } from "#server/profiles/queries.js";
+
 import { setCause } from "./queries.js";
-import { atomically } from "../platform/transactions.js";
-import { lockProfile } from "../profiles/queries.js";
 
 // For the areas above this one. `{ ownerId }` names all of an owner's services, `{ ownerId, id }` one.
 

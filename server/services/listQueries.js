@@ -1,8 +1,9 @@
+import { fetchPage, loadPage } from "#server/platform/paging.js";
+import { fetchMatches, planSearch } from "#server/platform/search.js";
+import { fetchNearest } from "#server/profiles/nearestQueries.js";
+
 import { coversProvince } from "./area.js";
 import { isListed, NEWEST_FIRST, withOwner } from "./queries.js";
-import { fetchPage, loadPage } from "../platform/paging.js";
-import { fetchMatches, planSearch } from "../platform/search.js";
-import { fetchNearest } from "../profiles/nearestQueries.js";
 
 const SERVICE_OR_NAME = { table: "services", idColumns: { service: "id", profile: "ownerId" } };
 

@@ -1,6 +1,7 @@
+import { removeFromSearch } from "#server/platform/search.js";
+
 import { findServicesOf } from "./queries.js";
 import { toOwnService } from "./records.js";
-import { removeFromSearch } from "../platform/search.js";
 
 export async function exportServices({ db }, profileId) {
   const services = (await findServicesOf(db, profileId)).map(toOwnService);

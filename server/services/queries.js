@@ -1,7 +1,7 @@
 import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
-import { fetchPage } from "../platform/paging.js";
-import { PERSON_COLUMNS } from "../profiles/person.js";
+import { fetchPage } from "#server/platform/paging.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
 
 export const NEWEST_FIRST = {
   by: { "services.createdAt": "integer", "services.id": "text" },

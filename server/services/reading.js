@@ -1,14 +1,15 @@
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
+import { notFound } from "#server/platform/errors.js";
+import { mapPage } from "#server/platform/paging.js";
+import { contactFor } from "#server/profiles/contact.js";
+import { joinedProfile } from "#server/profiles/person.js";
+import { findProfile } from "#server/profiles/queries.js";
+
 import { findListedServices } from "./listQueries.js";
 import { findPageOfServicesOf, findService } from "./queries.js";
 import { serviceStatus, toOwnService, toService } from "./records.js";
-import { notFound } from "../platform/errors.js";
-import { mapPage } from "../platform/paging.js";
-import { contactFor } from "../profiles/contact.js";
-import { joinedProfile } from "../profiles/person.js";
-import { findProfile } from "../profiles/queries.js";
 
 export const serviceNotFound = () => notFound("Bu hizmet yayında değil.");
 

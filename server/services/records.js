@@ -1,8 +1,9 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
 
+import { toIso } from "#server/platform/http/shapes.js";
+import { personOf } from "#server/profiles/person.js";
+
 import { areaColumns, provincesIn } from "./area.js";
-import { toIso } from "../platform/http/shapes.js";
-import { personOf } from "../profiles/person.js";
 
 // Between a service as the API has it and its row.
 

@@ -1,12 +1,13 @@
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 import { newServiceSchema, serviceChangesSchema, serviceListQuery } from "@tarim-agi/rules/schemas/service";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { previewRoute } from "#server/platform/http/previews.js";
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { deleteService, editService, pauseService, publishService, resumeService } from "./actions.js";
 import { listOwnServices, listServices, previewService, readService } from "./reading.js";
 import { ownServiceShape, serviceDetailShape, serviceShape } from "./shapes.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { previewRoute } from "../platform/http/previews.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 const oneService = { params: idParams, response: { 200: serviceDetailShape } };
 

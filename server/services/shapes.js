@@ -1,5 +1,5 @@
-import { arrayOf, extended, integer, orNull, record, text, time } from "../platform/http/shapes.js";
-import { contactShape, personShape } from "../profiles/shapes.js";
+import { arrayOf, extended, integer, orNull, record, text, time } from "#server/platform/http/shapes.js";
+import { contactShape, personShape } from "#server/profiles/shapes.js";
 
 export const serviceShape = record({
   id: text,

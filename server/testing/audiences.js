@@ -1,6 +1,7 @@
+import { countRows } from "#server/platform/database/counting.js";
+
 import { insertProfiles, insertRows } from "./bulkProfiles.js";
 import { KARATAY } from "./samples.js";
-import { countRows } from "../platform/database/counting.js";
 
 /** Writes members who share an interest straight into the database. Answers their ids, in order. */
 export function insertInterested(db, categoryId, count) {

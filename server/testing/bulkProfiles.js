@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { termRowsOf } from "../platform/search.js";
-import { addToHeadcounts } from "../profiles/headcountQueries.js";
-import { listingColumns } from "../profiles/listing.js";
-import { visibleProfiles } from "../profiles/queries.js";
+import { termRowsOf } from "#server/platform/search.js";
+import { addToHeadcounts } from "#server/profiles/headcountQueries.js";
+import { listingColumns } from "#server/profiles/listing.js";
+import { visibleProfiles } from "#server/profiles/queries.js";
 
 const ROWS_AT_ONCE = 500;
 

@@ -4,9 +4,10 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { databaseFileIn } from "#server/platform/context.js";
+import { openDatabase } from "#server/platform/database/open.js";
+
 import { createTestDatabase } from "./databases.js";
-import { databaseFileIn } from "../platform/context.js";
-import { openDatabase } from "../platform/database/open.js";
 
 const THIS_CHECKOUT = [process.execPath, path.join(import.meta.dirname, "../cli.js")];
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import pg from "pg";
 
-import { openDatabase } from "../platform/database/open.js";
+import { openDatabase } from "#server/platform/database/open.js";
 
 async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);

@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
 
+import { listTables } from "#server/platform/database/tables.js";
+
 import { createClient } from "./client.js";
 import { KARATAY, PASSWORD, sampleAd } from "./samples.js";
-import { listTables } from "../platform/database/tables.js";
 
 // For tests of servers that run as processes of their own, and are known only by their address.
 

@@ -2,11 +2,12 @@ import { createHash } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { buildServer } from "#server/build.js";
+import { fillWithSamples } from "#server/demo/fill.js";
+import { openContext, uploadsFolderIn } from "#server/platform/context.js";
+import { readSettings } from "#server/platform/settings.js";
+
 import { dumpRecords } from "./hosted.js";
-import { buildServer } from "../build.js";
-import { fillWithSamples } from "../demo/fill.js";
-import { openContext, uploadsFolderIn } from "../platform/context.js";
-import { readSettings } from "../platform/settings.js";
 
 /** Puts the demo's content, which every area adds to, into an installation's own database and folder. */
 export async function storeSamples({ env }) {

@@ -1,10 +1,11 @@
-import { buildServer } from "../build.js";
+import { buildServer } from "#server/build.js";
+import { openContext } from "#server/platform/context.js";
+import { readSettings } from "#server/platform/settings.js";
+import { updateProfile } from "#server/profiles/queries.js";
+
 import { createClient } from "./client.js";
 import { createTestDatabase } from "./databases.js";
 import { KARATAY, PASSWORD } from "./samples.js";
-import { openContext } from "../platform/context.js";
-import { readSettings } from "../platform/settings.js";
-import { updateProfile } from "../profiles/queries.js";
 
 const NAMES = { member: "Örnek Üye", farmer: "Örnek Çiftlik", expert: "Örnek Danışmanlık" };
 

@@ -2,15 +2,16 @@ import assert from "node:assert/strict";
 import { subscribe } from "node:diagnostics_channel";
 import { test } from "node:test";
 
+import { startSession } from "#server/auth/sessions.js";
+import { createClient } from "#server/testing/client.js";
+import { sampleService } from "#server/testing/experts.js";
+import { REASON } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { plainWebApp } from "#server/testing/webApp.js";
+import { startWorld } from "#server/testing/world.js";
+
 import { REQUESTS } from "./support/accessRequests.js";
 import { CALLERS, ROWS } from "./support/accessTable.js";
-import { startSession } from "../accounts/sessions.js";
-import { createClient } from "../testing/client.js";
-import { sampleService } from "../testing/experts.js";
-import { REASON } from "../testing/moderation.js";
-import { sampleAd } from "../testing/samples.js";
-import { plainWebApp } from "../testing/webApp.js";
-import { startWorld } from "../testing/world.js";
 
 // Fastify announces each instance before any route is added, so none can go unseen.
 const served = new Set();

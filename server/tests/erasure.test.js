@@ -3,9 +3,10 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 
+import { startInstallation } from "#server/testing/command.js";
+import { dumpRecords, joinAs, until } from "#server/testing/hosted.js";
+
 import { leaveFootprint, MARK, PHONE, POINT } from "./support/footprint.js";
-import { startInstallation } from "../testing/command.js";
-import { dumpRecords, joinAs, until } from "../testing/hosted.js";
 
 const LOGIN = `${MARK}giris@ornek.example`;
 const NEIGHBOURS_PHONE = "5321112233";

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { sampleService } from "../testing/experts.js";
-import { sampleTopic } from "../testing/forums.js";
-import { hideAs, newMembers, REASON, reportAs, signInAgain } from "../testing/moderation.js";
-import { sampleAd } from "../testing/samples.js";
-import { connectSocket } from "../testing/sockets.js";
-import { plainWebApp } from "../testing/webApp.js";
-import { startWorld } from "../testing/world.js";
+import { sampleService } from "#server/testing/experts.js";
+import { sampleTopic } from "#server/testing/forums.js";
+import { hideAs, newMembers, REASON, reportAs, signInAgain } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { connectSocket } from "#server/testing/sockets.js";
+import { plainWebApp } from "#server/testing/webApp.js";
+import { startWorld } from "#server/testing/world.js";
 
 const NEAR = "near=37.87,32.49";
 

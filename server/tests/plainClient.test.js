@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { sampleService } from "../testing/experts.js";
-import { GREENHOUSE, sampleTopic } from "../testing/forums.js";
-import { KARATAY, KUMLUCA } from "../testing/samples.js";
-import { startWorld } from "../testing/world.js";
+import { sampleService } from "#server/testing/experts.js";
+import { GREENHOUSE, sampleTopic } from "#server/testing/forums.js";
+import { KARATAY, KUMLUCA } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("a client that sends less than the app does", async (t) => {
   const world = await startWorld(t);

@@ -4,13 +4,13 @@ import { test } from "node:test";
 import { POSTING_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { countTowardLimit } from "../platform/counters.js";
-import { updateProfile } from "../profiles/queries.js";
-import { idsOf } from "../testing/client.js";
-import { postReply, postTopic } from "../testing/forums.js";
-import { hideAs, newMembers, REASON, reportAs, signInAgain } from "../testing/moderation.js";
-import { PASSWORD, sampleAd } from "../testing/samples.js";
-import { startWorld } from "../testing/world.js";
+import { countTowardLimit } from "#server/platform/counters.js";
+import { updateProfile } from "#server/profiles/queries.js";
+import { idsOf } from "#server/testing/client.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
+import { hideAs, newMembers, REASON, reportAs, signInAgain } from "#server/testing/moderation.js";
+import { PASSWORD, sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 const statusesOf = (answers) => answers.map(({ status }) => status);
 

@@ -5,11 +5,12 @@ import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
 
+import { breaksRule, notFound } from "#server/platform/errors.js";
+
 import { fileNamesOf, addressOf } from "./addresses.js";
 import { renderUpload } from "./pictures.js";
 import { countUsedUploads, findUpload, insertUpload } from "./queries.js";
 import { eraseSurplus } from "./removal.js";
-import { breaksRule, notFound } from "../platform/errors.js";
 
 async function requireRoom(db, ownerId) {
   const most = PHOTO_LIMITS.usedPerAccount;

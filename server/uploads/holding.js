@@ -1,6 +1,7 @@
+import { invalid } from "#server/platform/errors.js";
+
 import { uploadAt, addressOf } from "./addresses.js";
 import { deleteUses, insertUses, markUnusedIfFree, markUsed } from "./queries.js";
-import { invalid } from "../platform/errors.js";
 
 // A holder is whatever refers to uploads: an ad, a profile, a draft, a report. An upload that
 // nothing holds is swept away after a week. Call these within the holder's transaction.

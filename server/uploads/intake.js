@@ -4,12 +4,13 @@ import path from "node:path";
 
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 
-import { busy, createLanes } from "./lanes.js";
-import { invalid, tooLarge } from "../platform/errors.js";
+import { invalid, tooLarge } from "#server/platform/errors.js";
+
+import { busy, createPool } from "./bufferPool.js";
 
 // Memory stays flat however many upload at once: a file waits on disk, and then passes through
 // one of two buffers.
-const LANES = 2;
+const BUFFERS = 2;
 const MOST_PER_ACCOUNT = 20;
 
 /** A file without a name, which not even a crash leaves behind. */
@@ -41,7 +42,7 @@ async function readInto(buffer, scratch) {
 
 /** Answers `take(request, use)`, which receives a request's file and, in its turn, calls `use(bytes)`. */
 export function createIntake({ files, settings }) {
-  const inLane = createLanes(Array.from({ length: LANES }, () => Buffer.alloc(PHOTO_LIMITS.bytes)));
+  const withBuffer = createPool(Array.from({ length: BUFFERS }, () => Buffer.alloc(PHOTO_LIMITS.bytes)));
   const arriving = new Map();
 
   return async function take(request, use) {
@@ -55,7 +56,7 @@ export function createIntake({ files, settings }) {
     try {
       scratch = await openScratch(files.root);
       await receiveInto(scratch, request);
-      return await inLane(async (buffer) => use(await readInto(buffer, scratch)));
+      return await withBuffer(async (buffer) => use(await readInto(buffer, scratch)));
     } finally {
       if (arriving.get(id) === 1) arriving.delete(id);
       else arriving.set(id, arriving.get(id) - 1);

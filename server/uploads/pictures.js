@@ -2,8 +2,9 @@ import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import sharp from "sharp";
 
-import { createLanes } from "./lanes.js";
-import { invalid, Refusal, tooLarge } from "../platform/errors.js";
+import { invalid, Refusal, tooLarge } from "#server/platform/errors.js";
+
+import { createPool } from "./bufferPool.js";
 
 // Only the decoders of photo formats may see a stranger's bytes: no SVG, PDF or TIFF.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -32,7 +33,7 @@ const isReadWhole = ({ format, isProgressive }) => isProgressive || format === "
 
 // Enough for 13 megapixels as they usually come.
 const MOST_WHOLE_MEGABYTES = 40;
-const alone = createLanes(["the only lane"]);
+const alone = createPool(["the only turn"]);
 
 function mostPixelsOf(picture) {
   if (!isReadWhole(picture)) return PHOTO_LIMITS.pixels;

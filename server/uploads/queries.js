@@ -1,4 +1,4 @@
-import { countRows } from "../platform/database/counting.js";
+import { countRows } from "#server/platform/database/counting.js";
 
 export async function insertUpload(db, upload) {
   await db.insertInto("uploads").values(upload).execute();

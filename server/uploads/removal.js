@@ -1,9 +1,10 @@
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
+import { atomically } from "#server/platform/transactions.js";
+
 import { fileNamesOf } from "./addresses.js";
 import { deleteUnusedSince, deleteUsesOf, findSurplusIds, markUnusedIfFree } from "./queries.js";
-import { atomically } from "../platform/transactions.js";
 
 const BATCH = 100;
 

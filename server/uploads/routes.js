@@ -4,11 +4,12 @@ import { idParams } from "@tarim-agi/rules/schemas/query";
 import { object, string } from "@tarim-agi/rules/schemas/yup";
 import { HOUR } from "@tarim-agi/rules/time";
 
+import { notFound } from "#server/platform/errors.js";
+import { record, text } from "#server/platform/http/shapes.js";
+import { CACHE_FOR_GOOD } from "#server/platform/http/webApp.js";
+
 import { documentFileFor, storeUpload } from "./actions.js";
 import { createIntake } from "./intake.js";
-import { notFound } from "../platform/errors.js";
-import { record, text } from "../platform/http/shapes.js";
-import { CACHE_FOR_GOOD } from "../platform/http/webApp.js";
 
 const PUBLIC_FILE = /^[0-9a-f-]{36}(\.thumb)?\.jpg$/;
 

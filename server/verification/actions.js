@@ -2,6 +2,16 @@ import { randomUUID } from "node:crypto";
 
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
+import { breaksRule, forbidden, invalid, notFound } from "#server/platform/errors.js";
+import { isResent } from "#server/platform/idempotency.js";
+import { mapPage } from "#server/platform/paging.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockAuthor } from "#server/profiles/posting.js";
+import { lockProfile, updateProfile } from "#server/profiles/queries.js";
+import { uploadAt } from "#server/uploads/addresses.js";
+import { holdUploads } from "#server/uploads/holding.js";
+import { eraseUpload } from "#server/uploads/removal.js";
+
 import {
   findPageOfRequestsOf,
   findPendingRequestOf,
@@ -10,15 +20,6 @@ import {
   updateRequest,
 } from "./queries.js";
 import { toRequest } from "./records.js";
-import { isResent } from "../platform/chosenIds.js";
-import { breaksRule, forbidden, invalid, notFound } from "../platform/errors.js";
-import { mapPage } from "../platform/paging.js";
-import { atomically } from "../platform/transactions.js";
-import { lockAuthor } from "../profiles/posting.js";
-import { lockProfile, updateProfile } from "../profiles/queries.js";
-import { uploadAt } from "../uploads/addresses.js";
-import { holdUploads } from "../uploads/holding.js";
-import { eraseUpload } from "../uploads/removal.js";
 
 export const requestNotFound = () => notFound("Başvuru bulunamadı.");
 export const alreadyDecided = () => breaksRule("already_decided", "Bu başvuru artık beklemede değil.");

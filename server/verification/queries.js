@@ -1,4 +1,4 @@
-import { fetchPage } from "../platform/paging.js";
+import { fetchPage } from "#server/platform/paging.js";
 
 export const BY_AGE = { createdAt: "integer", id: "text" };
 

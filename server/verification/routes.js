@@ -1,10 +1,11 @@
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 import { newVerificationRequestSchema } from "@tarim-agi/rules/schemas/verification";
 
+import { creationRoute } from "#server/platform/http/creation.js";
+import { listOf, noContent } from "#server/platform/http/shapes.js";
+
 import { cancelOwnRequest, listOwnRequests, requestVerification } from "./actions.js";
 import { requestShape } from "./shapes.js";
-import { creationRoute } from "../platform/http/creation.js";
-import { listOf, noContent } from "../platform/http/shapes.js";
 
 export default async function verificationRoutes(app) {
   const { context } = app;

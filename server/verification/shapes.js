@@ -1,4 +1,4 @@
-import { orNull, record, text, time } from "../platform/http/shapes.js";
+import { orNull, record, text, time } from "#server/platform/http/shapes.js";
 
 export const requestShape = record({
   id: text,

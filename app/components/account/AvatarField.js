@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import { ACCOUNT } from "../../text/account";
-import { PHOTOS } from "../../text/photos";
-import Avatar from "../people/Avatar";
-import PhotoButtons from "../photos/PhotoButtons";
-import UploadOverlay from "../photos/UploadOverlay";
-import { usePhotoSource } from "../photos/usePhotoSource";
-import Field from "../ui/Field";
-import { HStack } from "../ui/Stacks";
+import Avatar from "#/components/people/Avatar";
+import PhotoButtons from "#/components/photos/PhotoButtons";
+import UploadOverlay from "#/components/photos/UploadOverlay";
+import { usePhotoSource } from "#/components/photos/usePhotoSource";
+import Field from "#/components/ui/Field";
+import { HStack } from "#/components/ui/Stacks";
+import { ACCOUNT } from "#/text/account";
+import { PHOTOS } from "#/text/photos";
 
 const SIZE = 80;
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { CAN_REPORT_CRASHES, isReportingCrashes, setReportingCrashes } from "../../device/crashReports";
-import { ACCOUNT } from "../../text/account";
-import SwitchRow from "../ui/SwitchRow";
+import SwitchRow from "#/components/ui/SwitchRow";
+import { CAN_REPORT_CRASHES, isReportingCrashes, setReportingCrashes } from "#/device/crashReports";
+import { ACCOUNT } from "#/text/account";
 
 /** The user's switch for crash reports; nothing in a build that sends none. */
 export default function CrashReportsRow() {

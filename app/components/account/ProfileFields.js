@@ -4,18 +4,19 @@ import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rul
 import { formatPhone, readPhone } from "@tarim-agi/rules/phone";
 import { View } from "react-native";
 
+import PlaceFields from "#/components/places/PlaceFields";
+import ActionRow from "#/components/ui/ActionRow";
+import Chip from "#/components/ui/Chip";
+import ChipsField from "#/components/ui/ChipsField";
+import Field from "#/components/ui/Field";
+import Notice from "#/components/ui/Notice";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import TextField from "#/components/ui/TextField";
+import { useOwnProfile, useSession } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+import { TYPE_NAMES } from "#/text/people";
+
 import AvatarField from "./AvatarField";
-import { useOwnProfile, useSession } from "../../stores/session";
-import { ACCOUNT } from "../../text/account";
-import { TYPE_NAMES } from "../../text/people";
-import PlaceFields from "../places/PlaceFields";
-import ActionRow from "../ui/ActionRow";
-import Chip from "../ui/Chip";
-import ChipsField from "../ui/ChipsField";
-import Field from "../ui/Field";
-import Notice from "../ui/Notice";
-import { HStack, VStack } from "../ui/Stacks";
-import TextField from "../ui/TextField";
 
 const TEXT = ACCOUNT.form;
 const TYPE_ICONS = { member: "person-outline", farmer: "leaf-outline", expert: "ribbon-outline" };

@@ -1,12 +1,12 @@
-import { copyText } from "../../device/links";
-import { toast } from "../../stores/messages";
-import { COMMON } from "../../text/common";
-import { WELCOME } from "../../text/welcome";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Button from "../ui/Button";
-import Notice from "../ui/Notice";
-import Text from "../ui/Text";
+import Button from "#/components/ui/Button";
+import Notice from "#/components/ui/Notice";
+import Text from "#/components/ui/Text";
+import { copyText } from "#/device/links";
+import { toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+import { WELCOME } from "#/text/welcome";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 export default function RecoveryCode({ code }) {
   const styles = useStyles();

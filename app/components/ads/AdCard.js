@@ -1,19 +1,20 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Photo from "#/components/photos/Photo";
+import PlaceLine from "#/components/places/PlaceLine";
+import Panel from "#/components/ui/Panel";
+import { Bone, Loading } from "#/components/ui/Skeleton";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useLayout } from "#/hooks/useLayout";
+import { ADS, distanceToAd } from "#/text/ads";
+import { timeAgo } from "#/text/dates";
+import { GAP, TOUCH_TARGET } from "#/theme/metrics";
+
 import FavouriteButton from "./FavouriteButton";
 import PriceLine from "./PriceLine";
-import { useLayout } from "../../hooks/useLayout";
-import { ADS, distanceToAd } from "../../text/ads";
-import { timeAgo } from "../../text/dates";
-import { GAP, TOUCH_TARGET } from "../../theme/metrics";
-import Photo from "../photos/Photo";
-import PlaceLine from "../places/PlaceLine";
-import Panel from "../ui/Panel";
-import { Bone, Loading } from "../ui/Skeleton";
-import { FLEX, HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 const NARROWEST = { phoneCard: 150, wideCard: 220, row: 420 };
 

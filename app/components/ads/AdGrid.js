@@ -1,5 +1,6 @@
+import PagedList from "#/components/ui/PagedList";
+
 import AdCard, { AdCardsSkeleton, useAdColumns } from "./AdCard";
-import PagedList from "../ui/PagedList";
 
 /** A `PagedList` of ads, in as many columns as fit. */
 export default function AdGrid({ asRows, from, size = "wide", ...list }) {

@@ -2,15 +2,16 @@ import { categoryOf } from "@tarim-agi/rules/categories";
 import { placeName } from "@tarim-agi/rules/places";
 import { StyleSheet } from "react-native";
 
+import Fact from "#/components/ui/Fact";
+import Panel from "#/components/ui/Panel";
+import { Passage } from "#/components/ui/Passages";
+import { VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { ADS, distanceToAd, quantityWithUnit } from "#/text/ads";
+import { longDate } from "#/text/dates";
+
 import PriceLine from "./PriceLine";
-import { ADS, distanceToAd, quantityWithUnit } from "../../text/ads";
-import { longDate } from "../../text/dates";
-import Fact from "../ui/Fact";
-import Panel from "../ui/Panel";
-import { Passage } from "../ui/Passages";
-import { VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 const TEXT = ADS.detail;
 

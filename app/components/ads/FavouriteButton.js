@@ -1,8 +1,8 @@
-import { useSetFavourite } from "../../hooks/useAds";
-import { useWithAccount } from "../../hooks/useNavigationActions";
-import { useOwnProfile } from "../../stores/session";
-import { ADS } from "../../text/ads";
-import IconButton from "../ui/IconButton";
+import IconButton from "#/components/ui/IconButton";
+import { useSetFavourite } from "#/hooks/useAds";
+import { useWithAccount } from "#/hooks/useNavigationActions";
+import { useOwnProfile } from "#/stores/session";
+import { ADS } from "#/text/ads";
 
 /** The heart of an ad. Its owner sees none. */
 export default function FavouriteButton({ ad: { id, ownerId, title, isFavourite = false }, ...button }) {

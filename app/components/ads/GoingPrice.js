@@ -1,5 +1,5 @@
-import { ADS } from "../../text/ads";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { ADS } from "#/text/ads";
 
 const TEXT = ADS.goingPrice;
 

@@ -1,5 +1,5 @@
-import { OWN_ADS } from "../../text/ownAds";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { OWN_ADS } from "#/text/ownAds";
 
 /** Tells an owner each reason why their ad is hidden. */
 export default function HiddenCauses({ ad }) {

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
+import { VStack } from "#/components/ui/Stacks";
+import Strip from "#/components/ui/Strip";
+import Text from "#/components/ui/Text";
+import { useAdList } from "#/hooks/useAds";
+import { useLayout } from "#/hooks/useLayout";
+import { ADS } from "#/text/ads";
+import { GAP } from "#/theme/metrics";
+
 import AdCard from "./AdCard";
-import { useAdList } from "../../hooks/useAds";
-import { useLayout } from "../../hooks/useLayout";
-import { ADS } from "../../text/ads";
-import { GAP } from "../../theme/metrics";
-import { VStack } from "../ui/Stacks";
-import Strip from "../ui/Strip";
-import Text from "../ui/Text";
 
 const SHOWN = 8;
 

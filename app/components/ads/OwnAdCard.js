@@ -2,23 +2,24 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import Photo from "#/components/photos/Photo";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { ADS } from "#/text/ads";
+import { daysUntil } from "#/text/dates";
+import { OWN_ADS } from "#/text/ownAds";
+import { GAP } from "#/theme/metrics";
+
 import HiddenCauses from "./HiddenCauses";
 import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
 import PriceSheet from "./PriceSheet";
-import { ADS } from "../../text/ads";
-import { daysUntil } from "../../text/dates";
-import { OWN_ADS } from "../../text/ownAds";
-import { GAP } from "../../theme/metrics";
-import Photo from "../photos/Photo";
-import Button from "../ui/Button";
-import IconButton from "../ui/IconButton";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 
 export default function OwnAdCard({ ad, actions }) {
   const [sheet, setSheet] = useState(null);

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { COMMON } from "../../text/common";
-import { OWN_ADS } from "../../text/ownAds";
-import MenuSheet from "../ui/MenuSheet";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { COMMON } from "#/text/common";
+import { OWN_ADS } from "#/text/ownAds";
 
 /** The rest of what an owner can do with an ad. `actions` is a `useAdActions`. */
 export default function OwnAdMenu({ ad: { id, title, status }, actions, onClose }) {

@@ -1,14 +1,14 @@
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { View } from "react-native";
 
-import { useRenewAllAds } from "../../hooks/useOwnAds";
-import { OWN_ADS } from "../../text/ownAds";
-import { GAP } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Button from "../ui/Button";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import Button from "#/components/ui/Button";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useRenewAllAds } from "#/hooks/useOwnAds";
+import { OWN_ADS } from "#/text/ownAds";
+import { GAP } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** How many of a seller's places are taken, and what they can do to all of their ads at once. */
 export default function OwnAdsSummary({ counts: { active, expired }, isFarmer }) {

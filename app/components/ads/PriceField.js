@@ -1,9 +1,9 @@
 import { formatLira } from "@tarim-agi/rules/money";
 import { readAdPrice } from "@tarim-agi/rules/schemas/ad";
 
-import { kiloPriceOfTon, perUnit, priceWithUnit } from "../../text/ads";
-import { AD_EDITOR } from "../../text/ownAds";
-import TextField from "../ui/TextField";
+import TextField from "#/components/ui/TextField";
+import { kiloPriceOfTon, perUnit, priceWithUnit } from "#/text/ads";
+import { AD_EDITOR } from "#/text/ownAds";
 
 function readBack(ad) {
   if (!ad.unit) return formatLira(ad.price);

@@ -1,8 +1,8 @@
 import { formatLira } from "@tarim-agi/rules/money";
 
-import { kiloPriceOfTon, perUnit } from "../../text/ads";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { kiloPriceOfTon, perUnit } from "#/text/ads";
 
 export default function PriceLine({ ad, isLarge }) {
   const small = isLarge ? "body" : "caption";

@@ -1,14 +1,15 @@
 import { formatLiraAmount } from "@tarim-agi/rules/money";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 
+import Sheet from "#/components/ui/Sheet";
+import SubmitButton from "#/components/ui/SubmitButton";
+import { useForm } from "#/hooks/useForm";
+import { changeAd } from "#/hooks/useOwnAds";
+import { toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+import { OWN_ADS } from "#/text/ownAds";
+
 import PriceField from "./PriceField";
-import { useForm } from "../../hooks/useForm";
-import { changeAd } from "../../hooks/useOwnAds";
-import { toast } from "../../stores/messages";
-import { COMMON } from "../../text/common";
-import { OWN_ADS } from "../../text/ownAds";
-import Sheet from "../ui/Sheet";
-import SubmitButton from "../ui/SubmitButton";
 
 const schema = adSchema.pick(["price"]);
 

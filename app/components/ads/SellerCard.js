@@ -1,15 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
-import { useProfile } from "../../hooks/useProfiles";
-import { ADS } from "../../text/ads";
-import { TYPE_NAMES } from "../../text/people";
-import Avatar from "../people/Avatar";
-import BadgeButton from "../people/BadgeButton";
-import FollowButton from "../people/FollowButton";
-import Panel from "../ui/Panel";
-import { VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Avatar from "#/components/people/Avatar";
+import BadgeButton from "#/components/people/BadgeButton";
+import FollowButton from "#/components/people/FollowButton";
+import Panel from "#/components/ui/Panel";
+import { VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { useProfile } from "#/hooks/useProfile";
+import { ADS } from "#/text/ads";
+import { TYPE_NAMES } from "#/text/people";
 
 export default function SellerCard({ seller }) {
   const page = useProfile(seller.id).data;

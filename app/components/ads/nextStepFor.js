@@ -1,6 +1,6 @@
 import { isRenewable } from "@tarim-agi/rules/adLife";
 
-import { OWN_ADS } from "../../text/ownAds";
+import { OWN_ADS } from "#/text/ownAds";
 
 /** What an owner can do next with their ad, as the props of a button; null while they can only wait. */
 export function nextStepFor(ad, actions) {

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
 
-import { askToDiscardDraft } from "../../hooks/useDrafts";
-import { COMMON } from "../../text/common";
-import { timeAgo } from "../../text/dates";
-import { DRAFTS } from "../../text/drafts";
-import { GAP } from "../../theme/metrics";
-import Photo from "../photos/Photo";
-import Button from "../ui/Button";
-import IconButton from "../ui/IconButton";
-import Panel from "../ui/Panel";
-import { FLEX, HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
+import Photo from "#/components/photos/Photo";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import Panel from "#/components/ui/Panel";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { askToDiscardDraft } from "#/hooks/useDrafts";
+import { COMMON } from "#/text/common";
+import { timeAgo } from "#/text/dates";
+import { DRAFTS } from "#/text/drafts";
+import { GAP } from "#/theme/metrics";
 
 /** A draft in a list. `to` is where it is carried on with, and `note` says what it is a draft of. */
 export default function DraftCard({ draft, title = draft.content.title, note, to }) {

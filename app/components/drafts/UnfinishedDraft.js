@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 
-import { askToDiscardDraft } from "../../hooks/useDrafts";
-import { DRAFTS } from "../../text/drafts";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { askToDiscardDraft } from "#/hooks/useDrafts";
+import { DRAFTS } from "#/text/drafts";
 
 /** Offers, in an editor that nothing has been typed into yet, to carry on with an earlier draft. */
 export default function UnfinishedDraft({ draft: { id, content } }) {

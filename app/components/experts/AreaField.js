@@ -1,15 +1,15 @@
 import { coversCountry, provincesIn, WHOLE_COUNTRY } from "@tarim-agi/rules/serviceArea";
 import { useState } from "react";
 
-import { COMMON } from "../../text/common";
-import { PLACES } from "../../text/places";
-import { SERVICE_EDITOR as TEXT, SERVICES } from "../../text/services";
-import ProvinceSheet from "../places/ProvinceSheet";
-import Button from "../ui/Button";
-import CheckField from "../ui/CheckField";
-import Chip from "../ui/Chip";
-import Field from "../ui/Field";
-import { HStack } from "../ui/Stacks";
+import ProvinceSheet from "#/components/places/ProvinceSheet";
+import Button from "#/components/ui/Button";
+import CheckField from "#/components/ui/CheckField";
+import Chip from "#/components/ui/Chip";
+import Field from "#/components/ui/Field";
+import { HStack } from "#/components/ui/Stacks";
+import { COMMON } from "#/text/common";
+import { PLACES } from "#/text/places";
+import { SERVICE_EDITOR as TEXT, SERVICES } from "#/text/services";
 
 const MOST_CHIPS = 12;
 

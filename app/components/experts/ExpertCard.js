@@ -1,15 +1,15 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
 import { placeName } from "@tarim-agi/rules/places";
 
-import { PLACES } from "../../text/places";
-import { GAP } from "../../theme/metrics";
-import Avatar from "../people/Avatar";
-import BadgeButton from "../people/BadgeButton";
-import Icon from "../ui/Icon";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Avatar from "#/components/people/Avatar";
+import BadgeButton from "#/components/people/BadgeButton";
+import Icon from "#/components/ui/Icon";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { PLACES } from "#/text/places";
+import { GAP } from "#/theme/metrics";
 
 /** Who offers a service: a link to their page, and their badge, which explains itself. */
 export default function ExpertCard({ expert, from }) {

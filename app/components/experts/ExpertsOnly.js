@@ -1,5 +1,5 @@
-import { EXPERTS_ONLY } from "../../text/services";
-import StateMessage from "../ui/StateMessage";
+import StateMessage from "#/components/ui/StateMessage";
+import { EXPERTS_ONLY } from "#/text/services";
 
 /** Stands in for a form that only Experts may send, with the way to become one. */
 export default function ExpertsOnly() {

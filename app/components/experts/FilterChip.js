@@ -1,5 +1,5 @@
-import { SERVICES } from "../../text/services";
-import Chip from "../ui/Chip";
+import Chip from "#/components/ui/Chip";
+import { SERVICES } from "#/text/services";
 
 /** Opens the choices of the filter called `name`, and shows the one that is set. `unset` is read aloud for none. */
 export default function FilterChip({ name, chosen, unset, onPress }) {

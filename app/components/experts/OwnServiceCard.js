@@ -1,10 +1,11 @@
+import Panel from "#/components/ui/Panel";
+import Tag from "#/components/ui/Tag";
+import Touchable from "#/components/ui/Touchable";
+import { OWN_SERVICES } from "#/text/services";
+
 import ServiceCauses from "./ServiceCauses";
 import ServiceControls from "./ServiceControls";
 import { ServiceSummary } from "./ServiceSummary";
-import { OWN_SERVICES } from "../../text/services";
-import Panel from "../ui/Panel";
-import Tag from "../ui/Tag";
-import Touchable from "../ui/Touchable";
 
 const STATUS_LOOKS = {
   active: { icon: "checkmark-circle" },

@@ -1,10 +1,11 @@
 import { provinceOf } from "@tarim-agi/rules/places";
 import { useState } from "react";
 
+import ProvinceSheet from "#/components/places/ProvinceSheet";
+import Button from "#/components/ui/Button";
+import { PLACES } from "#/text/places";
+
 import FilterChip from "./FilterChip";
-import { PLACES } from "../../text/places";
-import ProvinceSheet from "../places/ProvinceSheet";
-import Button from "../ui/Button";
 
 /** A chip that narrows a list to one province. `onChange` hears its id, or null for the whole country. */
 export default function ProvinceFilter({ title, value, onChange }) {

@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import PersonSummary from "../people/PersonSummary";
-import PlaceLine from "../places/PlaceLine";
-import Panel from "../ui/Panel";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import PersonSummary from "#/components/people/PersonSummary";
+import PlaceLine from "#/components/places/PlaceLine";
+import Panel from "#/components/ui/Panel";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
 
 /** A service under its expert, as the directory lists it. With `from`, a point, it tells how far away they are. */
 function ServiceCard({ service: { id, title, priceNote, owner }, from }) {

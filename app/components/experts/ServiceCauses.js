@@ -1,6 +1,6 @@
-import { OWN_ADS } from "../../text/ownAds";
-import { OWN_SERVICES } from "../../text/services";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { OWN_ADS } from "#/text/ownAds";
+import { OWN_SERVICES } from "#/text/services";
 
 const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
 

@@ -1,13 +1,13 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { StyleSheet } from "react-native";
 
-import { useServiceActions } from "../../hooks/useServices";
-import { useOwnProfile } from "../../stores/session";
-import { COMMON } from "../../text/common";
-import { OWN_SERVICES } from "../../text/services";
-import Button from "../ui/Button";
-import IconButton from "../ui/IconButton";
-import { HStack } from "../ui/Stacks";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import { HStack } from "#/components/ui/Stacks";
+import { useServiceActions } from "#/hooks/useServices";
+import { useOwnProfile } from "#/stores/session";
+import { COMMON } from "#/text/common";
+import { OWN_SERVICES } from "#/text/services";
 
 /** The owner's buttons: edit, pause or resume where that is theirs to do, and delete. */
 export default function ServiceControls({ service: { id, title, status }, isSmall, onRemoved }) {

@@ -1,11 +1,12 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 
+import Panel from "#/components/ui/Panel";
+import { VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { areaName } from "#/text/services";
+
 import { CATEGORY_ICONS } from "./categoryIcons";
-import { areaName } from "../../text/services";
-import Panel from "../ui/Panel";
-import { VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 const PROVINCES_NAMED = 3;
 

@@ -1,14 +1,14 @@
 import { roundPoint } from "@tarim-agi/rules/distance";
 
-import { useNearbyPeople } from "../../hooks/useExplore";
-import { EXPLORE } from "../../text/explore";
-import PersonRow from "../people/PersonRow";
-import Button from "../ui/Button";
-import Notice from "../ui/Notice";
-import QueryState from "../ui/QueryState";
-import Sheet from "../ui/Sheet";
-import { RowsSkeleton } from "../ui/Skeleton";
-import { VStack } from "../ui/Stacks";
+import PersonRow from "#/components/people/PersonRow";
+import Button from "#/components/ui/Button";
+import Notice from "#/components/ui/Notice";
+import QueryState from "#/components/ui/QueryState";
+import Sheet from "#/components/ui/Sheet";
+import { RowsSkeleton } from "#/components/ui/Skeleton";
+import { VStack } from "#/components/ui/Stacks";
+import { useNearbyPeople } from "#/hooks/useExplore";
+import { EXPLORE } from "#/text/explore";
 
 /** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
 export default function ClusterSheet({ cluster, filters, from, onClose }) {

@@ -1,20 +1,21 @@
 import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import DrawnMap from "#/components/map/DrawnMap";
+import MapboxMap from "#/components/map/MapboxMap";
+import MapControls from "#/components/map/MapControls";
+import { boundsOf, isInFrame, viewAround } from "#/components/map/viewport";
+import Notice from "#/components/ui/Notice";
+import { VStack } from "#/components/ui/Stacks";
+import { usePins } from "#/hooks/useExplore";
+import { useSite } from "#/hooks/useSite";
+import { COMMON } from "#/text/common";
+import { MAP } from "#/text/explore";
+import { GAP, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { clustersOf, viewInto } from "./clusters";
-import DrawnMap from "./DrawnMap";
-import MapboxMap from "./MapboxMap";
-import MapControls from "./MapControls";
 import Pin, { ViewerDot } from "./Pin";
-import { boundsOf, isInFrame, viewAround } from "./viewport";
-import { usePins } from "../../hooks/useExplore";
-import { useSite } from "../../hooks/useSite";
-import { COMMON } from "../../text/common";
-import { MAP } from "../../text/explore";
-import { GAP, RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Notice from "../ui/Notice";
-import { VStack } from "../ui/Stacks";
 
 const retryAction = (retry) => [{ label: COMMON.retry, onPress: () => retry() }];
 

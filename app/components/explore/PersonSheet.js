@@ -1,13 +1,13 @@
-import { useProfile } from "../../hooks/useProfiles";
-import { EXPLORE } from "../../text/explore";
-import { TYPE_NAMES } from "../../text/people";
-import FollowButton from "../people/FollowButton";
-import PersonSummary from "../people/PersonSummary";
-import PlaceLine from "../places/PlaceLine";
-import Button from "../ui/Button";
-import Notice from "../ui/Notice";
-import Sheet from "../ui/Sheet";
-import Text from "../ui/Text";
+import FollowButton from "#/components/people/FollowButton";
+import PersonSummary from "#/components/people/PersonSummary";
+import PlaceLine from "#/components/places/PlaceLine";
+import Button from "#/components/ui/Button";
+import Notice from "#/components/ui/Notice";
+import Sheet from "#/components/ui/Sheet";
+import Text from "#/components/ui/Text";
+import { useProfile } from "#/hooks/useProfile";
+import { EXPLORE } from "#/text/explore";
+import { TYPE_NAMES } from "#/text/people";
 
 /** A first look at someone on the map. What the pin knows shows at once, and the rest when it comes. */
 export default function PersonSheet({ person, from, onClose }) {

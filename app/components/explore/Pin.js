@@ -1,12 +1,12 @@
 import { View } from "react-native";
 
-import { MAP } from "../../text/explore";
-import { TYPE_NAMES } from "../../text/people";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Icon from "../ui/Icon";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Icon from "#/components/ui/Icon";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { MAP } from "#/text/explore";
+import { TYPE_NAMES } from "#/text/people";
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 export const TYPE_ICONS = { farmer: "leaf", expert: "school" };
 

@@ -1,8 +1,8 @@
 import { placeName } from "@tarim-agi/rules/places";
 
-import { canZoom, confined, cornersAround, gather, viewAround } from "./viewport";
-import { MAP } from "../../text/explore";
-import { TOUCH_TARGET } from "../../theme/metrics";
+import { canZoom, confined, cornersAround, gather, viewAround } from "#/components/map/viewport";
+import { MAP } from "#/text/explore";
+import { TOUCH_TARGET } from "#/theme/metrics";
 
 const PROVINCE_RADIUS_KM = 70;
 // Keeps pins that have just come apart clear of the map's buttons.

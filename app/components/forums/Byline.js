@@ -1,14 +1,14 @@
 import { StyleSheet } from "react-native";
 
-import { timeAgo } from "../../text/dates";
-import { POSTS } from "../../text/forums";
-import { standingOf } from "../../text/people";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import Avatar from "../people/Avatar";
-import VerifiedTag from "../people/VerifiedTag";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Avatar from "#/components/people/Avatar";
+import VerifiedTag from "#/components/people/VerifiedTag";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { timeAgo } from "#/text/dates";
+import { POSTS } from "#/text/forums";
+import { standingOf } from "#/text/people";
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { useLayout } from "../../hooks/useLayout";
-import { useOwnProfile } from "../../stores/session";
-import { FORUMS } from "../../text/forums";
-import ActionRow, { RowGroup } from "../ui/ActionRow";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import { useLayout } from "#/hooks/useLayout";
+import { useOwnProfile } from "#/stores/session";
+import { FORUMS } from "#/text/forums";
 
 const CATEGORY_ICONS = {
   201: "sunny-outline",

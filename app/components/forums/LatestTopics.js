@@ -1,16 +1,16 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 import { StyleSheet } from "react-native";
 
-import { useTopicList } from "../../hooks/useForums";
-import { useLayout } from "../../hooks/useLayout";
-import { FORUMS, POSTS } from "../../text/forums";
-import { GAP } from "../../theme/metrics";
-import Panel from "../ui/Panel";
-import { Bone } from "../ui/Skeleton";
-import { VStack } from "../ui/Stacks";
-import Strip from "../ui/Strip";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
+import Panel from "#/components/ui/Panel";
+import { Bone } from "#/components/ui/Skeleton";
+import { VStack } from "#/components/ui/Stacks";
+import Strip from "#/components/ui/Strip";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useTopicList } from "#/hooks/useForums";
+import { useLayout } from "#/hooks/useLayout";
+import { FORUMS, POSTS } from "#/text/forums";
+import { GAP } from "#/theme/metrics";
 
 const SHOWN = 8;
 const CARD = { width: 250, height: 116 };

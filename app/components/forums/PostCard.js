@@ -1,11 +1,12 @@
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { timeAgo } from "#/text/dates";
+import { POSTS } from "#/text/forums";
+
 import TopicCard from "./TopicCard";
 import UnlessBlocked from "./UnlessBlocked";
-import { timeAgo } from "../../text/dates";
-import { POSTS } from "../../text/forums";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 /** A topic or a reply of `usePostsOf`. Either opens its topic. */
 export default function PostCard({ post }) {

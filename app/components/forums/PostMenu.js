@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { useOwnProfile } from "../../stores/session";
-import { COMMON } from "../../text/common";
-import ReportButton from "../trust/ReportButton";
-import IconButton from "../ui/IconButton";
-import MenuSheet from "../ui/MenuSheet";
+import ReportButton from "#/components/trust/ReportButton";
+import IconButton from "#/components/ui/IconButton";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { useOwnProfile } from "#/stores/session";
+import { COMMON } from "#/text/common";
 
 /** Lets a post's author edit or delete it, and anyone else report it. `type` is "topic" or "reply". */
 export default function PostMenu({ type, post, label, onEdit, onRemove }) {

@@ -2,19 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { StyleSheet } from "react-native";
 
+import PhotoPager from "#/components/photos/PhotoPager";
+import Notice from "#/components/ui/Notice";
+import Panel from "#/components/ui/Panel";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useRemoveTopic } from "#/hooks/useForums";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { POSTS, TOPIC } from "#/text/forums";
+import { RADIUS } from "#/theme/metrics";
+
 import Byline from "./Byline";
 import PostMenu from "./PostMenu";
 import TopicBody from "./TopicBody";
 import UnlessBlocked from "./UnlessBlocked";
-import { useRemoveTopic } from "../../hooks/useForums";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { POSTS, TOPIC } from "../../text/forums";
-import { RADIUS } from "../../theme/metrics";
-import PhotoPager from "../photos/PhotoPager";
-import Notice from "../ui/Notice";
-import Panel from "../ui/Panel";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 /** The post that opens a topic. */
 export default function Question({ topic }) {

@@ -3,16 +3,17 @@ import { replySchema } from "@tarim-agi/rules/schemas/forum";
 import { useEffect, useEffectEvent, useState } from "react";
 import { v4 as uuid } from "uuid";
 
+import Button from "#/components/ui/Button";
+import DraftNote from "#/components/ui/DraftNote";
+import { feelSuccess } from "#/device/haptics";
+import { useDraft, useDraftList } from "#/hooks/useDrafts";
+import { useForm } from "#/hooks/useForm";
+import { publishReply } from "#/hooks/useForums";
+import { useWithAccount } from "#/hooks/useNavigationActions";
+import { useOwnProfile } from "#/stores/session";
+import { REPLIES } from "#/text/forums";
+
 import ReplyFields from "./ReplyFields";
-import { feelSuccess } from "../../device/haptics";
-import { useDraft, useDraftList } from "../../hooks/useDrafts";
-import { useForm } from "../../hooks/useForm";
-import { publishReply } from "../../hooks/useForums";
-import { useWithAccount } from "../../hooks/useNavigationActions";
-import { useOwnProfile } from "../../stores/session";
-import { REPLIES } from "../../text/forums";
-import Button from "../ui/Button";
-import DraftNote from "../ui/DraftNote";
 
 function ReplyForm({ draftId, start, replies, onSent }) {
   const { topicId } = start;

@@ -1,14 +1,15 @@
+import Button from "#/components/ui/Button";
+import Panel from "#/components/ui/Panel";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useRemoveReply, useSetSolution } from "#/hooks/useForums";
+import { useOwnProfile } from "#/stores/session";
+import { POSTS, REPLIES } from "#/text/forums";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Byline from "./Byline";
 import PostMenu from "./PostMenu";
 import UnlessBlocked from "./UnlessBlocked";
-import { useRemoveReply, useSetSolution } from "../../hooks/useForums";
-import { useOwnProfile } from "../../stores/session";
-import { POSTS, REPLIES } from "../../text/forums";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Button from "../ui/Button";
-import Panel from "../ui/Panel";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 /** A reply in its `topic`. A solution may show twice: pinned, and in its place. `isLinked` if a link led to it. */
 export default function ReplyCard({ reply, topic, isPinned, isLinked, onEdit, ...card }) {

@@ -1,15 +1,16 @@
 import { replySchema } from "@tarim-agi/rules/schemas/forum";
 
+import Button from "#/components/ui/Button";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useForm } from "#/hooks/useForm";
+import { changeReply } from "#/hooks/useForums";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { confirm, toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+import { POSTS, REPLIES } from "#/text/forums";
+
 import ReplyFields from "./ReplyFields";
-import { useForm } from "../../hooks/useForm";
-import { changeReply } from "../../hooks/useForums";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { confirm, toast } from "../../stores/messages";
-import { COMMON } from "../../text/common";
-import { POSTS, REPLIES } from "../../text/forums";
-import Button from "../ui/Button";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
 
 /** Takes the place of the reply bar while its author edits a reply. */
 export default function ReplyEditBar({ reply, onClose }) {

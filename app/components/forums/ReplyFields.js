@@ -1,13 +1,13 @@
 import { Platform, StyleSheet } from "react-native";
 
-import { useIsOnline } from "../../stores/connection";
-import { COMMON } from "../../text/common";
-import { REPLIES } from "../../text/forums";
-import { CONTROL_HEIGHT } from "../../theme/metrics";
-import Button from "../ui/Button";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
-import TextBox from "../ui/TextBox";
+import Button from "#/components/ui/Button";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import TextBox from "#/components/ui/TextBox";
+import { useIsOnline } from "#/stores/connection";
+import { COMMON } from "#/text/common";
+import { REPLIES } from "#/text/forums";
+import { CONTROL_HEIGHT } from "#/theme/metrics";
 
 /** A reply's text beside its button, under whatever keeps it from being sent. Typing works offline too. */
 export default function ReplyFields({ form, submitLabel, autoFocus }) {

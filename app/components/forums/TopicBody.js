@@ -1,8 +1,8 @@
 import { Platform, StyleSheet } from "react-native";
 
-import { openLink } from "../../device/links";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { openLink } from "#/device/links";
 
 const linkTo = (href) =>
   Platform.OS === "web"

@@ -1,15 +1,16 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 import { StyleSheet } from "react-native";
 
+import Avatar from "#/components/people/Avatar";
+import Photo from "#/components/photos/Photo";
+import Icon from "#/components/ui/Icon";
+import Panel from "#/components/ui/Panel";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { POSTS } from "#/text/forums";
+
 import UnlessBlocked from "./UnlessBlocked";
-import { POSTS } from "../../text/forums";
-import Avatar from "../people/Avatar";
-import Photo from "../photos/Photo";
-import Icon from "../ui/Icon";
-import Panel from "../ui/Panel";
-import { FLEX, HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 /** A topic in a list. `namesForum` is for lists that span forums. */
 export default function TopicCard({ topic, namesForum }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { POSTS } from "../../text/forums";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { POSTS } from "#/text/forums";
 
 /** Collapses a post by someone whom the reader blocked, until they ask to see it. */
 export default function UnlessBlocked({ post, children }) {

@@ -1,9 +1,9 @@
-import { useUnreadCount } from "../../stores/inbox";
-import { INBOX_TITLES } from "../../text/inboxTitles";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import IconButton from "../ui/IconButton";
-import Text from "../ui/Text";
+import IconButton from "#/components/ui/IconButton";
+import Text from "#/components/ui/Text";
+import { useUnreadCount } from "#/stores/inbox";
+import { INBOX_TITLES } from "#/text/inboxTitles";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** Opens the inbox, and shows how much of it is unread. */
 export default function InboxBell() {

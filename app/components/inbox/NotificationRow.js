@@ -1,14 +1,15 @@
 import { View } from "react-native";
 
+import IconTile from "#/components/ui/IconTile";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { timeAgo } from "#/text/dates";
+import { INBOX } from "#/text/inbox";
+import { GAP } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { KIND_ICONS } from "./kindIcons";
-import { timeAgo } from "../../text/dates";
-import { INBOX } from "../../text/inbox";
-import { GAP } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import IconTile from "../ui/IconTile";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
 
 export default function NotificationRow({ notification: { kind, title, body, read, createdAt }, onPress }) {
   const styles = useStyles();

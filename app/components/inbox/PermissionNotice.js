@@ -1,8 +1,8 @@
 import { Linking, Platform } from "react-native";
 
-import { usePushPermission } from "../../hooks/usePushSettings";
-import { PUSH } from "../../text/inbox";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { usePushPermission } from "#/hooks/usePushSettings";
+import { PUSH } from "#/text/inbox";
 
 const LOOKS = {
   granted: { icon: "checkmark-circle" },

@@ -1,7 +1,8 @@
+import SwitchRow from "#/components/ui/SwitchRow";
+import { usePushToggle } from "#/hooks/usePushSettings";
+import { PUSH } from "#/text/inbox";
+
 import { KIND_ICONS } from "./kindIcons";
-import { usePushToggle } from "../../hooks/usePushSettings";
-import { PUSH } from "../../text/inbox";
-import SwitchRow from "../ui/SwitchRow";
 
 export default function PushToggle({ kind }) {
   const { isOn, toggle } = usePushToggle(kind);

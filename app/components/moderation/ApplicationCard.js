@@ -1,10 +1,10 @@
-import { MODERATION } from "../../text/moderation";
-import PersonSummary from "../people/PersonSummary";
-import Icon from "../ui/Icon";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
+import PersonSummary from "#/components/people/PersonSummary";
+import Icon from "#/components/ui/Icon";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { MODERATION } from "#/text/moderation";
 
 const WORDS = MODERATION.verification;
 

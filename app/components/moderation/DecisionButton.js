@@ -2,12 +2,13 @@ import { sanctionSchema, upholdingSchema } from "@tarim-agi/rules/schemas/modera
 import { verificationReasonSchema } from "@tarim-agi/rules/schemas/verification";
 import { useState } from "react";
 
+import Button from "#/components/ui/Button";
+import { useAction } from "#/hooks/useAction";
+import { decide } from "#/hooks/useModeration";
+import { confirm } from "#/stores/messages";
+import { DECISIONS } from "#/text/decisions";
+
 import ReasonSheet from "./ReasonSheet";
-import { useAction } from "../../hooks/useAction";
-import { decide } from "../../hooks/useModeration";
-import { confirm } from "../../stores/messages";
-import { DECISIONS } from "../../text/decisions";
-import Button from "../ui/Button";
 
 const REASON_SCHEMAS = {
   reject: verificationReasonSchema,

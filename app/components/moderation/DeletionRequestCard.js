@@ -1,12 +1,13 @@
+import Detail from "#/components/trust/Detail";
+import Notice from "#/components/ui/Notice";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import { longDate } from "#/text/dates";
+import { MODERATION } from "#/text/moderation";
+
 import DecisionButton from "./DecisionButton";
 import Party from "./Party";
-import { longDate } from "../../text/dates";
-import { MODERATION } from "../../text/moderation";
-import Detail from "../trust/Detail";
-import Notice from "../ui/Notice";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
 
 const WORDS = MODERATION.deletion;
 

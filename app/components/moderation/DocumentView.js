@@ -1,14 +1,14 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 
-import { useDocument } from "../../hooks/useModeration";
-import { MODERATION } from "../../text/moderation";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Zoomable from "../photos/Zoomable";
-import QueryState from "../ui/QueryState";
-import { Bone, Loading } from "../ui/Skeleton";
-import { FLEX } from "../ui/Stacks";
+import Zoomable from "#/components/photos/Zoomable";
+import QueryState from "#/components/ui/QueryState";
+import { Bone, Loading } from "#/components/ui/Skeleton";
+import { FLEX } from "#/components/ui/Stacks";
+import { useDocument } from "#/hooks/useModeration";
+import { MODERATION } from "#/text/moderation";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** A verification document at its full sharpness. It is never written to the device. */
 export default function DocumentView({ url, height }) {

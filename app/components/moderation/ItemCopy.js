@@ -1,18 +1,18 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { useState } from "react";
 
-import { MODERATION } from "../../text/moderation";
-import { PHOTOS } from "../../text/photos";
-import { GAP, RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import PriceLine from "../ads/PriceLine";
-import Photo from "../photos/Photo";
-import PhotoGallery from "../photos/PhotoGallery";
-import Detail from "../trust/Detail";
-import Button from "../ui/Button";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import PriceLine from "#/components/ads/PriceLine";
+import Photo from "#/components/photos/Photo";
+import PhotoGallery from "#/components/photos/PhotoGallery";
+import Detail from "#/components/trust/Detail";
+import Button from "#/components/ui/Button";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { MODERATION } from "#/text/moderation";
+import { PHOTOS } from "#/text/photos";
+import { GAP, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 const EXCERPT_LENGTH = 400;
 

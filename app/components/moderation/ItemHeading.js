@@ -1,8 +1,8 @@
-import { MODERATION } from "../../text/moderation";
-import IconButton from "../ui/IconButton";
-import { HStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
+import IconButton from "#/components/ui/IconButton";
+import { HStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { MODERATION } from "#/text/moderation";
 
 const PAGES = {
   ad: "AdDetail",

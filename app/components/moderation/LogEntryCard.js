@@ -1,12 +1,12 @@
-import { longDate, timeAgo } from "../../text/dates";
-import { REASON_FIELD } from "../../text/decisions";
-import { MODERATION, nameOf } from "../../text/moderation";
-import { GAP } from "../../theme/metrics";
-import Detail from "../trust/Detail";
-import IconTile from "../ui/IconTile";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import Detail from "#/components/trust/Detail";
+import IconTile from "#/components/ui/IconTile";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { longDate, timeAgo } from "#/text/dates";
+import { REASON_FIELD } from "#/text/decisions";
+import { MODERATION, nameOf } from "#/text/moderation";
+import { GAP } from "#/theme/metrics";
 
 const LOOKS = {
   hide: { icon: "eye-off-outline", tone: "danger" },

@@ -1,7 +1,7 @@
-import { useQueueSizes } from "../../hooks/useModeration";
-import { MODERATION } from "../../text/moderation";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import ActionRow, { RowGroup } from "../ui/ActionRow";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import { useQueueSizes } from "#/hooks/useModeration";
+import { MODERATION } from "#/text/moderation";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 /** A moderator's way in, with how much waits for a decision. Other deletions run by themselves. */
 export default function ModerationRow() {

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 
-import { MODERATION, nameOf } from "../../text/moderation";
-import { RADIUS } from "../../theme/metrics";
-import PersonSummary from "../people/PersonSummary";
-import { HStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import PersonSummary from "#/components/people/PersonSummary";
+import { HStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { MODERATION, nameOf } from "#/text/moderation";
+import { RADIUS } from "#/theme/metrics";
 
 /** Whom a case is about, as a link to their page. An account that was never set up has none. */
 export default function Party({ party, children }) {

@@ -1,7 +1,8 @@
+import Button from "#/components/ui/Button";
+import { useOwnProfile } from "#/stores/session";
+import { MODERATION } from "#/text/moderation";
+
 import DecisionButton from "./DecisionButton";
-import { useOwnProfile } from "../../stores/session";
-import { MODERATION } from "../../text/moderation";
-import Button from "../ui/Button";
 
 export function HistoryButton({ party }) {
   return (

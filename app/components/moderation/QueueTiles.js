@@ -1,11 +1,11 @@
 import { formatCount } from "@tarim-agi/rules/numbers";
 
-import { MODERATION } from "../../text/moderation";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Icon from "../ui/Icon";
-import Panel from "../ui/Panel";
-import { HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import Icon from "#/components/ui/Icon";
+import Panel from "#/components/ui/Panel";
+import { HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { MODERATION } from "#/text/moderation";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** Chooses between `queues`, each `{ name, icon }`, and shows their `sizes` once those are known. */
 export default function QueueTiles({ queues, sizes, value, onChange }) {

@@ -1,12 +1,12 @@
 import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
 
-import { useForm } from "../../hooks/useForm";
-import { REASON_FIELD } from "../../text/decisions";
-import ChipsField from "../ui/ChipsField";
-import Sheet from "../ui/Sheet";
-import SubmitButton from "../ui/SubmitButton";
-import Text from "../ui/Text";
-import TextField from "../ui/TextField";
+import ChipsField from "#/components/ui/ChipsField";
+import Sheet from "#/components/ui/Sheet";
+import SubmitButton from "#/components/ui/SubmitButton";
+import Text from "#/components/ui/Text";
+import TextField from "#/components/ui/TextField";
+import { useForm } from "#/hooks/useForm";
+import { REASON_FIELD } from "#/text/decisions";
 
 /** Asks why, in words that the owner will read. It stays mounted while closed, and so keeps what was typed. */
 export default function ReasonSheet({ isOpen, wording, schema, save, onClose }) {

@@ -1,15 +1,16 @@
 import { View } from "react-native";
 
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { MODERATION, nameOf } from "#/text/moderation";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import DecisionButton from "./DecisionButton";
 import ItemCopy from "./ItemCopy";
 import ItemHeading from "./ItemHeading";
 import Party from "./Party";
 import { HistoryButton, SuspensionButton } from "./PartyButtons";
-import { MODERATION, nameOf } from "../../text/moderation";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
 
 const WORDS = MODERATION.reports;
 

@@ -1,14 +1,15 @@
+import Detail from "#/components/trust/Detail";
+import Panel from "#/components/ui/Panel";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import { longDate } from "#/text/dates";
+import { REASON_FIELD } from "#/text/decisions";
+import { MODERATION } from "#/text/moderation";
+
 import DecisionButton from "./DecisionButton";
 import ItemCopy from "./ItemCopy";
 import ItemHeading from "./ItemHeading";
 import Party from "./Party";
 import { HistoryButton, SuspensionButton } from "./PartyButtons";
-import { longDate } from "../../text/dates";
-import { REASON_FIELD } from "../../text/decisions";
-import { MODERATION } from "../../text/moderation";
-import Detail from "../trust/Detail";
-import Panel from "../ui/Panel";
-import { HStack, VStack } from "../ui/Stacks";
 
 function Grounds({ sanction: { owner, reason, createdAt }, children }) {
   return (

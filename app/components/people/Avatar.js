@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { themedStyles } from "../../theme/ThemeProvider";
-import Photo from "../photos/Photo";
-import Icon from "../ui/Icon";
-import Text from "../ui/Text";
+import Photo from "#/components/photos/Photo";
+import Icon from "#/components/ui/Icon";
+import Text from "#/components/ui/Text";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 function initialsOf(name) {
   const words = name.match(/\p{L}+/gu) ?? [];

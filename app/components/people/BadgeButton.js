@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useProfile } from "../../hooks/useProfiles";
-import { longDate } from "../../text/dates";
-import { BADGE, PEOPLE } from "../../text/people";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import Fact from "../ui/Fact";
-import Notice from "../ui/Notice";
-import QueryState, { dataOf } from "../ui/QueryState";
-import Sheet from "../ui/Sheet";
-import { RowsSkeleton } from "../ui/Skeleton";
-import { VStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
+import Fact from "#/components/ui/Fact";
+import Notice from "#/components/ui/Notice";
+import QueryState, { dataOf } from "#/components/ui/QueryState";
+import Sheet from "#/components/ui/Sheet";
+import { RowsSkeleton } from "#/components/ui/Skeleton";
+import { VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { useProfile } from "#/hooks/useProfile";
+import { longDate } from "#/text/dates";
+import { BADGE, PEOPLE } from "#/text/people";
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 
 function Explanation({ profile: { badge, displayName } }) {
   if (!badge) return <Notice tone="warning" message={BADGE.gone} />;

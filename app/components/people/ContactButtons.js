@@ -1,16 +1,17 @@
 import { isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
 import { useState } from "react";
 
+import Button from "#/components/ui/Button";
+import { FLEX } from "#/components/ui/Stacks";
+import { canDial, dial, openLink } from "#/device/links";
+import { useWithAccount } from "#/hooks/useNavigationActions";
+import { isOnline } from "#/stores/connection";
+import { toast } from "#/stores/messages";
+import { useSession } from "#/stores/session";
+import { COMMON } from "#/text/common";
+import { PEOPLE } from "#/text/people";
+
 import PhoneSheet from "./PhoneSheet";
-import { canDial, dial, openLink } from "../../device/links";
-import { useWithAccount } from "../../hooks/useNavigationActions";
-import { isOnline } from "../../stores/connection";
-import { toast } from "../../stores/messages";
-import { useSession } from "../../stores/session";
-import { COMMON } from "../../text/common";
-import { PEOPLE } from "../../text/people";
-import Button from "../ui/Button";
-import { FLEX } from "../ui/Stacks";
 
 /**
  * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes

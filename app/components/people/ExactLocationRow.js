@@ -1,13 +1,13 @@
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
-import { useExactLocation } from "../../hooks/useExactLocation";
-import { useOwnProfile } from "../../stores/session";
-import { EXACT_LOCATION as TEXT } from "../../text/businessPage";
-import ActionRow from "../ui/ActionRow";
-import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
-import Text from "../ui/Text";
+import ActionRow from "#/components/ui/ActionRow";
+import Button from "#/components/ui/Button";
+import Sheet from "#/components/ui/Sheet";
+import Text from "#/components/ui/Text";
+import { useExactLocation } from "#/hooks/useExactLocation";
+import { useOwnProfile } from "#/stores/session";
+import { EXACT_LOCATION as TEXT } from "#/text/businessPage";
 
 /** Sets or takes back the exact point of the own page. Whoever still shows one can always take it back. */
 export default function ExactLocationRow() {

@@ -1,9 +1,9 @@
-import { useWithAccount } from "../../hooks/useNavigationActions";
-import { useProfile, useSetFollowing } from "../../hooks/useProfiles";
-import { useIsOnline } from "../../stores/connection";
-import { useOwnProfile, useSession } from "../../stores/session";
-import { PEOPLE } from "../../text/people";
-import Button from "../ui/Button";
+import Button from "#/components/ui/Button";
+import { useWithAccount } from "#/hooks/useNavigationActions";
+import { useProfile, useSetFollowing } from "#/hooks/useProfile";
+import { useIsOnline } from "#/stores/connection";
+import { useOwnProfile, useSession } from "#/stores/session";
+import { PEOPLE } from "#/text/people";
 
 /** Follows a profile, or stops. Nobody sees one for themselves. */
 export default function FollowButton({ profileId, ...button }) {

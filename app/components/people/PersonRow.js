@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 
+import PlaceLine from "#/components/places/PlaceLine";
+import Panel from "#/components/ui/Panel";
+import { HStack } from "#/components/ui/Stacks";
+import Touchable from "#/components/ui/Touchable";
+import { GAP, RADIUS } from "#/theme/metrics";
+
 import PersonSummary from "./PersonSummary";
-import { GAP, RADIUS } from "../../theme/metrics";
-import PlaceLine from "../places/PlaceLine";
-import Panel from "../ui/Panel";
-import { HStack } from "../ui/Stacks";
-import Touchable from "../ui/Touchable";
 
 /** A card that opens a person's page. `end` is a button beside it. */
 export default function PersonRow({ person, from, end }) {

@@ -1,14 +1,15 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
 import { StyleSheet } from "react-native";
 
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useOwnProfile } from "#/stores/session";
+import { PEOPLE, standingOf } from "#/text/people";
+import { PLACES } from "#/text/places";
+import { GAP } from "#/theme/metrics";
+
 import Avatar from "./Avatar";
 import VerifiedTag from "./VerifiedTag";
-import { useOwnProfile } from "../../stores/session";
-import { PEOPLE, standingOf } from "../../text/people";
-import { PLACES } from "../../text/places";
-import { GAP } from "../../theme/metrics";
-import { FLEX, HStack, VStack } from "../ui/Stacks";
-import Text from "../ui/Text";
 
 /** A person's photo, name and `standing`, above `children`. With `from`, a point, it tells how far away they are. */
 export default function PersonSummary({ person, standing = standingOf(person), from, children }) {

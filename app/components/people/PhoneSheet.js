@@ -1,12 +1,12 @@
 import { formatPhone, isMobile, whatsAppLink } from "@tarim-agi/rules/phone";
 
-import { copyText, dial, openLink } from "../../device/links";
-import { toast } from "../../stores/messages";
-import { COMMON } from "../../text/common";
-import { PEOPLE } from "../../text/people";
-import Button from "../ui/Button";
-import Sheet from "../ui/Sheet";
-import Text from "../ui/Text";
+import Button from "#/components/ui/Button";
+import Sheet from "#/components/ui/Sheet";
+import Text from "#/components/ui/Text";
+import { copyText, dial, openLink } from "#/device/links";
+import { toast } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+import { PEOPLE } from "#/text/people";
 
 /** A person's number, where no dialer can be opened straight away. */
 export default function PhoneSheet({ person: { displayName, phone }, message, onClose }) {

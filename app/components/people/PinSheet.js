@@ -2,15 +2,15 @@ import { placeName } from "@tarim-agi/rules/places";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { BUSINESS_PAGE as TEXT } from "../../text/businessPage";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import DrawnMap from "../explore/DrawnMap";
-import MapControls from "../explore/MapControls";
-import { cornersAround, viewAround } from "../explore/viewport";
-import Fact from "../ui/Fact";
-import Icon from "../ui/Icon";
-import Sheet from "../ui/Sheet";
+import DrawnMap from "#/components/map/DrawnMap";
+import MapControls from "#/components/map/MapControls";
+import { cornersAround, viewAround } from "#/components/map/viewport";
+import Fact from "#/components/ui/Fact";
+import Icon from "#/components/ui/Icon";
+import Sheet from "#/components/ui/Sheet";
+import { BUSINESS_PAGE as TEXT } from "#/text/businessPage";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 const SHOWN_KM = 70;
 const PIN_SIZE = 40;

@@ -1,5 +1,5 @@
-import { PEOPLE } from "../../text/people";
-import Tag from "../ui/Tag";
+import Tag from "#/components/ui/Tag";
+import { PEOPLE } from "#/text/people";
 
 export default function VerifiedTag({ person }) {
   return person.verified ? <Tag icon="shield-checkmark" label={PEOPLE.verified} /> : null;

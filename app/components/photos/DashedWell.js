@@ -1,6 +1,6 @@
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Touchable from "../ui/Touchable";
+import Touchable from "#/components/ui/Touchable";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** The empty place that is tapped to add a photo. */
 export default function DashedWell({ style, ...props }) {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import PagerView from "react-native-pager-view";
 
-import { FLEX } from "../ui/Stacks";
+import { FLEX } from "#/components/ui/Stacks";
 
 /** Its children as pages to swipe through. `index` is the one in view. */
 export default function Pages({ index, onChange, children }) {

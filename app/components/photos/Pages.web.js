@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { PHOTOS } from "../../text/photos";
-import IconButton from "../ui/IconButton";
-import { FLEX } from "../ui/Stacks";
+import IconButton from "#/components/ui/IconButton";
+import { FLEX } from "#/components/ui/Stacks";
+import { PHOTOS } from "#/text/photos";
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 

@@ -1,10 +1,11 @@
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
 import { View } from "react-native";
 
+import Icon from "#/components/ui/Icon";
+import { fileAddress } from "#/device/serverAddress";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Picture from "./Picture";
-import { fileAddress } from "../../device/serverAddress";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Icon from "../ui/Icon";
 
 /** An uploaded photo by its `url`, small unless `isFull`; or a local one by its `uri`; or a leaf for none. */
 export default function Photo({ url, uri, isFull, label = "", fit = "cover", style }) {

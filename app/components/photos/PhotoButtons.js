@@ -1,6 +1,6 @@
-import { PHOTOS } from "../../text/photos";
-import Button from "../ui/Button";
-import IconButton from "../ui/IconButton";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import { PHOTOS } from "#/text/photos";
 
 /** For the one photo of a `usePhotos`, as children of a row: choose another or retry, and remove. */
 export default function PhotoButtons({ photo, chooseLabel, onChoose, style }) {

@@ -1,17 +1,18 @@
 import { View } from "react-native";
 
+import IconButton from "#/components/ui/IconButton";
+import Overlay from "#/components/ui/Overlay";
+import { HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useWindowInsets } from "#/hooks/useWindowInsets";
+import { COMMON } from "#/text/common";
+import { PHOTOS } from "#/text/photos";
+import { GAP, GUTTER } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Pages from "./Pages";
 import Photo from "./Photo";
 import Zoomable from "./Zoomable";
-import { useWindowInsets } from "../../hooks/useWindowInsets";
-import { COMMON } from "../../text/common";
-import { PHOTOS } from "../../text/photos";
-import { GAP, GUTTER } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
-import IconButton from "../ui/IconButton";
-import Overlay from "../ui/Overlay";
-import { HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
 
 /** Uploaded photos on the whole screen, uncropped. */
 export default function PhotoGallery({ urls, index, onChange, onClose }) {

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { FLEX } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import { PHOTOS } from "#/text/photos";
+import { GUTTER } from "#/theme/metrics";
+
 import Pages from "./Pages";
 import Photo from "./Photo";
 import PhotoGallery from "./PhotoGallery";
-import { PHOTOS } from "../../text/photos";
-import { GUTTER } from "../../theme/metrics";
-import { FLEX } from "../ui/Stacks";
-import Tag from "../ui/Tag";
 
 /** A carousel with a counter. A tap opens the gallery. Only the photo in view is fetched at full size. */
 export default function PhotoPager({ urls, counterInset = GUTTER, style }) {

@@ -1,20 +1,21 @@
 import { useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
+import Field from "#/components/ui/Field";
+import Icon from "#/components/ui/Icon";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { PHOTOS } from "#/text/photos";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
+
 import DashedWell from "./DashedWell";
 import Photo from "./Photo";
 import UploadOverlay from "./UploadOverlay";
 import { usePhotoSource } from "./usePhotoSource";
-import { PHOTOS } from "../../text/photos";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
-import Field from "../ui/Field";
-import Icon from "../ui/Icon";
-import MenuSheet from "../ui/MenuSheet";
-import { FLEX, HStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 
 /** Why a form with these photos cannot be sent yet, for `SubmitButton`; null if it can. */
 export function photosBlocker({ isSettled, problem }) {

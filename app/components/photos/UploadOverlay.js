@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { PHOTOS } from "../../text/photos";
-import { themedStyles } from "../../theme/ThemeProvider";
-import Icon from "../ui/Icon";
-import Text from "../ui/Text";
+import Icon from "#/components/ui/Icon";
+import Text from "#/components/ui/Text";
+import { PHOTOS } from "#/text/photos";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** Lies over a tile of `usePhotos` until it is uploaded: its progress, or that it needs another try. */
 export default function UploadOverlay({ tile: { url, problem, progress = 0 } }) {

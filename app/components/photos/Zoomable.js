@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { PHOTOS } from "../../text/photos";
-import IconButton from "../ui/IconButton";
-import { FLEX } from "../ui/Stacks";
+import IconButton from "#/components/ui/IconButton";
+import { FLEX } from "#/components/ui/Stacks";
+import { PHOTOS } from "#/text/photos";
 
 const ZOOM = 2.5;
 

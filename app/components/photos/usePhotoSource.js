@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { HAS_CAMERA_CHOICE } from "../../device/photoPicker";
-import { PHOTOS } from "../../text/photos";
-import MenuSheet from "../ui/MenuSheet";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { HAS_CAMERA_CHOICE } from "#/device/photoPicker";
+import { PHOTOS } from "#/text/photos";
 
 /** `choose()` adds to a `usePhotos`, on phones by way of `sheet`, which offers the camera or the gallery. */
 export function usePhotoSource({ add }) {

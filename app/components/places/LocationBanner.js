@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { Linking, Platform } from "react-native";
 
+import Notice from "#/components/ui/Notice";
+import { useViewerPoint } from "#/hooks/useViewerPoint";
+import { confirm } from "#/stores/messages";
+import { usePreferences } from "#/stores/preferences";
+import { locateViewer, useViewerLocation } from "#/stores/viewerLocation";
+import { PLACES } from "#/text/places";
+
 import ProvinceSheet from "./ProvinceSheet";
-import { useViewerPoint } from "../../hooks/useViewerPoint";
-import { confirm } from "../../stores/messages";
-import { usePreferences } from "../../stores/preferences";
-import { locateViewer, useViewerLocation } from "../../stores/viewerLocation";
-import { PLACES } from "../../text/places";
-import Notice from "../ui/Notice";
 
 const TEXT = PLACES.banner;
 

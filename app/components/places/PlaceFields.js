@@ -1,7 +1,7 @@
 import { districtsIn, PROVINCES } from "@tarim-agi/rules/places";
 
-import { PLACES } from "../../text/places";
-import SelectField from "../ui/SelectField";
+import SelectField from "#/components/ui/SelectField";
+import { PLACES } from "#/text/places";
 
 /** A province and one of its districts; each prop is a field of `useForm`. A new province clears the district. */
 export default function PlaceFields({ province, district }) {

@@ -1,8 +1,8 @@
 import { placeName } from "@tarim-agi/rules/places";
 
-import Icon from "../ui/Icon";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import Icon from "#/components/ui/Icon";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
 
 /** "Konya / Karatay" behind a pin, for anything with a `provinceId` and a `districtId`. */
 export default function PlaceLine({ place }) {

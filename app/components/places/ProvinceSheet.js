@@ -2,10 +2,10 @@ import { provincesMatching } from "@tarim-agi/rules/serviceArea";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { PLACES } from "../../text/places";
-import ChipsField from "../ui/ChipsField";
-import SearchField from "../ui/SearchField";
-import Sheet from "../ui/Sheet";
+import ChipsField from "#/components/ui/ChipsField";
+import SearchField from "#/components/ui/SearchField";
+import Sheet from "#/components/ui/Sheet";
+import { PLACES } from "#/text/places";
 
 /** The provinces, searchable. As in `ChipsField`, an array as `value` allows many. */
 export default function ProvinceSheet({ value, onChange, ...sheet }) {

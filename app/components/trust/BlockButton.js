@@ -1,7 +1,7 @@
-import { useBlocking } from "../../hooks/useBlocking";
-import { useOwnProfile } from "../../stores/session";
-import { BLOCKING } from "../../text/blocking";
-import Button from "../ui/Button";
+import Button from "#/components/ui/Button";
+import { useBlocking } from "#/hooks/useBlocking";
+import { useOwnProfile } from "#/stores/session";
+import { BLOCKING } from "#/text/blocking";
 
 /** Blocks a person, or lifts the block if they have `isBlocked`. Visitors and the person see none. */
 export default function BlockButton({ person, ...button }) {

@@ -1,4 +1,4 @@
-import Text from "../ui/Text";
+import Text from "#/components/ui/Text";
 
 /** One line of "label: value". Without a value it is left out. */
 export default function Detail({ label, value }) {

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from "react-native";
 
-import { useDataDownload } from "../../hooks/useLeaving";
-import { COMMON } from "../../text/common";
-import { PRIVACY } from "../../text/privacy";
-import { useColors } from "../../theme/ThemeProvider";
-import ActionRow from "../ui/ActionRow";
+import ActionRow from "#/components/ui/ActionRow";
+import { useDataDownload } from "#/hooks/useLeaving";
+import { COMMON } from "#/text/common";
+import { PRIVACY } from "#/text/privacy";
+import { useColors } from "#/theme/ThemeProvider";
 
 /** Saves all that the server holds about the signed-in user as a file. */
 export default function DownloadRow() {

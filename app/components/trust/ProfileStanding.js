@@ -1,6 +1,6 @@
-import { useSite } from "../../hooks/useSite";
-import { STANDING } from "../../text/standing";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { useSite } from "#/hooks/useSite";
+import { STANDING } from "#/text/standing";
 
 const TONES = { suspension: "danger", moderator: "danger", reports: "warning" };
 

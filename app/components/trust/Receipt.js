@@ -1,9 +1,9 @@
 import { useEffect, useRef } from "react";
 
-import { moveFocusTo } from "../../device/focus";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { ScrollBody } from "../ui/Screen";
-import StateMessage from "../ui/StateMessage";
+import { ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import { moveFocusTo } from "#/device/focus";
+import { useGoBack } from "#/hooks/useNavigationActions";
 
 /** Takes the place of a form that was sent, and with it the focus, since the button that had it is gone. */
 export default function Receipt({ backLabel, ...message }) {

@@ -1,6 +1,6 @@
-import { useOwnProfile } from "../../stores/session";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import IconButton from "../ui/IconButton";
+import IconButton from "#/components/ui/IconButton";
+import { useOwnProfile } from "#/stores/session";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 /** A link to the report form for an item. Its owner sees none. */
 export default function ReportButton({ targetType, targetId, ownerId, kind, ...button }) {

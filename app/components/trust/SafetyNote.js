@@ -1,5 +1,5 @@
-import { SAFETY_NOTE } from "../../text/trustTitles";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { SAFETY_NOTE } from "#/text/trustTitles";
 
 /** Warns against paying in advance, wherever someone is about to deal with a stranger. */
 export default function SafetyNote() {

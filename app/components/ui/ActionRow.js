@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
+import { GAP, RADIUS } from "#/theme/metrics";
+
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import Panel from "./Panel";
 import { VStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { GAP, RADIUS } from "../../theme/metrics";
 
 /**
  * A row of a menu or a sheet. A link, or a row that `opens` a sheet, ends in a chevron, a choice (`isSelected` true or false) in a

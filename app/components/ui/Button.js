@@ -1,10 +1,11 @@
 import { ActivityIndicator } from "react-native";
 
+import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
 
 const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "primary", danger: "danger" };
 

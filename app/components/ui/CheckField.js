@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 
+import { TOUCH_TARGET } from "#/theme/metrics";
+
 import Field from "./Field";
 import Icon from "./Icon";
 import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { TOUCH_TARGET } from "../../theme/metrics";
 
 export default function CheckField({ label, value, onChange, onBlur: _onBlur, ...field }) {
   return (

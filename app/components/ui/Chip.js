@@ -1,11 +1,12 @@
 import { View } from "react-native";
 
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A choice or a filter. Give a choice the role "radio" or "checkbox", so that `isSelected` is announced. */
 export default function Chip({ label, icon, endIcon, isSelected, isTinted, role, ...props }) {

@@ -1,8 +1,9 @@
 import { Picker } from "@react-native-picker/picker";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { useColors } from "#/theme/ThemeProvider";
+
 import Touchable from "./Touchable";
-import { useColors } from "../../theme/ThemeProvider";
 
 /** Opens the system's picker for `names` when its children, a drawn field, are tapped. */
 export default function ChoiceBox({

@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native";
 
+import { COMMON } from "#/text/common";
+
 import Icon from "./Icon";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { COMMON } from "../../text/common";
 
 /** Says where a draft of `useDraft` has been saved. */
 export default function DraftNote({ state }) {

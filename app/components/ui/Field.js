@@ -1,12 +1,13 @@
 import { use, useEffect, useRef } from "react";
 import { View } from "react-native";
 
+import { COMMON } from "#/text/common";
+import { CONTROL_HEIGHT, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { RevealContext } from "./Screen";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { COMMON } from "../../text/common";
-import { CONTROL_HEIGHT, RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A control with its label above, and its error or hint and its counter below. */
 export default function Field({ label, isOptional, hint, error, counter, pointedOut, style, children }) {

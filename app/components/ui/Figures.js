@@ -1,11 +1,12 @@
 import { formatCount } from "@tarim-agi/rules/numbers";
 import { View } from "react-native";
 
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Panel from "./Panel";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A card of counts side by side. Each is `{ label, value, to | onPress }`; an unknown value is a dash. */
 export default function Figures({ figures }) {

@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
 
+import { useToastClearance } from "#/hooks/useToastClearance";
+import { GUTTER, RADIUS } from "#/theme/metrics";
+
 import Button from "./Button";
-import { useToastClearance } from "../../hooks/useToastClearance";
-import { GUTTER, RADIUS } from "../../theme/metrics";
 
 /** The room that a list leaves at its end for this button. */
 export const FLOATING_CLEARANCE = 72;

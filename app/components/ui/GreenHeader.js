@@ -4,9 +4,9 @@ import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLayout } from "../../hooks/useLayout";
-import { GAP, RADIUS } from "../../theme/metrics";
-import { useColors } from "../../theme/ThemeProvider";
+import { useLayout } from "#/hooks/useLayout";
+import { GAP, RADIUS } from "#/theme/metrics";
+import { useColors } from "#/theme/ThemeProvider";
 
 const OVERLAP = 40;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 
-import glyphs from "../../generated/glyphs.json";
-import { useColors } from "../../theme/ThemeProvider";
+import glyphs from "#/generated/glyphs.json";
+import { useColors } from "#/theme/ThemeProvider";
 
 export default function Icon({ name, size = 22, tone = "text", style }) {
   const box = { fontSize: size, lineHeight: size, width: size, height: size, color: useColors()[tone] };

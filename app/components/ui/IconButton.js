@@ -1,7 +1,8 @@
+import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import Touchable from "./Touchable";
-import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A button that shows only an icon: a raised disc, or by `kind` a bare one or a filled square. */
 export default function IconButton({

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
+import { useColors } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import { GROUNDS } from "./Tag";
-import { useColors } from "../../theme/ThemeProvider";
 
 /** An icon on a tinted, rounded square. */
 export default function IconTile({ icon, tone = "primary", size = 38 }) {

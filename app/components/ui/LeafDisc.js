@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
+import { useColors } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
-import { useColors } from "../../theme/ThemeProvider";
 
 /** The app's mark. */
 export default function LeafDisc({ size }) {

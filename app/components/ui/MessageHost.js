@@ -1,9 +1,10 @@
+import { useMessages } from "#/stores/messages";
+import { COMMON } from "#/text/common";
+
 import Button from "./Button";
 import Sheet from "./Sheet";
 import Text from "./Text";
 import ToastArea from "./ToastArea";
-import { useMessages } from "../../stores/messages";
-import { COMMON } from "../../text/common";
 
 function Question({ title, message, confirmLabel, isDestructive, isAboutLeaving, answer }) {
   const buttons = (

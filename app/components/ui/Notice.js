@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "#/hooks/useLayout";
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { useColors } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import { FLEX, HStack } from "./Stacks";
 import { GROUNDS } from "./Tag";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { useLayout } from "../../hooks/useLayout";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { useColors } from "../../theme/ThemeProvider";
 
 const ICONS = {
   primary: "leaf",

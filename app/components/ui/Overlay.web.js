@@ -1,7 +1,8 @@
 import { Modal } from "react-native";
 
+import { useClosingOnBack } from "#/stores/overlays";
+
 import ToastArea from "./ToastArea";
-import { useClosingOnBack } from "../../stores/overlays";
 
 export default function Overlay({ label, onClose, isAboutLeaving, children }) {
   // The browser may still be undoing the Back that raised such a question, and a new entry would cut that short.

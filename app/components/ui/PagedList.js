@@ -3,14 +3,15 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayout } from "#/hooks/useLayout";
+import { COMMON } from "#/text/common";
+import { GAP } from "#/theme/metrics";
+import { useColors } from "#/theme/ThemeProvider";
+
 import Notice from "./Notice";
 import PullToRefresh from "./PullToRefresh";
 import QueryState, { dataOf } from "./QueryState";
 import { FLEX } from "./Stacks";
-import { useLayout } from "../../hooks/useLayout";
-import { COMMON } from "../../text/common";
-import { GAP } from "../../theme/metrics";
-import { useColors } from "../../theme/ThemeProvider";
 
 const inRows = (items, columns) =>
   Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
+import { GAP, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Touchable from "./Touchable";
-import { GAP, RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** A raised surface, tappable if it has `to` or `onPress`. With `isFlush` it has no padding. */
 export default function Panel({ isFlush, style, ...props }) {

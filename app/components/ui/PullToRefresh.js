@@ -1,6 +1,6 @@
 import { RefreshControl } from "react-native";
 
-import { useColors } from "../../theme/ThemeProvider";
+import { useColors } from "#/theme/ThemeProvider";
 
 export default function PullToRefresh(props) {
   const { primary, card } = useColors();

@@ -1,9 +1,9 @@
 import { useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
-import { COMMON } from "../../text/common";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
+import { COMMON } from "#/text/common";
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 const FULL_PULL = 90;
 

@@ -1,8 +1,9 @@
+import { useGoToMarket } from "#/hooks/useNavigationActions";
+import { probeServer } from "#/hooks/useSite";
+import { COMMON } from "#/text/common";
+
 import { RowsSkeleton } from "./Skeleton";
 import StateMessage from "./StateMessage";
-import { useGoToMarket } from "../../hooks/useNavigationActions";
-import { probeServer } from "../../hooks/useSite";
-import { COMMON } from "../../text/common";
 
 /** A query's data, unless the server has since said that it is gone or not for this user. */
 export const dataOf = ({ data, error }) => ([403, 404].includes(error?.status) ? undefined : data);

@@ -2,10 +2,10 @@ import { createContext, useCallback, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLayout } from "../../hooks/useLayout";
-import { useToastClearance } from "../../hooks/useToastClearance";
-import { GAP, GUTTER } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
+import { useLayout } from "#/hooks/useLayout";
+import { useToastClearance } from "#/hooks/useToastClearance";
+import { GAP, GUTTER } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 /** The ground of every screen: a `TopBar`, then a `ScrollBody` or a `PagedList`, then maybe a `Footer`. */
 export default function Screen({ children }) {

@@ -3,10 +3,11 @@ import debounce from "lodash.debounce";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { COMMON } from "#/text/common";
+
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import TextBox from "./TextBox";
-import { COMMON } from "../../text/common";
 
 const PAUSE_MS = 300;
 

@@ -1,9 +1,10 @@
 import { View } from "react-native";
 
+import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** Switches between views. `options` maps values to labels; `kind` is "pill" or "underlined". */
 export default function Segments({ options, value, onChange, kind = "pill" }) {

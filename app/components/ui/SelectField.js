@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { COMMON } from "#/text/common";
+
 import ChoiceBox from "./ChoiceBox";
 import Field, { useFieldStyles } from "./Field";
 import Icon from "./Icon";
 import { FLEX } from "./Stacks";
 import Text from "./Text";
-import { COMMON } from "../../text/common";
 
 /** One of `options`, each `{ id, name }`, in the system's own picker. No choice is null. */
 export default function SelectField({

@@ -2,17 +2,18 @@ import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useLayout } from "#/hooks/useLayout";
+import { useWindowInsets } from "#/hooks/useWindowInsets";
+import { COMMON } from "#/text/common";
+import { GAP, GUTTER, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import IconButton from "./IconButton";
 import { Entrance } from "./motion";
 import Overlay from "./Overlay";
 import { RevealContext } from "./Screen";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { useLayout } from "../../hooks/useLayout";
-import { useWindowInsets } from "../../hooks/useWindowInsets";
-import { COMMON } from "../../text/common";
-import { GAP, GUTTER, RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /**
  * A bottom sheet, open for as long as it is rendered; on wide screens, or with `isDialog`, a dialog.

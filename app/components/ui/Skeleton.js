@@ -1,9 +1,10 @@
 import { View } from "react-native";
 
+import { COMMON } from "#/text/common";
+import { useColors } from "#/theme/ThemeProvider";
+
 import Panel from "./Panel";
 import { HStack, VStack } from "./Stacks";
-import { COMMON } from "../../text/common";
-import { useColors } from "../../theme/ThemeProvider";
 
 /** A grey stand-in for a line of text or a picture. */
 export function Bone({ width = "100%", height = 14, style }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { GAP } from "../../theme/metrics";
+import { GAP } from "#/theme/metrics";
 
 /** Children one below the other. With `fills` it takes the room that its row leaves. */
 export function VStack({ gap = GAP, fills, style, ...props }) {

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 
+import { TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import { HStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 export default function StepBar({ steps, current, onChange }) {
   const styles = useStyles();

@@ -1,10 +1,11 @@
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useLayout } from "#/hooks/useLayout";
+import { COMMON } from "#/text/common";
+
 import IconButton from "./IconButton";
 import { HStack } from "./Stacks";
-import { useLayout } from "../../hooks/useLayout";
-import { COMMON } from "../../text/common";
 
 /** Chips or cards in a row that scrolls from edge to edge. Wide screens get arrows, for the mouse. */
 export default function Strip({ gap, style, children }) {

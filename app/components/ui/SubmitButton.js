@@ -1,9 +1,10 @@
+import { useIsOnline } from "#/stores/connection";
+import { COMMON } from "#/text/common";
+
 import Button from "./Button";
 import Notice from "./Notice";
 import { FLEX, HStack, VStack } from "./Stacks";
 import Text from "./Text";
-import { useIsOnline } from "../../stores/connection";
-import { COMMON } from "../../text/common";
 
 /**
  * Sends a `useForm` form, under its last failure and maybe `beside` another button. Offline, or while

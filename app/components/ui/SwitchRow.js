@@ -1,8 +1,9 @@
 import { View } from "react-native";
 
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import ActionRow from "./ActionRow";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 /** The whole row is the switch, so the mark at its end is only a picture of one. */
 export default function SwitchRow({ isOn, ...row }) {

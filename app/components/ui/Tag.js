@@ -1,8 +1,9 @@
+import { RADIUS } from "#/theme/metrics";
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { RADIUS } from "../../theme/metrics";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
 
 /** The ground that goes with each colour of text. */
 export const GROUNDS = {

@@ -1,8 +1,8 @@
 import { Text as NativeText } from "react-native";
 
-import { FONTS } from "../../theme/fonts";
-import { themedStyles } from "../../theme/ThemeProvider";
-import { TYPE } from "../../theme/type";
+import { FONTS } from "#/theme/fonts";
+import { themedStyles } from "#/theme/ThemeProvider";
+import { TYPE } from "#/theme/type";
 
 const TONES = [
   "text",

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
+import { TYPE } from "#/theme/type";
+
 import { useFieldStyles } from "./Field";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
-import { TYPE } from "../../theme/type";
 
 /** A bare text input in a field's box, with room for something at its `start` and `end`. */
 export default function TextBox({

@@ -3,11 +3,12 @@ import { countCharacters, tidyText } from "@tarim-agi/rules/text";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { COMMON } from "#/text/common";
+
 import Field from "./Field";
 import IconButton from "./IconButton";
 import Text from "./Text";
 import TextBox from "./TextBox";
-import { COMMON } from "../../text/common";
 
 /** A labelled input. With `limit` it counts characters, but never cuts off what is typed or pasted. */
 export default function TextField({

@@ -2,17 +2,18 @@ import { useEffect, useId } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { create } from "zustand";
 
+import { useLayout } from "#/hooks/useLayout";
+import { useBottomTaken } from "#/hooks/useToastClearance";
+import { useWindowInsets } from "#/hooks/useWindowInsets";
+import { useMessages } from "#/stores/messages";
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH, TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import Icon from "./Icon";
 import { Entrance } from "./motion";
 import { FLEX } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { useLayout } from "../../hooks/useLayout";
-import { useBottomTaken } from "../../hooks/useToastClearance";
-import { useWindowInsets } from "../../hooks/useWindowInsets";
-import { useMessages } from "../../stores/messages";
-import { GAP, GUTTER, RADIUS, RAIL_WIDTH, TOUCH_TARGET } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
 
 const SHOWN_MS = { note: 4000, needsReading: 9000 };
 

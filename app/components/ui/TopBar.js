@@ -1,13 +1,14 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayout } from "#/hooks/useLayout";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { COMMON } from "#/text/common";
+import { GAP, TOUCH_TARGET } from "#/theme/metrics";
+
 import IconButton from "./IconButton";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { useLayout } from "../../hooks/useLayout";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { COMMON } from "../../text/common";
-import { GAP, TOUCH_TARGET } from "../../theme/metrics";
 
 /** A Back button, the title and, as children, actions. A tab's bar has a large title and no Back. */
 export default function TopBar({ title, isTab, size = "reading", onBack, style, children }) {

@@ -1,19 +1,19 @@
 import { Image } from "expo-image";
 import { ActivityIndicator, View } from "react-native";
 
-import { PHOTOS } from "../../text/photos";
-import { VERIFICATION as TEXT } from "../../text/verification";
-import { GUTTER, RADIUS } from "../../theme/metrics";
-import { themedStyles, useColors } from "../../theme/ThemeProvider";
-import DashedWell from "../photos/DashedWell";
-import PhotoButtons from "../photos/PhotoButtons";
-import UploadOverlay from "../photos/UploadOverlay";
-import { usePhotoSource } from "../photos/usePhotoSource";
-import Zoomable from "../photos/Zoomable";
-import Field from "../ui/Field";
-import Icon from "../ui/Icon";
-import { FLEX, HStack } from "../ui/Stacks";
-import Text from "../ui/Text";
+import DashedWell from "#/components/photos/DashedWell";
+import PhotoButtons from "#/components/photos/PhotoButtons";
+import UploadOverlay from "#/components/photos/UploadOverlay";
+import { usePhotoSource } from "#/components/photos/usePhotoSource";
+import Zoomable from "#/components/photos/Zoomable";
+import Field from "#/components/ui/Field";
+import Icon from "#/components/ui/Icon";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { PHOTOS } from "#/text/photos";
+import { VERIFICATION as TEXT } from "#/text/verification";
+import { GUTTER, RADIUS } from "#/theme/metrics";
+import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 function Preview({ photo, onReplace }) {
   const styles = useStyles();

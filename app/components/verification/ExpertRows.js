@@ -1,10 +1,10 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
-import { useOwnServices } from "../../hooks/useServices";
-import { useOwnProfile } from "../../stores/session";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { VERIFICATION } from "../../text/verification";
-import ActionRow from "../ui/ActionRow";
+import ActionRow from "#/components/ui/ActionRow";
+import { useOwnServices } from "#/hooks/useServices";
+import { useOwnProfile } from "#/stores/session";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { VERIFICATION } from "#/text/verification";
 
 /** An Expert's rows on My Profile. Someone who is one no longer may still have services to look at or delete. */
 export default function ExpertRows() {

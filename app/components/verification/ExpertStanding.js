@@ -1,15 +1,16 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { DAY } from "@tarim-agi/rules/time";
 
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useOwnServices } from "#/hooks/useServices";
+import { useOwnVerification } from "#/hooks/useVerification";
+import { useOwnProfile } from "#/stores/session";
+import { FIRST_STEPS, VERIFICATION } from "#/text/verification";
+
 import RequestOutcome, { isRefused } from "./RequestOutcome";
-import { useOwnServices } from "../../hooks/useServices";
-import { useOwnVerification } from "../../hooks/useVerification";
-import { useOwnProfile } from "../../stores/session";
-import { FIRST_STEPS, VERIFICATION } from "../../text/verification";
-import ActionRow, { RowGroup } from "../ui/ActionRow";
-import { FLEX, HStack } from "../ui/Stacks";
-import Tag from "../ui/Tag";
-import Text from "../ui/Text";
 
 // After that the badge beside the name says it.
 const isOldNews = (request) =>

@@ -1,8 +1,8 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
-import { useOwnProfile } from "../../stores/session";
-import { FIRST_STEPS, VERIFICATION } from "../../text/verification";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { useOwnProfile } from "#/stores/session";
+import { FIRST_STEPS, VERIFICATION } from "#/text/verification";
 
 /** Shows an Expert who has no badge, and has not applied, the way to one. */
 export default function InvitationToApply() {

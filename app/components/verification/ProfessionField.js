@@ -1,10 +1,10 @@
 import { SUGGESTED_PROFESSIONS } from "@tarim-agi/rules/professions";
 import { fold, tidyLine } from "@tarim-agi/rules/text";
 
-import { VERIFICATION } from "../../text/verification";
-import Chip from "../ui/Chip";
-import { HStack, VStack } from "../ui/Stacks";
-import TextField from "../ui/TextField";
+import Chip from "#/components/ui/Chip";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import TextField from "#/components/ui/TextField";
+import { VERIFICATION } from "#/text/verification";
 
 const MOST_SUGGESTIONS = 4;
 

@@ -1,5 +1,5 @@
-import { VERIFICATION } from "../../text/verification";
-import Notice from "../ui/Notice";
+import Notice from "#/components/ui/Notice";
+import { VERIFICATION } from "#/text/verification";
 
 const LOOKS = {
   pending: { tone: "warning", icon: "time-outline" },

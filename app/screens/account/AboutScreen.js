@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-import Button from "../../components/ui/Button";
-import Passages from "../../components/ui/Passages";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { ABOUT } from "../../text/legal";
+import Button from "#/components/ui/Button";
+import Passages from "#/components/ui/Passages";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { ABOUT } from "#/text/legal";
 
 export default function AboutScreen() {
   const [showsLicence, setShowsLicence] = useState(false);

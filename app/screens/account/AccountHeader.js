@@ -1,13 +1,13 @@
 import { placeName } from "@tarim-agi/rules/places";
 
-import Avatar from "../../components/people/Avatar";
-import BadgeButton from "../../components/people/BadgeButton";
-import GreenHeader from "../../components/ui/GreenHeader";
-import IconButton from "../../components/ui/IconButton";
-import { HStack, VStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import { ACCOUNT } from "../../text/account";
-import { TYPE_NAMES } from "../../text/people";
+import Avatar from "#/components/people/Avatar";
+import BadgeButton from "#/components/people/BadgeButton";
+import GreenHeader from "#/components/ui/GreenHeader";
+import IconButton from "#/components/ui/IconButton";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { ACCOUNT } from "#/text/account";
+import { TYPE_NAMES } from "#/text/people";
 
 export default function AccountHeader({ profile }) {
   return (

@@ -1,27 +1,28 @@
 import { canOfferServices, canPublishAds, isModerator } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
+import ModerationRow from "#/components/moderation/ModerationRow";
+import ExactLocationRow from "#/components/people/ExactLocationRow";
+import ProfileStanding from "#/components/trust/ProfileStanding";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import Button from "#/components/ui/Button";
+import Figures from "#/components/ui/Figures";
+import Panel from "#/components/ui/Panel";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import Text from "#/components/ui/Text";
+import ExpertRows from "#/components/verification/ExpertRows";
+import ExpertStanding from "#/components/verification/ExpertStanding";
+import { useOwnAdCounts } from "#/hooks/useOwnAds";
+import { useProfile } from "#/hooks/useProfile";
+import { isLeaving, useOwnProfile } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+import { ADS } from "#/text/ads";
+import { OWN_ADS } from "#/text/ownAds";
+import { WELCOME } from "#/text/welcome";
+
 import AccountHeader from "./AccountHeader";
 import InterestsSheet from "./InterestsSheet";
 import SettingsRows from "./SettingsRows";
-import ModerationRow from "../../components/moderation/ModerationRow";
-import ExactLocationRow from "../../components/people/ExactLocationRow";
-import ProfileStanding from "../../components/trust/ProfileStanding";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import Button from "../../components/ui/Button";
-import Figures from "../../components/ui/Figures";
-import Panel from "../../components/ui/Panel";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Text from "../../components/ui/Text";
-import ExpertRows from "../../components/verification/ExpertRows";
-import ExpertStanding from "../../components/verification/ExpertStanding";
-import { useOwnAdCounts } from "../../hooks/useOwnAds";
-import { useProfile } from "../../hooks/useProfiles";
-import { isLeaving, useOwnProfile } from "../../stores/session";
-import { ACCOUNT } from "../../text/account";
-import { ADS } from "../../text/ads";
-import { OWN_ADS } from "../../text/ownAds";
-import { WELCOME } from "../../text/welcome";
 
 function OwnFigures({ profile }) {
   const { id } = profile;

@@ -1,13 +1,13 @@
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 
-import { InterestsField } from "../../components/account/ProfileFields";
-import Sheet from "../../components/ui/Sheet";
-import SubmitButton from "../../components/ui/SubmitButton";
-import { saveProfile } from "../../hooks/useAccount";
-import { useForm } from "../../hooks/useForm";
-import { useOwnProfile } from "../../stores/session";
-import { ACCOUNT } from "../../text/account";
-import { COMMON } from "../../text/common";
+import { InterestsField } from "#/components/account/ProfileFields";
+import Sheet from "#/components/ui/Sheet";
+import SubmitButton from "#/components/ui/SubmitButton";
+import { saveProfile } from "#/hooks/useAccount";
+import { useForm } from "#/hooks/useForm";
+import { useOwnProfile } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+import { COMMON } from "#/text/common";
 
 const schema = profileSchema.pick(["interests"]);
 

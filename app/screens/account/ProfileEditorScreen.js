@@ -1,13 +1,13 @@
-import ProfileFields from "../../components/account/ProfileFields";
-import { photosBlocker } from "../../components/photos/PhotoWell";
-import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import SubmitButton from "../../components/ui/SubmitButton";
-import TopBar from "../../components/ui/TopBar";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useProfileForm } from "../../hooks/useProfileForm";
-import { toast } from "../../stores/messages";
-import { ACCOUNT } from "../../text/account";
-import { COMMON } from "../../text/common";
+import ProfileFields from "#/components/account/ProfileFields";
+import { photosBlocker } from "#/components/photos/PhotoWell";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
+import SubmitButton from "#/components/ui/SubmitButton";
+import TopBar from "#/components/ui/TopBar";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { useProfileForm } from "#/hooks/useProfileForm";
+import { toast } from "#/stores/messages";
+import { ACCOUNT } from "#/text/account";
+import { COMMON } from "#/text/common";
 
 export default function ProfileEditorScreen() {
   const { form, photo, hasChanges } = useProfileForm({

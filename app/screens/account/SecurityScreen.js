@@ -1,18 +1,18 @@
 import { passwordChangeSchema, passwordCheckSchema } from "@tarim-agi/rules/schemas/account";
 import { useState } from "react";
 
-import RecoveryCode from "../../components/account/RecoveryCode";
-import Panel from "../../components/ui/Panel";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import SubmitButton from "../../components/ui/SubmitButton";
-import Text from "../../components/ui/Text";
-import { PasswordField } from "../../components/ui/TextField";
-import TopBar from "../../components/ui/TopBar";
-import { changePassword, renewRecoveryCode } from "../../hooks/useAccount";
-import { useForm } from "../../hooks/useForm";
-import { toast } from "../../stores/messages";
-import { ACCOUNT } from "../../text/account";
-import { WELCOME } from "../../text/welcome";
+import RecoveryCode from "#/components/account/RecoveryCode";
+import Panel from "#/components/ui/Panel";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import SubmitButton from "#/components/ui/SubmitButton";
+import Text from "#/components/ui/Text";
+import { PasswordField } from "#/components/ui/TextField";
+import TopBar from "#/components/ui/TopBar";
+import { changePassword, renewRecoveryCode } from "#/hooks/useAccount";
+import { useForm } from "#/hooks/useForm";
+import { toast } from "#/stores/messages";
+import { ACCOUNT } from "#/text/account";
+import { WELCOME } from "#/text/welcome";
 
 const TEXT = ACCOUNT.security;
 

@@ -1,14 +1,14 @@
 import { useState } from "react";
 
-import CrashReportsRow from "../../components/account/CrashReportsRow";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import MenuSheet from "../../components/ui/MenuSheet";
-import { useSignOut } from "../../hooks/useAccount";
-import { chooseTheme } from "../../hooks/useColorSchemeChoice";
-import { usePreferences } from "../../stores/preferences";
-import { ACCOUNT } from "../../text/account";
-import { INBOX_TITLES } from "../../text/inboxTitles";
-import { TRUST_TITLES } from "../../text/trustTitles";
+import CrashReportsRow from "#/components/account/CrashReportsRow";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { useSignOut } from "#/hooks/useAccount";
+import { chooseTheme } from "#/hooks/useColorSchemeChoice";
+import { usePreferences } from "#/stores/preferences";
+import { ACCOUNT } from "#/text/account";
+import { INBOX_TITLES } from "#/text/inboxTitles";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 const THEME_ICONS = { system: "phone-portrait-outline", light: "sunny-outline", dark: "moon-outline" };
 

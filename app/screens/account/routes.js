@@ -1,5 +1,5 @@
-import { ACCOUNT } from "../../text/account";
-import { TRUST_TITLES } from "../../text/trustTitles";
+import { ACCOUNT } from "#/text/account";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 export default [
   {

@@ -1,16 +1,16 @@
 import { useState } from "react";
 
-import { nextStepFor } from "../../components/ads/nextStepFor";
-import OwnAdMenu from "../../components/ads/OwnAdMenu";
-import ContactButtons from "../../components/people/ContactButtons";
-import Button from "../../components/ui/Button";
-import IconButton from "../../components/ui/IconButton";
-import { FLEX, HStack } from "../../components/ui/Stacks";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { useAdActions } from "../../hooks/useOwnAds";
-import { ADS } from "../../text/ads";
-import { COMMON } from "../../text/common";
-import { OWN_ADS } from "../../text/ownAds";
+import { nextStepFor } from "#/components/ads/nextStepFor";
+import OwnAdMenu from "#/components/ads/OwnAdMenu";
+import ContactButtons from "#/components/people/ContactButtons";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { useAdActions } from "#/hooks/useOwnAds";
+import { ADS } from "#/text/ads";
+import { COMMON } from "#/text/common";
+import { OWN_ADS } from "#/text/ownAds";
 
 export function BuyerActions({ ad, reload }) {
   return (

@@ -2,16 +2,17 @@ import { formatLiraAmount } from "@tarim-agi/rules/money";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
+import QueryState from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useAd } from "#/hooks/useAds";
+import { useEditorStart } from "#/hooks/useEditorStart";
+import { uploadedPhotos } from "#/hooks/usePhotos";
+import { useOwnProfile } from "#/stores/session";
+import { AD_EDITOR } from "#/text/ownAds";
+
 import AdForm from "./AdForm";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useAd } from "../../hooks/useAds";
-import { useEditorStart } from "../../hooks/useEditorStart";
-import { uploadedPhotos } from "../../hooks/usePhotos";
-import { useOwnProfile } from "../../stores/session";
-import { AD_EDITOR } from "../../text/ownAds";
 
 const BLANK = {
   title: "",

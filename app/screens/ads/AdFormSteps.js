@@ -4,21 +4,22 @@ import { readAdQuantity } from "@tarim-agi/rules/schemas/ad";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
 import { useRef } from "react";
 
+import { AdDescription, AdOverview } from "#/components/ads/AdOverview";
+import PriceField from "#/components/ads/PriceField";
+import Photo from "#/components/photos/Photo";
+import PhotoWell from "#/components/photos/PhotoWell";
+import PlaceFields from "#/components/places/PlaceFields";
+import ChipsField from "#/components/ui/ChipsField";
+import Notice from "#/components/ui/Notice";
+import SelectField from "#/components/ui/SelectField";
+import Text from "#/components/ui/Text";
+import TextField from "#/components/ui/TextField";
+import { useOwnProfile } from "#/stores/session";
+import { quantityWithUnit } from "#/text/ads";
+import { AD_EDITOR } from "#/text/ownAds";
+import { RADIUS } from "#/theme/metrics";
+
 import { suggestCategory } from "./suggestCategory";
-import { AdDescription, AdOverview } from "../../components/ads/AdOverview";
-import PriceField from "../../components/ads/PriceField";
-import Photo from "../../components/photos/Photo";
-import PhotoWell from "../../components/photos/PhotoWell";
-import PlaceFields from "../../components/places/PlaceFields";
-import ChipsField from "../../components/ui/ChipsField";
-import Notice from "../../components/ui/Notice";
-import SelectField from "../../components/ui/SelectField";
-import Text from "../../components/ui/Text";
-import TextField from "../../components/ui/TextField";
-import { useOwnProfile } from "../../stores/session";
-import { quantityWithUnit } from "../../text/ads";
-import { AD_EDITOR } from "../../text/ownAds";
-import { RADIUS } from "../../theme/metrics";
 
 const UNIT_OPTIONS = Object.entries(UNIT_NAMES).map(([id, name]) => ({ id, name }));
 

@@ -1,27 +1,28 @@
 import { useMemo, useState } from "react";
 
+import AdGrid from "#/components/ads/AdGrid";
+import GoingPrice from "#/components/ads/GoingPrice";
+import InboxBell from "#/components/inbox/InboxBell";
+import LocationBanner from "#/components/places/LocationBanner";
+import Button from "#/components/ui/Button";
+import FloatingButton, { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
+import IconButton from "#/components/ui/IconButton";
+import MenuSheet from "#/components/ui/MenuSheet";
+import Screen from "#/components/ui/Screen";
+import SearchField from "#/components/ui/SearchField";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useAdList, useAdSummary, useIsOfferedPublishing } from "#/hooks/useAds";
+import { useLayout } from "#/hooks/useLayout";
+import { useViewerPoint } from "#/hooks/useViewerPoint";
+import { usePreferences } from "#/stores/preferences";
+import { ADS } from "#/text/ads";
+
 import { CategoryChips, SetFilterChips } from "./FilterChips";
 import FilterSheet from "./FilterSheet";
 import { filtersFrom, NO_FILTERS, paramsFor, SORTS } from "./marketFilters";
-import AdGrid from "../../components/ads/AdGrid";
-import GoingPrice from "../../components/ads/GoingPrice";
-import InboxBell from "../../components/inbox/InboxBell";
-import LocationBanner from "../../components/places/LocationBanner";
-import Button from "../../components/ui/Button";
-import FloatingButton, { FLOATING_CLEARANCE } from "../../components/ui/FloatingButton";
-import IconButton from "../../components/ui/IconButton";
-import MenuSheet from "../../components/ui/MenuSheet";
-import Screen from "../../components/ui/Screen";
-import SearchField from "../../components/ui/SearchField";
-import { FLEX, HStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useAdList, useAdSummary, useIsOfferedPublishing } from "../../hooks/useAds";
-import { useLayout } from "../../hooks/useLayout";
-import { useViewerPoint } from "../../hooks/useViewerPoint";
-import { usePreferences } from "../../stores/preferences";
-import { ADS } from "../../text/ads";
 
 function SortSheet({ order, onChange, onClose }) {
   const rows = Object.entries(SORTS).map(([name, { per }]) => ({

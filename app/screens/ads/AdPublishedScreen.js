@@ -1,16 +1,17 @@
+import AdCard from "#/components/ads/AdCard";
+import Button from "#/components/ui/Button";
+import { dataOf } from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import { VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useAd } from "#/hooks/useAds";
+import { useGoToMarket } from "#/hooks/useNavigationActions";
+import { useShare } from "#/hooks/useShare";
+import { sharingOf } from "#/text/ads";
+import { AD_EDITOR } from "#/text/ownAds";
+
 import AdDetailScreen from "./AdDetailScreen";
-import AdCard from "../../components/ads/AdCard";
-import Button from "../../components/ui/Button";
-import { dataOf } from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useAd } from "../../hooks/useAds";
-import { useGoToMarket } from "../../hooks/useNavigationActions";
-import { useShare } from "../../hooks/useShare";
-import { sharingOf } from "../../text/ads";
-import { AD_EDITOR } from "../../text/ownAds";
 
 const TEXT = AD_EDITOR.published;
 

@@ -1,14 +1,15 @@
 import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
+import Button from "#/components/ui/Button";
+import Chip from "#/components/ui/Chip";
+import { HStack } from "#/components/ui/Stacks";
+import Strip from "#/components/ui/Strip";
+import { ADS } from "#/text/ads";
+import { COMMON } from "#/text/common";
+import { PLACES } from "#/text/places";
+
 import { NO_FILTERS } from "./marketFilters";
-import Button from "../../components/ui/Button";
-import Chip from "../../components/ui/Chip";
-import { HStack } from "../../components/ui/Stacks";
-import Strip from "../../components/ui/Strip";
-import { ADS } from "../../text/ads";
-import { COMMON } from "../../text/common";
-import { PLACES } from "../../text/places";
 
 const TEXT = ADS.filters;
 const CATEGORIES = [{ name: TEXT.all }, ...categoriesOfKind("product")];

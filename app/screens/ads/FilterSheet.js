@@ -2,16 +2,17 @@ import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { formatLiraAmount, formatLira, readLira } from "@tarim-agi/rules/money";
 import { useState } from "react";
 
+import PlaceFields from "#/components/places/PlaceFields";
+import Button from "#/components/ui/Button";
+import SelectField from "#/components/ui/SelectField";
+import Sheet from "#/components/ui/Sheet";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import TextField from "#/components/ui/TextField";
+import { useAdSummary } from "#/hooks/useAds";
+import { ADS } from "#/text/ads";
+import { PLACES } from "#/text/places";
+
 import { NO_FILTERS } from "./marketFilters";
-import PlaceFields from "../../components/places/PlaceFields";
-import Button from "../../components/ui/Button";
-import SelectField from "../../components/ui/SelectField";
-import Sheet from "../../components/ui/Sheet";
-import { FLEX, HStack } from "../../components/ui/Stacks";
-import TextField from "../../components/ui/TextField";
-import { useAdSummary } from "../../hooks/useAds";
-import { ADS } from "../../text/ads";
-import { PLACES } from "../../text/places";
 
 const TEXT = ADS.filters;
 

@@ -1,24 +1,24 @@
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
-import { useAdColumns } from "../../components/ads/AdCard";
-import OwnAdCard from "../../components/ads/OwnAdCard";
-import OwnAdsSummary from "../../components/ads/OwnAdsSummary";
-import DraftCard from "../../components/drafts/DraftCard";
-import Button from "../../components/ui/Button";
-import Chip from "../../components/ui/Chip";
-import PagedList from "../../components/ui/PagedList";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { HStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useDraftList } from "../../hooks/useDrafts";
-import { useLayout } from "../../hooks/useLayout";
-import { useAdActions, useOwnAdCounts, useOwnAdList } from "../../hooks/useOwnAds";
-import { useOwnProfile } from "../../stores/session";
-import { ADS } from "../../text/ads";
-import { DRAFTS } from "../../text/drafts";
-import { OWN_ADS } from "../../text/ownAds";
-import { GAP } from "../../theme/metrics";
+import { useAdColumns } from "#/components/ads/AdCard";
+import OwnAdCard from "#/components/ads/OwnAdCard";
+import OwnAdsSummary from "#/components/ads/OwnAdsSummary";
+import DraftCard from "#/components/drafts/DraftCard";
+import Button from "#/components/ui/Button";
+import Chip from "#/components/ui/Chip";
+import PagedList from "#/components/ui/PagedList";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import { HStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useDraftList } from "#/hooks/useDrafts";
+import { useLayout } from "#/hooks/useLayout";
+import { useAdActions, useOwnAdCounts, useOwnAdList } from "#/hooks/useOwnAds";
+import { useOwnProfile } from "#/stores/session";
+import { ADS } from "#/text/ads";
+import { DRAFTS } from "#/text/drafts";
+import { OWN_ADS } from "#/text/ownAds";
+import { GAP } from "#/theme/metrics";
 
 /** Each tab by its name in the web address. */
 const AD_GROUPS = {

@@ -4,22 +4,22 @@ import { object } from "@tarim-agi/rules/schemas/yup";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import PriceField from "../../components/ads/PriceField";
-import Photo from "../../components/photos/Photo";
-import Panel from "../../components/ui/Panel";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import { FLEX } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import SubmitButton from "../../components/ui/SubmitButton";
-import TopBar from "../../components/ui/TopBar";
-import { useForm } from "../../hooks/useForm";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { changePrices, useAdsOnSale } from "../../hooks/useOwnAds";
-import { toast } from "../../stores/messages";
-import { ADS } from "../../text/ads";
-import { OWN_ADS } from "../../text/ownAds";
-import { GAP } from "../../theme/metrics";
+import PriceField from "#/components/ads/PriceField";
+import Photo from "#/components/photos/Photo";
+import Panel from "#/components/ui/Panel";
+import QueryState from "#/components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
+import { FLEX } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import SubmitButton from "#/components/ui/SubmitButton";
+import TopBar from "#/components/ui/TopBar";
+import { useForm } from "#/hooks/useForm";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { changePrices, useAdsOnSale } from "#/hooks/useOwnAds";
+import { toast } from "#/stores/messages";
+import { ADS } from "#/text/ads";
+import { OWN_ADS } from "#/text/ownAds";
+import { GAP } from "#/theme/metrics";
 
 const TEXT = OWN_ADS.priceList;
 

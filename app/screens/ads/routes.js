@@ -1,7 +1,8 @@
+import { ADS } from "#/text/ads";
+import { AD_EDITOR, OWN_ADS } from "#/text/ownAds";
+
 import AdDetailScreen from "./AdDetailScreen";
 import AdListScreen from "./AdListScreen";
-import { ADS } from "../../text/ads";
-import { AD_EDITOR, OWN_ADS } from "../../text/ownAds";
 
 export default [
   {

@@ -1,6 +1,6 @@
 import { fold } from "@tarim-agi/rules/text";
 
-import { PRODUCT_WORDS } from "../../text/productWords";
+import { PRODUCT_WORDS } from "#/text/productWords";
 
 // The plural and the possessive, as in "fideleri" and "keçi sütü". A freer match would read "balya" as "bal".
 const ENDINGS = "(?:l[ae]r)?(?:s?[iu])?";

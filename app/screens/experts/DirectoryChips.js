@@ -1,13 +1,13 @@
 import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
 import { useState } from "react";
 
-import { CATEGORY_ICONS } from "../../components/experts/categoryIcons";
-import FilterChip from "../../components/experts/FilterChip";
-import ProvinceFilter from "../../components/experts/ProvinceFilter";
-import Chip from "../../components/ui/Chip";
-import MenuSheet from "../../components/ui/MenuSheet";
-import { HStack } from "../../components/ui/Stacks";
-import { SERVICES } from "../../text/services";
+import { CATEGORY_ICONS } from "#/components/experts/categoryIcons";
+import FilterChip from "#/components/experts/FilterChip";
+import ProvinceFilter from "#/components/experts/ProvinceFilter";
+import Chip from "#/components/ui/Chip";
+import MenuSheet from "#/components/ui/MenuSheet";
+import { HStack } from "#/components/ui/Stacks";
+import { SERVICES } from "#/text/services";
 
 const CATEGORIES = [{ id: undefined, name: SERVICES.everyCategory }, ...categoriesOfKind("service")];
 

@@ -1,20 +1,20 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
-import DraftCard from "../../components/drafts/DraftCard";
-import OwnServiceCard from "../../components/experts/OwnServiceCard";
-import Button from "../../components/ui/Button";
-import PagedList from "../../components/ui/PagedList";
-import Screen from "../../components/ui/Screen";
-import { VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useDraftList } from "../../hooks/useDrafts";
-import { useOwnServices } from "../../hooks/useServices";
-import { useOwnProfile } from "../../stores/session";
-import { DRAFTS } from "../../text/drafts";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { OWN_SERVICES } from "../../text/services";
+import DraftCard from "#/components/drafts/DraftCard";
+import OwnServiceCard from "#/components/experts/OwnServiceCard";
+import Button from "#/components/ui/Button";
+import PagedList from "#/components/ui/PagedList";
+import Screen from "#/components/ui/Screen";
+import { VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useDraftList } from "#/hooks/useDrafts";
+import { useOwnServices } from "#/hooks/useServices";
+import { useOwnProfile } from "#/stores/session";
+import { DRAFTS } from "#/text/drafts";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { OWN_SERVICES } from "#/text/services";
 
 const ADD = { icon: "add", label: EXPERT_TITLES.newService, to: ["ServiceEditor"] };
 

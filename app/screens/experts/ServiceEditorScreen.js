@@ -1,15 +1,16 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
+import ExpertsOnly from "#/components/experts/ExpertsOnly";
+import QueryState from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
+import { useEditorStart } from "#/hooks/useEditorStart";
+import { useService } from "#/hooks/useServices";
+import { useOwnProfile } from "#/stores/session";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { SERVICE_EDITOR } from "#/text/services";
+
 import ServiceForm from "./ServiceForm";
-import ExpertsOnly from "../../components/experts/ExpertsOnly";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import TopBar from "../../components/ui/TopBar";
-import { useEditorStart } from "../../hooks/useEditorStart";
-import { useService } from "../../hooks/useServices";
-import { useOwnProfile } from "../../stores/session";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { SERVICE_EDITOR } from "../../text/services";
 
 // In the order of the screen, since the first field with a problem is the one pointed out.
 const blankIn = (provinceId) => ({

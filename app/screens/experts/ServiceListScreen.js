@@ -1,26 +1,27 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { View } from "react-native";
 
+import ServiceCard from "#/components/experts/ServiceCard";
+import InboxBell from "#/components/inbox/InboxBell";
+import LocationBanner from "#/components/places/LocationBanner";
+import Button from "#/components/ui/Button";
+import FloatingButton, { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
+import IconButton from "#/components/ui/IconButton";
+import PagedList from "#/components/ui/PagedList";
+import Screen from "#/components/ui/Screen";
+import SearchField from "#/components/ui/SearchField";
+import { VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useLayout } from "#/hooks/useLayout";
+import { useServiceList } from "#/hooks/useServices";
+import { useViewerPoint } from "#/hooks/useViewerPoint";
+import { useOwnProfile } from "#/stores/session";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { SERVICES } from "#/text/services";
+
 import DirectoryChips from "./DirectoryChips";
 import { filtersFrom, NO_FILTERS, paramsFor } from "./directoryFilters";
-import ServiceCard from "../../components/experts/ServiceCard";
-import InboxBell from "../../components/inbox/InboxBell";
-import LocationBanner from "../../components/places/LocationBanner";
-import Button from "../../components/ui/Button";
-import FloatingButton, { FLOATING_CLEARANCE } from "../../components/ui/FloatingButton";
-import IconButton from "../../components/ui/IconButton";
-import PagedList from "../../components/ui/PagedList";
-import Screen from "../../components/ui/Screen";
-import SearchField from "../../components/ui/SearchField";
-import { VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useLayout } from "../../hooks/useLayout";
-import { useServiceList } from "../../hooks/useServices";
-import { useViewerPoint } from "../../hooks/useViewerPoint";
-import { useOwnProfile } from "../../stores/session";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { SERVICES } from "../../text/services";
 
 const NARROWEST_CARD = 340;
 

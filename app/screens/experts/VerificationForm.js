@@ -4,23 +4,23 @@ import { verificationRequestSchema } from "@tarim-agi/rules/schemas/verification
 import { useEffect, useEffectEvent, useState } from "react";
 import { v4 as uuid } from "uuid";
 
-import { photosBlocker } from "../../components/photos/PhotoWell";
-import Notice from "../../components/ui/Notice";
-import { Footer, ScrollBody } from "../../components/ui/Screen";
-import SubmitButton from "../../components/ui/SubmitButton";
-import Text from "../../components/ui/Text";
-import TextField from "../../components/ui/TextField";
-import DocumentField from "../../components/verification/DocumentField";
-import ProfessionField from "../../components/verification/ProfessionField";
-import RequestOutcome, { isRefused } from "../../components/verification/RequestOutcome";
-import { feelSuccess } from "../../device/haptics";
-import { forgetPhoto } from "../../device/photoFiles";
-import { useForm } from "../../hooks/useForm";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { usePhotos } from "../../hooks/usePhotos";
-import { applyForVerification } from "../../hooks/useVerification";
-import { useOwnProfile } from "../../stores/session";
-import { VERIFICATION as TEXT } from "../../text/verification";
+import { photosBlocker } from "#/components/photos/PhotoWell";
+import Notice from "#/components/ui/Notice";
+import { Footer, ScrollBody } from "#/components/ui/Screen";
+import SubmitButton from "#/components/ui/SubmitButton";
+import Text from "#/components/ui/Text";
+import TextField from "#/components/ui/TextField";
+import DocumentField from "#/components/verification/DocumentField";
+import ProfessionField from "#/components/verification/ProfessionField";
+import RequestOutcome, { isRefused } from "#/components/verification/RequestOutcome";
+import { feelSuccess } from "#/device/haptics";
+import { forgetPhoto } from "#/device/photoFiles";
+import { useForm } from "#/hooks/useForm";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { usePhotos } from "#/hooks/usePhotos";
+import { applyForVerification } from "#/hooks/useVerification";
+import { useOwnProfile } from "#/stores/session";
+import { VERIFICATION as TEXT } from "#/text/verification";
 
 /** A new request. It starts from what the `earlier` one said, under the reason why that was refused. */
 export default function VerificationForm({ earlier }) {

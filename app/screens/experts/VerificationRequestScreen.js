@@ -1,24 +1,25 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
+import ExpertsOnly from "#/components/experts/ExpertsOnly";
+import PermissionNotice from "#/components/inbox/PermissionNotice";
+import BadgeButton from "#/components/people/BadgeButton";
+import Button from "#/components/ui/Button";
+import Fact from "#/components/ui/Fact";
+import Notice from "#/components/ui/Notice";
+import Panel from "#/components/ui/Panel";
+import QueryState from "#/components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useCancelRequest, useOwnVerification } from "#/hooks/useVerification";
+import { useOwnProfile } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+import { longDate } from "#/text/dates";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { VERIFICATION as TEXT } from "#/text/verification";
+
 import VerificationForm from "./VerificationForm";
-import ExpertsOnly from "../../components/experts/ExpertsOnly";
-import PermissionNotice from "../../components/inbox/PermissionNotice";
-import BadgeButton from "../../components/people/BadgeButton";
-import Button from "../../components/ui/Button";
-import Fact from "../../components/ui/Fact";
-import Notice from "../../components/ui/Notice";
-import Panel from "../../components/ui/Panel";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useCancelRequest, useOwnVerification } from "../../hooks/useVerification";
-import { useOwnProfile } from "../../stores/session";
-import { ACCOUNT } from "../../text/account";
-import { longDate } from "../../text/dates";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { VERIFICATION as TEXT } from "../../text/verification";
 
 function UnderReview({ request: { id, profession, note, createdAt } }) {
   const { cancel, isPending } = useCancelRequest(id);

@@ -1,4 +1,4 @@
-import { EXPERT_TITLES as TITLES } from "../../text/expertTitles";
+import { EXPERT_TITLES as TITLES } from "#/text/expertTitles";
 
 export default [
   {

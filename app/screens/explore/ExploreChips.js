@@ -1,11 +1,12 @@
+import { TYPE_ICONS } from "#/components/explore/Pin";
+import { askForLocation } from "#/components/places/LocationBanner";
+import Chip from "#/components/ui/Chip";
+import { HStack } from "#/components/ui/Stacks";
+import { useViewerLocation } from "#/stores/viewerLocation";
+import { EXPLORE } from "#/text/explore";
+import { TYPE_NAMES } from "#/text/people";
+
 import { RADII_KM, USUAL_RADIUS_KM } from "./exploreChoices";
-import { TYPE_ICONS } from "../../components/explore/Pin";
-import { askForLocation } from "../../components/places/LocationBanner";
-import Chip from "../../components/ui/Chip";
-import { HStack } from "../../components/ui/Stacks";
-import { useViewerLocation } from "../../stores/viewerLocation";
-import { EXPLORE } from "../../text/explore";
-import { TYPE_NAMES } from "../../text/people";
 
 /** They wrap, so that none that is set is out of sight. */
 export default function ExploreChips({ type, radius, onChange }) {

@@ -1,25 +1,26 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import ClusterSheet from "#/components/explore/ClusterSheet";
+import PeopleMap from "#/components/explore/PeopleMap";
+import PersonSheet from "#/components/explore/PersonSheet";
+import InboxBell from "#/components/inbox/InboxBell";
+import { cornersAround, COUNTRY } from "#/components/map/viewport";
+import LocationBanner from "#/components/places/LocationBanner";
+import Button from "#/components/ui/Button";
+import Screen from "#/components/ui/Screen";
+import SearchField from "#/components/ui/SearchField";
+import { FLEX, VStack } from "#/components/ui/Stacks";
+import TopBar from "#/components/ui/TopBar";
+import { useLayout } from "#/hooks/useLayout";
+import { useViewerPoint } from "#/hooks/useViewerPoint";
+import { EXPLORE } from "#/text/explore";
+import { EXPLORE_TITLE } from "#/text/exploreTitles";
+import { GAP, RADIUS } from "#/theme/metrics";
+
 import ExploreChips from "./ExploreChips";
 import { choicesFrom, paramsFor } from "./exploreChoices";
 import NearbyList from "./NearbyList";
-import ClusterSheet from "../../components/explore/ClusterSheet";
-import PeopleMap from "../../components/explore/PeopleMap";
-import PersonSheet from "../../components/explore/PersonSheet";
-import { cornersAround, COUNTRY } from "../../components/explore/viewport";
-import InboxBell from "../../components/inbox/InboxBell";
-import LocationBanner from "../../components/places/LocationBanner";
-import Button from "../../components/ui/Button";
-import Screen from "../../components/ui/Screen";
-import SearchField from "../../components/ui/SearchField";
-import { FLEX, VStack } from "../../components/ui/Stacks";
-import TopBar from "../../components/ui/TopBar";
-import { useLayout } from "../../hooks/useLayout";
-import { useViewerPoint } from "../../hooks/useViewerPoint";
-import { EXPLORE } from "../../text/explore";
-import { EXPLORE_TITLE } from "../../text/exploreTitles";
-import { GAP, RADIUS } from "../../theme/metrics";
 
 const REGION_KM = 150;
 

@@ -1,11 +1,11 @@
 import { View } from "react-native";
 
-import PersonRow from "../../components/people/PersonRow";
-import LocationBanner from "../../components/places/LocationBanner";
-import PagedList from "../../components/ui/PagedList";
-import StateMessage from "../../components/ui/StateMessage";
-import { useNearbyPeople } from "../../hooks/useExplore";
-import { EXPLORE } from "../../text/explore";
+import PersonRow from "#/components/people/PersonRow";
+import LocationBanner from "#/components/places/LocationBanner";
+import PagedList from "#/components/ui/PagedList";
+import StateMessage from "#/components/ui/StateMessage";
+import { useNearbyPeople } from "#/hooks/useExplore";
+import { EXPLORE } from "#/text/explore";
 
 // Without a point the API would list Members too, so the list starts from the country's middle.
 const MIDDLE_OF_COUNTRY = "39,35";

@@ -1,6 +1,6 @@
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 
-import { TYPE_SLUGS, typeNamed } from "../people/typeSlugs";
+import { TYPE_SLUGS, typeNamed } from "#/screens/people/typeSlugs";
 
 export const RADII_KM = [10, 25, 50];
 export const USUAL_RADIUS_KM = 25;

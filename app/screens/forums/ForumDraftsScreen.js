@@ -1,12 +1,12 @@
-import DraftCard from "../../components/drafts/DraftCard";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useDraftList } from "../../hooks/useDrafts";
-import { DRAFTS } from "../../text/drafts";
-import { FORUM_DRAFTS } from "../../text/forums";
-import { FORUM_TITLES } from "../../text/forumTitles";
-import { GAP } from "../../theme/metrics";
+import DraftCard from "#/components/drafts/DraftCard";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useDraftList } from "#/hooks/useDrafts";
+import { DRAFTS } from "#/text/drafts";
+import { FORUM_DRAFTS } from "#/text/forums";
+import { FORUM_TITLES } from "#/text/forumTitles";
+import { GAP } from "#/theme/metrics";
 
 function cardOf({ id, kind, content: { topicId, body } }) {
   const note = FORUM_DRAFTS.kinds[kind];

@@ -1,15 +1,15 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { View } from "react-native";
 
-import InboxBell from "../../components/inbox/InboxBell";
-import Button from "../../components/ui/Button";
-import FloatingButton from "../../components/ui/FloatingButton";
-import Screen from "../../components/ui/Screen";
-import SearchField from "../../components/ui/SearchField";
-import TopBar from "../../components/ui/TopBar";
-import { useLayout } from "../../hooks/useLayout";
-import { FORUMS } from "../../text/forums";
-import { FORUM_TITLES } from "../../text/forumTitles";
+import InboxBell from "#/components/inbox/InboxBell";
+import Button from "#/components/ui/Button";
+import FloatingButton from "#/components/ui/FloatingButton";
+import Screen from "#/components/ui/Screen";
+import SearchField from "#/components/ui/SearchField";
+import TopBar from "#/components/ui/TopBar";
+import { useLayout } from "#/hooks/useLayout";
+import { FORUMS } from "#/text/forums";
+import { FORUM_TITLES } from "#/text/forumTitles";
 
 /** The bar, the search and "Konu aç" around one `forum`, or around all. The search is the `ara` parameter. */
 export default function ForumFrame({ forum, children }) {

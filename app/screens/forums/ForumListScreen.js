@@ -2,17 +2,18 @@ import { forumsFor } from "@tarim-agi/rules/forums";
 import { searchTerms, wordsOf } from "@tarim-agi/rules/text";
 import { View } from "react-native";
 
+import ForumRows from "#/components/forums/ForumRows";
+import LatestTopics from "#/components/forums/LatestTopics";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
+import { ScrollBody } from "#/components/ui/Screen";
+import Segments from "#/components/ui/Segments";
+import { useDraftList } from "#/hooks/useDrafts";
+import { useOwnProfile } from "#/stores/session";
+import { FORUM_DRAFTS, FORUMS } from "#/text/forums";
+
 import ForumFrame from "./ForumFrame";
 import Topics from "./Topics";
-import ForumRows from "../../components/forums/ForumRows";
-import LatestTopics from "../../components/forums/LatestTopics";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import { FLOATING_CLEARANCE } from "../../components/ui/FloatingButton";
-import { ScrollBody } from "../../components/ui/Screen";
-import Segments from "../../components/ui/Segments";
-import { useDraftList } from "../../hooks/useDrafts";
-import { useOwnProfile } from "../../stores/session";
-import { FORUM_DRAFTS, FORUMS } from "../../text/forums";
 
 const REGIONAL = "bolgesel";
 

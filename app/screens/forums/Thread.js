@@ -1,24 +1,25 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import Question from "#/components/forums/Question";
+import ReplyBar from "#/components/forums/ReplyBar";
+import ReplyCard from "#/components/forums/ReplyCard";
+import ReplyEditBar from "#/components/forums/ReplyEditBar";
+import PermissionNotice from "#/components/inbox/PermissionNotice";
+import Notice from "#/components/ui/Notice";
+import PagedList from "#/components/ui/PagedList";
+import { dataOf } from "#/components/ui/QueryState";
+import { Footer } from "#/components/ui/Screen";
+import { RowsSkeleton } from "#/components/ui/Skeleton";
+import { VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import { useReply } from "#/hooks/useForums";
+import { toast } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { POSTS, REPLIES, TOPIC } from "#/text/forums";
+
 import { useThreadScroll } from "./useThreadScroll";
-import Question from "../../components/forums/Question";
-import ReplyBar from "../../components/forums/ReplyBar";
-import ReplyCard from "../../components/forums/ReplyCard";
-import ReplyEditBar from "../../components/forums/ReplyEditBar";
-import PermissionNotice from "../../components/inbox/PermissionNotice";
-import Notice from "../../components/ui/Notice";
-import PagedList from "../../components/ui/PagedList";
-import { dataOf } from "../../components/ui/QueryState";
-import { Footer } from "../../components/ui/Screen";
-import { RowsSkeleton } from "../../components/ui/Skeleton";
-import { VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import { useReply } from "../../hooks/useForums";
-import { toast } from "../../stores/messages";
-import { useOwnProfile } from "../../stores/session";
-import { POSTS, REPLIES, TOPIC } from "../../text/forums";
 
 // As many as a list draws at once, so that it can scroll to any of them.
 const NEAR_REPLIES = 6;

@@ -1,16 +1,17 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 
+import IconButton from "#/components/ui/IconButton";
+import QueryState, { dataOf } from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
+import { useReplyList, useTopic } from "#/hooks/useForums";
+import { usePageTitle } from "#/hooks/useNavigationActions";
+import { useShare } from "#/hooks/useShare";
+import { COMMON } from "#/text/common";
+import { FORUMS } from "#/text/forums";
+import { FORUM_TITLES } from "#/text/forumTitles";
+
 import Thread from "./Thread";
-import IconButton from "../../components/ui/IconButton";
-import QueryState, { dataOf } from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import TopBar from "../../components/ui/TopBar";
-import { useReplyList, useTopic } from "../../hooks/useForums";
-import { usePageTitle } from "../../hooks/useNavigationActions";
-import { useShare } from "../../hooks/useShare";
-import { COMMON } from "../../text/common";
-import { FORUMS } from "../../text/forums";
-import { FORUM_TITLES } from "../../text/forumTitles";
 
 /** `yanit` names a reply to point out. */
 export default function TopicDetailScreen({ route: { params } }) {

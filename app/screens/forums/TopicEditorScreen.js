@@ -1,16 +1,17 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 
+import QueryState from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useEditorStart } from "#/hooks/useEditorStart";
+import { useTopic } from "#/hooks/useForums";
+import { uploadedPhotos } from "#/hooks/usePhotos";
+import { useOwnProfile } from "#/stores/session";
+import { TOPIC_EDITOR } from "#/text/forums";
+import { FORUM_TITLES } from "#/text/forumTitles";
+
 import TopicForm from "./TopicForm";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useEditorStart } from "../../hooks/useEditorStart";
-import { useTopic } from "../../hooks/useForums";
-import { uploadedPhotos } from "../../hooks/usePhotos";
-import { useOwnProfile } from "../../stores/session";
-import { TOPIC_EDITOR } from "../../text/forums";
-import { FORUM_TITLES } from "../../text/forumTitles";
 
 // A general forum follows from the category, so `forumId` only ever names a regional one.
 const blankIn = (forum) => ({

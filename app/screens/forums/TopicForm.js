@@ -4,24 +4,24 @@ import { forumsFor } from "@tarim-agi/rules/forums";
 import { FORUM_LIMITS } from "@tarim-agi/rules/limits";
 import { topicSchema } from "@tarim-agi/rules/schemas/forum";
 
-import UnfinishedDraft from "../../components/drafts/UnfinishedDraft";
-import BodyField from "../../components/forums/editor/BodyField";
-import PhotoWell, { photosBlocker } from "../../components/photos/PhotoWell";
-import DraftNote from "../../components/ui/DraftNote";
-import { Footer, ScrollBody } from "../../components/ui/Screen";
-import SelectField from "../../components/ui/SelectField";
-import SubmitButton from "../../components/ui/SubmitButton";
-import TextField from "../../components/ui/TextField";
-import { feelSuccess } from "../../device/haptics";
-import { useDraft } from "../../hooks/useDrafts";
-import { useForm } from "../../hooks/useForm";
-import { changeTopic, publishTopic } from "../../hooks/useForums";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { usePhotos } from "../../hooks/usePhotos";
-import { toast } from "../../stores/messages";
-import { useOwnProfile } from "../../stores/session";
-import { COMMON } from "../../text/common";
-import { POSTS, TOPIC_EDITOR } from "../../text/forums";
+import UnfinishedDraft from "#/components/drafts/UnfinishedDraft";
+import BodyField from "#/components/forums/editor/BodyField";
+import PhotoWell, { photosBlocker } from "#/components/photos/PhotoWell";
+import DraftNote from "#/components/ui/DraftNote";
+import { Footer, ScrollBody } from "#/components/ui/Screen";
+import SelectField from "#/components/ui/SelectField";
+import SubmitButton from "#/components/ui/SubmitButton";
+import TextField from "#/components/ui/TextField";
+import { feelSuccess } from "#/device/haptics";
+import { useDraft } from "#/hooks/useDrafts";
+import { useForm } from "#/hooks/useForm";
+import { changeTopic, publishTopic } from "#/hooks/useForums";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { usePhotos } from "#/hooks/usePhotos";
+import { toast } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { COMMON } from "#/text/common";
+import { POSTS, TOPIC_EDITOR } from "#/text/forums";
 
 /** A new topic, or with a `topicId` in its content an edit. `unfinished` is an earlier draft to offer instead. */
 export default function TopicForm({ start, unfinished }) {

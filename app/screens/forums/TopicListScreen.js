@@ -1,10 +1,11 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 
+import { usePageTitle } from "#/hooks/useNavigationActions";
+import MissingScreen from "#/screens/MissingScreen";
+import { FORUMS } from "#/text/forums";
+
 import ForumFrame from "./ForumFrame";
 import Topics from "./Topics";
-import { usePageTitle } from "../../hooks/useNavigationActions";
-import { FORUMS } from "../../text/forums";
-import MissingScreen from "../MissingScreen";
 
 export default function TopicListScreen({ route: { params } }) {
   const forum = forumOf(Number(params.id));

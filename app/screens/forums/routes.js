@@ -1,4 +1,4 @@
-import { FORUM_TITLES } from "../../text/forumTitles";
+import { FORUM_TITLES } from "#/text/forumTitles";
 
 export default [
   {

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 
-import { GAP } from "../../theme/metrics";
+import { GAP } from "#/theme/metrics";
 
 /**
  * Brings into sight the reply that a link names, once, and each one that the reader sends. `listRef`

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
+import { markRead, useLatestNotifications } from "#/hooks/useInbox";
+import { useLiveAccount } from "#/hooks/useLiveAccount";
+import { usePushes } from "#/hooks/usePushes";
+import { toast, useMessages } from "#/stores/messages";
+import { INBOX } from "#/text/inbox";
+
 import { openNotification } from "./openNotification";
-import { markRead, useLatestNotifications } from "../../hooks/useInbox";
-import { useLiveAccount } from "../../hooks/useLiveAccount";
-import { usePushes } from "../../hooks/usePushes";
-import { toast, useMessages } from "../../stores/messages";
-import { INBOX } from "../../text/inbox";
 
 const TOAST_ICON = "notifications";
 

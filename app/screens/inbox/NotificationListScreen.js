@@ -1,19 +1,20 @@
 import { useEffect } from "react";
 
+import NotificationRow from "#/components/inbox/NotificationRow";
+import PermissionNotice from "#/components/inbox/PermissionNotice";
+import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import PagedList from "#/components/ui/PagedList";
+import Screen from "#/components/ui/Screen";
+import { HStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useLatestNotifications, useMarkAllRead, useNotifications } from "#/hooks/useInbox";
+import { INBOX } from "#/text/inbox";
+import { INBOX_TITLES } from "#/text/inboxTitles";
+
 import { openNotification } from "./openNotification";
-import NotificationRow from "../../components/inbox/NotificationRow";
-import PermissionNotice from "../../components/inbox/PermissionNotice";
-import Button from "../../components/ui/Button";
-import IconButton from "../../components/ui/IconButton";
-import PagedList from "../../components/ui/PagedList";
-import Screen from "../../components/ui/Screen";
-import { HStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useLatestNotifications, useMarkAllRead, useNotifications } from "../../hooks/useInbox";
-import { INBOX } from "../../text/inbox";
-import { INBOX_TITLES } from "../../text/inboxTitles";
 
 function UnreadLine({ count }) {
   const markAll = useMarkAllRead();

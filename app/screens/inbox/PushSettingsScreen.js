@@ -2,16 +2,16 @@ import { NOTIFICATION_KINDS } from "@tarim-agi/rules/notifications";
 import { canOfferServices, canPublishAds } from "@tarim-agi/rules/permissions";
 import { Platform } from "react-native";
 
-import PermissionNotice from "../../components/inbox/PermissionNotice";
-import PushToggle from "../../components/inbox/PushToggle";
-import { RowGroup } from "../../components/ui/ActionRow";
-import Chapter from "../../components/ui/Chapter";
-import Notice from "../../components/ui/Notice";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import TopBar from "../../components/ui/TopBar";
-import { useOwnProfile } from "../../stores/session";
-import { PUSH } from "../../text/inbox";
-import { INBOX_TITLES } from "../../text/inboxTitles";
+import PermissionNotice from "#/components/inbox/PermissionNotice";
+import PushToggle from "#/components/inbox/PushToggle";
+import { RowGroup } from "#/components/ui/ActionRow";
+import Chapter from "#/components/ui/Chapter";
+import Notice from "#/components/ui/Notice";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
+import { useOwnProfile } from "#/stores/session";
+import { PUSH } from "#/text/inbox";
+import { INBOX_TITLES } from "#/text/inboxTitles";
 
 const ONLY_FOR = { verification_result: canOfferServices, ad_expiring: canPublishAds };
 

@@ -1,9 +1,9 @@
 import { StackActions } from "@react-navigation/native";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
-import { showFailure } from "../../hooks/useAction";
-import { markRead, topicIdOfReply } from "../../hooks/useInbox";
-import { useSession } from "../../stores/session";
+import { showFailure } from "#/hooks/useAction";
+import { markRead, topicIdOfReply } from "#/hooks/useInbox";
+import { useSession } from "#/stores/session";
 
 const SCREENS = { ad: "AdDetail", service: "ServiceDetail", topic: "TopicDetail", profile: "BusinessPage" };
 

@@ -1,4 +1,4 @@
-import { INBOX_TITLES } from "../../text/inboxTitles";
+import { INBOX_TITLES } from "#/text/inboxTitles";
 
 export default [
   { name: "Inbox", path: "bildirimler", title: INBOX_TITLES.inbox, needsAccount: true },

@@ -1,22 +1,23 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import QueueTiles from "#/components/moderation/QueueTiles";
+import Chip from "#/components/ui/Chip";
+import Notice from "#/components/ui/Notice";
+import PagedList from "#/components/ui/PagedList";
+import SearchField from "#/components/ui/SearchField";
+import Segments from "#/components/ui/Segments";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import Strip from "#/components/ui/Strip";
+import { useLayout } from "#/hooks/useLayout";
+import { useModerationList, useQueueSizes } from "#/hooks/useModeration";
+import { MODERATION } from "#/text/moderation";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { GAP } from "#/theme/metrics";
+
 import { LISTS, listsIn } from "./lists";
 import ModeratorsOnly from "./ModeratorsOnly";
-import QueueTiles from "../../components/moderation/QueueTiles";
-import Chip from "../../components/ui/Chip";
-import Notice from "../../components/ui/Notice";
-import PagedList from "../../components/ui/PagedList";
-import SearchField from "../../components/ui/SearchField";
-import Segments from "../../components/ui/Segments";
-import { HStack, VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import Strip from "../../components/ui/Strip";
-import { useLayout } from "../../hooks/useLayout";
-import { useModerationList, useQueueSizes } from "../../hooks/useModeration";
-import { MODERATION } from "../../text/moderation";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { GAP } from "../../theme/metrics";
 
 function ListChips({ value, onChange }) {
   return (

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import DecisionButton from "../../components/moderation/DecisionButton";
-import Button from "../../components/ui/Button";
-import Notice from "../../components/ui/Notice";
-import { FLEX, HStack } from "../../components/ui/Stacks";
-import { useNextApplication } from "../../hooks/useModeration";
-import { useOwnProfile } from "../../stores/session";
-import { MODERATION } from "../../text/moderation";
+import DecisionButton from "#/components/moderation/DecisionButton";
+import Button from "#/components/ui/Button";
+import Notice from "#/components/ui/Notice";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import { useNextApplication } from "#/hooks/useModeration";
+import { useOwnProfile } from "#/stores/session";
+import { MODERATION } from "#/text/moderation";
 
 const WORDS = MODERATION.verification;
 

@@ -1,24 +1,25 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import DocumentView from "#/components/moderation/DocumentView";
+import Party from "#/components/moderation/Party";
+import PlaceLine from "#/components/places/PlaceLine";
+import Detail from "#/components/trust/Detail";
+import Notice from "#/components/ui/Notice";
+import Panel from "#/components/ui/Panel";
+import QueryState, { dataOf } from "#/components/ui/QueryState";
+import { Footer, ScrollBody } from "#/components/ui/Screen";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Tag from "#/components/ui/Tag";
+import Text from "#/components/ui/Text";
+import { useLayout } from "#/hooks/useLayout";
+import { useQueueSizes, useVerificationCase } from "#/hooks/useModeration";
+import { longDate } from "#/text/dates";
+import { REASON_FIELD } from "#/text/decisions";
+import { MODERATION } from "#/text/moderation";
+import { GUTTER } from "#/theme/metrics";
+
 import ModeratorsOnly from "./ModeratorsOnly";
 import Verdict from "./Verdict";
-import DocumentView from "../../components/moderation/DocumentView";
-import Party from "../../components/moderation/Party";
-import PlaceLine from "../../components/places/PlaceLine";
-import Detail from "../../components/trust/Detail";
-import Notice from "../../components/ui/Notice";
-import Panel from "../../components/ui/Panel";
-import QueryState, { dataOf } from "../../components/ui/QueryState";
-import { Footer, ScrollBody } from "../../components/ui/Screen";
-import { HStack, VStack } from "../../components/ui/Stacks";
-import Tag from "../../components/ui/Tag";
-import Text from "../../components/ui/Text";
-import { useLayout } from "../../hooks/useLayout";
-import { useQueueSizes, useVerificationCase } from "../../hooks/useModeration";
-import { longDate } from "../../text/dates";
-import { REASON_FIELD } from "../../text/decisions";
-import { MODERATION } from "../../text/moderation";
-import { GUTTER } from "../../theme/metrics";
 
 const WORDS = MODERATION.verification;
 

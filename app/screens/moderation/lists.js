@@ -1,9 +1,9 @@
-import ApplicationCard from "../../components/moderation/ApplicationCard";
-import BadgeHolderCard from "../../components/moderation/BadgeHolderCard";
-import DeletionRequestCard from "../../components/moderation/DeletionRequestCard";
-import LogEntryCard from "../../components/moderation/LogEntryCard";
-import ReportedItemCard from "../../components/moderation/ReportedItemCard";
-import { HidingCard, SuspensionCard } from "../../components/moderation/SanctionCards";
+import ApplicationCard from "#/components/moderation/ApplicationCard";
+import BadgeHolderCard from "#/components/moderation/BadgeHolderCard";
+import DeletionRequestCard from "#/components/moderation/DeletionRequestCard";
+import LogEntryCard from "#/components/moderation/LogEntryCard";
+import ReportedItemCard from "#/components/moderation/ReportedItemCard";
+import { HidingCard, SuspensionCard } from "#/components/moderation/SanctionCards";
 
 /** Each list by its name in the API, with the segment that it is under and its name in the web address. */
 // prettier-ignore

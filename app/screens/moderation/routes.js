@@ -1,4 +1,4 @@
-import { TRUST_TITLES } from "../../text/trustTitles";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 export default [
   { name: "Moderation", path: "moderasyon", title: TRUST_TITLES.moderation, needsAccount: true },

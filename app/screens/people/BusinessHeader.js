@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
 
-import Avatar from "../../components/people/Avatar";
-import BadgeButton from "../../components/people/BadgeButton";
-import ReportButton from "../../components/trust/ReportButton";
-import GreenHeader from "../../components/ui/GreenHeader";
-import IconButton from "../../components/ui/IconButton";
-import { VStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useShare } from "../../hooks/useShare";
-import { COMMON } from "../../text/common";
-import { TYPE_NAMES } from "../../text/people";
+import Avatar from "#/components/people/Avatar";
+import BadgeButton from "#/components/people/BadgeButton";
+import ReportButton from "#/components/trust/ReportButton";
+import GreenHeader from "#/components/ui/GreenHeader";
+import IconButton from "#/components/ui/IconButton";
+import { VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useShare } from "#/hooks/useShare";
+import { COMMON } from "#/text/common";
+import { TYPE_NAMES } from "#/text/people";
 
 export default function BusinessHeader({ profile }) {
   const { id, displayName, type, profession, verifiedProfession, hiddenCauses } = profile;

@@ -1,25 +1,26 @@
+import AdCard, { useAdColumns } from "#/components/ads/AdCard";
+import { ServiceSummaryCard } from "#/components/experts/ServiceSummary";
+import PostCard from "#/components/forums/PostCard";
+import Figures from "#/components/ui/Figures";
+import PagedList from "#/components/ui/PagedList";
+import QueryState, { dataOf } from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import Segments from "#/components/ui/Segments";
+import { VStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useAdList } from "#/hooks/useAds";
+import { usePageTitle } from "#/hooks/useNavigationActions";
+import { usePostsOf } from "#/hooks/usePostsOf";
+import { useProfile } from "#/hooks/useProfile";
+import { useServiceList } from "#/hooks/useServices";
+import { ACCOUNT } from "#/text/account";
+import { BUSINESS_PAGE } from "#/text/businessPage";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { GAP, GUTTER } from "#/theme/metrics";
+
 import BusinessDetails from "./BusinessDetails";
 import BusinessHeader from "./BusinessHeader";
-import AdCard, { useAdColumns } from "../../components/ads/AdCard";
-import { ServiceSummaryCard } from "../../components/experts/ServiceSummary";
-import PostCard from "../../components/forums/PostCard";
-import Figures from "../../components/ui/Figures";
-import PagedList from "../../components/ui/PagedList";
-import QueryState, { dataOf } from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import Segments from "../../components/ui/Segments";
-import { VStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useAdList } from "../../hooks/useAds";
-import { usePageTitle } from "../../hooks/useNavigationActions";
-import { usePostsOf } from "../../hooks/usePostsOf";
-import { useProfile } from "../../hooks/useProfiles";
-import { useServiceList } from "../../hooks/useServices";
-import { ACCOUNT } from "../../text/account";
-import { BUSINESS_PAGE } from "../../text/businessPage";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { GAP, GUTTER } from "../../theme/metrics";
 
 /** What each type of profile lists, besides its forum posts. */
 const LISTINGS = { farmer: "ads", expert: "services" };

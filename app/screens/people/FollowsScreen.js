@@ -1,15 +1,15 @@
-import PersonRow from "../../components/people/PersonRow";
-import PagedList from "../../components/ui/PagedList";
-import { dataOf } from "../../components/ui/QueryState";
-import Screen from "../../components/ui/Screen";
-import StateMessage from "../../components/ui/StateMessage";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useFollows } from "../../hooks/usePeople";
-import { useProfile } from "../../hooks/useProfiles";
-import { useOwnProfile } from "../../stores/session";
-import { PEOPLE_LISTS } from "../../text/businessPage";
-import { EXPERT_TITLES } from "../../text/expertTitles";
+import PersonRow from "#/components/people/PersonRow";
+import PagedList from "#/components/ui/PagedList";
+import { dataOf } from "#/components/ui/QueryState";
+import Screen from "#/components/ui/Screen";
+import StateMessage from "#/components/ui/StateMessage";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useFollows } from "#/hooks/usePeopleLists";
+import { useProfile } from "#/hooks/useProfile";
+import { useOwnProfile } from "#/stores/session";
+import { PEOPLE_LISTS } from "#/text/businessPage";
+import { EXPERT_TITLES } from "#/text/expertTitles";
 
 const DIRECTIONS = { Followers: "followers", Following: "following" };
 const FIND_PEOPLE = { icon: "search-outline", label: EXPERT_TITLES.peopleSearch, to: ["PeopleSearch"] };

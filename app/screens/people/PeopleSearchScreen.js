@@ -1,22 +1,23 @@
 import { provinceOf } from "@tarim-agi/rules/places";
 import { View } from "react-native";
 
+import ProvinceFilter from "#/components/experts/ProvinceFilter";
+import PersonRow from "#/components/people/PersonRow";
+import Chip from "#/components/ui/Chip";
+import PagedList from "#/components/ui/PagedList";
+import Screen from "#/components/ui/Screen";
+import SearchField from "#/components/ui/SearchField";
+import { HStack } from "#/components/ui/Stacks";
+import StateMessage from "#/components/ui/StateMessage";
+import TopBar from "#/components/ui/TopBar";
+import { useLayout } from "#/hooks/useLayout";
+import { usePeopleSearch } from "#/hooks/usePeopleLists";
+import { PEOPLE_LISTS } from "#/text/businessPage";
+import { EXPERT_TITLES } from "#/text/expertTitles";
+import { TYPE_NAMES } from "#/text/people";
+import { SERVICES } from "#/text/services";
+
 import { TYPE_SLUGS, typeNamed } from "./typeSlugs";
-import ProvinceFilter from "../../components/experts/ProvinceFilter";
-import PersonRow from "../../components/people/PersonRow";
-import Chip from "../../components/ui/Chip";
-import PagedList from "../../components/ui/PagedList";
-import Screen from "../../components/ui/Screen";
-import SearchField from "../../components/ui/SearchField";
-import { HStack } from "../../components/ui/Stacks";
-import StateMessage from "../../components/ui/StateMessage";
-import TopBar from "../../components/ui/TopBar";
-import { useLayout } from "../../hooks/useLayout";
-import { usePeopleSearch } from "../../hooks/usePeople";
-import { PEOPLE_LISTS } from "../../text/businessPage";
-import { EXPERT_TITLES } from "../../text/expertTitles";
-import { TYPE_NAMES } from "../../text/people";
-import { SERVICES } from "../../text/services";
 
 export default function PeopleSearchScreen({ navigation, route: { params = {} } }) {
   const { column } = useLayout();

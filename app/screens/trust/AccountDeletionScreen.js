@@ -1,23 +1,23 @@
 import { erasureAt } from "@tarim-agi/rules/deletion";
 import { useState } from "react";
 
-import Avatar from "../../components/people/Avatar";
-import DownloadRow from "../../components/trust/DownloadRow";
-import Receipt from "../../components/trust/Receipt";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import Button from "../../components/ui/Button";
-import CheckField from "../../components/ui/CheckField";
-import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import { HStack, VStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useDeletionRequest } from "../../hooks/useLeaving";
-import { confirm } from "../../stores/messages";
-import { useOwnProfile } from "../../stores/session";
-import { COMMON } from "../../text/common";
-import { DELETION } from "../../text/deletion";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { GAP } from "../../theme/metrics";
+import Avatar from "#/components/people/Avatar";
+import DownloadRow from "#/components/trust/DownloadRow";
+import Receipt from "#/components/trust/Receipt";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import Button from "#/components/ui/Button";
+import CheckField from "#/components/ui/CheckField";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useDeletionRequest } from "#/hooks/useLeaving";
+import { confirm } from "#/stores/messages";
+import { useOwnProfile } from "#/stores/session";
+import { COMMON } from "#/text/common";
+import { DELETION } from "#/text/deletion";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { GAP } from "#/theme/metrics";
 
 const dateIfAskedNow = () => erasureAt(Date.now());
 

@@ -1,18 +1,18 @@
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import BrandHeader from "../../components/ui/BrandHeader";
-import Chapter from "../../components/ui/Chapter";
-import Notice from "../../components/ui/Notice";
-import Passages from "../../components/ui/Passages";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { FLEX, HStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { FREE_USE } from "../../text/freeUse";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { GAP } from "../../theme/metrics";
-import { themedStyles } from "../../theme/ThemeProvider";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import BrandHeader from "#/components/ui/BrandHeader";
+import Chapter from "#/components/ui/Chapter";
+import Notice from "#/components/ui/Notice";
+import Passages from "#/components/ui/Passages";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { FREE_USE } from "#/text/freeUse";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { GAP } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
 
 export default function FreeUseScreen() {
   const styles = useStyles();

@@ -1,21 +1,21 @@
-import Detail from "../../components/trust/Detail";
-import DownloadRow from "../../components/trust/DownloadRow";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import Chapter from "../../components/ui/Chapter";
-import IconTile from "../../components/ui/IconTile";
-import Notice from "../../components/ui/Notice";
-import Panel from "../../components/ui/Panel";
-import Passages from "../../components/ui/Passages";
-import QueryState from "../../components/ui/QueryState";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import { FLEX, HStack, VStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import TopBar from "../../components/ui/TopBar";
-import { useSite } from "../../hooks/useSite";
-import { useOwnProfile } from "../../stores/session";
-import { PRIVACY } from "../../text/privacy";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { GAP } from "../../theme/metrics";
+import Detail from "#/components/trust/Detail";
+import DownloadRow from "#/components/trust/DownloadRow";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import Chapter from "#/components/ui/Chapter";
+import IconTile from "#/components/ui/IconTile";
+import Notice from "#/components/ui/Notice";
+import Panel from "#/components/ui/Panel";
+import Passages from "#/components/ui/Passages";
+import QueryState from "#/components/ui/QueryState";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import TopBar from "#/components/ui/TopBar";
+import { useSite } from "#/hooks/useSite";
+import { useOwnProfile } from "#/stores/session";
+import { PRIVACY } from "#/text/privacy";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { GAP } from "#/theme/metrics";
 
 function StoredData({ icon, name, why, seenBy, kept }) {
   return (

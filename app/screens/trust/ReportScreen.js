@@ -4,25 +4,25 @@ import { REPORT_REASONS, REPORT_TARGETS } from "@tarim-agi/rules/reports";
 import { reportFormSchema } from "@tarim-agi/rules/schemas/moderation";
 import { useState } from "react";
 
-import DecisionButton from "../../components/moderation/DecisionButton";
-import BlockButton from "../../components/trust/BlockButton";
-import Receipt from "../../components/trust/Receipt";
-import ActionRow, { RowGroup } from "../../components/ui/ActionRow";
-import Field from "../../components/ui/Field";
-import Notice from "../../components/ui/Notice";
-import { dataOf, Missing } from "../../components/ui/QueryState";
-import Screen, { Footer, ScrollBody } from "../../components/ui/Screen";
-import SubmitButton from "../../components/ui/SubmitButton";
-import TextField from "../../components/ui/TextField";
-import TopBar from "../../components/ui/TopBar";
-import { useForm } from "../../hooks/useForm";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { useProfile } from "../../hooks/useProfiles";
-import { fileReport } from "../../hooks/useReporting";
-import { useOwnProfile } from "../../stores/session";
-import { REPORTING } from "../../text/reporting";
-import { TRUST_TITLES } from "../../text/trustTitles";
+import DecisionButton from "#/components/moderation/DecisionButton";
+import BlockButton from "#/components/trust/BlockButton";
+import Receipt from "#/components/trust/Receipt";
+import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
+import Field from "#/components/ui/Field";
+import Notice from "#/components/ui/Notice";
+import { dataOf, Missing } from "#/components/ui/QueryState";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
+import SubmitButton from "#/components/ui/SubmitButton";
+import TextField from "#/components/ui/TextField";
+import TopBar from "#/components/ui/TopBar";
+import { useForm } from "#/hooks/useForm";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { useProfile } from "#/hooks/useProfile";
+import { fileReport } from "#/hooks/useReporting";
+import { useOwnProfile } from "#/stores/session";
+import { REPORTING } from "#/text/reporting";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 function ReasonField({ value, onChange, onBlur: _onBlur, ...field }) {
   return (

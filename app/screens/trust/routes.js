@@ -1,4 +1,4 @@
-import { TRUST_TITLES } from "../../text/trustTitles";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 export default [
   { name: "FreeUse", path: "ucretsiz", title: TRUST_TITLES.freeUse },

@@ -1,7 +1,8 @@
+import { useSession, welcomeStep } from "#/stores/session";
+
 import PendingErasureStep from "./PendingErasureStep";
 import ProfileSetupStep from "./ProfileSetupStep";
 import RecoveryCodeStep from "./RecoveryCodeStep";
-import { useSession, welcomeStep } from "../../stores/session";
 
 const STEPS = {
   recoveryCode: RecoveryCodeStep,

@@ -1,16 +1,17 @@
 import { erasureAt } from "@tarim-agi/rules/deletion";
 
+import DownloadRow from "#/components/trust/DownloadRow";
+import ActionRow from "#/components/ui/ActionRow";
+import Button from "#/components/ui/Button";
+import { VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { useSignOut } from "#/hooks/useAccount";
+import { useDeletionCancelling } from "#/hooks/useLeaving";
+import { useOwnProfile } from "#/stores/session";
+import { ACCOUNT } from "#/text/account";
+import { DELETION } from "#/text/deletion";
+
 import WelcomeFrame from "./WelcomeFrame";
-import DownloadRow from "../../components/trust/DownloadRow";
-import ActionRow from "../../components/ui/ActionRow";
-import Button from "../../components/ui/Button";
-import { VStack } from "../../components/ui/Stacks";
-import Text from "../../components/ui/Text";
-import { useSignOut } from "../../hooks/useAccount";
-import { useDeletionCancelling } from "../../hooks/useLeaving";
-import { useOwnProfile } from "../../stores/session";
-import { ACCOUNT } from "../../text/account";
-import { DELETION } from "../../text/deletion";
 
 export default function PendingErasureStep() {
   const { deletionRequestedAt } = useOwnProfile();

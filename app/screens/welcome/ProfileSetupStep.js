@@ -1,17 +1,18 @@
 import { useRoute } from "@react-navigation/native";
 
+import ProfileFields, { InterestsField } from "#/components/account/ProfileFields";
+import { photosBlocker } from "#/components/photos/PhotoWell";
+import Button from "#/components/ui/Button";
+import { Footer } from "#/components/ui/Screen";
+import { HStack } from "#/components/ui/Stacks";
+import SubmitButton from "#/components/ui/SubmitButton";
+import { useSignOut } from "#/hooks/useAccount";
+import { useProfileForm } from "#/hooks/useProfileForm";
+import { ACCOUNT } from "#/text/account";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { WELCOME } from "#/text/welcome";
+
 import WelcomeFrame from "./WelcomeFrame";
-import ProfileFields, { InterestsField } from "../../components/account/ProfileFields";
-import { photosBlocker } from "../../components/photos/PhotoWell";
-import Button from "../../components/ui/Button";
-import { Footer } from "../../components/ui/Screen";
-import { HStack } from "../../components/ui/Stacks";
-import SubmitButton from "../../components/ui/SubmitButton";
-import { useSignOut } from "../../hooks/useAccount";
-import { useProfileForm } from "../../hooks/useProfileForm";
-import { ACCOUNT } from "../../text/account";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { WELCOME } from "../../text/welcome";
 
 export default function ProfileSetupStep() {
   // Only a farmer can do what this newcomer came for.

@@ -1,8 +1,9 @@
+import RecoveryCode from "#/components/account/RecoveryCode";
+import Button from "#/components/ui/Button";
+import { useSession } from "#/stores/session";
+import { WELCOME } from "#/text/welcome";
+
 import WelcomeFrame from "./WelcomeFrame";
-import RecoveryCode from "../../components/account/RecoveryCode";
-import Button from "../../components/ui/Button";
-import { useSession } from "../../stores/session";
-import { WELCOME } from "../../text/welcome";
 
 export default function RecoveryCodeStep() {
   const { recoveryCode: code, newLogin } = useSession();

@@ -3,26 +3,27 @@ import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/sch
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import Button from "#/components/ui/Button";
+import CheckField from "#/components/ui/CheckField";
+import Icon from "#/components/ui/Icon";
+import Notice from "#/components/ui/Notice";
+import Segments from "#/components/ui/Segments";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import SubmitButton from "#/components/ui/SubmitButton";
+import Text from "#/components/ui/Text";
+import TextField, { PasswordField } from "#/components/ui/TextField";
+import Touchable from "#/components/ui/Touchable";
+import { recoverAccount, signIn, signUp } from "#/hooks/useAccount";
+import { useForm } from "#/hooks/useForm";
+import { useGoBack } from "#/hooks/useNavigationActions";
+import { useSite } from "#/hooks/useSite";
+import { useOwnProfile } from "#/stores/session";
+import { APP_NAME } from "#/text/common";
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { WELCOME } from "#/text/welcome";
+import { TOUCH_TARGET } from "#/theme/metrics";
+
 import WelcomeFrame from "./WelcomeFrame";
-import Button from "../../components/ui/Button";
-import CheckField from "../../components/ui/CheckField";
-import Icon from "../../components/ui/Icon";
-import Notice from "../../components/ui/Notice";
-import Segments from "../../components/ui/Segments";
-import { HStack, VStack } from "../../components/ui/Stacks";
-import SubmitButton from "../../components/ui/SubmitButton";
-import Text from "../../components/ui/Text";
-import TextField, { PasswordField } from "../../components/ui/TextField";
-import Touchable from "../../components/ui/Touchable";
-import { recoverAccount, signIn, signUp } from "../../hooks/useAccount";
-import { useForm } from "../../hooks/useForm";
-import { useGoBack } from "../../hooks/useNavigationActions";
-import { useSite } from "../../hooks/useSite";
-import { useOwnProfile } from "../../stores/session";
-import { APP_NAME } from "../../text/common";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { WELCOME } from "../../text/welcome";
-import { TOUCH_TARGET } from "../../theme/metrics";
 
 const MODES = {
   signIn: { schema: signInSchema, save: signIn, submit: WELCOME.signIn },

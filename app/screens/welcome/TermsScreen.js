@@ -1,7 +1,7 @@
-import Passages from "../../components/ui/Passages";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import TopBar from "../../components/ui/TopBar";
-import { TERMS } from "../../text/legal";
+import Passages from "#/components/ui/Passages";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
+import { TERMS } from "#/text/legal";
 
 export default function TermsScreen() {
   return (

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import BrandHeader from "../../components/ui/BrandHeader";
-import Panel from "../../components/ui/Panel";
-import Screen, { ScrollBody } from "../../components/ui/Screen";
-import TopBar from "../../components/ui/TopBar";
-import { GUTTER, RADIUS } from "../../theme/metrics";
+import BrandHeader from "#/components/ui/BrandHeader";
+import Panel from "#/components/ui/Panel";
+import Screen, { ScrollBody } from "#/components/ui/Screen";
+import TopBar from "#/components/ui/TopBar";
+import { GUTTER, RADIUS } from "#/theme/metrics";
 
 /** The green header with the leaf, a floating card for the children, and what comes `below` it. */
 export default function WelcomeFrame({ title, about, onBack, below, footer, children }) {

@@ -1,10 +1,11 @@
 import { useEffect } from "react";
 
+import { abandonSession } from "#/hooks/useAccount";
+import { takeAwaitingAction, useGoBack } from "#/hooks/useNavigationActions";
+import { usePreferences } from "#/stores/preferences";
+import { useSession, welcomeStep } from "#/stores/session";
+
 import SignInStep from "./SignInStep";
-import { abandonSession } from "../../hooks/useAccount";
-import { takeAwaitingAction, useGoBack } from "../../hooks/useNavigationActions";
-import { usePreferences } from "../../stores/preferences";
-import { useSession, welcomeStep } from "../../stores/session";
 
 function onLeaving(event) {
   const session = useSession.getState();

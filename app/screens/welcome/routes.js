@@ -1,6 +1,7 @@
+import { TRUST_TITLES } from "#/text/trustTitles";
+import { WELCOME } from "#/text/welcome";
+
 import WelcomeScreen from "./WelcomeScreen";
-import { TRUST_TITLES } from "../../text/trustTitles";
-import { WELCOME } from "../../text/welcome";
 
 export default [
   { name: "Welcome", path: "giris", title: WELCOME.signIn, component: WelcomeScreen, hasDeferredPart: true },

@@ -15,9 +15,9 @@ export async function launch({ link = null, prepare } = {}) {
 
   prepare?.();
   const registered = jest.spyOn(AppRegistry, "registerComponent").mockImplementation(() => {});
-  require("../../index");
+  require("#/index");
   // Now, so that no wait for a screen includes Babel's work.
-  require("../../navigation/deferredScreens");
+  require("#/navigation/deferredScreens");
   const screen = render(createElement(registered.mock.lastCall[1]()));
   await waitFor(() => expect(phone.showsSplash).toBe(false));
 
@@ -101,7 +101,7 @@ export async function launchAs(user, { page, ...options } = {}) {
 export async function runBackgroundTasks() {
   const { ExpoTaskManager } = startProcess().modules;
   require("react-native").AppState.currentState = "background";
-  require("../../index");
+  require("#/index");
   for (const taskName of phone.backgroundTasks) {
     await new Promise((resolve) => {
       ExpoTaskManager.notifyTaskFinishedAsync = resolve;

@@ -3,10 +3,11 @@ import { test } from "node:test";
 
 import { DAY } from "@tarim-agi/rules/time";
 
+import { hideAds } from "#server/ads/hiding.js";
+import { plainWebApp } from "#server/testing/webApp.js";
+import { startWorld } from "#server/testing/world.js";
+
 import { listedIds, publishEach, publishMany } from "./support.js";
-import { plainWebApp } from "../../testing/webApp.js";
-import { startWorld } from "../../testing/world.js";
-import { hideAds } from "../hiding.js";
 
 test("search understands Turkish, and takes signs as text", async (t) => {
   const world = await startWorld(t);

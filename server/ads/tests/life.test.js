@@ -4,11 +4,12 @@ import { test } from "node:test";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY, HOUR } from "@tarim-agi/rules/time";
 
+import { hideAds, restoreAds } from "#server/ads/hiding.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
+import { startWorld } from "#server/testing/world.js";
+
 import { listedIds, publishMany } from "./support.js";
-import { sampleAd } from "../../testing/samples.js";
-import { connectSocket, nextEvent } from "../../testing/sockets.js";
-import { startWorld } from "../../testing/world.js";
-import { hideAds, restoreAds } from "../hiding.js";
 
 const counts = (changes) => ({ active: 0, sold: 0, expired: 0, hidden: 0, ...changes });
 

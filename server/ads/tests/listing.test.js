@@ -7,11 +7,11 @@ import { districtOf, districtsIn } from "@tarim-agi/rules/places";
 import { DAY } from "@tarim-agi/rules/time";
 import fc from "fast-check";
 
-import { pageToken } from "../../platform/paging.js";
-import { atomically } from "../../platform/transactions.js";
-import { startWorld } from "../../testing/world.js";
-import { insertAd } from "../queries.js";
-import { toAdColumns } from "../records.js";
+import { insertAd } from "#server/ads/queries.js";
+import { toAdColumns } from "#server/ads/records.js";
+import { pageToken } from "#server/platform/paging.js";
+import { atomically } from "#server/platform/transactions.js";
+import { startWorld } from "#server/testing/world.js";
 
 const WORDS = ["domates", "domatesler", "domat", "dolma", "su", "susam", "sulu", "elma", "taze"];
 const RARE_WORDS = ["domuz", "domuzlar"];

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { place, sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { place, sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("a published ad is listed first, and its phone shows only when signed in", async (t) => {
   const world = await startWorld(t);

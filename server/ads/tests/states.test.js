@@ -6,11 +6,12 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 import fc from "fast-check";
 
+import { publishAd } from "#server/ads/actions.js";
+import { hideAds, restoreAds } from "#server/ads/hiding.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
+
 import { listedIds, publishMany } from "./support.js";
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
-import { publishAd } from "../actions.js";
-import { hideAds, restoreAds } from "../hiding.js";
 
 /** Everything that can happen to a farmer's ad. `moderated` holds "id cause" for each standing decision. */
 function actionsOn(world, farmer, moderated) {

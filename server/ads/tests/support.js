@@ -1,4 +1,4 @@
-import { sampleAd } from "../../testing/samples.js";
+import { sampleAd } from "#server/testing/samples.js";
 
 export const listedIds = async (user, path) => (await user.all(path)).map(({ id }) => id);
 

@@ -4,8 +4,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { packArchive, unpackArchive } from "../archive.js";
-import { readEntry } from "../entries.js";
+import { packArchive, unpackArchive } from "#server/backup/archive.js";
+import { readEntry } from "#server/backup/entries.js";
 
 const SEEDED = { seed: 8, numRuns: 200 };
 

@@ -3,13 +3,13 @@ import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node
 import path from "node:path";
 import { test } from "node:test";
 
-import { openContext, uploadsFolderIn } from "../../platform/context.js";
-import { readSettings } from "../../platform/settings.js";
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { assertPhotosServed, joinAs, publishWithPhoto } from "../../testing/hosted.js";
-import { contentsOf, storeSamples } from "../../testing/samplesOnDisk.js";
-import { backUp } from "../backUp.js";
+import { backUp } from "#server/backup/backUp.js";
+import { openContext, uploadsFolderIn } from "#server/platform/context.js";
+import { readSettings } from "#server/platform/settings.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { assertPhotosServed, joinAs, publishWithPhoto } from "#server/testing/hosted.js";
+import { contentsOf, storeSamples } from "#server/testing/samplesOnDisk.js";
 
 async function succeed(installation, ...words) {
   const { code, stderr } = await installation.run(...words);

@@ -1,10 +1,10 @@
 import path from "node:path";
 
-import { buildServer } from "../../build.js";
-import { DEMO_PASSWORD } from "../../demo/stage.js";
-import { openContext } from "../../platform/context.js";
-import { readSettings } from "../../platform/settings.js";
-import { createClient } from "../../testing/client.js";
+import { buildServer } from "#server/build.js";
+import { DEMO_PASSWORD } from "#server/demo/stage.js";
+import { openContext } from "#server/platform/context.js";
+import { readSettings } from "#server/platform/settings.js";
+import { createClient } from "#server/testing/client.js";
 
 export const FORMATS = path.join(import.meta.dirname, "formats");
 

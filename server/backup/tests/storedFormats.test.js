@@ -4,10 +4,11 @@ import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
+import { databaseFileIn } from "#server/platform/context.js";
+import { startInstallation } from "#server/testing/command.js";
+import { assertPhotosServed, joinAs, publishWithPhoto } from "#server/testing/hosted.js";
+
 import { answersOf, FORMATS } from "./storedFormats.js";
-import { databaseFileIn } from "../../platform/context.js";
-import { startInstallation } from "../../testing/command.js";
-import { assertPhotosServed, joinAs, publishWithPhoto } from "../../testing/hosted.js";
 
 // If these fail, a host's upgrade would. Add a migration; do not change one, nor the fixture.
 

@@ -4,11 +4,11 @@ import { test } from "node:test";
 
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
 
-import { DEMO_PASSWORD } from "../../demo/stage.js";
-import { databaseFileIn } from "../../platform/context.js";
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { joinAs, publishWithPhoto } from "../../testing/hosted.js";
+import { DEMO_PASSWORD } from "#server/demo/stage.js";
+import { databaseFileIn } from "#server/platform/context.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { joinAs, publishWithPhoto } from "#server/testing/hosted.js";
 
 const LOGIN = "ciftci@ornek.example";
 

@@ -3,13 +3,13 @@ import { test } from "node:test";
 
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
-import { createScheduler } from "../../platform/scheduler.js";
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { joinAs, until } from "../../testing/hosted.js";
-import { startRoundRobin } from "../../testing/proxy.js";
-import { PASSWORD, sampleAd } from "../../testing/samples.js";
-import { connectSocket, nextEvent } from "../../testing/sockets.js";
+import { createScheduler } from "#server/platform/scheduler.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { joinAs, until } from "#server/testing/hosted.js";
+import { startRoundRobin } from "#server/testing/proxy.js";
+import { PASSWORD, sampleAd } from "#server/testing/samples.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 
 const times = (length, make) => Promise.all(Array.from({ length }, make));
 const countOf = (status, answers) => answers.filter((answer) => answer.status === status).length;

@@ -5,8 +5,8 @@ import { test } from "node:test";
 import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 const draft = (content, revision = 0, photos = []) => ({ kind: "ad", content, photos, revision });
 const newPath = () => `/me/drafts/${randomUUID()}`;

@@ -4,16 +4,17 @@ import { test } from "node:test";
 import { WEB_SECTIONS } from "@tarim-agi/rules/webAddresses";
 import fc from "fast-check";
 
+import { startSession } from "#server/auth/sessions.js";
+import { fillWithSamples } from "#server/demo/fill.js";
+import { DEMO_PASSWORD } from "#server/demo/stage.js";
+import { listTables } from "#server/platform/database/tables.js";
+import { updateProfile } from "#server/profiles/queries.js";
+import { createClient } from "#server/testing/client.js";
+import { plainWebApp } from "#server/testing/webApp.js";
+import { startWorld } from "#server/testing/world.js";
+
 import { nearlyRight, oddValue } from "./generatedInput.js";
 import { sized } from "./size.js";
-import { startSession } from "../../accounts/sessions.js";
-import { fillWithSamples } from "../../demo/fill.js";
-import { DEMO_PASSWORD } from "../../demo/stage.js";
-import { listTables } from "../../platform/database/tables.js";
-import { updateProfile } from "../../profiles/queries.js";
-import { createClient } from "../../testing/client.js";
-import { plainWebApp } from "../../testing/webApp.js";
-import { startWorld } from "../../testing/world.js";
 
 const SEED = Number(process.env.SEED ?? 8);
 const CALLS_PER_ROUTE = sized({ quick: 30, full: 400 });

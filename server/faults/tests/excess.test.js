@@ -6,11 +6,12 @@ import { test } from "node:test";
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import sharp from "sharp";
 
+import { startInstallation } from "#server/testing/command.js";
+import { joinAs, publishWithPhoto } from "#server/testing/hosted.js";
+import { samplePhoto } from "#server/testing/samples.js";
+import { connectSocket } from "#server/testing/sockets.js";
+
 import { sized } from "./size.js";
-import { startInstallation } from "../../testing/command.js";
-import { joinAs, publishWithPhoto } from "../../testing/hosted.js";
-import { samplePhoto } from "../../testing/samples.js";
-import { connectSocket } from "../../testing/sockets.js";
 
 const MEMORY_CAP_MB = 640;
 const UPLOADERS = sized({ quick: 5, full: 12 });

@@ -5,10 +5,10 @@ import { test } from "node:test";
 import { sql } from "kysely";
 import sharp from "sharp";
 
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { assertPhotosServed, joinAs, publishWithPhoto } from "../../testing/hosted.js";
-import { sampleAd } from "../../testing/samples.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { assertPhotosServed, joinAs, publishWithPhoto } from "#server/testing/hosted.js";
+import { sampleAd } from "#server/testing/samples.js";
 
 // A limit on the size of each file refuses writes as a full disk does, and needs no privileges.
 const ONE_MEGABYTE_FILES = { wrapper: ["sh", "-c", 'ulimit -f 2048; exec "$@"', "sh"] };

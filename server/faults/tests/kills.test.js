@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { assertPhotosServed, joinAs, publishWithPhoto, until } from "#server/testing/hosted.js";
+
 import { sized } from "./size.js";
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { assertPhotosServed, joinAs, publishWithPhoto, until } from "../../testing/hosted.js";
 
 const KILLS = sized({ quick: 3, full: 50 });
 const WRITERS = 4;

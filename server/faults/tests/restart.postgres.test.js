@@ -3,13 +3,14 @@ import { test } from "node:test";
 
 import { io } from "socket.io-client";
 
+import { startPostgres } from "#scripts/lib/postgres.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
+import { joinAs, until } from "#server/testing/hosted.js";
+import { PASSWORD, sampleAd } from "#server/testing/samples.js";
+import { nextEvent } from "#server/testing/sockets.js";
+
 import { sized } from "./size.js";
-import { startPostgres } from "../../../scripts/lib/postgres.js";
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { joinAs, until } from "../../testing/hosted.js";
-import { PASSWORD, sampleAd } from "../../testing/samples.js";
-import { nextEvent } from "../../testing/sockets.js";
 
 const RESTARTS = sized({ quick: 1, full: 6 });
 

@@ -5,8 +5,8 @@ import { MARKUP_LIMITS } from "@tarim-agi/rules/topicBody";
 import escapeHtml from "escape-html";
 import fc from "fast-check";
 
-import { blocksToHtml, blocksToText } from "../blocks.js";
-import { htmlToBlocks } from "../htmlToBlocks.js";
+import { blocksToHtml, blocksToText } from "#server/forums/blocks.js";
+import { htmlToBlocks } from "#server/forums/htmlToBlocks.js";
 
 const RUNS = { seed: 6, numRuns: 500 };
 

@@ -3,10 +3,10 @@ import { test } from "node:test";
 
 import { MINUTE } from "@tarim-agi/rules/time";
 
-import { idsOf } from "../../testing/client.js";
-import { GREENHOUSE, heard, postReply, postTopic, settledInbox } from "../../testing/forums.js";
-import { connectSocket, nextEvent } from "../../testing/sockets.js";
-import { startWorld } from "../../testing/world.js";
+import { idsOf } from "#server/testing/client.js";
+import { GREENHOUSE, heard, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
+import { startWorld } from "#server/testing/world.js";
 
 const interested = (world) => world.member({ interests: [GREENHOUSE] });
 const connectAll = (t, users) => Promise.all(users.map((user) => connectSocket(t, user)));

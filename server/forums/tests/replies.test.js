@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { idsOf } from "../../testing/client.js";
-import { postReply, postTopic } from "../../testing/forums.js";
-import { startWorld } from "../../testing/world.js";
-import { countPostsOf } from "../ownerQueries.js";
+import { countPostsOf } from "#server/forums/ownerQueries.js";
+import { idsOf } from "#server/testing/client.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("the topic's author marks one reply as the solution, which the topic then carries", async (t) => {
   const world = await startWorld(t);

@@ -5,10 +5,10 @@ import { test } from "node:test";
 import { POSTING_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { idsOf } from "../../testing/client.js";
-import { GREENHOUSE, postReply, postTopic, sampleTopic } from "../../testing/forums.js";
-import { newMembers, reportAs } from "../../testing/moderation.js";
-import { startWorld } from "../../testing/world.js";
+import { idsOf } from "#server/testing/client.js";
+import { GREENHOUSE, postReply, postTopic, sampleTopic } from "#server/testing/forums.js";
+import { newMembers, reportAs } from "#server/testing/moderation.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("there is a forum per category and per province, with the caller's own first", async (t) => {
   const world = await startWorld(t);

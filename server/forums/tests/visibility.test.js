@@ -3,19 +3,26 @@ import { test } from "node:test";
 
 import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
-import { notify } from "../../notifications/notify.js";
-import { eraseNotifications } from "../../notifications/ownerData.js";
-import { atomically } from "../../platform/transactions.js";
-import { updateProfile } from "../../profiles/queries.js";
-import { idsOf } from "../../testing/client.js";
-import { GREENHOUSE, heard, postReply, postTopic, sampleTopic, settledInbox } from "../../testing/forums.js";
-import { dumpRecords } from "../../testing/hosted.js";
-import { connectSocket } from "../../testing/sockets.js";
-import { plainWebApp } from "../../testing/webApp.js";
-import { startWorld } from "../../testing/world.js";
-import { hideReply, hideTopic, restoreReply, restoreTopic } from "../hiding.js";
-import { erasePosts, exportPosts } from "../ownerData.js";
-import * as actions from "../topicActions.js";
+import { hideReply, hideTopic, restoreReply, restoreTopic } from "#server/forums/hiding.js";
+import { erasePosts, exportPosts } from "#server/forums/ownerData.js";
+import * as actions from "#server/forums/topicActions.js";
+import { notify } from "#server/notifications/notify.js";
+import { eraseNotifications } from "#server/notifications/ownerData.js";
+import { atomically } from "#server/platform/transactions.js";
+import { updateProfile } from "#server/profiles/queries.js";
+import { idsOf } from "#server/testing/client.js";
+import {
+  GREENHOUSE,
+  heard,
+  postReply,
+  postTopic,
+  sampleTopic,
+  settledInbox,
+} from "#server/testing/forums.js";
+import { dumpRecords } from "#server/testing/hosted.js";
+import { connectSocket } from "#server/testing/sockets.js";
+import { plainWebApp } from "#server/testing/webApp.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("a hidden topic shows nowhere until its last cause is lifted, except to its author", async (t) => {
   const webApp = await plainWebApp(t);

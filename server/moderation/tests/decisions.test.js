@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { sampleService } from "../../testing/experts.js";
-import { hideAs, newMembers, REASON, reportAs } from "../../testing/moderation.js";
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { sampleService } from "#server/testing/experts.js";
+import { hideAs, newMembers, REASON, reportAs } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 const causesOf = async (owner, path) => (await owner.ok.get(path)).hiddenCauses;
 

@@ -4,9 +4,9 @@ import { test } from "node:test";
 import { REPORT_REASONS } from "@tarim-agi/rules/reports";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { newMembers, reportAs, sampleReport } from "../../testing/moderation.js";
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { newMembers, reportAs, sampleReport } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 async function startWithAd(t) {
   const world = await startWorld(t);

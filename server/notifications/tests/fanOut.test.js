@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { updateProfile } from "../../profiles/queries.js";
-import { sizeOfTable, insertInterested } from "../../testing/audiences.js";
-import { startInstallation } from "../../testing/command.js";
-import { GREENHOUSE, postTopic } from "../../testing/forums.js";
-import { joinAs, until } from "../../testing/hosted.js";
-import { startWorld } from "../../testing/world.js";
-import { announce } from "../announce.js";
+import { announce } from "#server/notifications/announce.js";
+import { updateProfile } from "#server/profiles/queries.js";
+import { sizeOfTable, insertInterested } from "#server/testing/audiences.js";
+import { startInstallation } from "#server/testing/command.js";
+import { GREENHOUSE, postTopic } from "#server/testing/forums.js";
+import { joinAs, until } from "#server/testing/hosted.js";
+import { startWorld } from "#server/testing/world.js";
 
 // Several chunks on either database.
 const AUDIENCE = 6000;

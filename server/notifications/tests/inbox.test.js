@@ -4,15 +4,15 @@ import { test } from "node:test";
 
 import { DAY } from "@tarim-agi/rules/time";
 
-import { atomically } from "../../platform/transactions.js";
-import { settledInbox } from "../../testing/forums.js";
-import { hideAs } from "../../testing/moderation.js";
-import { sampleAd } from "../../testing/samples.js";
-import { connectSocket, nextEvent } from "../../testing/sockets.js";
-import { startWorld } from "../../testing/world.js";
-import { announce } from "../announce.js";
-import { notify, withdrawNotifications } from "../notify.js";
-import { eraseNotifications, exportNotifications } from "../ownerData.js";
+import { announce } from "#server/notifications/announce.js";
+import { notify, withdrawNotifications } from "#server/notifications/notify.js";
+import { eraseNotifications, exportNotifications } from "#server/notifications/ownerData.js";
+import { atomically } from "#server/platform/transactions.js";
+import { settledInbox } from "#server/testing/forums.js";
+import { hideAs } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
+import { startWorld } from "#server/testing/world.js";
 
 const message = (changes) => ({
   kind: "verification_result",

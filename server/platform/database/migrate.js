@@ -2,7 +2,8 @@ import { readdir } from "node:fs/promises";
 
 import { sql } from "kysely";
 
-import { HostError } from "../errors.js";
+import { HostError } from "#server/platform/errors.js";
+
 import { isPostgres } from "./columns.js";
 
 // Kysely's own migrator cannot join a transaction, which a restore needs, and it orders what was

@@ -2,7 +2,8 @@ import { setTimeout as pause } from "node:timers/promises";
 
 import { Kysely, sql } from "kysely";
 
-import { HostError } from "../errors.js";
+import { HostError } from "#server/platform/errors.js";
+
 import { migrate } from "./migrate.js";
 import { postgresDialect } from "./postgres.js";
 import { sqliteDialect } from "./sqlite.js";

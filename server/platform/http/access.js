@@ -1,6 +1,6 @@
 import { isModerator } from "@tarim-agi/rules/permissions";
 
-import { forbidden, notSignedIn, suspended } from "../errors.js";
+import { forbidden, notSignedIn, suspended } from "#server/platform/errors.js";
 
 function signedIn(caller) {
   if (!caller) throw notSignedIn();

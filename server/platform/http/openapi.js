@@ -1,8 +1,9 @@
 import swagger from "@fastify/swagger";
 import { convertSchema } from "@sodaru/yup-to-json-schema";
 
+import manifest from "#package.json" with { type: "json" };
+
 import { refusalShape } from "./shapes.js";
-import manifest from "../../../package.json" with { type: "json" };
 
 const TOKEN = { bearer: [] };
 const SECURITY = { open: [], visitor: [{}, TOKEN] };

@@ -5,7 +5,7 @@ import rateLimit from "@fastify/rate-limit";
 import { MINUTE } from "@tarim-agi/rules/time";
 import helmet from "helmet";
 
-import { tooOften } from "../errors.js";
+import { tooOften } from "#server/platform/errors.js";
 
 // A whole village may share one carrier address, so an address gets far more than an account.
 const REQUESTS_PER_MINUTE = { account: 600, address: 6000 };

@@ -1,5 +1,5 @@
-import { notFound, Refusal, tooLarge, unavailable } from "../errors.js";
-import { isDatabaseAway, isDiskFull } from "../outages.js";
+import { notFound, Refusal, tooLarge, unavailable } from "#server/platform/errors.js";
+import { isDatabaseAway, isDiskFull } from "#server/platform/outages.js";
 
 function toRefusal(error) {
   if (error instanceof Refusal) return error;

@@ -1,7 +1,7 @@
 import { check } from "@tarim-agi/rules/schemas/check";
 import { LRUCache } from "lru-cache";
 
-import { invalid, notFound, Refusal } from "../errors.js";
+import { invalid, notFound, Refusal } from "#server/platform/errors.js";
 
 const MAX_DEPTH = 8;
 

@@ -5,7 +5,7 @@ import staticFiles from "@fastify/static";
 import { WEB_SECTIONS } from "@tarim-agi/rules/webAddresses";
 import escapeHtml from "escape-html";
 
-import { notFound, Refusal } from "../errors.js";
+import { notFound, Refusal } from "#server/platform/errors.js";
 
 export const BUILT_WEB_APP = path.join(import.meta.dirname, "../../../dist");
 

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { lockProfile } from "../../profiles/queries.js";
-import { until } from "../../testing/hosted.js";
-import { startWorld } from "../../testing/world.js";
-import { atomically } from "../transactions.js";
+import { atomically } from "#server/platform/transactions.js";
+import { lockProfile } from "#server/profiles/queries.js";
+import { until } from "#server/testing/hosted.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("a transaction that a deadlock ends runs again, and its effects happen once", async (t) => {
   const world = await startWorld(t);

@@ -4,8 +4,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 test("every kind of bad request gets the one error shape, in Turkish", async (t) => {
   const world = await startWorld(t);

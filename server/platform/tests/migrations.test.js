@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { mkdirSync } from "node:fs";
 import { test } from "node:test";
 
-import { createClient } from "../../testing/client.js";
-import { startInstallation } from "../../testing/command.js";
-import { appliedMigrations, migrate, MIGRATIONS } from "../database/migrate.js";
-import { listTables } from "../database/tables.js";
+import { appliedMigrations, migrate, MIGRATIONS } from "#server/platform/database/migrate.js";
+import { listTables } from "#server/platform/database/tables.js";
+import { createClient } from "#server/testing/client.js";
+import { startInstallation } from "#server/testing/command.js";
 
 const addsTable = (name) => ({
   name: `9${name}`,

@@ -4,14 +4,14 @@ import { test } from "node:test";
 
 import { wordsOf } from "@tarim-agi/rules/text";
 
-import { publicPoint } from "../../profiles/person.js";
-import { ownerColumns } from "../../services/queries.js";
-import { toServiceColumns } from "../../services/records.js";
-import { insertProfiles, insertRows } from "../../testing/bulkProfiles.js";
-import { idsOf } from "../../testing/client.js";
-import { nearestIds, nthPlace, sampleService } from "../../testing/experts.js";
-import { startWorld } from "../../testing/world.js";
-import { RARE_BELOW, termRowsOf } from "../search.js";
+import { RARE_BELOW, termRowsOf } from "#server/platform/search.js";
+import { publicPoint } from "#server/profiles/person.js";
+import { ownerColumns } from "#server/services/queries.js";
+import { toServiceColumns } from "#server/services/records.js";
+import { insertProfiles, insertRows } from "#server/testing/bulkProfiles.js";
+import { idsOf } from "#server/testing/client.js";
+import { nearestIds, nthPlace, sampleService } from "#server/testing/experts.js";
+import { startWorld } from "#server/testing/world.js";
 
 const KONYA = { lat: 37.87, lng: 32.49 };
 

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { nameKeyOf } from "../listing.js";
+import { nameKeyOf } from "#server/profiles/listing.js";
 
 test("name keys sort as the Turkish collation does", () => {
   const letters = fc.constantFrom(..."abcçdgğhıijoöpsştuüvzCÇGĞIİOÖSŞUÜ1");

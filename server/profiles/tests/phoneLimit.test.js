@@ -5,11 +5,11 @@ import { test } from "node:test";
 import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { insertAccount } from "../../accounts/queries.js";
-import { sampleAd } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
-import { recordPhoneView } from "../phoneViewQueries.js";
-import { insertProfile } from "../queries.js";
+import { insertAccount } from "#server/auth/queries.js";
+import { recordPhoneView } from "#server/profiles/phoneViewQueries.js";
+import { insertProfile } from "#server/profiles/queries.js";
+import { sampleAd } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 async function showStrangersPhone({ db, now }, viewerId) {
   const id = randomUUID();

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { areaColumns, provincesIn } from "../area.js";
+import { areaColumns, provincesIn } from "#server/services/area.js";
 
 test("any set of provinces is read back as it was stored", () => {
   const areas = fc.subarray(Array.from({ length: 81 }, (_code, index) => index + 1));

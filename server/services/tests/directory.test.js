@@ -3,10 +3,10 @@ import { test } from "node:test";
 
 import { provinceOf } from "@tarim-agi/rules/places";
 
-import { idsOf } from "../../testing/client.js";
-import { grantBadge, nearestIds, nthPlace, sampleService } from "../../testing/experts.js";
-import { KARATAY, KUMLUCA } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
+import { idsOf } from "#server/testing/client.js";
+import { grantBadge, nearestIds, nthPlace, sampleService } from "#server/testing/experts.js";
+import { KARATAY, KUMLUCA } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
 
 const KONYA = { lat: 37.87, lng: 32.49 };
 const byOwner = ({ owner }) => owner;

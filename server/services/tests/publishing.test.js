@@ -4,11 +4,11 @@ import { test } from "node:test";
 
 import { PROVINCES } from "@tarim-agi/rules/places";
 
-import { idsOf } from "../../testing/client.js";
-import { sampleService } from "../../testing/experts.js";
-import { startWorld } from "../../testing/world.js";
-import { hideServices, restoreServices } from "../hiding.js";
-import { eraseServices, exportServices } from "../ownerData.js";
+import { hideServices, restoreServices } from "#server/services/hiding.js";
+import { eraseServices, exportServices } from "#server/services/ownerData.js";
+import { idsOf } from "#server/testing/client.js";
+import { sampleService } from "#server/testing/experts.js";
+import { startWorld } from "#server/testing/world.js";
 
 async function startWithService(t) {
   const world = await startWorld(t);

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { cancelDeletion, requestDeletion } from "../../lifecycle/deletionRequests.js";
-import { applyForBadge, grantBadge, sampleRequest, sampleService } from "../../testing/experts.js";
-import { sampleTopic } from "../../testing/forums.js";
-import { hideAs, REASON, sampleReport } from "../../testing/moderation.js";
-import { PASSWORD, sampleAd, samplePhoto } from "../../testing/samples.js";
-import { uploadAt } from "../../uploads/addresses.js";
-import { cancelPendingRequest } from "../../verification/actions.js";
+import { cancelDeletion, requestDeletion } from "#server/personalData/deletionRequests.js";
+import { applyForBadge, grantBadge, sampleRequest, sampleService } from "#server/testing/experts.js";
+import { sampleTopic } from "#server/testing/forums.js";
+import { hideAs, REASON, sampleReport } from "#server/testing/moderation.js";
+import { PASSWORD, sampleAd, samplePhoto } from "#server/testing/samples.js";
+import { uploadAt } from "#server/uploads/addresses.js";
+import { cancelPendingRequest } from "#server/verification/actions.js";
 
 // Each sets the stage for one row of the access table, and answers `{ id, query, body, tidyUp }`.
 // `id` fills the route's parameter, and `body` may be a function of the caller.

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { applyForBadge, grantBadge, sampleService } from "../../testing/experts.js";
-import { sampleTopic } from "../../testing/forums.js";
-import { hideAs, sampleReport } from "../../testing/moderation.js";
-import { sampleAd } from "../../testing/samples.js";
+import { applyForBadge, grantBadge, sampleService } from "#server/testing/experts.js";
+import { sampleTopic } from "#server/testing/forums.js";
+import { hideAs, sampleReport } from "#server/testing/moderation.js";
+import { sampleAd } from "#server/testing/samples.js";
 
 /** Begins every word that is the user's own. It folds to itself, so search terms hold it too. */
 export const MARK = "zubeyde";

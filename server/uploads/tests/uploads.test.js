@@ -7,12 +7,12 @@ import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
-import { insertRows } from "../../testing/bulkProfiles.js";
-import { applyForBadge } from "../../testing/experts.js";
-import { publishWithPhoto } from "../../testing/hosted.js";
-import { sampleAd, samplePhoto } from "../../testing/samples.js";
-import { startWorld } from "../../testing/world.js";
-import { cancelOwnRequest } from "../../verification/actions.js";
+import { insertRows } from "#server/testing/bulkProfiles.js";
+import { applyForBadge } from "#server/testing/experts.js";
+import { publishWithPhoto } from "#server/testing/hosted.js";
+import { sampleAd, samplePhoto } from "#server/testing/samples.js";
+import { startWorld } from "#server/testing/world.js";
+import { cancelOwnRequest } from "#server/verification/actions.js";
 
 const blank = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
 

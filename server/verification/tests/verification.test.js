@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { test } from "node:test";
 
-import { idsOf } from "../../testing/client.js";
-import { applyForBadge, grantBadge, sampleRequest, sampleService } from "../../testing/experts.js";
-import { connectSocket, nextEvent } from "../../testing/sockets.js";
-import { startWorld } from "../../testing/world.js";
-import { cancelPendingRequest } from "../actions.js";
+import { idsOf } from "#server/testing/client.js";
+import { applyForBadge, grantBadge, sampleRequest, sampleService } from "#server/testing/experts.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
+import { startWorld } from "#server/testing/world.js";
+import { cancelPendingRequest } from "#server/verification/actions.js";
 
 const QUEUE = "/moderation/verification-requests";
 const REASON = { reason: "Belge okunmuyor." };

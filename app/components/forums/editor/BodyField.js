@@ -3,10 +3,11 @@ import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { bodyLength } from "@tarim-agi/rules/topicBody";
 import { StyleSheet, View } from "react-native";
 
+import Field, { useFieldStyles } from "#/components/ui/Field";
+import { TOPIC_EDITOR } from "#/text/forums";
+
 import FormatBar from "./FormatBar";
 import RichInput from "./RichInput";
-import { TOPIC_EDITOR } from "../../../text/forums";
-import Field, { useFieldStyles } from "../../ui/Field";
 
 const { body: label, bodyExample } = TOPIC_EDITOR;
 

@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { Platform } from "react-native";
 
+import Icon from "#/components/ui/Icon";
+import { HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
+import { toast } from "#/stores/messages";
+import { FORMATTING } from "#/text/forums";
+import { TOUCH_TARGET } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
 import LinkSheet from "./LinkSheet";
-import { toast } from "../../../stores/messages";
-import { FORMATTING } from "../../../text/forums";
-import { TOUCH_TARGET } from "../../../theme/metrics";
-import { themedStyles } from "../../../theme/ThemeProvider";
-import Icon from "../../ui/Icon";
-import { HStack } from "../../ui/Stacks";
-import Text from "../../ui/Text";
-import Touchable from "../../ui/Touchable";
 
 const FACES = {
   bold: { mark: FORMATTING.boldMark, weight: "bold" },

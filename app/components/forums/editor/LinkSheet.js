@@ -1,11 +1,11 @@
 import { readWebsite } from "@tarim-agi/rules/website";
 import { useState } from "react";
 
-import { COMMON } from "../../../text/common";
-import { FORMATTING } from "../../../text/forums";
-import Button from "../../ui/Button";
-import Sheet from "../../ui/Sheet";
-import TextField from "../../ui/TextField";
+import Button from "#/components/ui/Button";
+import Sheet from "#/components/ui/Sheet";
+import TextField from "#/components/ui/TextField";
+import { COMMON } from "#/text/common";
+import { FORMATTING } from "#/text/forums";
 
 /** Asks where the selected words lead. `onChange` hears the address, or null to remove the link. */
 export default function LinkSheet({ href, onChange, onClose }) {

@@ -16,10 +16,11 @@ import {
 import { useMemo } from "react";
 import { View } from "react-native";
 
+import { useLayout } from "#/hooks/useLayout";
+import { useColors } from "#/theme/ThemeProvider";
+import { TYPE } from "#/theme/type";
+
 import { editorCss, LINK_OPTIONS } from "./editorSettings";
-import { useLayout } from "../../../hooks/useLayout";
-import { useColors } from "../../../theme/ThemeProvider";
-import { TYPE } from "../../../theme/type";
 
 // The text scrolls within it, so the toolbar and the caret both fit above a small phone's keyboard.
 const HEIGHT = 180;

@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import Notice from "#/components/ui/Notice";
+import { useIsOnline } from "#/stores/connection";
+import { COMMON } from "#/text/common";
+import { TOPIC_EDITOR } from "#/text/forums";
+import { GAP } from "#/theme/metrics";
+import { useColors } from "#/theme/ThemeProvider";
+import { TYPE } from "#/theme/type";
+
 import { editorCss, LINK_OPTIONS } from "./editorSettings";
-import { useIsOnline } from "../../../stores/connection";
-import { COMMON } from "../../../text/common";
-import { TOPIC_EDITOR } from "../../../text/forums";
-import { GAP } from "../../../theme/metrics";
-import { useColors } from "../../../theme/ThemeProvider";
-import { TYPE } from "../../../theme/type";
-import Notice from "../../ui/Notice";
 
 const HEIGHT = 120;
 

@@ -1,0 +1,64 @@
+import { sql } from "kysely";
+
+import { isAmong } from "#server/platform/database/dialects.js";
+import { isAtCentre, isAtExactPoint, isWithin, squaredDistanceAt } from "#server/profiles/nearness.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
+
+import { BUSINESS_TYPES, filteredBusinesses } from "./queries.js";
+
+// Besides those of a request, the `filters` here may hold a planned `search`, and `onlyAtCentre`.
+
+const pinnedPeople = (db, { search, ...filters }) =>
+  filteredBusinesses(db, filters).$if(Boolean(search), (rest) => rest.where(search.fromWords));
+
+const inDistricts =
+  (db, { onlyAtCentre }, districtIds) =>
+  (rows) =>
+    rows
+      .where(isAmong(db, "districtId", districtIds))
+      .$if(Boolean(onlyAtCentre), (rest) => rest.where(isAtCentre));
+
+const atExactPoints = (db, filters, circles) =>
+  circles.reduce(
+    (people, { centre, km }) => people.where(isWithin("profiles", centre, squaredDistanceAt(km))),
+    pinnedPeople(db, filters).where(isAtExactPoint),
+  );
+
+/** `{ districtId, count, expertCount }` for each district of some rows, which each stand for `count`. */
+const byDistrict = (rows, count = sql`1`) =>
+  rows
+    .select("districtId")
+    .select([
+      sql`sum(${count})`.as("count"),
+      sql`sum(case when type = 'expert' then ${count} else 0 end)`.as("expertCount"),
+    ])
+    .groupBy("districtId");
+
+export const findPeopleIn = (db, filters, districtIds) =>
+  pinnedPeople(db, filters)
+    .$call(inDistricts(db, filters, districtIds))
+    .select(PERSON_COLUMNS)
+    .execute();
+
+export function countPeopleIn(db, filters, districtIds) {
+  const only = inDistricts(db, filters, districtIds);
+  // No counts are kept by name, so a search counts its matches.
+  if (filters.search) return byDistrict(pinnedPeople(db, filters).$call(only)).execute();
+
+  const types = BUSINESS_TYPES.filter((type) => !filters.type || type === filters.type);
+  const kept = db
+    .selectFrom("headcounts")
+    .where(isAmong(db, "type", types))
+    .where("count", ">", 0);
+  return byDistrict(kept.$call(only), sql`count`).execute();
+}
+
+/** Up to `limit` people whose exact point lies within all of the `circles`. */
+export const findPeopleWithin = (db, filters, circles, limit) =>
+  atExactPoints(db, filters, circles).select(PERSON_COLUMNS).limit(sql.lit(limit)).execute();
+
+/** All of those people by district, with their mean point and the id of one of them. */
+export const countPeopleWithin = (db, filters, circles) =>
+  byDistrict(atExactPoints(db, filters, circles))
+    .select(({ fn }) => [fn.avg("lat").as("lat"), fn.avg("lng").as("lng"), fn.min("id").as("personId")])
+    .execute();

@@ -1,0 +1,34 @@
+import { peopleQuery, pinsQuery } from "@tarim-agi/rules/schemas/people";
+
+import { listOf } from "#server/platform/http/shapes.js";
+import { mapPage } from "#server/platform/paging.js";
+import { personOf } from "#server/profiles/person.js";
+import { personShape } from "#server/profiles/shapes.js";
+
+import { listPins } from "./pins.js";
+import { findPeople } from "./queries.js";
+import { pinsShape } from "./shapes.js";
+
+export default async function exploreRoutes(app) {
+  const { context } = app;
+
+  app.get("/profiles", {
+    config: { access: "visitor" },
+    schema: {
+      summary: "List people by name, or with `near` Farmers and Experts by distance",
+      querystring: peopleQuery,
+      response: { 200: listOf(personShape) },
+    },
+    handler: async ({ query }) => mapPage(await findPeople(context.db, query), personOf),
+  });
+
+  app.get("/profiles/pins", {
+    config: { access: "visitor" },
+    schema: {
+      summary: "Map pins for Farmers and Experts, by point, district or province",
+      querystring: pinsQuery,
+      response: { 200: pinsShape },
+    },
+    handler: ({ query }) => listPins(context, query),
+  });
+}

@@ -1,0 +1,15 @@
+import { arrayOf, integer, number, orNull, record, text } from "#server/platform/http/shapes.js";
+import { personShape } from "#server/profiles/shapes.js";
+
+const pinShape = record({
+  key: text,
+  lat: number,
+  lng: number,
+  provinceId: integer,
+  districtId: orNull(integer),
+  count: integer,
+  expertCount: integer,
+  profile: orNull(personShape),
+});
+
+export const pinsShape = record({ level: text, count: integer, pins: arrayOf(pinShape) });

@@ -1,7 +1,0 @@
-import { eraseDueAccounts } from "./erasure.js";
-import { rewriteAfterErasures } from "./remnantQueries.js";
-
-export default async function lifecycleJobs(app) {
-  app.jobs.add("erase-due-accounts", "41 * * * *", eraseDueAccounts);
-  app.jobs.add("rewrite-after-erasures", "51 3 * * *", ({ db }) => rewriteAfterErasures(db));
-}

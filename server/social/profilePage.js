@@ -1,0 +1,68 @@
+import { hasBusinessPage, isModerator } from "@tarim-agi/rules/permissions";
+import { placeName } from "@tarim-agi/rules/places";
+
+import { countListedAds } from "#server/ads/queries.js";
+import { countPostsOf } from "#server/forums/ownerQueries.js";
+import { notFound } from "#server/platform/errors.js";
+import { contactFor } from "#server/profiles/contact.js";
+import { toPublicProfile } from "#server/profiles/publicProfile.js";
+import { findProfile } from "#server/profiles/queries.js";
+import { countServicesOf } from "#server/services/queries.js";
+
+import { BLOCKED, countTies, FOLLOWERS, FOLLOWING, hasTie } from "./tieQueries.js";
+
+// A Member's form has none of these fields, so what is left from an earlier type is not shown.
+const NO_BUSINESS = { description: null, website: null, profession: null, phone: null };
+
+export const profileNotFound = () => notFound("Bu profil bulunamadı.");
+
+const isVisible = (profile) => Boolean(profile?.type) && profile.hiddenBy === 0;
+
+const shownPart = (profile) => (hasBusinessPage(profile) ? profile : { ...profile, ...NO_BUSINESS });
+
+/** A finished profile that is visible, or a hidden one for its owner and moderators. */
+export async function findProfileFor(db, caller, id) {
+  const profile = await findProfile(db, id);
+  const seesHidden = caller?.id === id || isModerator(caller);
+  if (isVisible(profile) || (profile?.type && seesHidden)) return profile;
+  throw profileNotFound();
+}
+
+async function countsOf({ db, now }, id) {
+  const { topicCount, replyCount } = await countPostsOf(db, id);
+  return {
+    postCount: topicCount + replyCount,
+    topicCount,
+    replyCount,
+    followerCount: await countTies(db, FOLLOWERS, id),
+    followingCount: await countTies(db, FOLLOWING, id),
+    adCount: await countListedAds(db, id, now()),
+    serviceCount: (await countServicesOf(db, id)).listed,
+  };
+}
+
+export async function readProfilePage(context, caller, id) {
+  const { db } = context;
+  const profile = shownPart(await findProfileFor(db, caller, id));
+  const callerHas = async (tie) => Boolean(caller) && hasTie(db, tie, caller.id, id);
+
+  return {
+    ...toPublicProfile(profile),
+    isFollowed: await callerHas(FOLLOWING),
+    isBlocked: await callerHas(BLOCKED),
+    ...(await countsOf(context, id)),
+    ...(await contactFor(context, caller, profile)),
+  };
+}
+
+/** What a chat app shows for a link to a profile, or nothing where a visitor would see none. */
+export async function previewProfile({ db }, id) {
+  const profile = await findProfile(db, id);
+  if (!isVisible(profile)) return undefined;
+  const { displayName, photoUrl, profession, description } = shownPart(profile);
+  return {
+    title: displayName,
+    description: [profession, placeName(profile), description].filter(Boolean).join(" · "),
+    imageUrl: photoUrl,
+  };
+}
