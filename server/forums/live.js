@@ -1,7 +1,8 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 import { idField } from "@tarim-agi/rules/schemas/fields";
 
-import { findBlockersOf } from "./postQueries.js";
+import { findBlockersOf } from "#server/profiles/blockQueries.js";
+
 import { toReply, toTopicSummary } from "./records.js";
 import { findReply } from "./replyQueries.js";
 import { findTopic } from "./topicQueries.js";

@@ -30,18 +30,3 @@ export async function insertPost(db, table, post) {
 export async function updatePost(db, table, id, changes) {
   await db.updateTable(table).set(changes).where("id", "=", id).execute();
 }
-
-export async function findBlockedAmong(db, blockerId, profileIds) {
-  const rows = await db
-    .selectFrom("blocks")
-    .select("blockedId")
-    .where("blockerId", "=", blockerId)
-    .where("blockedId", "in", profileIds)
-    .execute();
-  return rows.map(({ blockedId }) => blockedId);
-}
-
-export async function findBlockersOf(db, blockedId) {
-  const rows = await db.selectFrom("blocks").select("blockerId").where("blockedId", "=", blockedId).execute();
-  return rows.map(({ blockerId }) => blockerId);
-}

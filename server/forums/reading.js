@@ -2,9 +2,9 @@ import { forumOf, forumsFor } from "@tarim-agi/rules/forums";
 
 import { forbidden, notFound } from "#server/platform/errors.js";
 import { mapPage } from "#server/platform/paging.js";
+import { findBlockedAmong } from "#server/profiles/blockQueries.js";
 import { findProfile } from "#server/profiles/queries.js";
 
-import { findBlockedAmong } from "./postQueries.js";
 import { seesHidden, toReply, toTopic, toTopicSummary } from "./records.js";
 import { findReply, findReplyPage } from "./replyQueries.js";
 import { findTopic, findTopicPage } from "./topicQueries.js";
