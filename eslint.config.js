@@ -4,6 +4,7 @@ import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 
+import hermes from "./scripts/lint/hermes.js";
 import knownWording from "./scripts/lint/knownWording.js";
 
 // A layer may import only the layers before it.
@@ -130,6 +131,7 @@ export default [
       "react-hooks/rules-of-hooks": "error",
     },
   },
+  { files: ["app/**/*.js", "rules/**/*.js"], ignores: ["**/*.web.js", ...TESTS], ...hermes },
   {
     files: ["app/{screens,components,navigation,hooks}/**"],
     rules: {
