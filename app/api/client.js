@@ -10,9 +10,9 @@ export const TIMEOUT_MS = 15_000;
 
 /** A failed call. `message` is Turkish and fit to show; `status` is missing if no answer came. */
 class ApiError extends Error {
-  constructor({ code, message, fields, status }) {
+  constructor({ code, message, fields, current, status }) {
     super(message);
-    Object.assign(this, { code, fields, status });
+    Object.assign(this, { code, fields, current, status });
   }
 }
 

@@ -8,6 +8,7 @@ import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from 
 
 import { accountApi } from "./account";
 import { queryClient, wipeCache } from "./cache";
+import { saveChanges } from "./changes";
 import { http } from "./client";
 
 export async function restoreSession() {
@@ -36,7 +37,10 @@ export function adoptProfile(profile) {
 export async function refreshProfile() {
   if (isLeaving()) return adoptProfile(await accountApi.read());
   const { theme, isThemeUnsent } = usePreferences.getState();
-  const profile = await (isThemeUnsent ? accountApi.change({ theme }) : accountApi.read());
+  const base = useSession.getState().profile;
+  const profile = await (isThemeUnsent
+    ? saveChanges({ id: "theme", base, values: { theme }, send: accountApi.change })
+    : accountApi.read());
   if (usePreferences.getState().theme === theme) usePreferences.setState({ isThemeUnsent: false });
   return adoptProfile(profile);
 }

@@ -1,26 +1,45 @@
 import { check } from "@tarim-agi/rules/schemas/check";
 import { useFormik } from "formik";
-import { useRef, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { feelError } from "#/device/haptics";
+import { COMMON } from "#/text/common";
+
+// "You are offline" would stay on screen after the connection has returned.
+const messageOf = (error) => (error.code === "offline" ? COMMON.offline.interrupted : error.message);
 
 /**
- * A form held to a schema of the rules. `save` gets the cleaned values; if it is refused, the
- * server's messages appear beside their fields, or as `failure`. Spread `field(name)` on a control.
+ * A Formik form, validated by a schema of the rules. `save` gets the cleaned values; if it is refused,
+ * the server's messages appear beside their fields, or as `failure`. Spread `field(name)` on a control.
  */
 export function useForm({ schema, initialValues, save, onProblem }) {
-  const [refused, setRefused] = useState({});
-  const [failure, setFailure] = useState(null);
   // A new object for each failed try, so that its field scrolls into view again.
   const [pointedOut, setPointedOut] = useState(null);
-  const isSaving = useRef(false);
-  const formik = useFormik({ initialValues, validateOnChange: false, validateOnBlur: false });
-  const { values, touched } = formik;
-  const { value: cleaned, fields: problems = {} } = check(schema, values);
+  const formik = useFormik({
+    initialValues,
+    initialStatus: {},
+    validate: (typed) => check(schema, typed).fields,
+    validateOnChange: false,
+    validateOnBlur: false,
+    async onSubmit(typed, { setStatus }) {
+      setStatus({});
+      try {
+        await save(check(schema, typed).value);
+      } catch (error) {
+        if (!review(Object.keys(typed), error.fields ?? {})) return setStatus({ refused: error.fields });
+        setStatus({ failure: messageOf(error) });
+        feelError();
+      }
+    },
+  });
+  const { values, errors, touched, status, validateForm } = formik;
+
+  // `validateOnChange` would check stale values when one tap sets two fields.
+  useEffect(() => void validateForm(values), [validateForm, values]);
 
   /** Points out the first of these fields that has a problem. True if none has. */
-  function review(names, found = problems) {
-    const name = names.find((candidate) => found[candidate]);
+  function review(names, problems = errors) {
+    const name = names.find((candidate) => problems[candidate]);
     if (!name) return true;
     names.forEach((candidate) => formik.setFieldTouched(candidate));
     setPointedOut({ name });
@@ -29,36 +48,9 @@ export function useForm({ schema, initialValues, save, onProblem }) {
     return false;
   }
 
-  async function submit() {
-    const names = Object.keys(values);
-    if (isSaving.current || !review(names)) return;
-    isSaving.current = true;
-    formik.setSubmitting(true);
-    setFailure(null);
-    try {
-      await save(cleaned);
-    } catch (error) {
-      setRefused(error.fields ?? {});
-      if (review(names, error.fields ?? {})) {
-        setFailure(error.message);
-        feelError();
-      }
-    } finally {
-      isSaving.current = false;
-      formik.setSubmitting(false);
-    }
-  }
-
   function set(name, value) {
     formik.setFieldValue(name, value);
-    setRefused(({ [name]: _outdated, ...others }) => others);
-  }
-
-  /** Starts afresh from these values, with no message showing. */
-  function reset(newValues) {
-    formik.resetForm({ values: newValues });
-    setRefused({});
-    setFailure(null);
+    if (status.refused?.[name]) formik.setStatus({ refused: { ...status.refused, [name]: undefined } });
   }
 
   const field = (name) => ({
@@ -66,20 +58,23 @@ export function useForm({ schema, initialValues, save, onProblem }) {
     onChange: (value) => set(name, value),
     // Passing through an empty field is no mistake yet.
     onBlur: () => values[name] && formik.setFieldTouched(name),
-    error: refused[name] ?? (touched[name] ? problems[name] : undefined),
+    error: status.refused?.[name] ?? (touched[name] ? errors[name] : undefined),
     pointedOut: pointedOut?.name === name ? pointedOut : undefined,
   });
 
   return {
     values,
-    cleaned,
+    get cleaned() {
+      return check(schema, values).value;
+    },
     field,
     set,
     review,
-    submit,
-    failure,
+    submit: () => !formik.isSubmitting && review(Object.keys(values)) && formik.submitForm(),
+    failure: status.failure,
     isSaving: formik.isSubmitting,
     isDirty: formik.dirty,
-    reset,
+    /** Starts afresh from these values, with no message showing. */
+    reset: (newValues) => formik.resetForm({ values: { ...newValues } }),
   };
 }

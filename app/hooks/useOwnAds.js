@@ -2,8 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 
 import { adsApi } from "#/api/ads";
 import { queryClient, refetch } from "#/api/cache";
+import { saveChanges } from "#/api/changes";
 import { confirm, toast } from "#/stores/messages";
-import { COMMON } from "#/text/common";
+import { priceWithUnit } from "#/text/ads";
 import { OWN_ADS } from "#/text/ownAds";
 
 import { useAction } from "./useAction";
@@ -36,17 +37,25 @@ export const useAdsOnSale = () =>
     meta: { isPrivate: true },
   });
 
-/** Saves `{ id, price }` changes. An ad that is refused holds up no other, and is named in the error's `fields`. */
-export async function changePrices(changes) {
-  const fields = {};
-  for (const change of changes) {
-    await adsApi.change(change).then(updateCards, (error) => {
-      if (!error.status) throw error;
-      fields[change.id] = error.message;
-    });
+/** Saves, all or none, those of the `prices` by ad id that differ from the `ads` that the user saw. */
+export async function changePrices(ads, prices) {
+  const base = Object.fromEntries(ads.map(({ id, price }) => [id, price]));
+  function describe(adId) {
+    const { title, unit } = ads.find(({ id }) => id === adId);
+    return { label: title, format: (price) => priceWithUnit({ price, unit }) };
   }
-  refetch("ads");
-  if (Object.keys(fields).length > 0) throw Object.assign(new Error(COMMON.failure.unknown), { fields });
+  try {
+    const { items } = await saveChanges({
+      id: "prices",
+      base,
+      values: prices,
+      describe,
+      send: adsApi.changePrices,
+    });
+    return items.map(updateCards);
+  } finally {
+    refetch("ads");
+  }
 }
 
 /** What an owner does to an ad with one tap. Each takes the ad's id. */

@@ -1,6 +1,8 @@
 import { formatPhone } from "@tarim-agi/rules/phone";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
+import { useState } from "react";
 
+import { saveChanges } from "#/api/changes";
 import { confirm } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
@@ -9,9 +11,13 @@ import { saveProfile } from "./useAccount";
 import { useForm } from "./useForm";
 import { uploadedPhotos, usePhotos } from "./usePhotos";
 
+/** Saves those of the `values` that differ from `base`, the own profile as its user saw it. */
+export const editProfile = (base, values) => saveChanges({ id: base.id, base, values, send: saveProfile });
+
 /** The own profile as a form, for Profile Setup and for editing. Leaving a type asks first. */
 export function useProfileForm({ suggestedType, onSaved } = {}) {
-  const profile = useOwnProfile();
+  // What arrives later from another device must not count as a change made here.
+  const [profile] = useState(useOwnProfile());
   const { type, displayName, provinceId, districtId, profession, phone, website, description, interests } =
     profile;
   const photo = usePhotos({ initial: uploadedPhotos([profile.photoUrl]), max: 1 });
@@ -31,10 +37,10 @@ export function useProfileForm({ suggestedType, onSaved } = {}) {
       description,
       interests,
     },
-    async save(changes) {
-      const warning = changes.type !== type && ACCOUNT.leavingType[type];
+    async save(values) {
+      const warning = values.type !== type && ACCOUNT.leavingType[type];
       if (warning && !(await confirm({ ...warning, isDestructive: true }))) return;
-      await saveProfile({ ...changes, photoUrl });
+      await editProfile(profile, { ...values, photoUrl });
       onSaved?.();
     },
   });

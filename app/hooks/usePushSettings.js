@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { accountApi } from "#/api/account";
 import { adoptProfile } from "#/api/session";
 import { notificationTray } from "#/device/notificationTray";
-import { useOwnProfile, useSession } from "#/stores/session";
+import { useOwnProfile } from "#/stores/session";
 
 import { useAction } from "./useAction";
 
@@ -27,10 +27,10 @@ export function usePushToggle(kind) {
   const isSavedOn = !useOwnProfile().mutedPushes.includes(kind);
 
   async function save(isOn) {
-    const others = useSession.getState().profile.mutedPushes.filter((muted) => muted !== kind);
-    adoptProfile(await accountApi.change({ mutedPushes: isOn ? others : [...others, kind] }));
+    const [from, to] = isOn ? [[kind], []] : [[], [kind]];
+    adoptProfile(await accountApi.change({ mutedPushes: to, base: { mutedPushes: from } }));
   }
-  // Each save sends the whole list, so quick taps must wait for one another.
+  // Quick taps wait for one another, so that the last response is the newest.
   const { mutate, isPending, variables } = useAction(save, { scope: { id: "mutedPushes" } });
 
   const isOn = isPending ? variables : isSavedOn;

@@ -6,7 +6,10 @@ export const useMessages = create(() => ({ toast: null, question: null }));
 export const toast = (message, { action, icon, isProblem = false } = {}) =>
   useMessages.setState({ toast: { message, action, icon, isProblem } });
 
-/** Asks `{ title, message, confirmLabel, isDestructive, isAboutLeaving }` in a dialog, and answers true or false. */
+/**
+ * Asks `{ title, message, comparisons, confirmLabel, declineLabel, isDestructive, isAboutLeaving }` in a
+ * dialog. Resolves to true or false, or to null if the dialog is closed without a choice.
+ */
 export function confirm(question) {
   return new Promise((resolve) => {
     const answer = (isConfirmed) => {

@@ -26,6 +26,7 @@ export const COMMON = {
   offline: {
     banner: "Çevrimdışısınız. Kayıtlı sayfalar gösteriliyor.",
     cannotWrite: "Çevrimdışısınız. Bağlantı gelince yeniden deneyin.",
+    interrupted: "Bağlantı koptuğu için işlem yarım kaldı. Yeniden deneyin.",
     title: "Bağlantı yok",
     message: "Bu sayfa cihazınızda kayıtlı değil. Bağlantı gelince kendiliğinden yüklenir.",
   },

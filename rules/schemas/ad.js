@@ -5,7 +5,9 @@ import { formatDecimal } from "../numbers.js";
 import { reject } from "../reading.js";
 import { readQuantity, UNITS } from "../units.js";
 import {
+  baseField,
   categoryField,
+  changesOf,
   districtField,
   idField,
   lineField,
@@ -16,7 +18,7 @@ import {
   textField,
 } from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
-import { object, string } from "./yup.js";
+import { array, object, string } from "./yup.js";
 
 const positive =
   (read, { name, max, format }) =>
@@ -46,7 +48,15 @@ export const adSchema = object({
 });
 
 export const newAdSchema = adSchema.shape({ id: idField() });
-export const adChangesSchema = adSchema.partial();
+export const adChangesSchema = changesOf(adSchema);
+
+/** `base` holds the earlier prices, by ad id. */
+export const priceListSchema = object({
+  prices: array(object({ id: idField().required(), price: adSchema.fields.price }).required())
+    .required()
+    .max(AD_LIMITS.active),
+  base: baseField(),
+});
 
 function readPriceBound(input) {
   const reading = readLira(input);

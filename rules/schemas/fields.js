@@ -91,3 +91,14 @@ export const uploadField = () => string().max(100);
 
 export const photosField = (max) =>
   setField(uploadField().required()).max(max, `En çok ${max} fotoğraf ekleyebilirsiniz.`);
+
+/** The values that an edit's fields had when its user saw them. */
+export const baseField = () =>
+  mixed((input) => typeof input === "object" && !Array.isArray(input)).meta({
+    description:
+      "The values that the sent fields had when they were read. If one has changed since, the answer is 409",
+    jsonSchema: { type: "object" },
+  });
+
+/** What a `PUT` takes: any of a record's fields, and their `base`. */
+export const changesOf = (schema) => schema.partial().shape({ base: baseField() });

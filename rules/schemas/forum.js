@@ -1,7 +1,15 @@
 import { forumOf } from "../forums.js";
 import { FORUM_LIMITS } from "../limits.js";
 import { bodyProblem, EMPTY_BODY } from "../topicBody.js";
-import { categoryField, choiceField, idField, lineField, photosField, textField } from "./fields.js";
+import {
+  categoryField,
+  changesOf,
+  choiceField,
+  idField,
+  lineField,
+  photosField,
+  textField,
+} from "./fields.js";
 import { pageField, searchField } from "./query.js";
 import { object, string } from "./yup.js";
 
@@ -42,10 +50,11 @@ function withForumCategory(topic) {
 
 /** In a general forum, the category may be left out. */
 export const newTopicSchema = topicSchema.shape({ id: idField() }).transform(withForumCategory);
-export const topicChangesSchema = topicSchema.omit(["forumId"]).partial();
+export const topicChangesSchema = changesOf(topicSchema.omit(["forumId"]));
 export const solutionSchema = object({ replyId: idField().nullable().defined() });
 
 export const replySchema = object({ body: textField(FORUM_LIMITS.reply).required("Yanıtınızı yazın.") });
+export const replyChangesSchema = changesOf(replySchema);
 export const newReplySchema = replySchema.shape({ id: idField(), topicId: idField().required() });
 
 export const topicListQuery = object({

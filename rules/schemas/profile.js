@@ -6,6 +6,7 @@ import { readPhone } from "../phone.js";
 import { readWebsite } from "../website.js";
 import {
   categoryField,
+  changesOf,
   lineField,
   placeFields,
   readField,
@@ -42,7 +43,7 @@ export const profileSchema = object({
 });
 
 /** What `PUT /me` takes: any part of the profile, and the account's preferences. */
-export const profileChangesSchema = profileSchema.partial().shape({
+export const profileChangesSchema = changesOf(profileSchema).shape({
   showExactLocation: boolean(),
   lat: number().min(35.5, OUTSIDE_COUNTRY).max(42.5, OUTSIDE_COUNTRY).nullable(),
   lng: number().min(25.5, OUTSIDE_COUNTRY).max(45, OUTSIDE_COUNTRY).nullable(),

@@ -1,5 +1,13 @@
 import { SERVICE_LIMITS } from "../limits.js";
-import { categoryField, idField, lineField, provinceField, setField, textField } from "./fields.js";
+import {
+  categoryField,
+  changesOf,
+  idField,
+  lineField,
+  provinceField,
+  setField,
+  textField,
+} from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
 import { boolean, object } from "./yup.js";
 
@@ -14,7 +22,7 @@ export const serviceSchema = object({
 });
 
 export const newServiceSchema = serviceSchema.shape({ id: idField() });
-export const serviceChangesSchema = serviceSchema.partial();
+export const serviceChangesSchema = changesOf(serviceSchema);
 
 export const serviceListQuery = object({
   category: categoryField("service"),

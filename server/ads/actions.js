@@ -18,7 +18,7 @@ import { adSchema } from "@tarim-agi/rules/schemas/ad";
 
 import { announce } from "#server/notifications/announce.js";
 import { rewordNotifications, withdrawNotifications } from "#server/notifications/notify.js";
-import { breaksRule, forbidden, validated } from "#server/platform/errors.js";
+import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
@@ -99,9 +99,11 @@ async function saveAd(context, caller, id, changes) {
   return readAd(context, caller, id);
 }
 
-export function editAd(context, caller, id, changes) {
+export function editAd(context, caller, id, { base, ...changes }) {
   return withOwnAd(context, caller, id, async (context, ad) => {
-    const content = validated(adSchema, { ...toAd(ad, context.now()), ...changes });
+    const current = toAd(ad, context.now());
+    requireNoConflict(current, changes, base);
+    const content = validated(adSchema, { ...current, ...changes });
     await attachPhotos(context, ad, content);
     if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
     return saveAd(context, caller, id, { ...toAdColumns(content), ...edited(ad, context.now()) });

@@ -1,10 +1,11 @@
-import { favouriteParams, ownAdListQuery } from "@tarim-agi/rules/schemas/ad";
+import { favouriteParams, ownAdListQuery, priceListSchema } from "@tarim-agi/rules/schemas/ad";
 import { pageQuery } from "@tarim-agi/rules/schemas/query";
 
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { renewAllAds } from "./actions.js";
 import { addFavourite, listFavourites, removeFavourite } from "./favourites.js";
+import { changePrices } from "./priceList.js";
 import { countOwnAds, listOwnAds } from "./reading.js";
 import { adShape, ownAdShape, ownSummaryShape, renewalShape } from "./shapes.js";
 
@@ -34,6 +35,16 @@ export default async function ownAdRoutes(app) {
       response: { 200: renewalShape },
     },
     handler: ({ caller }) => renewAllAds(context, caller),
+  });
+
+  app.put("/me/ads/prices", {
+    config: { access: "member" },
+    schema: {
+      summary: "Change the prices of several of the caller's ads, all or none",
+      body: priceListSchema,
+      response: { 200: listOf(ownAdShape) },
+    },
+    handler: ({ caller, body }) => changePrices(context, caller, body),
   });
 
   app.get("/me/favourites", {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { notify, withdrawNotifications } from "#server/notifications/notify.js";
-import { breaksRule, invalid } from "#server/platform/errors.js";
+import { breaksRule, invalid, requireNoConflict } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
@@ -79,10 +79,11 @@ function withOwnReply(context, caller, id, change) {
   });
 }
 
-export function editReply(context, caller, id, { body }) {
-  return withOwnReply(context, caller, id, async (context, _reply, author) => {
+export function editReply(context, caller, id, { base, ...changes }) {
+  return withOwnReply(context, caller, id, async (context, reply, author) => {
     requireUnsanctioned(author);
-    await updatePost(context.db, "replies", id, { body, editedAt: context.now() });
+    requireNoConflict(reply, changes, base);
+    if (changes.body) await updatePost(context.db, "replies", id, { ...changes, editedAt: context.now() });
     return readReply(context, caller, id);
   });
 }

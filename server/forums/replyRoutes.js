@@ -1,4 +1,4 @@
-import { newReplySchema, replyListQuery, replySchema } from "@tarim-agi/rules/schemas/forum";
+import { newReplySchema, replyListQuery, replyChangesSchema } from "@tarim-agi/rules/schemas/forum";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
 import { creationRoute } from "#server/platform/http/creation.js";
@@ -38,7 +38,12 @@ export default async function replyRoutes(app) {
 
   app.put("/replies/:id", {
     config: { access: "member" },
-    schema: { summary: "Change a reply", params: idParams, body: replySchema, response: { 200: replyShape } },
+    schema: {
+      summary: "Change a reply",
+      params: idParams,
+      body: replyChangesSchema,
+      response: { 200: replyShape },
+    },
     handler: ({ caller, params, body }) => editReply(context, caller, params.id, body),
   });
 

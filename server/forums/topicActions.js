@@ -5,15 +5,17 @@ import { forumOf } from "@tarim-agi/rules/forums";
 
 import { announce } from "#server/notifications/announce.js";
 import { rewordNotifications } from "#server/notifications/notify.js";
-import { invalid } from "#server/platform/errors.js";
+import { invalid, requireNoConflict } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
+import { blocksToHtml } from "./blocks.js";
 import { emitTopicToWatchers } from "./live.js";
 import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
+import { toTopic } from "./records.js";
 import { deleteRepliesTo, findReply, isAnsweredByOthers } from "./replyQueries.js";
 import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
@@ -73,11 +75,13 @@ function withOwnTopic(context, caller, id, change) {
   });
 }
 
-export function editTopic(context, caller, id, changes) {
+export function editTopic(context, caller, id, { base, ...changes }) {
   const newBlocks = changes.body === undefined ? undefined : readBody(changes.body);
 
   return withOwnTopic(context, caller, id, async (context, topic, author) => {
     requireUnsanctioned(author);
+    const asStored = newBlocks ? { ...changes, body: blocksToHtml(newBlocks) } : changes;
+    requireNoConflict(toTopic(topic, caller), asStored, base);
     const { title = topic.title, categoryId = topic.categoryId, photos = JSON.parse(topic.photos) } = changes;
     const content = { title, photos, blocks: newBlocks ?? JSON.parse(topic.blocks) };
     // A general forum is its category, so a new category moves the topic.

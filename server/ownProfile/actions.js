@@ -1,8 +1,11 @@
+import { mergeSet } from "@tarim-agi/rules/changes";
 import { canOfferServices, canPublishAds } from "@tarim-agi/rules/permissions";
 
 import { hideAds } from "#server/ads/hiding.js";
+import { requireNoConflict } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { changeProfile, readOwnProfile } from "#server/profiles/actions.js";
+import { lockProfile } from "#server/profiles/queries.js";
 import { hideServices, restoreServices } from "#server/services/hiding.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
@@ -20,9 +23,23 @@ async function followChangeOfType(context, before, after) {
     await restoreServices(context, owner, "type_change");
 }
 
+/** The changes to make, given the `base` from which their user made them. */
+async function reconcile(context, id, { mutedPushes, ...others }, base) {
+  await lockProfile(context.db, id);
+  const current = await readOwnProfile(context, id);
+  requireNoConflict(current, others, base);
+  // Each kind of push is a switch of its own, so two devices' choices add up.
+  const merges = mutedPushes && Array.isArray(base.mutedPushes);
+  return {
+    ...others,
+    mutedPushes: merges ? mergeSet(current.mutedPushes, mutedPushes, base.mutedPushes) : mutedPushes,
+  };
+}
+
 /** Changes the caller's profile, and with a change of type hides what the old type had published. */
-export function changeOwnProfile(context, { id }, changes) {
+export function changeOwnProfile(context, { id }, { base, ...sent }) {
   return atomically(context, async (context) => {
+    const changes = base ? await reconcile(context, id, sent, base) : sent;
     const before = await changeProfile(context, id, changes);
     await followChangeOfType(context, before, { ...before, ...changes });
     return readOwnProfile(context, id);

@@ -1,10 +1,11 @@
+import { conflictingFields } from "@tarim-agi/rules/changes";
 import { check } from "@tarim-agi/rules/schemas/check";
 
 /** A request that the server declines, with a Turkish message for the user. */
 export class Refusal extends Error {
-  constructor(statusCode, code, message, { fields, retryAfter } = {}) {
+  constructor(statusCode, code, message, { fields, current, retryAfter } = {}) {
     super(message);
-    Object.assign(this, { statusCode, code, fields, retryAfter });
+    Object.assign(this, { statusCode, code, fields, current, retryAfter });
   }
 }
 
@@ -42,6 +43,15 @@ export function validated(schema, input) {
   const { value, fields } = check(schema, input);
   if (fields) throw invalid(fields);
   return value;
+}
+
+/** Refuses an edit that would overwrite what changed since its `base`, and gives those fields' values. */
+export function requireNoConflict(record, changes, base) {
+  const names = conflictingFields(record, changes, base);
+  if (names.length === 0) return;
+  throw new Refusal(409, "changed_elsewhere", "Bu bilgi başka bir yerde değiştirildiği için kaydedilmedi.", {
+    current: Object.fromEntries(names.map((name) => [name, record[name] ?? null])),
+  });
 }
 
 /** A problem that the host can fix. A command prints it as one line, without a stack. */

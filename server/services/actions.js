@@ -5,7 +5,7 @@ import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
 
-import { breaksRule, forbidden, validated } from "#server/platform/errors.js";
+import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { indexForSearch, removeFromSearch } from "#server/platform/search.js";
 import { atomically } from "#server/platform/transactions.js";
@@ -72,9 +72,11 @@ async function saveService(context, caller, id, changes) {
   return readService(context, caller, id);
 }
 
-export function editService(context, caller, id, changes) {
+export function editService(context, caller, id, { base, ...changes }) {
   return withOwnService(context, caller, id, async (context, service) => {
-    const content = validated(serviceSchema, { ...toService(service), ...changes });
+    const current = toService(service);
+    requireNoConflict(current, changes, base);
+    const content = validated(serviceSchema, { ...current, ...changes });
     await indexService(context.db, id, content);
     return saveService(context, caller, id, toServiceColumns(content));
   });

@@ -1,10 +1,11 @@
 import { formatLiraAmount } from "@tarim-agi/rules/money";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
+import { useState } from "react";
 
 import Sheet from "#/components/ui/Sheet";
 import SubmitButton from "#/components/ui/SubmitButton";
 import { useForm } from "#/hooks/useForm";
-import { changeAd } from "#/hooks/useOwnAds";
+import { changePrices } from "#/hooks/useOwnAds";
 import { toast } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 import { OWN_ADS } from "#/text/ownAds";
@@ -14,11 +15,12 @@ import PriceField from "./PriceField";
 const schema = adSchema.pick(["price"]);
 
 export default function PriceSheet({ ad, onClose }) {
+  const [seen] = useState(ad);
   const form = useForm({
     schema,
     initialValues: { price: formatLiraAmount(ad.price) },
     async save({ price }) {
-      await changeAd({ id: ad.id, price });
+      await changePrices([seen], { [ad.id]: price });
       onClose();
       toast(OWN_ADS.done.saved);
     },

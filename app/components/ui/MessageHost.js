@@ -2,11 +2,21 @@ import { useMessages } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 
 import Button from "./Button";
+import Comparison from "./Comparison";
 import Sheet from "./Sheet";
 import Text from "./Text";
 import ToastArea from "./ToastArea";
 
-function Question({ title, message, confirmLabel, isDestructive, isAboutLeaving, answer }) {
+function Question({
+  title,
+  message,
+  comparisons = [],
+  confirmLabel,
+  declineLabel,
+  isDestructive,
+  isAboutLeaving,
+  answer,
+}) {
   const buttons = (
     <>
       {confirmLabel && (
@@ -17,7 +27,7 @@ function Question({ title, message, confirmLabel, isDestructive, isAboutLeaving,
         />
       )}
       <Button
-        label={confirmLabel ? COMMON.cancel : COMMON.close}
+        label={declineLabel ?? (confirmLabel ? COMMON.cancel : COMMON.close)}
         kind="neutral"
         onPress={() => answer(false)}
       />
@@ -29,9 +39,12 @@ function Question({ title, message, confirmLabel, isDestructive, isAboutLeaving,
       isAboutLeaving={isAboutLeaving}
       title={title}
       footer={buttons}
-      onClose={() => answer(false)}
+      onClose={() => answer(null)}
     >
       <Text tone="muted">{message}</Text>
+      {comparisons.map((comparison, index) => (
+        <Comparison key={index} {...comparison} />
+      ))}
     </Sheet>
   );
 }

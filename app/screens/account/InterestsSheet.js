@@ -1,10 +1,11 @@
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
+import { useState } from "react";
 
 import { InterestsField } from "#/components/account/ProfileFields";
 import Sheet from "#/components/ui/Sheet";
 import SubmitButton from "#/components/ui/SubmitButton";
-import { saveProfile } from "#/hooks/useAccount";
 import { useForm } from "#/hooks/useForm";
+import { editProfile } from "#/hooks/useProfileForm";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { COMMON } from "#/text/common";
@@ -12,11 +13,11 @@ import { COMMON } from "#/text/common";
 const schema = profileSchema.pick(["interests"]);
 
 export default function InterestsSheet({ onClose }) {
-  const { interests } = useOwnProfile();
+  const [profile] = useState(useOwnProfile());
   const form = useForm({
     schema,
-    initialValues: { interests },
-    save: (changes) => saveProfile(changes).then(onClose),
+    initialValues: { interests: profile.interests },
+    save: (values) => editProfile(profile, values).then(onClose),
   });
 
   return (

@@ -23,9 +23,10 @@ import { GAP } from "#/theme/metrics";
 
 const TEXT = OWN_ADS.priceList;
 
-function PriceListForm({ initialAds }) {
+function PriceListForm({ onSale }) {
   // Prices that arrive later must not count as the seller's changes.
-  const [ads] = useState(initialAds);
+  const [seen] = useState(onSale);
+  const ads = seen.filter(({ id }) => onSale.some((ad) => ad.id === id));
   const inputs = useRef([]);
   const byAd = (valueOf) => Object.fromEntries(ads.map((ad) => [ad.id, valueOf(ad)]));
 
@@ -33,8 +34,8 @@ function PriceListForm({ initialAds }) {
     schema: object(byAd(() => adSchema.fields.price)),
     initialValues: byAd(({ price }) => formatLiraAmount(price)),
     async save(prices) {
-      await changePrices(changed.map(({ id }) => ({ id, price: prices[id] })));
-      if (changed.length > 0) toast(TEXT.saved(changed.length));
+      const saved = await changePrices(ads, prices);
+      if (saved.length > 0) toast(TEXT.saved(saved.length));
       leave();
     },
   });
@@ -76,7 +77,7 @@ export default function PriceListScreen() {
     <Screen>
       <TopBar size="form" title={TEXT.title} />
       {ads.data?.length > 0 ? (
-        <PriceListForm initialAds={ads.data} />
+        <PriceListForm onSale={ads.data} />
       ) : (
         <ScrollBody size="form">
           {ads.data ? (

@@ -69,3 +69,26 @@ test("an exact point is stored only while it is shown", async (t) => {
   await user.ok.put("/me", place(7, "Kumluca"));
   assert.deepEqual(await stored(), { lat: null, lng: null }, "it does not move to another district");
 });
+
+test("a field that changed since its base is refused, unless to the same value", async (t) => {
+  const user = await (await startWorld(t)).farmer();
+  const fromA = { phone: "0532 123 45 67", interests: [204, 202], base: { phone: null, interests: [201] } };
+  await user.ok.put("/me", fromA);
+  await user.ok.put("/me", fromA);
+
+  const fromB = { phone: "0533 000 11 22", description: "Tahıl", base: { phone: null, description: null } };
+  const { status, body } = await user.put("/me", fromB);
+  assert.deepEqual([status, body.code, body.current], [409, "changed_elsewhere", { phone: "+905321234567" }]);
+  assert.equal((await user.ok.get("/me")).description, null);
+  const saved = await user.ok.put("/me", { ...fromB, base: body.current });
+  assert.deepEqual([saved.phone, saved.description, saved.interests], ["+905330001122", "Tahıl", [202, 204]]);
+  assert.equal((await user.put("/me", { theme: "dark", base: "light" })).status, 422);
+});
+
+test("switches that two devices turn at once add up", async (t) => {
+  const user = await (await startWorld(t)).member();
+  const turn = (mutedPushes, seen) => user.ok.put("/me", { mutedPushes, base: { mutedPushes: seen } });
+  await Promise.all([turn(["new_topic"], []), turn(["new_reply"], [])]);
+  assert.deepEqual((await user.ok.get("/me")).mutedPushes.sort(), ["new_reply", "new_topic"]);
+  assert.deepEqual((await turn([], ["new_topic"])).mutedPushes, ["new_reply"]);
+});

@@ -16,18 +16,18 @@ function toRefusal(error) {
   return new Refusal(500, "server_error", "Sunucuda bir sorun oluştu. Biraz sonra yeniden deneyin.");
 }
 
-/** Answers every error in the one shape `{ code, message, fields? }`, and in Turkish. */
+/** Answers every error in the one shape `{ code, message, fields?, current? }`, and in Turkish. */
 export function answerError(error, request, reply) {
   // A chat app may cut a link in the middle of a letter. The app has a page for what is not there.
   if (error.code === "FST_ERR_BAD_URL" && request.headers.accept?.includes("text/html"))
     return reply.redirect("/bulunamadi");
 
-  const { statusCode, code, message, fields, retryAfter } = toRefusal(error);
+  const { statusCode, code, message, fields, current, retryAfter } = toRefusal(error);
   if (statusCode >= 500) request.log.error({ req: request, err: error }, "request failed");
   if (retryAfter) reply.header("retry-after", retryAfter);
   return reply
     .code(statusCode)
     .header("cache-control", "no-store")
     .type("application/json")
-    .send({ code, message, fields });
+    .send({ code, message, fields, current });
 }

@@ -19,6 +19,7 @@ export const refusalShape = record({
   code: text,
   message: text,
   fields: { type: "object", additionalProperties: text },
+  current: { type: "object", additionalProperties: true },
 });
 
 /** A stored time as the API gives it. */

@@ -35,6 +35,7 @@ const complaint = (cast) => ({ body: async () => sampleReport("ad", await ad(cas
 
 export const REQUESTS = {
   ad,
+  prices: async (cast) => ({ body: { prices: [{ id: (await ad(cast)).id, price: 12 }] } }),
   service,
   topic,
   reply,

@@ -1,0 +1,70 @@
+import { isSameValue } from "@tarim-agi/rules/changes";
+
+import { confirm } from "#/stores/messages";
+import { CONFLICT, describeField } from "#/text/conflicts";
+
+/** By record id, the changes that were sent and may or may not have arrived. */
+const unconfirmed = new Map();
+
+// A district is only valid with its province, so the two are sent, or left out, together.
+const withProvince = (names) => (names.includes("districtId") ? [...names, "provinceId"] : names);
+
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
+
+async function askWhichToKeep(names, { values, current, describe }) {
+  const comparisons = names
+    .filter((name) => name !== "provinceId")
+    .map((name) => {
+      const { label, format } = describe(name);
+      return { label, mine: format(values[name] ?? null), theirs: format(current[name]) };
+    });
+  return confirm({ ...CONFLICT.question, comparisons });
+}
+
+/**
+ * Saves an edit of the record `id`, and returns what `send(changes)` returns. `base` is the record
+ * as its user saw it and `values` what they made of it, both as the API has them; only the fields
+ * that differ are sent. If one of them changed elsewhere meanwhile, the user chooses which value
+ * stays, and closing that question rejects. `describe(name)` returns a field's `{ label, format }`.
+ */
+export function saveChanges({ id, base, values, send, describe = describeField }) {
+  const earlier = unconfirmed.get(id) ?? [];
+  const isChanged = (name) => !isSameValue(values[name], base[name]);
+
+  async function attempt(names, seen) {
+    const changes = pick(values, names);
+    unconfirmed.set(id, [...earlier, changes]);
+    try {
+      const saved = await send({ ...changes, base: pick(seen, names) });
+      unconfirmed.delete(id);
+      return saved;
+    } catch (error) {
+      if (error.status < 500) unconfirmed.set(id, earlier);
+      if (error.code !== "changed_elsewhere") throw error;
+      const dropped = withProvince(await fieldsToDrop(error));
+      return attempt(
+        names.filter((name) => !dropped.includes(name)),
+        { ...seen, ...error.current },
+      );
+    }
+  }
+
+  async function fieldsToDrop(error) {
+    const { current } = error;
+    const isOwnValue = (name) =>
+      earlier.some((sent) => name in sent && isSameValue(sent[name], current[name]));
+    const foreign = Object.keys(current).filter((name) => !isOwnValue(name));
+    const contested = foreign.filter(isChanged);
+    if (contested.length === 0) return foreign;
+
+    const keepsMine = await askWhichToKeep(contested, { values, current, describe });
+    if (keepsMine === null) throw error;
+    const kept = keepsMine ? withProvince(contested) : [];
+    return foreign.filter((name) => !kept.includes(name));
+  }
+
+  // A field that was set back after a lost response must be sent again.
+  const wasSent = (name) => earlier.some((sent) => name in sent);
+  const names = Object.keys(values).filter((name) => isChanged(name) || wasSent(name));
+  return attempt(withProvince(names), base);
+}

@@ -1,0 +1,46 @@
+import { thumbUrlOf } from "@tarim-agi/rules/photos";
+import { Image, View } from "react-native";
+
+import { fileAddress } from "#/device/serverAddress";
+import { CONFLICT } from "#/text/conflicts";
+import { GAP, RADIUS } from "#/theme/metrics";
+import { themedStyles } from "#/theme/ThemeProvider";
+
+import { HStack, VStack } from "./Stacks";
+import Text from "./Text";
+
+function Version({ name, value }) {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={name} style={styles.version}>
+      <Text variant="small" tone="muted">
+        {name}
+      </Text>
+      {Array.isArray(value) ? (
+        <HStack wraps>
+          {value.map((url) => (
+            <Image key={url} source={{ uri: fileAddress(thumbUrlOf(url)) }} style={styles.photo} />
+          ))}
+        </HStack>
+      ) : (
+        <Text selectable>{value}</Text>
+      )}
+    </View>
+  );
+}
+
+/** A field as this device and the server have it, each as text or as a list of photos. */
+export default function Comparison({ label, mine, theirs }) {
+  return (
+    <VStack gap={6}>
+      <Text weight="semibold">{label}</Text>
+      <Version name={CONFLICT.mine} value={mine} />
+      <Version name={CONFLICT.theirs} value={theirs} />
+    </VStack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  version: { gap: 2, padding: GAP, borderRadius: RADIUS.card, backgroundColor: colors.well },
+  photo: { width: 56, height: 56, borderRadius: 8 },
+}));

@@ -1,0 +1,23 @@
+// An edit sends `changes`, and `base`: the values that those fields had when its user saw them.
+
+// A list of numbers is a set of ids. The order of any other list counts, as that of photos does.
+const comparable = (value) =>
+  Array.isArray(value) && value.every(Number.isFinite) ? [...value].sort((a, b) => a - b) : (value ?? null);
+
+export const isSameValue = (a, b) => JSON.stringify(comparable(a)) === JSON.stringify(comparable(b));
+
+/** The fields that someone else has changed since `base`, to another value than this edit's. */
+export const conflictingFields = (current, changes, base = {}) =>
+  Object.keys(changes).filter(
+    (name) =>
+      Object.hasOwn(base, name) &&
+      !isSameValue(current[name], base[name]) &&
+      !isSameValue(current[name], changes[name]),
+  );
+
+/** Applies to `current` what `changed` added to `base` and removed from it. */
+export function mergeSet(current, changed, base) {
+  const isRemoved = (item) => base.includes(item) && !changed.includes(item);
+  const added = changed.filter((item) => !base.includes(item));
+  return [...new Set([...current.filter((item) => !isRemoved(item)), ...added])];
+}
