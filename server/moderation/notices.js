@@ -1,12 +1,5 @@
 import { notify } from "#server/notifications/notify.js";
-
-const YOURS = {
-  ad: "İlanınız",
-  service: "Hizmetiniz",
-  profile: "Profiliniz",
-  topic: "Konunuz",
-  reply: "Yanıtınız",
-};
+import { KINDS } from "#server/platform/kinds.js";
 
 const TITLES = {
   reported: (yours) => `${yours} incelenene kadar gizlendi`,
@@ -23,7 +16,7 @@ export function tellOwner(context, { ownerId, targetType, targetId }, event, { t
     kind: "moderation_notice",
     targetType,
     targetId,
-    title: TITLES[event](YOURS[targetType]),
+    title: TITLES[event](KINDS[targetType].label),
     body: lines.filter(Boolean).join("\n") || null,
   });
 }

@@ -14,7 +14,7 @@ const REPORTS_SHOWN = 10;
 
 function standingOf(target) {
   if (!target) return { itemStatus: "deleted", hiddenCauses: [] };
-  return { itemStatus: target.isVisible ? "visible" : "hidden", hiddenCauses: causesOf(target.hiddenBy) };
+  return { itemStatus: target.isPublic ? "visible" : "hidden", hiddenCauses: causesOf(target.hiddenBy) };
 }
 
 async function toCase(context, first) {

@@ -59,7 +59,7 @@ export function fileReport(context, caller, filed) {
 
     // Read again under the owner's lock: no edit or decision can now come between this and the copy.
     const target = await findTarget(context, filed);
-    if (!target?.isVisible) throw targetNotFound();
+    if (!target?.isPublic) throw targetNotFound();
     if (ownerId === caller.id) throw forbidden("own_content", "Kendi içeriğinizi şikâyet edemezsiniz.");
     await requireAllowance(context, caller.id);
 

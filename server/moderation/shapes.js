@@ -1,14 +1,4 @@
-import { topicShape } from "#server/forums/shapes.js";
-import {
-  arrayOf,
-  extended,
-  integer,
-  number,
-  orNull,
-  record,
-  text,
-  time,
-} from "#server/platform/http/shapes.js";
+import { arrayOf, extended, integer, orNull, record, text, time } from "#server/platform/http/shapes.js";
 import { personShape } from "#server/profiles/shapes.js";
 
 export const partyShape = extended(personShape, { createdAt: time, suspendedAt: orNull(time) });
@@ -24,21 +14,11 @@ export const reportShape = record({
   createdAt: time,
 });
 
-/** Any kind of item. All have the first three; each kind adds its own of the rest. */
-const contentShape = record({
-  title: orNull(text),
-  text: orNull(text),
-  photos: arrayOf(text),
-  categoryId: integer,
-  price: number,
-  unit: text,
-  priceNote: orNull(text),
-  profession: orNull(text),
-  website: orNull(text),
-  phone: orNull(text),
-  blocks: topicShape.properties.blocks,
-  topicId: text,
-});
+/** What every kind of item has. Each kind's `findContent` adds fields of its own. */
+const contentShape = {
+  ...record({ title: orNull(text), text: orNull(text), photos: arrayOf(text) }),
+  additionalProperties: true,
+};
 
 const item = {
   owner: orNull(partyShape),

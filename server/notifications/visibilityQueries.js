@@ -1,9 +1,11 @@
 import { sql } from "kysely";
 
+import { allKinds, KINDS } from "#server/platform/kinds.js";
+
 // Whether a notice shows is decided on each reading, from the records that it speaks of. So
 // hiding or restoring one of them needs no call here, and costs the same for any audience.
 
-const isHiddenIn = (row, table, idColumn) =>
+const isHidden = (row, { table }, idColumn) =>
   row.exists(
     row
       .selectFrom(table)
@@ -33,9 +35,13 @@ export const isShown = (row) =>
       row("notices.kind", "not in", POST_KINDS),
       row.and([
         row.or([row("notices.actorId", "is", null), actorIsVisible(row)]),
-        row.not(isHiddenIn(row, "ads", "notices.targetId")),
-        row.not(isHiddenIn(row, "topics", "notices.targetId")),
-        row.not(isHiddenIn(row, "replies", "notices.replyId")),
+        ...allKinds().map((kind) =>
+          row.or([
+            row("notices.targetType", "!=", kind.name),
+            row.not(isHidden(row, kind, "notices.targetId")),
+          ]),
+        ),
+        row.not(isHidden(row, KINDS.reply, "notices.replyId")),
       ]),
     ]),
   ]);

@@ -6,7 +6,7 @@ import { requireNoConflict } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { changeProfile, readOwnProfile } from "#server/profiles/actions.js";
 import { lockProfile } from "#server/profiles/queries.js";
-import { hideServices, restoreServices } from "#server/services/hiding.js";
+import serviceKind from "#server/services/kind.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
 async function followChangeOfType(context, before, after) {
@@ -15,12 +15,12 @@ async function followChangeOfType(context, before, after) {
 
   if (loses(canPublishAds)) await hideAds(context, owner, "type_change");
   if (loses(canOfferServices)) {
-    await hideServices(context, owner, "type_change");
+    await serviceKind.hide(context, owner, "type_change");
     await cancelPendingRequest(context, before.id);
   }
   // Ads wait for renewal, since their goods may be gone by now. Services do not go stale.
   if (canOfferServices(after) && !canOfferServices(before))
-    await restoreServices(context, owner, "type_change");
+    await serviceKind.restore(context, owner, "type_change");
 }
 
 /** The changes to make, given the `base` from which their user made them. */

@@ -2,18 +2,13 @@ import { erasureAt } from "@tarim-agi/rules/deletion";
 
 import { endSessions } from "#server/auth/sessions.js";
 import { toParty } from "#server/moderation/parties.js";
-import {
-  hideListings,
-  hideProfile,
-  restoreListings,
-  restoreProfile,
-} from "#server/moderation/profileHiding.js";
 import { countOpenReportsAbout } from "#server/moderation/reportQueries.js";
 import { notSignedIn } from "#server/platform/errors.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { mapPageAsync } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
 import { readOwnProfile } from "#server/profiles/actions.js";
+import profileKind from "#server/profiles/kind.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
@@ -44,8 +39,7 @@ export function requestDeletion(context, caller, { early }) {
       allowsEarlyErasure: Number(early),
     };
     await updateProfile(context.db, id, { ...request, pushToken: null });
-    await hideProfile(context, { id }, CAUSE);
-    await hideListings(context, id, CAUSE);
+    await profileKind.hide(context, { id }, CAUSE);
     await cancelPendingRequest(context, id);
     await endSessions(context, id);
     return toDeletionRequest({ id, ...request });
@@ -55,8 +49,7 @@ export function requestDeletion(context, caller, { early }) {
 export function cancelDeletion(context, caller) {
   return withOwnProfile(context, caller, async (context, { id }) => {
     await updateProfile(context.db, id, { deletionRequestedAt: null, allowsEarlyErasure: 0 });
-    await restoreProfile(context, { id }, CAUSE);
-    await restoreListings(context, id, CAUSE);
+    await profileKind.restore(context, { id }, CAUSE);
     return readOwnProfile(context, id);
   });
 }

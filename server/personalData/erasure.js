@@ -1,32 +1,28 @@
 import { erasureCutoff } from "@tarim-agi/rules/deletion";
 
-import { eraseAds } from "#server/ads/ownerData.js";
 import { deleteAccount } from "#server/auth/queries.js";
 import { endSessions } from "#server/auth/sessions.js";
-import { erasePosts } from "#server/forums/ownerData.js";
 import { logDecision } from "#server/moderation/log.js";
 import { eraseModeration } from "#server/moderation/ownerData.js";
 import { eraseNotifications } from "#server/notifications/ownerData.js";
 import { forbidden, notFound } from "#server/platform/errors.js";
-import { removeFromSearch } from "#server/platform/search.js";
+import { allKinds } from "#server/platform/kinds.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
-import { eraseServices } from "#server/services/ownerData.js";
 import { findUploadsOf } from "#server/uploads/queries.js";
 import { removeFiles } from "#server/uploads/removal.js";
 
 import { findLeavingSince } from "./queries.js";
 import { emptyWriteAheadLog, noteErasure } from "./vacuum.js";
 
-// Each clears what would outlast the profile's row. All else goes with that row, by foreign key.
-const ERASERS = [eraseAds, eraseServices, erasePosts, eraseModeration, eraseNotifications];
-
 /** Erases a profile that this transaction has locked. */
 async function erase(context, { id, authId }) {
   const { db, files } = context;
   const uploads = await findUploadsOf(db, id);
-  for (const eraser of ERASERS) await eraser(context, id);
-  await removeFromSearch(db, id);
+  // These clear what would outlast the profile's row. All else goes with that row, by foreign key.
+  for (const kind of allKinds()) await kind.erase(context, id);
+  await eraseModeration(context, id);
+  await eraseNotifications(context, id);
   await endSessions(context, id);
   await deleteAccount(db, authId);
   await noteErasure(db, context.now());

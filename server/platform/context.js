@@ -5,6 +5,7 @@ import path from "node:path";
 import { openDatabase } from "./database/open.js";
 import { HostError } from "./errors.js";
 import { openFileStore } from "./files.js";
+import { loadKinds } from "./kinds.js";
 import { createRealtime } from "./realtime.js";
 
 export const databaseFileIn = (folder) => path.join(folder, "tarim-agi.sqlite");
@@ -16,6 +17,7 @@ export const uploadsFolderIn = (folder) => path.join(folder, "uploads");
  * `prepare` is given the open database in place of the migrations.
  */
 export async function openContext(settings, { temporary = false, now = Date.now, prepare } = {}) {
+  await loadKinds();
   const folder = temporary ? await mkdtemp(path.join(tmpdir(), "tarim-agi-")) : settings.dataDir;
   const files = await openFileStore(uploadsFolderIn(folder)).catch((error) => {
     throw new HostError(`DATA_DIR must be a folder that this user may write to: ${error.message}.`);

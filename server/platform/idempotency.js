@@ -1,31 +1,23 @@
 import { sql } from "kysely";
 
 import { invalid } from "./errors.js";
+import { allKinds } from "./kinds.js";
 
-// Photos, search terms and notifications are filed under a record's id alone, so these tables share
-// one range of ids. A post that took another record's id would take those over, or remove them.
-const OWNER_COLUMNS = {
-  profiles: "id",
-  ads: "ownerId",
-  services: "ownerId",
-  topics: "authorId",
-  replies: "authorId",
-  verificationRequests: "profileId",
-};
+export const idTaken = () => invalid({ id: "Bu kimlik başka bir kayda ait." });
 
 /**
- * Whether the id that a client chose for a post in `table` is one that it has sent before. An id
- * that is anyone else's, or another kind of record's, is refused. Call it under the author's lock.
+ * Whether the author has already sent a post in `table` under this id. Call it under their lock.
+ * Photos, search terms and notifications are filed under an id alone, so all kinds share one range
+ * of ids, and one that belongs to another user or kind is refused.
  */
 export async function isResent(db, table, id, authorId) {
-  const [first, ...others] = Object.entries(OWNER_COLUMNS).map(([name, owner]) =>
+  const [first, ...others] = allKinds().map((kind) =>
     db
-      .selectFrom(name)
-      .select([sql.lit(name).as("table"), `${owner} as ownerId`])
+      .selectFrom(kind.table)
+      .select([sql.lit(kind.table).as("table"), `${kind.ownerColumn} as ownerId`])
       .where("id", "=", id),
   );
-  const holder = await first.unionAll(others).executeTakeFirst();
-  if (holder && (holder.table !== table || holder.ownerId !== authorId))
-    throw invalid({ id: "Bu kimlik başka bir kayda ait." });
-  return Boolean(holder);
+  const existing = await first.unionAll(others).executeTakeFirst();
+  if (existing && (existing.table !== table || existing.ownerId !== authorId)) throw idTaken();
+  return Boolean(existing);
 }

@@ -1,16 +1,15 @@
 import { toIso } from "#server/platform/http/shapes.js";
 
-import { BLOCKED, findAllTies, FOLLOWERS, FOLLOWING } from "./tieQueries.js";
+import { findAllBlocks } from "./blockQueries.js";
+import { findAllFollows, FOLLOWERS, FOLLOWING } from "./followQueries.js";
 
-// Erasure needs nothing here: follows and blocks go with either of their profiles.
+const dated = (rows) => rows.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
 
-async function exportTies(db, tie, profileId) {
-  const ties = await findAllTies(db, tie, profileId);
-  return ties.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
+/** Erasure needs nothing here: follows and blocks go with either of their profiles. */
+export async function exportSocial({ db }, profileId) {
+  return {
+    follows: dated(await findAllFollows(db, FOLLOWING, profileId)),
+    followers: dated(await findAllFollows(db, FOLLOWERS, profileId)),
+    blocks: dated(await findAllBlocks(db, profileId)),
+  };
 }
-
-export const exportFollows = ({ db }, profileId) => exportTies(db, FOLLOWING, profileId);
-
-export const exportFollowers = ({ db }, profileId) => exportTies(db, FOLLOWERS, profileId);
-
-export const exportBlocks = ({ db }, profileId) => exportTies(db, BLOCKED, profileId);

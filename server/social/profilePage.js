@@ -4,12 +4,13 @@ import { placeName } from "@tarim-agi/rules/places";
 import { countListedAds } from "#server/ads/queries.js";
 import { countPostsOf } from "#server/forums/ownerQueries.js";
 import { notFound } from "#server/platform/errors.js";
+import { blockerIdOf, hasBlocked } from "#server/profiles/blockQueries.js";
 import { contactFor } from "#server/profiles/contact.js";
 import { toPublicProfile } from "#server/profiles/publicProfile.js";
 import { findProfile } from "#server/profiles/queries.js";
 import { countServicesOf } from "#server/services/queries.js";
 
-import { BLOCKED, countTies, FOLLOWERS, FOLLOWING, hasTie } from "./tieQueries.js";
+import { countFollows, findFollow, FOLLOWERS, FOLLOWING } from "./followQueries.js";
 
 // A Member's form has none of these fields, so what is left from an earlier type is not shown.
 const NO_BUSINESS = { description: null, website: null, profession: null, phone: null };
@@ -28,14 +29,14 @@ export async function findProfileFor(db, caller, id) {
   throw profileNotFound();
 }
 
-async function countsOf({ db, now }, id) {
+async function countsOf({ db, now }, id, blockerId) {
   const { topicCount, replyCount } = await countPostsOf(db, id);
   return {
     postCount: topicCount + replyCount,
     topicCount,
     replyCount,
-    followerCount: await countTies(db, FOLLOWERS, id),
-    followingCount: await countTies(db, FOLLOWING, id),
+    followerCount: await countFollows(db, FOLLOWERS, id, blockerId),
+    followingCount: await countFollows(db, FOLLOWING, id, blockerId),
     adCount: await countListedAds(db, id, now()),
     serviceCount: (await countServicesOf(db, id)).listed,
   };
@@ -44,13 +45,13 @@ async function countsOf({ db, now }, id) {
 export async function readProfilePage(context, caller, id) {
   const { db } = context;
   const profile = shownPart(await findProfileFor(db, caller, id));
-  const callerHas = async (tie) => Boolean(caller) && hasTie(db, tie, caller.id, id);
+  const blockerId = await blockerIdOf(db, caller);
 
   return {
     ...toPublicProfile(profile),
-    isFollowed: await callerHas(FOLLOWING),
-    isBlocked: await callerHas(BLOCKED),
-    ...(await countsOf(context, id)),
+    isFollowed: Boolean(caller && (await findFollow(db, caller.id, id))),
+    isBlocked: await hasBlocked(db, blockerId, id),
+    ...(await countsOf(context, id, blockerId)),
     ...(await contactFor(context, caller, profile)),
   };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
 import { breaksRule, forbidden, invalid, notFound } from "#server/platform/errors.js";
-import { isResent } from "#server/platform/idempotency.js";
+import { idTaken } from "#server/platform/idempotency.js";
 import { mapPage } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor } from "#server/profiles/posting.js";
@@ -34,7 +34,7 @@ function requireApplicant(profile) {
 
 async function holdDocument(context, { id, profileId, documentUrl }) {
   const missing = await holdUploads(context, {
-    holderId: id,
+    holderId: `verification:${id}`,
     ownerId: profileId,
     urls: [documentUrl],
     purpose: "document",
@@ -42,12 +42,14 @@ async function holdDocument(context, { id, profileId, documentUrl }) {
   if (missing.length > 0) throw invalid({ documentUrl: "Belge bulunamadı. Fotoğrafını yeniden yükleyin." });
 }
 
-/** Files a request. Sent again under the same id, it answers the first one and `isNew` is false. */
+/** Files a request. Sent again under the same id, it returns the first one and `isNew` is false. */
 export function requestVerification(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
     const { db } = context;
     const applicant = await lockAuthor(db, caller.id);
-    const isNew = !(await isResent(db, "verificationRequests", id, applicant.id));
+    const earlier = await findRequest(db, id);
+    if (earlier && earlier.profileId !== applicant.id) throw idTaken();
+    const isNew = !earlier;
     if (isNew) {
       requireApplicant(applicant);
       const request = {

@@ -3,9 +3,9 @@ import { test } from "node:test";
 
 import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
-import { hideReply, hideTopic, restoreReply, restoreTopic } from "#server/forums/hiding.js";
-import { erasePosts, exportPosts } from "#server/forums/ownerData.js";
+import replyKind from "#server/forums/replyKind.js";
 import * as actions from "#server/forums/topicActions.js";
+import topicKind from "#server/forums/topicKind.js";
 import { notify } from "#server/notifications/notify.js";
 import { eraseNotifications } from "#server/notifications/ownerData.js";
 import { atomically } from "#server/platform/transactions.js";
@@ -44,14 +44,14 @@ test("a hidden topic shows nowhere until its last cause is lifted, except to its
   }
 
   assert.deepEqual(await showing(), places);
-  for (const cause of ["reports", "moderator"]) await hideTopic(world.context, topic.id, cause);
+  for (const cause of ["reports", "moderator"]) await topicKind.hide(world.context, topic, cause);
   await notify(world.context, [author.id], {
     kind: "moderation_notice",
     targetType: "topic",
     targetId: topic.id,
     title: "Gizlendi",
   });
-  await restoreTopic(world.context, topic.id, "reports");
+  await topicKind.restore(world.context, topic, "reports");
   const edited = await author.ok.put(`/topics/${topic.id}`, { title: "Serada başka bir sorun" });
 
   assert.deepEqual([edited.status, edited.hiddenCauses], ["hidden", ["moderator"]]);
@@ -68,7 +68,7 @@ test("a hidden topic shows nowhere until its last cause is lifted, except to its
     [404, 422],
   );
 
-  await restoreTopic(world.context, topic.id, "moderator");
+  await topicKind.restore(world.context, topic, "moderator");
   assert.deepEqual(await showing(), places);
 });
 
@@ -79,12 +79,12 @@ test("a topic hidden before its fan-out causes no event, and is in the inbox onc
 
   const { id } = await atomically(world.context, async (context) => {
     const { record: topic } = await actions.postTopic(context, author, sampleTopic());
-    await hideTopic(context, topic.id, "moderator");
+    await topicKind.hide(context, topic, "moderator");
     return topic;
   });
   assert.deepEqual((await settledInbox(world, reader)).items, []);
   assert.deepEqual([await heard(socket, "topic:new"), socket.received], [[], []]);
-  await restoreTopic(world.context, id, "moderator");
+  await topicKind.restore(world.context, { id }, "moderator");
   assert.equal((await settledInbox(world, reader)).unreadCount, 1);
 });
 
@@ -101,11 +101,11 @@ test("a hidden reply is unpinned and not counted, and returns as it was", async 
     (await settledInbox(world, asker)).unreadCount,
   ];
 
-  await hideReply(world.context, reply.id, "reports");
+  await replyKind.hide(world.context, reply, "reports");
   assert.deepEqual(await seen(), [topic, [], 0]);
   assert.deepEqual([(await mark()).status, (await asker.get(`/replies/${reply.id}`)).status], [422, 404]);
   assert.deepEqual((await expert.all(`/replies?author=${expert.id}`))[0].hiddenCauses, ["reports"]);
-  await restoreReply(world.context, reply.id, "reports");
+  await replyKind.restore(world.context, reply, "reports");
   assert.deepEqual(await seen(), [solved, [reply.id], 1]);
 });
 
@@ -136,10 +136,10 @@ test("a leaving user's posts do not name them, and erasure leaves only placehold
     assert.doesNotMatch(JSON.stringify(await other.ok.get(place)), new RegExp(`${leaver.id}|Ayrılan`));
   for (const list of ["topics", "replies"])
     assert.deepEqual(await other.all(`/${list}?author=${leaver.id}`), []);
-  const { topics, replies } = await exportPosts(world.context, leaver.id);
+  const { topics, replies } = await leaver.ok.get("/me/export");
   assert.deepEqual([topics.length, topics[0].body, replies.length], [2, "<p>Gizlisoz metin</p>", 2]);
 
-  await erasePosts(world.context, leaver.id);
+  for (const kind of [replyKind, topicKind]) await kind.erase(world.context, leaver.id);
   await eraseNotifications(world.context, leaver.id);
   const placeholder = await other.ok.get(`/topics/${answered.id}`);
   const [reply] = await other.all(`/replies?topic=${othersTopic.id}`);

@@ -4,8 +4,7 @@ import { test } from "node:test";
 
 import { PROVINCES } from "@tarim-agi/rules/places";
 
-import { hideServices, restoreServices } from "#server/services/hiding.js";
-import { eraseServices, exportServices } from "#server/services/ownerData.js";
+import serviceKind from "#server/services/kind.js";
 import { idsOf } from "#server/testing/client.js";
 import { sampleService } from "#server/testing/experts.js";
 import { startWorld } from "#server/testing/world.js";
@@ -114,14 +113,14 @@ test("a paused service is its owner's alone until it is resumed", async (t) => {
 
 test("each cause of hiding is lifted by itself, and never by the owner", async (t) => {
   const { world, expert, id, path, isPublic } = await startWithService(t);
-  await hideServices(world.context, { ownerId: expert.id, id }, "reports");
-  await hideServices(world.context, { ownerId: expert.id }, "moderator");
-  await restoreServices(world.context, { ownerId: expert.id }, "moderator");
+  await serviceKind.hide(world.context, { ownerId: expert.id, id }, "reports");
+  await serviceKind.hide(world.context, { ownerId: expert.id }, "moderator");
+  await serviceKind.restore(world.context, { ownerId: expert.id }, "moderator");
 
   assert.deepEqual((await expert.ok.put(path, { title: "Yeni başlık" })).hiddenCauses, ["reports"]);
   assert.equal((await expert.post(`${path}/resume`)).body.code, "service_moderated");
   assert.equal(await isPublic(), false);
-  await restoreServices(world.context, { ownerId: expert.id, id }, "reports");
+  await serviceKind.restore(world.context, { ownerId: expert.id, id }, "reports");
   assert.equal(await isPublic(), true);
 });
 
@@ -138,9 +137,9 @@ test("a service hidden by a change of type is resumed only by an Expert", async 
 test("an owner's services can be exported, and erased down to their search terms", async (t) => {
   const { world, expert, id } = await startWithService(t);
   const { db } = world.context;
-  assert.deepEqual(idsOf(await exportServices(world.context, expert.id)), [id]);
+  assert.deepEqual(idsOf((await expert.ok.get("/me/export")).services), [id]);
 
-  await eraseServices(world.context, expert.id);
+  await serviceKind.erase(world.context, expert.id);
   await db.deleteFrom("profiles").where("id", "=", expert.id).execute();
   assert.deepEqual(await db.selectFrom("services").select("id").execute(), []);
   assert.deepEqual(await db.selectFrom("searchTerms").select("term").where("itemId", "=", id).execute(), []);

@@ -7,7 +7,6 @@ import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { districtOf } from "@tarim-agi/rules/places";
 
 import { updateProfile } from "#server/profiles/queries.js";
-import { exportBlocks, exportFollows } from "#server/social/ownerData.js";
 import { insertProfiles, insertRows } from "#server/testing/bulkProfiles.js";
 import { idsOf } from "#server/testing/client.js";
 import { sampleService } from "#server/testing/experts.js";
@@ -89,7 +88,7 @@ test("following and unfollowing twice is the same as once", async (t) => {
   const followed = await pageOf(member, farmer);
   assert.deepEqual([followed.isFollowed, followed.followerCount, followed.followingCount], [true, 1, 0]);
   assert.deepEqual(
-    (await exportFollows(world.context, member.id)).map(({ profileId }) => profileId),
+    (await member.ok.get("/me/export")).follows.map(({ profileId }) => profileId),
     [farmer.id],
   );
   await Promise.all([1, 2].map(() => member.ok.delete(`/follows/${farmer.id}`)));
@@ -141,7 +140,7 @@ test("a block ends follows both ways and bars new ones until it is lifted", asyn
   assert.equal((await pageOf(pest, farmer)).isBlocked, false);
   assert.deepEqual([(await follow(pest, farmer)).status, (await follow(farmer, pest)).status], [403, 422]);
   assert.deepEqual(idsOf(await farmer.all("/me/blocks")), [pest.id]);
-  assert.equal((await exportBlocks(world.context, farmer.id))[0].profileId, pest.id);
+  assert.equal((await farmer.ok.get("/me/export")).blocks[0].profileId, pest.id);
   assert.equal((await farmer.put(`/me/blocks/${farmer.id}`)).status, 422);
   assert.equal((await farmer.put(`/me/blocks/${randomUUID()}`)).status, 404);
 

@@ -1,0 +1,44 @@
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { DAY } from "@tarim-agi/rules/time";
+import { sql } from "kysely";
+
+import { withdrawNotifications } from "#server/notifications/notify.js";
+import { toIso } from "#server/platform/http/shapes.js";
+
+import { findFavouritesOf } from "./favouriteQueries.js";
+import { hideAds, restoreAds } from "./hiding.js";
+import { findAd, findAdsOf, isListedSince } from "./queries.js";
+import { toAd, toOwnAd } from "./records.js";
+
+export default {
+  name: "ad",
+  table: "ads",
+  ownerColumn: "ownerId",
+  label: "İlanınız",
+  isListing: true,
+  hasPhotos: true,
+  isPublic: (now) =>
+    sql`(${isListedSince(sql`${now} - ${sql.lit(AD_LIMITS.lifeDays * DAY)}`)} or (ads.state = 'sold' and ads."hiddenBy" = 0))`,
+  hide: hideAds,
+  restore: restoreAds,
+
+  async findContent({ db, now }, id) {
+    const row = await findAd(db, id);
+    if (!row || row.state === "deleted") return null;
+    const { title, description, photos, categoryId, price, unit } = toAd(row, now());
+    return { title, text: description, photos, categoryId, price, unit };
+  },
+
+  async erase(context, profileId) {
+    for (const { id } of await findAdsOf(context.db, profileId)) await withdrawNotifications(context, id);
+  },
+
+  async export({ db, now }, profileId) {
+    const ads = await findAdsOf(db, profileId);
+    const favourites = await findFavouritesOf(db, profileId);
+    return {
+      ads: ads.map((row) => ({ ...toOwnAd(row, now()), owner: undefined })),
+      favourites: favourites.map(({ adId, favouredAt }) => ({ adId, createdAt: toIso(favouredAt) })),
+    };
+  },
+};

@@ -1,0 +1,49 @@
+import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
+
+import { blocksToText } from "./blocks.js";
+import { deleteTopicRows } from "./ownerQueries.js";
+import { isPublicIn, updatePost } from "./postQueries.js";
+import { exportedPosts, toTopic } from "./records.js";
+import { isAnsweredByOthers } from "./replyQueries.js";
+import { leavePlaceholder } from "./topicContent.js";
+import { findTopic, findTopicsOf, lockTopic } from "./topicQueries.js";
+
+const changeCause =
+  (change) =>
+  async ({ db }, { id }, cause) => {
+    await lockTopic(db, id);
+    const topic = await findTopic(db, id);
+    if (topic) await updatePost(db, "topics", id, { hiddenBy: change(topic.hiddenBy, cause) });
+  };
+
+export default {
+  name: "topic",
+  table: "topics",
+  ownerColumn: "authorId",
+  label: "Konunuz",
+  isListing: false,
+  hasPhotos: true,
+  isPublic: () => isPublicIn("topics"),
+  hide: changeCause(withCause),
+  restore: changeCause(withoutCause),
+
+  async findContent({ db }, id) {
+    const row = await findTopic(db, id);
+    if (row?.state !== "posted") return null;
+    const { title, blocks, photos, categoryId } = toTopic(row);
+    return { title, text: blocksToText(blocks), photos, categoryId, blocks };
+  },
+
+  // A topic that others answered stays as an empty placeholder.
+  async erase(context, profileId) {
+    const { db } = context;
+    for (const topic of await findTopicsOf(db, profileId)) {
+      await leavePlaceholder(context, topic, "erased");
+      if (!(await isAnsweredByOthers(db, topic))) await deleteTopicRows(db, topic.id);
+    }
+  },
+
+  export: async ({ db }, profileId) => ({
+    topics: exportedPosts(await findTopicsOf(db, profileId), toTopic),
+  }),
+};

@@ -1,0 +1,58 @@
+import { sql } from "kysely";
+
+import { countRows } from "#server/platform/database/counting.js";
+import { throughIndex } from "#server/platform/database/dialects.js";
+import { fetchPage } from "#server/platform/paging.js";
+import { withoutBlocked } from "#server/profiles/blockQueries.js";
+import { PERSON_COLUMNS } from "#server/profiles/person.js";
+
+// The two sides of `follows`: `own` is the column of the profile asked about, `other` that of those listed.
+export const FOLLOWERS = { own: "followeeId", other: "followerId" };
+export const FOLLOWING = { own: "followerId", other: "followeeId" };
+
+const followsOf = (db, { own, other }, profileId, blockerId) =>
+  db.selectFrom("follows").where(own, "=", profileId).$call(withoutBlocked(blockerId, other));
+
+export const findFollow = (db, followerId, followeeId) =>
+  followsOf(db, FOLLOWING, followerId).selectAll().where("followeeId", "=", followeeId).executeTakeFirst();
+
+export async function deleteFollow(db, followerId, followeeId) {
+  await db
+    .deleteFrom("follows")
+    .where((row) => row.and({ followerId, followeeId }))
+    .execute();
+}
+
+/** Counts the visible people on one side. */
+export function countFollows(db, side, profileId, blockerId) {
+  // The few hidden profiles have an index of their own, which is quicker to read than all.
+  const hidden = db
+    .selectFrom(throughIndex(db, "profiles", "profilesHidden"))
+    .select("id")
+    .where("hiddenBy", ">", sql.lit(0))
+    .whereRef("id", "=", side.other);
+  return countRows(
+    db,
+    followsOf(db, side, profileId, blockerId).where((row) => row.not(row.exists(hidden))),
+  );
+}
+
+/** The visible people on one side, latest first. */
+export function findFollowPage(db, side, profileId, { page, blockerId }) {
+  const other = `follows.${side.other}`;
+  const people = followsOf(db, side, profileId, blockerId)
+    .innerJoin("profiles", "profiles.id", other)
+    .select(["follows.createdAt", other, ...PERSON_COLUMNS])
+    .where("profiles.hiddenBy", "=", 0);
+  return fetchPage(
+    people,
+    { by: { "follows.createdAt": "integer", [other]: "text" }, direction: "desc" },
+    page,
+  );
+}
+
+export const findAllFollows = (db, side, profileId) =>
+  followsOf(db, side, profileId)
+    .select([`${side.other} as profileId`, "createdAt"])
+    .orderBy("createdAt")
+    .execute();
