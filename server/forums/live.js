@@ -66,12 +66,23 @@ export async function emitTopicToWatchers(context, id) {
   await emitUnlessBlocked(context, { rooms, authorId: topic.authorId }, "topic:new", toTopicSummary(topic));
 }
 
-/** Follows each chunk of a topic's notifications. Those who watch its forum have heard already. */
+/** Follows each chunk of a busy topic's reply notifications. Those who watch it have the reply already. */
+export async function emitReplyToNotified(context, { replyId }, notifiedIds) {
+  const reply = await findReply(context.db, replyId);
+  context.afterCommit(() =>
+    context.realtime.io
+      .to(notifiedIds.map(readerRoom))
+      .except(topicRoom(reply.topicId))
+      .emit("reply:new", toReply(reply)),
+  );
+}
+
+/** Follows a topic's notifications, which each server sends to its own sockets. Watchers have it already. */
 export async function emitTopicToNotified(context, { targetId }, notifiedIds) {
   const topic = await findTopic(context.db, targetId);
   if (topic?.state !== "posted") return;
   context.afterCommit(() =>
-    context.realtime.io
+    context.realtime.io.local
       .to(notifiedIds.map(readerRoom))
       .except(forumRoom(topic.forumId))
       .emit("topic:new", toTopicSummary(topic)),

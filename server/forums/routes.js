@@ -1,8 +1,8 @@
-import { whenAnnounced } from "#server/notifications/announce.js";
+import { whenAnnounced } from "#server/notifications/delivery.js";
 import { previewRoute } from "#server/platform/http/previews.js";
 import { arrayOf } from "#server/platform/http/shapes.js";
 
-import { emitTopicToNotified, serveWatches } from "./live.js";
+import { emitReplyToNotified, emitTopicToNotified, serveWatches } from "./live.js";
 import { listForums, previewTopic } from "./reading.js";
 import { forumShape } from "./shapes.js";
 
@@ -10,6 +10,7 @@ export default async function forumRoutes(app) {
   const { context } = app;
   context.realtime.io.on("connection", serveWatches);
   whenAnnounced("new_topic", emitTopicToNotified);
+  whenAnnounced("new_reply", emitReplyToNotified);
 
   app.get("/forums", {
     config: { access: "visitor" },

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { forumOf } from "@tarim-agi/rules/forums";
 
-import { announce } from "#server/notifications/announce.js";
+import { notifyInterested } from "#server/notifications/categoryNotices.js";
 import { rewordNotifications } from "#server/notifications/notify.js";
 import { invalid, requireNoConflict } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
@@ -21,8 +21,8 @@ import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns }
 import { lockTopic } from "./topicQueries.js";
 
 function announceTopic(context, { id, authorId, categoryId, title }) {
-  return announce(context, {
-    audience: { interestedIn: categoryId },
+  return notifyInterested(context, {
+    categoryId,
     actorId: authorId,
     kind: "new_topic",
     targetType: "topic",

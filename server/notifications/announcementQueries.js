@@ -1,3 +1,5 @@
+import { findNotice } from "./queries.js";
+
 export async function insertAnnouncement(db, announcement) {
   await db.insertInto("announcements").values(announcement).execute();
 }
@@ -15,7 +17,7 @@ export function findNextAnnouncement(db, exceptIds) {
 
 /**
  * Sends an announcement to the back of the queue, which also locks it until the transaction ends,
- * and answers it with its notice. It answers nothing if another server has finished it meanwhile.
+ * and returns it with its notice. It returns nothing if another server has finished it meanwhile.
  */
 export async function claimAnnouncement(db, noticeId, now) {
   const claimed = await db
@@ -25,7 +27,7 @@ export async function claimAnnouncement(db, noticeId, now) {
     .returningAll()
     .executeTakeFirst();
   if (!claimed) return undefined;
-  const notice = await db.selectFrom("notices").selectAll().where("id", "=", noticeId).executeTakeFirst();
+  const notice = await findNotice(db, noticeId);
   return { notice, audience: JSON.parse(claimed.audience), reachedId: claimed.reachedId };
 }
 
@@ -38,10 +40,15 @@ export async function deleteAnnouncement(db, noticeId) {
 }
 
 /** The next profile ids of an audience, in order. */
-export async function findAudience(db, { followersOf, interestedIn }, { afterId, limit }) {
-  const [members, id] = followersOf
-    ? [db.selectFrom("follows").where("followeeId", "=", followersOf), "followerId"]
-    : [db.selectFrom("interests").where("categoryId", "=", interestedIn), "profileId"];
-  const rows = await members.select(id).where(id, ">", afterId).orderBy(id).limit(limit).execute();
-  return rows.map((row) => row[id]);
+export async function findAudience(db, { followersOf, profileIds }, { afterId, limit }) {
+  if (profileIds) return profileIds.filter((id) => id > afterId).slice(0, limit);
+  const rows = await db
+    .selectFrom("follows")
+    .select("followerId")
+    .where("followeeId", "=", followersOf)
+    .where("followerId", ">", afterId)
+    .orderBy("followerId")
+    .limit(limit)
+    .execute();
+  return rows.map(({ followerId }) => followerId);
 }

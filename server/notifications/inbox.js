@@ -1,17 +1,60 @@
-import { mapPage } from "#server/platform/paging.js";
+import { MOST_COUNTED, PAGE_SIZE } from "@tarim-agi/rules/limits";
 
-import { countUnread, findInboxPage, markAsRead } from "./inboxQueries.js";
+import { mapPage, readPage, toPage } from "#server/platform/paging.js";
+import { atomically } from "#server/platform/transactions.js";
+
+import {
+  countUnreadInCategories,
+  findCategoryEntries,
+  findReader,
+  insertReads,
+  moveReadMarks,
+} from "./categoryQueries.js";
+import { countUnread, findOwnEntries, markAsRead } from "./inboxQueries.js";
+import { latestTopicPush } from "./pushes.js";
 import { toNotification } from "./records.js";
 
-export async function listInbox({ db }, caller, { page }) {
+// An inbox has two sources: the user's own rows, and the notices of the categories that interest them.
+
+const newestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
+
+export async function findWholeInbox(db, profileId) {
+  const shared = await findCategoryEntries(db, await findReader(db, profileId));
+  return [...(await findOwnEntries(db, profileId)), ...shared].sort(newestFirst);
+}
+
+export async function listInbox(context, caller, { page }) {
+  const { db } = context;
+  const { offset, after } = readPage(page, ["integer", "text"]);
+  const range = { page, limit: offset + PAGE_SIZE + 1 };
+  const reader = await findReader(db, caller.id);
+
+  const shared = await findCategoryEntries(db, reader, range);
+  const pushedId = await latestTopicPush(context, caller.id, after ? undefined : shared[0]);
+  for (const entry of shared) entry.push = entry.id === pushedId;
+
+  const entries = [...(await findOwnEntries(db, caller.id, range)), ...shared].sort(newestFirst);
+  const unread = (await countUnread(db, caller.id)) + (await countUnreadInCategories(db, reader));
   return {
-    ...mapPage(await findInboxPage(db, caller.id, page), toNotification),
-    unreadCount: await countUnread(db, caller.id),
+    ...mapPage(
+      toPage(entries.slice(offset), ({ createdAt, id }) => [createdAt, id]),
+      toNotification,
+    ),
+    unreadCount: Math.min(unread, MOST_COUNTED),
   };
 }
 
-/** Marks `ids` as read, or without them everything, and answers the inbox's first page. */
+function markRead(context, profileId, ids) {
+  return atomically(context, async ({ db, now }) => {
+    await markAsRead(db, profileId, ids);
+    if (!ids) await moveReadMarks(db, profileId, now());
+    // After "all", this finds only what a server whose clock is ahead has posted.
+    await insertReads(db, await findReader(db, profileId), ids);
+  });
+}
+
+/** Marks `ids` as read, or without them everything, and returns the inbox's first page. */
 export async function readNotifications(context, caller, { ids }) {
-  if (ids?.length !== 0) await markAsRead(context.db, caller.id, ids);
+  if (ids?.length !== 0) await markRead(context, caller.id, ids);
   return listInbox(context, caller, {});
 }

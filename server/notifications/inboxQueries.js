@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import { countRows } from "#server/platform/database/counting.js";
-import { fetchPage } from "#server/platform/paging.js";
+import { inPageOrder } from "#server/platform/paging.js";
 
 import { isShown } from "./visibilityQueries.js";
 
@@ -13,36 +13,39 @@ const NEWEST_FIRST = {
 // A literal, since a bound value would keep the planner from the index of unread rows.
 const isUnread = (row) => row("notifications.read", "=", sql.lit(0));
 
+export const NOTICE_COLUMNS = ["id", "kind", "targetType", "targetId", "replyId", "title", "body"].map(
+  (name) => `notices.${name}`,
+);
+
+/** A condition for `where` on `notices`. */
+export const isShownTo = (recipientId) => (row) =>
+  row.and([
+    isShown(row),
+    row.not(
+      row.exists(
+        row
+          .selectFrom("blocks")
+          .select("blocks.blockedId")
+          .where("blocks.blockerId", "=", recipientId)
+          .whereRef("blocks.blockedId", "=", "notices.actorId"),
+      ),
+    ),
+  ]);
+
 const inboxOf = (db, recipientId) =>
   db
     .selectFrom("notifications")
     .innerJoin("notices", "notices.id", "notifications.noticeId")
     .where("notifications.recipientId", "=", recipientId)
-    .where(isShown)
-    .where((row) =>
-      row.not(
-        row.exists(
-          row
-            .selectFrom("blocks")
-            .select("blocks.blockedId")
-            .where("blocks.blockerId", "=", recipientId)
-            .whereRef("blocks.blockedId", "=", "notices.actorId"),
-        ),
-      ),
-    );
+    .where(isShownTo(recipientId));
 
-const entriesOf = (db, recipientId) =>
-  inboxOf(db, recipientId)
+/** A user's inbox rows from a page's token on: all of them, or up to `limit`. */
+export const findOwnEntries = (db, recipientId, { page, limit } = {}) =>
+  inPageOrder(inboxOf(db, recipientId), NEWEST_FIRST, page)
     .selectAll("notifications")
-    .select(
-      ["id", "kind", "targetType", "targetId", "replyId", "title", "body"].map((name) => `notices.${name}`),
-    );
-
-export const findInboxPage = (db, recipientId, page) =>
-  fetchPage(entriesOf(db, recipientId), NEWEST_FIRST, page);
-
-export const findWholeInbox = (db, recipientId) =>
-  entriesOf(db, recipientId).orderBy("notifications.createdAt", "desc").execute();
+    .select(NOTICE_COLUMNS)
+    .$if(Boolean(limit), (all) => all.limit(sql.lit(limit)))
+    .execute();
 
 export const countUnread = (db, recipientId) => countRows(db, inboxOf(db, recipientId).where(isUnread));
 

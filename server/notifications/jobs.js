@@ -1,11 +1,14 @@
 import { deliveryStep } from "./announce.js";
+import { categoryStep } from "./categoryNotices.js";
 import { pruneChunk } from "./pruning.js";
 import { createWorker } from "./worker.js";
 
 export default async function notificationJobs(app) {
   const { context } = app;
-  const logFailure = (error) => app.log.error({ err: error }, "delivery failed, and its job will resume it");
-  const courier = createWorker(deliveryStep(context, logFailure), logFailure);
+  const logFailure = (error) => app.log.error({ err: error }, "a delivery of notifications failed");
+  const sendLive = categoryStep(context, { wake: () => courier.wake(), onError: logFailure });
+  const fillInboxes = deliveryStep(context, logFailure);
+  const courier = createWorker(async () => [await sendLive(), await fillInboxes()].includes(true), logFailure);
   const pruner = createWorker(() => pruneChunk(context));
   context.courier = courier;
 

@@ -1,6 +1,7 @@
 import { atomically } from "#server/platform/transactions.js";
 
-import { deleteInbox, findWholeInbox } from "./inboxQueries.js";
+import { findWholeInbox } from "./inbox.js";
+import { deleteInbox } from "./inboxQueries.js";
 import { deletePushPausesOf, withdrawNotices, withdrawNoticesSentTo } from "./queries.js";
 import { toNotification } from "./records.js";
 

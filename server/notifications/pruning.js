@@ -5,10 +5,12 @@ import { deleteEndedPushPauses, deletePartOfNotice, findOldestNoticeBefore } fro
 
 const CHUNK = 500;
 
-/** Deletes one chunk of what has grown old. Answers whether there may be more. */
+/** Deletes one chunk of what has grown old. Returns whether there may be more. */
 export async function pruneChunk({ db, now }) {
-  const notice = await findOldestNoticeBefore(db, now() - NOTIFICATION_LIMITS.keptDays * DAY);
-  if (!notice) return (await deleteEndedPushPauses(db, now(), CHUNK)) === CHUNK;
+  const cutoff = now() - NOTIFICATION_LIMITS.keptDays * DAY;
+  const notice = await findOldestNoticeBefore(db, cutoff);
+  // A pause outlives its end, since it also says which topic was pushed last.
+  if (!notice) return (await deleteEndedPushPauses(db, cutoff, CHUNK)) === CHUNK;
   await deletePartOfNotice(db, notice.id, CHUNK);
   return true;
 }

@@ -23,17 +23,17 @@ export async function deletePartOfNotice(db, noticeId, limit) {
   if (numDeletedRows < limit) await db.deleteFrom("notices").where("id", "=", noticeId).execute();
 }
 
-/** Deletes at most `limit` pauses that have ended, and answers how many. */
-export async function deleteEndedPushPauses(db, now, limit) {
+/** Deletes at most `limit` pauses that ended by `cutoff`, and returns how many. */
+export async function deleteEndedPushPauses(db, cutoff, limit) {
   const some = db
     .selectFrom("pushPauses")
     .select(["source", "recipientId"])
-    .where("endsAt", "<=", now)
+    .where("endsAt", "<=", cutoff)
     .limit(limit);
   const { numDeletedRows } = await db
     .deleteFrom("pushPauses")
     .where((row) => row(row.refTuple("source", "recipientId"), "in", some))
-    .where("endsAt", "<=", now)
+    .where("endsAt", "<=", cutoff)
     .executeTakeFirst();
   return Number(numDeletedRows);
 }

@@ -1,7 +1,9 @@
 import { NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
 import { MINUTE } from "@tarim-agi/rules/time";
 
-import { startPushPauses } from "./queries.js";
+import { isDiskFull } from "#server/platform/outages.js";
+
+import { findPushPause, findRecipients, startPushPauses } from "./queries.js";
 
 // After a push of one of these kinds, its source stays silent for that user for a while.
 const PAUSES = {
@@ -9,12 +11,34 @@ const PAUSES = {
   new_ad_from_followed: ({ actorId }) => ({ source: actorId, minutes: NOTIFICATION_LIMITS.adPushMinutes }),
 };
 
-/** The ids of those recipients whose devices are to show a notice, and not just list it. */
+async function withoutPaused(db, notice, ids, now) {
+  if (!PAUSES[notice.kind] || ids.length === 0) return ids;
+  const { source, minutes } = PAUSES[notice.kind](notice);
+  return startPushPauses(db, ids, { source, noticeId: notice.id, now, endsAt: now + minutes * MINUTE });
+}
+
+/** Splits recipients into the ids whose devices are to show a notice, and those that only list it. */
 export async function choosePushed(db, notice, recipients, now) {
   const willing = recipients
     .filter(({ mutedPushes }) => !JSON.parse(mutedPushes).includes(notice.kind))
     .map(({ id }) => id);
-  const pause = PAUSES[notice.kind]?.(notice);
-  if (!pause || willing.length === 0) return willing;
-  return startPushPauses(db, willing, { source: pause.source, now, endsAt: now + pause.minutes * MINUTE });
+  const pushed = new Set(await withoutPaused(db, notice, willing, now));
+  return { pushed: [...pushed], silent: recipients.map(({ id }) => id).filter((id) => !pushed.has(id)) };
+}
+
+/**
+ * The id of a user's latest topic push. For one who was not connected it is chosen only now: their
+ * `newest` category notice, unless that is read or came during a pause.
+ */
+export async function latestTopicPush({ db, now }, recipientId, newest) {
+  const pause = await findPushPause(db, recipientId, PAUSES.new_topic().source);
+  if (!newest || newest.read || newest.createdAt < pause?.endsAt) return pause?.noticeId;
+  try {
+    const { pushed } = await choosePushed(db, newest, await findRecipients(db, [recipientId]), now());
+    return pushed.length > 0 ? newest.id : pause?.noticeId;
+  } catch (error) {
+    // The inbox still opens, without the push.
+    if (isDiskFull(error)) return pause?.noticeId;
+    throw error;
+  }
 }

@@ -21,6 +21,9 @@ export async function insertNotice(db, notice) {
   await db.insertInto("notices").values(notice).execute();
 }
 
+export const findNotice = (db, id) =>
+  db.selectFrom("notices").selectAll().where("id", "=", id).executeTakeFirst();
+
 export async function insertNotifications(db, recipientIds, notification) {
   if (recipientIds.length > 0) await insertForEach(db, "notifications", recipientIds, notification).execute();
 }
@@ -45,19 +48,29 @@ const selectRecipients = compiledQuery((db, { ids, actorId }) =>
  */
 export const findRecipients = (db, ids, actorId) => selectRecipients(db, { ids, actorId });
 
-/** Pauses a source's pushes for those of these users who have no pause running, and answers their ids. */
-export async function startPushPauses(db, recipientIds, { source, now, endsAt }) {
-  const started = await insertForEach(db, "pushPauses", recipientIds, { source, endsAt })
+/**
+ * Pauses a source's pushes for those of these users who have no pause running, and returns their ids.
+ * A pause that the same notice started does not count: a user's devices may each ask about it.
+ */
+export async function startPushPauses(db, recipientIds, { source, noticeId, now, endsAt }) {
+  const started = await insertForEach(db, "pushPauses", recipientIds, { source, noticeId, endsAt })
     .onConflict((conflict) =>
       conflict
         .columns(["source", "recipientId"])
-        .doUpdateSet({ endsAt })
-        .where("pushPauses.endsAt", "<=", now),
+        .doUpdateSet({ noticeId, endsAt })
+        .where((row) => row("pushPauses.endsAt", "<=", now).or("pushPauses.noticeId", "=", noticeId)),
     )
     .returning("recipientId")
     .execute();
   return started.map(({ recipientId }) => recipientId);
 }
+
+export const findPushPause = (db, recipientId, source) =>
+  db
+    .selectFrom("pushPauses")
+    .selectAll()
+    .where((row) => row.and({ source, recipientId }))
+    .executeTakeFirst();
 
 export async function deletePushPausesOf(db, profileId) {
   await db

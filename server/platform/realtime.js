@@ -1,3 +1,5 @@
+import { EventEmitter } from "node:events";
+
 import { Server } from "socket.io";
 
 import { joinPeers } from "./peers.js";
@@ -14,6 +16,7 @@ const sessionRoom = (id) => `session:${id}`;
  */
 export function createRealtime({ databaseUrl, rateLimits }) {
   const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });
+  const serverEvents = new EventEmitter();
   let leavePeers;
 
   /** Drops the transports rather than the sockets, so that clients reconnect and catch up. */
@@ -24,19 +27,32 @@ export function createRealtime({ databaseUrl, rateLimits }) {
   const hasRoomFor = (profileId) =>
     !rateLimits || (io.sockets.adapter.rooms.get(profileRoom(profileId))?.size ?? 0) < SOCKETS_PER_ACCOUNT;
 
-  function deliver(profileIds, event, payload) {
+  function emitToEachHere(profileIds, event, payload) {
     const { rooms } = io.sockets.adapter;
     for (const recipientId of profileIds.filter((id) => rooms.has(profileRoom(id))))
       io.local.to(profileRoom(recipientId)).emit(event, { ...payload, recipientId });
   }
 
+  serverEvents.on("to-each", emitToEachHere);
+
+  /** Sends an event to the `onServerEvent` listeners of every server, this one included. */
+  function emitToServers(...event) {
+    serverEvents.emit(...event);
+    if (leavePeers) io.serverSideEmit("relayed", ...event);
+  }
+
   return {
     io,
+    emitToServers,
+    onServerEvent: (name, listener) => serverEvents.on(name, listener),
+    /** Like `emitToEach`, for this server's sockets alone. */
+    emitToEachHere,
+    connectedProfileIds: () => [...new Set([...io.sockets.sockets.values()].map(({ data }) => data.profileId))],
 
     attach(httpServer, identify) {
       if (databaseUrl) leavePeers = joinPeers(io, databaseUrl, dropConnections);
       io.attach(httpServer);
-      io.on("relayed", deliver);
+      io.on("relayed", (...event) => serverEvents.emit(...event));
       io.use(async (socket, next) => {
         const { token } = socket.handshake.auth;
         try {
@@ -57,9 +73,7 @@ export function createRealtime({ databaseUrl, rateLimits }) {
 
     /** Sends each of these profiles the payload with its own `recipientId`. Servers pass on one message. */
     emitToEach(profileIds, event, payload) {
-      if (profileIds.length === 0) return;
-      deliver(profileIds, event, payload);
-      if (leavePeers) io.serverSideEmit("relayed", profileIds, event, payload);
+      if (profileIds.length > 0) emitToServers("to-each", profileIds, event, payload);
     },
 
     /** A token is checked only on connecting, so its sockets must end with it. */

@@ -63,7 +63,7 @@ export function changeProfile(context, id, changes) {
       ...listingColumns({ ...before, ...columns, ...point }),
       mutedPushes: mutedPushes && JSON.stringify(mutedPushes),
     });
-    if (interests) await replaceInterests(db, id, interests);
+    if (interests) await replaceInterests(db, id, interests, context.now());
     if ("displayName" in changes)
       await indexForSearch(db, "profile", id, [changes.displayName], nameKeyOf(changes.displayName));
     if ("photoUrl" in changes) {

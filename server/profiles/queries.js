@@ -47,10 +47,16 @@ export async function findInterests(db, profileId) {
   return rows.map(({ categoryId }) => categoryId);
 }
 
-export async function replaceInterests(db, profileId, categoryIds) {
-  await db.deleteFrom("interests").where("profileId", "=", profileId).execute();
+/** An interest that stays keeps its row, which says what the inbox holds of it. */
+export async function replaceInterests(db, profileId, categoryIds, now) {
+  await db
+    .deleteFrom("interests")
+    .where("profileId", "=", profileId)
+    .where("categoryId", "not in", categoryIds)
+    .execute();
   await db
     .insertInto("interests")
-    .values(categoryIds.map((categoryId) => ({ profileId, categoryId })))
+    .values(categoryIds.map((categoryId) => ({ profileId, categoryId, since: now, readUntil: now })))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -5,10 +5,12 @@ import { test } from "node:test";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { announce } from "#server/notifications/announce.js";
+import { notifyInterested } from "#server/notifications/categoryNotices.js";
 import { notify, withdrawNotifications } from "#server/notifications/notify.js";
 import { eraseNotifications, exportNotifications } from "#server/notifications/ownerData.js";
 import { atomically } from "#server/platform/transactions.js";
-import { settledInbox } from "#server/testing/forums.js";
+import { idsOf } from "#server/testing/client.js";
+import { GREENHOUSE, postTopic, settledInbox } from "#server/testing/forums.js";
 import { hideAs } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
@@ -44,6 +46,41 @@ test("the inbox is newest first, and each user marks only their own as read", as
   assert.equal((await world.visitor.get("/notifications")).status, 401);
 });
 
+test("topics are read by interest, from when it was chosen, in one order with the user's own", async (t) => {
+  const world = await startWorld(t);
+  const [user, author] = [await world.member(), await world.member()];
+  const unreadAfter = async (body) => (await user.ok.post("/notifications/read", body)).unreadCount;
+  await postTopic(author, { title: "İlgisinden önce açıldı" });
+  await user.ok.put("/me", { interests: [201, GREENHOUSE] });
+
+  const titles = Array.from({ length: 27 }, (_, index) => `Sıradaki başlık ${index}`);
+  for (const [index, title] of titles.entries()) {
+    if (index % 3 === 0) await notify(world.context, [user.id], message({ title }));
+    else await postTopic(author, { title, categoryId: index % 3 === 1 ? 201 : GREENHOUSE });
+  }
+  await postTopic(author, { categoryId: 207 });
+  await user.ok.put("/me", { interests: [GREENHOUSE, 207, 201] });
+
+  const inbox = await user.all("/notifications");
+  assert.deepEqual(inbox.map(({ title }) => title), titles.toReversed());
+  assert.deepEqual((await user.ok.get("/notifications?page=2")).items, inbox.slice(20));
+  assert.deepEqual(await exportNotifications(world.context, user.id).then(idsOf), idsOf(inbox));
+  // One who was away gets one push, for the newest topic, on each device that asks.
+  const topicPushes = (items) => idsOf(items.filter(({ kind, push }) => kind === "new_topic" && push));
+  assert.deepEqual(topicPushes(inbox), [inbox[0].id]);
+  assert.deepEqual(topicPushes(await user.all("/notifications")), [inbox[0].id]);
+
+  for (let time = 0; time < 2; time += 1) assert.equal(await unreadAfter({ ids: idsOf(inbox.slice(1, 3)) }), 25);
+  assert.deepEqual((await user.all("/notifications")).slice(0, 4).map(({ read }) => read), [false, true, true, false]);
+  assert.equal((await author.ok.get("/notifications")).unreadCount, 0);
+  // As if posted by a server whose clock is ahead.
+  world.travel(DAY);
+  await postTopic(author);
+  world.travel(-DAY);
+  assert.equal(await unreadAfter({}), 0);
+  assert.ok((await user.all("/notifications")).every(({ read }) => read));
+});
+
 test("the socket carries the inbox's record, and a toggle silences only the push", async (t) => {
   const world = await startWorld(t);
   const user = await world.member();
@@ -65,7 +102,9 @@ test("the socket carries the inbox's record, and a toggle silences only the push
 test("what is rolled back or withdrawn reaches no inbox", async (t) => {
   const world = await startWorld(t);
   const user = await world.member();
-  const toEveryone = { audience: { interestedIn: 201 }, ...message() };
+  const farmer = await world.farmer();
+  await user.ok.post("/follows", { followeeId: farmer.id });
+  const toEveryone = message({ actorId: farmer.id, audience: { followersOf: farmer.id } });
 
   const failing = atomically(world.context, async (context) => {
     await announce(context, toEveryone);
@@ -76,6 +115,7 @@ test("what is rolled back or withdrawn reaches no inbox", async (t) => {
   await atomically(world.context, async (context) => {
     await notify(context, [user.id], toEveryone);
     await announce(context, toEveryone);
+    await notifyInterested(context, { ...toEveryone, categoryId: 201 });
     await withdrawNotifications(context, toEveryone.targetId);
   });
   await world.runJob("deliver-announcements");
@@ -108,8 +148,8 @@ test("erasure takes a user's inbox and their copies in others', and leaves the r
 test("old notifications and ended push pauses are pruned", async (t) => {
   const world = await startWorld(t);
   const user = await world.member();
-  await announce(world.context, { audience: { interestedIn: 201 }, ...message({ kind: "new_topic" }) });
-  await world.runJob("deliver-announcements");
+  await postTopic(await world.member(), { categoryId: 201 });
+  await user.ok.post("/notifications/read", { ids: idsOf((await settledInbox(world, user)).items) });
   assert.equal((await rowsIn(world, "pushPauses")).length, 1);
   world.travel(89 * DAY);
   await notify(world.context, [user.id], message({ title: "Yeni" }));

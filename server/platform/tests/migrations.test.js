@@ -64,3 +64,29 @@ test("only serve and restore migrate, so an older format can be backed up and re
     assert.deepEqual(await db.selectFrom("accounts").select("login").execute(), [{ login: "eski" }]);
   });
 });
+
+test("a topic that format 1 left half delivered reaches the rest, and what was read stays read", async (t) => {
+  const installation = await startWithFormat(t, MIGRATIONS.slice(0, 10));
+  await installation.withDatabase(async (db) => {
+    const ids = ["author", "first", "second"];
+    const account = { passwordHash: "p", recoveryHash: "r", termsAcceptedAt: 1 };
+    const notice = { kind: "new_topic", targetType: "topic", targetId: "t", title: "Konu", createdAt: 1 };
+    const rows = {
+      accounts: ids.map((id) => ({ id, login: id, ...account })),
+      profiles: ids.map((id) => ({ id, authId: id, createdAt: 1 })),
+      interests: ids.map((profileId) => ({ profileId, categoryId: 201 })),
+      notices: { id: "n", actorId: "author", ...notice },
+      notifications: { noticeId: "n", recipientId: "first", read: 1, push: 1, createdAt: 1 },
+      announcements: { noticeId: "n", audience: '{"interestedIn":201}', reachedId: "first", queuedAt: 1 },
+    };
+    for (const [table, values] of Object.entries(rows)) await db.insertInto(table).values(values).execute();
+
+    await migrate(db);
+    const inboxes = db.selectFrom("notifications").select(["recipientId", "read"]).orderBy("recipientId");
+    assert.deepEqual(await inboxes.execute(), [
+      { recipientId: "first", read: 1 },
+      { recipientId: "second", read: 0 },
+    ]);
+    assert.deepEqual(await db.selectFrom("announcements").selectAll().execute(), []);
+  });
+});
