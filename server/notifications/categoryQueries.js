@@ -11,7 +11,10 @@ import { isShownTo, NOTICE_COLUMNS } from "./inboxQueries.js";
 const NEWEST_FIRST = { by: { "notices.createdAt": "integer", "notices.id": "text" }, direction: "desc" };
 
 export async function findReader(db, id) {
-  return { id, interests: await db.selectFrom("interests").selectAll().where("profileId", "=", id).execute() };
+  return {
+    id,
+    interests: await db.selectFrom("interests").selectAll().where("profileId", "=", id).execute(),
+  };
 }
 
 /** The reader's notices that are newer than `mark`, a column of the interest that each belongs to. */
@@ -19,7 +22,11 @@ const noticesAfter = (db, { id, interests }, mark) =>
   db
     .selectFrom(throughIndex(db, "notices", "noticesOfCategories"))
     .where("notices.categoryId", "is not", null)
-    .where("notices.createdAt", ">", Math.min(Number.MAX_SAFE_INTEGER, ...interests.map((each) => each[mark])))
+    .where(
+      "notices.createdAt",
+      ">",
+      Math.min(Number.MAX_SAFE_INTEGER, ...interests.map((each) => each[mark])),
+    )
     .where((row) =>
       row.or(
         interests.map((each) =>

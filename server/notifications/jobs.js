@@ -8,7 +8,10 @@ export default async function notificationJobs(app) {
   const logFailure = (error) => app.log.error({ err: error }, "a delivery of notifications failed");
   const sendLive = categoryStep(context, { wake: () => courier.wake(), onError: logFailure });
   const fillInboxes = deliveryStep(context, logFailure);
-  const courier = createWorker(async () => [await sendLive(), await fillInboxes()].includes(true), logFailure);
+  const courier = createWorker(
+    async () => [await sendLive(), await fillInboxes()].includes(true),
+    logFailure,
+  );
   const pruner = createWorker(() => pruneChunk(context));
   context.courier = courier;
 

@@ -47,7 +47,9 @@ export function createRealtime({ databaseUrl, rateLimits }) {
     onServerEvent: (name, listener) => serverEvents.on(name, listener),
     /** Like `emitToEach`, for this server's sockets alone. */
     emitToEachHere,
-    connectedProfileIds: () => [...new Set([...io.sockets.sockets.values()].map(({ data }) => data.profileId))],
+    connectedProfileIds: () => [
+      ...new Set([...io.sockets.sockets.values()].map(({ data }) => data.profileId)),
+    ],
 
     attach(httpServer, identify) {
       if (databaseUrl) leavePeers = joinPeers(io, databaseUrl, dropConnections);

@@ -62,7 +62,10 @@ test("topics are read by interest, from when it was chosen, in one order with th
   await user.ok.put("/me", { interests: [GREENHOUSE, 207, 201] });
 
   const inbox = await user.all("/notifications");
-  assert.deepEqual(inbox.map(({ title }) => title), titles.toReversed());
+  assert.deepEqual(
+    inbox.map(({ title }) => title),
+    titles.toReversed(),
+  );
   assert.deepEqual((await user.ok.get("/notifications?page=2")).items, inbox.slice(20));
   assert.deepEqual(await exportNotifications(world.context, user.id).then(idsOf), idsOf(inbox));
   // One who was away gets one push, for the newest topic, on each device that asks.
@@ -70,8 +73,12 @@ test("topics are read by interest, from when it was chosen, in one order with th
   assert.deepEqual(topicPushes(inbox), [inbox[0].id]);
   assert.deepEqual(topicPushes(await user.all("/notifications")), [inbox[0].id]);
 
-  for (let time = 0; time < 2; time += 1) assert.equal(await unreadAfter({ ids: idsOf(inbox.slice(1, 3)) }), 25);
-  assert.deepEqual((await user.all("/notifications")).slice(0, 4).map(({ read }) => read), [false, true, true, false]);
+  for (let time = 0; time < 2; time += 1)
+    assert.equal(await unreadAfter({ ids: idsOf(inbox.slice(1, 3)) }), 25);
+  assert.deepEqual(
+    (await user.all("/notifications")).slice(0, 4).map(({ read }) => read),
+    [false, true, true, false],
+  );
   assert.equal((await author.ok.get("/notifications")).unreadCount, 0);
   // As if posted by a server whose clock is ahead.
   world.travel(DAY);
