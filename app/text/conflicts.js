@@ -6,6 +6,7 @@ import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
 
 import { ACCOUNT } from "./account";
+import { AD_EDITOR } from "./ownAds";
 import { TYPE_NAMES } from "./people";
 
 export const CONFLICT = {
@@ -23,7 +24,8 @@ export const CONFLICT = {
 const categoryName = (id) => categoryOf(id).name;
 const listOf = (nameOf) => (ids) => ids.map(nameOf).join(", ");
 
-// A field's label, and how its value reads where that is not as it is stored.
+// A field's label, and how its value reads where that is not as it is stored. An ad's field that
+// is missing here keeps its label from the editor.
 const FIELDS = {
   title: ["Başlık"],
   description: ["Açıklama"],
@@ -48,6 +50,6 @@ const FIELDS = {
 
 /** A field's `label`, and a `format` that returns a value as text or as a list of photos. */
 export function describeField(name) {
-  const [label = "Bilgi", read = String] = FIELDS[name] ?? [];
+  const [label = AD_EDITOR[name] ?? "Bilgi", read = String] = FIELDS[name] ?? [];
   return { label, format: (value) => (value === null || value.length === 0 ? CONFLICT.empty : read(value)) };
 }

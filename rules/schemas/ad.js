@@ -1,52 +1,20 @@
+import { ofEachAdField, readAdPrice } from "../adFields.js";
 import { OWN_AD_GROUPS } from "../adLife.js";
 import { AD_LIMITS } from "../limits.js";
-import { formatLira, readLira } from "../money.js";
-import { formatDecimal } from "../numbers.js";
-import { reject } from "../reading.js";
-import { readQuantity, UNITS } from "../units.js";
+import { readLira } from "../money.js";
 import {
   baseField,
   categoryField,
   changesOf,
   districtField,
   idField,
-  lineField,
-  photosField,
-  placeFields,
   provinceField,
   readField,
-  textField,
 } from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
 import { array, object, string } from "./yup.js";
 
-const positive =
-  (read, { name, max, format }) =>
-  (input) => {
-    const reading = read(input);
-    if (reading.value <= 0) return reject(`${name} sıfırdan büyük olmalı.`);
-    if (reading.value > max) return reject(`${name} en çok ${format(max)} olabilir.`);
-    return reading;
-  };
-
-export const readAdPrice = positive(readLira, { name: "Fiyat", max: AD_LIMITS.price, format: formatLira });
-export const readAdQuantity = positive(readQuantity, {
-  name: "Miktar",
-  max: AD_LIMITS.quantity,
-  format: formatDecimal,
-});
-
-export const adSchema = object({
-  title: lineField(AD_LIMITS.title).required("İlanınıza bir başlık yazın."),
-  categoryId: categoryField("product").required("Kategori seçin."),
-  description: textField(AD_LIMITS.description).required("Ürününüzü kısaca anlatın."),
-  price: readField(readAdPrice, "number").required("Fiyatı yazın."),
-  unit: string().required("Birim seçin.").oneOf(UNITS, "Birim seçin."),
-  quantity: readField(readAdQuantity, "number"),
-  photos: photosField(AD_LIMITS.photos),
-  ...placeFields,
-});
-
+export const adSchema = object(ofEachAdField("schema"));
 export const newAdSchema = adSchema.shape({ id: idField() });
 export const adChangesSchema = changesOf(adSchema);
 

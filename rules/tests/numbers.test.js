@@ -3,8 +3,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
+import { readAdPrice, readAdQuantity } from "../adFields.js";
 import { formatLiraAmount, formatLira, readLira, toKurus } from "../money.js";
-import { readAdPrice, readAdQuantity } from "../schemas/ad.js";
 
 const SEEDED = { seed: 42, numRuns: 2000 };
 const anyPrice = fc.integer({ min: 1, max: 1_000_000_000 }).map((kurus) => kurus / 100);

@@ -7,6 +7,7 @@ import { isAmong, throughIndex } from "#server/platform/database/dialects.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
 
 import { adsWithOwner, isListedSince } from "./queries.js";
+import { AD_COLUMNS } from "./records.js";
 import { ON_SHELF } from "./shelfQueries.js";
 import { hasWord, holdersOfFirstWord, wordValues } from "./wordQueries.js";
 
@@ -121,11 +122,7 @@ export async function countSellers(db, matches, limit) {
 }
 
 // Handing a value to JavaScript costs more than finding it, so this leaves out what lists do not show.
-// prettier-ignore
-const SHOWN_COLUMNS = [
-  "id", "ownerId", "state", "hiddenBy", "title", "description", "photos", "categoryId", "provinceId",
-  "districtId", "priceKurus", "unit", "quantityThousandths", "createdAt", "publishedAt", "updatedAt",
-].map((column) => `ads.${column}`);
+const SHOWN_COLUMNS = AD_COLUMNS.map((column) => `ads.${column}`);
 
 const selectRows = compiledQuery((db, { keys, cutoff }) =>
   adsWithOwner(db)

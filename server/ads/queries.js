@@ -38,11 +38,10 @@ export function findPageOfAdsOf(db, ownerId, { status, page }, now) {
 
 /** `ownAdGroup` of the rules, in SQL. */
 const groupAt = (now) => sql`case
+  when ${isListedSince(expiryCutoff(now))} then 'active'
   when (ads."hiddenBy" & ${sql.lit(~WAITING_FOR_RENEWAL)}) != 0 then 'hidden'
-  when ads."hiddenBy" != 0 then 'expired'
-  when ads.state = 'sold' then 'sold'
-  when ads."updatedAt" <= ${expiryCutoff(now)} then 'expired'
-  else 'active' end`;
+  when ads.state = 'sold' and ads."hiddenBy" = 0 then 'sold'
+  else 'expired' end`;
 
 /** Rows of `{ group, count }`. */
 export function countAdsByGroup(db, ownerId, now) {

@@ -1,3 +1,4 @@
+import { ofEachAdField } from "@tarim-agi/rules/adFields";
 import { OWN_AD_GROUPS } from "@tarim-agi/rules/adLife";
 
 import {
@@ -16,15 +17,7 @@ import { contactShape, personShape } from "#server/profiles/shapes.js";
 export const adShape = record({
   id: text,
   ownerId: text,
-  title: text,
-  categoryId: integer,
-  description: text,
-  price: number,
-  unit: text,
-  quantity: orNull(number),
-  photos: arrayOf(text),
-  provinceId: integer,
-  districtId: integer,
+  ...ofEachAdField("shape"),
   status: text,
   createdAt: time,
   publishedAt: time,

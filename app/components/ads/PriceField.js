@@ -1,5 +1,5 @@
+import { readAdPrice } from "@tarim-agi/rules/adFields";
 import { formatLira } from "@tarim-agi/rules/money";
-import { readAdPrice } from "@tarim-agi/rules/schemas/ad";
 
 import TextField from "#/components/ui/TextField";
 import { kiloPriceOfTon, perUnit, priceWithUnit } from "#/text/ads";

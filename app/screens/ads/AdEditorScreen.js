@@ -1,5 +1,4 @@
-import { formatLiraAmount } from "@tarim-agi/rules/money";
-import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { BLANK_AD_FORM, toTypedAd } from "@tarim-agi/rules/adFields";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
 import QueryState from "#/components/ui/QueryState";
@@ -14,35 +13,12 @@ import { AD_EDITOR } from "#/text/ownAds";
 
 import AdForm from "./AdForm";
 
-const BLANK = {
-  title: "",
-  categoryId: null,
-  description: "",
-  price: "",
-  unit: "kg",
-  quantity: "",
-  phone: "",
-};
-
 const NOT_OWN = { icon: "lock-closed-outline", ...AD_EDITOR.notOwn };
 const FARMERS_ONLY = {
   icon: "storefront-outline",
   ...AD_EDITOR.farmersOnly,
   action: { label: AD_EDITOR.farmersOnly.action, to: ["ProfileEditor"] },
 };
-
-function typedFrom({ title, categoryId, description, price, unit, quantity, provinceId, districtId }) {
-  return {
-    title,
-    categoryId,
-    description,
-    unit,
-    provinceId,
-    districtId,
-    price: formatLiraAmount(price),
-    quantity: quantity ? formatDecimal(quantity) : "",
-  };
-}
 
 /** Opens a draft (`taslak`), an ad to edit (`duzenle`) or to copy (`kopya`), or a new one. */
 export default function AdEditorScreen({ route: { params = {} } }) {
@@ -52,10 +28,10 @@ export default function AdEditorScreen({ route: { params = {} } }) {
   const { start, drafts } = useEditorStart({
     kind: "ad",
     draftId: params.taslak,
-    blank: { ...BLANK, provinceId: profile.provinceId, districtId: profile.districtId },
+    blank: { ...BLANK_AD_FORM, phone: "", provinceId: profile.provinceId, districtId: profile.districtId },
     source: sourceId && source,
     fromSource: (ad) => ({
-      content: { ...typedFrom(ad), adId: params.duzenle },
+      content: { ...toTypedAd(ad), adId: params.duzenle },
       photos: uploadedPhotos(ad.photos),
     }),
   });

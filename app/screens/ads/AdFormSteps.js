@@ -1,6 +1,6 @@
+import { readAdQuantity } from "@tarim-agi/rules/adFields";
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
-import { readAdQuantity } from "@tarim-agi/rules/schemas/ad";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
 import { useRef } from "react";
 

@@ -1,5 +1,6 @@
+import { readAdPrice } from "@tarim-agi/rules/adFields";
 import { formatLiraAmount } from "@tarim-agi/rules/money";
-import { adSchema, readAdPrice } from "@tarim-agi/rules/schemas/ad";
+import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { object } from "@tarim-agi/rules/schemas/yup";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";

@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { AD_FIELDS, ofEachAdField, toTypedAd } from "@tarim-agi/rules/adFields";
+
 import { place, sampleAd } from "#server/testing/samples.js";
 import { startWorld } from "#server/testing/world.js";
 
@@ -24,6 +26,22 @@ test("a published ad is listed first, and its phone shows only when signed in", 
   assert.equal(list.items[0].id, ad.id);
   assert.ok(!JSON.stringify([list, await world.visitor.ok.get(`/ads/${ad.id}`)]).includes("5321234567"));
   assert.equal((await buyer.ok.get(`/ads/${ad.id}`)).owner.phone, "+905321234567");
+});
+
+test("every field survives publishing, listing, other edits and the form", async (t) => {
+  const farmer = await (await startWorld(t)).farmer();
+  const sent = { ...ofEachAdField("example"), photos: [(await farmer.ok.upload()).url] };
+  const assertWhole = (ad) => {
+    for (const name of Object.keys(AD_FIELDS)) assert.deepEqual([name, ad[name]], [name, sent[name]]);
+  };
+
+  const ad = await farmer.ok.post("/ads", sent);
+  assertWhole(ad);
+  assertWhole((await farmer.all("/ads"))[0]);
+  assertWhole(await farmer.ok.put(`/ads/${ad.id}`, {}));
+  assertWhole(await farmer.ok.put(`/ads/${ad.id}`, toTypedAd(ad)));
+  const other = await farmer.ok.post("/ads", sampleAd());
+  assertWhole(await farmer.ok.put(`/ads/${other.id}`, sent));
 });
 
 test("only farmers publish, and only owners change an ad", async (t) => {

@@ -1,0 +1,128 @@
+import { AD_LIMITS } from "./limits.js";
+import { formatLira, formatLiraAmount, readLira, toKurus, toLira } from "./money.js";
+import { formatDecimal } from "./numbers.js";
+import { reject } from "./reading.js";
+import {
+  categoryField,
+  lineField,
+  photosField,
+  placeFields,
+  readField,
+  textField,
+} from "./schemas/fields.js";
+import { string } from "./schemas/yup.js";
+import { readQuantity, UNITS } from "./units.js";
+
+/**
+ * An ad as the API returns it: the fields of `AD_FIELDS`, and these.
+ *
+ * @typedef {object} Ad
+ * @property {string} id
+ * @property {string} ownerId
+ * @property {object} owner The seller's public details
+ * @property {"active" | "sold" | "hidden"} status See adLife.js
+ * @property {string} createdAt
+ * @property {string} publishedAt What "newest" sorts by
+ * @property {string} updatedAt When its days last started
+ * @property {boolean} [isFavourite] For a signed-in caller
+ */
+
+const positive =
+  (read, { name, max, format }) =>
+  (input) => {
+    const reading = read(input);
+    if (reading.value <= 0) return reject(`${name} sıfırdan büyük olmalı.`);
+    if (reading.value > max) return reject(`${name} en çok ${format(max)} olabilir.`);
+    return reading;
+  };
+
+export const readAdPrice = positive(readLira, { name: "Fiyat", max: AD_LIMITS.price, format: formatLira });
+export const readAdQuantity = positive(readQuantity, {
+  name: "Miktar",
+  max: AD_LIMITS.quantity,
+  format: formatDecimal,
+});
+
+const AS_JSON = { toColumn: JSON.stringify, fromColumn: JSON.parse };
+const AS_THOUSANDTHS = { toColumn: (value) => Math.round(value * 1000), fromColumn: (value) => value / 1000 };
+
+/**
+ * What a seller says about an ad. The form, the API and the database all follow this table.
+ *
+ * - `schema` validates the field, and `shape` is its JSON Schema in a response.
+ * - `blank` is its value in a new form; without one the form leaves it out. `toTyped` writes a
+ *   saved value as the form shows it.
+ * - `column` names its column where that differs, and `toColumn` and `fromColumn` convert a value
+ *   that is not null. `absent` is stored when the field is not sent, in place of null.
+ * - `example` is a valid value, other than the blank one, for the round-trip test.
+ */
+export const AD_FIELDS = {
+  title: {
+    schema: lineField(AD_LIMITS.title).required("İlanınıza bir başlık yazın."),
+    shape: { type: "string" },
+    blank: "",
+    example: "Bu yılın mahsulü",
+  },
+  categoryId: {
+    schema: categoryField("product").required("Kategori seçin."),
+    shape: { type: "integer" },
+    blank: null,
+    example: 3,
+  },
+  description: {
+    schema: textField(AD_LIMITS.description).required("Ürününüzü kısaca anlatın."),
+    shape: { type: "string" },
+    blank: "",
+    example: "Günlük kesim.\nSeradan teslim.",
+  },
+  price: {
+    schema: readField(readAdPrice, "number").required("Fiyatı yazın."),
+    shape: { type: "number" },
+    blank: "",
+    toTyped: formatLiraAmount,
+    column: "priceKurus",
+    toColumn: toKurus,
+    fromColumn: toLira,
+    example: 1250.5,
+  },
+  unit: {
+    schema: string().required("Birim seçin.").oneOf(UNITS, "Birim seçin."),
+    shape: { type: "string" },
+    blank: "kg",
+    example: "crate",
+  },
+  quantity: {
+    schema: readField(readAdQuantity, "number"),
+    shape: { type: "number", nullable: true },
+    blank: "",
+    toTyped: formatDecimal,
+    column: "quantityThousandths",
+    ...AS_THOUSANDTHS,
+    example: 1200.125,
+  },
+  photos: {
+    schema: photosField(AD_LIMITS.photos),
+    shape: { type: "array", items: { type: "string" } },
+    ...AS_JSON,
+    absent: [],
+  },
+  provinceId: { schema: placeFields.provinceId, shape: { type: "integer" }, blank: null, example: 7 },
+  districtId: { schema: placeFields.districtId, shape: { type: "integer" }, blank: null, example: 1492 },
+};
+
+/** One property of every field that has it, by the field's name. */
+export function ofEachAdField(property) {
+  const fields = Object.entries(AD_FIELDS).filter(([, field]) => property in field);
+  return Object.fromEntries(fields.map(([name, field]) => [name, field[property]]));
+}
+
+export const BLANK_AD_FORM = ofEachAdField("blank");
+
+/** The form's values for a saved ad. */
+export function toTypedAd(ad) {
+  const typed = Object.entries(BLANK_AD_FORM).map(([name, blank]) => {
+    const { toTyped = (value) => value } = AD_FIELDS[name];
+    return [name, (ad[name] ?? null) === null ? blank : toTyped(ad[name])];
+  });
+  return Object.fromEntries(typed);
+}
