@@ -1,4 +1,5 @@
 import { appearanceOf, readsAs } from "./lookAlikes.js";
+import { tidyLine } from "./text.js";
 
 // Ticks and what passes for them: roots, circled v's, seals, a Tai Viet letter, anything drawn
 // inside an enclosing mark, and private characters, which an icon font may draw as the badge itself.
@@ -34,6 +35,6 @@ export function posingProblem(text) {
 
 /** Why a name cannot be used, or null. */
 export function displayNameProblem(name) {
-  const hasLetter = /(?![\u115f\u1160\u3164\uffa0])\p{L}/u.test(name);
+  const hasLetter = /\p{L}/u.test(tidyLine(name));
   return posingProblem(name) ?? (hasLetter ? null : "Adınızda en az bir harf olmalı.");
 }

@@ -1,7 +1,7 @@
 import { ACCOUNT_LIMITS } from "./limits.js";
 import { isMobile, readPhone } from "./phone.js";
 import { accept, reject } from "./reading.js";
-import { tidyLine } from "./text.js";
+import { plainLine } from "./text.js";
 
 const EMAIL = /^[a-z0-9!#$%&'*+/=?^_`{|}~.-]+@(?:[\p{L}\d-]+\.)+\p{L}{2,}$/u;
 
@@ -16,11 +16,12 @@ function readEmail(typed) {
 
 /** Reads an e-mail address or a Turkish mobile number in the one form that names an account. */
 export function readLogin(input) {
-  const typed = tidyLine(input);
-  if (typed.includes("@")) return readEmail(typed);
-  if (/\p{L}/u.test(typed)) return reject("Cep telefonu numaranızı veya e-posta adresinizi yazın.");
+  const typed = plainLine(input);
+  if (typed.includes("@")) return readEmail(typed.replace(/^mailto:/i, ""));
 
   const phone = readPhone(typed);
+  if (phone.problem && /\p{L}/u.test(typed))
+    return reject("Cep telefonu numaranızı veya e-posta adresinizi yazın.");
   if (phone.value && !isMobile(phone.value)) return reject("Giriş için cep telefonu numarası gerekir (05…).");
   return phone;
 }

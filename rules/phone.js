@@ -1,12 +1,17 @@
 import { accept, reject } from "./reading.js";
+import { fold, plainLine } from "./text.js";
 
+// What comes along when a number is copied from a link or a business card.
+const LABEL = /^(?:(?:tel|telefon|cep|gsm) ?[.:]*|(?:https:\/\/)?wa\.me\/)(?![a-z])/;
 const NATIONAL_NUMBER = /^(?:\+90|0090|90)?0?([1-9]\d{9})$/;
 // Landlines, mobiles, free numbers and the 850 range that businesses use.
 const ORDINARY_RATE = /^(?:[2-5]|800|850)/;
 
 /** Reads a Turkish number in any usual spelling as +90 and ten digits. */
 export function readPhone(typed) {
-  const compact = typed.normalize("NFKC").replace(/[\s()./\p{Pd}\p{Cf}]/gu, "");
+  const compact = fold(plainLine(typed))
+    .replace(LABEL, "")
+    .replace(/[\s()./−\p{Pd}]/gu, "");
   if (/^(?:\+|00)(?!90)\d/.test(compact)) return reject("Yalnızca Türkiye numaraları (+90) kullanılabilir.");
 
   const digits = NATIONAL_NUMBER.exec(compact)?.[1];

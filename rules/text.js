@@ -2,18 +2,36 @@ import { countGraphemes } from "unicode-segmenter/grapheme";
 
 import { SEARCH_LIMITS } from "./limits.js";
 
-// Control characters, direction overrides, zero-width spaces and halves of surrogate pairs.
-const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
+// Hangul fillers and the empty Braille cell: letters and symbols to Unicode, but drawn as a gap.
+const BLANKS = /[\u115f\u1160\u2800\u3164\uffa0]/g;
+// Control and format characters, and halves of surrogate pairs. Emoji need their joiners and tags.
+const UNPRINTABLE = /(\u{1f3f4}[\u{e0020}-\u{e007f}]{1,7})|(?![\n\t\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+// Accents, variation selectors and joiners, after what carries them.
+const MARKS = /(^|\s|.)((?:\p{M}|\u200c|\u200d)+)/gu;
+// More than any script puts on one letter. A taller stack covers the lines around it.
+const MOST_MARKS = 5;
+
+const trimMarks = (_run, base, marks) =>
+  base.trim() ? base + [...marks].slice(0, MOST_MARKS).join("") : base;
 
 /** Text of several lines as it is stored: composed, trimmed and without invisible characters. */
 export function tidyText(typed) {
-  return typed.replace(/\r\n?/g, "\n").replace(UNPRINTABLE, "").normalize("NFC").trim();
+  return typed
+    .replace(/\r\n?/g, "\n")
+    .replace(BLANKS, " ")
+    .replace(UNPRINTABLE, "$1")
+    .normalize("NFC")
+    .replace(MARKS, trimMarks)
+    .trim();
 }
 
 /** The same for a field of one line, where any run of white space is one space. */
 export function tidyLine(typed) {
   return tidyText(typed).replace(/\s+/g, " ");
 }
+
+/** A number or an address holds no emoji, so it loses their joiners and variation selectors too. */
+export const plainLine = (typed) => tidyLine(typed.replace(/\u200c|\u200d|[\ufe00-\ufe0f]/g, ""));
 
 /** Length as a reader counts it: "ğ" and "👩‍🌾" are one character each. */
 export const countCharacters = countGraphemes;

@@ -1,6 +1,6 @@
 import { PROFILE_LIMITS } from "./limits.js";
 import { accept, reject } from "./reading.js";
-import { tidyLine } from "./text.js";
+import { plainLine } from "./text.js";
 
 // No "user@" before the host: it would let a link pose as another site.
 const ADDRESS =
@@ -8,7 +8,7 @@ const ADDRESS =
 
 /** Reads an http(s) address; one typed without a scheme gets https. */
 export function readWebsite(input) {
-  const typed = tidyLine(input);
+  const typed = plainLine(input);
   if (typed.length > PROFILE_LIMITS.websiteLength) {
     return reject(`Adres en çok ${PROFILE_LIMITS.websiteLength} karakter olabilir.`);
   }

@@ -23,14 +23,33 @@ test("length counts what a reader sees", () => {
   assert.equal(countCharacters(tidyLine("  g\u0306 \u200b 👩‍🌾 ")), 3);
 });
 
-test("tidy text stays as it is when tidied again, and can be stored", () => {
+const invisible = fc.constantFrom(
+  ..." \n\u3164\u2800\u115f\uffa0\u200d\u200c\ufe0f\u034f\u180e\u0301\u{e0041}",
+);
+
+test("text that draws nothing is empty", () => {
   fc.assert(
-    fc.property(fc.string({ unit: "binary" }), (typed) => {
+    fc.property(fc.string({ unit: invisible }), (typed) => assert.equal(tidyText(typed), "")),
+    { seed: 42, numRuns: 1000 },
+  );
+});
+
+test("a stack of accents is cut, and what scripts and emoji need stays", () => {
+  assert.equal(tidyText(`Ali${"\u0301".repeat(300)}`), `Alí${"\u0301".repeat(5)}`);
+  const whole =
+    "Nguyễn हिंदी می\u200cخواهم 👨‍👩‍👧 ❤️‍🔥 1️⃣ 🇹🇷 🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}";
+  assert.equal(tidyText(whole), whole);
+});
+
+test("tidy text stays as it is when tidied again, and can be stored", () => {
+  const unit = fc.oneof(fc.string({ unit: "binary", maxLength: 1 }), invisible, fc.constantFrom("a", "🏴"));
+  fc.assert(
+    fc.property(fc.string({ unit }), (typed) => {
       const tidy = tidyText(typed);
       assert.equal(tidyText(tidy), tidy);
       assert.ok(tidy.isWellFormed() && !tidy.includes("\0"));
     }),
-    { seed: 42, numRuns: 1000 },
+    { seed: 42, numRuns: 2000 },
   );
 });
 

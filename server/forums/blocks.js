@@ -9,18 +9,20 @@ function spanToHtml({ text, bold, italic, href }) {
   return href ? `<a href="${escapeHtml(href)}">${html}</a>` : html;
 }
 
-function blockToHtml({ type, spans, ordered, items }) {
+function blockToHtml({ type, spans, ordered, start, items }) {
   if (type === "paragraph") return `<p>${spans.map(spanToHtml).join("")}</p>`;
   const tag = ordered ? "ol" : "ul";
-  return `<${tag}>${items.map(({ blocks }) => `<li>${blocksToHtml(blocks)}</li>`).join("")}</${tag}>`;
+  const numbering = start === undefined ? "" : ` start="${start}"`;
+  return `<${tag}${numbering}>${items.map(({ blocks }) => `<li>${blocksToHtml(blocks)}</li>`).join("")}</${tag}>`;
 }
 
 export const blocksToHtml = (blocks) => blocks.map(blockToHtml).join("");
 
-function blockToText({ type, spans, items }) {
-  return type === "paragraph"
-    ? spans.map(({ text }) => text).join("")
-    : blocksToText(items.flatMap(({ blocks }) => blocks));
+function blockToText({ type, spans, ordered, start = 1, items }) {
+  if (type === "paragraph") return spans.map(({ text }) => text).join("");
+  return items
+    .map(({ blocks }, index) => (ordered ? `${start + index}. ` : "") + blocksToText(blocks))
+    .join("\n");
 }
 
 export const blocksToText = (blocks) => blocks.map(blockToText).join("\n");

@@ -1,8 +1,10 @@
+import { flattenHtml } from "@tarim-agi/rules/pastedHtml";
 import { MARKUP_LIMITS } from "@tarim-agi/rules/topicBody";
 import sanitizeHtml from "sanitize-html";
 
-// Pasted headings, quotes and table cells keep a line of their own.
-const LIKE_PARAGRAPHS = "div h1 h2 h3 h4 h5 h6 blockquote pre td th dt dd".split(" ");
+// Pasted headings, quotes and sections keep a line of their own.
+const LIKE_PARAGRAPHS =
+  "div h1 h2 h3 h4 h5 h6 blockquote pre dt dd section article header footer figcaption address".split(" ");
 
 function webLink(_tag, { href = "" }) {
   const url = URL.parse(href);
@@ -12,7 +14,7 @@ function webLink(_tag, { href = "" }) {
 
 const OPTIONS = {
   allowedTags: ["p", "br", "strong", "em", "ul", "ol", "li", "a"],
-  allowedAttributes: { a: ["href"] },
+  allowedAttributes: { a: ["href"], ol: ["start"], li: ["value"] },
   allowedSchemes: ["http", "https"],
   nestingLimit: MARKUP_LIMITS.nesting,
   transformTags: {
@@ -24,4 +26,4 @@ const OPTIONS = {
 };
 
 /** Keeps only bold, italic, lists, paragraphs and http(s) links, and the text of everything else. */
-export const cleanHtml = (html) => sanitizeHtml(html, OPTIONS);
+export const cleanHtml = (html) => sanitizeHtml(flattenHtml(html), OPTIONS);

@@ -13,8 +13,9 @@ const MARKS = {
 const isListTag = (node) => node.name === "ul" || node.name === "ol";
 const looksAlike = (a, b) => a.bold === b.bold && a.italic === b.italic && a.href === b.href;
 
-// The dots keep `tidyText` from trimming the spaces between one span and the next.
-const tidySpan = (text) => tidyText(`.${text}.`).slice(1, -1).replace(/\s+/g, " ");
+// The dots keep `tidyText` from trimming the spaces between spans. The space keeps accents from
+// piling up, span by span, on an earlier letter.
+const tidySpan = (text) => tidyText(`. ${text}.`).slice(2, -1).replace(/\s+/g, " ");
 
 function addText(spans, text, marks) {
   const last = spans.at(-1);
@@ -30,11 +31,27 @@ function withoutTrailingSpace(spans) {
   return kept.map((span) => (span === kept.at(-1) ? { ...span, text: span.text.trimEnd() } : span));
 }
 
-function toList(node, marks, depth) {
-  const items = node.children
-    .map((child) => ({ blocks: toBlocks([child], marks, depth + 1) }))
-    .filter(({ blocks }) => blocks.length > 0);
-  return items.length > 0 ? [{ type: "list", ordered: node.name === "ol", items }] : [];
+const numberIn = (attribute) => (/^\d{1,9}$/.test(attribute) ? Number(attribute) : undefined);
+
+/** Every item keeps its number, so a list is split where its numbers skip. */
+function toLists(node, marks, depth) {
+  const ordered = node.name === "ol";
+  const lists = [];
+  let number = numberIn(node.attribs.start) ?? 1;
+  let expected;
+
+  for (const child of node.children) {
+    number = numberIn(child.attribs?.value) ?? number;
+    const blocks = toBlocks([child], marks, depth + 1);
+    if (blocks.length > 0) {
+      if (lists.length === 0 || (ordered && number !== expected))
+        lists.push({ type: "list", ordered, ...(ordered && number !== 1 && { start: number }), items: [] });
+      lists.at(-1).items.push({ blocks });
+      expected = number + 1;
+    }
+    if (blocks.length > 0 || child.name === "li") number += 1;
+  }
+  return lists;
 }
 
 function toBlocks(nodes, outerMarks, depth) {
@@ -55,7 +72,7 @@ function toBlocks(nodes, outerMarks, depth) {
       return node.children.forEach((child) => visit(child, inner));
     }
     endParagraph();
-    if (isListTag(node) && depth < MARKUP_LIMITS.listDepth) blocks.push(...toList(node, marks, depth));
+    if (isListTag(node) && depth < MARKUP_LIMITS.listDepth) blocks.push(...toLists(node, marks, depth));
     else node.children.forEach((child) => visit(child, marks));
     return endParagraph();
   }
@@ -66,7 +83,7 @@ function toBlocks(nodes, outerMarks, depth) {
 }
 
 /**
- * Reads any HTML as blocks: `{ type: "paragraph", spans }` and `{ type: "list", ordered, items }`.
+ * Reads any HTML as blocks: `{ type: "paragraph", spans }` and `{ type: "list", ordered, start?, items }`.
  * A span is `{ text, bold?, italic?, href? }`, and an item `{ blocks }`.
  */
 export const htmlToBlocks = (html) => toBlocks(parseDocument(cleanHtml(html)).children, {}, 0);

@@ -25,6 +25,7 @@ const spanShape = record({ text, bold: boolean, italic: boolean, href: text });
 function blocksShape(listDepth) {
   const list = listDepth > 0 && {
     ordered: boolean,
+    start: integer,
     items: arrayOf(record({ blocks: blocksShape(listDepth - 1) })),
   };
   return arrayOf(record({ type: text, spans: arrayOf(spanShape), ...list }));

@@ -20,12 +20,22 @@ const RENDITIONS = {
   document: [{ side: PHOTO_LIMITS.documentSide, quality: 88 }],
 };
 
-function render(bytes, { side, quality }) {
-  return sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: PHOTO_LIMITS.pixels })
+function render(bytes, { side, quality }, failOn = "error") {
+  return sharp(bytes, { autoOrient: true, failOn, limitInputPixels: PHOTO_LIMITS.pixels })
     .resize(side, side, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .jpeg({ quality })
     .toBuffer();
+}
+
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+/** Some cameras leave out a JPEG's end marker. With it added, any warning means that pixels are missing too. */
+function renderOriginal(bytes, { format }, rendition) {
+  return render(bytes, rendition).catch((error) => {
+    if (format !== "jpeg") throw error;
+    return render(Buffer.concat([bytes, JPEG_END]), rendition, "warning");
+  });
 }
 
 // These cannot be decoded a strip at a time, so all of their pixels are in memory at once.
@@ -57,7 +67,7 @@ export async function renderUpload(bytes, purpose) {
   try {
     const original = await sharp(bytes, { limitInputPixels: false }).metadata();
     requireModestSize(original);
-    const shrink = () => render(bytes, largest);
+    const shrink = () => renderOriginal(bytes, original, largest);
     const picture = await (isReadWhole(original) ? alone(shrink) : shrink());
     return [picture, ...(await Promise.all(smaller.map((rendition) => render(picture, rendition))))];
   } catch (error) {

@@ -32,13 +32,13 @@ function Paragraph({ spans }) {
   );
 }
 
-function List({ ordered, items }) {
+function List({ ordered, start = 1, items }) {
   return (
     <VStack role="list" gap={4}>
       {items.map(({ blocks }, index) => (
         <HStack key={index} role="listitem" gap={6} style={styles.item}>
           <Text aria-hidden={!ordered} tone="muted" style={styles.marker}>
-            {ordered ? `${index + 1}.` : "•"}
+            {ordered ? `${start + index}.` : "•"}
           </Text>
           <TopicBody blocks={blocks} gap={4} fills />
         </HStack>

@@ -21,7 +21,20 @@ test("what editors and clipboards write keeps its text and its meaning", () => {
     ],
     [
       "<h1>Başlık</h1>metin<table><tr><td>1</td><td>2</td></tr></table>",
-      "<p>Başlık</p><p>metin</p><p>1</p><p>2</p>",
+      "<p>Başlık</p><p>metin</p><p>1 | 2</p>",
+    ],
+    [
+      "<table><tr><th><p>20-20</p><td>25<tr><td>Üre<br><b>46</b></td>\n<td><div>15</div></td></table>son",
+      "<p>20-20 | 25</p><p>Üre <strong>46</strong> | 15</p><p>son</p>",
+    ],
+    [
+      '10<sup>3</sup> P<sub>2</sub>O<SUB><span>5</span></SUB> ha<span style="vertical-align:super">-1</span> 2<sup>n</sup>',
+      "<p>10³ P₂O₅ ha⁻¹ 2^n</p>",
+    ],
+    [
+      '<ol start="3"><li>gün</li><li>gün</li><li value="15">günde</li><li></li><li>gün</li></ol>',
+      '<ol start="3"><li><p>gün</p></li><li><p>gün</p></li></ol><ol start="15"><li><p>günde</p></li></ol>' +
+        '<ol start="17"><li><p>gün</p></li></ol>',
     ],
     [
       "<ol>\n<li>a<ul><li>b</li></ul></li><li></li></ol>",
@@ -40,7 +53,9 @@ test("what editors and clipboards write keeps its text and its meaning", () => {
 });
 
 const TAGS =
-  "p b i em strong ul ol li a br div h2 span script style img svg textarea iframe constructor".split(" ");
+  "p b i em strong ul ol li a br div h2 span script style img svg textarea iframe constructor table tr td sup".split(
+    " ",
+  );
 const LINKS = [
   "https://a.example/ç?'",
   "javascript:x()",
@@ -56,6 +71,7 @@ const soup = fc
       fc.constantFrom(...LINKS.map((link) => `<a href="${escapeHtml(link)}">`)),
       fc.constantFrom(
         "<ul><li>",
+        '<ol start="3"><li>',
         " ",
         "\n",
         "<",
@@ -79,7 +95,7 @@ const listDepth = (blocks) =>
   Math.max(0, ...blocks.flatMap(({ items = [] }) => items.map((item) => 1 + listDepth(item.blocks))));
 
 test("any input leaves only the allowed markup, and cleaning it again changes nothing", () => {
-  const allowed = /<\/?(p|br|strong|em|ul|ol|li)>|<a href="https?:\/\/[^"<>]*">|<\/a>/g;
+  const allowed = /<\/?(p|br|strong|em|ul|ol|li)>|<a href="https?:\/\/[^"<>]*">|<\/a>|<ol start="\d+">/g;
   fc.assert(
     fc.property(soup, (html) => {
       const blocks = htmlToBlocks(html);
@@ -116,5 +132,26 @@ test("no word is lost, however it is wrapped", () => {
       );
     }),
     RUNS,
+  );
+});
+
+test("a table becomes a line for each row, with its cells apart", () => {
+  const cell = fc.stringMatching(/^[\dÜre-]{1,6}$/);
+  const markup = fc.constantFrom(
+    "<td>$</td>",
+    "<th>$",
+    '<td class="a">\n<p>$</p>\n</td>',
+    "<TD><div><b>$</b></div>",
+  );
+  const table = fc.array(fc.array(fc.tuple(cell, markup), { minLength: 1 }), { minLength: 1 });
+  fc.assert(
+    fc.property(table, (rows) => {
+      const html = rows.map((row) => `<tr>${row.map(([text, tags]) => tags.replace("$", text)).join("")}`);
+      assert.deepEqual(
+        blocksToText(htmlToBlocks(`<table>${html.join("")}</table>`)).split("\n"),
+        rows.map((row) => row.map(([text]) => text).join(" | ")),
+      );
+    }),
+    { ...RUNS, numRuns: 100 },
   );
 });

@@ -42,6 +42,17 @@ test("transparent PNG and WebP become JPEG on white", async (t) => {
   }
 });
 
+test("a JPEG that lacks only its end marker opens, and one that lacks pixels does not", async (t) => {
+  const farmer = await (await startWorld(t)).farmer();
+  const noise = { width: 300, height: 300, channels: 3, noise: { type: "gaussian", mean: 128, sigma: 30 } };
+  for (const progressive of [false, true]) {
+    const whole = await sharp({ create: noise }).jpeg({ progressive }).toBuffer();
+    const stored = async (bytes) => farmer.ok.get((await farmer.ok.upload(bytes)).url);
+    assert.deepEqual(await stored(whole.subarray(0, -2)), await stored(whole));
+    assert.equal((await farmer.upload(whole.subarray(0, -2000))).status, 422);
+  }
+});
+
 test("what is no photo, or too large, is refused with its cause", async (t) => {
   const farmer = await (await startWorld(t)).farmer();
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';

@@ -1,3 +1,4 @@
+import { flattenHtml } from "@tarim-agi/rules/pastedHtml";
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -9,7 +10,7 @@ import { GAP } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 import { TYPE } from "#/theme/type";
 
-import { editorCss, LINK_OPTIONS } from "./editorSettings";
+import { editorCss, LINK_OPTIONS, MANUAL_NUMBERING } from "./editorSettings";
 
 const HEIGHT = 120;
 
@@ -72,7 +73,9 @@ export default function RichInput({ label, placeholder, value, onChange, childre
       content: startingText(),
       placeholder,
       linkOptions: LINK_OPTIONS,
+      numbering: MANUAL_NUMBERING,
       editorProps: {
+        transformPastedHTML: flattenHtml,
         attributes: {
           role: "textbox",
           "aria-label": label,

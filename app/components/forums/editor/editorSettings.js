@@ -3,6 +3,12 @@
 /** Without `autolink`: it would turn "geldi.ve", typed without a space, into an address. */
 export const LINK_OPTIONS = { openOnClick: false, autolink: false, defaultProtocol: "https" };
 
+/**
+ * Switches off the rules that turn a typed or pasted "3. " into a list and then renumber it: Turkish
+ * writes its ordinals that way. Nulls, because the phones' editor takes its settings as JSON.
+ */
+export const MANUAL_NUMBERING = { addInputRules: null, addProseMirrorPlugins: null };
+
 /** Makes the text look in the editor as `TopicBody` will draw it. */
 export const editorCss = (colors, { fontFamily, fontSize }) => `
   .ProseMirror {

@@ -18,7 +18,7 @@ const UntrappedListItem = ListItem.extend({
 });
 
 /** An editor that knows only what the server keeps. */
-export function createEditor({ placeholder, linkOptions, ...options }) {
+export function createEditor({ placeholder, linkOptions, numbering, ...options }) {
   return new Editor({
     extensions: [
       Document,
@@ -28,7 +28,7 @@ export function createEditor({ placeholder, linkOptions, ...options }) {
       Bold,
       Italic,
       BulletList,
-      OrderedList,
+      OrderedList.extend(numbering),
       UntrappedListItem,
       ListKeymap,
       UndoRedo,
