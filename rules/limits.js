@@ -65,7 +65,7 @@ export const PHOTO_LIMITS = {
 export const SEARCH_LIMITS = { length: 100, words: 8, prefixFrom: 3 };
 
 /** `contentLength` counts the content as JSON text, and leaves room for the longest topic's markup. */
-export const DRAFT_LIMITS = { perAccount: 100, contentLength: 60_000 };
+export const DRAFT_LIMITS = { perAccount: 100, contentLength: 60_000, writers: 20 };
 
 export const NOTIFICATION_LIMITS = {
   // A user gets one push about new topics, and one about each seller's new ads, in this long.

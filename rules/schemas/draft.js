@@ -1,6 +1,6 @@
 import { AD_LIMITS, DRAFT_LIMITS } from "../limits.js";
-import { photosField } from "./fields.js";
-import { mixed, number, object, string } from "./yup.js";
+import { photosField, uploadField } from "./fields.js";
+import { array, mixed, number, object, string } from "./yup.js";
 
 const isPlainObject = (value) => typeof value === "object" && !Array.isArray(value);
 
@@ -10,6 +10,14 @@ function withContent(draft) {
   const { kind, photos, revision, ...content } = draft;
   return { kind, photos, revision, content };
 }
+
+export const revisionField = () => number().integer().min(0).max(1_000_000_000);
+
+// Devices name files and writers with these.
+const nameField = () =>
+  string()
+    .matches(/^\w[\w.:-]{0,63}$/)
+    .required();
 
 // A draft is unfinished by nature, so its content is kept as it is sent and checked only on publishing.
 export const draftSchema = object({
@@ -24,5 +32,14 @@ export const draftSchema = object({
       test: (content) => JSON.stringify(content).length <= DRAFT_LIMITS.contentLength,
     }),
   photos: photosField(AD_LIMITS.photos).default([]),
-  revision: number().integer().min(0).max(1_000_000_000).default(0),
+  photoSlots: array(object({ key: nameField(), url: uploadField().nullable() }).required()).max(
+    AD_LIMITS.photos,
+  ),
+  revision: revisionField().default(0),
+  changes: array(object({ writer: nameField(), count: revisionField().required() }).required()).max(
+    DRAFT_LIMITS.writers,
+  ),
+  device: string().oneOf(["phone", "computer"]),
 }).transform(withContent);
+
+export const discardQuery = object({ revision: revisionField() });

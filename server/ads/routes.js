@@ -1,7 +1,7 @@
 import { adChangesSchema, adFilterSchema, adListQuery, newAdSchema } from "@tarim-agi/rules/schemas/ad";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
-import { creationRoute } from "#server/platform/http/creation.js";
+import { publishingRoute } from "#server/drafts/publishing.js";
 import { previewRoute } from "#server/platform/http/previews.js";
 import { noContent } from "#server/platform/http/shapes.js";
 import { useReadPool } from "#server/platform/readPool/pool.js";
@@ -46,7 +46,7 @@ export default async function adRoutes(app) {
 
   app.post(
     "/ads",
-    creationRoute(publishAd, {
+    publishingRoute(publishAd, {
       summary: "Publish an ad; the same id again answers the first one",
       body: newAdSchema,
       shape: adDetailShape,

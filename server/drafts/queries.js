@@ -3,10 +3,14 @@ import { fetchPage } from "#server/platform/paging.js";
 
 const LATEST_FIRST = { by: { "drafts.updatedAt": "integer", "drafts.id": "text" }, direction: "desc" };
 
-const draftsOf = (db, ownerId) => db.selectFrom("drafts").where("ownerId", "=", ownerId);
+const POST_TABLES = ["ads", "services", "topics", "replies"];
 
+const rowsOf = (db, ownerId) => db.selectFrom("drafts").where("ownerId", "=", ownerId);
+const draftsOf = (db, ownerId) => rowsOf(db, ownerId).where("isClosed", "=", 0);
+
+/** A draft, open or closed. */
 export function findDraft(db, ownerId, id) {
-  return draftsOf(db, ownerId).selectAll().where("id", "=", id).executeTakeFirst();
+  return rowsOf(db, ownerId).selectAll().where("id", "=", id).executeTakeFirst();
 }
 
 export function findDraftsOf(db, ownerId) {
@@ -27,6 +31,24 @@ export async function upsertDraft(db, { ownerId, id, ...columns }) {
     .execute();
 }
 
-export async function deleteDraft(db, ownerId, id) {
-  await db.deleteFrom("drafts").where("ownerId", "=", ownerId).where("id", "=", id).execute();
+/** Deletes all but the `kept` latest of an owner's closed drafts. */
+export async function pruneClosedDrafts(db, ownerId, kept) {
+  const latest = rowsOf(db, ownerId)
+    .select("id")
+    .where("isClosed", "=", 1)
+    .orderBy("updatedAt", "desc")
+    .limit(kept);
+  await db
+    .deleteFrom("drafts")
+    .where("ownerId", "=", ownerId)
+    .where("isClosed", "=", 1)
+    .where("id", "not in", latest)
+    .execute();
+}
+
+export async function isPostId(db, id) {
+  const [first, ...others] = POST_TABLES.map((table) =>
+    db.selectFrom(table).select("id").where("id", "=", id),
+  );
+  return Boolean(await first.unionAll(others).executeTakeFirst());
 }

@@ -1,13 +1,36 @@
+import { slotsOf } from "@tarim-agi/rules/photos";
+
 import { toIso } from "#server/platform/http/shapes.js";
 
-export function toDraft({ id, kind, content, photos, missingPhotos, revision, updatedAt }) {
+export function toDraft(row) {
+  const [urls, keys] = [JSON.parse(row.photos), JSON.parse(row.photoKeys)];
   return {
-    id,
-    kind,
-    content: JSON.parse(content),
-    photos: JSON.parse(photos),
-    missingPhotos: JSON.parse(missingPhotos),
-    revision,
-    updatedAt: toIso(updatedAt),
+    id: row.id,
+    kind: row.kind,
+    content: JSON.parse(row.content),
+    photos: urls.filter(Boolean),
+    photoSlots: keys.length > 0 ? keys.map((key, index) => ({ key, url: urls[index] })) : slotsOf(urls),
+    missingPhotos: JSON.parse(row.missingPhotos),
+    revision: row.revision,
+    changes: JSON.parse(row.changes),
+    device: row.device,
+    isClosed: row.isClosed === 1,
+    updatedAt: toIso(row.updatedAt),
+  };
+}
+
+export function toDraftColumns(draft) {
+  return {
+    id: draft.id,
+    kind: draft.kind,
+    content: JSON.stringify(draft.content),
+    photos: JSON.stringify(draft.photoSlots.map(({ url }) => url)),
+    photoKeys: JSON.stringify(draft.photoSlots.map(({ key }) => key)),
+    missingPhotos: JSON.stringify(draft.missingPhotos),
+    revision: draft.revision,
+    changes: JSON.stringify(draft.changes),
+    device: draft.device ?? null,
+    isClosed: draft.isClosed ? 1 : 0,
+    updatedAt: new Date(draft.updatedAt).getTime(),
   };
 }

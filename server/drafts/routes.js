@@ -1,10 +1,10 @@
-import { draftSchema } from "@tarim-agi/rules/schemas/draft";
+import { discardQuery, draftSchema } from "@tarim-agi/rules/schemas/draft";
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { discardDraft, listDrafts, saveDraft } from "./actions.js";
-import { draftShape } from "./shapes.js";
+import { draftShape, savedDraftShape } from "./shapes.js";
 
 export default async function draftRoutes(app) {
   const { context } = app;
@@ -22,18 +22,18 @@ export default async function draftRoutes(app) {
   app.put("/me/drafts/:id", {
     config: { access: "account" },
     schema: {
-      summary: "Save a draft; if another device changed it, the answer is a copy with a new id",
+      summary: "Save a draft; if another device changed or published it, returns a copy with a new id",
       params: idParams,
       body: draftSchema,
-      response: { 200: draftShape },
+      response: { 200: savedDraftShape },
     },
     handler: ({ caller, params, body }) => saveDraft(context, caller, params.id, body),
   });
 
   app.delete("/me/drafts/:id", {
     config: { access: "account" },
-    schema: { summary: "Discard a draft", params: idParams, response: noContent },
-    handler: async ({ caller, params }, reply) =>
-      reply.code(204).send(await discardDraft(context, caller, params.id)),
+    schema: { summary: "Discard a draft", params: idParams, querystring: discardQuery, response: noContent },
+    handler: async ({ caller, params, query }, reply) =>
+      reply.code(204).send(await discardDraft(context, caller, params.id, query)),
   });
 }

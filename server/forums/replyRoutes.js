@@ -1,7 +1,7 @@
 import { newReplySchema, replyListQuery, replyChangesSchema } from "@tarim-agi/rules/schemas/forum";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
-import { creationRoute } from "#server/platform/http/creation.js";
+import { publishingRoute } from "#server/drafts/publishing.js";
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { listReplies, readReply } from "./reading.js";
@@ -29,7 +29,7 @@ export default async function replyRoutes(app) {
 
   app.post(
     "/replies",
-    creationRoute(postReply, {
+    publishingRoute(postReply, {
       summary: "Post a reply; the same id again answers the first one",
       body: newReplySchema,
       shape: replyShape,

@@ -6,7 +6,7 @@ import {
 } from "@tarim-agi/rules/schemas/forum";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
-import { creationRoute } from "#server/platform/http/creation.js";
+import { publishingRoute } from "#server/drafts/publishing.js";
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { listTopics, readTopic } from "./reading.js";
@@ -34,7 +34,7 @@ export default async function topicRoutes(app) {
 
   app.post(
     "/topics",
-    creationRoute(postTopic, {
+    publishingRoute(postTopic, {
       summary: "Post a topic; the same id again answers the first one",
       body: newTopicSchema,
       shape: topicShape,

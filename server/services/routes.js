@@ -1,7 +1,7 @@
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 import { newServiceSchema, serviceChangesSchema, serviceListQuery } from "@tarim-agi/rules/schemas/service";
 
-import { creationRoute } from "#server/platform/http/creation.js";
+import { publishingRoute } from "#server/drafts/publishing.js";
 import { previewRoute } from "#server/platform/http/previews.js";
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
@@ -42,7 +42,7 @@ export default async function serviceRoutes(app) {
 
   app.post(
     "/services",
-    creationRoute(publishService, {
+    publishingRoute(publishService, {
       summary: "Publish a service; the same id again answers the first one",
       body: newServiceSchema,
       shape: serviceDetailShape,
