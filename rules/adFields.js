@@ -11,7 +11,7 @@ import {
   textField,
 } from "./schemas/fields.js";
 import { string } from "./schemas/yup.js";
-import { readQuantity, UNITS } from "./units.js";
+import { readQuantity, unitProblem, UNITS } from "./units.js";
 
 /**
  * An ad as the API returns it: the fields of `AD_FIELDS`, and these.
@@ -42,6 +42,16 @@ export const readAdQuantity = positive(readQuantity, {
   max: AD_LIMITS.quantity,
   format: formatDecimal,
 });
+
+/** A number that may be typed with its unit, which must be the one that `unitOf` finds in the form. */
+export const amountField = (read, unitOf) =>
+  readField(read, "number").test("unit", (_value, { originalValue, parent, createError }) => {
+    const message =
+      typeof originalValue === "string" && unitProblem(read(originalValue).unit, unitOf(parent));
+    return !message || createError({ message });
+  });
+
+export const priceField = (unitOf) => amountField(readAdPrice, unitOf).required("Fiyatı yazın.");
 
 const AS_JSON = { toColumn: JSON.stringify, fromColumn: JSON.parse };
 const AS_THOUSANDTHS = { toColumn: (value) => Math.round(value * 1000), fromColumn: (value) => value / 1000 };
@@ -76,7 +86,7 @@ export const AD_FIELDS = {
     example: "Günlük kesim.\nSeradan teslim.",
   },
   price: {
-    schema: readField(readAdPrice, "number").required("Fiyatı yazın."),
+    schema: priceField(({ unit }) => unit),
     shape: { type: "number" },
     blank: "",
     toTyped: formatLiraAmount,
@@ -92,7 +102,7 @@ export const AD_FIELDS = {
     example: "crate",
   },
   quantity: {
-    schema: readField(readAdQuantity, "number"),
+    schema: amountField(readAdQuantity, ({ unit }) => unit),
     shape: { type: "number", nullable: true },
     blank: "",
     toTyped: formatDecimal,

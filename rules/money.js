@@ -1,11 +1,14 @@
 import { formatDecimal, readNumber } from "./numbers.js";
+import { readWithUnit } from "./units.js";
 
-const CURRENCY = /^\s*(?:₺|tl|try)|(?:₺|tl\.?|try|l[iİı]ra)\s*$/gi;
+// Invoices close a whole amount with a dash: "45,- TL".
+const CURRENCY = /^(?:₺|tl|try)|(?:[.,]-)? ?(?:₺|tl\.?|try|lira)?$/g;
 
-/** Reads a price in lira, with or without "TL" or "₺". */
-export function readLira(input) {
-  return readNumber(typeof input === "string" ? input.replace(CURRENCY, "") : input, 2);
-}
+/** Reads a price in lira, with or without "TL" or "₺", and the unit in "18,75 TL/kg". */
+export const readLira = (input) =>
+  readWithUnit(input, (amount) =>
+    readNumber(typeof amount === "string" ? amount.replace(CURRENCY, "") : amount, 2),
+  );
 
 export const toKurus = (lira) => Math.round(lira * 100);
 export const toLira = (kurus) => kurus / 100;

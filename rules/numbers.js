@@ -1,5 +1,6 @@
 import { MOST_COUNTED } from "./limits.js";
 import { accept, reject } from "./reading.js";
+import { fold, plainLine } from "./text.js";
 
 // The ways to write a number. None of them reads a text that another reads differently.
 const SPELLINGS = [
@@ -14,16 +15,13 @@ const SPELLINGS = [
 const tooManyDecimals = (decimals) =>
   `Virgülden sonra en çok ${decimals} basamak olabilir. Binleri noktayla ayırın: 12.500`;
 
-/** Reads a number written the Turkish way, or checks one that arrives as a number. */
-export function readNumber(input, decimals) {
-  if (typeof input === "number") {
-    if (!Number.isFinite(input)) return reject("Bir sayı yazın.");
-    return Number(input.toFixed(decimals)) === input ? accept(input) : reject(tooManyDecimals(decimals));
-  }
+// "135 bin", "2,5 milyon" and "1 milyon 250 bin". Not "1 milyon 250", which people say for 1.250.000.
+const IN_WORDS = /^(?:([\d.,]+) ?milyon ?)?(?:([\d.,]+) ?bin ?([\d.,]+)?)?$/;
+const ZEROS = [6, 3, 0];
 
-  const typed = input.normalize("NFKC").trim().replace(/\s+/g, " ");
+function readDigits(typed, decimals) {
   if (/^[-−]/.test(typed)) return reject("Eksi sayı yazılamaz.");
-  if (!/^[\d., ]*\d[\d., ]*$/.test(typed)) return reject("Yalnızca rakam kullanın. Örnek: 1.250,50");
+  if (!/\d/.test(typed) || /[^\d., ]/.test(typed)) return reject("Yalnızca rakam kullanın. Örnek: 1.250,50");
 
   const parts = SPELLINGS.map((spelling) => spelling.exec(typed)).find(Boolean)?.groups;
   if (!parts) return reject("Nokta, virgül veya boşluk yanlış yerde. Örnek: 1.250,50");
@@ -31,6 +29,34 @@ export function readNumber(input, decimals) {
   const { whole, fraction = "" } = parts;
   if (fraction.length > decimals) return reject(tooManyDecimals(decimals));
   return accept(Number(`0${whole.replace(/\D/g, "")}.${fraction}`));
+}
+
+function readWithWords(typed, decimals) {
+  const unclear = reject("Sayı anlaşılamadı. Rakamla yazın. Örnek: 1.250.000");
+  const groups = IN_WORDS.exec(typed)?.slice(1) ?? [];
+  const parts = groups.flatMap((digits, place) => (digits ? [{ digits, zeros: ZEROS[place] }] : []));
+  if (parts.length === 0) return unclear;
+
+  let total = 0;
+  for (const part of parts) {
+    const { value, problem } = readDigits(part.digits, part === parts.at(-1) ? decimals + part.zeros : 0);
+    if (problem || (part !== parts[0] && value >= 1000)) return unclear;
+    total += value * 10 ** part.zeros;
+  }
+  return accept(Number(total.toFixed(decimals)));
+}
+
+/** Typed text in lower-case ASCII. Powers and fractions become "?", or "10³" would be read as 103. */
+export const foldNumber = (typed) => fold(plainLine(typed).replace(/\p{No}/gu, "?"));
+
+/** Reads a number written the Turkish way, or checks one that arrives as a number. */
+export function readNumber(input, decimals) {
+  if (typeof input === "number") {
+    if (!Number.isFinite(input)) return reject("Bir sayı yazın.");
+    return Number(input.toFixed(decimals)) === input ? accept(input) : reject(tooManyDecimals(decimals));
+  }
+  const typed = foldNumber(input);
+  return (/bin|milyon/.test(typed) ? readWithWords : readDigits)(typed, decimals);
 }
 
 /** 1250.5 as "1.250,5". Written out because phones' engines differ in their Intl support. */

@@ -1,16 +1,8 @@
-import { ofEachAdField, readAdPrice } from "../adFields.js";
+import { amountField, ofEachAdField, readAdPrice } from "../adFields.js";
 import { OWN_AD_GROUPS } from "../adLife.js";
 import { AD_LIMITS } from "../limits.js";
 import { readLira } from "../money.js";
-import {
-  baseField,
-  categoryField,
-  changesOf,
-  districtField,
-  idField,
-  provinceField,
-  readField,
-} from "./fields.js";
+import { baseField, categoryField, changesOf, districtField, idField, provinceField } from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
 import { array, object, string } from "./yup.js";
 
@@ -35,8 +27,8 @@ export const adFilterSchema = object({
   province: provinceField(),
   district: districtField(),
   category: categoryField("product"),
-  min: readField(readPriceBound, "number"),
-  max: readField(readPriceBound, "number").test(
+  min: amountField(readPriceBound, ({ per }) => per),
+  max: amountField(readPriceBound, ({ per }) => per).test(
     "range",
     "En yüksek fiyat, en düşük fiyattan az olamaz.",
     (max, { parent: { min } }) => !(typeof max === "number" && typeof min === "number" && max < min),

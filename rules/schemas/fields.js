@@ -1,12 +1,12 @@
 import { categoryOf } from "../categories.js";
 import { formatDecimal } from "../numbers.js";
 import { districtOf, provinceOf } from "../places.js";
-import { countCharacters, tidyLine, tidyText } from "../text.js";
+import { countCharacters, plainLine, tidyLine, tidyText } from "../text.js";
 import { array, mixed, number, string } from "./yup.js";
 
-const isBlank = (input) => typeof input === "string" && input.trim() === "";
+const isBlank = (input) => typeof input === "string" && plainLine(input) === "";
 
-// One visible character can hold any number of combining marks; this bounds what is stored.
+// One visible character can join any number of emoji; this bounds what is stored.
 const CODE_UNITS_PER_CHARACTER = 12;
 
 function bounded(tidy, { min = 0, max }) {
@@ -59,7 +59,7 @@ export const idField = () =>
     .lowercase()
     .matches(/^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
-// Pickers on the web answer with strings, and with "" for no choice.
+// Pickers on the web return strings, and "" for no choice.
 export const choiceField = (message, isKnown) =>
   number()
     .transform((value, input) => (isBlank(input) ? null : value))

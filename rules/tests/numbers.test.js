@@ -5,6 +5,9 @@ import fc from "fast-check";
 
 import { readAdPrice, readAdQuantity } from "../adFields.js";
 import { formatLiraAmount, formatLira, readLira, toKurus } from "../money.js";
+import { adChangesSchema } from "../schemas/ad.js";
+import { check } from "../schemas/check.js";
+import { UNIT_NAMES, UNITS } from "../units.js";
 
 const SEEDED = { seed: 42, numRuns: 2000 };
 const anyPrice = fc.integer({ min: 1, max: 1_000_000_000 }).map((kurus) => kurus / 100);
@@ -26,6 +29,13 @@ test("prices are read the Turkish way", () => {
     "45,": 45,
     "1,250.50": 1250.5,
     "10.000.000": 10_000_000,
+    "45,- TL": 45,
+    "\u202a45\u202c": 45,
+    "135 bin": 135_000,
+    "135BİN TL": 135_000,
+    "2,5 milyon": 2_500_000,
+    "1,005 bin": 1005,
+    "1 milyon 250 bin lira": 1_250_000,
   };
   for (const [typed, value] of Object.entries(readings))
     assert.deepEqual(readAdPrice(typed), { value }, typed);
@@ -41,7 +51,14 @@ test("a price that cannot be read names its cause", () => {
     0: /sıfırdan büyük/,
     "10.000.000,01": /en çok 10\.000\.000 ₺/,
     "-5": /Eksi/,
-    "15 bin": /rakam/,
+    "1 milyon 250": /anlaşılamadı/,
+    "2,5 milyon 300 bin": /anlaşılamadı/,
+    "3 bin 5000": /anlaşılamadı/,
+    "15-20 bin": /anlaşılamadı/,
+    "11 milyon": /en çok 10\.000\.000 ₺/,
+    "10³": /rakam/,
+    "18 TL/gr": /rakam/,
+    "45 $": /rakam/,
     "1e3": /rakam/,
     TL: /rakam/,
   };
@@ -69,12 +86,41 @@ test("every price reads back from each way of writing it", () => {
     (lira) => lira,
     (lira) => `${formatLiraAmount(lira).replaceAll(".", " ")} TL`,
     (lira) => lira.toFixed(2).replace(".", ","),
+    (lira) => `\u202a${formatLiraAmount(lira)}\u202c\u3164TL\ufe0f`,
+    (lira) => `${(lira / 1e3).toFixed(5).replace(".", ",")} bin`,
+    (lira) => `${(lira / 1e6).toFixed(8).replace(".", ",")} milyon TL`,
+    (lira) =>
+      `${Math.floor(lira / 1e6)} milyon ${Math.floor(lira / 1e3) % 1e3} bin ${(lira % 1e3).toFixed(2)}`,
   ];
   fc.assert(
     fc.property(anyPrice, fc.constantFrom(...spellings), (lira, spell) =>
       assert.deepEqual(readAdPrice(spell(lira)), { value: lira }),
     ),
     SEEDED,
+  );
+});
+
+test("a unit typed beside an amount must be the chosen one", () => {
+  const read = (ad) => check(adChangesSchema, ad);
+  for (const price of ["18,75 TL/kg", "18,75₺ / KG", "18,75/kilo", "Kilosu 18,75 lira"])
+    assert.equal(read({ price, unit: "kg" }).value.price, 18.75, price);
+  assert.match(read({ price: "18,75 TL/kg" }).fields.price, /Birim ayrıca/);
+
+  const anyUnit = fc.constantFrom(...UNITS);
+  fc.assert(
+    fc.property(anyPrice, anyUnit, anyUnit, (amount, typed, unit) => {
+      const name = UNIT_NAMES[typed];
+      const { value, fields } = read({
+        price: `${formatLira(amount)}/${name}`,
+        quantity: `${formatLiraAmount(amount)} ${name}`,
+        unit,
+      });
+      if (typed === unit) return assert.deepEqual(value, { price: amount, quantity: amount, unit });
+      return assert.ok(
+        [fields.price, fields.quantity].every((message) => message.includes(`“${name}” yazdınız`)),
+      );
+    }),
+    { ...SEEDED, numRuns: 500 },
   );
 });
 

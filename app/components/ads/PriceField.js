@@ -12,12 +12,12 @@ function readBack(ad) {
 
 /** A price, echoed as it was read: "12.500" and "12,50" are one slip apart. */
 export default function PriceField({ unit, ...field }) {
-  const { value: price } = readAdPrice(field.value);
+  const { value: price, unit: typedUnit = unit } = readAdPrice(field.value);
   return (
     <TextField
       inputMode="decimal"
       suffix={unit ? `₺ ${perUnit(unit)}` : "₺"}
-      hint={price ? AD_EDITOR.readAs(readBack({ price, unit })) : undefined}
+      hint={price ? AD_EDITOR.readAs(readBack({ price, unit: typedUnit })) : undefined}
       {...field}
     />
   );

@@ -1,5 +1,6 @@
+import { priceField } from "@tarim-agi/rules/adFields";
 import { formatLiraAmount } from "@tarim-agi/rules/money";
-import { adSchema } from "@tarim-agi/rules/schemas/ad";
+import { object } from "@tarim-agi/rules/schemas/yup";
 import { useState } from "react";
 
 import Sheet from "#/components/ui/Sheet";
@@ -12,12 +13,10 @@ import { OWN_ADS } from "#/text/ownAds";
 
 import PriceField from "./PriceField";
 
-const schema = adSchema.pick(["price"]);
-
 export default function PriceSheet({ ad, onClose }) {
   const [seen] = useState(ad);
   const form = useForm({
-    schema,
+    schema: object({ price: priceField(() => ad.unit) }),
     initialValues: { price: formatLiraAmount(ad.price) },
     async save({ price }) {
       await changePrices([seen], { [ad.id]: price });

@@ -65,7 +65,7 @@ function ProductStep({ form, photos }) {
 
 function PriceStep({ form }) {
   const { unit } = form.values;
-  const { value: quantity } = readAdQuantity(form.values.quantity);
+  const { value: quantity, unit: typedUnit = unit } = readAdQuantity(form.values.quantity);
   const asksForPhone = !useOwnProfile().phone || form.values.phone !== "";
 
   return (
@@ -77,7 +77,7 @@ function PriceStep({ form }) {
         isOptional
         inputMode="decimal"
         suffix={UNIT_NAMES[unit]}
-        hint={quantity ? AD_EDITOR.readAs(quantityWithUnit({ quantity, unit })) : undefined}
+        hint={quantity ? AD_EDITOR.readAs(quantityWithUnit({ quantity, unit: typedUnit })) : undefined}
         {...form.field("quantity")}
       />
       <PlaceFields province={form.field("provinceId")} district={form.field("districtId")} />

@@ -1,6 +1,5 @@
-import { readAdPrice } from "@tarim-agi/rules/adFields";
+import { priceField, readAdPrice } from "@tarim-agi/rules/adFields";
 import { formatLiraAmount } from "@tarim-agi/rules/money";
-import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { object } from "@tarim-agi/rules/schemas/yup";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -32,7 +31,7 @@ function PriceListForm({ onSale }) {
   const byAd = (valueOf) => Object.fromEntries(ads.map((ad) => [ad.id, valueOf(ad)]));
 
   const form = useForm({
-    schema: object(byAd(() => adSchema.fields.price)),
+    schema: object(byAd(({ unit }) => priceField(() => unit))),
     initialValues: byAd(({ price }) => formatLiraAmount(price)),
     async save(prices) {
       const saved = await changePrices(ads, prices);
