@@ -1,5 +1,5 @@
 const { version } = require("../package.json");
-const { appId, buildNumber, googleServices, reportsCrashes } = require("./plugins/hostSettings");
+const { appId, buildNumber, googleServices } = require("./plugins/hostSettings");
 
 const BRAND_GREEN = "#047857";
 
@@ -29,7 +29,9 @@ module.exports = {
   plugins: [
     "./plugins/withLeastAccess",
     "./plugins/withWebLinks",
-    ...(reportsCrashes ? ["./plugins/withCrashlytics"] : []),
+    "./plugins/withCrashlytics",
+    // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "@rnmapbox/maps",
     "expo-background-task",
     ["expo-dev-client", { addGeneratedScheme: false }],
@@ -52,7 +54,8 @@ module.exports = {
           "Size en yakın ilanları ve uzmanları göstermek için konumunuz kullanılır.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for. The library links Core Motion, and the App Store refuses that without a text.
+        motionUsagePermission: "Hareket bilginiz okunmaz; yalnızca konumunuz kullanılır.",
       },
     ],
   ],

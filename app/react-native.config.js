@@ -1,10 +1,8 @@
-const { reportsCrashes } = require("./plugins/hostSettings");
+const { platformsWithoutFirebase } = require("./plugins/hostSettings");
 
-const UNLINKED = { platforms: { android: null, ios: null } };
+// Without a platform's Google services file, Crashlytics is not compiled in there.
+const linking = { platforms: Object.fromEntries(platformsWithoutFirebase.map((name) => [name, null])) };
 
-// Without the host's Google services files, Crashlytics is not compiled in.
 module.exports = {
-  dependencies: reportsCrashes
-    ? {}
-    : { "@react-native-firebase/app": UNLINKED, "@react-native-firebase/crashlytics": UNLINKED },
+  dependencies: { "@react-native-firebase/app": linking, "@react-native-firebase/crashlytics": linking },
 };

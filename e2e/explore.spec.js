@@ -138,24 +138,25 @@ test.describe("with a Mapbox token", () => {
         data: { type: "FeatureCollection", features: [] },
         attribution: "© Örnek Harita",
       },
+      // Asked for, in vain, only once the map is enlarged.
+      soil: { type: "raster", tiles: ["https://api.mapbox.com/soil/{z}/{x}/{y}.png"], minzoom: 8 },
     },
     layers: [
       { id: "land", type: "background", paint: { "background-color": "#dde8d0" } },
       { id: "fields", type: "fill", source: "fields" },
+      { id: "soil", type: "raster", source: "soil" },
     ],
   };
 
   const TILED_STYLE = { ...STYLE, sources: { fields: { type: "vector", url: "mapbox://ornek.tarlalar" } } };
 
-  /** Answers with `mapbox.style`, fails every other request that is not for our server, and notes their hosts. */
+  /** Serves `mapbox.style`, fails every other request that is not for our server, and notes them all. */
   const standInForMapbox = (world, mapbox) => async (page) => {
-    // The content policy stops Mapbox's usage events, and the browser logs each of them as an error.
-    page.removeAllListeners("console");
     await page.context().route(
       (url) => url.protocol.startsWith("http") && url.origin !== world.url,
       (route) => {
-        const { host, pathname } = new URL(route.request().url());
-        mapbox.hosts.add(host);
+        const { pathname } = new URL(route.request().url());
+        mapbox.requests.push(route.request());
         return mapbox.style && pathname.startsWith("/styles/")
           ? route.fulfill({ json: mapbox.style, headers: { "access-control-allow-origin": "*" } })
           : route.abort();
@@ -163,10 +164,15 @@ test.describe("with a Mapbox token", () => {
     );
   };
 
-  test("the pins stand on Mapbox's map, and on the drawing while its tiles fail", async ({ open, world }) => {
+  test("the pins stand on Mapbox's map, and on the drawing while that cannot load", async ({
+    open,
+    world,
+  }) => {
     await world.farmer({ displayName: "Ova Çiftliği", ...KARATAY });
     await world.expert({ displayName: "Çumra Veteriner", ...place(42, "Çumra") });
-    const mapbox = { hosts: new Set(), style: TILED_STYLE };
+    const mapbox = { requests: [], style: TILED_STYLE };
+    const wasAskedFor = (path) =>
+      expect.poll(() => mapbox.requests.some((request) => request.url().includes(path))).toBe(true);
     const page = await open("/kesfet", { prepare: standInForMapbox(world, mapbox) });
 
     await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeVisible();
@@ -183,6 +189,8 @@ test.describe("with a Mapbox token", () => {
     await expect(link(page, "Mapbox logosu")).toBeVisible();
     await expect(map(page).locator("canvas")).toHaveAccessibleName("Harita");
     await expect(map(page)).toContainText("© Örnek Harita");
+    // Mapbox counts a session once the map has loaded.
+    await wasAskedFor("/map-sessions/");
     await button(page, "Konya: 2 kişi").click();
     await button(page, "Çumra Veteriner, Uzman").click();
     await expect(link(dialog(page), "Profili gör")).toBeVisible();
@@ -192,7 +200,14 @@ test.describe("with a Mapbox token", () => {
     const asked = page.waitForRequest(/\/profiles\/pins/);
     await map(page).locator("canvas").press("ArrowLeft");
     await asked;
+    await wasAskedFor("/soil/");
     await expect(text(page, "Ayrıntılı harita yüklenemedi.")).toBeHidden();
-    expect([...mapbox.hosts]).toEqual(["api.mapbox.com"]);
+
+    const sent = mapbox.requests.map(
+      (request) => `${new URL(request.url()).host} ${request.headers().referer}`,
+    );
+    expect(new Set(sent)).toEqual(
+      new Set(["api", "events"].map((host) => `${host}.mapbox.com ${world.url}/`)),
+    );
   });
 });

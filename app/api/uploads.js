@@ -1,15 +1,21 @@
 import { http, TIMEOUT_MS } from "./client";
 
-/** Uploads a photo and answers its URL. It times out after 15 seconds without progress, not in all. */
+// Progress counts the bytes that the system has taken, which may be a whole photo at once. On the
+// slowest line they leave at about this rate, with no further sign of progress.
+const SLOWEST_BYTES_PER_MS = 5;
+
+/** Uploads a photo and returns its URL. It times out after 15 seconds without progress, not in all. */
 export async function sendPhoto(part, { purpose, onProgress }) {
   const form = new FormData();
   form.append("file", part);
 
   const stall = new AbortController();
+  const startedAt = Date.now();
   let timer;
-  const restartTimer = () => {
+  const restartTimer = (bytesTaken = 0) => {
+    const stillDrainingMs = Math.max(0, startedAt + bytesTaken / SLOWEST_BYTES_PER_MS - Date.now());
     clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+    timer = setTimeout(() => stall.abort(), stillDrainingMs + TIMEOUT_MS);
   };
 
   restartTimer();
@@ -18,8 +24,8 @@ export async function sendPhoto(part, { purpose, onProgress }) {
       params: { purpose },
       timeout: 0,
       signal: stall.signal,
-      onUploadProgress({ progress = 0 }) {
-        restartTimer();
+      onUploadProgress({ loaded, progress = 0 }) {
+        restartTimer(loaded);
         onProgress(progress);
       },
     });

@@ -2,6 +2,8 @@
 const { existsSync } = require("node:fs");
 const path = require("node:path");
 
+const { DEFAULT_APP_ID } = require("@tarim-agi/rules/appLinks");
+
 const ifPresent = (name) => (existsSync(path.join(__dirname, "..", name)) ? `./${name}` : undefined);
 
 const googleServices = {
@@ -26,9 +28,9 @@ function serverAddress({ isRelease }) {
 }
 
 module.exports = {
-  appId: process.env.APP_ID ?? "org.tarimagi.app",
+  appId: process.env.APP_ID ?? DEFAULT_APP_ID,
   buildNumber: process.env.BUILD_NUMBER ?? "1",
   googleServices,
-  reportsCrashes: Object.values(googleServices).some(Boolean),
+  platformsWithoutFirebase: Object.keys(googleServices).filter((platform) => !googleServices[platform]),
   serverAddress,
 };

@@ -1,12 +1,7 @@
-const { WEB_SECTIONS } = require("@tarim-agi/rules/webAddresses");
+const { APP_LINK_PAGES } = require("@tarim-agi/rules/appLinks");
 const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require("expo/config-plugins");
 
 const { serverAddress } = require("./hostSettings");
-
-// Not the whole domain: photos and the API stay with the browser.
-const PAGES = WEB_SECTIONS.flatMap((section) =>
-  section ? [{ path: `/${section}` }, { pathPrefix: `/${section}/` }] : [{ path: "/" }],
-);
 
 /** The server's domain, unless it is a development server, which neither system would verify. */
 function domain() {
@@ -22,7 +17,7 @@ module.exports = function withWebLinks(config) {
   });
 
   return withAndroidManifest(config, (mod) => {
-    const data = [{ scheme: "https", host: domain() }, ...PAGES];
+    const data = [{ scheme: "https", host: domain() }, ...APP_LINK_PAGES];
     const filter = { action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data };
     if (domain())
       AndroidConfig.IntentFilters.setAndroidIntentFilters(

@@ -22,7 +22,7 @@ export async function findPosition({ mayAsk = true, isExact = false, onAllowed, 
   if (problem) return { problem };
 
   onAllowed?.();
-  const reading = readPosition({ isExact });
+  const reading = readPosition({ isExact, mayAsk });
   let timer;
   const silence = new Promise((resolve) => {
     timer = setTimeout(() => {

@@ -22,6 +22,19 @@ test("with location refused, distances are from the profile's district, and the 
   await app.waitFor(() => expect(pointsSent()).toContain("36.37,30.29"));
 });
 
+test("a position that is read unasked raises no dialog, and a recent fix saves the wait", async () => {
+  phone.permissions.location = "granted";
+  for (const [minutes, expected] of [
+    [60, "36.37,30.29"],
+    [1, "38.5,27.7"],
+  ]) {
+    phone.lastFix = { latitude: 38.5, longitude: 27.7, age: minutes * 60_000 };
+    const app = await launch({ link: `${server.url}/uzmanlar` });
+    await app.waitFor(() => expect(pointsSent()).toContain(expected));
+  }
+  expect(phone.settingsDialogs).toBe(0);
+});
+
 test("an expert applies for verification, and a moderator sees the document from memory", async () => {
   const expert = await server.person("expert");
   const app = await launchAs(expert, { page: "/hesap/dogrulama" });

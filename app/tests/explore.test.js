@@ -5,7 +5,7 @@ const styleNaming = (field) => ({
   layers: [{ layout: { "text-field": ["coalesce", ["get", field], ["get", "name"]] } }],
 });
 
-test("Mapbox gets the host's token and local place names, and has its telemetry turned off first", async () => {
+test("Mapbox gets the host's token and local place names, has its telemetry off, and outlives a failed tile", async () => {
   const told = [];
   function prepare() {
     jest.spyOn(require("axios"), "get").mockResolvedValue({ data: styleNaming("name_en") });
@@ -27,4 +27,8 @@ test("Mapbox gets the host's token and local place names, and has its telemetry 
   const map = await app.waitFor(() => app.screen.UNSAFE_getByType(MapView));
   expect(JSON.parse(map.props.styleJSON)).toEqual(styleNaming("name"));
   expect(told).toEqual([{ token: "pk.sample" }, { telemetry: false }]);
+
+  app.fireEvent(map, "didFinishLoadingMap");
+  app.fireEvent(map, "mapLoadingError");
+  expect(app.screen.UNSAFE_queryByType(MapView)).not.toBeNull();
 });

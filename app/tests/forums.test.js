@@ -11,7 +11,21 @@ const TOPIC = {
 test("a member writes a topic with formatted text", async () => {
   const app = await launchAs(await server.person("member"), { page: "/konu-ac" });
   await app.fillIn({ Başlık: TOPIC.title });
-  app.fireEvent(await app.labelled("Açıklama"), "typeHtml", TOPIC.body);
+  const editor = await app.labelled("Açıklama");
+  const { page, startScript } = editor.props;
+  app.fireEvent(editor, "typeHtml", TOPIC.body);
+
+  app.fireEvent(editor, "select", { from: 14, to: 24 });
+  const dismiss = jest.spyOn(require("react-native").Keyboard, "dismiss");
+  await app.tap("Bağlantı");
+  await app.waitFor(() => expect(page.isFocused).toBe(false));
+  expect(dismiss).toHaveBeenCalled();
+  await app.fillIn({ "İnternet adresi": "ornek.example" });
+  await app.tap("Kaydet");
+  await app.waitFor(() => expect(page.selection).toEqual({ from: 24, to: 24 }));
+  expect(page.link).toMatch("https://ornek.example");
+  expect(editor.props.startScript).toBe(startScript);
+
   await app.choose("Kategori", "Seracılık");
   await app.waitFor(() => expect([...phone.storage.values()].join()).toContain("kıvrılıyor"));
   await app.tap("Yayınla");

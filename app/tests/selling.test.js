@@ -1,7 +1,8 @@
 import { Platform } from "react-native";
 
 import { launch, launchAs } from "./support/app";
-import { phone, picture } from "./support/phone";
+import { cachedFiles, phone, picture } from "./support/phone";
+import { startProcess } from "./support/process";
 import { server } from "./support/server";
 
 const PRODUCT = { Başlık: "Salkım domates", Açıklama: "Günlük hasat, kasalı teslim edilir." };
@@ -32,6 +33,8 @@ test("a farmer publishes an ad with photos from the gallery and the camera", asy
   const ad = await server.call(farmer, "get", `/ads/${id}`);
   expect(ad).toMatchObject({ title: PRODUCT.Başlık, categoryId: 3, price: 1250.5 });
   expect(phone.savedImages).toEqual(Array(2).fill({ width: 1600, height: 1200, format: "jpeg" }));
+  expect(phone.bitmaps.size).toBe(0);
+  expect(cachedFiles()).toEqual([]);
   expect(ad.photos).toHaveLength(2);
   for (const photo of ad.photos) expect(await server.status(null, photo)).toBe(200);
 
@@ -79,3 +82,22 @@ if (Platform.OS === "android") {
     await app.gone("Devam");
   });
 }
+
+test("an upload that the system has taken whole gets the time to leave on a slow line", async () => {
+  startProcess();
+  const { http } = require("#/api/client");
+  const { sendPhoto } = require("#/api/uploads");
+  const post = jest.spyOn(http, "post").mockReturnValue(new Promise(() => {}));
+  jest.useFakeTimers();
+  try {
+    sendPhoto({ uri: "photo.jpg" }, { onProgress() {} });
+    const { signal, onUploadProgress } = post.mock.lastCall[2];
+    onUploadProgress({ loaded: 300_000, progress: 1 });
+    jest.advanceTimersByTime(70_000);
+    expect(signal.aborted).toBe(false);
+    jest.advanceTimersByTime(10_000);
+    expect(signal.aborted).toBe(true);
+  } finally {
+    jest.useRealTimers();
+  }
+});

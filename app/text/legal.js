@@ -2,7 +2,8 @@ import { TRUST_TITLES } from "./trustTitles";
 
 export const TERMS = {
   title: TRUST_TITLES.terms,
-  sections: [
+  sections: ({ operatorContact } = {}) => [
+    ["Kimler kullanabilir?", "Hesap açmak için 18 yaşını doldurmuş olmanız gerekir."],
     [
       "Ücretsizdir",
       "Tarım Ağı’nın hiçbir özelliği için ücret veya komisyon alınmaz. Tarım Ağı adına sizden para isteyen olursa şikâyet edin.",
@@ -17,13 +18,18 @@ export const TERMS = {
     ],
     [
       "Yasak olanlar",
-      "Zirai ilaç gibi internetten satışı yasak ürünler, dolandırıcılık, hakaret ve istenmeyen reklam kaldırılır. Bunları yapan hesaplar askıya alınabilir.",
+      "Zirai ilaç gibi internetten satışı yasak ürünler, dolandırıcılık ve istenmeyen reklam yasaktır. Hakarete, tehdide, tacize, nefret söylemine, müstehcen içeriğe, şiddete ve hayvana eziyete hiçbir şekilde izin verilmez. Bunlar kaldırılır, paylaşan hesap askıya alınabilir.",
+    ],
+    [
+      "Şikâyet edin, engelleyin",
+      "Uygunsuz bir ilanı, hizmeti, yazıyı veya profili şikâyet edebilir, sizi rahatsız eden kişiyi engelleyebilirsiniz. Şikâyetleri moderatörler inceler; üç kişinin şikâyet ettiği içerik, incelenene kadar gizlenir.",
     ],
     [
       "Herkese açık olanlar",
       "Profiliniz, ilanlarınız, hizmetleriniz ve forum yazılarınız herkese açıktır. Telefon numaranızı yalnızca giriş yapmış kullanıcılar görür.",
     ],
     ["Dilediğiniz zaman ayrılın", "Verilerinizi indirebilir ve hesabınızın silinmesini isteyebilirsiniz."],
+    ["Bize ulaşın", operatorContact ?? "Sorularınız için bu sunucuyu işleten kişi veya kuruma başvurun."],
   ],
 };
 

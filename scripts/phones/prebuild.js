@@ -11,19 +11,21 @@ const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
 const { build: writePlist, parse: readPlist } = plist.default;
 
 const SAMPLE_GOOGLE_FILES = {
-  "google-services.json": JSON.stringify({ project_info: { project_id: "sample" }, client: [] }),
-  "GoogleService-Info.plist": writePlist({ PROJECT_ID: "sample", GOOGLE_APP_ID: "1:0:ios:0" }),
+  android: ["google-services.json", JSON.stringify({ project_info: { project_id: "sample" }, client: [] })],
+  ios: ["GoogleService-Info.plist", writePlist({ PROJECT_ID: "sample", GOOGLE_APP_ID: "1:0:ios:0" })],
 };
 const PROJECT_FILES = ["app.config.js", "react-native.config.js", "package.json", "assets", "plugins"];
 
-/** Copies what prebuild reads into `folder`, and answers where the app is. */
-export async function copyApp(folder, { hasFirebase }) {
+/** Copies what prebuild reads into `folder`, and returns where the app is. */
+export async function copyApp(folder, { firebaseOn } = {}) {
   const app = path.join(folder, "app");
   for (const name of PROJECT_FILES) await cp(path.join(APP, name), path.join(app, name), { recursive: true });
   await cp(path.join(ROOT, "package.json"), path.join(folder, "package.json"));
   await symlink(path.join(ROOT, "node_modules"), path.join(folder, "node_modules"), "junction");
-  for (const [name, content] of Object.entries(hasFirebase ? SAMPLE_GOOGLE_FILES : {}))
+  if (firebaseOn) {
+    const [name, content] = SAMPLE_GOOGLE_FILES[firebaseOn];
     await writeFile(path.join(app, name), content);
+  }
   return app;
 }
 

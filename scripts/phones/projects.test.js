@@ -20,7 +20,7 @@ const ANDROID_PERMISSIONS = [
   "VIBRATE",
   "WRITE_EXTERNAL_STORAGE",
 ].map((name) => `android.permission.${name}`);
-const IOS_PERMISSIONS = ["Camera", "LocationWhenInUse", "PhotoLibrary"].map(
+const IOS_PERMISSIONS = ["Camera", "LocationWhenInUse", "Motion", "PhotoLibrary"].map(
   (name) => `NS${name}UsageDescription`,
 );
 
@@ -41,13 +41,14 @@ async function mergedPermissions({ manifest, libraries }) {
   return [...asked].filter((name) => !removedBy(manifest).includes(name)).sort();
 }
 
-for (const hasFirebase of [false, true]) {
-  describe(`the phone projects ${hasFirebase ? "with" : "without"} Google services files`, () => {
+// Between them, each platform is generated with its file and without.
+for (const firebaseOn of ["android", "ios"]) {
+  describe(`the phone projects with a Google services file for ${firebaseOn} alone`, () => {
     const folder = temporaryFolder();
     let android, ios, application;
 
     before(async () => {
-      const app = await copyApp(folder, { hasFirebase });
+      const app = await copyApp(folder, { firebaseOn });
       await prebuild(app);
       ({ android, ios } = await readProjects(app));
       [application] = android.manifest.application;
@@ -70,7 +71,7 @@ for (const hasFirebase of [false, true]) {
       assert.equal(messaging.$["android:value"], "false");
     });
 
-    test("iOS asks for exactly the permissions that the app uses, in Turkish", () => {
+    test("iOS explains exactly the permissions that its libraries link, in Turkish", () => {
       // A build phase takes the development client's own out of a release.
       const { NSLocalNetworkUsageDescription, ...info } = ios.info;
       assert.match(NSLocalNetworkUsageDescription, /^Expo Dev Launcher/);
@@ -115,22 +116,31 @@ for (const hasFirebase of [false, true]) {
       assert.match(ios.podfile, /\$RNMapboxMaps\.post_install/);
     });
 
-    test(`Crashlytics is ${hasFirebase ? "set up" : "left out"}`, () => {
-      const expected = hasFirebase
-        ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
-        : [];
-      for (const { libraries } of [android, ios])
-        assert.deepEqual(libraries.filter((name) => name.includes("firebase")).sort(), expected);
+    test("iOS starts in the scene life cycle, which its current SDK demands", () => {
+      const [scene] =
+        ios.info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+      assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+      assert.match(ios.appDelegate, /ExpoReactNativeFactoryProvider/);
+    });
 
-      assert.equal(android.gradle.includes("com.google.firebase.crashlytics"), hasFirebase);
-      assert.equal(ios.appDelegate.includes("FirebaseApp.configure()"), hasFirebase);
-      assert.equal(ios.podfile.includes("$RNFirebaseDisableSPM = true"), hasFirebase);
-      assert.equal(ios.podProperties["ios.useFrameworks"], hasFirebase ? "static" : undefined);
+    test("Crashlytics is set up on that platform, and left out of the other", () => {
+      for (const [platform, { libraries }] of Object.entries({ android, ios })) {
+        assert.deepEqual(
+          libraries.filter((name) => name.includes("firebase")).sort(),
+          platform === firebaseOn ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : [],
+        );
+      }
+
+      const isOnIos = firebaseOn === "ios";
+      assert.equal(android.gradle.includes("com.google.firebase.crashlytics"), !isOnIos);
+      assert.equal(ios.appDelegate.includes("FirebaseApp.configure()"), isOnIos);
+      assert.equal(ios.podfile.includes("$RNFirebaseDisableSPM = true"), isOnIos);
+      assert.equal(ios.podProperties["ios.useFrameworks"], isOnIos ? "static" : undefined);
     });
   });
 }
 
 test("prebuild without a server's address stops and says what to set", async () => {
-  const app = await copyApp(temporaryFolder(), { hasFirebase: false });
+  const app = await copyApp(temporaryFolder());
   await assert.rejects(prebuild(app, { address: "" }), /EXPO_PUBLIC_SERVER_URL=https:/);
 });

@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import { DEFAULT_APP_ID } from "@tarim-agi/rules/appLinks";
 import envSchema from "env-schema";
 
 import { HostError } from "./errors.js";
@@ -50,6 +51,18 @@ const SETTINGS = {
     pattern: "^pk\\.\\S+$",
     description: "a public Mapbox token, which starts with pk.",
   },
+  APP_ID: {
+    type: "string",
+    pattern: "^[a-zA-Z][\\w-]*(\\.[\\w-]+)+$",
+    default: DEFAULT_APP_ID,
+    description: "the phone apps' identifier, such as org.example.pazar",
+  },
+  ANDROID_CERT_SHA256: {
+    type: "string",
+    pattern: "^([\\da-fA-F]{2}(:[\\da-fA-F]{2}){31}(, ?|$))+$",
+    description: "a list of SHA-256 fingerprints, each of 32 pairs such as 14:6D:E9:…",
+  },
+  APPLE_TEAM_ID: { type: "string", pattern: "^[A-Z\\d]{10}$", description: "ten capital letters and digits" },
 };
 
 function checkedValues(environment) {
@@ -83,6 +96,9 @@ export function readSettings(environment = process.env) {
     operatorName: values.OPERATOR_NAME,
     operatorContact: values.OPERATOR_CONTACT,
     mapboxToken: values.MAPBOX_TOKEN,
+    appId: values.APP_ID,
+    androidFingerprints: values.ANDROID_CERT_SHA256?.toUpperCase().match(/[\w:]+/g),
+    appleTeamId: values.APPLE_TEAM_ID,
   };
 }
 
@@ -90,7 +106,7 @@ export function readSettings(environment = process.env) {
 export function describeSettings() {
   return Object.entries(SETTINGS)
     .map(([name, { description, default: usual }]) => {
-      return `  ${name.padEnd(18)}${description}${usual ? ` (default: ${usual})` : ""}`;
+      return `  ${name.padEnd(22)}${description}${usual ? ` (default: ${usual})` : ""}`;
     })
     .join("\n");
 }

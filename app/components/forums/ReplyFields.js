@@ -1,9 +1,10 @@
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Button from "#/components/ui/Button";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TextBox from "#/components/ui/TextBox";
+import { useGrowingInput } from "#/device/growingInput";
 import { useIsOnline } from "#/stores/connection";
 import { COMMON } from "#/text/common";
 import { REPLIES } from "#/text/forums";
@@ -13,6 +14,7 @@ import { CONTROL_HEIGHT } from "#/theme/metrics";
 export default function ReplyFields({ form, submitLabel, autoFocus }) {
   const isOnline = useIsOnline();
   const { value, onChange, error } = form.field("body");
+  const input = useGrowingInput(value);
   const problem = isOnline ? (error ?? form.failure) : COMMON.offline.cannotWrite;
 
   return (
@@ -24,6 +26,7 @@ export default function ReplyFields({ form, submitLabel, autoFocus }) {
       )}
       <HStack style={styles.row}>
         <TextBox
+          ref={input}
           multiline
           label={REPLIES.label}
           placeholder={REPLIES.placeholder}
@@ -40,11 +43,5 @@ export default function ReplyFields({ form, submitLabel, autoFocus }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-end" },
-  // Grows with its text, which phones do unasked.
-  input: {
-    minHeight: CONTROL_HEIGHT - 2,
-    maxHeight: 150,
-    paddingVertical: 15,
-    ...Platform.select({ web: { fieldSizing: "content" } }),
-  },
+  input: { minHeight: CONTROL_HEIGHT - 2, maxHeight: 150, paddingVertical: 15 },
 });

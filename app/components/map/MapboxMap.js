@@ -1,4 +1,4 @@
-import { Component, useEffect, useRef, useState } from "react";
+import { Component, useCallback, useEffect, useRef, useState } from "react";
 
 import { useMapLibrary, useMapStyle } from "#/hooks/useExplore";
 import { MAP } from "#/text/explore";
@@ -45,6 +45,10 @@ function Tiles({
     if (view !== reported.current) camera?.setCamera(cameraStop(view));
   }, [camera, view]);
 
+  // Once the map stands, a tile that fails on a weak signal is only a gap in it.
+  const hasLoaded = useRef(false);
+  const onError = useCallback(() => hasLoaded.current || onFail(), [onFail]);
+
   function report(rest) {
     // The map also comes to rest where it was sent, which is no move of the user's.
     if (!camera || isSameView(rest, view)) return;
@@ -58,7 +62,8 @@ function Tiles({
       controlNames={MAP.mapboxControls}
       styleJSON={styleJSON}
       onIdle={report}
-      onError={onFail}
+      onLoad={() => (hasLoaded.current = true)}
+      onError={onError}
     >
       <Camera ref={setCamera} defaultSettings={opening} />
       {markers.map(({ key, lat, lng, element }) => (

@@ -4,8 +4,8 @@ import { useEffect, useState } from "react";
 
 export const { Camera, MarkerView } = Mapbox;
 
-/** `onIdle` hears the view after each movement. The logo and the attribution are on by default. */
-export function MapView({ token, controlNames: _forTheWeb, onIdle, onError, ...props }) {
+/** `onIdle` gets the view after each movement. The logo and the attribution are on by default. */
+export function MapView({ token, controlNames: _forTheWeb, onLoad, onIdle, onError, ...props }) {
   // Android crashes on a map that is made before the token is set.
   const [hasToken, setHasToken] = useState(false);
   useEffect(() => {
@@ -29,6 +29,7 @@ export function MapView({ token, controlNames: _forTheWeb, onIdle, onError, ...p
           zoom,
         },
       }) => onIdle({ lat, lng, zoom })}
+      onDidFinishLoadingMap={onLoad}
       onMapLoadingError={onError}
       {...props}
     />

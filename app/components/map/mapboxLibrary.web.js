@@ -29,9 +29,10 @@ function nameControls(map, names) {
 }
 
 /** The library's web view takes no events and never removes its map, so both are done on the map itself. */
-export function MapView({ token, styleJSON, controlNames, onIdle, onError, ...props }) {
+export function MapView({ token, styleJSON, controlNames, onLoad, onIdle, onError, ...props }) {
   const view = useRef(null);
   const style = useMemo(() => JSON.parse(styleJSON), [styleJSON]);
+  const reportLoad = useEffectEvent(onLoad);
   const reportIdle = useEffectEvent(onIdle);
   Mapbox.setAccessToken(token);
 
@@ -41,6 +42,7 @@ export function MapView({ token, styleJSON, controlNames, onIdle, onError, ...pr
     map.touchPitch.disable();
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
+    map.on("load", () => reportLoad());
     map.on("moveend", () => reportIdle({ ...map.getCenter(), zoom: map.getZoom() }));
     map.on("error", onError);
     nameControls(map, controlNames);

@@ -1,11 +1,17 @@
+import { useLayoutEffect } from "react";
 import { KeyboardAvoidingView, Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+
+import { dismissKeyboard } from "#/device/keyboard";
 
 import { FLEX } from "./Stacks";
 import ToastArea from "./ToastArea";
 
 /** Lays its children over the whole window, clear of the keyboard, for as long as it is rendered. */
 export default function Overlay({ label, onClose, children }) {
+  // The view below makes room only for a keyboard that opens after it.
+  useLayoutEffect(dismissKeyboard, []);
+
   const content = (
     <KeyboardAvoidingView
       behavior="padding"

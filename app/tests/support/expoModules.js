@@ -15,18 +15,41 @@ const ask = (name) => () => {
 
 const pick = async () => ({ canceled: false, assets: await phone.picker() });
 
+/** A native object that holds a bitmap until it is released. */
+function withBitmap(object) {
+  phone.bitmaps.add(object);
+  return Object.assign(object, { release: () => phone.bitmaps.delete(object) });
+}
+
 /** Keeps track of an image's size, and leaves its bytes as they are. */
-function manipulate(source) {
-  const { uri, width, height } = typeof source === "string" ? { uri: source, ...CAMERA_SIZE } : source;
-  async function saveAsync({ format }) {
-    phone.savedImages.push({ width, height, format });
-    return { uri: cacheFile(readFile(uri)) };
+function manipulate(uri) {
+  let size = CAMERA_SIZE;
+  const context = withBitmap({
+    resize({ width }) {
+      size = { width, height: (size.height * width) / size.width };
+      return context;
+    },
+    async renderAsync() {
+      const [bytes, rendered] = [readFile(uri), size];
+      async function saveAsync({ format }) {
+        phone.savedImages.push({ ...rendered, format });
+        return { uri: cacheFile(bytes) };
+      }
+      return withBitmap({ ...rendered, saveAsync });
+    },
+  });
+  return context;
+}
+
+const HIGH_ACCURACY = 4;
+
+/** As in a field: Android has no network location there, and uses the GPS only at a high accuracy. */
+async function currentPosition({ accuracy, mayShowUserSettingsDialog = true }) {
+  if (require("react-native").Platform.OS === "android") {
+    if (mayShowUserSettingsDialog) phone.settingsDialogs += 1;
+    if (accuracy < HIGH_ACCURACY) throw new Error("Current location is unavailable");
   }
-  return {
-    resize: (size) => manipulate({ uri, width: size.width, height: (height * size.width) / width }),
-    renderAsync: async () => ({ uri, width, height, saveAsync, release() {} }),
-    release() {},
-  };
+  return { coords: phone.position };
 }
 
 const nothing = async () => {};
@@ -57,7 +80,9 @@ export const expoModules = () => ({
     getForegroundPermissionsAsync: standing("location"),
     requestForegroundPermissionsAsync: ask("location"),
     hasServicesEnabledAsync: async () => true,
-    getCurrentPositionAsync: async () => ({ coords: { latitude: 36.371234, longitude: 30.291234 } }),
+    getCurrentPositionAsync: currentPosition,
+    getLastKnownPositionAsync: async ({ maxAge = Infinity }) =>
+      phone.lastFix?.age <= maxAge ? { coords: phone.lastFix } : null,
   },
   ExpoNotificationPermissionsModule: {
     getPermissionsAsync: standing("notifications"),

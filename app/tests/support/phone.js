@@ -14,10 +14,15 @@ export function resetPhone() {
     // Each is granted, unasked, denied or blocked; `answer` is what the user will say when asked.
     permissions: { camera: "unasked", location: "unasked", notifications: "unasked" },
     answer: "granted",
-    // A function that answers the pictures which the user takes or picks.
+    // A function that returns the pictures which the user takes or picks.
     picker: null,
     picturesOfEndedApp: null,
     savedImages: [],
+    bitmaps: new Set(),
+    position: { latitude: 36.371234, longitude: 30.291234 },
+    // Null, or `{ latitude, longitude, age }`.
+    lastFix: null,
+    settingsDialogs: 0,
     openingLink: null,
     openedLinks: [],
     tray: [],
@@ -31,6 +36,9 @@ export function resetPhone() {
 }
 
 export const readFile = (uri) => Buffer.from(new fileSystem.FileSystemFile(uri).bytesSync());
+
+export const cachedFiles = () =>
+  new fileSystem.FileSystemDirectory(fileSystem.cacheDirectory).listAsRecords();
 
 let files = 0;
 export function cacheFile(bytes) {

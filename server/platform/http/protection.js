@@ -10,7 +10,7 @@ import { tooOften } from "#server/platform/errors.js";
 // A whole village may share one carrier address, so an address gets far more than an account.
 const REQUESTS_PER_MINUTE = { account: 600, address: 6000 };
 
-const MAPBOX_HOSTS = ["https://api.mapbox.com", "https://*.tiles.mapbox.com"];
+const MAPBOX_HOSTS = ["https://api.mapbox.com", "https://*.tiles.mapbox.com", "https://events.mapbox.com"];
 
 function contentPolicy({ mapboxToken }) {
   return {
@@ -37,6 +37,8 @@ function securityHeaders(settings) {
   const setHeaders = helmet({
     contentSecurityPolicy: contentPolicy(settings),
     crossOriginResourcePolicy: { policy: "same-site" },
+    // Mapbox checks a token that is restricted by URL against the referrer.
+    referrerPolicy: { policy: settings.mapboxToken ? "strict-origin" : "no-referrer" },
     // Other subdomains of the host's domain are not ours to force onto HTTPS.
     strictTransportSecurity: { includeSubDomains: false },
   });

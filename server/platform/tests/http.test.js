@@ -94,3 +94,31 @@ test("the OpenAPI description comes from the routes and their rules", async (t) 
   assert.ok(required.includes("price") && !required.includes("quantity"));
   assert.ok(paths["/ads"].get.parameters.some(({ name }) => name === "province"));
 });
+
+test("the files that let links open the phone apps follow the settings", async (t) => {
+  const [upload, store] = ["ab", "0C"].map((pair) => Array(32).fill(pair).join(":"));
+  const settings = {
+    APP_ID: "org.example.pazar",
+    ANDROID_CERT_SHA256: `${upload}, ${store}`,
+    APPLE_TEAM_ID: "ABCDE12345",
+  };
+  const { visitor } = await startWorld(t, { settings });
+
+  const [{ target }] = await visitor.ok.get("/.well-known/assetlinks.json");
+  assert.equal(target.package_name, "org.example.pazar");
+  assert.deepEqual(target.sha256_cert_fingerprints, [upload.toUpperCase(), store]);
+
+  const { applinks } = await visitor.ok.get("/.well-known/apple-app-site-association");
+  const [{ appIDs, components }] = applinks.details;
+  const opens = (pattern) => components.some((component) => component["/"] === pattern);
+  assert.deepEqual(appIDs, ["ABCDE12345.org.example.pazar"]);
+  assert.deepEqual(["/", "/pazar", "/ilan/*", "/uploads/*", "/*"].map(opens), [
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+
+  await assert.rejects(startWorld(t, { settings: { ANDROID_CERT_SHA256: upload.slice(0, 59) } }), /SHA-256/);
+});

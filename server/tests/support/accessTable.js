@@ -15,6 +15,8 @@ GET    /health                                         200 200 200 200 200 200 2
 GET    /openapi.json                                   200 200 200 200 200 200 200 200 200
 GET    /categories                                     200 200 200 200 200 200 200 200 200
 GET    /site                                           200 200 200 200 200 200 200 200 200
+GET    /.well-known/assetlinks.json                    404 404 404 404 404 404 404 404 404
+GET    /.well-known/apple-app-site-association         404 404 404 404 404 404 404 404 404
 GET    /ilan/:id                                       200 200 200 200 200 200 200 200 200 ad
 GET    /hizmet/:id                                     200 200 200 200 200 200 200 200 200 service
 GET    /profil/:id                                     200 200 200 200 200 200 200 200 200 stranger

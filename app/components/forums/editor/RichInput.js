@@ -2,6 +2,7 @@ import {
   BoldBridge,
   BulletListBridge,
   CoreBridge,
+  editorHtml,
   HardBreakBridge,
   HistoryBridge,
   ItalicBridge,
@@ -13,9 +14,10 @@ import {
   useEditorBridge,
   useKeyboard,
 } from "@10play/tentap-editor";
-import { useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { onKeyboardDismissal } from "#/device/keyboard";
 import { useLayout } from "#/hooks/useLayout";
 import { useColors } from "#/theme/ThemeProvider";
 import { TYPE } from "#/theme/type";
@@ -39,22 +41,23 @@ const bridgesFor = (css, placeholder) => [
   PlaceholderBridge.configureExtension({ placeholder }),
 ];
 
-/**
- * Formatted text as HTML. `value` is read when the editor loads. `children(input, controls)` frames
- * it, where `controls` is `{ active, href, hasSelection, isFocused, needsRoom, toggle, setLink }`.
- */
-export default function RichInput({ label, placeholder, value, onChange, children }) {
+// The page reads this list once, as it loads, and Android may inject the library's copy after that.
+function pageFor(bridges) {
+  const names = JSON.stringify(bridges.map(({ name }) => name));
+  return editorHtml.replace("<head>", `<head><script>window.whiteListBridgeExtensions = ${names};</script>`);
+}
+
+function LoadedInput({ css, label, placeholder, value, onChange, children }) {
   const colors = useColors();
-  const { fontScale } = useLayout();
-  const css = editorCss(colors, {
-    fontFamily: "system-ui, sans-serif",
-    fontSize: `${TYPE.body.fontSize * fontScale}px`,
-  });
+  const bridges = useMemo(() => bridgesFor(css, placeholder), [css, placeholder]);
+  // It is part of a script that the web view sets anew whenever it changes.
+  const [initialContent] = useState(value);
 
   const editor = useEditorBridge({
-    bridgeExtensions: useMemo(() => bridgesFor(css, placeholder), [css, placeholder]),
+    bridgeExtensions: bridges,
+    customSource: useMemo(() => pageFor(bridges), [bridges]),
     theme: useMemo(() => ({ webview: { backgroundColor: colors.card } }), [colors]),
-    initialContent: value,
+    initialContent,
     // Its pale highlight of a selection hides light text.
     disableColorHighlight: true,
     onChange: () => editor.getHTML().then(onChange),
@@ -62,10 +65,13 @@ export default function RichInput({ label, placeholder, value, onChange, childre
   const state = useBridgeState(editor);
   const { keyboardHeight } = useKeyboard();
 
+  const blur = useEffectEvent(() => state.isFocused && editor.blur());
+  useEffect(() => onKeyboardDismissal(() => blur()), []);
+
   const input = (
     <View style={{ height: HEIGHT }}>
-      {/* Styles are injected as the page loads, and already hold the system's font size. */}
-      <RichText key={css} editor={editor} aria-label={label} textZoom={100} nestedScrollEnabled />
+      {/* The styles already hold the system's font size. */}
+      <RichText editor={editor} aria-label={label} textZoom={100} nestedScrollEnabled />
     </View>
   );
 
@@ -87,6 +93,24 @@ export default function RichInput({ label, placeholder, value, onChange, childre
       bulletList: editor.toggleBulletList,
       orderedList: editor.toggleOrderedList,
     },
-    setLink: (href) => editor.setLink(href ?? ""),
+    setLink(href) {
+      editor.setLink(href ?? "");
+      // The library leaves the caret before the link.
+      editor.setSelection(state.selection.to, state.selection.to);
+    },
   });
+}
+
+/**
+ * Formatted text as HTML. `value` is read when the editor loads. `children(input, controls)` frames
+ * it, where `controls` is `{ active, href, hasSelection, isFocused, needsRoom, toggle, setLink }`.
+ */
+export default function RichInput(props) {
+  const { fontScale } = useLayout();
+  const css = editorCss(useColors(), {
+    fontFamily: "system-ui, sans-serif",
+    fontSize: `${TYPE.body.fontSize * fontScale}px`,
+  });
+  // Styles are injected as the page loads, so new ones load it again, with the text as it is by then.
+  return <LoadedInput key={css} css={css} {...props} />;
 }
