@@ -1,6 +1,6 @@
 import { KUMLUCA, place, sampleAd } from "#server/testing/samples.js";
 
-import { button, dialog, field, fillIn, heading, link, tab, text } from "./support/controls.js";
+import { button, dialog, drag, field, fillIn, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, signIn } from "./support/journeys.js";
 
@@ -219,6 +219,16 @@ test("an ad's page has a gallery, following, sharing and the seller's other ads 
   await expect(dialog(page).getByRole("img", { name: "2. fotoğraf" }).last()).toBeInViewport();
   await page.keyboard.press("ArrowLeft");
   await expect(text(dialog(page), "1 / 2")).toBeVisible();
+
+  const photo = dialog(page).getByRole("img", { name: "1. fotoğraf" });
+  const scale = async () => (await photo.boundingBox()).width / page.viewportSize().width;
+  await expect(button(dialog(page), "Yakınlaştır").first()).toBeVisible();
+  await drag(page, [160, 120], [200, 240]);
+  await expect.poll(scale).toBeGreaterThan(1.5);
+  await drag(page, [330, 30]);
+  await expect(text(dialog(page), "1 / 2")).toBeVisible();
+  await page.mouse.dblclick(180, 250);
+  await expect.poll(scale).toBe(1);
   await page.keyboard.press("Escape");
 
   await button(page, "Takip et").click();

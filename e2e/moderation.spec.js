@@ -155,6 +155,7 @@ test("a document is reviewed without being kept, and a badge is refused, given a
   await link(page, "Örnek Danışmanlık").click();
   const document = page.getByRole("img", { name: "Başvuru belgesi" });
   await expect(document).toHaveJSProperty("naturalWidth", 320);
+  await expect(button(page, "Yakınlaştır")).toBeVisible();
   const { width } = await document.boundingBox();
   await button(page, "Yakınlaştır").click();
   await expect.poll(async () => (await document.boundingBox()).width).toBeGreaterThan(2 * width);

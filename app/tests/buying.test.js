@@ -8,13 +8,20 @@ beforeAll(async () => {
   buyer = await server.person("member");
 });
 
-test("a buyer calls and writes to a seller on a phone that denies it can open either", async () => {
+test("a buyer calls and writes to a seller on a phone that denies it can open either, and zooms a photo", async () => {
   const app = await launchAs(buyer);
   await app.tap(new RegExp(`^${ad.title}`), "Ara", "WhatsApp");
   expect(phone.openedLinks).toEqual([
     "tel:+905321234567",
     expect.stringMatching(/^https:\/\/wa\.me\/905321234567/),
   ]);
+
+  // While a photo is enlarged, a drag moves the photo and not the pages.
+  const pager = () => app.screen.UNSAFE_getAllByType(require("react-native-pager-view").default).at(-1);
+  await app.tap("1. fotoğrafı büyüt", "Yakınlaştır");
+  await app.waitFor(() => expect(pager().props.scrollEnabled).toBe(false));
+  await app.tap("Uzaklaştır");
+  await app.waitFor(() => expect(pager().props.scrollEnabled).toBe(true));
 });
 
 test("a visitor who comes by a link signs in, and is shown the number that they tapped for", async () => {

@@ -28,3 +28,13 @@ export async function chooseFiles(page, control, files) {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), control.click()]);
   await chooser.setFiles(files);
 }
+
+/** Drags fingers across the page at once, each `[fromX, toX]`. Playwright itself can only tap. */
+export async function drag(page, ...fingers) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const at = (part) => fingers.map(([from, to], id) => ({ id, x: from + (to - from) * part, y: 250 }));
+  await touch("touchStart", at(0));
+  for (const part of [0.25, 0.5, 0.75, 1]) await touch("touchMove", at(part));
+  await touch("touchEnd", []);
+}

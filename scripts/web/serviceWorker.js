@@ -16,7 +16,7 @@ export async function buildServiceWorker(folder) {
       "favicon.svg",
       "fonts/*",
       "_expo/static/css/fonts-*.css",
-      "_expo/static/js/web/{index,__*,deferredScreens}-*.js",
+      "_expo/static/js/web/{index,__*,deferredScreens,BrowserZoom}-*.js",
     ],
     maximumFileSizeToCacheInBytes: 4 * 1024 * 1024,
     dontCacheBustURLsMatching: /-[0-9a-f]{32}\./,

@@ -5,7 +5,7 @@ import PagerView from "react-native-pager-view";
 import { FLEX } from "#/components/ui/Stacks";
 
 /** Its children as pages to swipe through. `index` is the one in view. */
-export default function Pages({ index, onChange, children }) {
+export default function Pages({ index, onChange, isLocked, children }) {
   const pager = useRef(null);
   const initialPage = useRef(index).current;
   useEffect(() => pager.current.setPage(index), [index]);
@@ -14,6 +14,7 @@ export default function Pages({ index, onChange, children }) {
     <PagerView
       ref={pager}
       initialPage={initialPage}
+      scrollEnabled={!isLocked}
       onPageSelected={({ nativeEvent }) => onChange(nativeEvent.position)}
       style={FLEX.share}
     >

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 
 import IconButton from "#/components/ui/IconButton";
@@ -18,13 +19,14 @@ import Zoomable from "./Zoomable";
 export default function PhotoGallery({ urls, index, onChange, onClose }) {
   const styles = useStyles();
   const { top, bottom } = useWindowInsets();
+  const [isZoomed, setIsZoomed] = useState(false);
 
   return (
     <Overlay label={PHOTOS.label} onClose={onClose}>
       <View style={[styles.gallery, { paddingTop: top, paddingBottom: bottom }]}>
-        <Pages index={index} onChange={onChange}>
+        <Pages index={index} onChange={onChange} isLocked={isZoomed}>
           {urls.map((url, place) => (
-            <Zoomable key={url}>
+            <Zoomable key={url} onZoomChange={setIsZoomed}>
               <Photo
                 url={url}
                 isFull={place === index}

@@ -1,43 +1,48 @@
-import { useMemo, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ResumableZoom } from "react-native-zoom-toolkit";
 
-import IconButton from "#/components/ui/IconButton";
-import { FLEX } from "#/components/ui/Stacks";
-import { PHOTOS } from "#/text/photos";
+import ZoomButton, { ZOOM } from "./ZoomButton";
 
-const ZOOM = 2.5;
-
-/** Fills its space with its child, which a button enlarges to be panned: the same on every platform. */
-export default function Zoomable({ children }) {
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
+/**
+ * Fills its space with its child, which a pinch, a double tap or a button enlarges. While
+ * `onZoomChange` last said true, drags belong to the picture, and a pager around it must keep still.
+ */
+export default function Zoomable({ onZoomChange, children }) {
+  const zoom = useRef(null);
+  const [size, setSize] = useState(null);
   const [isZoomed, setIsZoomed] = useState(false);
 
-  // Each axis starts from the middle of the picture. A new function would return there on every render.
-  const centred = useMemo(() => {
-    const on = (axis, length) => (scroller) =>
-      scroller?.scrollTo({ [axis]: (length * (ZOOM - 1)) / 2, animated: false });
-    return { x: on("x", frame.width), y: on("y", frame.height) };
-  }, [frame.width, frame.height]);
+  function note(zoomed) {
+    setIsZoomed(zoomed);
+    onZoomChange?.(zoomed);
+  }
 
+  // A root of its own, since one around the app would not reach into an Android dialog.
   return (
-    <View style={FLEX.share} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      {isZoomed ? (
-        <ScrollView ref={centred.y} nestedScrollEnabled>
-          <ScrollView ref={centred.x} tabIndex={0} horizontal nestedScrollEnabled>
-            <View style={{ width: frame.width * ZOOM, height: frame.height * ZOOM }}>{children}</View>
-          </ScrollView>
-        </ScrollView>
-      ) : (
-        children
-      )}
-      <IconButton
-        icon={isZoomed ? "contract-outline" : "expand-outline"}
-        label={isZoomed ? PHOTOS.zoomOut : PHOTOS.zoomIn}
-        onPress={() => setIsZoomed(!isZoomed)}
-        style={styles.button}
+    <GestureHandlerRootView
+      style={styles.frame}
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+    >
+      <ResumableZoom
+        ref={zoom}
+        maxScale={ZOOM.max}
+        panEnabled={isZoomed}
+        onPinchStart={() => note(true)}
+        onGestureEnd={() => note(zoom.current?.getState().scale > 1)}
+      >
+        <View style={size}>{children}</View>
+      </ResumableZoom>
+      <ZoomButton
+        isZoomed={isZoomed}
+        onZoom={(scale) => {
+          zoom.current.zoom(scale);
+          note(scale > 1);
+        }}
       />
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({ button: { position: "absolute", right: 16, bottom: 16 } });
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });

@@ -1,5 +1,7 @@
 import { format } from "node:util";
 
+import "react-native-gesture-handler/jestSetup";
+
 import { resetPhone } from "./phone";
 import { killApp } from "./process";
 import { server } from "./server";
