@@ -47,7 +47,7 @@ export const FORUM_LIMITS = {
   photos: 4,
 };
 
-export const REPORT_LIMITS = { reason: { min: 1, max: 500 }, perDay: 10, toHide: 3 };
+export const REPORT_LIMITS = { reason: { min: 1, max: 500 }, amendedNote: 5000, perDay: 10, toHide: 3 };
 
 export const PHOTO_LIMITS = {
   longSide: 1600,

@@ -2,7 +2,7 @@ import { REPORT_LIMITS, VERIFICATION_LIMITS } from "../limits.js";
 import { idField, textField, uploadField } from "./fields.js";
 import { profileSchema } from "./profile.js";
 import { pageField, searchField } from "./query.js";
-import { object } from "./yup.js";
+import { object, string } from "./yup.js";
 
 export const verificationRequestSchema = object({
   profession: profileSchema.fields.profession.required("Mesleğinizi veya unvanınızı yazın."),
@@ -11,6 +11,9 @@ export const verificationRequestSchema = object({
 });
 
 export const newVerificationRequestSchema = verificationRequestSchema.shape({ id: idField() });
+
+/** The applicant's name as the moderator saw it, letter for letter. */
+export const approvalSchema = object({ displayName: string() });
 
 /** Why a request is rejected or a badge revoked. The expert reads it. */
 export const verificationReasonSchema = object({

@@ -1,5 +1,5 @@
 import { adStatus, OWN_AD_GROUPS } from "@tarim-agi/rules/adLife";
-import { isModerator } from "@tarim-agi/rules/permissions";
+import { seesHidden } from "@tarim-agi/rules/permissions";
 
 import { notFound } from "#server/platform/errors.js";
 import { mapPage } from "#server/platform/paging.js";
@@ -55,7 +55,7 @@ export async function readAd(context, caller, id) {
   const now = context.now();
   const row = await findAd(context.db, id);
   const status = row ? adStatus(row, now) : "deleted";
-  const seesAll = caller?.id === row?.ownerId || isModerator(caller);
+  const seesAll = seesHidden(caller, row?.ownerId);
   if (status === "deleted" || (status === "hidden" && !seesAll)) throw adNotFound();
 
   const ad = seesAll ? toOwnAd(row, now) : toAd(row, now);

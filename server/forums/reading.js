@@ -1,11 +1,12 @@
 import { forumOf, forumsFor } from "@tarim-agi/rules/forums";
+import { seesHidden } from "@tarim-agi/rules/permissions";
 
 import { forbidden, notFound } from "#server/platform/errors.js";
 import { mapPage } from "#server/platform/paging.js";
 import { findBlockedAmong } from "#server/profiles/blockQueries.js";
 import { findProfile } from "#server/profiles/queries.js";
 
-import { seesHidden, toReply, toTopic, toTopicSummary } from "./records.js";
+import { toReply, toTopic, toTopicSummary } from "./records.js";
 import { findReply, findReplyPage } from "./replyQueries.js";
 import { findTopic, findTopicPage } from "./topicQueries.js";
 
@@ -14,7 +15,7 @@ export const replyNotFound = () => notFound("Bu yanıt bulunamadı. Silinmiş ve
 
 /** Whether there is such a post for this caller, or without one for everyone. */
 export const canSee = (post, caller) =>
-  Boolean(post) && post.state !== "deleted" && (post.hiddenBy === 0 || seesHidden(caller, post));
+  Boolean(post) && post.state !== "deleted" && (post.hiddenBy === 0 || seesHidden(caller, post.authorId));
 
 async function viewerOf(db, caller, posts) {
   const authorIds = posts.map(({ authorId }) => authorId).filter(Boolean);
@@ -24,7 +25,7 @@ async function viewerOf(db, caller, posts) {
 
 /** A list by author would tie a hidden profile to its posts. */
 async function isAuthorWithheld(db, caller, authorId) {
-  if (!authorId || seesHidden(caller, { authorId })) return false;
+  if (!authorId || seesHidden(caller, authorId)) return false;
   const author = await findProfile(db, authorId);
   return !author || author.hiddenBy !== 0 || author.deletionRequestedAt !== null;
 }

@@ -1,5 +1,5 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
-import { isModerator } from "@tarim-agi/rules/permissions";
+import { seesHidden } from "@tarim-agi/rules/permissions";
 
 import { toIso } from "#server/platform/http/shapes.js";
 import { personOf } from "#server/profiles/person.js";
@@ -8,12 +8,9 @@ import { blocksToHtml } from "./blocks.js";
 
 // A viewer is a caller's profile with `blockedIds`, or nothing for a visitor.
 
-export const seesHidden = (viewer, post) =>
-  Boolean(viewer) && (viewer.id === post.authorId || isModerator(viewer));
-
 function toPost(row, viewer) {
   const isAuthorHidden = row.authorId !== null && (row.authorHiddenBy !== 0 || row.authorLeavingAt !== null);
-  const showsAuthor = row.authorId !== null && (!isAuthorHidden || seesHidden(viewer, row));
+  const showsAuthor = row.authorId !== null && (!isAuthorHidden || seesHidden(viewer, row.authorId));
   return {
     id: row.id,
     authorId: showsAuthor ? row.authorId : null,

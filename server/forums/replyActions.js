@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { notify, withdrawNotifications } from "#server/notifications/notify.js";
-import { breaksRule, invalid, requireNoConflict } from "#server/platform/errors.js";
+import { breaksRule, forbidden, invalid, requireNoConflict } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
+import { hasBlocked } from "#server/profiles/blockQueries.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
@@ -12,7 +13,7 @@ import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readReply, replyNotFound, requireAuthor, requireTopic } from "./reading.js";
 import { toReply } from "./records.js";
 import { findReplierIds, findReply } from "./replyQueries.js";
-import { lockTopic, recountReplies } from "./topicQueries.js";
+import { findTopic, lockTopic, recountReplies } from "./topicQueries.js";
 
 async function notifyParticipants(context, topic, replyId, author) {
   const participants = [topic.authorId, ...(await findReplierIds(context.db, topic.id))];
@@ -31,12 +32,18 @@ async function notifyParticipants(context, topic, replyId, author) {
   );
 }
 
+async function requireNotBlocked(db, topic, author) {
+  if (await hasBlocked(db, topic.authorId, author.id))
+    throw forbidden("blocked", "Bu konuya yanıt yazamazsınız.");
+}
+
 async function addReply(context, author, { id, topicId, body }) {
   const { db } = context;
   await lockTopic(db, topicId);
   const topic = await requireTopic(db, author, topicId);
   if (topic.hiddenBy !== 0) throw breaksRule("topic_hidden", "Bu konu gizlendiği için yanıt yazılamaz.");
   if (topic.state !== "posted") throw breaksRule("topic_closed", "Bu konu silindiği için yanıt yazılamaz.");
+  await requireNotBlocked(db, topic, author);
   await admitPost(context, author, "reply");
 
   // Later than every earlier reply whatever the servers' clocks say, so that paging skips none.
@@ -82,6 +89,7 @@ function withOwnReply(context, caller, id, change) {
 export function editReply(context, caller, id, { base, ...changes }) {
   return withOwnReply(context, caller, id, async (context, reply, author) => {
     requireUnsanctioned(author);
+    await requireNotBlocked(context.db, await findTopic(context.db, reply.topicId), author);
     requireNoConflict(reply, changes, base);
     if (changes.body) await updatePost(context.db, "replies", id, { ...changes, editedAt: context.now() });
     return readReply(context, caller, id);

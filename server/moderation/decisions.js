@@ -21,7 +21,7 @@ const alreadyDecided = () =>
 
 /**
  * Runs a decision on an item `{ ownerId, targetType, targetId }` and logs it with the reason that
- * `carryOut` answers. The owner's lock makes decisions, reports and the owner's own edits take turns.
+ * `carryOut` returns. The owner's lock makes decisions, reports and the owner's own edits take turns.
  */
 function decide(context, moderator, { ownerId, targetType, targetId }, action, carryOut) {
   if (ownerId === moderator.id)
@@ -82,11 +82,14 @@ export function upholdReport(context, moderator, id, { reason }) {
   });
 }
 
-/** Lifts a cause from an item that has it, and tells its owner. */
+const SANCTIONED_BY = ["reports", "moderator", "owner_moderated", "suspension"];
+
+/** Lifts a cause from an item that has it, and tells its owner unless moderation still hides the item. */
 async function restore(context, item, cause) {
   const target = await findTarget(context, item);
   if (!target || !hasCause(target.hiddenBy, cause)) return;
   await restoreTarget(context, item, cause);
+  if (SANCTIONED_BY.some((other) => other !== cause && hasCause(target.hiddenBy, other))) return;
   await tellOwner(context, item, "restored", { title: target.content.title });
 }
 

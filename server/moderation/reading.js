@@ -7,7 +7,7 @@ import { findLogPage } from "./logQueries.js";
 import { loadParties } from "./parties.js";
 import { toReport } from "./reporting.js";
 import { countOpenReports, findOpenReports, findQueuePage } from "./reportQueries.js";
-import { findSanctionPage } from "./sanctionQueries.js";
+import { findSanctionPage, findSanctionPageOf } from "./sanctionQueries.js";
 import { findTarget } from "./targets.js";
 
 const REPORTS_SHOWN = 10;
@@ -60,6 +60,11 @@ export async function listSanctions(context, kind, { page }) {
       createdAt: toIso(sanction.createdAt),
     };
   });
+}
+
+export async function listOwnSanctions({ db }, caller, { page }) {
+  const sanctions = await findSanctionPageOf(db, caller.id, page);
+  return mapPage(sanctions, (sanction) => ({ ...sanction, createdAt: toIso(sanction.createdAt) }));
 }
 
 export async function listLog({ db }, filters) {

@@ -21,6 +21,10 @@ export async function insertReport(db, report) {
   await db.insertInto("reports").values(report).execute();
 }
 
+export async function setNote(db, id, note) {
+  await db.updateTable("reports").set({ note }).where("id", "=", id).execute();
+}
+
 export function findReport(db, id) {
   return db.selectFrom("reports").selectAll().where("id", "=", id).executeTakeFirst();
 }
@@ -64,7 +68,7 @@ export const countOpenReportsAbout = (db, ownerId) =>
     db.selectFrom("reports").where((row) => row.and({ ownerId, status: "open" })),
   );
 
-/** The open reports of accounts on whose word no moderator has yet ruled for this item. */
+/** Counts open reports, except from reporters already ruled on for this item. */
 export function countFirstReports(db, target) {
   const ruledOn = (row) =>
     othersOnItem(row)
@@ -79,7 +83,7 @@ export function countFirstReports(db, target) {
   );
 }
 
-/** The open reports, but for those on the moderator's own items. */
+/** The open reports, except those on the moderator's own items. */
 const openReportsFor = (db, moderatorId) =>
   db.selectFrom("reports").where("reports.status", "=", "open").where("reports.ownerId", "!=", moderatorId);
 
@@ -98,7 +102,7 @@ export const findQueuePage = (db, moderatorId, page) =>
 export const countQueue = (db, moderatorId) =>
   countRows(db, openReportsFor(db, moderatorId).select("targetId").distinct().orderBy("targetId"));
 
-/** Closes every open report on an item, dropping their copies of it. Answers their ids. */
+/** Closes every open report on an item, dropping their copies of it. Returns their ids. */
 export async function closeReports(db, target, status) {
   const closed = await db
     .updateTable("reports")

@@ -4,7 +4,7 @@ import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { forbidden, notFound, tooOften } from "#server/platform/errors.js";
+import { breaksRule, forbidden, notFound, tooOften } from "#server/platform/errors.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor } from "#server/profiles/posting.js";
@@ -18,6 +18,7 @@ import {
   findOpenReportBy,
   findReportsBy,
   insertReport,
+  setNote,
 } from "./reportQueries.js";
 import { findTarget, hideTarget } from "./targets.js";
 
@@ -46,7 +47,19 @@ async function hideIfReportedEnough(context, report, { title }) {
   await tellOwner(context, report, "reported", { title, reason: "Birkaç kullanıcı şikâyette bulundu." });
 }
 
-/** Files a report. While the caller's earlier one on that item is open, it answers that and `isNew` is false. */
+/** Adds a repeated report's words to the note of the open one, unless it has them already. */
+async function amend(db, report, { reason, note }) {
+  const addition = [reason !== report.reason && reason, note].filter(Boolean).join(": ");
+  if (`\n${report.note ?? ""}\n`.includes(`\n${addition}\n`) || !addition) return report;
+
+  const amended = [report.note, addition].filter(Boolean).join("\n");
+  if (amended.length > REPORT_LIMITS.amendedNote)
+    throw breaksRule("report_full", "Şikâyetiniz inceleniyor. Bu şikâyete daha fazla açıklama eklenemez.");
+  await setNote(db, report.id, amended);
+  return { ...report, note: amended };
+}
+
+/** Files a report. While the caller's earlier one on that item is open, it amends that and `isNew` is false. */
 export function fileReport(context, caller, filed) {
   return atomically(context, async (context) => {
     const { db } = context;
@@ -55,7 +68,7 @@ export function fileReport(context, caller, filed) {
     await lockAuthor(db, caller.id);
 
     const earlier = await findOpenReportBy(db, caller.id, filed);
-    if (earlier) return { record: toReport(earlier), isNew: false };
+    if (earlier) return { record: toReport(await amend(db, earlier, filed)), isNew: false };
 
     // Read again under the owner's lock: no edit or decision can now come between this and the copy.
     const target = await findTarget(context, filed);
@@ -79,7 +92,7 @@ export function fileReport(context, caller, filed) {
   });
 }
 
-/** Settles every open report on an item, and lets go of the photos that they kept. */
+/** Settles every open report on an item, and releases the photos that they kept. */
 export async function settleReports(context, target, status) {
   for (const id of await closeReports(context.db, target, status))
     await releaseUploads(context, holderOf(id));

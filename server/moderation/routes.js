@@ -11,9 +11,9 @@ import { creationRoute } from "#server/platform/http/creation.js";
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { dismissReport, hideItem, liftSuspension, suspend, undoHiding, upholdReport } from "./decisions.js";
-import { listLog, listReportedItems, listSanctions } from "./reading.js";
+import { listLog, listOwnSanctions, listReportedItems, listSanctions } from "./reading.js";
 import { fileReport } from "./reporting.js";
-import { logEntryShape, reportedItemShape, reportShape, sanctionShape } from "./shapes.js";
+import { logEntryShape, ownSanctionShape, reportedItemShape, reportShape, sanctionShape } from "./shapes.js";
 
 export default async function moderationRoutes(app) {
   const { context } = app;
@@ -38,11 +38,21 @@ export default async function moderationRoutes(app) {
   app.post(
     "/reports",
     creationRoute(fileReport, {
-      summary: "Report an item; while the caller's report on it is open, that one is answered",
+      summary: "Report an item; while the caller's report on it is open, new words are added to that one",
       body: reportSchema,
       shape: reportShape,
     }),
   );
+
+  app.get("/me/sanctions", {
+    config: { access: "account" },
+    schema: {
+      summary: "List the hidings and the suspension in force on the caller, with their reasons",
+      querystring: pageQuery,
+      response: { 200: listOf(ownSanctionShape) },
+    },
+    handler: ({ caller, query }) => listOwnSanctions(context, caller, query),
+  });
 
   list(
     "/moderation/reports",

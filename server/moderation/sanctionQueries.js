@@ -3,7 +3,7 @@ import { fetchPage } from "#server/platform/paging.js";
 
 const NEWEST_FIRST = { by: { createdAt: "integer", id: "text" }, direction: "desc" };
 
-/** Answers whether it was not yet in force. */
+/** Returns whether it was not yet in force. */
 export const insertSanction = (db, sanction) => insertIfNew(db, "sanctions", sanction);
 
 export function findSanction(db, kind, id) {
@@ -14,7 +14,7 @@ export function findSanction(db, kind, id) {
     .executeTakeFirst();
 }
 
-/** Answers whether it was still in force. */
+/** Returns whether it was still in force. */
 export async function deleteSanction(db, kind, { ownerId, targetType, targetId }) {
   const deleted = await db
     .deleteFrom("sanctions")
@@ -26,4 +26,8 @@ export async function deleteSanction(db, kind, { ownerId, targetType, targetId }
 
 export function findSanctionPage(db, kind, page) {
   return fetchPage(db.selectFrom("sanctions").selectAll().where("kind", "=", kind), NEWEST_FIRST, page);
+}
+
+export function findSanctionPageOf(db, ownerId, page) {
+  return fetchPage(db.selectFrom("sanctions").selectAll().where("ownerId", "=", ownerId), NEWEST_FIRST, page);
 }

@@ -34,14 +34,16 @@ export const reportedItemShape = extended(reportShape, {
   reports: arrayOf(extended(reportShape, { reporter: orNull(partyShape), content: orNull(contentShape) })),
 });
 
-export const sanctionShape = record({
+export const ownSanctionShape = record({
   id: text,
+  kind: text,
   targetType: text,
   targetId: text,
   reason: text,
   createdAt: time,
-  ...item,
 });
+
+export const sanctionShape = extended(ownSanctionShape, item);
 
 export const logEntryShape = record({
   id: text,

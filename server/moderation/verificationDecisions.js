@@ -47,15 +47,26 @@ function withPendingRequest(context, moderator, id, decide) {
   });
 }
 
-export function approveRequest(context, moderator, id) {
+/** `displayName` is the name that the moderator checked. Unless sent, it is the name at the time of applying. */
+export function approveRequest(context, moderator, id, { displayName }) {
   return withPendingRequest(context, moderator, id, async (context, request, applicant) => {
+    if ((displayName ?? request.displayName) !== applicant.displayName)
+      throw breaksRule(
+        "name_changed",
+        `Başvuran, adını “${applicant.displayName}” olarak değiştirdi. Belgeyi bu adla yeniden karşılaştırın.`,
+      );
+
     const now = context.now();
     await logAndTell(context, moderator, applicant.id, {
       action: "approve_verification",
       body: `Profilinizde artık doğrulama rozeti görünüyor: ${request.profession}`,
     });
     return closeRequest(context, request, {
-      outcome: { status: "approved", reviewedAt: now },
+      outcome: {
+        status: "approved",
+        reviewedAt: now,
+        filledProfession: Number(applicant.profession === null),
+      },
       profile: {
         verification: "verified",
         verifiedProfession: request.profession,
@@ -85,9 +96,11 @@ export function revokeVerification(context, moderator, profileId, reason) {
     if (profile.verification !== "verified")
       throw breaksRule("not_verified", "Bu profilde doğrulama rozeti yok.");
 
-    await updateProfile(db, profileId, NO_BADGE);
-    await revokeApproval(db, profileId, { reason, revokedAt: context.now() });
+    const approval = await revokeApproval(db, profileId, { reason, revokedAt: context.now() });
+    const cameWithBadge = approval?.filledProfession && approval.profession === profile.profession;
+    const changes = { ...NO_BADGE, profession: cameWithBadge ? null : profile.profession };
+    await updateProfile(db, profileId, changes);
     await logAndTell(context, moderator, profileId, { action: "revoke_verification", reason });
-    return toPublicProfile({ ...profile, ...NO_BADGE });
+    return toPublicProfile({ ...profile, ...changes });
   });
 }

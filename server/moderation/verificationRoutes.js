@@ -1,5 +1,9 @@
 import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
-import { verificationReasonSchema, verifiedProfilesQuery } from "@tarim-agi/rules/schemas/verification";
+import {
+  approvalSchema,
+  verificationReasonSchema,
+  verifiedProfilesQuery,
+} from "@tarim-agi/rules/schemas/verification";
 
 import { arrayOf, extended, integer, listOf } from "#server/platform/http/shapes.js";
 import { publicProfileShape } from "#server/profiles/shapes.js";
@@ -34,8 +38,13 @@ export default async function verificationReviewRoutes(app) {
 
   app.post("/moderation/verification-requests/:id/approve", {
     config: { access: "moderator" },
-    schema: { summary: "Approve a request", params: idParams, response: { 200: requestShape } },
-    handler: ({ caller, params }) => approveRequest(context, caller, params.id),
+    schema: {
+      summary: "Approve a request",
+      params: idParams,
+      body: approvalSchema,
+      response: { 200: requestShape },
+    },
+    handler: ({ caller, params, body }) => approveRequest(context, caller, params.id, body),
   });
 
   app.post("/moderation/verification-requests/:id/reject", {

@@ -1,3 +1,4 @@
+import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 
 import { invalid, validated } from "#server/platform/errors.js";
@@ -25,7 +26,7 @@ export async function readOwnProfile({ db }, id) {
   };
 }
 
-/** An exact point is stored only while it is shown, so that no answer can betray a hidden one. */
+/** An exact point is stored only while it is shown, on a business page, so that no response can betray a hidden one. */
 function exactPoint(profile, changes) {
   // The old farm's point does not move along to another district.
   const kept =
@@ -35,7 +36,8 @@ function exactPoint(profile, changes) {
     lng = kept.lng,
     showExactLocation = profile.lat !== null && lat !== null,
   } = changes;
-  if (!showExactLocation) return { lat: null, lng: null };
+  if (!showExactLocation || !hasBusinessPage({ type: changes.type ?? profile.type }))
+    return { lat: null, lng: null };
   if (lat === null || lng === null)
     throw invalid({ showExactLocation: "Tam konumu göstermek için konumunuzu paylaşın." });
   return { lat, lng };
@@ -47,8 +49,9 @@ export function changeProfile(context, id, changes) {
 
   return atomically(context, async (context) => {
     const { db } = context;
+    // Emptying a field publishes nothing, so a suspended account may do it too.
     const touchesPage = Object.keys(profileSchema.fields).some(
-      (field) => field !== "interests" && field in changes,
+      (field) => field !== "interests" && field in changes && changes[field] !== null,
     );
     const before = await (touchesPage ? lockAuthor(db, id) : lockProfile(db, id));
 

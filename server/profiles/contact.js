@@ -3,6 +3,7 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { atomically } from "#server/platform/transactions.js";
 
+import { hasBlocked } from "./blockQueries.js";
 import { countPhoneViews, recordPhoneView, wasPhoneShown } from "./phoneViewQueries.js";
 import { lockProfile } from "./queries.js";
 
@@ -20,11 +21,12 @@ async function mayShowPhone(context, viewerId, ownerId) {
 
 /**
  * What to add to a person on a single ad, service or profile: `{ phone }` for a signed-in caller,
- * `{ phoneLimitReached }` once they have seen their day's share of numbers, and else nothing.
+ * or the reason why not. Someone whom the person blocks is given no reason.
  */
 export async function contactFor(context, caller, { id, phone }) {
   if (!caller || !phone) return {};
   if (caller.id === id) return { phone };
-  if (caller.suspendedAt || caller.deletionRequestedAt) return {};
+  if (caller.suspendedAt) return { callerSuspended: true };
+  if (caller.deletionRequestedAt || (await hasBlocked(context.db, id, caller.id))) return {};
   return (await mayShowPhone(context, caller.id, id)) ? { phone } : { phoneLimitReached: true };
 }

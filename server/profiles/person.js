@@ -15,6 +15,7 @@ const FIELDS = [
   "lat",
   "lng",
   "phone",
+  "hiddenBy",
 ];
 
 const ALIASES = FIELDS.map((field) => [field, `person_${field}`]);
@@ -44,6 +45,7 @@ export function toPerson(profile) {
     lat,
     lng,
     hasPhone: profile.phone !== null && hasBusinessPage(profile),
+    isHidden: profile.hiddenBy > 0,
   };
 }
 
@@ -54,4 +56,8 @@ export function joinedProfile(row) {
   return profile;
 }
 
-export const personOf = (row) => toPerson(joinedProfile(row));
+/** The person beside a post. A hidden profile still names its listings, without its photo and exact point. */
+export function personOf(row) {
+  const profile = joinedProfile(row);
+  return toPerson(profile.hiddenBy > 0 ? { ...profile, photoUrl: null, lat: null } : profile);
+}

@@ -22,10 +22,15 @@ export const personShape = record({
   lat: orNull(number),
   lng: orNull(number),
   hasPhone: boolean,
+  isHidden: boolean,
 });
 
 /** Only for a single ad, service or profile: a list's shape has no room for a phone. */
-export const contactShape = extended(personShape, { phone: text, phoneLimitReached: boolean });
+export const contactShape = extended(personShape, {
+  phone: text,
+  phoneLimitReached: boolean,
+  callerSuspended: boolean,
+});
 
 export const publicProfileShape = extended(personShape, {
   description: orNull(text),

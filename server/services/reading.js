@@ -1,4 +1,4 @@
-import { isModerator } from "@tarim-agi/rules/permissions";
+import { seesHidden } from "@tarim-agi/rules/permissions";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
 import { notFound } from "#server/platform/errors.js";
@@ -33,7 +33,7 @@ export async function listOwnServices({ db }, caller, { page }) {
 export async function readService(context, caller, id) {
   const row = await findService(context.db, id);
   const status = row ? serviceStatus(row) : "deleted";
-  const seesAll = caller?.id === row?.ownerId || isModerator(caller);
+  const seesAll = seesHidden(caller, row?.ownerId);
   if (status === "deleted" || (status !== "active" && !seesAll)) throw serviceNotFound();
 
   const service = seesAll ? toOwnService(row) : toService(row);

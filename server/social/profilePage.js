@@ -1,4 +1,4 @@
-import { hasBusinessPage, isModerator } from "@tarim-agi/rules/permissions";
+import { hasBusinessPage, seesHidden } from "@tarim-agi/rules/permissions";
 import { placeName } from "@tarim-agi/rules/places";
 
 import { countListedAds } from "#server/ads/queries.js";
@@ -12,7 +12,7 @@ import { countServicesOf } from "#server/services/queries.js";
 
 import { countFollows, findFollow, FOLLOWERS, FOLLOWING } from "./followQueries.js";
 
-// A Member's form has none of these fields, so what is left from an earlier type is not shown.
+// A Member has no business page, so what is left from an earlier type is for its owner alone.
 const NO_BUSINESS = { description: null, website: null, profession: null, phone: null };
 
 export const profileNotFound = () => notFound("Bu profil bulunamadı.");
@@ -24,8 +24,7 @@ const shownPart = (profile) => (hasBusinessPage(profile) ? profile : { ...profil
 /** A finished profile that is visible, or a hidden one for its owner and moderators. */
 export async function findProfileFor(db, caller, id) {
   const profile = await findProfile(db, id);
-  const seesHidden = caller?.id === id || isModerator(caller);
-  if (isVisible(profile) || (profile?.type && seesHidden)) return profile;
+  if (isVisible(profile) || (profile?.type && seesHidden(caller, id))) return profile;
   throw profileNotFound();
 }
 

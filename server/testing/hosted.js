@@ -2,7 +2,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
 
+import { thumbUrlOf } from "@tarim-agi/rules/photos";
+
 import { listTables } from "#server/platform/database/tables.js";
+import { updateProfile } from "#server/profiles/queries.js";
 
 import { createClient } from "./client.js";
 import { KARATAY, PASSWORD, sampleAd } from "./samples.js";
@@ -41,16 +44,21 @@ export async function dumpRecords(db) {
   return dump;
 }
 
-/** Fails unless a server answers every public photo that any record of the installation names. */
+/** Fails unless a server has every photo that any record names. Returns those that visitors cannot open. */
 export async function assertPhotosServed(installation, { url }) {
   const records = JSON.stringify(await installation.withDatabase(dumpRecords));
-  const photos = new Set(records.match(/\/uploads\/[0-9a-f-]{36}(?=\.jpg)/g));
+  const photos = new Set(records.match(/\/uploads\/[0-9a-f-]{36}\.jpg/g));
   assert.ok(photos.size > 0);
-  for (const photo of photos) {
-    for (const file of [`${photo}.jpg`, `${photo}.thumb.jpg`]) {
-      const { status, body } = await createClient(url).get(file);
-      assert.equal(status, 200, file);
-      assert.equal(body.subarray(-2).toString("hex"), "ffd9", `${file} is cut short`);
-    }
+
+  const hidden = [];
+  for (const photo of photos) if ((await createClient(url).get(photo)).status === 404) hidden.push(photo);
+  const viewer = hidden.length > 0 ? await joinAs("member", url) : createClient(url);
+  if (viewer.id) await installation.withDatabase((db) => updateProfile(db, viewer.id, { role: "moderator" }));
+
+  for (const file of [...photos].flatMap((photo) => [photo, thumbUrlOf(photo)])) {
+    const { status, body } = await viewer.get(file);
+    assert.equal(status, 200, file);
+    assert.equal(body.subarray(-2).toString("hex"), "ffd9", `${file} is cut short`);
   }
+  return hidden;
 }

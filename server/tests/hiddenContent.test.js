@@ -25,16 +25,23 @@ async function startScene(t) {
     await owner.ok.post("/follows", { followeeId: reader.id });
   }
 
+  const photos = {};
+  for (const name of ["profile", "ad", "topic"]) photos[name] = await farmer.ok.upload();
+  await farmer.ok.put("/me", { photoUrl: photos.profile.url });
+
   const question = await reader.ok.post("/topics", sampleTopic());
-  const ad = await farmer.ok.post("/ads", sampleAd({ title: "Sakliilan buğday" }));
+  const ad = await farmer.ok.post("/ads", sampleAd({ title: "Sakliilan buğday", photos: [photos.ad.url] }));
   const service = await expert.ok.post("/services", sampleService({ title: "Saklihizmet analiz" }));
-  const topic = await farmer.ok.post("/topics", sampleTopic({ title: "Saklikonu sorusu", categoryId: 201 }));
+  const topic = await farmer.ok.post(
+    "/topics",
+    sampleTopic({ title: "Saklikonu sorusu", categoryId: 201, photos: [photos.topic.url] }),
+  );
   const reply = await farmer.ok.post("/replies", { topicId: question.id, body: "Sakliyanit" });
   await reader.ok.post("/replies", { topicId: topic.id, body: "Okurun yanıtı" });
   await reader.ok.put(`/topics/${question.id}/solution`, { replyId: reply.id });
   await reader.ok.put(`/me/favourites/${ad.id}`);
   await world.runJob("deliver-announcements");
-  return { world, farmer, expert, reader, moderator, question, ad, service, topic, reply };
+  return { world, farmer, expert, reader, moderator, question, ad, service, topic, reply, photos };
 }
 
 /** Every list, record and preview through which the scene could show. */
@@ -85,6 +92,23 @@ async function countsIn({ reader, farmer, expert, question }) {
   };
 }
 
+/** The names of the photos that a visitor or the reader cannot open. A moderator opens all, uncached. */
+async function closedPhotos({ world, reader, moderator, photos }) {
+  const closed = [];
+  for (const [name, { url, thumbUrl }] of Object.entries(photos)) {
+    const statuses = [(await world.visitor.get(url)).status, (await reader.get(thumbUrl)).status];
+    const isClosed = statuses[0] === 404;
+    assert.deepEqual(statuses, isClosed ? [404, 404] : [200, 200]);
+    const { status, headers } = await moderator.get(url);
+    assert.deepEqual(
+      [status, headers.get("cache-control")],
+      [200, isClosed ? "no-store" : "private, max-age=86400"],
+    );
+    if (isClosed) closed.push(name);
+  }
+  return closed;
+}
+
 const AT_START = {
   ads: 1,
   adsOnPage: 1,
@@ -95,8 +119,8 @@ const AT_START = {
   followingCount: 2,
 };
 
-/** Checks that the words show, vanish everywhere with `hide`, and are back after what it answers. */
-async function assertHides(scene, { words, counts }, hide) {
+/** Checks that the words show, vanish everywhere with `hide`, and are back after what it returns. */
+async function assertHides(scene, { words, counts, photos = [] }, hide) {
   const look = () => Promise.all(words.map((word) => sightings(scene, word)));
   const before = await look();
   assert.ok(before.every((paths) => paths.length >= 3));
@@ -105,9 +129,11 @@ async function assertHides(scene, { words, counts }, hide) {
   const restore = await hide(scene);
   assert.deepEqual((await look()).flat(), []);
   assert.deepEqual(await countsIn(scene), { ...AT_START, ...counts });
+  assert.deepEqual(await closedPhotos(scene), photos);
 
   await restore();
   assert.deepEqual(await look(), before);
+  assert.deepEqual(await closedPhotos(scene), []);
 }
 
 const byReports = (type, name) => async (scene) => {
@@ -133,9 +159,9 @@ const byDeletionRequest = (name) => async (scene) => {
 };
 
 const ITEMS = {
-  ad: { words: ["Sakliilan"], counts: { ads: 0, adsOnPage: 0, unread: 2 } },
+  ad: { words: ["Sakliilan"], photos: ["ad"], counts: { ads: 0, adsOnPage: 0, unread: 2 } },
   service: { words: ["Saklihizmet"], counts: { servicesOnPage: 0 } },
-  topic: { words: ["Saklikonu"], counts: { unread: 2 } },
+  topic: { words: ["Saklikonu"], photos: ["topic"], counts: { unread: 2 } },
   reply: { words: ["Sakliyanit"], counts: { replies: 0, unread: 2 } },
 };
 
@@ -143,13 +169,14 @@ const ONE_TIE_LESS = { followerCount: 1, followingCount: 1 };
 const OWNERS = {
   farmer: {
     words: ["Sakliciftlik", "Sakliilan"],
+    photos: ["profile", "ad"],
     counts: { ...ONE_TIE_LESS, ads: 0, adsOnPage: undefined, unread: 0 },
   },
   expert: { words: ["Sakliuzman", "Saklihizmet"], counts: { ...ONE_TIE_LESS, servicesOnPage: undefined } },
 };
 
 for (const [type, expected] of Object.entries(ITEMS)) {
-  test(`a hidden ${type} shows in no list, count, preview or notification`, async (t) => {
+  test(`a hidden ${type} shows in no list, count, preview, photo or notification`, async (t) => {
     const scene = await startScene(t);
     for (const hide of [byReports, byModerator]) await assertHides(scene, expected, hide(type, type));
   });
@@ -165,11 +192,18 @@ for (const [name, expected] of Object.entries(OWNERS)) {
 
 test("a profile that reports hid shows only as the owner of its listings", async (t) => {
   const scene = await startScene(t);
+  await scene.farmer.ok.put("/me", { showExactLocation: true, lat: 37.918273, lng: 32.645546 });
   await byReports("profile", "farmer")(scene);
   const elsewhere = (await sightings(scene, "Sakliciftlik")).filter(
     (path) => !/^\/(ads|ilan|me\/favourites)/.test(path),
   );
   assert.deepEqual(elsewhere, []);
+  assert.deepEqual(await sightings(scene, "37.918273"), []);
+  assert.deepEqual(await closedPhotos(scene), ["profile"]);
+
+  const { owner } = await scene.reader.ok.get(`/ads/${scene.ad.id}`);
+  assert.deepEqual([owner.isHidden, owner.photoUrl], [true, null]);
+  await scene.farmer.ok.get(scene.photos.profile.url);
 });
 
 test("nothing hidden reaches a socket", async (t) => {

@@ -2,14 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
-import { isModerator } from "@tarim-agi/rules/permissions";
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
 
-import { breaksRule, notFound } from "#server/platform/errors.js";
+import { breaksRule } from "#server/platform/errors.js";
 
 import { fileNamesOf, addressOf } from "./addresses.js";
 import { renderUpload } from "./pictures.js";
-import { countUsedUploads, findUpload, insertUpload } from "./queries.js";
+import { countUsedUploads, insertUpload } from "./queries.js";
 import { eraseSurplus } from "./removal.js";
 
 async function requireRoom(db, ownerId) {
@@ -26,7 +25,7 @@ export async function storeUpload(context, ownerId, bytes, purpose = "photo") {
   const { db, files, now } = context;
   await requireRoom(db, ownerId);
   const pictures = await renderUpload(bytes, purpose);
-  const upload = { id: randomUUID(), ownerId, purpose, unusedSince: now() };
+  const upload = { id: randomUUID(), ownerId, purpose, isFresh: 1, unusedSince: now() };
 
   // The record comes first, so that the sweep finds the files of an upload that was cut short.
   await insertUpload(db, upload);
@@ -35,12 +34,4 @@ export async function storeUpload(context, ownerId, bytes, purpose = "photo") {
 
   const url = addressOf(upload);
   return { url, thumbUrl: purpose === "photo" ? thumbUrlOf(url) : undefined };
-}
-
-/** The file of a verification document, for its owner and for moderators. */
-export async function documentFileFor({ db }, caller, id) {
-  const upload = await findUpload(db, id);
-  const mayRead = upload?.ownerId === caller.id || isModerator(caller);
-  if (upload?.purpose !== "document" || !mayRead) throw notFound("Belge bulunamadı.");
-  return fileNamesOf(upload)[0];
 }

@@ -1,7 +1,7 @@
 import { invalid } from "#server/platform/errors.js";
 
 import { uploadAt, addressOf } from "./addresses.js";
-import { deleteUses, insertUses, markUnusedIfFree, markUsed } from "./queries.js";
+import { deleteUses, insertUses, markShown, markUnusedIfFree, markUsed } from "./queries.js";
 
 // A holder is whatever refers to uploads: an ad, a profile, a draft, a report. An upload that
 // nothing holds is swept away after a week. Call these within the holder's transaction.
@@ -11,7 +11,7 @@ export async function releaseUploads({ db, now }, holderId) {
   if (released.length > 0) await markUnusedIfFree(db, released, now());
 }
 
-/** Holds those of `urls` that are the owner's uploads, and no others. Answers the URLs left out. */
+/** Holds those of `urls` that are the owner's uploads, and no others. Returns the URLs left out. */
 export async function holdUploads(context, { holderId, ownerId, urls, purpose = "photo" }) {
   await releaseUploads(context, holderId);
 
@@ -35,8 +35,12 @@ export async function holdUploads(context, { holderId, ownerId, urls, purpose = 
   return urls.filter((url) => !held.includes(url));
 }
 
-/** Holds all of `urls`, or refuses `field`: a post takes only its author's own uploads. */
+/**
+ * Holds all of `urls` for a post or profile, or refuses `field`: it takes only its author's own uploads.
+ * From then on, others can open them only while something public shows them.
+ */
 export async function attachUploads(context, { field, ...holding }) {
   const missing = await holdUploads(context, holding);
   if (missing.length > 0) throw invalid({ [field]: "Bir fotoğraf bulunamadı. Kaldırıp yeniden yükleyin." });
+  if (holding.urls.length > 0) await markShown(context.db, holding.holderId);
 }

@@ -12,7 +12,7 @@ export function findUploadsOf(db, ownerId) {
   return db.selectFrom("uploads").selectAll().where("ownerId", "=", ownerId).execute();
 }
 
-/** Marks an owner's uploads as in use, which locks them against the sweep. Answers those that exist. */
+/** Marks an owner's uploads as in use, which locks them against the sweep. Returns those that exist. */
 export function markUsed(db, { ownerId, purpose }, ids) {
   return db
     .updateTable("uploads")
@@ -22,6 +22,11 @@ export function markUsed(db, { ownerId, purpose }, ids) {
     .where("id", "in", ids)
     .returningAll()
     .execute();
+}
+
+export async function markShown(db, holderId) {
+  const held = db.selectFrom("uploadUses").select("uploadId").where("holderId", "=", holderId);
+  await db.updateTable("uploads").set({ isFresh: 0 }).where("id", "in", held).execute();
 }
 
 export async function markUnusedIfFree(db, ids, now) {
@@ -42,7 +47,7 @@ export async function insertUses(db, holderId, uploadIds) {
     .execute();
 }
 
-/** Answers the ids of the uploads that the holder let go. */
+/** Returns the ids of the uploads that the holder let go. */
 export async function deleteUses(db, holderId) {
   const deleted = await db
     .deleteFrom("uploadUses")
@@ -52,7 +57,7 @@ export async function deleteUses(db, holderId) {
   return deleted.map(({ uploadId }) => uploadId);
 }
 
-/** Deletes up to `limit` uploads that nothing has used since `moment`, and answers them. */
+/** Deletes up to `limit` uploads that nothing has used since `moment`, and returns them. */
 export function deleteUnusedSince(db, moment, limit) {
   const oldest = db.selectFrom("uploads").select("id").where("unusedSince", "<=", moment).limit(limit);
   return db

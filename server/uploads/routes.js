@@ -6,18 +6,19 @@ import { HOUR } from "@tarim-agi/rules/time";
 
 import { notFound } from "#server/platform/errors.js";
 import { record, text } from "#server/platform/http/shapes.js";
-import { CACHE_FOR_GOOD } from "#server/platform/http/webApp.js";
 
-import { documentFileFor, storeUpload } from "./actions.js";
+import { createPhotoAccess, documentFileFor } from "./access.js";
+import { storeUpload } from "./actions.js";
 import { createIntake } from "./intake.js";
 
-const PUBLIC_FILE = /^[0-9a-f-]{36}(\.thumb)?\.jpg$/;
+const PHOTO_FILE = /^([0-9a-f-]{36})(\.thumb)?\.jpg$/;
 
 // Enough to fill all of a farmer's ads with photos in one sitting.
 const UPLOADS = { max: 500, timeWindow: HOUR };
 
 export default async function uploadRoutes(app) {
   const { context } = app;
+  const admit = createPhotoAccess(context);
   const take = createIntake(context);
   const sendStored = (reply, name) => reply.sendFile(context.files.relativePath(name), context.files.root);
 
@@ -41,10 +42,12 @@ export default async function uploadRoutes(app) {
   });
 
   app.get("/uploads/:name", {
-    config: { access: "open", rateLimit: false },
-    handler({ params: { name } }, reply) {
-      if (!PUBLIC_FILE.test(name)) throw notFound();
-      return sendStored(reply.header("cache-control", CACHE_FOR_GOOD), name);
+    config: { access: "visitor", rateLimit: false },
+    async handler({ caller, params: { name } }, reply) {
+      const id = PHOTO_FILE.exec(name)?.[1];
+      if (!id) throw notFound();
+      const caching = await admit(caller, id);
+      return sendStored(reply.header("cache-control", caching), name);
     },
   });
 

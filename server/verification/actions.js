@@ -55,6 +55,7 @@ export function requestVerification(context, caller, { id = randomUUID(), ...con
       const request = {
         id,
         profileId: applicant.id,
+        displayName: applicant.displayName,
         status: "pending",
         createdAt: context.now(),
         ...content,

@@ -35,11 +35,13 @@ export function updateRequest(db, id, changes) {
     .executeTakeFirst();
 }
 
-export async function revokeApproval(db, profileId, { reason, revokedAt }) {
-  await db
+/** Returns the request whose approval it revoked. */
+export function revokeApproval(db, profileId, { reason, revokedAt }) {
+  return db
     .updateTable("verificationRequests")
     .set({ status: "revoked", reason, revokedAt })
     .where("profileId", "=", profileId)
     .where("status", "=", "approved")
-    .execute();
+    .returningAll()
+    .executeTakeFirst();
 }

@@ -1,6 +1,6 @@
 import { toIso } from "#server/platform/http/shapes.js";
 
-export function toRequest({ createdAt, reviewedAt, revokedAt, ...request }) {
+export function toRequest({ createdAt, reviewedAt, revokedAt, filledProfession: _internal, ...request }) {
   return {
     ...request,
     createdAt: toIso(createdAt),

@@ -3,6 +3,7 @@ import { orNull, record, text, time } from "#server/platform/http/shapes.js";
 export const requestShape = record({
   id: text,
   profileId: text,
+  displayName: orNull(text),
   profession: text,
   documentUrl: orNull(text),
   note: orNull(text),

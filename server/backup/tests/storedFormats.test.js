@@ -44,6 +44,12 @@ for (const format of readdirSync(FORMATS)) {
     writeFileSync(path.join(installation.folder, "backup.tar"), read("backup.tar"));
     const { code, stderr } = await installation.run("restore", "backup.tar");
     assert.equal(code, 0, stderr);
-    await assertPhotosServed(installation, await assertIntact(installation));
+    const closed = await assertPhotosServed(installation, await assertIntact(installation));
+
+    const hiddenAds = await installation.withDatabase((db) =>
+      db.selectFrom("ads").select("photos").where("hiddenBy", "!=", 0).execute(),
+    );
+    const hiddenPhotos = hiddenAds.flatMap(({ photos }) => JSON.parse(photos));
+    assert.ok(hiddenPhotos.length > 0 && hiddenPhotos.every((photo) => closed.includes(photo)));
   });
 }

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { DAY } from "@tarim-agi/rules/time";
+
 import { sampleService } from "#server/testing/experts.js";
 import { hideAs, newMembers, REASON, reportAs } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
@@ -88,4 +90,29 @@ test("no moderator is suspended, by themselves or by another", async (t) => {
   const suspension = `/moderation/profiles/${first.id}/suspend`;
   assert.equal((await first.post(suspension, REASON)).body.code, "own_case");
   assert.equal((await second.post(suspension, REASON)).body.code, "moderator_protected");
+});
+
+test("an owner can read a decision's reason for as long as it stands", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, moderator] = await Promise.all([world.farmer(), world.moderator()]);
+  const ad = await farmer.ok.post("/ads", sampleAd());
+  await hideAs(moderator, "ad", ad);
+  world.travel(100 * DAY);
+  await world.runJob("prune-notifications");
+
+  const [{ id, targetId, reason }] = await farmer.all("/me/sanctions");
+  assert.deepEqual([targetId, reason, await moderator.all("/me/sanctions")], [ad.id, REASON.reason, []]);
+  await moderator.ok.post(`/moderation/hidings/${id}/undo`);
+  assert.deepEqual(await farmer.all("/me/sanctions"), []);
+});
+
+test("an owner is not told of a restoring while another decision hides the item", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, moderator] = await Promise.all([world.farmer(), world.moderator()]);
+  const [{ id }] = await reportAs(await newMembers(world), "profile", farmer);
+  await moderator.ok.post(`/moderation/profiles/${farmer.id}/suspend`, REASON);
+  await moderator.ok.post(`/moderation/reports/${id}/dismiss`);
+
+  assert.deepEqual(await causesOf(farmer, "/me"), ["suspension"]);
+  assert.equal((await farmer.all("/notifications"))[0].title, "Hesabınız askıya alındı");
 });

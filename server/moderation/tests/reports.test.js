@@ -37,6 +37,24 @@ test("one account counts once, and the third account hides the item", async (t) 
   assert.deepEqual((await farmer.ok.get(`/ads/${ad.id}`)).hiddenCauses, ["reports"]);
 });
 
+test("a repeated report's new words reach the moderator, once, and it still counts once", async (t) => {
+  const { moderator, ad, reporters } = await startWithAd(t);
+  const report = (words) => reporters[0].post("/reports", sampleReport("ad", ad, words));
+  const again = { reason: REPORT_REASONS[3], note: "Kapora istedi" };
+  for (const words of [{ note: "Fiyat çok düşük" }, { note: "Fiyat çok düşük" }, again, again])
+    await report(words);
+
+  const [{ reportCount, reports }] = await moderator.all("/moderation/reports");
+  assert.deepEqual(
+    [reportCount, reports[0].reason, reports[0].note],
+    [1, REPORT_REASONS[0], "Fiyat çok düşük\nYanlış kategori: Kapora istedi"],
+  );
+
+  const codes = [];
+  for (const letter of "abcdefghij") codes.push((await report({ note: letter.repeat(500) })).body.code);
+  assert.deepEqual(codes.slice(-2), [undefined, "report_full"]);
+});
+
 test("reports sent at once hide the item once, and users may report each other at once", async (t) => {
   const { world, farmer, ad, reporters } = await startWithAd(t);
   const crowd = [...reporters, ...(await newMembers(world))];

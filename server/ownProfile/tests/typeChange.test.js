@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { idsOf } from "#server/testing/client.js";
 import { applyForBadge, sampleService } from "#server/testing/experts.js";
+import { REASON } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { startWorld } from "#server/testing/world.js";
 
@@ -30,4 +31,27 @@ test("a former Farmer cannot bring a hidden ad back by marking it sold", async (
   await farmer.ok.put("/me", { type: "member" });
   assert.equal((await farmer.post(`/ads/${id}/sold`)).body.code, "farmers_only");
   assert.equal((await world.visitor.get(`/ads/${id}`)).status, 404);
+});
+
+test("a new Member's exact point is gone, and what is left can be removed even while suspended", async (t) => {
+  const world = await startWorld(t);
+  const point = { showExactLocation: true, lat: 37.918273, lng: 32.645546 };
+  const left = {
+    phone: "+905321234567",
+    website: "https://ornek.example",
+    profession: "Arıcı",
+    description: "Bal",
+  };
+  const farmer = await world.farmer({ ...point, ...left, photoUrl: null });
+
+  const member = await farmer.ok.put("/me", { type: "member" });
+  assert.deepEqual([member.lat, member.showExactLocation, member.phone], [null, false, left.phone]);
+  assert.notEqual((await world.visitor.ok.get(`/profiles/${farmer.id}`)).lat, point.lat);
+
+  await (await world.moderator()).ok.post(`/moderation/profiles/${farmer.id}/suspend`, REASON);
+  assert.equal((await farmer.put("/me", { phone: null, description: "Yeni" })).body.code, "suspended");
+  for (const field of ["type", "displayName", "districtId"])
+    assert.equal((await farmer.put("/me", { [field]: null })).status, 422);
+  for (const field of [...Object.keys(left), "photoUrl"])
+    assert.equal((await farmer.ok.put("/me", { [field]: null }))[field], null);
 });

@@ -4,8 +4,10 @@ import { test } from "node:test";
 
 import { appliedMigrations, migrate, MIGRATIONS } from "#server/platform/database/migrate.js";
 import { listTables } from "#server/platform/database/tables.js";
+import { listingColumns } from "#server/profiles/listing.js";
 import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
+import { KARATAY } from "#server/testing/samples.js";
 
 const addsTable = (name) => ({
   name: `9${name}`,
@@ -88,5 +90,41 @@ test("a topic that format 1 left half delivered reaches the rest, and what was r
       { recipientId: "second", read: 0 },
     ]);
     assert.deepEqual(await db.selectFrom("announcements").selectAll().execute(), []);
+  });
+});
+
+test("format 1's Members lose their exact point, and its requests and uploads get today's marks", async (t) => {
+  const installation = await startWithFormat(t, MIGRATIONS.slice(0, 10));
+  await installation.withDatabase(async (db) => {
+    const point = { ...KARATAY, lat: 37.9, lng: 32.6, centreId: 0, x: 1, y: 1, z: 1 };
+    const rows = {
+      accounts: { id: "m", login: "m", passwordHash: "p", recoveryHash: "r", termsAcceptedAt: 1 },
+      profiles: {
+        id: "m",
+        authId: "m",
+        type: "member",
+        displayName: "Üye",
+        nameKey: "u",
+        createdAt: 1,
+        ...point,
+      },
+      headcounts: { districtId: KARATAY.districtId, type: "member", centreId: 0, count: 1 },
+      verificationRequests: { id: "v", profileId: "m", status: "pending", profession: "Arıcı", createdAt: 1 },
+      uploads: { id: "u", ownerId: "m", purpose: "document" },
+      uploadUses: { holderId: "v", uploadId: "u" },
+    };
+    for (const [table, values] of Object.entries(rows)) await db.insertInto(table).values(values).execute();
+
+    await migrate(db);
+    const only = (table, ...columns) => db.selectFrom(table).select(columns).executeTakeFirst();
+    const { nameKey, ...centre } = listingColumns({ ...rows.profiles, lat: null });
+    assert.deepEqual(await only("profiles", "lat", ...Object.keys(centre)), { lat: null, ...centre });
+    assert.deepEqual(await only("headcounts", "centreId", "count"), {
+      centreId: KARATAY.districtId,
+      count: 1,
+    });
+    assert.deepEqual(await only("verificationRequests", "displayName"), { displayName: "Üye" });
+    assert.deepEqual(await only("uploads", "isFresh"), { isFresh: 0 });
+    assert.deepEqual(await only("uploadUses", "holderId"), { holderId: "verification:v" });
   });
 });

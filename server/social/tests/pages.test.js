@@ -10,6 +10,8 @@ import { updateProfile } from "#server/profiles/queries.js";
 import { insertProfiles, insertRows } from "#server/testing/bulkProfiles.js";
 import { idsOf } from "#server/testing/client.js";
 import { sampleService } from "#server/testing/experts.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
+import { REASON } from "#server/testing/moderation.js";
 import { KARATAY, sampleAd } from "#server/testing/samples.js";
 import { plainWebApp } from "#server/testing/webApp.js";
 import { startWorld } from "#server/testing/world.js";
@@ -146,6 +148,39 @@ test("a block ends follows both ways and bars new ones until it is lifted", asyn
 
   await farmer.ok.delete(block);
   assert.equal((await follow(pest, farmer)).status, 201);
+});
+
+test("someone who is blocked gets neither the number nor a way to reply, and is not met", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, pest, friend] = [
+    await world.farmer({ phone: "05321234567" }),
+    await world.member(),
+    await world.member(),
+  ];
+  const [ad, topic] = [await farmer.ok.post("/ads", sampleAd()), await postTopic(farmer)];
+  const reply = await postReply(pest, topic);
+  await follow(pest, friend);
+  await farmer.ok.put(`/me/blocks/${pest.id}`);
+
+  const phonesFor = async (user) => [
+    (await pageOf(user, farmer)).phone,
+    (await user.ok.get(`/ads/${ad.id}`)).owner.phone,
+  ];
+  assert.deepEqual(await phonesFor(pest), [undefined, undefined]);
+  assert.deepEqual(await phonesFor(friend), ["+905321234567", "+905321234567"]);
+  assert.equal((await pest.post("/replies", { topicId: topic.id, body: "Yine ben" })).body.code, "blocked");
+  assert.equal((await pest.put(`/replies/${reply.id}`, { body: "Yine ben" })).body.code, "blocked");
+  assert.deepEqual(await farmer.all(`/profiles/${friend.id}/followers`), []);
+  assert.deepEqual(
+    [(await pageOf(farmer, friend)).followerCount, (await pageOf(friend, friend)).followerCount],
+    [0, 1],
+  );
+
+  await (await world.moderator()).ok.post(`/moderation/profiles/${pest.id}/suspend`, REASON);
+  assert.equal((await pageOf(pest, farmer)).callerSuspended, true);
+  assert.deepEqual(idsOf(await farmer.all("/me/blocks")), [pest.id]);
+  await farmer.ok.delete(`/me/blocks/${pest.id}`);
+  assert.deepEqual(await farmer.all("/me/blocks"), []);
 });
 
 test("links to a profile and a service have a preview only while they are visible", async (t) => {

@@ -31,6 +31,7 @@ PUT    /me                                             401 200 200 200 200 200 4
 PUT    /me/password                                    401 204 204 204 204 204 204 403 204 passwords
 POST   /me/recovery-code                               401 200 200 200 200 200 200 403 200 passwords
 GET    /me/export                                      401 200 200 200 200 200 200 200 200
+GET    /me/sanctions                                   401 200 200 200 200 200 200 403 200
 POST   /me/deletion-request                            401 201 201 201 201 201 201 201 201 changeOfStanding
 DELETE /me/deletion-request                            401 200 200 200 200 200 200 200 200 changeOfStanding
 

@@ -176,3 +176,25 @@ test("a revoked badge is gone everywhere, and its owner learns why and may apply
   assert.deepEqual([status, reason], ["revoked", REASON.reason]);
   await applyForBadge(expert);
 });
+
+test("a badge vouches only for the name that the moderator saw", async (t) => {
+  const { expert, moderator } = await start(t);
+  const { id, displayName } = await applyForBadge(expert);
+  await expert.ok.put("/me", { displayName: "Başka Biri" });
+  const approve = (seen) => moderator.post(`${QUEUE}/${id}/approve`, seen);
+
+  for (const seen of [undefined, { displayName }])
+    assert.equal((await approve(seen)).body.code, "name_changed");
+  await approve({ displayName: "Başka Biri" });
+  assert.equal((await expert.ok.get("/me")).badge.name, "Başka Biri");
+});
+
+test("a profession that the approval filled in goes with the badge, and the expert's own stays", async (t) => {
+  const { expert, moderator } = await start(t);
+  for (const profession of [null, "Ziraat Mühendisi"]) {
+    await expert.ok.put("/me", { profession });
+    await grantBadge(moderator, expert);
+    await moderator.ok.post(revocationOf(expert), REASON);
+    assert.equal((await moderator.ok.get(`/profiles/${expert.id}`)).profession, profession);
+  }
+});

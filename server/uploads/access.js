@@ -1,0 +1,43 @@
+import { seesHidden } from "@tarim-agi/rules/permissions";
+import { DAY } from "@tarim-agi/rules/time";
+import DataLoader from "dataloader";
+
+import { notFound } from "#server/platform/errors.js";
+
+import { findPublicUploadIds, findUploadWithOwner } from "./accessQueries.js";
+import { fileNamesOf } from "./addresses.js";
+import { findUpload } from "./queries.js";
+
+// Private, since a shared cache would go on serving a photo after it is hidden.
+const CACHE_FOR_A_DAY = `private, max-age=${DAY / 1000}`;
+
+/** Returns `admit(caller, id)`, which refuses a photo that the caller may not see, or returns its Cache-Control. */
+export function createPhotoAccess({ db, now }) {
+  // Requests that arrive together share a query. Nothing is cached, so a hiding holds at once on every server.
+  const isPublic = new DataLoader(
+    async (ids) => {
+      const found = new Set(await findPublicUploadIds(db, ids, now()));
+      return ids.map((id) => found.has(id));
+    },
+    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
+  );
+
+  return async function admit(caller, id) {
+    if (await isPublic.load(id)) return CACHE_FOR_A_DAY;
+
+    const upload = await findUploadWithOwner(db, id);
+    if (upload?.purpose !== "photo") throw notFound();
+    // Until something has shown it, only its owner knows its random address.
+    if (upload.isFresh && upload.ownerHiddenBy === 0) return CACHE_FOR_A_DAY;
+    if (!seesHidden(caller, upload.ownerId)) throw notFound();
+    return "no-store";
+  };
+}
+
+/** The file of a verification document, for its owner and for moderators. */
+export async function documentFileFor({ db }, caller, id) {
+  const upload = await findUpload(db, id);
+  if (upload?.purpose !== "document" || !seesHidden(caller, upload.ownerId))
+    throw notFound("Belge bulunamadı.");
+  return fileNamesOf(upload)[0];
+}
