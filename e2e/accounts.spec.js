@@ -125,8 +125,15 @@ test("editing the profile asks before changes are lost, and before ads are hidde
   await button(page, "Türü değiştir").click();
   await expect(text(page, "Üye · Konya / Karatay")).toBeVisible();
   await link(page, "İlanlarım").click();
-  await page.getByRole("radio", { name: "Süresi dolan (1)" }).click();
+  await page.getByRole("radio", { name: "Yayından kalkan (1)" }).click();
   await expect(text(page, "Profil türünüz değişince")).toBeVisible();
+
+  await farmer.ok.put("/me", { type: "farmer" });
+  await button(page, "Geri").click();
+  await expect(text(page, "1 ilanınız yayından kalktı")).toBeVisible();
+  await link(page, "İlanları gör").click();
+  await button(page, "Yeniden yayınla").click();
+  await expect(text(page, "Yayındaki ilanlar: 1 / 50")).toBeVisible();
 });
 
 test("dark theme applies at once, survives a restart and follows the account @wide", async ({

@@ -90,6 +90,14 @@ test("a search understands Turkish, tells the going price and compares by the ki
   await expect(
     text(page, "5 ilanda ortanca 14 ₺/kg. İstenen fiyatların yaklaşık yarısı 13 ₺ ile 15 ₺"),
   ).toBeVisible();
+
+  // On a slow line, the last search's results are marked as old and its price goes.
+  await page.route(/q=kestane/, () => {});
+  await field(page, "Ürün ara").fill("kestane");
+  await expect(text(page, "Yeni sonuçlar yükleniyor")).toBeVisible();
+  await expect(page.locator("[aria-busy=true]").locator('a[href^="/ilan/"]').first()).toBeVisible();
+  await expect(button(page, "Kilo fiyatına göre sırala")).toBeHidden();
+  await field(page, "Ürün ara").fill("BUGD");
   await button(page, "Kilo fiyatına göre sırala").click();
   await expect(adCards(page)).toHaveText([/12 ₺/, /13 ₺\/kg/, /14 ₺/, /15 ₺\/kg/, /18 ₺/]);
 
@@ -134,8 +142,9 @@ test("nearest first uses a picked province, then the device, and keeps the point
 });
 
 test("the list loads as it scrolls, and Back returns to the same place @wide", async ({ open, world }) => {
-  await publish(
-    await world.farmer(),
+  const farmer = await world.farmer();
+  const [first] = await publish(
+    farmer,
     ...Array.from({ length: 45 }, (_, index) => ({ title: `Buğday, parti ${index + 1}.` })),
   );
   const page = await open("/pazar");
@@ -153,7 +162,9 @@ test("the list loads as it scrolls, and Back returns to the same place @wide", a
   await oldest.click();
   const y = await page.evaluate("tappedAt");
   await expect(heading(page, "Buğday, parti 1.")).toBeVisible();
+  await farmer.ok.put(`/ads/${first.id}`, { price: 777 });
   await page.goBack();
+  await expect(oldest).toContainText("777 ₺");
   expect((await oldest.evaluate((card) => card.parentElement.getBoundingClientRect())).y).toBeCloseTo(y, 0);
 });
 
@@ -263,12 +274,34 @@ test("a visitor's favourite is kept through sign-in, and shows when it is sold @
   await expect(text(page, "Bu ilan yayında değil.")).toBeVisible();
 });
 
-test("pulling the list down refreshes it", async ({ open, world }) => {
+test("a visitor who turns out to own the ad gets no heart on it, and can remove one", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  const [ad] = await publish(farmer, {});
+  const page = await open("/pazar");
+  const heart = page.getByRole("checkbox", { name: /Favori/ });
+  await heart.click();
+  await signIn(page, farmer);
+  await expect(adCards(page)).toBeVisible();
+  await expect(heart).toBeHidden();
+  expect(await farmer.all("/me/favourites")).toEqual([]);
+
+  await farmer.ok.put(`/me/favourites/${ad.id}`);
+  await page.goto("/hesap/favorilerim");
+  await heart.click();
+  await expect.poll(() => farmer.all("/me/favourites")).toEqual([]);
+});
+
+test("pulling the list down refreshes it, and the distances too", async ({ open, world }) => {
   const farmer = await world.farmer();
   await publish(farmer, {});
-  const page = await open("/pazar");
-  await expect(adCards(page)).toHaveCount(1);
-  await publish(farmer, { title: "Yemlik arpa" });
+  const inKonya = { geolocation: { latitude: 37.87, longitude: 32.49 }, permissions: ["geolocation"] };
+  const page = await open("/pazar?sirala=yakin", inKonya);
+  await expect(adCards(page)).toHaveText([/Karatay.*km/]);
+  await publish(farmer, { title: "Yemlik arpa", ...KUMLUCA });
+  await page.context().setGeolocation({ latitude: 36.4, longitude: 30.3 });
 
   const device = await page.context().newCDPSession(page);
   const touch = (type, y) =>
@@ -276,7 +309,7 @@ test("pulling the list down refreshes it", async ({ open, world }) => {
   await touch("touchStart", 300);
   for (const y of [340, 400, 460]) await touch("touchMove", y);
   await touch("touchEnd");
-  await expect(adCards(page)).toHaveCount(2);
+  await expect(adCards(page)).toHaveText([/Kumluca/, /Karatay.*2\d\d km/]);
 });
 
 test("offline, cached ads open under a banner and following is refused", async ({ open, world }) => {

@@ -1,3 +1,5 @@
+import { districtOf } from "@tarim-agi/rules/places";
+
 import { KARATAY, KUMLUCA, place } from "#server/testing/samples.js";
 
 import { button, dialog, heading, link, tab, text } from "./support/controls.js";
@@ -48,6 +50,35 @@ test("pins lead to a preview, and everyone at a shared point can be reached @wid
   await expect(page).toHaveURL(`/profil/${expert.id}`);
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await expect(page.getByRole("main")).toBeFocused();
+});
+
+test("a pin lists only those whom it counts, and offline no filter shows another's pins", async ({
+  open,
+  world,
+}) => {
+  const { lat, lng } = districtOf(KARATAY.districtId);
+  await Promise.all([world.farmer(), world.farmer()]);
+  await world.farmer({ displayName: "Uzak Tarla", showExactLocation: true, lat: lat + 0.9, lng });
+  await world.expert({
+    displayName: "Komşu Uzman",
+    ...place(42, "Meram"),
+    showExactLocation: true,
+    lat: lat + 0.001,
+    lng,
+  });
+  const page = await open("/kesfet?tur=ciftci", { as: await world.member() });
+
+  await button(page, "Konya / Karatay: 2 kişi").click();
+  await expect(people(dialog(page))).toHaveText([/Örnek Çiftlik.*Aynı ilçe/, /Örnek Çiftlik.*Aynı ilçe/]);
+  await page.keyboard.press("Escape");
+
+  await page.context().setOffline(true);
+  await choice(page, "checkbox", "Uzman").click();
+  await expect(text(page, "bağlantı gelince gösterilir")).toBeVisible();
+  await expect(pins(page)).toHaveCount(0);
+  await page.context().setOffline(false);
+  await button(page, "Komşu Uzman, Uzman").click();
+  await expect(text(dialog(page), "1 km’den yakın")).toBeVisible();
 });
 
 test("the drawing zooms into a tapped province, and follows a drag", async ({ open, world }) => {

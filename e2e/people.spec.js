@@ -87,6 +87,8 @@ test("an owner shows an exact location after a warning, and takes it back", asyn
   await expect(text(page, "Konum izni yok")).toBeVisible();
   await page.context().grantPermissions(["geolocation"]);
   await showLocation();
+  await expect(dialog(page)).toContainText(/Konya \/ Karatay merkezinden [\d.]+ km uzakta/);
+  await button(page, "Evet, burayı kaydet").click();
   await expect(text(page, "Türkiye sınırları dışında")).toBeVisible();
 
   await page.context().setGeolocation({ latitude: 37.91234, longitude: 32.65432 });

@@ -155,6 +155,31 @@ test("a sold ad leaves the market and stays under My Profile; the sale can be un
   await expect(adCards(page)).toContainText(/buğday.*Satıldı/);
 });
 
+test("a double tap sells one ad, and the toast names it", async ({ open, world }) => {
+  const farmer = await world.farmer();
+  for (const title of ["Sert buğday", "Beyaz yulaf", "Yemlik arpa"])
+    await farmer.ok.post("/ads", sampleAd({ title }));
+  // With one ad sold already, no new tab moves the list.
+  await farmer.ok.post(`/ads/${(await farmer.ok.post("/ads", sampleAd())).id}/sold`);
+  const page = await open("/hesap/ilanlarim", { as: farmer });
+  const markSold = button(page, "Satıldı olarak işaretle");
+  // In the page, so that the second tap comes in the very moment when the next row moves up.
+  await markSold.first().evaluate((first) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    new MutationObserver((_changes, observer) => {
+      if (first.isConnected) return;
+      observer.disconnect();
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await markSold.first().click();
+
+  await expect(text(page, "“Yemlik arpa” satıldı olarak işaretlendi.")).toBeVisible();
+  await button(page, "Geri al").click();
+  await expect(adCards(page)).toHaveCount(3);
+  expect(await farmer.ok.get("/me/ads/summary")).toMatchObject({ active: 3, sold: 1 });
+});
+
 test("an owner reprices in place, edits, copies and deletes @wide", async ({ open, world }) => {
   const farmer = await world.farmer({ phone: "05321234567" });
   await farmer.ok.post("/ads", sampleAd({ quantity: 1500, photos: [(await farmer.ok.upload()).url] }));

@@ -1,10 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryCache, QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient, replaceEqualDeep } from "@tanstack/react-query";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { RELEASE } from "#/device/release";
 import { CACHE_KEY } from "#/stores/storage";
+
+import { isContentKey } from "./keys";
+import { mapRecords, recordsById, updateCopy } from "./records";
 
 const KEPT_FOR = 14 * DAY;
 // Android holds about 2 MB in one entry and 6 MB in all, and drafts come first.
@@ -15,9 +18,13 @@ const isRefusal = (error) => [403, 404].includes(error?.status);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
+    onSuccess(data, { queryKey, state }) {
+      // Of a list that grew, only the last page is news.
+      if (isContentKey(queryKey)) updateCopies(state.fetchMeta?.fetchMore ? data.pages.at(-1) : data);
+    },
     // A record that is gone leaves the lists too, where it could still be opened offline.
     onError(error, { queryKey: [root, kind, id] }) {
-      if (kind === "one" && isRefusal(error)) changeLists(root, id, () => []);
+      if (kind === "one" && isRefusal(error)) dropListed([root], id);
     },
   }),
   defaultOptions: {
@@ -33,7 +40,7 @@ export const firstPages = (data, count) => ({
   pageParams: data.pageParams.slice(0, count),
 });
 
-/** The most recently fetched answers that fit, with the first pages of each list. */
+/** The most recently fetched responses that fit, with the first pages of each list. */
 function serialize({ clientState, ...client }) {
   let room = KEPT_CHARACTERS;
   const queries = [...clientState.queries]
@@ -65,47 +72,58 @@ export const cachePersistence = {
   dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 };
 
-/** Forgets every answer, in memory and on the device. What is on screen is fetched anew. */
+/** Forgets every response, in memory and on the device. What is on screen is fetched anew. */
 export async function wipeCache() {
   queryClient.removeQueries({ type: "inactive" });
   queryClient.resetQueries();
   await persister.removeClient();
 }
 
-/** Refetches what is on screen under these first parts of query keys, and marks the rest stale. */
-export const refetch = (...roots) =>
-  Promise.all(roots.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
+/** Refetches what is on screen under these keys, and marks the rest stale. */
+export const refetch = (...keys) =>
+  Promise.all(keys.map((key) => queryClient.invalidateQueries({ queryKey: [key].flat() })));
 
-/** A record as some list under `root` holds it. */
-export function findCached(root, id) {
-  const pages = queryClient.getQueriesData({ queryKey: [root] }).flatMap(([, data]) => data?.pages ?? []);
+/** A record as some list under `queryKey` holds it. */
+export function findListed(queryKey, id) {
+  const pages = queryClient.getQueriesData({ queryKey }).flatMap(([, data]) => data?.pages ?? []);
   return pages.flatMap((page) => page.items).find((item) => item.id === id);
 }
 
-/** Puts `replace(item)`, an array, in a record's place in the lists under `root` that hold it. */
-function changeLists(root, id, replace) {
-  const isIt = (item) => item.id === id;
-  const change = (page) => ({
-    ...page,
-    items: page.items.flatMap((item) => (isIt(item) ? replace(item) : [item])),
-  });
-  // Setting a query's data also clears its error, so the others are left alone.
-  queryClient.setQueriesData({ queryKey: [root] }, (data) =>
-    data?.pages?.some(({ items }) => items.some(isIt))
-      ? { ...data, pages: data.pages.map(change) }
-      : undefined,
+// Not `setQueriesData`, which would also clear a query's error and mark it as fresh.
+function changeQueries(filters, change) {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    const data = query.state.data && change(query.state.data);
+    if (data !== query.state.data) query.setState({ data });
+  }
+}
+
+/** Brings every cached copy of the records in a response up to date. Each fetch of content does this. */
+export function updateCopies(response) {
+  const fresh = recordsById(response);
+  if (fresh.size === 0) return;
+  changeQueries({ predicate: ({ queryKey }) => isContentKey(queryKey) }, (data) =>
+    mapRecords(data, (copy) => updateCopy(copy, fresh.get(copy.id))),
   );
 }
 
-/** Changes a record in the lists under `root`. */
-export const patchListed = (root, id, changes) => changeLists(root, id, (item) => [{ ...item, ...changes }]);
+/** Caches a record that a write returned, under `keys.one` and in its copies, and refetches its kind. */
+export function adoptRecord(keys, record) {
+  queryClient.setQueryData(keys.one(record.id), record);
+  updateCopies(record);
+  refetch(keys.all);
+  return record;
+}
 
-export const dropListed = (root, id) => changeLists(root, id, () => []);
+/** Sets fields of a record wherever it is cached under `queryKey`. */
+export const patchCached = (queryKey, id, changes) =>
+  changeQueries({ queryKey: [queryKey].flat() }, (data) =>
+    mapRecords(data, (record) => (record.id === id ? { ...record, ...changes } : record)),
+  );
 
-/** Changes a record wherever it is cached under `root`: by itself, or as an item of a list. */
-export function patchCached(root, id, changes) {
-  patchListed(root, id, changes);
-  queryClient.setQueriesData({ queryKey: [root] }, (data) =>
-    data?.id === id ? { ...data, ...changes } : undefined,
+/** Takes a record out of the lists under `queryKey`. */
+export function dropListed(queryKey, id) {
+  const without = (page) => ({ ...page, items: page.items.filter((item) => item.id !== id) });
+  changeQueries({ queryKey }, (data) =>
+    data.pages ? replaceEqualDeep(data, { ...data, pages: data.pages.map(without) }) : data,
   );
 }

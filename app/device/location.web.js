@@ -12,7 +12,7 @@ export function readPosition({ isExact }) {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ point: { lat: coords.latitude, lng: coords.longitude } }),
       (error) => resolve({ problem: error.code === error.PERMISSION_DENIED ? "denied" : "off" }),
-      { enableHighAccuracy: isExact, maximumAge: isExact ? 0 : 600_000 },
+      { enableHighAccuracy: isExact },
     );
   });
 }

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { accountApi } from "#/api/account";
 import { refetch } from "#/api/cache";
 import { syncDrafts } from "#/api/draftSync";
+import { ALL_CONTENT } from "#/api/keys";
 import { adoptProfile, beginSession, endSession } from "#/api/session";
 import { draftsOf, gatherDrafts } from "#/stores/drafts";
 import { confirm } from "#/stores/messages";
@@ -20,7 +21,7 @@ export const { changePassword, renewRecoveryCode } = accountApi;
 export async function saveProfile(changes) {
   adoptProfile(await accountApi.change(changes));
   // The name, the phone and the type show on, or hide, whatever this user has published.
-  refetch("profiles", "ads", "services");
+  refetch(...ALL_CONTENT);
 }
 
 const isOnlyOnDevice = (draft) =>

@@ -13,7 +13,7 @@ export function showFailure(error) {
 
 /**
  * A write made by a tap: `mutate(input)` runs it and `isPending` tells that it is under way.
- * A failure is shown, and `refetches` names the first parts of the query keys that it outdates.
+ * A failure is shown, and `refetches` lists the query keys that it outdates.
  */
 export function useAction(write, { refetches = [], onSuccess, onError, ...options } = {}) {
   return useMutation({

@@ -1,21 +1,22 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { patchCached, queryClient, refetch } from "#/api/cache";
+import { adoptRecord, queryClient, refetch, updateCopies } from "#/api/cache";
 import { repliesApi, topicsApi } from "#/api/forums";
+import { KEYS } from "#/api/keys";
 import { confirm, toast } from "#/stores/messages";
 import { REPLIES, TOPIC } from "#/text/forums";
 
 import { useAction } from "./useAction";
 import { useLiveEvent, useLiveWatch } from "./useLive";
 import { usePagedList, usePlaceholder } from "./usePagedList";
-
-const TOPIC_LISTS = ["topics", "list"];
-const REPLY_LISTS = ["replies", "list"];
-const topicKey = (id) => ["topics", "one", id];
+import { useRecord } from "./useScreenQuery";
 
 /** The topics of a `forum`, or of all, that match `q`. It keeps up with the posts that the socket brings. */
 export function useTopicList({ forum, q }) {
-  const list = usePagedList(TOPIC_LISTS, topicsApi.list, { forum, q }, { placeholderData: usePlaceholder() });
+  const list = usePagedList(
+    KEYS.topics.list,
+    topicsApi.list,
+    { forum, q },
+    { placeholderData: usePlaceholder() },
+  );
 
   useLiveWatch("forum", forum);
   useLiveEvent("topic:new", ({ forumId }) => (!forum || forumId === forum) && list.refetch());
@@ -23,22 +24,19 @@ export function useTopicList({ forum, q }) {
   return list;
 }
 
-export const useTopic = (id) =>
-  useQuery({ queryKey: topicKey(id), queryFn: () => topicsApi.read(id), enabled: Boolean(id) });
-
-export const useReply = (id) =>
-  useQuery({ queryKey: ["replies", "one", id], queryFn: () => repliesApi.read(id), enabled: Boolean(id) });
+export const useTopic = (id) => useRecord(KEYS.topics, topicsApi.read, id);
+export const useReply = (id) => useRecord(KEYS.replies, repliesApi.read, id);
 
 /** Adds a reply to its thread. One that is not loaded to its end gets it with its last page. */
 function appendReply(reply) {
-  const queryKey = [...REPLY_LISTS, { topic: reply.topicId }];
+  const queryKey = [...KEYS.replies.list, { topic: reply.topicId }];
   queryClient.setQueryData(queryKey, (data) => {
     const last = data?.pages.at(-1);
     if (!last || last.nextPage) return undefined;
     return { ...data, pages: [...data.pages.slice(0, -1), { ...last, items: [...last.items, reply] }] };
   });
   // A fetch that is under way may have been answered before this reply existed.
-  if (queryClient.isFetching({ queryKey })) queryClient.invalidateQueries({ queryKey });
+  if (queryClient.isFetching({ queryKey })) refetch(queryKey);
 }
 
 /** A topic's replies, oldest first. New ones arrive by themselves. */
@@ -47,31 +45,26 @@ export function useReplyList(topicId) {
   useLiveEvent("reply:new", (reply) => {
     if (reply.topicId !== topicId) return;
     appendReply(reply);
-    queryClient.invalidateQueries({ queryKey: topicKey(topicId) });
+    refetch(KEYS.topics.one(topicId));
   });
-  return usePagedList(REPLY_LISTS, repliesApi.list, { topic: topicId });
+  return usePagedList(KEYS.replies.list, repliesApi.list, { topic: topicId });
 }
 
-function adoptTopic(topic) {
-  queryClient.setQueryData(topicKey(topic.id), topic);
-  refetch("topics", "profiles");
-  return topic;
-}
+const adoptTopic = (topic) => adoptRecord(KEYS.topics, topic);
 
 export const publishTopic = (topic) => topicsApi.publish(topic).then(adoptTopic);
 export const changeTopic = (changes) => topicsApi.change(changes).then(adoptTopic);
 
 export async function publishReply(reply) {
   appendReply(await repliesApi.publish(reply));
-  refetch("topics", "profiles");
+  refetch(KEYS.topics.all);
 }
 
 export async function changeReply(changes) {
-  patchCached("replies", changes.id, await repliesApi.change(changes));
-  refetch("topics");
+  updateCopies(await repliesApi.change(changes));
 }
 
-/** Answers a function that asks `text.removeQuestion`, and then deletes the post with the given id. */
+/** Returns a function that asks `text.removeQuestion`, and then deletes the post with the given id. */
 function useRemoval(remove, text, { refetches, onRemoved }) {
   const { mutate } = useAction(remove, {
     refetches,
@@ -84,10 +77,10 @@ function useRemoval(remove, text, { refetches, onRemoved }) {
 }
 
 export const useRemoveTopic = (onRemoved) =>
-  useRemoval(topicsApi.remove, TOPIC, { refetches: ["topics", "profiles", "notifications"], onRemoved });
+  useRemoval(topicsApi.remove, TOPIC, { refetches: [KEYS.topics.all, KEYS.notifications.all], onRemoved });
 
 export const useRemoveReply = () =>
-  useRemoval(repliesApi.remove, REPLIES, { refetches: ["replies", "topics", "profiles"] });
+  useRemoval(repliesApi.remove, REPLIES, { refetches: [KEYS.replies.all, KEYS.topics.all] });
 
 /** `mutate(replyId)` marks the topic's solution, and `mutate(null)` takes the mark back. */
 export const useSetSolution = (id) =>

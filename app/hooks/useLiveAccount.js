@@ -2,6 +2,7 @@ import debounce from "lodash.debounce";
 import { useEffect } from "react";
 
 import { queryClient, refetch } from "#/api/cache";
+import { ALL_CONTENT, KEYS } from "#/api/keys";
 import { connectLive } from "#/api/live";
 import { refreshProfile } from "#/api/session";
 import { useIsOnline } from "#/stores/connection";
@@ -19,8 +20,8 @@ const checkProfile = () => refreshProfile().catch(() => {});
 const refetchInbox = debounce(
   async () => {
     // An answer that is already on its way may be older than the event.
-    await queryClient.cancelQueries({ queryKey: ["notifications"] });
-    refetch("notifications");
+    await queryClient.cancelQueries({ queryKey: KEYS.notifications.all });
+    refetch(KEYS.notifications.all);
   },
   250,
   { maxWait: 2000 },
@@ -38,7 +39,7 @@ export function useLiveAccount() {
   useLiveEvent("notification", () => refetchInbox());
   useLiveEvent("connect", () => {
     refetchInbox();
-    refetch("topics", "replies");
+    refetch(KEYS.topics.all, KEYS.replies.all);
   });
 
   const latest = useLatestNotifications({ enabled: Boolean(token) }).data;
@@ -53,6 +54,6 @@ export function useLiveAccount() {
   useEffect(() => {
     if (!decisionId) return;
     checkProfile();
-    refetch("verification", "profiles", "ads", "services", "topics", "replies");
+    refetch(KEYS.verification.all, ...ALL_CONTENT);
   }, [decisionId]);
 }

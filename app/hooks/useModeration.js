@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { dropListed, refetch } from "#/api/cache";
+import { ALL_CONTENT, KEYS } from "#/api/keys";
 import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "#/api/moderation";
 import { toast } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
@@ -8,20 +9,25 @@ import { DECISIONS } from "#/text/decisions";
 
 import { showFailure } from "./useAction";
 import { usePagedList } from "./usePagedList";
+import { useScreenQuery } from "./useScreenQuery";
 
 // Nothing that a moderator reads is kept on the device.
 const PRIVATE = { meta: { isPrivate: true } };
 
 /** The size of each queue, under its list's name. */
 export const useQueueSizes = () =>
-  useQuery({ queryKey: ["moderation", "summary"], queryFn: moderationApi.summarise, ...PRIVATE });
+  useScreenQuery({
+    queryKey: KEYS.moderation.named("summary"),
+    queryFn: moderationApi.summarise,
+    ...PRIVATE,
+  });
 
 export const useModerationList = (name, query) =>
-  usePagedList(["moderation", name], MODERATION_LISTS[name], query, PRIVATE);
+  usePagedList(KEYS.moderation.named(name), MODERATION_LISTS[name], query, PRIVATE);
 
 export const useVerificationCase = (id) =>
   useQuery({
-    queryKey: ["moderation", "verificationRequest", id],
+    queryKey: KEYS.moderation.named("verificationRequest", id),
     queryFn: () => moderationApi.readVerificationRequest(id),
     ...PRIVATE,
   });
@@ -37,7 +43,7 @@ export function useNextApplication({ id, createdAt }) {
 /** A document, forgotten as soon as it leaves the screen. Its key is apart, so no decision fetches it again. */
 export const useDocument = (url) =>
   useQuery({
-    queryKey: ["document", url],
+    queryKey: KEYS.documents.one(url),
     queryFn: () => moderationApi.readDocument(url),
     staleTime: Infinity,
     gcTime: 0,
@@ -46,8 +52,6 @@ export const useDocument = (url) =>
 
 // After these the case is gone from its list. It leaves at once, since a long queue is slow to fetch again.
 const CLOSING = ["approve", "reject", "uphold", "dismiss", "undo", "erase"];
-
-const refetchModerated = () => refetch("moderation", "ads", "services", "profiles", "topics", "replies");
 
 /** Carries out one of `DECISIONS`. If someone else was first, it says so and the case leaves the screen. */
 export async function decide(name, subject, why) {
@@ -58,6 +62,6 @@ export async function decide(name, subject, why) {
     if (error.status !== 404 && !["already_decided", "not_verified"].includes(error.code)) throw error;
     showFailure(error);
   }
-  if (CLOSING.includes(name)) dropListed("moderation", subject.id);
-  refetchModerated();
+  if (CLOSING.includes(name)) dropListed(KEYS.moderation.all, subject.id);
+  refetch(KEYS.moderation.all, ...ALL_CONTENT);
 }

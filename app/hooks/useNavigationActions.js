@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 
 import { useSession, welcomeStep } from "#/stores/session";
+import { CONTENT_KINDS } from "#/text/contentKinds";
 
 /** Goes back, or home where a link opened this screen with nothing beneath it. */
 export function useGoBack() {
@@ -12,9 +13,11 @@ export function useGoBack() {
   );
 }
 
-export function useGoToMarket() {
+/** The props of a button that leads to the tab of a kind of content. */
+export function useHomeButton(kind) {
   const navigation = useNavigation();
-  return () => navigation.popTo("Home", { screen: "AdList" });
+  const { label, tab } = CONTENT_KINDS[kind].home;
+  return { label, onPress: () => navigation.popTo("Home", { screen: tab }) };
 }
 
 /** Names the browser's tab after what the screen shows, once that is known. */

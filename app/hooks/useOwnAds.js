@@ -1,29 +1,32 @@
 import { useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import { adsApi } from "#/api/ads";
-import { queryClient, refetch } from "#/api/cache";
+import { adoptRecord, dropListed, refetch, updateCopies } from "#/api/cache";
 import { saveChanges } from "#/api/changes";
+import { KEYS } from "#/api/keys";
 import { confirm, toast } from "#/stores/messages";
 import { priceWithUnit } from "#/text/ads";
 import { OWN_ADS } from "#/text/ownAds";
 
 import { useAction } from "./useAction";
-import { updateCards } from "./useAds";
 import { usePagedList } from "./usePagedList";
+import { useScreenQuery } from "./useScreenQuery";
 
-const OUTDATED = ["ads", "profiles"];
+const OWN = KEYS.ads.named("own");
+const COUNTS = KEYS.ads.named("counts");
 
-export const useOwnAdList = (status) => usePagedList(["ads", "own"], adsApi.listOwn, { status });
+/** The own ads in one of `OWN_AD_GROUPS`. */
+export function useOwnAdList(group) {
+  const belongs = useCallback(({ status }) => status === (group === "expired" ? "hidden" : group), [group]);
+  return usePagedList(OWN, adsApi.listOwn, { status: group }, { belongs });
+}
 
 /** How many of the own ads are active, sold, expired and hidden. */
 export const useOwnAdCounts = (options) =>
-  useQuery({ queryKey: ["ads", "counts"], queryFn: adsApi.summariseOwn, ...options });
+  useScreenQuery({ queryKey: COUNTS, queryFn: adsApi.summariseOwn, ...options });
 
-function adopt(ad) {
-  queryClient.setQueryData(["ads", "one", ad.id], updateCards(ad));
-  refetch(...OUTDATED);
-  return ad;
-}
+const adopt = (ad) => adoptRecord(KEYS.ads, ad);
 
 export const publishAd = (ad) => adsApi.publish(ad).then(adopt);
 export const changeAd = (changes) => adsApi.change(changes).then(adopt);
@@ -31,7 +34,7 @@ export const changeAd = (changes) => adsApi.change(changes).then(adopt);
 /** Never from the cache: a price list must start from today's prices. */
 export const useAdsOnSale = () =>
   useQuery({
-    queryKey: ["ads", "onSale"],
+    queryKey: KEYS.ads.named("onSale"),
     queryFn: adsApi.listAllOwnActive,
     gcTime: 0,
     meta: { isPrivate: true },
@@ -52,9 +55,10 @@ export async function changePrices(ads, prices) {
       describe,
       send: adsApi.changePrices,
     });
-    return items.map(updateCards);
+    updateCopies(items);
+    return items;
   } finally {
-    refetch("ads");
+    refetch(KEYS.ads.all);
   }
 }
 
@@ -65,18 +69,15 @@ export function useAdActions({ onRemoved } = {}) {
   });
 
   const markSold = useAction((id) => adsApi.markSold(id).then(adopt), {
-    onSuccess: ({ id }) =>
-      toast(OWN_ADS.done.sold, { action: { label: OWN_ADS.undo, onPress: () => renew.mutate(id) } }),
+    onSuccess: ({ id, title }) =>
+      toast(OWN_ADS.done.sold(title), { action: { label: OWN_ADS.undo, onPress: () => renew.mutate(id) } }),
   });
 
   const remove = useAction(adsApi.remove, {
-    refetches: ["profiles"],
-    onSuccess(_answer, id) {
-      // Its own page is about to close, and would flash "not found" first.
-      queryClient.invalidateQueries({
-        queryKey: ["ads"],
-        predicate: ({ queryKey }) => !queryKey.includes(id),
-      });
+    // Not the ad's own page, which is about to close and would flash "not found" first.
+    refetches: [OWN, COUNTS],
+    onSuccess(_response, id) {
+      dropListed(KEYS.ads.all, id);
       toast(OWN_ADS.done.removed);
       onRemoved?.();
     },
@@ -93,6 +94,6 @@ export function useAdActions({ onRemoved } = {}) {
 
 export const useRenewAllAds = () =>
   useAction(adsApi.renewAll, {
-    refetches: OUTDATED,
+    refetches: [KEYS.ads.all],
     onSuccess: (outcome) => toast(OWN_ADS.done.renewedAll(outcome)),
   });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
@@ -17,24 +18,26 @@ export const pagedQuery = (key, fetchPage, query) => ({
 /**
  * A list of the API, page by page, for `PagedList`. It is cached under `[...key, query]`, and
  * `fetchPage` is called with `query` and the page. `items` is undefined until the first page is there.
+ * `belongs(item)` leaves out an item that has changed since, such as an ad that turned out to be sold.
+ * Like `useScreenQuery`, it refreshes when its screen comes back into view, keeping its pages.
  */
-export function usePagedList(key, fetchPage, query = {}, options = {}) {
+export function usePagedList(key, fetchPage, query = {}, { belongs, ...options } = {}) {
   const client = useQueryClient();
   const paged = pagedQuery(key, fetchPage, query);
   const list = useInfiniteQuery({
     ...paged,
-    // Someone deep in a list has not asked to fetch all of it again.
-    refetchOnWindowFocus: ({ state }) => state.data?.pages.length === 1,
+    subscribed: useIsFocused(),
     ...options,
   });
 
   // An item that moved while the pages were being fetched is shown once.
   const items = useMemo(
     () =>
-      list.data && [
+      list.data &&
+      [
         ...new Map(list.data.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
-      ],
-    [list.data],
+      ].filter((item) => belongs?.(item) ?? true),
+    [list.data, belongs],
   );
 
   function refresh() {

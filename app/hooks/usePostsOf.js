@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import { repliesApi, topicsApi } from "#/api/forums";
+import { KEYS } from "#/api/keys";
 
 import { usePagedList } from "./usePagedList";
 
@@ -26,7 +27,7 @@ async function fetchBoth({ author, page: cursors }) {
 
 /** A person's topics and replies as one list for `PagedList`, latest first. `PostCard` shows either. */
 export function usePostsOf(author, options) {
-  const list = usePagedList(["topics", "postsOf"], fetchBoth, { author }, options);
+  const list = usePagedList(KEYS.topics.named("postsOf"), fetchBoth, { author }, options);
   const completeTo = list.data?.pages.at(-1).completeTo;
   const items = useMemo(
     () => list.items?.filter((post) => timeOf(post) >= completeTo).sort((a, b) => timeOf(b) - timeOf(a)),

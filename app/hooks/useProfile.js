@@ -1,18 +1,32 @@
-import { useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "@react-navigation/native";
 
 import { patchCached } from "#/api/cache";
+import { KEYS } from "#/api/keys";
 import { profilesApi } from "#/api/profiles";
+import { refreshProfile } from "#/api/session";
+import { useOwnProfile, useSession } from "#/stores/session";
 
 import { useAction } from "./useAction";
+import { useRecord } from "./useScreenQuery";
 
 /** A public profile, with its counts and whether the viewer follows it. */
-export const useProfile = (id) =>
-  useQuery({ queryKey: ["profiles", id], queryFn: () => profilesApi.read(id), enabled: Boolean(id) });
+export const useProfile = (id) => useRecord(KEYS.profiles, profilesApi.read, id);
+
+function refreshOwnProfile() {
+  // The device's copy serves until the next try.
+  if (useSession.getState().token) refreshProfile().catch(() => {});
+}
+
+/** The own profile, read again whenever the screen comes into view: another device may have changed it. */
+export function useFreshOwnProfile() {
+  useFocusEffect(refreshOwnProfile);
+  return useOwnProfile();
+}
 
 /** `mutate(true)` follows and `mutate(false)` stops. */
 export function useSetFollowing(id) {
   return useAction((isFollowed) => (isFollowed ? profilesApi.follow(id) : profilesApi.unfollow(id)), {
-    refetches: ["profiles"],
-    onSuccess: (_answer, isFollowed) => patchCached("profiles", id, { isFollowed }),
+    refetches: [KEYS.profiles.all],
+    onSuccess: (_response, isFollowed) => patchCached(KEYS.profiles.all, id, { isFollowed }),
   });
 }

@@ -1,13 +1,14 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { accountApi } from "#/api/account";
+import { KEYS } from "#/api/keys";
 import { adoptProfile } from "#/api/session";
 import { notificationTray } from "#/device/notificationTray";
 import { useOwnProfile } from "#/stores/session";
 
 import { useAction } from "./useAction";
 
-const PERMISSION_KEY = ["pushPermission"];
+const PERMISSION_KEY = KEYS.device.named("pushPermission");
 
 /** The device's permission. It is read again whenever the user comes back, as from the system's settings. */
 export function usePushPermission() {

@@ -1,8 +1,9 @@
 import { refetch } from "#/api/cache";
+import { ALL_CONTENT, KEYS } from "#/api/keys";
 import { trustApi } from "#/api/trust";
 
 export async function fileReport(report) {
   await trustApi.report(report);
   // This report may be the one that hides the item.
-  refetch("ads", "services", "profiles", "topics", "replies", "moderation");
+  refetch(KEYS.moderation.all, ...ALL_CONTENT);
 }

@@ -1,40 +1,30 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { findCached, patchCached, queryClient, refetch } from "#/api/cache";
+import { adoptRecord, dropListed } from "#/api/cache";
+import { KEYS } from "#/api/keys";
 import { servicesApi } from "#/api/services";
 import { confirm, toast } from "#/stores/messages";
 import { OWN_SERVICES } from "#/text/services";
 
 import { useAction } from "./useAction";
 import { usePagedList, usePlaceholder } from "./usePagedList";
+import { useRecord } from "./useScreenQuery";
 
-const OUTDATED = ["services", "profiles"];
+const OWN = KEYS.services.named("own");
+const isActive = ({ status }) => status === "active";
 
 export const useServiceList = (query, options) =>
-  usePagedList(["services", "list"], servicesApi.list, query, {
+  usePagedList(KEYS.services.list, servicesApi.list, query, {
+    belongs: isActive,
     placeholderData: usePlaceholder(),
     ...options,
   });
 
 /** The own services in every status. All that an expert may have fit on the first page. */
-export const useOwnServices = () => usePagedList(["services", "own"], servicesApi.listOwn);
+export const useOwnServices = () => usePagedList(OWN, servicesApi.listOwn);
 
-/** One service. A list's copy shows at once, and also opens offline; the phone comes with the service itself. */
-export function useService(id) {
-  return useQuery({
-    queryKey: ["services", "one", id],
-    queryFn: () => servicesApi.read(id),
-    placeholderData: () => findCached("services", id),
-    enabled: Boolean(id),
-  });
-}
+/** One service. The expert's phone comes only with the service itself, not with a list's copy. */
+export const useService = (id) => useRecord(KEYS.services, servicesApi.read, id, { opensFromList: true });
 
-function adopt(service) {
-  patchCached("services", service.id, service);
-  queryClient.setQueryData(["services", "one", service.id], service);
-  refetch(...OUTDATED);
-  return service;
-}
+const adopt = (service) => adoptRecord(KEYS.services, service);
 
 export const publishService = (service) => servicesApi.publish(service).then(adopt);
 export const changeService = (changes) => servicesApi.change(changes).then(adopt);
@@ -47,8 +37,8 @@ export function useServiceActions(id, { onRemoved } = {}) {
     onSuccess: () => toast(done.resumed),
   });
   const remove = useAction(() => servicesApi.remove(id), {
-    refetches: OUTDATED,
     onSuccess() {
+      dropListed(KEYS.services.all, id);
       toast(done.removed);
       onRemoved?.();
     },

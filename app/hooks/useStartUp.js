@@ -10,6 +10,7 @@ import { useIsOnline } from "#/stores/connection";
 import { loadDrafts, useDraftStore } from "#/stores/drafts";
 import { usePreferences } from "#/stores/preferences";
 import { isLeaving, useSession } from "#/stores/session";
+import { relocateViewer } from "#/stores/viewerLocation";
 
 import { prefetchNewestAds } from "./useAds";
 
@@ -46,6 +47,7 @@ export function useStartUp() {
   }, []);
 
   useEffect(followOtherTabs, []);
+  useEffect(() => focusManager.subscribe((isFocused) => isFocused && relocateViewer()), []);
 
   useEffect(() => {
     if (!hasStarted || !token || !isOnline) return undefined;

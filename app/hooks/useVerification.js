@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { refetch } from "#/api/cache";
+import { KEYS } from "#/api/keys";
 import { refreshProfile } from "#/api/session";
 import { verificationApi } from "#/api/verification";
 import { confirm, toast } from "#/stores/messages";
@@ -17,19 +18,19 @@ async function readRequests() {
 /** `data.latest` is the newest own request, which tells where an expert stands; there may be none. */
 export const useOwnVerification = () =>
   useQuery({
-    queryKey: ["verification", "own"],
+    queryKey: KEYS.verification.named("own"),
     queryFn: readRequests,
     select: ({ items }) => ({ latest: items[0] }),
   });
 
 /** A refusal may mean that another device has applied meanwhile, so the standing is read again either way. */
 export const applyForVerification = (request) =>
-  verificationApi.apply(request).finally(() => refetch("verification"));
+  verificationApi.apply(request).finally(() => refetch(KEYS.verification.all));
 
 export function useCancelRequest(id) {
   const { mutate, isPending } = useAction(() => verificationApi.cancel(id), {
     onSuccess: () => toast(VERIFICATION.cancelled),
-    onSettled: () => refetch("verification"),
+    onSettled: () => refetch(KEYS.verification.all),
   });
   const cancel = async () =>
     (await confirm({ ...VERIFICATION.cancelQuestion, isDestructive: true })) && mutate();

@@ -21,8 +21,12 @@ export function useViewerPoint({ enabled = true } = {}) {
   }, [enabled]);
 
   const home = profile?.districtId ? profile : { provinceId };
-  const centre = districtOf(home.districtId) ?? provinceOf(home.provinceId);
-  const point = useMemo(() => device.point ?? (centre ? roundPoint(centre) : null), [device.point, centre]);
+  const { districtId } = home;
+  const centre = districtOf(districtId) ?? provinceOf(home.provinceId);
+  const point = useMemo(
+    () => device.point ?? (centre ? { ...roundPoint(centre), districtId } : null),
+    [device.point, centre, districtId],
+  );
 
   return {
     point,

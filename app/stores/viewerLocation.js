@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { roundPoint } from "@tarim-agi/rules/distance";
 import { create } from "zustand";
 
@@ -34,11 +35,23 @@ export async function findPosition({ mayAsk = true, isExact = false, onAllowed, 
 }
 
 function settle({ point, problem = null }) {
-  useViewerLocation.setState({ point: point ? roundPoint(point) : null, problem, isLocating: false });
+  // The same point keeps its identity, or the map would return to it.
+  useViewerLocation.setState((last) => ({
+    point: point ? replaceEqualDeep(last.point, roundPoint(point)) : null,
+    problem,
+    isLocating: false,
+  }));
 }
 
 export async function locateViewer({ mayAsk }) {
   useViewerLocation.setState({ wasTried: true });
   const onAllowed = () => useViewerLocation.setState({ isLocating: true });
   settle(await findPosition({ mayAsk, onAllowed, onLateFix: settle }));
+}
+
+/** Follows a device that has moved. Its last point stays if no new one can be had. */
+export async function relocateViewer() {
+  if (!useViewerLocation.getState().point) return;
+  const settleIfFound = (reading) => reading.point && settle(reading);
+  settleIfFound(await findPosition({ mayAsk: false, onLateFix: settleIfFound }));
 }

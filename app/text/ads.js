@@ -1,10 +1,9 @@
-import { distanceKm } from "@tarim-agi/rules/distance";
 import { formatLira } from "@tarim-agi/rules/money";
 import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
 import { districtOf, placeName } from "@tarim-agi/rules/places";
 import { pricePerKg, UNIT_NAMES } from "@tarim-agi/rules/units";
 
-import { PLACES } from "./places";
+import { distanceText } from "./places";
 
 export const perUnit = (unit) => `/ ${UNIT_NAMES[unit]}`;
 export const priceWithUnit = ({ price, unit }) => `${formatLira(price)} ${perUnit(unit)}`;
@@ -14,7 +13,8 @@ const kiloPrice = (lira) => (lira < 0.01 ? "0,01 ₺/kg’dan az" : `${formatLir
 /** A price by the ton always comes with its price by the kilogram. */
 export const kiloPriceOfTon = (ad) => (ad.unit === "ton" ? kiloPrice(pricePerKg(ad)) : null);
 
-export const distanceToAd = (from, ad) => PLACES.distance(distanceKm(from, districtOf(ad.districtId)));
+export const distanceToAd = (from, { districtId }) =>
+  distanceText(from, { ...districtOf(districtId), districtId });
 
 export const sharingOf = (ad) => ({
   text: `${ad.title} · ${priceWithUnit(ad)} · ${placeName(ad)}`,

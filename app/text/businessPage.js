@@ -1,3 +1,6 @@
+import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { placeName } from "@tarim-agi/rules/places";
+
 import { longDate } from "./dates";
 
 export const BUSINESS_PAGE = {
@@ -49,6 +52,9 @@ export const EXACT_LOCATION = {
   isPublic: "Tam konumunuz herkese açık",
   warning:
     "Kaydettiğiniz nokta sayfanızda ve haritada, giriş yapmamış ziyaretçiler dahil herkese gösterilir. Cihazınızın o anki konumu alınır; işletmenizdeyken kaydedin. İstediğiniz zaman kaldırabilirsiniz.",
+  far: (km, place) =>
+    `Bu nokta, profilinizdeki ${placeName(place)} merkezinden ${formatDecimal(Math.round(km))} km uzakta.`,
+  farQuestion: { title: "İşletmeniz burada mı?", confirmLabel: "Evet, burayı kaydet" },
   saved: "Tam konumunuz artık sayfanızda.",
   removed: "Tam konumunuz silindi. Yalnızca ilçeniz görünüyor.",
   problems: {

@@ -13,6 +13,7 @@ export const COMMON = {
   copy: "Kopyala",
   choose: "Seçin",
   loading: "Yükleniyor",
+  searching: "Yeni sonuçlar yükleniyor…",
   optional: "(isteğe bağlı)",
   showPassword: "Şifreyi göster",
   hidePassword: "Şifreyi gizle",
@@ -39,7 +40,6 @@ export const COMMON = {
   missing: {
     title: "Bulunamadı",
     message: "Bağlantı hatalı veya içerik kaldırılmış olabilir.",
-    home: "Pazara git",
   },
   crash: {
     title: "Bu sayfa açılamadı",

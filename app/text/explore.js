@@ -26,6 +26,7 @@ export const MAP = {
   simplified: "Ayrıntılı harita yüklenemedi.",
   failed: "Harita yüklenemedi. Listeyi kullanabilir veya yeniden deneyebilirsiniz.",
   pinsFailed: "Kişiler yüklenemedi.",
+  pinsOffline: "Bu seçime uyan kişiler bağlantı gelince gösterilir.",
   attribution: "© OpenStreetMap katkıda bulunanlar",
   mapboxControls: { canvas: "Harita", logo: "Mapbox logosu", sources: "Harita kaynakları" },
   count: (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)} bin`),

@@ -88,7 +88,6 @@ export const TOPIC_EDITOR = {
 
 export const FORUM_DRAFTS = {
   row: "Yarım kalan yazılarınız",
-  kinds: { topic: "Konu", reply: "Yanıt" },
   empty: { title: "Taslağınız yok", message: "Yarım bıraktığınız konular ve yanıtlar burada durur." },
 };
 

@@ -42,7 +42,6 @@ export const MODERATION = {
     history: "Geçmişi",
   },
   item: {
-    types: { ad: "İlan", service: "Hizmet", profile: "Profil", topic: "Konu", reply: "Yanıt" },
     statuses: { visible: "Yayında", hidden: "Gizli", deleted: "Sahibi sildi" },
     hiddenByReports: "Şikâyetlerle gizlendi",
     open: "Sayfasını aç",
@@ -105,13 +104,6 @@ export const MODERATION = {
       approve_verification: "Başvuru onaylandı",
       reject_verification: "Başvuru reddedildi",
       revoke_verification: "Rozet geri alındı",
-    },
-    owners: {
-      ad: "İlanın sahibi",
-      service: "Hizmetin sahibi",
-      profile: "Hesap",
-      topic: "Konunun yazarı",
-      reply: "Yanıtın yazarı",
     },
     moderator: "Karar veren",
     oneAccount: "Yalnızca bir hesabın geçmişi gösteriliyor.",

@@ -20,12 +20,16 @@ export const OWN_ADS = {
   more: "Diğer işlemler",
   moreFor: (title) => `Diğer işlemler: ${title}`,
   placesUsed: (used) => `Yayındaki ilanlar: ${used} / ${AD_LIMITS.active}`,
+  offSale: {
+    message: (count) => `${count} ilanınız yayından kalktı. Yeniden yayınlayabilirsiniz.`,
+    action: "İlanları gör",
+  },
   daysLeft: (days) => `${days} gün kaldı`,
   listedFor: (days) => `İlanınız yayında. ${days} gün kaldı.`,
   tabs: {
     active: "Yayında",
     sold: "Satılan",
-    expired: "Süresi dolan",
+    expired: "Yayından kalkan",
     hidden: "Gizlenen",
     drafts: "Taslaklar",
   },
@@ -33,7 +37,7 @@ export const OWN_ADS = {
     active: { title: "Yayında ilanınız yok", message: "İlan vermek ücretsizdir ve bir dakika sürer." },
     sold: { title: "Satılan ilanınız yok", message: "Satıldı olarak işaretlediğiniz ilanlar burada durur." },
     expired: {
-      title: "Süresi dolan ilanınız yok",
+      title: "Yayından kalkan ilanınız yok",
       message: `İlanlar son güncellemeden ${AD_LIMITS.lifeDays} gün sonra yayından kalkar.`,
     },
     hidden: {
@@ -60,7 +64,7 @@ export const OWN_ADS = {
     confirmLabel: "İlanı sil",
   },
   done: {
-    sold: "İlan satıldı olarak işaretlendi.",
+    sold: (title) => `“${title}” satıldı olarak işaretlendi.`,
     renewed: `İlanınız ${AD_LIMITS.lifeDays} gün daha yayında.`,
     removed: "İlan silindi.",
     saved: "İlanınız güncellendi.",

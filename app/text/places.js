@@ -1,3 +1,4 @@
+import { distanceKm } from "@tarim-agi/rules/distance";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 
 const NO_DEVICE_POINT = {
@@ -8,6 +9,14 @@ const NO_DEVICE_POINT = {
   silent: "Konumunuz bulunamadı. ",
 };
 
+/** How far `to` is from the viewer. A point has a `districtId` if it lies in, or stands for, a known district. */
+export function distanceText(from, to) {
+  const km = distanceKm(from, to);
+  if (km >= 1) return `${formatDecimal(Math.round(km))} km`;
+  // From a district's centre, no distance at all means no more than this.
+  return from.districtId && from.districtId === to.districtId ? "Aynı ilçe" : "1 km’den yakın";
+}
+
 export const PLACES = {
   province: "İl",
   district: "İlçe",
@@ -16,8 +25,6 @@ export const PLACES = {
   provinceSearch: "İl adı veya plaka",
   noSuchProvince: "Bu adla bir il yok. Yazımı kontrol edin.",
   provinceFirst: "Önce il seçin",
-  // Most points are only a district's centre, so no distance at all means no more than this.
-  distance: (km) => (km < 1 ? "Aynı ilçe" : `${formatDecimal(Math.round(km))} km`),
   banner: {
     fallback: (problem, place) => `${NO_DEVICE_POINT[problem] ?? ""}Uzaklıklar ${place} merkezine göre.`,
     nowhere: (problem) =>

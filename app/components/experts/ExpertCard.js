@@ -1,4 +1,3 @@
-import { distanceKm } from "@tarim-agi/rules/distance";
 import { placeName } from "@tarim-agi/rules/places";
 
 import Avatar from "#/components/people/Avatar";
@@ -8,12 +7,12 @@ import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
-import { PLACES } from "#/text/places";
+import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
 /** Who offers a service: a link to their page, and their badge, which explains itself. */
 export default function ExpertCard({ expert, from }) {
-  const distance = from && PLACES.distance(distanceKm(from, expert));
+  const distance = from && distanceText(from, expert);
   return (
     <Panel>
       <Touchable to={["BusinessPage", { id: expert.id }]}>

@@ -5,6 +5,7 @@ import Button from "#/components/ui/Button";
 import IconButton from "#/components/ui/IconButton";
 import { HStack } from "#/components/ui/Stacks";
 import { useServiceActions } from "#/hooks/useServices";
+import { useTapPause } from "#/hooks/useTapPause";
 import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { OWN_SERVICES } from "#/text/services";
@@ -13,6 +14,7 @@ import { OWN_SERVICES } from "#/text/services";
 export default function ServiceControls({ service: { id, title, status }, isSmall, onRemoved }) {
   const actions = useServiceActions(id, { onRemoved });
   const isExpert = canOfferServices(useOwnProfile());
+  const isBusy = useTapPause([status]) || actions.isPending;
   const toggle = {
     active: { kind: "neutral", label: OWN_SERVICES.pause, onPress: actions.pause },
     paused: isExpert && { label: OWN_SERVICES.resume, onPress: actions.resume },
@@ -27,7 +29,7 @@ export default function ServiceControls({ service: { id, title, status }, isSmal
         to={["ServiceEditor", { duzenle: id }]}
         style={styles.button}
       />
-      {toggle && <Button isSmall={isSmall} isBusy={actions.isPending} style={styles.button} {...toggle} />}
+      {toggle && <Button isSmall={isSmall} isBusy={isBusy} style={styles.button} {...toggle} />}
       <IconButton
         kind="bare"
         tone="danger"

@@ -10,28 +10,55 @@ import { VStack } from "#/components/ui/Stacks";
 import { useNearbyPeople } from "#/hooks/useExplore";
 import { EXPLORE } from "#/text/explore";
 
-/** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
-export default function ClusterSheet({ cluster, filters, from, onClose }) {
-  const { lat, lng } = roundPoint(cluster);
-  const list = useNearbyPeople({ near: `${lat},${lng}`, ...filters, district: cluster.districtId });
+/** The people whom a district's pin counts. At the "point" level, those who share an exact point have their own. */
+function DistrictPeople({ pin, level, filters, from }) {
+  const { lat, lng } = roundPoint(pin);
+  const isCentreOnly = level === "point";
+  const { q, type } = filters;
+  const list = useNearbyPeople({
+    near: `${lat},${lng}`,
+    district: pin.districtId,
+    ...(isCentreOnly ? { q, type } : filters),
+  });
+  const people = list.items?.filter(
+    (person) => !isCentreOnly || (person.lat === pin.lat && person.lng === pin.lng),
+  );
+  if (!people) return <QueryState query={list} skeleton={<RowsSkeleton count={2} />} />;
 
   return (
-    <Sheet title={cluster.name} onClose={onClose}>
+    <>
+      {people.map((person) => (
+        <PersonRow key={person.id} person={person} from={from} />
+      ))}
+      {list.items.length === 0 && <Notice tone="muted" message={EXPLORE.noMatch.title} />}
+      {list.isFetchNextPageError && <Notice tone="warning" message={list.error.message} />}
+      {list.hasNextPage && people.length < pin.count && (
+        <Button
+          kind="soft"
+          label={EXPLORE.more}
+          isBusy={list.isFetchingNextPage}
+          onPress={() => list.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}
+
+/** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
+export default function ClusterSheet({ cluster: { name, pins, level }, filters, from, onClose }) {
+  return (
+    <Sheet title={name} onClose={onClose}>
       <VStack gap={8}>
-        {list.items?.map((person) => (
-          <PersonRow key={person.id} person={person} from={from} />
-        ))}
-        {!list.items && <QueryState query={list} skeleton={<RowsSkeleton count={2} />} />}
-        {list.items?.length === 0 && <Notice tone="muted" message={EXPLORE.noMatch.title} />}
-        {list.isFetchNextPageError && <Notice tone="warning" message={list.error.message} />}
-        {list.hasNextPage && (
-          <Button
-            kind="soft"
-            label={EXPLORE.more}
-            isBusy={list.isFetchingNextPage}
-            onPress={() => list.fetchNextPage()}
-          />
-        )}
+        {pins
+          .filter(({ profile }) => profile)
+          .map(({ key, profile }) => (
+            <PersonRow key={key} person={profile} from={from} />
+          ))}
+        {pins
+          .filter(({ profile }) => !profile)
+          .map((pin) => (
+            <DistrictPeople key={pin.key} {...{ pin, level, filters, from }} />
+          ))}
       </VStack>
     </Sheet>
   );

@@ -32,13 +32,13 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
   const view = moved?.area === area ? moved.view : opening;
   const onMove = useCallback((next) => setMoved({ area, view: next }), [area]);
 
-  const pins = usePins({ ...filters, bounds: boundsOf(view, frame) });
+  const pins = usePins(filters, boundsOf(view, frame));
   const clusters = useMemo(() => clustersOf(pins.data?.pins ?? [], view.zoom), [pins.data, view.zoom]);
 
   function open(cluster) {
     if (cluster.person) return onPerson(cluster.person);
     const closer = viewInto(cluster, view, frame);
-    return closer ? onMove(closer) : onCluster(cluster);
+    return closer ? onMove(closer) : onCluster({ ...cluster, level: pins.data.level });
   }
 
   const markers = clusters.map((cluster) => ({
@@ -78,6 +78,9 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
             actions={searchProblem ? [] : retryAction(pins.refetch)}
             style={styles.notice}
           />
+        )}
+        {pins.isPaused && !pins.data && (
+          <Notice tone="warning" message={MAP.pinsOffline} style={styles.notice} />
         )}
         {isEmpty && <Notice tone="muted" message={MAP.nobodyHere} style={styles.notice} />}
       </VStack>

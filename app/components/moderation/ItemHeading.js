@@ -2,26 +2,20 @@ import IconButton from "#/components/ui/IconButton";
 import { HStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
+import { CONTENT_KINDS } from "#/text/contentKinds";
 import { MODERATION } from "#/text/moderation";
 
-const PAGES = {
-  ad: "AdDetail",
-  service: "ServiceDetail",
-  profile: "BusinessPage",
-  topic: "TopicDetail",
-  reply: "TopicDetail",
-};
 const TONES = { visible: "primary", hidden: "warning", deleted: "muted" };
 
 /** What kind of item a case is about and whether others see it, with a link to its page. */
 export default function ItemHeading({ item: { targetType, targetId, content, itemStatus, hiddenCauses } }) {
-  const { types, statuses, hiddenByReports, open } = MODERATION.item;
-  const params = targetType === "reply" ? { id: content?.topicId, yanit: targetId } : { id: targetId };
+  const { statuses, hiddenByReports, open } = MODERATION.item;
+  const kind = CONTENT_KINDS[targetType];
   return (
     <HStack>
       <HStack wraps fills>
         <Text variant="heading" heading={2}>
-          {types[targetType]}
+          {kind.name}
         </Text>
         <Tag
           tone={TONES[itemStatus]}
@@ -35,7 +29,7 @@ export default function ItemHeading({ item: { targetType, targetId, content, ite
           tone="primary"
           icon="open-outline"
           label={open}
-          to={[PAGES[targetType], params]}
+          to={kind.page({ ...content, id: targetId })}
           style={{ margin: -8 }}
         />
       )}

@@ -3,6 +3,7 @@ import IconTile from "#/components/ui/IconTile";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
+import { CONTENT_KINDS } from "#/text/contentKinds";
 import { longDate, timeAgo } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION, nameOf } from "#/text/moderation";
@@ -23,14 +24,13 @@ const LOOKS = {
 export default function LogEntryCard({
   item: { action, moderator, subject, targetType, reason, createdAt },
 }) {
-  const { actions, owners } = MODERATION.log;
   return (
     <Panel role="article">
       <HStack gap={GAP} style={{ alignItems: "flex-start" }}>
         <IconTile {...LOOKS[action]} />
         <VStack gap={2} fills>
-          <Text weight="semibold">{actions[action]}</Text>
-          <Detail label={owners[targetType]} value={nameOf(subject)} />
+          <Text weight="semibold">{MODERATION.log.actions[action]}</Text>
+          <Detail label={CONTENT_KINDS[targetType]?.ownerName} value={nameOf(subject)} />
           <Detail label={REASON_FIELD.label} value={reason} />
           <Detail label={MODERATION.log.moderator} value={nameOf(moderator)} />
           <Text variant="caption" tone="muted">

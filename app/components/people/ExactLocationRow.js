@@ -5,7 +5,7 @@ import ActionRow from "#/components/ui/ActionRow";
 import Button from "#/components/ui/Button";
 import Sheet from "#/components/ui/Sheet";
 import Text from "#/components/ui/Text";
-import { useExactLocation } from "#/hooks/useExactLocation";
+import { farPointWarning, useExactLocation } from "#/hooks/useExactLocation";
 import { useOwnProfile } from "#/stores/session";
 import { EXACT_LOCATION as TEXT } from "#/text/businessPage";
 
@@ -30,7 +30,7 @@ export default function ExactLocationRow() {
       {isShown && <Button kind="danger" label={TEXT.remove} onPress={closing(remove)} />}
     </>
   );
-  const state = isShown ? TEXT.shown : TEXT.notShown;
+  const state = isShown ? [TEXT.shown, farPointWarning(profile)].filter(Boolean).join(". ") : TEXT.notShown;
 
   return (
     <>

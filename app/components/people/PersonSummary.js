@@ -1,11 +1,10 @@
-import { distanceKm } from "@tarim-agi/rules/distance";
 import { StyleSheet } from "react-native";
 
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useOwnProfile } from "#/stores/session";
 import { PEOPLE, standingOf } from "#/text/people";
-import { PLACES } from "#/text/places";
+import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
 import Avatar from "./Avatar";
@@ -25,7 +24,7 @@ export default function PersonSummary({ person, standing = standingOf(person), f
           </Text>
           {from && (
             <Text variant="small" weight="bold" tone="primary">
-              {isViewer ? PEOPLE.you : PLACES.distance(distanceKm(from, person))}
+              {isViewer ? PEOPLE.you : distanceText(from, person)}
             </Text>
           )}
         </HStack>

@@ -7,8 +7,11 @@ export default function Picture({ source, placeholder, fit, label }) {
     objectFit: fit,
     ...(placeholder && { background: `url("${placeholder}") center / ${fit} no-repeat` }),
   };
-  // A photo that fails leaves its grey frame, not the browser's broken icon.
-  const hide = ({ currentTarget }) => !placeholder && (currentTarget.hidden = true);
+  // A photo that fails leaves its placeholder or else its grey frame, not the browser's broken icon.
+  function fallBack({ currentTarget: image }) {
+    if (placeholder && image.getAttribute("src") !== placeholder) image.src = placeholder;
+    else image.hidden = true;
+  }
   return (
     <img
       key={source}
@@ -17,7 +20,7 @@ export default function Picture({ source, placeholder, fit, label }) {
       loading="lazy"
       decoding="async"
       draggable={false}
-      onError={hide}
+      onError={fallBack}
       style={style}
     />
   );

@@ -4,6 +4,8 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "#/hooks/useLayout";
+import { useTapPause } from "#/hooks/useTapPause";
+import { relocateViewer } from "#/stores/viewerLocation";
 import { COMMON } from "#/text/common";
 import { GAP } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
@@ -42,7 +44,10 @@ export default function PagedList({
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const scroller = useRef(null);
-  const items = dataOf(list) && list.items;
+  // The last search's results, while this one's are on their way. Its "nothing found" is not kept.
+  const isOld = list.isPlaceholderData;
+  const items = dataOf(list) && !(isOld && list.items.length === 0) ? list.items : undefined;
+  const isTapPaused = useTapPause(items && !isOld ? items.map(({ id }) => id) : [], resetKey);
   const rows = useMemo(() => inRows(items ?? [], columns), [items, columns]);
 
   useImperativeHandle(ref, () => scroller.current, []);
@@ -54,12 +59,13 @@ export default function PagedList({
   async function refresh() {
     if (list.isPaused) return;
     setIsRefreshing(true);
+    relocateViewer();
     await Promise.all([list.refresh(), onRefresh?.()]);
     setIsRefreshing(false);
   }
 
   function fetchFurther() {
-    if (list.hasNextPage && !list.isFetchingNextPage && !list.isFetchNextPageError && !list.isPlaceholderData)
+    if (list.hasNextPage && !list.isFetchingNextPage && !list.isFetchNextPageError && !isOld)
       list.fetchNextPage();
   }
 
@@ -75,7 +81,10 @@ export default function PagedList({
       data={rows}
       keyExtractor={([first]) => String(first.id)}
       renderItem={({ item: row }) => (
-        <View style={[column, styles.row]}>
+        <View
+          aria-busy={isOld}
+          style={[column, styles.row, isOld && styles.old, isTapPaused && styles.paused]}
+        >
           {Array.from({ length: columns }, (_, index) => (
             <View key={row[index]?.id ?? index} style={FLEX.share}>
               {row[index] && renderItem(row[index])}
@@ -89,11 +98,12 @@ export default function PagedList({
           <View style={[column, styles.header]}>
             {header}
             {hasFailed && !list.isFetchNextPageError && failure(COMMON.failure.stale, list.refresh)}
+            {items && isOld && <Notice tone="muted" icon="hourglass-outline" message={COMMON.searching} />}
           </View>
         </>
       }
       ListEmptyComponent={
-        <View style={[column, styles.empty]}>
+        <View style={[column, styles.empty, isTapPaused && styles.paused]}>
           {items ? empty : <QueryState query={list} skeleton={skeleton} />}
         </View>
       }
@@ -122,6 +132,8 @@ export default function PagedList({
 const styles = StyleSheet.create({
   header: { gap: 8 },
   row: { flexDirection: "row", gap: GAP, paddingTop: 4, paddingBottom: GAP - 4 },
+  old: { opacity: 0.35 },
+  paused: { pointerEvents: "none" },
   empty: { paddingTop: 4 },
   footer: { paddingTop: 4 },
 });

@@ -1,4 +1,4 @@
-import { useGoToMarket } from "#/hooks/useNavigationActions";
+import { useHomeButton } from "#/hooks/useNavigationActions";
 import { probeServer } from "#/hooks/useSite";
 import { COMMON } from "#/text/common";
 
@@ -8,8 +8,8 @@ import StateMessage from "./StateMessage";
 /** A query's data, unless the server has since said that it is gone or not for this user. */
 export const dataOf = ({ data, error }) => ([403, 404].includes(error?.status) ? undefined : data);
 
-export function Missing({ title = COMMON.missing.title, heading }) {
-  const action = { label: COMMON.missing.home, onPress: useGoToMarket() };
+export function Missing({ kind = "ad", title = COMMON.missing.title, heading }) {
+  const action = useHomeButton(kind);
   return (
     <StateMessage
       icon="search-outline"
@@ -21,10 +21,13 @@ export function Missing({ title = COMMON.missing.title, heading }) {
   );
 }
 
-/** Why a query has nothing to show: it is loading, the device is offline, it failed, or the record is gone. */
-export default function QueryState({ query, skeleton = <RowsSkeleton /> }) {
+/**
+ * Why a query has nothing to show: it is loading, the device is offline, it failed, or the record is gone.
+ * Its `kind` of content tells where to go on from there.
+ */
+export default function QueryState({ query, kind, skeleton = <RowsSkeleton /> }) {
   const { error, isFetching, isPaused, refetch } = query;
-  if (error?.status === 404) return <Missing title={error.message} />;
+  if (error?.status === 404) return <Missing kind={kind} title={error.message} />;
 
   if (isPaused || error?.code === "offline") {
     const { title, message } = COMMON.offline;

@@ -1,6 +1,7 @@
 import { canOfferServices, canPublishAds, isModerator } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
+import OffSaleNotice from "#/components/ads/OffSaleNotice";
 import ModerationRow from "#/components/moderation/ModerationRow";
 import ExactLocationRow from "#/components/people/ExactLocationRow";
 import ProfileStanding from "#/components/trust/ProfileStanding";
@@ -13,8 +14,8 @@ import Text from "#/components/ui/Text";
 import ExpertRows from "#/components/verification/ExpertRows";
 import ExpertStanding from "#/components/verification/ExpertStanding";
 import { useOwnAdCounts } from "#/hooks/useOwnAds";
-import { useProfile } from "#/hooks/useProfile";
-import { isLeaving, useOwnProfile } from "#/stores/session";
+import { useFreshOwnProfile, useProfile } from "#/hooks/useProfile";
+import { isLeaving } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { ADS } from "#/text/ads";
 import { OWN_ADS } from "#/text/ownAds";
@@ -77,7 +78,7 @@ function OwnThings({ profile }) {
 }
 
 export default function AccountScreen() {
-  const profile = useOwnProfile();
+  const profile = useFreshOwnProfile();
 
   return (
     <Screen>
@@ -86,6 +87,7 @@ export default function AccountScreen() {
           <>
             <OwnFigures profile={profile} />
             <ProfileStanding profile={profile} />
+            {canPublishAds(profile) && <OffSaleNotice />}
             <ExpertStanding />
             {isModerator(profile) && <ModerationRow />}
             <OwnThings profile={profile} />

@@ -8,6 +8,7 @@ import IconButton from "#/components/ui/IconButton";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { useAdActions } from "#/hooks/useOwnAds";
+import { useTapPause } from "#/hooks/useTapPause";
 import { ADS } from "#/text/ads";
 import { COMMON } from "#/text/common";
 import { OWN_ADS } from "#/text/ownAds";
@@ -28,6 +29,7 @@ export function OwnerActions({ ad }) {
   const actions = useAdActions({ onRemoved: useGoBack() });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const nextStep = nextStepFor(ad, actions);
+  const isTapPaused = useTapPause([ad.status]);
 
   return (
     <HStack>
@@ -37,7 +39,7 @@ export function OwnerActions({ ad }) {
         to={["AdEditor", { duzenle: ad.id }]}
         style={!nextStep && FLEX.share}
       />
-      {nextStep && <Button {...nextStep} isBusy={actions.isPending} style={FLEX.share} />}
+      {nextStep && <Button {...nextStep} isBusy={actions.isPending || isTapPaused} style={FLEX.share} />}
       <IconButton
         kind="bare"
         icon="ellipsis-horizontal"

@@ -74,6 +74,7 @@ export default function AdListScreen({ navigation, route }) {
   const ordering = wantsNearest ? viewer.near && { sort, near: viewer.near } : { sort };
   const list = useAdList({ ...filters, per, ...ordering });
   const summary = useAdSummary({ ...filters, per });
+  const totals = summary.isPlaceholderData ? undefined : summary.data;
 
   const header = (
     <>
@@ -85,15 +86,12 @@ export default function AdListScreen({ navigation, route }) {
       />
       <SetFilterChips filters={filters} per={per} onChange={change} />
       {wantsNearest && <LocationBanner />}
-      {filters.q && summary.data?.perKg && (
-        <GoingPrice
-          perKg={summary.data.perKg}
-          onCompare={per ? undefined : () => change({ order: "kilo-ucuz" })}
-        />
+      {filters.q && totals?.perKg && (
+        <GoingPrice perKg={totals.perKg} onCompare={per ? undefined : () => change({ order: "kilo-ucuz" })} />
       )}
       <HStack isSpread style={{ marginTop: -8 }}>
         <Text variant="small" tone="muted" role="status">
-          {summary.data && ADS.count(summary.data)}
+          {totals && ADS.count(totals)}
         </Text>
         <Button
           isSmall

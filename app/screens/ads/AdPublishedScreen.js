@@ -6,7 +6,7 @@ import { VStack } from "#/components/ui/Stacks";
 import StateMessage from "#/components/ui/StateMessage";
 import TopBar from "#/components/ui/TopBar";
 import { useAd } from "#/hooks/useAds";
-import { useGoToMarket } from "#/hooks/useNavigationActions";
+import { useHomeButton } from "#/hooks/useNavigationActions";
 import { useShare } from "#/hooks/useShare";
 import { sharingOf } from "#/text/ads";
 import { AD_EDITOR } from "#/text/ownAds";
@@ -18,7 +18,7 @@ const TEXT = AD_EDITOR.published;
 export default function AdPublishedScreen({ navigation, route }) {
   const ad = dataOf(useAd(route.params.id));
   const share = useShare();
-  const goToMarket = useGoToMarket();
+  const goToMarket = useHomeButton("ad").onPress;
   // The browser's history can lead back here when the ad is no longer on sale.
   if (ad?.status !== "active") return <AdDetailScreen route={route} />;
 

@@ -3,12 +3,11 @@ import Screen from "#/components/ui/Screen";
 import StateMessage from "#/components/ui/StateMessage";
 import TopBar from "#/components/ui/TopBar";
 import { useFavourites } from "#/hooks/useAds";
-import { useGoToMarket } from "#/hooks/useNavigationActions";
+import { useHomeButton } from "#/hooks/useNavigationActions";
 import { ADS } from "#/text/ads";
-import { COMMON } from "#/text/common";
 
 export default function FavouritesScreen() {
-  const toMarket = { label: COMMON.missing.home, onPress: useGoToMarket() };
+  const toMarket = useHomeButton("ad");
   return (
     <Screen>
       <TopBar size="wide" title={ADS.favourites.title} />

@@ -167,7 +167,7 @@ export default function ServiceDetailScreen({ route }) {
         <>
           <TopBar title={EXPERT_TITLES.service} />
           <ScrollBody>
-            <QueryState query={query} />
+            <QueryState query={query} kind="service" />
           </ScrollBody>
         </>
       )}

@@ -3,13 +3,14 @@ import Screen, { ScrollBody } from "#/components/ui/Screen";
 import StateMessage from "#/components/ui/StateMessage";
 import TopBar from "#/components/ui/TopBar";
 import { useDraftList } from "#/hooks/useDrafts";
+import { CONTENT_KINDS } from "#/text/contentKinds";
 import { DRAFTS } from "#/text/drafts";
 import { FORUM_DRAFTS } from "#/text/forums";
 import { FORUM_TITLES } from "#/text/forumTitles";
 import { GAP } from "#/theme/metrics";
 
 function cardOf({ id, kind, content: { topicId, body } }) {
-  const note = FORUM_DRAFTS.kinds[kind];
+  const note = CONTENT_KINDS[kind].name;
   if (kind === "reply") return { title: body, note, to: ["TopicDetail", { id: topicId }] };
   return { note: topicId ? DRAFTS.ofEdit : note, to: ["TopicEditor", { taslak: id }] };
 }

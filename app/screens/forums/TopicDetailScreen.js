@@ -42,7 +42,7 @@ export default function TopicDetailScreen({ route: { params } }) {
         />
       ) : (
         <ScrollBody>
-          <QueryState query={query} />
+          <QueryState query={query} kind="topic" />
         </ScrollBody>
       )}
     </Screen>

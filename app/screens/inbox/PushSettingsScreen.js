@@ -9,14 +9,14 @@ import Chapter from "#/components/ui/Chapter";
 import Notice from "#/components/ui/Notice";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
 import TopBar from "#/components/ui/TopBar";
-import { useOwnProfile } from "#/stores/session";
+import { useFreshOwnProfile } from "#/hooks/useProfile";
 import { PUSH } from "#/text/inbox";
 import { INBOX_TITLES } from "#/text/inboxTitles";
 
 const ONLY_FOR = { verification_result: canOfferServices, ad_expiring: canPublishAds };
 
 export default function PushSettingsScreen() {
-  const profile = useOwnProfile();
+  const profile = useFreshOwnProfile();
   const kinds = NOTIFICATION_KINDS.filter((kind) => ONLY_FOR[kind]?.(profile) ?? true);
   const { title, phone, web } = PUSH.whenClosed;
 

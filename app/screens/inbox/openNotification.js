@@ -4,15 +4,15 @@ import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { showFailure } from "#/hooks/useAction";
 import { markRead, topicIdOfReply } from "#/hooks/useInbox";
 import { useSession } from "#/stores/session";
-
-const SCREENS = { ad: "AdDetail", service: "ServiceDetail", topic: "TopicDetail", profile: "BusinessPage" };
+import { CONTENT_KINDS } from "#/text/contentKinds";
 
 async function screenFor({ kind, targetType, targetId, replyId }) {
   const { profile } = useSession.getState();
   const mayApplyAgain = canOfferServices(profile) && profile.verification !== "verified";
   if (kind === "verification_result" && mayApplyAgain) return ["VerificationRequest"];
-  if (targetType === "reply") return [SCREENS.topic, { id: await topicIdOfReply(targetId), yanit: targetId }];
-  return [SCREENS[targetType], { id: targetId, ...(replyId && { yanit: replyId }) }];
+  // A reply has no page of its own, and its notice does not name the topic.
+  const topicId = targetType === "reply" ? await topicIdOfReply(targetId) : undefined;
+  return CONTENT_KINDS[targetType].page({ id: targetId, topicId, replyId });
 }
 
 /** Marks it read and opens its target, or says that the target is gone. */

@@ -1,4 +1,3 @@
-import { distanceKm } from "@tarim-agi/rules/distance";
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { placeName } from "@tarim-agi/rules/places";
 import { useState } from "react";
@@ -19,7 +18,7 @@ import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { BUSINESS_PAGE as TEXT } from "#/text/businessPage";
-import { PLACES } from "#/text/places";
+import { distanceText } from "#/text/places";
 import { TOUCH_TARGET } from "#/theme/metrics";
 
 const siteName = (website) => website.replace(/^https?:\/\/(www\.)?|\/$/g, "");
@@ -54,7 +53,7 @@ function PlaceRow({ profile, isOwn }) {
   const [isMapOpen, setIsMapOpen] = useState(false);
   if (!hasBusinessPage(profile)) return <ActionRow icon="location-outline" label={placeName(profile)} />;
 
-  const distance = point && !isOwn && PLACES.distance(distanceKm(point, profile));
+  const distance = point && !isOwn && distanceText(point, profile);
   return (
     <>
       <ActionRow

@@ -99,7 +99,7 @@ export default function BusinessPageScreen({ navigation, route: { params } }) {
         <>
           <TopBar title={EXPERT_TITLES.businessPage} />
           <ScrollBody>
-            <QueryState query={query} />
+            <QueryState query={query} kind="profile" />
           </ScrollBody>
         </>
       )}

@@ -21,6 +21,7 @@ import { useGoBack } from "#/hooks/useNavigationActions";
 import { useProfile } from "#/hooks/useProfile";
 import { fileReport } from "#/hooks/useReporting";
 import { useOwnProfile } from "#/stores/session";
+import { CONTENT_KINDS } from "#/text/contentKinds";
 import { REPORTING } from "#/text/reporting";
 import { TRUST_TITLES } from "#/text/trustTitles";
 
@@ -57,7 +58,7 @@ function ReportForm({ target, onSent }) {
         {mayHide && (
           <DecisionButton decision="hide" subject={target} icon="eye-off-outline" onDecided={goBack} />
         )}
-        <ReasonField label={REPORTING.questions[target.targetType]} {...form.field("reason")} />
+        <ReasonField label={CONTENT_KINDS[target.targetType].reportQuestion} {...form.field("reason")} />
         <TextField
           label={REPORTING.note}
           isOptional
