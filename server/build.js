@@ -5,6 +5,7 @@ import Fastify, { LogController } from "fastify";
 
 import { identifyCaller } from "./auth/sessions.js";
 import { useAccessControl } from "./platform/http/access.js";
+import { useLoadShedding, useStreamCleanUp } from "./platform/http/inFlight.js";
 import { useOpenApi } from "./platform/http/openapi.js";
 import { useRateLimits, useSecurityHeaders } from "./platform/http/protection.js";
 import { answerError } from "./platform/http/refusals.js";
@@ -49,6 +50,8 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   app.setErrorHandler(answerError);
   app.setSerializerCompiler(compileOnFirstUse);
 
+  useLoadShedding(app);
+  useStreamCleanUp(app);
   await useSecurityHeaders(app, settings);
   useAccessControl(app, identify);
   if (settings.rateLimits) await useRateLimits(app);

@@ -61,6 +61,17 @@ program
   .argument("<file>", "an archive that backup made, with this release or an earlier one")
   .action(from("backup", "restoreFrom"));
 
+program
+  .command("job")
+  .description("run one of the scheduled jobs now, or list their names")
+  .argument("[name]", "such as erase-due-accounts")
+  .action(from("maintenance", "runJob"));
+
+program
+  .command("vacuum")
+  .description("rewrite the embedded database without stray copies of erased rows; stop the server first")
+  .action(from("maintenance", "rewriteDatabase"));
+
 /** One line for what the host can fix. Anything else is a fault of ours, and keeps its stack. */
 function explain(error) {
   if (error instanceof HostError) return error.message;

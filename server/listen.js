@@ -25,6 +25,8 @@ export async function listen(app) {
   app.jobs.start();
   closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, "closing after an error");
+    // Node closes only the connections that are idle now, not those that become so.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await app.close();
   });
 

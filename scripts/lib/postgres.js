@@ -47,13 +47,15 @@ export async function startPostgres({ durable = false } = {}) {
     });
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable ? "on" : "off"}`;
-  const start = () => call("pg_ctl", "-w", "-o", options, "-l", path.join(folder, "log"), "start");
+  const start = (more = "") =>
+    call("pg_ctl", "-w", "-o", `${options} ${more}`, "-l", path.join(folder, "log"), "start");
   const stop = (mode = "fast") => call("pg_ctl", "-w", "-m", mode, "stop");
 
   call("initdb", "--username=tarim", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync");
   start();
   return {
     url: `postgres://tarim@127.0.0.1:${port}/postgres`,
+    folder,
     start,
     stop,
     remove() {

@@ -17,7 +17,7 @@ import { LAYOUT, readEntry } from "./entries.js";
 import { hasRows, inBulkTransaction } from "./queries.js";
 
 // A server that ran without a single user has written only here.
-const HOUSEKEEPING = ["counters", "jobTurns"];
+const HOUSEKEEPING = ["clock", "counters", "jobTurns"];
 
 // Each file waits for the disk, so several wait together.
 const FILES_AT_ONCE = 16;
@@ -53,7 +53,8 @@ async function takeFormat(db, { migrations }) {
 }
 
 async function loadEntries({ db, files }, entries, { tally, signal }) {
-  for (const table of HOUSEKEEPING) await db.deleteFrom(table).execute();
+  for (const { name } of await listTables(db))
+    if (HOUSEKEEPING.includes(name)) await db.deleteFrom(name).execute();
 
   const waiting = [];
   async function writeWaiting() {

@@ -1,3 +1,5 @@
+import { inSteps } from "#server/platform/steps.js";
+
 import { deliveryStep } from "./announce.js";
 import { categoryStep } from "./categoryNotices.js";
 import { pruneChunk } from "./pruning.js";
@@ -12,15 +14,17 @@ export default async function notificationJobs(app) {
     async () => [await sendLive(), await fillInboxes()].includes(true),
     logFailure,
   );
-  const pruner = createWorker(() => pruneChunk(context));
   context.courier = courier;
 
   // The job takes over what a failure, or another server's end, left undelivered.
   app.jobs.add("deliver-announcements", "*/30 * * * * *", courier.run);
-  app.jobs.add("prune-notifications", "41 3 * * *", pruner.run);
+  app.jobs.add(
+    "prune-notifications",
+    "41 3 * * *",
+    (context) => inSteps(context, () => pruneChunk(context)),
+    { isIrreversible: true },
+  );
 
   app.addHook("onListen", async () => courier.wake());
-  app.addHook("preClose", async () => {
-    await Promise.all([courier.stop(), pruner.stop()]);
-  });
+  app.addHook("preClose", courier.stop);
 }

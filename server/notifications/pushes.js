@@ -1,5 +1,5 @@
 import { NOTIFICATION_LIMITS } from "@tarim-agi/rules/limits";
-import { MINUTE } from "@tarim-agi/rules/time";
+import { DAY, MINUTE } from "@tarim-agi/rules/time";
 
 import { isDiskFull } from "#server/platform/outages.js";
 
@@ -32,7 +32,8 @@ export async function choosePushed(db, notice, recipients, now) {
  */
 export async function latestTopicPush({ db, now }, recipientId, newest) {
   const pause = await findPushPause(db, recipientId, PAUSES.new_topic().source);
-  if (!newest || newest.read || newest.createdAt < pause?.endsAt) return pause?.noticeId;
+  const cameInPause = newest?.createdAt < pause?.endsAt && pause.endsAt < now() + DAY;
+  if (!newest || newest.read || cameInPause) return pause?.noticeId;
   try {
     const { pushed } = await choosePushed(db, newest, await findRecipients(db, [recipientId]), now());
     return pushed.length > 0 ? newest.id : pause?.noticeId;

@@ -1,3 +1,4 @@
+import { DAY } from "@tarim-agi/rules/time";
 import { sql } from "kysely";
 
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
@@ -58,7 +59,14 @@ export async function startPushPauses(db, recipientIds, { source, noticeId, now,
       conflict
         .columns(["source", "recipientId"])
         .doUpdateSet({ noticeId, endsAt })
-        .where((row) => row("pushPauses.endsAt", "<=", now).or("pushPauses.noticeId", "=", noticeId)),
+        .where((row) =>
+          row.or([
+            row("pushPauses.endsAt", "<=", now),
+            // Started on a wrong clock.
+            row("pushPauses.endsAt", ">", endsAt + DAY),
+            row("pushPauses.noticeId", "=", noticeId),
+          ]),
+        ),
     )
     .returning("recipientId")
     .execute();

@@ -1,18 +1,14 @@
-import { setTimeout as pause } from "node:timers/promises";
+import { inSteps } from "#server/platform/steps.js";
 
-// SQLite works on the server's one thread. Waiting requests are answered in this gap.
-const GAP_MS = 3;
-
-/** Runs long work in the background: `step` does a little of it, and answers whether there is more. */
+/** Runs work in the background whenever it is woken: `step` does a little, and returns whether there is more. */
 export function createWorker(step, onError) {
   let latest = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
 
-  async function work() {
+  function work() {
     isQueued = false;
-    do await pause(GAP_MS);
-    while (!isStopped && (await step()));
+    return inSteps({}, () => !isStopped && step());
   }
 
   /** Settles once the work that is waiting now is done. */

@@ -13,7 +13,7 @@ import { findUploadsOf } from "#server/uploads/queries.js";
 import { removeFiles } from "#server/uploads/removal.js";
 
 import { findLeavingSince } from "./queries.js";
-import { emptyWriteAheadLog, noteErasure } from "./vacuum.js";
+import { emptyWriteAheadLog } from "./vacuum.js";
 
 /** Erases a profile that this transaction has locked. */
 async function erase(context, { id, authId }) {
@@ -25,7 +25,6 @@ async function erase(context, { id, authId }) {
   await eraseNotifications(context, id);
   await endSessions(context, id);
   await deleteAccount(db, authId);
-  await noteErasure(db, context.now());
   // Before the commit: after a crash the request still stands, and the next run finds what is left.
   await removeFiles(files, uploads);
 }
@@ -42,7 +41,7 @@ export async function eraseEarly(context, moderator, profileId) {
     await erase(context, profile);
     await logDecision(context, { moderatorId: moderator.id, action: "erase_account", targetType: "profile" });
   });
-  await emptyWriteAheadLog(context.db);
+  await emptyWriteAheadLog(context);
 }
 
 /** Erases every account whose days are up. One that fails does not hold up the others. */
@@ -59,6 +58,6 @@ export async function eraseDueAccounts(context) {
         await erase(context, profile);
     }).catch((error) => failures.push(error));
   }
-  if (due.length > 0) await emptyWriteAheadLog(context.db);
+  if (due.length > 0) await emptyWriteAheadLog(context);
   if (failures.length > 0) throw new AggregateError(failures, "Some accounts could not be erased");
 }

@@ -1,27 +1,35 @@
+import { stat, statfs } from "node:fs/promises";
+
 import { sql } from "kysely";
 
 import { isPostgres } from "#server/platform/database/columns.js";
-import { insertIfNew } from "#server/platform/database/writing.js";
+import { HostError } from "#server/platform/errors.js";
 
 // SQLite overwrites a deleted row, but copies of it outlast that in two places: the write-ahead
 // log, and the free space of pages that the row once moved out of. PostgreSQL's files are its host's.
 
-export async function emptyWriteAheadLog(db) {
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+// Enough for a list that another thread is reading. During a backup it gives up, and its job tries again.
+const WAIT_FOR_READERS_MS = 50;
+
+export async function emptyWriteAheadLog({ db }) {
+  if (isPostgres(db)) return;
+  await db.connection().execute(async (db) => {
+    const waitFor = (milliseconds) => sql`pragma busy_timeout = ${sql.lit(milliseconds)}`.execute(db);
+    const [{ timeout }] = (await sql`pragma busy_timeout`.execute(db)).rows;
+    await waitFor(WAIT_FOR_READERS_MS);
+    await sql`pragma wal_checkpoint(truncate)`.execute(db).finally(() => waitFor(timeout));
+  });
 }
 
-export async function noteErasure(db, erasedAt) {
-  if (!isPostgres(db)) await insertIfNew(db, "recentErasures", { erasedAt });
-}
-
-/** Rewrites the whole file, which holds up every request: so only at night, and only when needed. */
-export async function rewriteAfterErasures(db) {
-  const { latest } = await db
-    .selectFrom("recentErasures")
-    .select(db.fn.max("erasedAt").as("latest"))
-    .executeTakeFirst();
-  if (latest === null) return;
-  await sql`vacuum`.execute(db);
-  await db.deleteFrom("recentErasures").where("erasedAt", "<=", latest).execute();
-  await emptyWriteAheadLog(db);
+/** Rewrites the embedded database's whole file. Nothing else can write meanwhile. */
+export async function vacuum(context) {
+  const { db, databaseFile } = context;
+  // One copy in a temporary file, and one in the log.
+  const needed = 2 * (await stat(databaseFile)).size;
+  const { bavail, bsize } = await statfs(databaseFile);
+  if (bavail * bsize < needed)
+    throw new HostError(
+      `The rewrite needs ${Math.ceil(needed / 1e6)} MB free in DATA_DIR. Nothing was changed.`,
+    );
+  await sql`vacuum`.execute(db).finally(() => emptyWriteAheadLog(context));
 }

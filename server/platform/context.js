@@ -5,6 +5,7 @@ import path from "node:path";
 import { openDatabase } from "./database/open.js";
 import { HostError } from "./errors.js";
 import { openFileStore } from "./files.js";
+import { lockFolder } from "./folderLock.js";
 import { loadKinds } from "./kinds.js";
 import { createRealtime } from "./realtime.js";
 
@@ -14,9 +15,13 @@ export const uploadsFolderIn = (folder) => path.join(folder, "uploads");
 /**
  * What every action is handed: `{ settings, db, files, realtime, now }`. A temporary context keeps
  * the embedded database in memory and its files in a folder that `close` removes.
- * `prepare` is given the open database in place of the migrations.
+ * `prepare` is given the open database in place of the migrations. `isOnlyServer` refuses an embedded
+ * database that another server has open, since events could not pass between the two.
  */
-export async function openContext(settings, { temporary = false, now = Date.now, prepare } = {}) {
+export async function openContext(
+  settings,
+  { temporary = false, now = Date.now, prepare, isOnlyServer } = {},
+) {
   await loadKinds();
   const folder = temporary ? await mkdtemp(path.join(tmpdir(), "tarim-agi-")) : settings.dataDir;
   const files = await openFileStore(uploadsFolderIn(folder)).catch((error) => {
@@ -24,6 +29,8 @@ export async function openContext(settings, { temporary = false, now = Date.now,
   });
   // Null where the records are in PostgreSQL, or only in memory.
   const databaseFile = temporary || settings.databaseUrl ? null : databaseFileIn(folder);
+  const unlock =
+    databaseFile && isOnlyServer ? lockFolder(folder, "Several servers need a DATABASE_URL.") : null;
   const db = await openDatabase({ url: settings.databaseUrl, file: databaseFile ?? ":memory:", prepare });
 
   const realtime = createRealtime(settings);
@@ -31,6 +38,7 @@ export async function openContext(settings, { temporary = false, now = Date.now,
   async function close() {
     await realtime.leavePeers();
     await db.destroy();
+    unlock?.();
     if (temporary) await rm(folder, { recursive: true, force: true });
   }
 

@@ -10,8 +10,9 @@ const storedKey = (key) => createHash("sha256").update(key).digest("base64url");
 /** Counts one more. Answers how long to wait, in milliseconds, if that passes `max`; else 0. */
 export async function countTowardLimit({ db, now }, key, { max, windowMs }) {
   const moment = now();
+  // A window that ends too far ahead was opened on a wrong clock.
   const ifEnded = (fresh, otherwise) =>
-    sql`case when counters."endsAt" <= ${moment} then ${fresh} else ${otherwise} end`;
+    sql`case when counters."endsAt" not between ${moment + 1} and ${moment + 2 * windowMs} then ${fresh} else ${otherwise} end`;
   const { count, endsAt } = await db
     .insertInto("counters")
     .values({ key: storedKey(key), count: 1, endsAt: moment + windowMs })

@@ -33,10 +33,14 @@ export function tooOften(waitMs, message = "Çok sık denediniz.") {
   });
 }
 
-export const unavailable = () =>
-  new Refusal(503, "unavailable", "Veritabanına şu anda ulaşılamıyor. Biraz sonra yeniden deneyin.", {
-    retryAfter: 5,
-  });
+const comeBackLater = (code, cause) =>
+  new Refusal(503, code, `${cause} Biraz sonra yeniden deneyin.`, { retryAfter: 5 });
+
+export const unavailable = () => comeBackLater("unavailable", "Veritabanına şu anda ulaşılamıyor.");
+
+// One serves all: in a flood, making each its own stack would cost more than the rest of a refusal.
+const OVERLOADED = comeBackLater("overloaded", "Sunucu şu anda çok yoğun.");
+export const overloaded = () => OVERLOADED;
 
 /** The cleaned input, or a refusal with a message per field. */
 export function validated(schema, input) {

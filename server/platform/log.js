@@ -1,3 +1,12 @@
+const describeError = ({ name, code, message, stack, errors, cause }) => ({
+  type: name,
+  code,
+  message,
+  stack,
+  cause: cause && describeError(cause),
+  errors: errors?.slice(0, 3).map(describeError),
+});
+
 /**
  * Logs name a route by its pattern and an error by its message and stack. Addresses, query
  * strings, headers, bodies and a database's `detail` stay out: they hold tokens, phones and points.
@@ -9,7 +18,7 @@ export function loggerOptions(level, stream) {
     serializers: {
       req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
       res: (reply) => ({ statusCode: reply.statusCode }),
-      err: (error) => ({ type: error.name, code: error.code, message: error.message, stack: error.stack }),
+      err: describeError,
     },
   };
 }

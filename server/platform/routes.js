@@ -9,7 +9,7 @@ export default async function platformRoutes(app) {
   const { db, settings } = app.context;
 
   app.get("/health", {
-    config: { access: "open", rateLimit: false },
+    config: { access: "open", rateLimit: false, isAlwaysServed: true },
     schema: { summary: "200 while the database answers", response: { 200: record({ status: text }) } },
     async handler() {
       await sql`select 1`.execute(db).catch(() => {

@@ -1,56 +1,113 @@
+import { HOUR } from "@tarim-agi/rules/time";
 import { Cron } from "croner";
 
-/** Whichever server first moves a job's turn forward is the one that runs it. */
+import { watchClock } from "./clock.js";
+
+// Croner only reads the patterns: its timers would wait out a clock that was once far ahead.
+const TICK_MS = 10_000;
+
+/** Whichever server first moves a job's turn runs it. A turn far too late was set by a wrong clock. */
 async function claimTurn(db, name, nextTurnAt) {
   const claimed = await db
     .insertInto("jobTurns")
     .values({ name, nextTurnAt })
     .onConflict((conflict) =>
-      conflict.column("name").doUpdateSet({ nextTurnAt }).where("jobTurns.nextTurnAt", "<", nextTurnAt),
+      conflict
+        .column("name")
+        .doUpdateSet({ nextTurnAt })
+        .where((row) =>
+          row("jobTurns.nextTurnAt", "<", nextTurnAt).or("jobTurns.nextTurnAt", ">", nextTurnAt + HOUR),
+        ),
     )
     .returning("name")
     .executeTakeFirst();
   return Boolean(claimed);
 }
 
+const noteOutcome = (db, name, outcome) =>
+  db
+    .insertInto("jobTurns")
+    .values({ name, nextTurnAt: 0, ...outcome })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet(outcome))
+    .execute();
+
 /** Scheduled work. A job must be safe to run again: a crash may cut it short at any point. */
 export function createScheduler(context, log) {
+  const { db, now } = context;
   const jobs = new Map();
-  const running = new Set();
+  const startedAt = now();
+  const stopping = new AbortController();
+  let timer;
 
-  async function takeTurn(name) {
-    const { cron, work } = jobs.get(name);
+  const turnAfter = ({ cron }, moment) => cron.nextRun(new Date(moment)).getTime();
+
+  async function run(name) {
     try {
-      if (await claimTurn(context.db, name, cron.nextRun().getTime())) await work(context);
+      await jobs.get(name).work({ ...context, signal: stopping.signal });
     } catch (error) {
-      log.error({ err: error, job: name }, "job failed");
+      if (error.name === "AbortError") return;
+      // What stopped the job may stop this too, and its error is the one to report.
+      await noteOutcome(db, name, { isFailing: 1 }).catch(() => {});
+      throw error;
     }
+    await noteOutcome(db, name, { isFailing: 0, succeededAt: now() });
   }
 
+  async function takeTurn(name, job) {
+    const { hasLeapt, isTrusted } = await watchClock(context);
+    if (hasLeapt)
+      log.warn("no server has run for over a day, or the clock is wrong: jobs that erase wait a day");
+    if (!isTrusted && job.isIrreversible) return;
+    if (await claimTurn(db, name, job.nextTurnAt)) await run(name);
+  }
+
+  /** Starts each job whose turn has come, also if it passed while no server ran. Settles when all end. */
+  function tick() {
+    for (const [name, job] of jobs) {
+      const nextTurnAt = turnAfter(job, now());
+      if (job.running || job.nextTurnAt === nextTurnAt) continue;
+      job.nextTurnAt = nextTurnAt;
+      job.running = takeTurn(name, job)
+        .catch((error) => log.error({ err: error, job: name }, "job failed"))
+        .finally(() => (job.running = null));
+    }
+    return whenIdle();
+  }
+
+  const whenIdle = () => Promise.all([...jobs.values()].map(({ running }) => running));
+
   return {
-    add(name, pattern, work) {
-      jobs.set(name, { cron: new Cron(pattern, { protect: true }), work });
+    /** `work(context)` gets a `signal` that aborts when the server stops. See clock.js for `isIrreversible`. */
+    add(name, pattern, work, { isIrreversible = false } = {}) {
+      jobs.set(name, { cron: new Cron(pattern), work, isIrreversible });
     },
 
-    /** Runs a job now, whoever's turn it is. */
-    run: (name) => jobs.get(name).work(context),
+    names: () => [...jobs.keys()].sort(),
+
+    /** Runs a job now, whoever's turn it is and whatever the clock has done. */
+    run,
+
+    tick,
+
+    /** Each job as `{ name, succeededAt, isStalled }`: its last run failed, or a turn is an hour overdue. */
+    async status() {
+      const rows = await db.selectFrom("jobTurns").selectAll().execute();
+      return [...jobs].map(([name, job]) => {
+        const { succeededAt, isFailing } = rows.find((row) => row.name === name) ?? {};
+        const isOverdue = turnAfter(job, Math.max(succeededAt ?? 0, startedAt)) + HOUR < now();
+        return { name, succeededAt, isStalled: Boolean(isFailing) || isOverdue };
+      });
+    },
 
     start() {
-      for (const [name, { cron }] of jobs) {
-        const tick = () => {
-          const turn = takeTurn(name).finally(() => running.delete(turn));
-          running.add(turn);
-          return turn;
-        };
-        cron.schedule(tick);
-        // Catches up on a turn that passed while no server ran.
-        cron.trigger();
-      }
+      timer = setInterval(tick, TICK_MS);
+      tick();
     },
 
     async stop() {
-      for (const { cron } of jobs.values()) cron.stop();
-      await Promise.all(running);
+      clearInterval(timer);
+      stopping.abort();
+      await whenIdle();
     },
   };
 }

@@ -48,6 +48,7 @@ export async function startInstallation(t, settings = {}, { command = THIS_CHECK
     const child = spawn(launcher, words, { env, cwd: folder });
     const closed = once(child, "close");
     const server = {
+      pid: child.pid,
       output: "",
       async stop(signal = "SIGTERM") {
         child.kill(signal);

@@ -1,20 +1,28 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
-import { pipeline } from "node:stream";
 
-/** A proxy on loopback that gives each new connection to the next server. Answers its address. */
-export async function startRoundRobin(t, servers) {
+/**
+ * A proxy on loopback that gives each new connection to the next of `servers`, each `{ url }`.
+ * Returns `{ host, silence }`: after `silence`, the open connections pass nothing on but stay open.
+ */
+export async function startProxy(t, servers) {
   const connections = new Set();
   let turn = 0;
   const proxy = createServer((client) => {
     const { hostname, port } = new URL(servers[turn++ % servers.length].url);
-    connections.add(client);
-    pipeline(client, connect(port, hostname), client, () => connections.delete(client));
+    const ends = [client, connect(port, hostname)];
+    for (const [index, end] of ends.entries()) {
+      connections.add(end);
+      end.on("error", () => ends[1 - index].destroy()).pipe(ends[1 - index]);
+    }
   });
   t.after(() => {
     proxy.close();
-    for (const client of connections) client.destroy();
+    for (const end of connections) end.destroy();
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
-  return `http://127.0.0.1:${proxy.address().port}`;
+  return {
+    host: `127.0.0.1:${proxy.address().port}`,
+    silence: () => connections.forEach((end) => end.unpipe()),
+  };
 }

@@ -39,6 +39,10 @@ test("the host gives the role and a recovery code while the server runs", async 
   assert.equal((await farmer.ok.get("/me")).role, "moderator");
   await installation.run("moderator", LOGIN, "--remove");
   assert.equal((await farmer.ok.get("/me")).role, "user");
+  assert.match(
+    (await installation.run("job", "yok")).stderr,
+    /^No job is named yok.* sweep-uploads[^\n]+\n$/,
+  );
   assert.match((await installation.run("moderator", "yok@ornek.example")).stderr, /^No account/);
 
   const { stdout: recoveryCode } = await installation.run("reset-password", LOGIN);

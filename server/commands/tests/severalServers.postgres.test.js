@@ -7,7 +7,7 @@ import { createScheduler } from "#server/platform/scheduler.js";
 import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
 import { joinAs, until } from "#server/testing/hosted.js";
-import { startRoundRobin } from "#server/testing/proxy.js";
+import { startProxy } from "#server/testing/proxy.js";
 import { PASSWORD, sampleAd } from "#server/testing/samples.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 
@@ -18,8 +18,9 @@ const payloadsOf = (name, socket) =>
 
 test("two servers behind a round-robin proxy act as one", async (t) => {
   const installation = await startInstallation(t);
+  // They start together on an empty database, so one migrates while the other waits.
   const servers = await times(2, () => installation.start());
-  const proxy = await startRoundRobin(t, servers);
+  const proxy = `http://${(await startProxy(t, servers)).host}`;
 
   /** The proxy gives one of these to each server. */
   const twoSockets = (t, user) => times(2, () => connectSocket(t, user));
@@ -74,7 +75,7 @@ test("two servers behind a round-robin proxy act as one", async (t) => {
   await t.test("each turn of a job is taken by one server", () =>
     installation.withDatabase(async (db) => {
       const turns = [];
-      const schedulers = [1, 2, 3].map(() => createScheduler({ db }, console));
+      const schedulers = [1, 2, 3].map(() => createScheduler({ db, now: Date.now }, console));
       for (const scheduler of schedulers) {
         scheduler.add("new-year", "0 0 1 1 *", () => turns.push("ran"));
         scheduler.start();

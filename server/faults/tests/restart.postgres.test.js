@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { chownSync, statSync } from "node:fs";
 import { test } from "node:test";
 
 import { io } from "socket.io-client";
@@ -7,10 +9,11 @@ import { startPostgres } from "#scripts/lib/postgres.js";
 import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
 import { joinAs, until } from "#server/testing/hosted.js";
+import { startProxy } from "#server/testing/proxy.js";
 import { PASSWORD, sampleAd } from "#server/testing/samples.js";
 import { nextEvent } from "#server/testing/sockets.js";
 
-import { sized } from "./size.js";
+import { IS_FULL, sized } from "./size.js";
 
 const RESTARTS = sized({ quick: 1, full: 6 });
 
@@ -72,3 +75,46 @@ test(
     assert.deepEqual(await Promise.all([first.stop(), second.stop()]), [0, 0]);
   },
 );
+
+if (IS_FULL) {
+  test("connections that go silent, as in a failover, are replaced within 15 s", async (t) => {
+    const installation = await startInstallation(t);
+    const url = new URL(installation.env.DATABASE_URL);
+    const proxy = await startProxy(t, [{ url: url.href }]);
+    installation.env.DATABASE_URL = Object.assign(url, { host: proxy.host }).href;
+    const server = await installation.start();
+    const farmer = await joinAs("farmer", server.url);
+    const burst = () => Promise.all(Array.from({ length: 30 }, () => farmer.get("/me")));
+    await burst();
+
+    proxy.silence();
+    const start = performance.now();
+    for (const { status } of await burst()) assert.ok([200, 503].includes(status), `got ${status}`);
+    await farmer.ok.post("/ads", sampleAd());
+    assert.ok((await burst()).every(({ status }) => status === 200));
+    t.diagnostic(`back after ${Math.round(performance.now() - start)} ms`);
+    assert.match(server.output, /gone silent/);
+  });
+
+  test("a private certificate stops the start with what to set, and either setting works", async (t) => {
+    const cluster = await startPostgres();
+    t.after(() => cluster.remove());
+    const [key, certificate] = ["key", "crt"].map((ending) => `${cluster.folder}/server.${ending}`);
+    const request = "req -x509 -nodes -newkey rsa:2048 -subj /CN=db -addext subjectAltName=DNS:localhost";
+    execFileSync("openssl", [...request.split(" "), "-keyout", key, "-out", certificate], {
+      stdio: "ignore",
+    });
+    chownSync(key, statSync(cluster.folder).uid, -1);
+    cluster.stop();
+    cluster.start("-c ssl=on");
+
+    const url = `${cluster.url.replace("127.0.0.1", "localhost")}?sslmode=require`;
+    const installationWith = (more) => startInstallation(t, { DATABASE_URL: url + more });
+    assert.match(
+      (await (await installationWith("")).run("serve")).stderr,
+      /sslrootcert=.*uselibpqcompat=true/,
+    );
+    for (const more of [`&sslrootcert=${certificate}`, "&uselibpqcompat=true"])
+      assert.equal(await (await (await installationWith(more)).start()).stop(), 0);
+  });
+}

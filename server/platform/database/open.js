@@ -8,17 +8,13 @@ import { migrate } from "./migrate.js";
 import { postgresDialect } from "./postgres.js";
 import { sqliteDialect } from "./sqlite.js";
 
-// On a full disk or a lost connection the database has rolled back by itself, and the failure of
-// our own rollback would replace the error that says why.
-function keepingFirstError(dialect) {
-  const driver = dialect.createDriver();
-  const rollBack = driver.rollbackTransaction.bind(driver);
-  driver.rollbackTransaction = (connection) => rollBack(connection).catch(() => {});
-  return Object.assign(dialect, { createDriver: () => driver });
-}
+const UNTRUSTED_CERTIFICATE = /SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)|CERT_ALTNAME/;
+const CERTIFICATE_ADVICE =
+  " Unlike psql, this server checks the certificate under sslmode=require. Add sslrootcert=<its CA's file> to" +
+  " the URL and use a host name that it lists, or add uselibpqcompat=true to encrypt without checking.";
 
 async function connect({ url, file }) {
-  const db = new Kysely({ dialect: keepingFirstError(url ? postgresDialect(url) : sqliteDialect(file)) });
+  const db = new Kysely({ dialect: url ? postgresDialect(url) : sqliteDialect(file) });
   try {
     await sql`select 1`.execute(db);
     return db;
@@ -45,7 +41,8 @@ async function inTurn(attempt) {
 export async function openDatabase({ url, file, prepare = migrate }) {
   const db = await inTurn(() => connect({ url, file })).catch((error) => {
     const problem = url ? "DATABASE_URL does not lead to a database" : `${file} cannot be opened`;
-    throw new HostError(`${problem}: ${error.message || error.code}.`);
+    const advice = UNTRUSTED_CERTIFICATE.test(error.code) ? CERTIFICATE_ADVICE : "";
+    throw new HostError(`${problem}: ${error.message || error.code}.${advice}`);
   });
   try {
     await inTurn(() => prepare(db));

@@ -1,5 +1,5 @@
 import Database from "better-sqlite3";
-import { CompiledQuery, SqliteDialect, SqliteDriver } from "kysely";
+import { CompiledQuery, SqliteAdapter, SqliteDriver, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 // For each connection. The system's own cache holds the rest, and does not count against the process.
@@ -52,9 +52,19 @@ export function sqliteDialect(file) {
   connection.pragma(`cache_size = -${CACHE_KIB}`);
 
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => prepare(connection, text) });
-  const config = { database: { prepare: (text) => statements.memo(text), close: () => connection.close() } };
+  // What Kysely asks of a database. By `inTransaction` it learns that a full disk has rolled back already.
+  const database = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
 
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteFirstDriver(config),
-  });
+  return {
+    createDriver: () => new WriteFirstDriver({ database }),
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  };
 }

@@ -1,6 +1,20 @@
 import { notFound, Refusal, tooLarge, unavailable } from "#server/platform/errors.js";
 import { isDatabaseAway, isDiskFull } from "#server/platform/outages.js";
 
+const QUIET_MS = 10_000;
+const outages = new WeakMap();
+
+/** An outage fails every request alike, so each cause gets one line in a while, which counts them. */
+function logOutage(request, error, code) {
+  const { log } = request.server;
+  if (!outages.has(log)) outages.set(log, {});
+  const outage = (outages.get(log)[code] ??= { requests: 0, loggedAt: -Infinity });
+  outage.requests += 1;
+  if (performance.now() - outage.loggedAt < QUIET_MS) return;
+  log.error({ req: request, err: error, requests: outage.requests }, `requests are refused: ${code}`);
+  Object.assign(outage, { requests: 0, loggedAt: performance.now() });
+}
+
 function toRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 404) return notFound();
@@ -23,7 +37,8 @@ export function answerError(error, request, reply) {
     return reply.redirect("/bulunamadi");
 
   const { statusCode, code, message, fields, current, retryAfter } = toRefusal(error);
-  if (statusCode >= 500) request.log.error({ req: request, err: error }, "request failed");
+  if (statusCode === 500) request.log.error({ req: request, err: error }, "request failed");
+  else if (statusCode > 500) logOutage(request, error, code);
   if (retryAfter) reply.header("retry-after", retryAfter);
   return reply
     .code(statusCode)

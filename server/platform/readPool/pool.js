@@ -12,7 +12,7 @@ const READS_IN_HAND = 28;
 /**
  * SQLite works on the thread that calls it, so the busiest reads share their load with other
  * threads, each with a connection of its own. `reads` maps names to `{ read, shape }`, and is what
- * the module at `moduleUrl` exports. Answers `handlerFor(name)`.
+ * the module at `moduleUrl` exports. Returns `handlerFor(name)`.
  */
 export function useReadPool(app, moduleUrl, reads) {
   const { context } = app;
@@ -36,11 +36,14 @@ export function useReadPool(app, moduleUrl, reads) {
   async function askThread(task) {
     if (!pool || inHand >= READS_IN_HAND) return null;
     inHand += 1;
-    // An error loses its class between threads. Read again here, it is answered as any other.
-    return pool
-      .run(task)
-      .catch(() => null)
-      .finally(() => (inHand -= 1));
+    try {
+      return await pool.run(task);
+    } catch (error) {
+      app.log.error({ err: error, read: task.name }, "a reading thread failed");
+      return null;
+    } finally {
+      inHand -= 1;
+    }
   }
 
   return (name) =>

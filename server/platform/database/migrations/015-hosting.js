@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { belongsTo, keyType, startsAt } from "../columns.js";
+import { belongsTo, keyType, primary, required, startsAt } from "../columns.js";
 
 /** Inbox rows that exist stay as they are, so topics that were half delivered get the rest of theirs. */
 async function finishTopicAnnouncements(db) {
@@ -47,7 +47,25 @@ async function addCategoryNotices(db) {
   await db.schema.createIndex("pushPausesByRecipient").on("pushPauses").column("recipientId").execute();
 }
 
+async function watchJobs(db) {
+  // One row: when a server last ran, and when the clock last leapt.
+  await db.schema
+    .createTable("clock")
+    .addColumn("id", "integer", primary)
+    .addColumn("seenAt", "bigint", required)
+    .addColumn("leaptAt", "bigint", required)
+    .execute();
+  await sql`insert into clock select 1, "nextTurnAt", 0 from "jobTurns" order by "nextTurnAt" limit 1`.execute(
+    db,
+  );
+
+  await db.schema.alterTable("jobTurns").addColumn("succeededAt", "bigint").execute();
+  await db.schema.alterTable("jobTurns").addColumn("isFailing", "integer", startsAt(0)).execute();
+  await db.schema.dropTable("recentErasures").execute();
+}
+
 export async function up(db) {
   await finishTopicAnnouncements(db);
   await addCategoryNotices(db);
+  await watchJobs(db);
 }
