@@ -3,7 +3,7 @@ import compress from "@fastify/compress";
 import compileSerialiser from "fast-json-stringify";
 import Fastify, { LogController } from "fastify";
 
-import { identifyCaller } from "./auth/sessions.js";
+import { identifyCaller, requireCaller } from "./auth/sessions.js";
 import { useAccessControl } from "./platform/http/access.js";
 import { useLoadShedding, useStreamCleanUp } from "./platform/http/inFlight.js";
 import { useOpenApi } from "./platform/http/openapi.js";
@@ -34,7 +34,6 @@ function compileOnFirstUse({ schema }) {
 /** Builds the whole server on an open context, which it closes when it closes. It does not listen. */
 export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream } = {}) {
   const { settings, realtime } = context;
-  const identify = (token) => identifyCaller(context, token);
 
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
@@ -53,7 +52,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   useLoadShedding(app);
   useStreamCleanUp(app);
   await useSecurityHeaders(app, settings);
-  useAccessControl(app, identify);
+  useAccessControl(app, (token) => requireCaller(context, token));
   if (settings.rateLimits) await useRateLimits(app);
   useYupValidation(app);
   await app.register(compress, COMPRESSION);
@@ -68,7 +67,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
     maxDepth: 1,
   });
 
-  realtime.attach(app.server, identify);
+  realtime.attach(app.server, (token) => identifyCaller(context, token));
   app.addHook("preClose", async () => realtime.close());
   app.addHook("onClose", async () => {
     await app.jobs.stop();

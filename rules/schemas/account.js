@@ -24,6 +24,11 @@ const newPassword = password.test(
   (value) => !value || countCharacters(value) >= min,
 );
 
+const recoveryCode = string().trim().required("Kurtarma kodunuzu yazın.").max(60);
+
+// Marks the account `needsRecoveryCode` until the client confirms the code that it is given.
+const willConfirmCode = boolean();
+
 const ACCEPT_TERMS = "Devam etmek için kullanım koşullarını kabul edin.";
 
 export const signInSchema = object({ login, password });
@@ -32,14 +37,21 @@ export const signUpSchema = object({
   login,
   password: newPassword,
   acceptTerms: boolean().required(ACCEPT_TERMS).isTrue(ACCEPT_TERMS),
+  willConfirmCode,
 });
 
-export const recoverySchema = object({
-  login,
-  recoveryCode: string().trim().required("Kurtarma kodunuzu yazın.").max(60),
-  password: newPassword,
+export const recoverySchema = object({ login, recoveryCode, password: newPassword, willConfirmCode });
+
+export const revocationSchema = object({
+  tokenHash: string()
+    .required()
+    .matches(/^[0-9a-f]{64}$/),
 });
+
+export const loginChangeSchema = object({ login, password });
 
 export const passwordChangeSchema = object({ currentPassword: password, password: newPassword });
 
-export const passwordCheckSchema = object({ password });
+export const codeRenewalSchema = object({ password: password.notRequired(), willConfirmCode });
+
+export const codeConfirmationSchema = object({ recoveryCode });

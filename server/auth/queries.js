@@ -12,14 +12,18 @@ export function findAccount(db, { login, profileId }) {
     .executeTakeFirst();
 }
 
-/** Answers whether the login was free. */
+/** Returns whether the login was free. */
 export const insertAccount = (db, account) => insertIfNew(db, "accounts", account);
 
 export async function updateAccount(db, id, changes) {
   await db.updateTable("accounts").set(changes).where("id", "=", id).execute();
 }
 
-/** Locks an account's row, and answers it as it now stands. */
+const UNIQUE_VIOLATIONS = ["23505", "SQLITE_CONSTRAINT_UNIQUE"];
+
+export const isLoginTaken = (error) => UNIQUE_VIOLATIONS.includes(error.code);
+
+/** Locks an account's row, and returns it as it now stands. */
 export const lockAccount = (db, id) =>
   lockRow(db, "accounts", id, "termsAcceptedAt").returningAll().executeTakeFirst();
 
@@ -46,19 +50,33 @@ export async function deleteSession(db, id) {
   await db.deleteFrom("sessions").where("id", "=", id).execute();
 }
 
-/** Answers the ids of the sessions that it deleted. */
-export async function deleteSessionsOf(db, profileId, keptId = "") {
-  const deleted = await db
-    .deleteFrom("sessions")
-    .where("profileId", "=", profileId)
-    .where("id", "!=", keptId)
-    .returning("id")
+/** Moves a profile's sessions to `endedSessions`, and returns their ids. */
+export async function endSessionsOf(db, profileId, keptId = "") {
+  const theirs = (row) => row.and([row("profileId", "=", profileId), row("id", "!=", keptId)]);
+  const columns = ["id", "profileId", "expiresAt"];
+  await db
+    .insertInto("endedSessions")
+    .columns(columns)
+    .expression(db.selectFrom("sessions").select(columns).where(theirs))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
+  const deleted = await db.deleteFrom("sessions").where(theirs).returning("id").execute();
   return deleted.map(({ id }) => id);
 }
 
+/** `{ profileId, deletionRequestedAt }`, where `profileId` is null once the profile is erased. */
+export function findEndedSession(db, id) {
+  return db
+    .selectFrom("endedSessions")
+    .leftJoin("profiles", "profiles.id", "endedSessions.profileId")
+    .select(["profileId", "deletionRequestedAt"])
+    .where("endedSessions.id", "=", id)
+    .executeTakeFirst();
+}
+
 export async function deleteExpiredSessions(db, now) {
-  await db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
+  for (const table of ["sessions", "endedSessions"])
+    await db.deleteFrom(table).where("expiresAt", "<=", now).execute();
 }
 
 export function findSessionsOf(db, profileId) {

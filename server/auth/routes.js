@@ -1,7 +1,10 @@
 import {
+  codeConfirmationSchema,
+  codeRenewalSchema,
+  loginChangeSchema,
   passwordChangeSchema,
-  passwordCheckSchema,
   recoverySchema,
+  revocationSchema,
   signInSchema,
   signUpSchema,
 } from "@tarim-agi/rules/schemas/account";
@@ -10,7 +13,15 @@ import { HOUR, MINUTE } from "@tarim-agi/rules/time";
 import { extended, noContent, record, text } from "#server/platform/http/shapes.js";
 import { ownProfileShape } from "#server/profiles/shapes.js";
 
-import { changePassword, recover, renewRecoveryCode, signIn, signUp } from "./actions.js";
+import {
+  changeLogin,
+  changePassword,
+  confirmRecoveryCode,
+  recover,
+  renewRecoveryCode,
+  signIn,
+  signUp,
+} from "./actions.js";
 import { signOut } from "./sessions.js";
 
 const sessionShape = record({ token: text, profile: ownProfileShape });
@@ -48,7 +59,26 @@ export default async function accountRoutes(app) {
   app.post("/auth/sign-out", {
     config: { access: "session" },
     schema: { summary: "End this sign-in", response: noContent },
-    handler: async ({ caller }, reply) => reply.code(204).send(await signOut(context, caller)),
+    handler: async ({ caller }, reply) => reply.code(204).send(await signOut(context, caller.sessionId)),
+  });
+
+  app.post("/auth/revoke", {
+    config: { access: "open", rateLimit: SIGN_INS },
+    schema: {
+      summary: "End a sign-in by its token's SHA-256, for a device that has already erased the token",
+      body: revocationSchema,
+      response: noContent,
+    },
+    async handler({ body }, reply) {
+      await signOut(context, Buffer.from(body.tokenHash, "hex").toString("base64url"));
+      return reply.code(204).send();
+    },
+  });
+
+  app.put("/me/login", {
+    config: { access: "account" },
+    schema: { summary: "Change the login", body: loginChangeSchema, response: { 200: ownProfileShape } },
+    handler: ({ caller, body }) => changeLogin(context, caller, body),
   });
 
   app.put("/me/password", {
@@ -66,9 +96,19 @@ export default async function accountRoutes(app) {
     config: { access: "account" },
     schema: {
       summary: "Replace the recovery code",
-      body: passwordCheckSchema,
+      body: codeRenewalSchema,
       response: { 200: record({ recoveryCode: text }) },
     },
     handler: ({ caller, body }) => renewRecoveryCode(context, caller, body),
+  });
+
+  app.post("/me/recovery-code/confirmation", {
+    config: { access: "account" },
+    schema: {
+      summary: "Confirm that the user has kept this recovery code",
+      body: codeConfirmationSchema,
+      response: { 200: ownProfileShape },
+    },
+    handler: ({ caller, body }) => confirmRecoveryCode(context, caller, body),
   });
 }

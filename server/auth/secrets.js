@@ -1,6 +1,5 @@
 import { hash as digest, randomBytes, randomInt } from "node:crypto";
 
-import { hash, verify } from "@node-rs/argon2";
 import { fold } from "@tarim-agi/rules/text";
 
 export const newToken = () => randomBytes(32).toString("base64url");
@@ -24,15 +23,4 @@ export function hashRecoveryCode(typed) {
       .replaceAll("o", "0")
       .replace(/[il]/g, "1"),
   );
-}
-
-/** Argon2id with the library's defaults, which are OWASP's. */
-export const hashPassword = (password) => hash(password);
-
-let decoyHash;
-
-/** Takes as long without an account as with one, so that timing does not tell which logins exist. */
-export async function isPasswordOf(account, password) {
-  decoyHash ??= hash(newToken());
-  return verify(account?.passwordHash ?? (await decoyHash), password);
 }

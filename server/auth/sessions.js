@@ -1,9 +1,18 @@
+import { erasureAt } from "@tarim-agi/rules/deletion";
 import { DAY } from "@tarim-agi/rules/time";
 
+import { notSignedIn } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { updateProfile } from "#server/profiles/queries.js";
 
-import { deleteSession, deleteSessionsOf, extendSession, findCaller, insertSession } from "./queries.js";
+import {
+  deleteSession,
+  endSessionsOf,
+  extendSession,
+  findCaller,
+  findEndedSession,
+  insertSession,
+} from "./queries.js";
 import { hashToken, newToken } from "./secrets.js";
 
 // A season's sellers may stay away for most of a year.
@@ -28,18 +37,42 @@ export async function identifyCaller({ db, now }, token) {
   return caller.suspendedAt || caller.deletionRequestedAt ? { ...caller, role: "user" } : caller;
 }
 
-export function signOut(context, caller) {
-  return atomically(context, async ({ db, realtime, afterCommit }) => {
+const LONG_DATE = new Intl.DateTimeFormat("tr", { dateStyle: "long", timeZone: "Europe/Istanbul" });
+
+/** The 401 for a token that does not work. `account_deleted` tells its device to wipe itself. */
+async function refusalOf({ db }, token) {
+  const ended = await findEndedSession(db, hashToken(token));
+  if (ended?.profileId === null)
+    return notSignedIn("Hesabınız isteğiniz üzerine silindi.", "account_deleted");
+  if (!ended?.deletionRequestedAt) return notSignedIn("Oturumunuz sona erdi. Yeniden giriş yapın.");
+
+  const date = LONG_DATE.format(erasureAt(ended.deletionRequestedAt));
+  return notSignedIn(
+    `Profiliniz gizlendi. Hesabınız en geç ${date} tarihinde silinecek. Vazgeçerseniz silinmeden önce giriş yapmanız yeterli.`,
+    "account_deleted",
+  );
+}
+
+export async function requireCaller(context, token) {
+  const caller = await identifyCaller(context, token);
+  if (!caller) throw await refusalOf(context, token);
+  return caller;
+}
+
+export async function signOut(context, sessionId) {
+  const caller = await findCaller(context.db, sessionId);
+  if (!caller) return;
+  await atomically(context, async ({ db, realtime, afterCommit }) => {
     await updateProfile(db, caller.id, { pushToken: null });
-    await deleteSession(db, caller.sessionId);
-    afterCommit(() => realtime.endSessions([caller.sessionId]));
+    await deleteSession(db, sessionId);
+    afterCommit(() => realtime.endSessions([sessionId]));
   });
 }
 
 /** Ends a profile's sign-ins and their sockets, but for the one to keep. */
 export function endSessions(context, profileId, keptSessionId) {
   return atomically(context, async ({ db, realtime, afterCommit }) => {
-    const ended = await deleteSessionsOf(db, profileId, keptSessionId);
+    const ended = await endSessionsOf(db, profileId, keptSessionId);
     afterCommit(() => realtime.endSessions(ended));
   });
 }

@@ -8,13 +8,16 @@ import { tooOften } from "#server/platform/errors.js";
 const FROM_ONE_ADDRESS = { max: 10, windowMs: 15 * MINUTE };
 const FROM_ANYWHERE = { max: 30, windowMs: 5 * MINUTE };
 
-/** Runs a check of a login's secret. It counts as a wrong guess unless it answers true. */
-export async function limitGuesses(context, { login, address }, isRight) {
+/**
+ * Runs a check of a secret, which counts as a wrong guess unless it returns true. Guesses are counted
+ * against `secret`, its stored hash, so a new password or code starts with none.
+ */
+export async function limitGuesses(context, { secret, address }, isRight) {
   if (!context.settings.rateLimits) return isRight();
 
   const limits = [
-    [`guess ${login} ${address}`, FROM_ONE_ADDRESS],
-    [`guess ${login}`, FROM_ANYWHERE],
+    [`guess ${secret} ${address}`, FROM_ONE_ADDRESS],
+    [`guess ${secret}`, FROM_ANYWHERE],
   ];
   // Counted before the check, so that guesses sent in parallel cannot slip past the limit.
   for (const [key, limit] of limits) {

@@ -10,7 +10,7 @@ import {
   insertReads,
   moveReadMarks,
 } from "./categoryQueries.js";
-import { countUnread, findOwnEntries, markAsRead } from "./inboxQueries.js";
+import { countUnread, findOwnEntries, findUnreadOfReplies, markAsRead } from "./inboxQueries.js";
 import { latestTopicPush } from "./pushes.js";
 import { toNotification } from "./records.js";
 
@@ -45,16 +45,19 @@ export async function listInbox(context, caller, { page }) {
 }
 
 function markRead(context, profileId, ids) {
-  return atomically(context, async ({ db, now }) => {
+  return atomically(context, async ({ db, now, realtime, afterCommit }) => {
     await markAsRead(db, profileId, ids);
     if (!ids) await moveReadMarks(db, profileId, now());
     // After "all", this finds only what a server whose clock is ahead has posted.
     await insertReads(db, await findReader(db, profileId), ids);
+    afterCommit(() => realtime.emitToEach([profileId], "notification:read", {}));
   });
 }
 
-/** Marks `ids` as read, or without them everything, and returns the inbox's first page. */
-export async function readNotifications(context, caller, { ids }) {
-  if (ids?.length !== 0) await markRead(context, caller.id, ids);
+/** Marks `ids` and the notifications of `replyIds` as read, or with neither everything. Returns the first page. */
+export async function readNotifications(context, caller, { ids, replyIds }) {
+  const ofReplies = replyIds?.length ? await findUnreadOfReplies(context.db, caller.id, replyIds) : [];
+  const chosen = ids || replyIds ? [...(ids ?? []), ...ofReplies] : undefined;
+  if (chosen?.length !== 0) await markRead(context, caller.id, chosen);
   return listInbox(context, caller, {});
 }

@@ -49,6 +49,17 @@ export const findOwnEntries = (db, recipientId, { page, limit } = {}) =>
 
 export const countUnread = (db, recipientId) => countRows(db, inboxOf(db, recipientId).where(isUnread));
 
+/** The ids of a user's unread notifications that announce these replies. */
+export async function findUnreadOfReplies(db, recipientId, replyIds) {
+  const unread = await inboxOf(db, recipientId)
+    .select("notices.id")
+    .where("notices.replyId", "in", replyIds)
+    .where("notices.kind", "=", "new_reply")
+    .where(isUnread)
+    .execute();
+  return unread.map(({ id }) => id);
+}
+
 /** Marks these notifications as read, or without `ids` all of them. */
 export async function markAsRead(db, recipientId, ids) {
   await db

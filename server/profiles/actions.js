@@ -10,13 +10,23 @@ import { attachUploads } from "#server/uploads/holding.js";
 import { listingColumns, nameKeyOf } from "./listing.js";
 import { lockAuthor } from "./posting.js";
 import { toPublicProfile } from "./publicProfile.js";
-import { findInterests, findProfile, lockProfile, replaceInterests, updateProfile } from "./queries.js";
+import {
+  findInterests,
+  findLogin,
+  findProfile,
+  lockProfile,
+  replaceInterests,
+  updateProfile,
+} from "./queries.js";
 
 export async function readOwnProfile({ db }, id) {
   const profile = await findProfile(db, id);
+  const { login, codeShownTo } = await findLogin(db, profile.authId);
   return {
     ...profile,
     ...toPublicProfile(profile),
+    login,
+    needsRecoveryCode: Boolean(codeShownTo),
     lat: profile.lat,
     lng: profile.lng,
     interests: await findInterests(db, id),

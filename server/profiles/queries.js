@@ -60,3 +60,11 @@ export async function replaceInterests(db, profileId, categoryIds, now) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+/** The parts of an account that its owner's profile shows. */
+export const findLogin = (db, authId) =>
+  db
+    .selectFrom("accounts")
+    .select(["login", "codeShownTo"])
+    .where("id", "=", authId)
+    .executeTakeFirstOrThrow();

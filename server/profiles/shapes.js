@@ -44,6 +44,8 @@ export const publicProfileShape = extended(personShape, {
 
 export const ownProfileShape = extended(publicProfileShape, {
   authId: text,
+  login: text,
+  needsRecoveryCode: boolean,
   role: text,
   phone: orNull(text),
   verification: text,

@@ -1,12 +1,17 @@
 import assert from "node:assert/strict";
+import { hash } from "node:crypto";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 
 import { DAY, MINUTE } from "@tarim-agi/rules/time";
 
+import { inHashingQueue } from "#server/auth/passwords.js";
 import { createClient } from "#server/testing/client.js";
 import { PASSWORD } from "#server/testing/samples.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 import { startWorld } from "#server/testing/world.js";
+
+const NEW_PASSWORD = "yeni-harman-7";
 
 const signIn = (world, login, password = PASSWORD, address = "203.0.113.1") =>
   world.visitor.post("/auth/sign-in", { login, password }, { "x-forwarded-for": address });
@@ -91,16 +96,96 @@ test("guesses from many addresses pause an account for five minutes", async (t) 
   assert.equal((await signIn(world, login)).status, 200);
 });
 
-test("sign-out ends the token, its socket and the push token", async (t) => {
+test("a recovery lets the owner in at once, however many wrong passwords came before", async (t) => {
   const world = await startWorld(t);
-  const user = await world.member({ pushToken: "device-1" });
-  const closed = nextEvent(await connectSocket(t, user), "disconnect");
+  const { login, recoveryCode } = await world.signUp();
+  await Promise.all(Array.from({ length: 10 }, () => signIn(world, login, "tahmin-1234")));
+  assert.equal((await signIn(world, login)).status, 429);
 
-  assert.equal((await user.post("/auth/sign-out")).status, 204);
-  assert.equal(await closed, "io server disconnect");
-  assert.equal((await user.get("/me")).status, 401);
-  await assert.rejects(connectSocket(t, user), /not_signed_in/);
-  assert.equal((await signIn(world, user.login)).body.profile.pushToken, null);
+  await world.visitor.ok.post("/auth/recover", { login, recoveryCode, password: NEW_PASSWORD });
+  assert.equal((await signIn(world, login, NEW_PASSWORD)).status, 200);
+});
+
+test("a full hashing queue refuses at once, counts no guess and leaves photos to be served", async (t) => {
+  const world = await startWorld(t);
+  const user = await world.farmer();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const waiting = [];
+  t.after(() => release());
+  await assert.rejects(async () => {
+    for (;;) {
+      waiting.push(inHashingQueue(() => released));
+      await setImmediate();
+    }
+  }, /çok kişi/);
+
+  for (let count = 0; count < 11; count += 1) {
+    const { status, headers } = await signIn(world, user.login);
+    assert.deepEqual([status, headers.get("retry-after")], [429, "5"]);
+  }
+  await user.ok.get((await user.ok.upload()).thumbUrl);
+  release();
+  await Promise.all(waiting);
+  assert.equal((await signIn(world, user.login)).status, 200);
+});
+
+test("sign-out ends the token, its socket and the push token, also by the token's hash alone", async (t) => {
+  const world = await startWorld(t);
+  const revoke = ({ token }) => world.visitor.post("/auth/revoke", { tokenHash: hash("sha256", token) });
+
+  for (const signOut of [(user) => user.post("/auth/sign-out"), revoke]) {
+    const user = await world.member({ pushToken: "device-1" });
+    const closed = nextEvent(await connectSocket(t, user), "disconnect");
+
+    assert.equal((await signOut(user)).status, 204);
+    assert.equal(await closed, "io server disconnect");
+    assert.equal((await user.get("/me")).status, 401);
+    await assert.rejects(connectSocket(t, user), /not_signed_in/);
+    assert.equal((await signIn(world, user.login)).body.profile.pushToken, null);
+    assert.equal((await revoke(user)).status, 204);
+  }
+});
+
+test("a device learns that its account is deleted, until that is cancelled and after the erasure", async (t) => {
+  const world = await startWorld(t);
+  const user = await world.member();
+  const signInAgain = async () => createClient(world.url, (await signIn(world, user.login)).body.token);
+  const refusal = async () => (await user.get("/me")).body;
+
+  await (await signInAgain()).ok.post("/me/deletion-request", { early: false });
+  assert.equal((await refusal()).code, "account_deleted");
+  assert.match((await refusal()).message, /en geç \d+ \p{L}+ \d{4} tarihinde/u);
+
+  const returned = await signInAgain();
+  await returned.ok.delete("/me/deletion-request");
+  assert.equal((await refusal()).code, "not_signed_in");
+
+  await returned.ok.post("/me/deletion-request", { early: true });
+  await (await world.moderator()).ok.post(`/moderation/deletion-requests/${user.id}/complete`);
+  assert.deepEqual(await refusal(), {
+    code: "account_deleted",
+    message: "Hesabınız isteğiniz üzerine silindi.",
+  });
+
+  world.travel(366 * DAY);
+  await world.runJob("remove-expired-sessions");
+  assert.equal((await refusal()).code, "not_signed_in");
+});
+
+test("the login is shown to its owner, and changes with the password to one that is free", async (t) => {
+  const world = await startWorld(t);
+  const [user, other] = [await world.signUp("0532 123 45 67"), await world.signUp()];
+  const change = (login, password = PASSWORD) => user.put("/me/login", { login, password });
+  assert.equal((await user.ok.get("/me")).login, "+905321234567");
+
+  assert.match((await change("0533 765 43 21", "yanlış")).body.fields.password, /hatalı/);
+  assert.match((await change(other.login)).body.fields.login, /zaten var/);
+  for (const again of ["0533 765 43 21", "5337654321"])
+    assert.equal((await change(again)).body.login, "+905337654321");
+
+  assert.equal((await signIn(world, "0533 765 43 21")).body.profile.id, user.id);
+  assert.notEqual((await world.signUp("0532 123 45 67")).id, user.id);
 });
 
 test("a sign-in lasts while it is used, and ends after a year without use", async (t) => {
@@ -116,20 +201,47 @@ test("a sign-in lasts while it is used, and ends after a year without use", asyn
   }
 });
 
-test("a recovery code works once, however it is typed, and ends other sign-ins", async (t) => {
+test("a recovery code sets one password, however it is typed, and a retry of that signs in", async (t) => {
   const world = await startWorld(t);
   const user = await world.signUp();
-  const recovery = {
-    login: user.login,
-    recoveryCode: user.recoveryCode.toLowerCase().replaceAll("-", " "),
-    password: "yeni-harman-7",
-  };
-  const answers = await Promise.all([1, 2].map(() => world.visitor.post("/auth/recover", recovery)));
+  const recoveryCode = user.recoveryCode.toLowerCase().replaceAll("-", " ");
+  const recover = (password) =>
+    world.visitor.post("/auth/recover", { login: user.login, recoveryCode, password });
+  const passwords = [NEW_PASSWORD, "başka-harman-8"];
+  const statuses = (await Promise.all(passwords.map(recover))).map(({ status }) => status);
+  const [set, refused] = [200, 401].map((status) => passwords[statuses.indexOf(status)]);
 
-  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 401]);
-  assert.notEqual(answers.find(({ status }) => status === 200).body.recoveryCode, user.recoveryCode);
+  assert.deepEqual(statuses.toSorted(), [200, 401]);
   assert.equal((await user.get("/me")).status, 401);
-  assert.equal((await signIn(world, user.login, "yeni-harman-7")).status, 200);
+  assert.match((await recover(refused)).body.message, /zaten yenilendi/);
+  const retry = await recover(set);
+  assert.equal(retry.body.profile.id, user.id);
+  assert.notEqual(retry.body.recoveryCode, user.recoveryCode);
+  assert.equal((await signIn(world, user.login, set)).status, 200);
+});
+
+test("an account needs a recovery code until one is confirmed, and only its latest sign-in gets one unasked", async (t) => {
+  const world = await startWorld(t);
+  const login = "yeni@ornek.example";
+  const willConfirmCode = true;
+  const first = await world.visitor.ok.post("/auth/sign-up", {
+    login,
+    password: PASSWORD,
+    acceptTerms: true,
+    willConfirmCode,
+  });
+  const second = (await signIn(world, login)).body;
+  const [earlier, latest] = [first, second].map(({ token }) => createClient(world.url, token));
+  const renew = (user) => user.post("/me/recovery-code", { willConfirmCode });
+  const confirm = ({ recoveryCode }) => latest.post("/me/recovery-code/confirmation", { recoveryCode });
+  assert.deepEqual([first.profile.needsRecoveryCode, second.profile.needsRecoveryCode], [true, true]);
+
+  assert.match((await renew(earlier)).body.fields.password, /yazın/);
+  const renewed = (await renew(latest)).body;
+  assert.match((await confirm(first)).body.message, /geçerli değil/);
+  assert.equal((await latest.ok.get("/me")).needsRecoveryCode, true);
+  assert.equal((await confirm(renewed)).body.needsRecoveryCode, false);
+  assert.equal((await renew(latest)).status, 422);
 });
 
 test("changing the password needs the old one and ends only the other sign-ins", async (t) => {
@@ -138,9 +250,9 @@ test("changing the password needs the old one and ends only the other sign-ins",
   const other = createClient(world.url, (await signIn(world, user.login)).body.token);
   const closed = nextEvent(await connectSocket(t, other), "disconnect");
 
-  const refused = await user.put("/me/password", { currentPassword: "yanlış", password: "yeni-harman-7" });
+  const refused = await user.put("/me/password", { currentPassword: "yanlış", password: NEW_PASSWORD });
   assert.deepEqual(refused.body.fields, { currentPassword: "Şifreniz hatalı." });
-  await user.ok.put("/me/password", { currentPassword: PASSWORD, password: "yeni-harman-7" });
+  await user.ok.put("/me/password", { currentPassword: PASSWORD, password: NEW_PASSWORD });
 
   await closed;
   assert.deepEqual([(await user.get("/me")).status, (await other.get("/me")).status], [200, 401]);
@@ -151,7 +263,7 @@ test("a new recovery code replaces the old one", async (t) => {
   const user = await world.signUp();
   const { recoveryCode } = await user.ok.post("/me/recovery-code", { password: PASSWORD });
   const recover = (code) =>
-    world.visitor.post("/auth/recover", { login: user.login, recoveryCode: code, password: "yeni-harman-7" });
+    world.visitor.post("/auth/recover", { login: user.login, recoveryCode: code, password: NEW_PASSWORD });
 
   assert.equal((await recover(user.recoveryCode)).status, 401);
   assert.equal((await recover(recoveryCode)).status, 200);

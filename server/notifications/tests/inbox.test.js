@@ -10,7 +10,7 @@ import { notify, withdrawNotifications } from "#server/notifications/notify.js";
 import { eraseNotifications, exportNotifications } from "#server/notifications/ownerData.js";
 import { atomically } from "#server/platform/transactions.js";
 import { idsOf } from "#server/testing/client.js";
-import { GREENHOUSE, postTopic, settledInbox } from "#server/testing/forums.js";
+import { GREENHOUSE, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
 import { hideAs } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
@@ -25,6 +25,21 @@ const message = (changes) => ({
 });
 
 const rowsIn = (world, table) => world.context.db.selectFrom(table).selectAll().execute();
+
+test("reading replies marks their notifications and no others, and the account's devices hear of it", async (t) => {
+  const world = await startWorld(t);
+  const [asker, neighbour] = [await world.member(), await world.member()];
+  const topic = await postTopic(asker);
+  const [seen, unseen] = [await postReply(neighbour, topic), await postReply(neighbour, topic)];
+  const read = async (replyIds) => (await asker.ok.post("/notifications/read", { replyIds })).items;
+  const unreadIn = (items) => items.filter((item) => !item.read).map(({ replyId }) => replyId);
+  const told = nextEvent(await connectSocket(t, asker), "notification:read");
+
+  for (const nothing of [[], [randomUUID()]])
+    assert.deepEqual(unreadIn(await read(nothing)), [unseen.id, seen.id]);
+  assert.deepEqual(unreadIn(await read([seen.id])), [unseen.id]);
+  await told;
+});
 
 test("the inbox is newest first, and each user marks only their own as read", async (t) => {
   const world = await startWorld(t);

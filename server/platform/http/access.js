@@ -49,7 +49,7 @@ const ACCESS = {
 };
 
 /** Sets `request.caller` from the bearer token, and holds each route to its level of access. */
-export function useAccessControl(app, identify) {
+export function useAccessControl(app, requireCaller) {
   app.decorateRequest("caller", null);
 
   app.addHook("onRoute", ({ url, config }) => {
@@ -61,10 +61,7 @@ export function useAccessControl(app, identify) {
     if (!admit) return;
 
     const { authorization } = request.headers;
-    if (authorization) {
-      request.caller = await identify(authorization.replace(/^Bearer +/i, ""));
-      if (!request.caller) throw notSignedIn("Oturumunuz sona erdi. Yeniden giriş yapın.");
-    }
+    if (authorization) request.caller = await requireCaller(authorization.replace(/^Bearer +/i, ""));
     admit(request.caller);
   });
 }

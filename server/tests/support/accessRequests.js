@@ -61,6 +61,9 @@ export const REQUESTS = {
     body: () => ({ login: `${randomUUID()}@ornek.example`, password: PASSWORD, acceptTerms: true }),
   }),
   signIn: ({ member }) => ({ body: ({ login = member.login }) => ({ login, password: PASSWORD }) }),
+  sameLogin: () => ({ body: ({ login }) => ({ login, password: PASSWORD }) }),
+  revocation: () => ({ body: { tokenHash: "0".repeat(64) } }),
+  strangeCode: () => ({ body: { recoveryCode: "0000-0000-0000-0000-0000" } }),
   recovery: ({ world }) => ({
     async body() {
       const { login, recoveryCode } = await world.signUp();

@@ -26,10 +26,13 @@ POST   /auth/sign-up                                   201 201 201 201 201 201 2
 POST   /auth/sign-in                                   200 200 200 200 200 200 200 200 200 signIn
 POST   /auth/recover                                   200 200 200 200 200 200 200 200 200 recovery
 POST   /auth/sign-out                                  401 204 204 204 204 204 204 204 204
+POST   /auth/revoke                                    204 204 204 204 204 204 204 204 204 revocation
 GET    /me                                             401 200 200 200 200 200 200 200 200
 PUT    /me                                             401 200 200 200 200 200 403 403 200 profileChange
+PUT    /me/login                                       401 200 200 200 200 200 200 403 200 sameLogin
 PUT    /me/password                                    401 204 204 204 204 204 204 403 204 passwords
 POST   /me/recovery-code                               401 200 200 200 200 200 200 403 200 passwords
+POST   /me/recovery-code/confirmation                  401 422 422 422 422 422 422 403 422 strangeCode
 GET    /me/export                                      401 200 200 200 200 200 200 200 200
 GET    /me/sanctions                                   401 200 200 200 200 200 200 403 200
 POST   /me/deletion-request                            401 201 201 201 201 201 201 201 201 changeOfStanding
