@@ -5,7 +5,7 @@ import { fold } from "../text.js";
 
 const FOLDER = path.join(import.meta.dirname, "data");
 
-const LIST_FIELDS = ["also", "varieties", "types", "groups", "units", "grown", "provinces"];
+const LIST_FIELDS = ["also", "only", "varieties", "types", "groups", "units", "grown", "provinces"];
 const SINGLE_FIELDS = ["category", "covers", "picture", "minor"];
 
 // A row adds to these lists of its section. Any other field replaces the section's.
@@ -47,7 +47,17 @@ export function parseRows(text, file) {
     const [name, ...cells] = splitAt("|", line);
     if (!name || name.includes(":")) throw new Error(`${where}: start the line with a name, then "|".`);
     const own = parseFields(cells);
-    const row = { id: slugOf(name), name, where, also: [], units: [], grown: [], ...section, ...own };
+    const row = {
+      id: slugOf(name),
+      name,
+      where,
+      also: [],
+      only: [],
+      units: [],
+      grown: [],
+      ...section,
+      ...own,
+    };
     for (const field of ADDED_TO_SECTION) row[field] = [...(own[field] ?? []), ...(section[field] ?? [])];
     rows.push(row);
   }

@@ -1,7 +1,10 @@
 import { readProductRows, readRows, slugOf } from "./dataFiles.js";
 
 export const PLANTING_CATEGORY = 13;
+export const MACHINE_CATEGORY = 15;
+export const OTHER_CATEGORY = 16;
 export const LAND_CATEGORY = 17;
+const NUT_AND_OLIVE_CATEGORIES = [5, 6];
 
 /** What a plant is grown from, by product id, with the word that follows the plant's name. */
 export const GROWN_FROM = { tohum: "tohumu", fide: "fidesi", fidan: "fidanı" };
@@ -13,7 +16,8 @@ function entryOf(type, row) {
     type,
     id: row.id,
     name: row.name,
-    otherNames: row.also,
+    otherNames: [...row.also, ...row.only],
+    narrowNames: row.only,
     categoryId: row.category ? Number(row.category) : undefined,
     coversCategoryId: row.covers ? Number(row.covers) : undefined,
     groups: row.groups.map(slugOf).filter((id) => id !== row.id),
@@ -31,12 +35,15 @@ export const grownId = (plantId, formId) => `${plantId}-${slugOf(GROWN_FROM[form
 
 /** "Domates fidesi", made from "Domates" and "Fide". */
 function grownProduct(plant, form) {
+  // Nurseries count walnut and olive among fruit trees.
+  const isFruitTree = form.id === "fidan" && NUT_AND_OLIVE_CATEGORIES.includes(plant.categoryId);
+  const kinds = isFruitTree ? [...plant.groups, "meyve"] : plant.groups;
   return {
     ...form,
     id: grownId(plant.id, form.id),
     name: `${plant.name} ${GROWN_FROM[form.id]}`,
     otherNames: [],
-    groups: [form.id, ...plant.groups.map((id) => grownId(id, form.id))],
+    groups: [form.id, ...new Set(kinds.map((id) => grownId(id, form.id)))],
     types: [],
     plantId: plant.id,
     where: plant.where,

@@ -5,14 +5,15 @@ import { wordOf } from "./words.js";
 const MOST_READINGS = 12;
 const LONGEST_PHRASE = 4;
 
-// What is typed on the way to "domatesler" or "domatesi…", and is no ending itself.
+// Typed on the way to "domatesler" or "elması", and no ending yet.
 const UNFINISHED_ENDING = /(?:l[ae]?|s)$/;
 
 function keysBegunBy(typed) {
-  const keys = KEYS_BY_BEGINNING.get(typed) ?? [];
-  return keys.length > 0
-    ? keys
-    : [typed.replace(UNFINISHED_ENDING, "")].filter((key) => key !== typed && MEANINGS.has(key));
+  const cut = typed.replace(UNFINISHED_ENDING, "");
+  return [
+    ...(cut !== typed && cut.length > SEARCH_LIMITS.prefixFrom && MEANINGS.has(cut) ? [cut] : []),
+    ...(KEYS_BY_BEGINNING.get(typed) ?? []),
+  ];
 }
 
 /**

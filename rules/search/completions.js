@@ -1,7 +1,8 @@
 import { EXPERT_TERMS, GROUPS, PRODUCTS } from "../catalogue/products.js";
 import { DISTRICTS, placeName, PROVINCES } from "../places.js";
 import { keyOf } from "./lexicon.js";
-import { splitText, withRepairs } from "./words.js";
+import { withRepairs } from "./repairs.js";
+import { splitText } from "./words.js";
 
 const SHORTEST = 2;
 const LONGEST_PHRASE = 4;

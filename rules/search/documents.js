@@ -1,9 +1,10 @@
-import { GROUPS, LAND_CATEGORY, productOf } from "../catalogue/products.js";
+import { GROUPS, LAND_CATEGORY, OTHER_CATEGORY, productOf } from "../catalogue/products.js";
 import { categoryOf } from "../categories.js";
 import { hasVariety } from "./lexicon.js";
 import { tokenOfLot } from "./lots.js";
 import { findPhrases } from "./phrases.js";
-import { findSubjects } from "./subject.js";
+import { withRepairs } from "./repairs.js";
+import { findSubjects, isSameCategory } from "./subject.js";
 import {
   categoryToken,
   districtToken,
@@ -16,14 +17,14 @@ import {
   titleToken,
   wordToken,
 } from "./tokens.js";
-import { splitText, withRepairs } from "./words.js";
+import { splitText } from "./words.js";
 
-const OTHER_CATEGORY = 16;
 const TO_LET_TOKEN = mentionToken("kiralik");
 
 function readTitle(title) {
-  const words = withRepairs(splitText(title));
-  return { words, phrases: findPhrases(words) };
+  const typed = splitText(title);
+  const words = withRepairs(typed);
+  return { typed, words, phrases: findPhrases(words) };
 }
 
 function subjectsOf({ words, phrases }, categoryId) {
@@ -62,11 +63,9 @@ function addWord(tokens, { roots, base, text }) {
   if (base?.length > 3 && !text.endsWith("z")) tokens.add(wordToken(base));
 }
 
-function addText(tokens, { words, phrases }, { withGroups }) {
-  for (const { word, misspelt } of words) {
-    addWord(tokens, word);
-    if (misspelt) addWord(tokens, misspelt);
-  }
+function addText(tokens, { typed, words, phrases }, { withGroups }) {
+  for (const { word } of typed) addWord(tokens, word);
+  for (const { word, misspelt } of words) if (misspelt) addWord(tokens, word);
   for (const { meaning } of phrases) {
     if (meaning.variety) tokens.add(wordToken(meaning.variety));
     else if (!meaning.concept) tokens.add(wordToken(meaning.key));
@@ -88,14 +87,19 @@ function addAd(tokens, title, { productId, categoryId, lotKg }) {
   const chosen = productOf(productId);
   const sold = chosen && !read.includes(chosen) ? [chosen] : read;
   for (const goods of sold) addSold(tokens, goods);
+  for (const { meaning } of title.phrases) {
+    // "Kurbanlık koyun" is of that group on its seller's word.
+    const isOwnGroup =
+      meaning.concept?.type === "group" && sold.some((goods) => isSameCategory(goods, meaning.concept));
+    if (isOwnGroup) tokens.add(soldInGroupToken(meaning.concept.id));
+  }
   for (const group of GROUPS)
     if (categoryId && group.coversCategoryId === categoryId) tokens.add(soldInGroupToken(group.id));
   if (sold[0]?.categoryId === LAND_CATEGORY && !tokens.has(TO_LET_TOKEN)) tokens.add(FOR_SALE_TOKEN);
   tokens.add(tokenOfLot(lotKg));
 
-  for (const { word, misspelt = word } of title.words) {
-    if (!misspelt.known && !misspelt.isNumber)
-      for (const root of misspelt.roots) tokens.add(titleToken(root));
+  for (const { word } of title.typed) {
+    if (!word.known && !word.isNumber) for (const root of word.roots) tokens.add(titleToken(root));
   }
   // "Giresun fındığı" is Giresun's wherever it is sold.
   for (const { meaning } of title.phrases) {
@@ -122,7 +126,7 @@ export function documentTokens(record) {
 
   // An ad's category names other goods too: not all of "Yem ve Saman" is straw.
   const words = splitText([description, !isAd && categoryOf(categoryId)?.name].filter(Boolean).join("\n"));
-  addText(tokens, { words, phrases: findPhrases(words) }, { withGroups: !isAd });
+  addText(tokens, { typed: words, words, phrases: findPhrases(words) }, { withGroups: !isAd });
 
   if (categoryId) tokens.add(categoryToken(categoryId));
   if (provinceId) tokens.add(provinceToken(provinceId));

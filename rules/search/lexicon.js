@@ -52,9 +52,8 @@ function define(name) {
 for (const concept of CONCEPTS) {
   for (const name of [concept.name, ...concept.otherNames]) {
     const meaning = define(name);
-    const lastRoots = stemsOf(partsOf(name).at(-1)).map(({ root }) => root);
     meaning.concept ??= concept;
-    meaning.isNarrow ??= partsOf(name).length > 1 && lastRoots.includes(concept.id);
+    meaning.isNarrow ??= concept.narrowNames.includes(name);
   }
 }
 
@@ -99,20 +98,37 @@ function addWord(written) {
 
 const writtenWords = (name) => name.match(/\p{L}+|\d+/gu);
 
-for (const name of phrases) writtenWords(name).slice(0, -1).forEach(addWord);
+const possessiveRoots = (word) =>
+  stemsOf(keyOf(word)).flatMap(({ root, role }) => (role === "possessive" ? [root] : []));
+
+// The words of names are known too, but "ağacı" stays a form of "ağaç". Shorter ones go first for that.
+for (const word of phrases.flatMap(writtenWords).sort((a, b) => a.length - b.length)) {
+  if (!possessiveRoots(word).some((root) => WRITTEN.has(root))) addWord(word);
+}
 
 // A compound drops its last ending before it takes another: "bal kabağı", but "bal kabakları".
 for (const name of phrases) {
   const parts = partsOf(name);
-  const last = parts.pop();
-  const roots = stemsOf(last).flatMap(({ root, role }) => (role === "possessive" ? [root] : []));
-  const known = roots.find((root) => WRITTEN.has(root));
-  if (!known) addWord(writtenWords(name).at(-1));
-  for (const root of known ? [known] : roots) {
+  const roots = possessiveRoots(parts.pop());
+  const known = roots.filter((root) => WRITTEN.has(root));
+  for (const root of known.length > 0 ? known : roots) {
     const key = parts.join("") + root;
     if (MEANINGS.has(key)) continue;
     MEANINGS.set(key, MEANINGS.get(keyOf(name)));
     WRITTEN.set(key, WRITTEN.get(keyOf(name)));
+  }
+}
+
+/** Two-word names with the first word cut to its initial, as in "Y.Dünya". Null where several fit. */
+export const ABBREVIATIONS = new Map();
+
+for (const name of phrases) {
+  const [first, second, third] = partsOf(name);
+  const meaning = MEANINGS.get(keyOf(name));
+  if (third || !(meaning.concept || meaning.variety)) continue;
+  for (const { root } of stemsOf(second).filter(({ role }) => role !== "case")) {
+    const key = first[0] + root;
+    ABBREVIATIONS.set(key, ABBREVIATIONS.has(key) && ABBREVIATIONS.get(key) !== meaning ? null : meaning);
   }
 }
 

@@ -6,6 +6,7 @@ import { finishLastWord } from "./beginnings.js";
 import { hasVariety, KEYS_BY_BEGINNING, keyOf, MEANINGS } from "./lexicon.js";
 import { findLot } from "./lots.js";
 import { findPhrases } from "./phrases.js";
+import { withRepairs } from "./repairs.js";
 import { findSubjects } from "./subject.js";
 import {
   asPrefix,
@@ -19,7 +20,7 @@ import {
   wordToken,
 } from "./tokens.js";
 import { describeReading } from "./understood.js";
-import { splitText, withRepairs } from "./words.js";
+import { splitText } from "./words.js";
 
 const CATEGORY_KINDS = { ad: "product", service: "service", topic: "forum" };
 const CATEGORY_KEYS = CATEGORIES.map((category) => ({ ...category, key: keyOf(category.name) }));
@@ -38,9 +39,6 @@ function phraseTokens({ key, concept, variety, place }, kind) {
   if (!concept) return place ? [...tokens, ...placeTokens(place)] : tokens;
   tokens.push(mentionToken(concept.id));
   if (kind === "ad") tokens.push(soldInGroupToken(concept.id));
-  // An expert who writes "büyükbaş" also treats an "inek".
-  if (kind === "service" && concept.type === "product")
-    tokens.push(...concept.groups.map((id) => wordToken(keyOf(id))));
   return tokens;
 }
 
@@ -77,7 +75,9 @@ function framingIn(words, phrases, subjects) {
     const isMeasure = goods && MEANINGS.get(words[start].word.known?.root)?.isMeasure;
     // The number in "4 tonluk römork" is a size, not an amount.
     if (isMeasure && words[start - 1]?.word.isNumber && goods.units.length > 1) indexes.add(start - 1);
-    if (isSubject(phrase) || hasVariety(goods, meaning)) continue;
+    // "danışman" is worth finding when nothing else is asked for.
+    const isAllThereIs = meaning.concept && phrases.every((other) => other.meaning.isFraming);
+    if (isSubject(phrase) || hasVariety(goods, meaning) || isAllThereIs) continue;
     if (meaning.isFraming || (isMeasure && meaning.isMeasure))
       for (let at = start; at < end; at++) indexes.add(at);
   }
@@ -93,6 +93,23 @@ function alternativesFor({ words, phrases, subjects, endings, isOpen }, kind) {
     sets.slice(start, end).forEach((set) => tokens.forEach((token) => set.add(token)));
 
   for (const phrase of phrases) add(phrase, phraseTokens(phrase.meaning, kind));
+  // An expert who writes "büyükbaş doğum" also serves "inek doğum".
+  for (const phrase of kind === "service" && phrases.length > 1 ? phrases : []) {
+    if (phrase.meaning.concept?.type === "product")
+      add(
+        phrase,
+        phrase.meaning.concept.groups.map((id) => wordToken(keyOf(id))),
+      );
+  }
+  // "kavun karpuz" asks for either.
+  const listed = kind === "ad" && subjects.length > 1 ? subjects : [];
+  for (const {
+    phrases: [phrase],
+  } of listed)
+    add(
+      phrase,
+      listed.map(({ goods }) => mentionToken(goods.id)),
+    );
   for (const { goods, phrases: sources, isNamed } of subjects) {
     // The words of "Soğan (Taze)" or "tohumluk patates" make one product. A variety must still be there.
     if (sources.length > 1)

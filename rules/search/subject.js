@@ -1,5 +1,12 @@
 import { hasVariety, MEANINGS } from "./lexicon.js";
-import { GROWN_FROM, grownId, PLANTING_CATEGORY, PRODUCTS, productOf } from "../catalogue/products.js";
+import {
+  GROWN_FROM,
+  grownId,
+  MACHINE_CATEGORY,
+  PLANTING_CATEGORY,
+  PRODUCTS,
+  productOf,
+} from "../catalogue/products.js";
 
 // Tells the goods that a title sells, or a query asks for, from those that only describe them.
 
@@ -7,13 +14,20 @@ const CONJUNCTIONS = new Set(["ve", "ile", "veya", "yaninda"]);
 
 const isGoods = (concept) => concept?.type === "product" || concept?.type === "group";
 const isMember = (product, concept) => product.groups.includes(concept.id);
-const categoryOf = ({ goods }) =>
-  goods.categoryId ?? goods.coversCategoryId ?? membersByGroup.get(goods.id)?.[0].categoryId;
 
 const membersByGroup = new Map();
 for (const product of PRODUCTS) {
   for (const id of product.groups) membersByGroup.set(id, [...(membersByGroup.get(id) ?? []), product]);
 }
+
+const categoryOfGoods = (goods) =>
+  goods.categoryId ?? goods.coversCategoryId ?? membersByGroup.get(goods.id)?.[0].categoryId;
+const categoryOf = ({ goods }) => categoryOfGoods(goods);
+
+export const isSameCategory = (a, b) => categoryOfGoods(a) === categoryOfGoods(b);
+
+const hasConjunction = (words, from, to) =>
+  words.slice(from, to).some(({ word }) => CONJUNCTIONS.has(word.text));
 
 /** The candidates that pass a test, or all of them if none does. */
 function prefer(candidates, test) {
@@ -32,8 +46,6 @@ function candidatesIn(words, phrases, categoryId) {
       ? meaning.concept
       : (varietyOf.find((of) => of.categoryId === categoryId) ?? varietyOf[0]);
     if (!goods) continue;
-    // A variety of several words may hold its product's name: "koyun gübresi".
-    const isPlain = isNamed || role === "possessive";
     const isGuess = end - start === 1 && Boolean(words[start].misspelt);
     const isNarrow = isNamed && meaning.isNarrow;
     candidates.push({
@@ -44,7 +56,6 @@ function candidatesIn(words, phrases, categoryId) {
       end,
       clause,
       isNamed,
-      isPlain,
       isGuess,
       isNarrow,
       phrases: [phrase],
@@ -68,10 +79,14 @@ function withoutPurposes(words, phrases, candidates) {
       ({ end, clause }) => end <= start && start - end < 3 && clause === words[start].clause,
     );
     if (!nearest) continue;
+    // Crops before it are a list, but a machine may be the thing itself: "pulluk traktör arkası".
+    const isAlike = (other) =>
+      categoryOf(nearest) === MACHINE_CATEGORY
+        ? other.goods === nearest.goods
+        : categoryOf(other) === categoryOf(nearest);
     const isPurpose = (other) =>
-      other.start < start &&
-      ((other.goods === nearest.goods && (nearest.isNamed || !other.isNamed)) ||
-        (other.clause === nearest.clause && areListed(words, other, nearest)));
+      other === nearest ||
+      (other.start < start && other.clause === nearest.clause && nearest.isNamed && isAlike(other));
     kept = kept.filter((other) => !isPurpose(other));
   }
   return kept;
@@ -80,24 +95,30 @@ function withoutPurposes(words, phrases, candidates) {
 /** "badem salatalık", "Kavun (Ananas)": a product's name that is a variety of its neighbour. */
 function isVarietyOfNeighbour(words, candidate, candidates) {
   if (!candidate.isNamed || !candidate.meaning.variety || candidate.role === "possessive") return false;
-  return candidates.some(
-    (other) =>
-      hasVariety(other.goods, candidate.meaning) &&
-      (words[candidate.start].inBrackets ||
-        ((other.end === candidate.start || other.start === candidate.end) &&
-          other.clause === candidate.clause &&
-          categoryOf(other) !== categoryOf(candidate))),
-  );
+  return candidates.some((other) => {
+    if (!hasVariety(other.goods, candidate.meaning)) return false;
+    if (words[candidate.start].inBrackets) return true;
+    if (other.clause !== candidate.clause) return false;
+    const precedes = candidate.end === other.start;
+    // Goods of one category may be a list: "ceviz badem fındık".
+    if (categoryOf(other) === categoryOf(candidate)) return precedes && candidates.length === 2;
+    return precedes || other.end === candidate.start;
+  });
 }
 
 /** Turkish names the thing last and marks it: "ceviz kırma makinesi" is a machine. */
 function describes(words, candidate, head) {
-  if (head.role !== "possessive" || candidate.role === "possessive") return false;
-  if (head.clause !== candidate.clause || head.start < candidate.end) return false;
-  const between = words.slice(candidate.end, head.start);
-  if (between.length > (head.goods.isMinor ? 0 : 2)) return false;
-  if (between.some(({ word }) => word.isNumber || CONJUNCTIONS.has(word.text))) return false;
-  return head.goods.type === "product" || !(head.goods.isMinor || isMember(candidate.goods, head.goods));
+  if (head.clause !== candidate.clause || head.start < candidate.end || candidate.role === "possessive")
+    return false;
+  if (isMember(candidate.goods, head.goods)) return false;
+  if (!head.isNamed && hasVariety(candidate.goods, head.meaning)) return false;
+  const gap = head.start - candidate.end;
+  // Machines often go without the mark: "traktör römork".
+  const areMachines = head.isNamed && [candidate, head].every((one) => categoryOf(one) === MACHINE_CATEGORY);
+  if (head.role !== "possessive") return areMachines && gap === 0 && !head.goods.isMinor;
+  if (head.goods.isMinor) return gap === 0 && head.goods.type === "product";
+  const hasNumber = words.slice(candidate.end, head.start).some(({ word }) => word.isNumber);
+  return gap <= 2 && !hasNumber && !hasConjunction(words, candidate.end, head.start);
 }
 
 function grownAs(plant, formId) {
@@ -129,9 +150,9 @@ function asPlantingStock(candidates, categoryId) {
   return [...grown, ...others.filter(({ start }) => !grown.some((plant) => plant.start === start))];
 }
 
-/** The product that a name and another word make in the usual order: "Lahana (Kırmızı)", "kuru dağ inciri". */
+/** The product that a name and another word make in the usual order: "lahana kırmızı", "kuru dağ inciri". */
 function reordered(words, candidate) {
-  for (const [index, { word, inBrackets, clause }] of words.entries()) {
+  for (const [index, { word, clause }] of words.entries()) {
     if (index >= candidate.start && index < candidate.end) continue;
     const meaning = MEANINGS.get((word.known?.root ?? word.text) + candidate.meaning.key);
     const goods = meaning?.concept ?? meaning?.varietyOf[0];
@@ -140,7 +161,7 @@ function reordered(words, candidate) {
     const isOwnGoods = isGoods(MEANINGS.get(word.known?.root)?.concept);
     const isNear = follows || (clause === candidate.clause && index < candidate.start && !isOwnGoods);
     const isKind = goods === candidate.goods || isMember(goods, candidate.goods);
-    if ((follows && inBrackets) || (isNear && isKind)) {
+    if (isNear && isKind) {
       const phrase = { meaning, start: index, end: index + 1 };
       return { ...candidate, goods, isNarrow: meaning.isNarrow, phrases: [...candidate.phrases, phrase] };
     }
@@ -149,10 +170,12 @@ function reordered(words, candidate) {
 }
 
 /** A variety or the ad's category may tell which kind is meant: "gün kurusu kayısı" is dried. */
-function narrowed(candidate, candidates, categoryId) {
+function narrowed(words, candidate, candidates, categoryId) {
   const { goods } = candidate;
   const variety = candidates.find(
-    (other) => !other.isNamed && isMember(other.goods, goods) && !hasVariety(goods, other.meaning),
+    (other) =>
+      isMember(other.goods, goods) &&
+      (other.isNamed ? words[other.start].inBrackets : !hasVariety(goods, other.meaning)),
   );
   if (variety) return { ...candidate, goods: variety.goods };
   if (!categoryId || goods.categoryId === categoryId) return candidate;
@@ -161,9 +184,9 @@ function narrowed(candidate, candidates, categoryId) {
 }
 
 /**
- * What some words are about, the main thing first, each as `{ goods, phrases, isNarrow, isPlain,
- * isGuess }`. `goods` is a product or a group. It `isPlain` if named outright rather than by a
- * variety, and `isGuess` if read from a misspelling.
+ * What some words are about, the main thing first, each as `{ goods, phrases, isNarrow, isNamed,
+ * isGuess }`. `goods` is a product or a group. It `isNamed` unless only a variety stands for it,
+ * and `isGuess` if read from a misspelling.
  */
 export function findSubjects(words, phrases, categoryId) {
   const all = candidatesIn(words, phrases, categoryId);
@@ -171,7 +194,7 @@ export function findSubjects(words, phrases, categoryId) {
 
   let found = prefer(withoutPurposes(words, phrases, all), ({ role }) => role !== "case");
   found = prefer(found, (one, _, others) => !isVarietyOfNeighbour(words, one, others));
-  found = found.map((one) => narrowed(one.isNamed ? reordered(words, one) : one, all, categoryId));
+  found = found.map((one) => narrowed(words, one.isNamed ? reordered(words, one) : one, all, categoryId));
   found = asPlantingStock(found, categoryId);
 
   // The category outranks grammar only against a minor word: "elma bahçesi" among fruit sells apples.
@@ -184,7 +207,13 @@ export function findSubjects(words, phrases, categoryId) {
   best = prefer(best, ({ isGuess }) => !isGuess);
   best = prefer(best, ({ goods }) => !goods.isMinor);
   best = prefer(best, ({ goods }) => goods.type === "product");
-  const [main] = prefer(best, ({ isPlain }) => isPlain);
+  // A make gives way to a name, unless they are two things: "Fiat 480 ve römork".
+  const standsApart = (one, named) =>
+    hasConjunction(words, one.end, named.start) && !hasVariety(named.goods, one.meaning);
+  const [main] = prefer(
+    best,
+    (one) => one.isNamed || best.every((other) => !other.isNamed || standsApart(one, other)),
+  );
   if (!main) return [];
 
   const isAlsoSold = (one) =>
@@ -193,6 +222,6 @@ export function findSubjects(words, phrases, categoryId) {
     !one.goods.isMinor &&
     (areListed(words, main, one) ||
       areListed(words, one, main) ||
-      (one.isPlain && !one.isGuess && categoryOf(one) === categoryOf(main)));
+      (one.isNamed && !one.isGuess && categoryOf(one) === categoryOf(main)));
   return [main, ...found.filter(isAlsoSold)];
 }
