@@ -44,8 +44,10 @@ function phraseTokens({ key, concept, variety, place }, kind) {
 
 /** The tokens of ads that sell a subject. A variety alone stands for each product that has it. */
 function subjectTokens({ goods, meaning, isNarrow, isNamed }) {
-  if (!isNamed && meaning.varietyOf.includes(goods)) return meaning.varietyOf.map(({ id }) => soldToken(id));
-  return isNarrow ? [soldToken(goods.id)] : [soldToken(goods.id), soldInGroupToken(goods.id)];
+  const sameVariety = meaning.varietyOf.map(({ id }) => soldToken(id));
+  if (!isNamed && meaning.varietyOf.includes(goods)) return sameVariety;
+  const own = isNarrow ? [soldToken(goods.id)] : [soldToken(goods.id), soldInGroupToken(goods.id)];
+  return goods === meaning.concept ? [...own, ...sameVariety] : own;
 }
 
 /** Splits a query, and corrects it, except for a last word that may only be half typed. */

@@ -40,11 +40,10 @@ function candidatesIn(words, phrases, categoryId) {
   const candidates = [];
   for (const phrase of phrases) {
     const { meaning, role, start, end, clause } = phrase;
-    const isNamed = isGoods(meaning.concept);
-    const { varietyOf } = meaning;
-    const goods = isNamed
-      ? meaning.concept
-      : (varietyOf.find((of) => of.categoryId === categoryId) ?? varietyOf[0]);
+    // The category decides between a name and a variety: "kazayağı" is a herb, and a cultivator.
+    const fitting = meaning.varietyOf.find((product) => product.categoryId === categoryId);
+    const isNamed = isGoods(meaning.concept) && (!fitting || meaning.concept.categoryId === categoryId);
+    const goods = isNamed ? meaning.concept : (fitting ?? meaning.varietyOf[0]);
     if (!goods) continue;
     const isGuess = end - start === 1 && Boolean(words[start].misspelt);
     const isNarrow = isNamed && meaning.isNarrow;
@@ -204,7 +203,10 @@ export function findSubjects(words, phrases, categoryId) {
   found = prefer(found, (one, _, others) => !others.some((head) => isHeadOf(one, head)));
 
   let best = prefer(found, fits);
-  best = prefer(best, ({ isGuess }) => !isGuess);
+  best = prefer(
+    best,
+    ({ isGuess, goods }) => !isGuess || all.some(({ meaning }) => hasVariety(goods, meaning)),
+  );
   best = prefer(best, ({ goods }) => !goods.isMinor);
   best = prefer(best, ({ goods }) => goods.type === "product");
   // A make gives way to a name, unless they are two things: "Fiat 480 ve römork".

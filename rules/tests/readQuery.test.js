@@ -124,7 +124,7 @@ searches("a half-typed last word matches beginnings", {
   moring: "unlisted | tea",
 });
 
-searches("a finished query matches no beginning", { moring: "", armut: PEARS }, { finished: true });
+searches("a finished query matches no beginning", { ıhlam: "", armut: PEARS }, { finished: true });
 searches("an exact query is not corrected", { amrut: "", armudu: PEARS }, { exact: true });
 
 searches(
@@ -157,10 +157,10 @@ test("framing words alone ask for everything, and no words for nothing", () => {
 });
 
 test("what was understood names the typed words of each part", () => {
-  assert.deepEqual(readQuery("Polatlı'dan ucuz 2,5 ton mor soğna").understood, [
+  assert.deepEqual(readQuery("Polatlı'dan ucuz 2,5 ton iri soğna").understood, [
     { type: "place", label: "Polatlı", provinceId: 6, districtId: 1578, typed: "Polatlı'dan" },
     { type: "quantity", label: "2,5 ton", minKg: 2000, typed: "2,5 ton" },
-    { type: "word", label: "mor", typed: "mor" },
+    { type: "word", label: "iri", typed: "iri" },
     { type: "product", label: "Soğan", productId: "sogan", typed: "soğna", corrected: "soğan" },
   ]);
   assert.deepEqual(readQuery("hasan", { kind: "profile" }).understood, [
