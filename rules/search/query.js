@@ -2,23 +2,15 @@ import { LAND_CATEGORY } from "../catalogue/products.js";
 import { CATEGORIES } from "../categories.js";
 import { SEARCH_LIMITS } from "../limits.js";
 import { KILOGRAMS_IN } from "../units.js";
+import { alternativesFor } from "./alternatives.js";
 import { finishLastWord } from "./beginnings.js";
 import { hasVariety, KEYS_BY_BEGINNING, keyOf, MEANINGS } from "./lexicon.js";
 import { findLot } from "./lots.js";
 import { findPhrases } from "./phrases.js";
+import { primaryTerms } from "./primary.js";
 import { withRepairs } from "./repairs.js";
 import { findSubjects } from "./subject.js";
-import {
-  asPrefix,
-  categoryToken,
-  FOR_SALE_TOKEN,
-  mentionToken,
-  placeTokens,
-  soldInGroupToken,
-  soldToken,
-  titleToken,
-  wordToken,
-} from "./tokens.js";
+import { categoryToken, FOR_SALE_TOKEN } from "./tokens.js";
 import { describeReading } from "./understood.js";
 import { splitText } from "./words.js";
 
@@ -32,23 +24,6 @@ const WORTH_CORRECTING_TO = {
 };
 
 const isPlace = ({ place, concept, isOrdinary, isFraming }) => place && !concept && !isOrdinary && !isFraming;
-
-/** The tokens of documents that hold a phrase under any of its names. */
-function phraseTokens({ key, concept, variety, place }, kind) {
-  const tokens = [wordToken(variety ?? key)];
-  if (!concept) return place ? [...tokens, ...placeTokens(place)] : tokens;
-  tokens.push(mentionToken(concept.id));
-  if (kind === "ad") tokens.push(soldInGroupToken(concept.id));
-  return tokens;
-}
-
-/** The tokens of ads that sell a subject. A variety alone stands for each product that has it. */
-function subjectTokens({ goods, meaning, isNarrow, isNamed }) {
-  const sameVariety = meaning.varietyOf.map(({ id }) => soldToken(id));
-  if (!isNamed && meaning.varietyOf.includes(goods)) return sameVariety;
-  const own = isNarrow ? [soldToken(goods.id)] : [soldToken(goods.id), soldInGroupToken(goods.id)];
-  return goods === meaning.concept ? [...own, ...sameVariety] : own;
-}
 
 /** Splits a query, and corrects it, except for a last word that may only be half typed. */
 function readWords(query, { exact, finished, kind }) {
@@ -86,90 +61,12 @@ function framingIn(words, phrases, subjects) {
   return indexes;
 }
 
-/** One set of alternative tokens for each word. A phrase is met as a whole, or by all of its words. */
-function alternativesFor({ words, phrases, subjects, endings, isOpen }, kind) {
-  const sets = words.map(
-    ({ word, misspelt }) => new Set([...word.roots, ...(misspelt?.roots ?? [])].map(wordToken)),
-  );
-  const add = ({ start, end }, tokens) =>
-    sets.slice(start, end).forEach((set) => tokens.forEach((token) => set.add(token)));
-
-  for (const phrase of phrases) add(phrase, phraseTokens(phrase.meaning, kind));
-  // An expert who writes "büyükbaş doğum" also serves "inek doğum".
-  for (const phrase of kind === "service" && phrases.length > 1 ? phrases : []) {
-    if (phrase.meaning.concept?.type === "product")
-      add(
-        phrase,
-        phrase.meaning.concept.groups.map((id) => wordToken(keyOf(id))),
-      );
-  }
-  // "kavun karpuz" asks for either.
-  const listed = kind === "ad" && subjects.length > 1 ? subjects : [];
-  for (const {
-    phrases: [phrase],
-  } of listed)
-    add(
-      phrase,
-      listed.map(({ goods }) => mentionToken(goods.id)),
-    );
-  for (const { goods, phrases: sources, isNamed } of subjects) {
-    // The words of "Soğan (Taze)" or "tohumluk patates" make one product. A variety must still be there.
-    if (sources.length > 1)
-      for (const source of sources.slice(isNamed ? 0 : 1)) add(source, [mentionToken(goods.id)]);
-  }
-  for (const [start, { word }] of words.slice(0, -1).entries()) {
-    const next = words[start + 1].word;
-    const mayBeOneWord = !(word.known && next.known) && !word.isNumber && !next.isNumber;
-    if (mayBeOneWord)
-      add(
-        { start, end: start + 2 },
-        next.roots.map((root) => wordToken(word.text + root)),
-      );
-  }
-  for (const { meaning, start } of endings) add({ start }, phraseTokens(meaning, kind));
-
-  const { word, misspelt = word } = words.at(-1);
-  if (isOpen && misspelt.text.length >= SEARCH_LIMITS.prefixFrom)
-    sets.at(-1).add(asPrefix(wordToken(misspelt.text)));
-  return sets;
-}
-
 /** Whether the last word says nothing yet: "domates s", "domates fiy". */
 function isTooEarly({ words, endings, isOpen }) {
   if (!isOpen || words.length === 1 || words.at(-1).word.known || words.at(-2).word.isNumber) return false;
   if (endings.some(({ meaning }) => meaning.isFraming)) return true;
   const { text } = words.at(-1).word;
   return text.length < SEARCH_LIMITS.prefixFrom && endings.length === 0 && KEYS_BY_BEGINNING.has(text);
-}
-
-/** The tokens of which an ad must have one to be the thing asked for, rather than mention it. */
-function thingTokens({ words, subjects, endings, isOpen }) {
-  const tokens = subjects.flatMap(subjectTokens);
-  if (subjects.length > 0 || !words.at(-1).word.known) {
-    for (const ending of endings)
-      tokens.push(...findSubjects(ending.words, findPhrases(ending.words)).flatMap(subjectTokens));
-  }
-  if (subjects.some(({ isGuess }) => !isGuess)) return tokens;
-
-  // Goods that the catalogue lacks are the thing where a title has the word.
-  for (const [index, { word, misspelt = word }] of words.entries()) {
-    const isUnknown = !misspelt.known && !misspelt.isNumber && (word === misspelt || subjects.length > 0);
-    if (!isUnknown || misspelt.text.length < SEARCH_LIMITS.prefixFrom) continue;
-    tokens.push(...misspelt.roots.map(titleToken));
-    if (isOpen && index === words.length - 1) {
-      if (endings.length > 0 && tokens.length === misspelt.roots.length) return [];
-      tokens.push(asPrefix(titleToken(misspelt.text)));
-    }
-  }
-  return tokens;
-}
-
-function primaryTerms(reading) {
-  if (reading.category) return [[categoryToken(reading.category.id)]];
-  const places = reading.places.map(({ meaning: { place, key } }) =>
-    place.provinceIds.length > 1 ? [...placeTokens(place), wordToken(key)] : placeTokens(place),
-  );
-  return [thingTokens(reading), ...places].filter((term) => term.length > 0);
 }
 
 function distinctTerms(terms) {
@@ -215,7 +112,7 @@ export function readQuery(query, { kind = "ad", exact = false, finished = false 
   if (words.length === 0) return { terms: null, primary: null, understood: [] };
 
   const alternatives = alternativesFor(reading, kind);
-  if (category) for (const set of alternatives) set.add(categoryToken(category.id));
+  if (category) for (const list of alternatives) list.push(categoryToken(category.id));
   // In a forum, "fiyat" is a subject like any other.
   const needsWords = kind === "topic" && framing.size === words.length;
   const terms = alternatives.filter((_, index) => needsWords || !framing.has(index));
