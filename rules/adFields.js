@@ -53,6 +53,8 @@ export const amountField = (read, unitOf) =>
 
 export const priceField = (unitOf) => amountField(readAdPrice, unitOf).required("Fiyatı yazın.");
 
+export const productField = () => lineField({ max: 60 });
+
 const AS_JSON = { toColumn: JSON.stringify, fromColumn: JSON.parse };
 const AS_THOUSANDTHS = { toColumn: (value) => Math.round(value * 1000), fromColumn: (value) => value / 1000 };
 
@@ -79,6 +81,8 @@ export const AD_FIELDS = {
     blank: null,
     example: 3,
   },
+  // The server knows the catalogue, checks a chosen product and reads it from the title otherwise.
+  productId: { schema: productField(), shape: { type: "string", nullable: true }, example: "domates" },
   description: {
     schema: textField(AD_LIMITS.description).required("Ürününüzü kısaca anlatın."),
     shape: { type: "string" },

@@ -13,6 +13,7 @@ import { useYupValidation } from "./platform/http/validation.js";
 import { BUILT_WEB_APP, useWebApp } from "./platform/http/webApp.js";
 import { loggerOptions } from "./platform/log.js";
 import { createScheduler } from "./platform/scheduler.js";
+import { rebuildStaleIndexes } from "./search/rebuild.js";
 
 const BODY_BYTES = 128 * 1024;
 
@@ -34,6 +35,8 @@ function compileOnFirstUse({ schema }) {
 /** Builds the whole server on an open context, which it closes when it closes. It does not listen. */
 export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream } = {}) {
   const { settings, realtime } = context;
+
+  await rebuildStaleIndexes(context);
 
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),

@@ -1,10 +1,10 @@
-import { amountField, ofEachAdField, readAdPrice } from "../adFields.js";
+import { amountField, ofEachAdField, productField, readAdPrice } from "../adFields.js";
 import { OWN_AD_GROUPS } from "../adLife.js";
 import { AD_LIMITS } from "../limits.js";
 import { readLira } from "../money.js";
 import { baseField, categoryField, changesOf, districtField, idField, provinceField } from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
-import { array, object, string } from "./yup.js";
+import { array, boolean, object, string } from "./yup.js";
 
 export const adSchema = object(ofEachAdField("schema"));
 export const newAdSchema = adSchema.shape({ id: idField() });
@@ -27,6 +27,7 @@ export const adFilterSchema = object({
   province: provinceField(),
   district: districtField(),
   category: categoryField("product"),
+  product: productField(),
   min: amountField(readPriceBound, ({ per }) => per),
   max: amountField(readPriceBound, ({ per }) => per).test(
     "range",
@@ -35,6 +36,7 @@ export const adFilterSchema = object({
   ),
   per: string().oneOf(["kg"]),
   q: searchField(),
+  exact: boolean().meta({ description: "Searches for `q` as it is typed, without corrections" }),
   owner: idField(),
 });
 
@@ -46,6 +48,8 @@ export const adListQuery = adFilterSchema.shape({
   }),
   page: pageField(),
 });
+
+export const adSuggestionQuery = adFilterSchema.omit(["exact"]);
 
 export const ownAdListQuery = object({ status: string().oneOf(OWN_AD_GROUPS), page: pageField() });
 

@@ -26,6 +26,7 @@ import { lockProfile } from "#server/profiles/queries.js";
 import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
 
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
+import { productColumns } from "./product.js";
 import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
 import { adNotFound, readAd } from "./reading.js";
 import { toAd, toAdColumns } from "./records.js";
@@ -70,7 +71,14 @@ export function publishAd(context, caller, { id = randomUUID(), ...content }) {
       await admitPost(context, owner, "ad");
 
       const now = context.now();
-      const ad = { id, ownerId: owner.id, createdAt: now, ...published(now), ...toAdColumns(content) };
+      const ad = {
+        id,
+        ownerId: owner.id,
+        createdAt: now,
+        ...published(now),
+        ...toAdColumns(content),
+        ...productColumns(content, true),
+      };
       await insertAd(context.db, ad);
       await attachPhotos(context, ad, content);
       await tellFollowers(context, ad, owner);
@@ -106,7 +114,11 @@ export function editAd(context, caller, id, { base, ...changes }) {
     const content = validated(adSchema, { ...current, ...changes });
     await attachPhotos(context, ad, content);
     if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
-    return saveAd(context, caller, id, { ...toAdColumns(content), ...edited(ad, context.now()) });
+    return saveAd(context, caller, id, {
+      ...toAdColumns(content),
+      ...productColumns(content, "productId" in changes, ad),
+      ...edited(ad, context.now()),
+    });
   });
 }
 
@@ -153,7 +165,13 @@ export function renewAllAds(context, caller) {
 export function deleteAd(context, caller, id) {
   return withOwnAd(context, caller, id, async (context) => {
     // The row stays to mark its id as used; what the owner wrote does not.
-    await updateAd(context.db, id, { state: "deleted", title: "", description: "", photos: "[]" });
+    await updateAd(context.db, id, {
+      state: "deleted",
+      title: "",
+      description: "",
+      photos: "[]",
+      productId: null,
+    });
     await deleteFavouritesOfAd(context.db, id);
     await releaseUploads(context, id);
     await withdrawNotifications(context, id);

@@ -6,21 +6,22 @@ import { DAY } from "@tarim-agi/rules/time";
 
 import { notify } from "#server/notifications/notify.js";
 import { atomically } from "#server/platform/transactions.js";
+import { indexRecords } from "#server/search/entryQueries.js";
 
-import { advanceExpiry, EXPIRY_STEPS } from "./shelfQueries.js";
-import { indexAd } from "./wordQueries.js";
+import { advanceExpiry, undoExpiry } from "./expiryQueries.js";
+import { AD_INDEX, EXPIRY_STEPS } from "./searchIndex.js";
 
 const BATCH = 50;
 
-/** Takes every ad that expires by `deadline` to `step`, and has `handle` see to each as it does. */
-async function advanceAll(context, { step, deadline }, handle) {
-  const advanceBatch = async (context) => {
-    const ads = await advanceExpiry(context.db, { step, cutoff: expiryCutoff(deadline), limit: BATCH });
-    for (const ad of ads) await handle(context, ad);
+/** Calls `change` until it finds no more ads, and `handle` with each batch, in the batch's transaction. */
+async function inBatches(context, change, handle) {
+  const runBatch = async (context) => {
+    const ads = await change(context.db);
+    await handle(context, ads);
     return ads.length;
   };
-  // SQLite answers without yielding, so requests get their turn between batches.
-  while ((await atomically(context, advanceBatch)) === BATCH) await setImmediate();
+  // SQLite returns without yielding, so requests get their turn between batches.
+  while ((await atomically(context, runBatch)) === BATCH) await setImmediate();
 }
 
 const warnOwner = (context, { id, ownerId, title }) =>
@@ -32,10 +33,19 @@ const warnOwner = (context, { id, ownerId, title }) =>
     body: `“${title}” ilanınızın yayında kalması için süresini yenileyin.`,
   });
 
-/** Clears expired ads from the shelf, and warns of those in their last days, once in each life. */
+async function warnOwners(context, ads) {
+  for (const ad of ads) await warnOwner(context, ad);
+}
+
+const reindex = ({ db }, ads) => indexRecords(db, AD_INDEX, ads);
+
+/** Takes expired ads out of the index, and warns of those in their last days, once in each life. */
 export async function tendExpiry(context) {
   const now = context.now();
-  const warnBy = now + AD_LIMITS.warningDays * DAY;
-  await advanceAll(context, { step: EXPIRY_STEPS.offShelf, deadline: now }, ({ db }, ad) => indexAd(db, ad));
-  await advanceAll(context, { step: EXPIRY_STEPS.warned, deadline: warnBy }, warnOwner);
+  const advanceTo = (step, deadline) => (db) =>
+    advanceExpiry(db, { step, cutoff: expiryCutoff(deadline) }, BATCH);
+
+  await inBatches(context, (db) => undoExpiry(db, expiryCutoff(now), BATCH), reindex);
+  await inBatches(context, advanceTo(EXPIRY_STEPS.expired, now), reindex);
+  await inBatches(context, advanceTo(EXPIRY_STEPS.warned, now + AD_LIMITS.warningDays * DAY), warnOwners);
 }

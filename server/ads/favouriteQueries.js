@@ -4,6 +4,7 @@ import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { isAmong } from "#server/platform/database/dialects.js";
 import { insertIfNew } from "#server/platform/database/writing.js";
 import { fetchPage } from "#server/platform/paging.js";
+import { withoutBlocked } from "#server/profiles/blockQueries.js";
 
 import { adsWithOwner, isListedSince } from "./queries.js";
 
@@ -17,6 +18,7 @@ export function findPageOfFavourites(db, profileId, page, now) {
     .innerJoin("favourites", "favourites.adId", "ads.id")
     .select(["favourites.favouredAt", "favourites.adId"])
     .where("favourites.profileId", "=", profileId)
+    .$call(withoutBlocked(profileId, "ads.ownerId"))
     .where((row) =>
       row.or([isListedSince(expiryCutoff(now)), row.and({ "ads.state": "sold", "ads.hiddenBy": 0 })]),
     );

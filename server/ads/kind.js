@@ -9,6 +9,7 @@ import { findFavouritesOf } from "./favouriteQueries.js";
 import { hideAds, restoreAds } from "./hiding.js";
 import { findAd, findAdsOf, isListedSince } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
+import { AD_INDEX } from "./searchIndex.js";
 
 export default {
   name: "ad",
@@ -19,6 +20,7 @@ export default {
   hasPhotos: true,
   isPublic: (now) =>
     sql`(${isListedSince(sql`${now} - ${sql.lit(AD_LIMITS.lifeDays * DAY)}`)} or (ads.state = 'sold' and ads."hiddenBy" = 0))`,
+  searchIndex: AD_INDEX,
   hide: hideAds,
   restore: restoreAds,
 

@@ -1,124 +1,133 @@
 import { sql } from "kysely";
 
-import { isPostgres } from "#server/platform/database/columns.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { countUpTo } from "#server/platform/database/counting.js";
-import { isAmong, throughIndex } from "#server/platform/database/dialects.js";
+import { asBytes, isAmong, throughIndex } from "#server/platform/database/dialects.js";
+import { blockedBy } from "#server/profiles/blockQueries.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { entriesMatching, tagOf, toExpression } from "#server/search/matchQueries.js";
 
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { AD_COLUMNS } from "./records.js";
-import { ON_SHELF } from "./shelfQueries.js";
-import { hasWord, holdersOfFirstWord, wordValues } from "./wordQueries.js";
+import { AD_INDEX, TAGGED_COLUMNS } from "./searchIndex.js";
 
-// A list is read in two steps. The first finds the ads' keys (`publishedAt`) in one index, which
-// for a search is the table of words. The second reads the rows of the few that the page holds.
+// A list is read in two steps. The first finds the ads' keys (`publishedAt`) among the entries of
+// AD_INDEX. The second reads the rows of the few that the page holds.
 
-function shelfIndex({ ownerId, provinceId, districtId, districtIds, categoryId }, by) {
-  if (ownerId) return "adsByOwner";
-  if ((districtId || districtIds) && by === "publishedAt") return "shelf_districtId_publishedAt";
-  return ["shelf", provinceId && "provinceId", categoryId && "categoryId", by].filter(Boolean).join("_");
+// Bound as a fraction, a key would not let FTS5 skip to it.
+const asInteger = (value) => sql`cast(${value} as bigint)`;
+
+/** The condition of each filter in a list's criteria. It applies if the filter has a value. */
+const FILTERS = {
+  provinceId: (id) => sql`"provinceId" = ${id}`,
+  districtId: (id) => sql`"districtId" = ${id}`,
+  districtIds: (ids, { db }) => isAmong(db, "districtId", ids),
+  categoryId: (id) => sql`"categoryId" = ${id}`,
+  productId: (id) => sql`"productId" = ${id}`,
+  ownerId: (id) => sql`"publishedAt" in (select "publishedAt" from ads where "ownerId" = ${id})`,
+  blockerId: (id) => sql`"ownerId" not in ${blockedBy(id)}`,
+  min: (kurus, { price }) => sql`${sql.ref(price)} >= ${kurus}`,
+  max: (kurus, { price }) => sql`${sql.ref(price)} <= ${kurus}`,
+  byWeight: () => sql`"tonKurus" is not null`,
+  cutoff: (moment) => sql`"updatedAt" > ${moment}`,
+};
+
+/** The entries' indexes by their first column, the most selective first, with the orders that each has. */
+const INDEXES = {
+  districtId: ["publishedAt"],
+  productId: ["publishedAt"],
+  provinceId: ["publishedAt", "priceKurus"],
+  categoryId: ["publishedAt", "priceKurus"],
+};
+
+/** The index that serves a list without words. Null is the table itself, which is in the order of its key. */
+function indexFor({ districtIds, ...filters }, by) {
+  if (filters.ownerId) return null;
+  const first = districtIds ? "districtId" : Object.keys(INDEXES).find((column) => filters[column]);
+  if (!first) return by === "publishedAt" ? null : `adSearch_${by}`;
+  return `adSearch_${first}_${INDEXES[first].includes(by) ? by : "publishedAt"}`;
 }
 
-/** The matching ads, under the name `ads` whichever table they are read from. */
-function matches(db, params, { wordCount, price, byWeight, scanBy }) {
-  const isSearch = wordCount > 0 && !params.ownerId;
-  const source = isSearch
-    ? holdersOfFirstWord(db, params, scanBy)
-    : db.selectFrom(throughIndex(db, "ads", shelfIndex(params, scanBy))).where(ON_SHELF);
-
-  const conditions = [
-    ...["ownerId", "provinceId", "districtId", "categoryId"].map(
-      (column) => params[column] && sql`${sql.ref(column)} = ${params[column]}`,
-    ),
-    params.districtIds && isAmong(db, "districtId", params.districtIds),
-    params.min && sql`${sql.ref(price)} >= ${params.min}`,
-    params.max && sql`${sql.ref(price)} <= ${params.max}`,
-    byWeight && sql`"tonKurus" is not null`,
-    sql`"updatedAt" > ${params.cutoff}`,
-    ...[...Array(wordCount).keys()].slice(isSearch ? 1 : 0).map((index) => hasWord(db, params, index)),
-  ];
-  return conditions.filter(Boolean).reduce((query, condition) => query.where(condition), source);
+function entries(db, params, { price, by = "publishedAt" }) {
+  const source = params.expression
+    ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
+    : throughIndex(db, AD_INDEX.table, indexFor(params, by), "listed");
+  return Object.entries(FILTERS)
+    .filter(([name]) => params[name])
+    .reduce(
+      (query, [name, filter]) => query.where(filter(params[name], { db, price })),
+      db.selectFrom(source),
+    );
 }
 
-function run(query, db, { words, price, byWeight, ...values }, shape) {
-  return query(
-    db,
-    { ...values, ...wordValues(words) },
-    { wordCount: words.length, price, byWeight, ...shape },
-  );
+// More alternatives than this cost the text index more than they save.
+const MOST_TAGS = 64;
+
+/** Runs a query. Where there are words, the text index takes over the filters for which it has tags. */
+function run(query, db, { terms, except, price, ...values }, shape) {
+  if (terms.length > 0) {
+    const tags = [];
+    for (const column of TAGGED_COLUMNS.filter((column) => values[column])) {
+      tags.push([tagOf(column, values[column])]);
+      values[column] = null;
+    }
+    if (values.districtIds?.length <= MOST_TAGS) {
+      tags.push(values.districtIds.map((id) => tagOf("districtId", id)));
+      values.districtIds = null;
+    }
+    values.expression = toExpression(db, [...terms, ...tags], except);
+  }
+  return query(db, values, { price, ...shape });
 }
 
 /** The columns that order a list, and that a token for its next page holds. */
 export const keyColumns = (by) => [...new Set([by, "publishedAt"])];
 
-const selectMatches = compiledQuery((db, params, shape) => {
-  const { by, direction, limit, also } = shape;
+const selectInOrder = compiledQuery((db, params, shape) => {
+  const { by, direction, limit, also = [] } = shape;
   const keys = keyColumns(by);
-  const after = keys.map((_, index) => params[`after${index}`]);
-  return (direction ? keys : [])
-    .reduce((query, key) => query.orderBy(key, direction), matches(db, params, shape))
-    .select(also ? [...keys, also] : keys)
+  const after = keys.map((_, index) => asInteger(params[`after${index}`]));
+  // `+ 0` keeps PostgreSQL from walking the prices in search of words, whose ads may all be dear ones.
+  const sorted = keys.map((key) =>
+    params.expression && key !== "publishedAt" ? sql`${sql.ref(key)} + 0` : sql.ref(key),
+  );
+  return sorted
+    .reduce((query, key) => query.orderBy(key, direction), entries(db, params, shape))
+    .select([...keys, ...also])
     .$if(Boolean(params.after0), (rest) =>
-      rest.where(
-        sql`(${sql.join(keys.map(sql.ref))})`,
-        direction === "desc" ? "<" : ">",
-        sql`(${sql.join(after)})`,
-      ),
+      rest.where(sql`(${sql.join(sorted)})`, direction === "desc" ? "<" : ">", sql`(${sql.join(after)})`),
     )
     .limit(sql.lit(limit));
 });
 
-const selectCount = compiledQuery((db, params, shape) =>
-  countUpTo(db, matches(db, params, shape), shape.limit),
-);
-
-// Sorting fewer ads than this is quicker than looking for them among all the others.
-const FEW = 300;
-
-/** The column in whose order to read: the list's own, unless a word or a price range leaves few ads. */
-async function columnToScan(db, criteria, by) {
-  const { min, max, price, words, isRare, ownerId, districtId, districtIds } = criteria;
-  if (isRare) return "word";
-  const hasOtherIndex = ownerId || districtId || districtIds;
-  // PostgreSQL weighs a price range by itself.
-  if (!(min || max) || by === price || hasOtherIndex || isPostgres(db)) return by;
-
-  // A search's index by price is narrowed by its first word alone.
-  const firstWordOnly = { words: words.slice(0, 1), provinceId: null, categoryId: null };
-  const range = { ...criteria, ...(words.length > 0 && firstWordOnly) };
-  const [{ count }] = await run(selectCount, db, range, { scanBy: price, limit: FEW });
-  return count < FEW ? price : by;
-}
-
-/**
- * The keys of up to `limit` matches that follow `after`, and `also` one more column. A `direction`
- * of null takes them in any order.
- */
-export async function findMatches(
-  db,
-  criteria,
-  { by = "publishedAt", direction = "desc", after = [], limit, also },
-) {
+/** The keys of up to `limit` matches that follow `after`, and `also` some more columns. */
+export function findInOrder(db, criteria, { by = "publishedAt", direction = "desc", after = [], ...shape }) {
   const [after0, after1] = after;
-  const scanBy = await columnToScan(db, criteria, by);
-  return run(selectMatches, db, { ...criteria, after0, after1 }, { by, scanBy, direction, limit, also });
+  return run(selectInOrder, db, { ...criteria, after0, after1 }, { by, direction, ...shape });
 }
 
-const keysOf = (matches) => matches.map(({ publishedAt }) => publishedAt);
-
-const selectSellers = compiledQuery((db, { keys }, limit) =>
-  db
-    .selectFrom("ads")
-    .select("ownerId")
-    .distinct()
-    .where(isAmong(db, "publishedAt", keys))
-    .limit(sql.lit(limit)),
+const selectByDistrict = compiledQuery((db, params, shape) =>
+  entries(db, params, shape)
+    .select(["districtId", "publishedAt"])
+    .orderBy(sql`substr(${asBytes(db, params.ranks)}, 2 * "districtId" + 1, 2)`)
+    .orderBy("publishedAt", "desc")
+    .limit(sql.lit(shape.limit)),
 );
 
-/** Counts the sellers of some matches, up to `limit`. */
-export async function countSellers(db, matches, limit) {
-  return (await selectSellers(db, { keys: keysOf(matches) }, limit)).length;
+/** The keys of up to `limit` matches in these districts: in their order, and newest first within each. */
+export function findByDistrict(db, criteria, districtIds, limit) {
+  // Two bytes of rank at each district's id: the one kind of list that both databases index in one step.
+  const ranks = Buffer.alloc(2 * (Math.max(...districtIds) + 1));
+  districtIds.forEach((id, rank) => ranks.writeUInt16BE(rank, 2 * id));
+  return run(selectByDistrict, db, { ...criteria, districtIds, ranks }, { limit });
+}
+
+const selectCount = compiledQuery((db, params, shape) =>
+  countUpTo(db, entries(db, params, shape), shape.limit),
+);
+
+export async function countMatches(db, criteria, limit) {
+  return (await run(selectCount, db, criteria, { limit }))[0].count;
 }
 
 // Handing a value to JavaScript costs more than finding it, so this leaves out what lists do not show.
@@ -132,11 +141,8 @@ const selectRows = compiledQuery((db, { keys, cutoff }) =>
     .where(isListedSince(cutoff)),
 );
 
-/** The rows of some matches in their order, but for any that has just been taken off the list. */
-export async function findRowsOf(db, matches, { cutoff }) {
-  if (matches.length === 0) return [];
-  const keys = keysOf(matches);
-  const rows = await selectRows(db, { keys, cutoff });
-  const byKey = new Map(rows.map((row) => [row.publishedAt, row]));
-  return keys.map((key) => byKey.get(key)).filter(Boolean);
+/** The rows of these keys, by key, but for any ad that has just been taken off the list. */
+export async function findRowsByKey(db, keys, { cutoff }) {
+  const rows = keys.length > 0 ? await selectRows(db, { keys, cutoff }) : [];
+  return new Map(rows.map((row) => [row.publishedAt, row]));
 }

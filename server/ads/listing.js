@@ -1,56 +1,66 @@
-import { expiryCutoff } from "@tarim-agi/rules/adLife";
-import { PAGE_SIZE } from "@tarim-agi/rules/limits";
-import { toKurus } from "@tarim-agi/rules/money";
-import { districtOf } from "@tarim-agi/rules/places";
-import { searchTerms } from "@tarim-agi/rules/text";
-import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
+import { MOST_COUNTED, PAGE_SIZE } from "@tarim-agi/rules/limits";
 
-import { readPage, toPage } from "#server/platform/paging.js";
+import { badPage, readPage, toPage } from "#server/platform/paging.js";
 
-import { findMatches, findRowsOf, keyColumns } from "./listQueries.js";
-import { findNearest } from "./nearest.js";
-import { planWords } from "./wordQueries.js";
+import { readAdQuery, scopeOf, toCriteria } from "./criteria.js";
+import { findInOrder, findRowsByKey, keyColumns } from "./listQueries.js";
+import { districtsByDistance, findNearest } from "./nearest.js";
 
-/** A request's filters as the queries take them, or null if nothing can match. */
-export async function toCriteria(db, { province, district, category, min, max, per, q, owner }, now) {
-  const words = q ? searchTerms(q).map(({ word }) => word) : [];
-  if (q && words.length === 0) return null;
-
-  const toBound = (lira) => lira && toKurus(lira) * (per ? KILOGRAMS_IN.ton : 1);
-  return {
-    ownerId: owner,
-    provinceId: province ?? districtOf(district)?.provinceId,
-    districtId: district,
-    categoryId: category,
-    byWeight: Boolean(per),
-    price: per ? "tonKurus" : "priceKurus",
-    min: toBound(min),
-    max: toBound(max),
-    ...(await planWords(db, words)),
-    cutoff: expiryCutoff(now),
-  };
-}
-
-/** The columns of a token for this sort, and how to find the matches that follow one. */
+/** The columns that a page token holds for this sort, and how to find the matches that follow one. */
 function orderOf(db, criteria, { sort, near }) {
   if (sort === "nearest") {
-    return { keys: ["districtId", "publishedAt"], find: (range) => findNearest(db, criteria, near, range) };
+    const districts = districtsByDistance(criteria, near);
+    return {
+      keys: ["districtId", "publishedAt"],
+      // No index has this order, so a far page by number would sort all the ads before it.
+      lastNumbered: MOST_COUNTED / PAGE_SIZE,
+      find: (section, range) => findNearest(db, section, districts, range),
+    };
   }
   const by = sort?.startsWith("price") ? criteria.price : "publishedAt";
   const direction = sort === "price_asc" ? "asc" : "desc";
-  return { keys: keyColumns(by), find: (range) => findMatches(db, criteria, { by, direction, ...range }) };
+  return {
+    keys: keyColumns(by),
+    find: (section, range) => findInOrder(db, section, { by, direction, ...range }),
+  };
 }
 
-export async function findListedAds(db, query, now) {
-  const criteria = await toCriteria(db, query, now);
-  if (!criteria) return { items: [], nextPage: null };
+/** The criteria of a list's sections: the ads that are the thing sought, then those that only mention it. */
+function sectionsOf(criteria, { terms, primary }) {
+  if (!terms) return [];
+  if (!primary || terms.length === 0) return [criteria];
+  return [
+    { ...criteria, terms: [...terms, ...primary] },
+    { ...criteria, except: primary },
+  ];
+}
 
-  const { keys, find } = orderOf(db, criteria, query);
-  const { offset, after } = readPage(
-    query.page,
-    keys.map(() => "integer"),
+/** One page of `{ row, isMention }`. Its token names a section and a position in that. */
+export async function findListedAds(context, caller, query) {
+  const { db } = context;
+  const reading = readAdQuery(query);
+  const criteria = toCriteria(await scopeOf(context, caller, query), query, reading);
+  const { keys, find, lastNumbered } = orderOf(db, criteria, query);
+
+  const { offset, after } = readPage(query.page, Array(keys.length + 1).fill("integer"), lastNumbered);
+  const [first = 0, ...position] = after ?? [];
+  if (first !== 0 && first !== 1) throw badPage();
+
+  const limit = offset + PAGE_SIZE + 1;
+  const found = [];
+  for (const [section, each] of sectionsOf(criteria, reading).entries()) {
+    if (section < first || found.length >= limit) continue;
+    const matches = await find(each, { after: after && section === first ? position : undefined, limit });
+    for (const match of matches) found.push({ section, match });
+  }
+
+  const positionOf = ({ section, match }) => [section, ...keys.map((key) => match[key])];
+  const { items, nextPage } = toPage(found.slice(offset), positionOf);
+  const rows = await findRowsByKey(
+    db,
+    items.map(({ match }) => match.publishedAt),
+    criteria,
   );
-  const found = await find({ after, limit: offset + PAGE_SIZE + 1 });
-  const { items, nextPage } = toPage(found.slice(offset), (match) => keys.map((key) => match[key]));
-  return { items: await findRowsOf(db, items, criteria), nextPage };
+  const withRow = ({ section, match }) => ({ row: rows.get(match.publishedAt), isMention: section > 0 });
+  return { items: items.map(withRow).filter(({ row }) => row), nextPage };
 }

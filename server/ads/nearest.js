@@ -1,68 +1,34 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
-import { DISTRICTS, districtsIn } from "@tarim-agi/rules/places";
+import { DISTRICTS } from "@tarim-agi/rules/places";
 
 import { badPage } from "#server/platform/paging.js";
 
-import { findMatches } from "./listQueries.js";
+import { findByDistrict, findInOrder } from "./listQueries.js";
 
-// Several districts are read at once only while they hold fewer matches than this.
-const CROWD = 300;
-const UP_TO_A_CROWD = { limit: CROWD, direction: null };
-const GROWTH = 6;
+// After the first district, so many more are read at a time, so that ads far off cost nothing.
+const RING_SIZES = [8, 64, Infinity];
 
-function districtsByDistance({ provinceId, districtId }, near) {
-  return (provinceId ? districtsIn(provinceId) : DISTRICTS)
-    .filter(({ id }) => !districtId || id === districtId)
+/** The ids of the districts that a list's criteria admit, nearest first. */
+export function districtsByDistance({ provinceId, districtId }, near) {
+  return DISTRICTS.filter((district) => district.provinceId === (provinceId ?? district.provinceId))
+    .filter(({ id }) => id === (districtId ?? id))
     .map((district) => ({ id: district.id, km: distanceKm(near, district) }))
     .sort((a, b) => a.km - b.km || a.id - b.id)
     .map(({ id }) => id);
 }
 
-/** Matches in the order of `districts`, without those of any other district. */
-function inOrderOf(districts, matches) {
-  const ranks = new Map(districts.map((id, rank) => [id, rank]));
-  const rankOf = ({ districtId }) => ranks.get(districtId);
-  return matches
-    .filter(({ districtId }) => ranks.has(districtId))
-    .sort((a, b) => rankOf(a) - rankOf(b) || b.publishedAt - a.publishedAt);
-}
+/** At least `limit` matches if there are so many: in the order of `districts`, and newest first within each. */
+export async function findNearest(db, criteria, districts, { after, limit }) {
+  const start = after ? districts.indexOf(after[0]) : 0;
+  if (start < 0) throw badPage();
+  const [districtId, ...farther] = districts.slice(start);
+  if (!districtId) return [];
 
-/** Reads outward in ever wider rings until it has enough, so the ads farther off cost nothing. */
-async function findOutward(find, districts, limit) {
-  const found = [];
-  let width = 1;
-  for (let start = 0; found.length < limit && start < districts.length;) {
-    const ring = districts.slice(start, start + width);
-    const isSingle = ring.length === 1;
-    const matches = await (isSingle
-      ? find({ districtId: ring[0] }, { limit })
-      : find({ districtIds: ring }, UP_TO_A_CROWD));
-
-    if (!isSingle && matches.length === CROWD) {
-      width = Math.ceil(ring.length / 2 / GROWTH);
-    } else {
-      found.push(...inOrderOf(ring, matches));
-      start += width;
-      width *= GROWTH;
-    }
+  const range = { after: after?.slice(1), limit, also: ["districtId"] };
+  const found = await findInOrder(db, { ...criteria, districtId }, range);
+  for (const size of RING_SIZES) {
+    if (found.length < limit && farther.length > 0)
+      found.push(...(await findByDistrict(db, criteria, farther.splice(0, size), limit)));
   }
   return found;
-}
-
-/** The matches by the distance of their district, and within one district newest first. */
-export async function findNearest(db, criteria, near, { after, limit }) {
-  const districts = districtsByDistance(criteria, near);
-  const find = (where, range) => findMatches(db, { ...criteria, ...where }, { also: "districtId", ...range });
-
-  const [districtId, publishedAt] = after ?? [];
-  if (after && !districts.includes(districtId)) throw badPage();
-  const restOfDistrict = after ? await find({ districtId }, { after: [publishedAt], limit }) : [];
-  const fartherDistricts = districts.slice(districts.indexOf(districtId) + 1);
-
-  const anywhere = await find({}, UP_TO_A_CROWD);
-  const farther =
-    anywhere.length < CROWD
-      ? inOrderOf(fartherDistricts, anywhere)
-      : await findOutward(find, fartherDistricts, limit - restOfDistrict.length);
-  return [...restOfDistrict, ...farther].slice(0, limit);
 }

@@ -5,9 +5,9 @@ import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { claimNumber } from "#server/platform/database/dialects.js";
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { deleteEntries, indexRecords } from "#server/search/entryQueries.js";
 
-import { EXPIRY_STEPS } from "./shelfQueries.js";
-import { indexAd } from "./wordQueries.js";
+import { AD_INDEX, EXPIRY_STEPS } from "./searchIndex.js";
 
 const NEWEST_FIRST = { by: { "ads.publishedAt": "integer" }, direction: "desc" };
 
@@ -72,15 +72,15 @@ export async function countListedAds(db, ownerId, now) {
 
 /** The first millisecond from `moment` on in which no other ad was, or is being, published. */
 async function freeMoment(db, moment) {
-  const holder = db.selectFrom("ads").select("id").where("publishedAt", "=", moment);
-  const isFree = (await claimNumber(db, moment)) && !(await holder.executeTakeFirst());
+  const other = db.selectFrom("ads").select("id").where("publishedAt", "=", moment);
+  const isFree = (await claimNumber(db, moment)) && !(await other.executeTakeFirst());
   return isFree ? moment : freeMoment(db, moment + 1);
 }
 
 /** Call this and `updateAd` within a transaction, so that the search index changes with the ad. */
 export async function insertAd(db, ad) {
   const row = { ...ad, publishedAt: await freeMoment(db, ad.publishedAt) };
-  await indexAd(db, await db.insertInto("ads").values(row).returningAll().executeTakeFirst());
+  await indexRecords(db, AD_INDEX, await db.insertInto("ads").values(row).returningAll().execute());
 }
 
 export async function updateAd(db, id, changes) {
@@ -89,6 +89,8 @@ export async function updateAd(db, id, changes) {
     ...(changes.publishedAt && { publishedAt: await freeMoment(db, changes.publishedAt) }),
     ...(changes.updatedAt && { expiryStep: EXPIRY_STEPS.none }),
   };
+  // An entry cannot follow its ad to another key.
+  if (changes.publishedAt) await deleteEntries(db, AD_INDEX, [(await findAd(db, id)).publishedAt]);
   const update = db.updateTable("ads").set(columns).where("id", "=", id);
-  await indexAd(db, await update.returningAll().executeTakeFirst());
+  await indexRecords(db, AD_INDEX, await update.returningAll().execute());
 }

@@ -24,10 +24,11 @@ async function markFavourites(db, caller, ads) {
   for (const ad of ads) ad.isFavourite = favoured.includes(ad.id);
 }
 
-export async function listAds({ db, now }, caller, filters) {
-  const moment = now();
-  const page = mapPage(await findListedAds(db, filters, moment), (row) => toAd(row, moment));
-  await markFavourites(db, caller, page.items);
+export async function listAds(context, caller, query) {
+  const now = context.now();
+  const toItem = ({ row, isMention }) => Object.assign(toAd(row, now), query.q && { isMention });
+  const page = mapPage(await findListedAds(context, caller, query), toItem);
+  await markFavourites(context.db, caller, page.items);
   return page;
 }
 

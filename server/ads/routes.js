@@ -1,4 +1,10 @@
-import { adChangesSchema, adFilterSchema, adListQuery, newAdSchema } from "@tarim-agi/rules/schemas/ad";
+import {
+  adChangesSchema,
+  adFilterSchema,
+  adListQuery,
+  adSuggestionQuery,
+  newAdSchema,
+} from "@tarim-agi/rules/schemas/ad";
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
 import { publishingRoute } from "#server/drafts/publishing.js";
@@ -7,33 +13,43 @@ import { noContent } from "#server/platform/http/shapes.js";
 import { useReadPool } from "#server/platform/readPool/pool.js";
 
 import { deleteAd, editAd, markAdSold, publishAd, renewAd } from "./actions.js";
-import * as busiest from "./pooledReads.js";
+import * as pooled from "./pooledReads.js";
 import { previewAd } from "./preview.js";
 import { readAd } from "./reading.js";
 import { adDetailShape } from "./shapes.js";
 
 export default async function adRoutes(app) {
   const { context } = app;
-  const sharedRead = useReadPool(app, import.meta.resolve("./pooledReads.js"), busiest);
+  const handlerFor = useReadPool(app, import.meta.resolve("./pooledReads.js"), pooled);
 
   app.get("/ads", {
     config: { access: "visitor" },
     schema: {
       summary: "List the active ads",
       querystring: adListQuery,
-      response: { 200: busiest.list.shape },
+      response: { 200: pooled.list.shape },
     },
-    handler: sharedRead("list"),
+    handler: handlerFor("list"),
   });
 
   app.get("/ads/summary", {
-    config: { access: "open" },
+    config: { access: "visitor" },
     schema: {
-      summary: "Count the ads that match, and give their going price per kilogram",
+      summary: "Count the ads that match, say how the words were read, and give the going price",
       querystring: adFilterSchema,
-      response: { 200: busiest.summary.shape },
+      response: { 200: pooled.summary.shape },
     },
-    handler: sharedRead("summary"),
+    handler: handlerFor("summary"),
+  });
+
+  app.get("/ads/suggestions", {
+    config: { access: "visitor" },
+    schema: {
+      summary: "Complete a search, with the number of ads for each completion",
+      querystring: adSuggestionQuery,
+      response: { 200: pooled.suggestions.shape },
+    },
+    handler: handlerFor("suggestions"),
   });
 
   app.get("/ilan/:id", previewRoute(previewAd));

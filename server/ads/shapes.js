@@ -31,11 +31,42 @@ export const ownAdShape = extended(adShape, { hiddenCauses: arrayOf(text), expir
 
 export const adDetailShape = extended(ownAdShape, { owner: extended(contactShape, { adCount: integer }) });
 
-export const marketSummaryShape = record({
-  count: integer,
-  countIsCapped: boolean,
-  perKg: orNull(record({ median: number, low: number, high: number, count: integer })),
+/** In a search, `isMention` marks the ads that only mention what is sought. They come last. */
+export const listedAdShape = extended(adShape, { isMention: boolean });
+
+const COUNT = { count: integer, countIsCapped: boolean };
+
+// What a part of a query, or a suggestion, stands for.
+const MEANING = { type: text, label: text, productId: text, provinceId: integer, districtId: integer };
+
+const understoodShape = record({
+  productId: orNull(text),
+  provinceId: orNull(integer),
+  districtId: orNull(integer),
+  corrected: orNull(text),
+  parts: arrayOf(
+    record({ ...MEANING, categoryId: integer, minKg: number, typed: text, corrected: text, without: text }),
+  ),
 });
+
+const goingPriceShape = record({
+  productId: text,
+  productName: text,
+  median: number,
+  low: number,
+  high: number,
+  count: integer,
+  sellers: integer,
+});
+
+export const marketSummaryShape = record({
+  ...COUNT,
+  understood: understoodShape,
+  perKg: orNull(goingPriceShape),
+  wider: orNull(record({ ...COUNT, filters: { type: "object", additionalProperties: true } })),
+});
+
+export const suggestionsShape = record({ items: arrayOf(record({ q: text, ...MEANING, ...COUNT })) });
 
 export const ownSummaryShape = record(Object.fromEntries(OWN_AD_GROUPS.map((group) => [group, integer])));
 

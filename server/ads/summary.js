@@ -1,38 +1,62 @@
 import { MOST_COUNTED } from "@tarim-agi/rules/limits";
-import { toLira } from "@tarim-agi/rules/money";
-import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
-import { toCriteria } from "./listing.js";
-import { countSellers, findMatches } from "./listQueries.js";
+import { readAdQuery, scopeOf, toCriteria } from "./criteria.js";
+import { findGoingPrice } from "./goingPrice.js";
+import { countMatches } from "./listQueries.js";
+import { widerSearches, withoutPart } from "./widening.js";
 
-// Fewer would be one seller's price list, not a market.
-const ENOUGH = { ads: 5, sellers: 3 };
-
-function quantile(sorted, share) {
-  const position = (sorted.length - 1) * share;
-  const [below, above] = [sorted[Math.floor(position)], sorted[Math.ceil(position)]];
-  return below + (above - below) * (position % 1);
+/** How many ads a list with these filters holds, as `{ count, countIsCapped }`. */
+export async function countAds(db, scope, filters, reading = readAdQuery(filters)) {
+  const criteria = toCriteria(scope, filters, reading);
+  const count = reading.terms ? await countMatches(db, criteria, MOST_COUNTED + 1) : 0;
+  return { count: Math.min(count, MOST_COUNTED), countIsCapped: count > MOST_COUNTED };
 }
 
-async function goingPrice(db, matches) {
-  const ads = matches.filter(({ tonKurus }) => tonKurus !== null);
-  if (ads.length < ENOUGH.ads || (await countSellers(db, ads, ENOUGH.sellers)) < ENOUGH.sellers) return null;
-
-  const prices = ads.map(({ tonKurus }) => tonKurus).sort((a, b) => a - b);
-  const perKg = (share) => toLira(Math.round(quantile(prices, share) / KILOGRAMS_IN.ton));
-  return { low: perKg(0.25), median: perKg(0.5), high: perKg(0.75), count: ads.length };
-}
-
-/** How many ads match, and what those sold by weight ask for a kilogram. Both cover only the newest. */
-export async function summariseMarket({ db, now }, filters) {
-  const criteria = await toCriteria(db, filters, now());
-  const found = criteria
-    ? await findMatches(db, criteria, { limit: MOST_COUNTED + 1, also: "tonKurus" })
-    : [];
-  const matches = found.slice(0, MOST_COUNTED);
+function describeQuery(parts) {
+  const only = (type) => {
+    const found = parts.filter((part) => part.type === type);
+    return found.length === 1 ? found[0] : {};
+  };
+  const { provinceId = null, districtId = null } = only("place");
+  const isCorrected = parts.some(({ corrected }) => corrected);
   return {
-    count: matches.length,
-    countIsCapped: found.length > MOST_COUNTED,
-    perKg: await goingPrice(db, matches),
+    productId: only("product").productId ?? null,
+    provinceId,
+    districtId,
+    corrected: isCorrected ? parts.map(({ corrected, typed }) => corrected ?? typed).join(" ") : null,
+    parts: parts.map((part) => ({ ...part, without: withoutPart(parts, part) })),
+  };
+}
+
+async function findWider(db, scope, filters, parts) {
+  for (const wider of widerSearches(filters, parts)) {
+    const found = await countAds(db, scope, wider);
+    if (found.count > 0) return { filters: wider, ...found };
+  }
+  return null;
+}
+
+/** What stands above a list: its size, how `q` was read, the going price, and a way out if it is empty. */
+export async function summariseMarket(context, caller, filters) {
+  const { db } = context;
+  const scope = await scopeOf(context, caller, filters);
+  const reading = readAdQuery(filters);
+  const understood = describeQuery(reading.understood);
+  const found = await countAds(db, scope, filters, reading);
+  if (found.count === 0)
+    return {
+      ...found,
+      understood,
+      perKg: null,
+      wider: await findWider(db, scope, filters, reading.understood),
+    };
+
+  const productId = filters.product ?? understood.productId;
+  const things = toCriteria(scope, filters, { terms: [...reading.terms, ...(reading.primary ?? [])] });
+  return {
+    ...found,
+    understood,
+    perKg: productId && (await findGoingPrice(db, things, productId)),
+    wider: null,
   };
 }

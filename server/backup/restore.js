@@ -11,6 +11,7 @@ import {
 import { listTables } from "#server/platform/database/tables.js";
 import { HostError } from "#server/platform/errors.js";
 import { openFileStore, syncFolder } from "#server/platform/files.js";
+import { forgetVersions } from "#server/search/rebuildQueries.js";
 
 import { damaged, unpackArchive } from "./archive.js";
 import { LAYOUT, readEntry } from "./entries.js";
@@ -113,6 +114,7 @@ export async function restore(settings, chunks, progress) {
   try {
     await restoreInto(context, { manifest, entries }, progress);
     await migrate(context.db);
+    await forgetVersions(context.db);
   } finally {
     await context.close();
   }

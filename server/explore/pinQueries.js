@@ -1,15 +1,14 @@
 import { sql } from "kysely";
 
 import { isAmong } from "#server/platform/database/dialects.js";
+import { blockedBy } from "#server/profiles/blockQueries.js";
 import { isAtCentre, isAtExactPoint, isWithin, squaredDistanceAt } from "#server/profiles/nearness.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { visibleProfiles } from "#server/profiles/queries.js";
 
 import { BUSINESS_TYPES, filteredBusinesses } from "./queries.js";
 
-// Besides those of a request, the `filters` here may hold a planned `search`, and `onlyAtCentre`.
-
-const pinnedPeople = (db, { search, ...filters }) =>
-  filteredBusinesses(db, filters).$if(Boolean(search), (rest) => rest.where(search.fromWords));
+// Besides those of a request, the `filters` here may hold `blockerId` and `onlyAtCentre`.
 
 const inDistricts =
   (db, { onlyAtCentre }, districtIds) =>
@@ -21,7 +20,7 @@ const inDistricts =
 const atExactPoints = (db, filters, circles) =>
   circles.reduce(
     (people, { centre, km }) => people.where(isWithin("profiles", centre, squaredDistanceAt(km))),
-    pinnedPeople(db, filters).where(isAtExactPoint),
+    filteredBusinesses(db, filters).where(isAtExactPoint),
   );
 
 /** `{ districtId, count, expertCount }` for each district of some rows, which each stand for `count`. */
@@ -35,22 +34,33 @@ const byDistrict = (rows, count = sql`1`) =>
     .groupBy("districtId");
 
 export const findPeopleIn = (db, filters, districtIds) =>
-  pinnedPeople(db, filters)
+  filteredBusinesses(db, filters)
     .$call(inDistricts(db, filters, districtIds))
     .select(PERSON_COLUMNS)
     .execute();
 
+/** The kept counts, less the people whom the viewer blocks. */
+function headcountsFor(db, blockerId) {
+  if (!blockerId) return "headcounts";
+  const columns = ["districtId", "type", "centreId"];
+  const blocked = visibleProfiles(db).where("id", "in", blockedBy(blockerId));
+  return db
+    .selectFrom("headcounts")
+    .select([...columns, "count"])
+    .unionAll(blocked.select([...columns, sql.lit(-1).as("count")]))
+    .as("headcounts");
+}
+
 export function countPeopleIn(db, filters, districtIds) {
   const only = inDistricts(db, filters, districtIds);
   // No counts are kept by name, so a search counts its matches.
-  if (filters.search) return byDistrict(pinnedPeople(db, filters).$call(only)).execute();
+  if (filters.q) return byDistrict(filteredBusinesses(db, filters).$call(only)).execute();
 
   const types = BUSINESS_TYPES.filter((type) => !filters.type || type === filters.type);
-  const kept = db
-    .selectFrom("headcounts")
-    .where(isAmong(db, "type", types))
-    .where("count", ">", 0);
-  return byDistrict(kept.$call(only), sql`count`).execute();
+  const kept = db.selectFrom(headcountsFor(db, filters.blockerId)).where(isAmong(db, "type", types));
+  return byDistrict(kept.$call(only), sql`count`)
+    .having(sql`sum(count) > 0`)
+    .execute();
 }
 
 /** Up to `limit` people whose exact point lies within all of the `circles`. */

@@ -1,16 +1,18 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
-import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { districtOf, DISTRICTS, provinceOf } from "@tarim-agi/rules/places";
 
+import { countRows } from "#server/platform/database/counting.js";
 import { invalid } from "#server/platform/errors.js";
-import { planNameSearch } from "#server/profiles/nameQueries.js";
 import { personOf } from "#server/profiles/person.js";
 
 import { countPeopleIn, countPeopleWithin, findPeopleIn, findPeopleWithin } from "./pinQueries.js";
-import { admitsDistrict, findVisiblePeople } from "./queries.js";
+import { admitsDistrict, filteredBusinesses, findVisiblePeople } from "./queries.js";
 
 // More than the 81 provinces, so the coarsest level always fits.
 const MOST_PINS = 150;
+
+// A search has no kept counts, so it reads each of its matches several times.
+export const MOST_SEARCHED = 3000;
 
 const WIDEST_VIEW_DEGREES = 10;
 
@@ -91,15 +93,12 @@ async function groupPeople(db, filters, circles) {
 }
 
 /** The pins of a map. One that stands for a single person carries their `profile`. */
-export async function listPins({ db }, { bounds, q, ...filters }) {
-  const search = q && (await planNameSearch(db, q, MOST_COUNTED));
-  if (search?.areCommon)
-    throw invalid({
-      q: "Bu adı taşıyanlar haritaya sığmayacak kadar çok. Listeye geçin veya adın tamamını yazın.",
-    });
+export async function listPins({ db }, { bounds, ...filters }) {
+  if (filters.q && (await countRows(db, filteredBusinesses(db, filters), MOST_SEARCHED)) === MOST_SEARCHED)
+    throw invalid({ q: "Sonuçlar haritaya sığmayacak kadar çok. Listeye geçin veya bir yer adı ekleyin." });
 
   const { near, radius } = filters;
   const circles = [bounds && circleAround(bounds), radius && { centre: near, km: radius }].filter(Boolean);
-  const { level, pins } = await groupPeople(db, { ...filters, search }, circles);
+  const { level, pins } = await groupPeople(db, filters, circles);
   return { level, count: total(pins, "count"), pins };
 }

@@ -2,15 +2,19 @@ import { hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
 import { fetchPage, loadPage } from "#server/platform/paging.js";
-import { BY_NAME, fetchNamed, planNameSearch } from "#server/profiles/nameQueries.js";
+import { withoutBlocked } from "#server/profiles/blockQueries.js";
 import { fetchNearest } from "#server/profiles/nearestQueries.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
-import { visibleProfiles } from "#server/profiles/queries.js";
+import { BY_NAME, visibleProfiles } from "#server/profiles/queries.js";
+import { PROFILE_INDEX } from "#server/profiles/searchIndex.js";
+import { matching } from "#server/search/matchQueries.js";
 
 export const BUSINESS_TYPES = PROFILE_TYPES.filter((type) => hasBusinessPage({ type }));
 
-function filteredProfiles(db, { type, province, district }) {
+function filteredProfiles(db, { type, province, district, q, blockerId }) {
   return visibleProfiles(db)
+    .$call(matching(db, PROFILE_INDEX, q))
+    .$call(withoutBlocked(blockerId, "profiles.id"))
     .$if(Boolean(type), (rest) => rest.where("type", "=", type))
     .$if(Boolean(province), (rest) => rest.where("provinceId", "=", province))
     .$if(Boolean(district), (rest) => rest.where("districtId", "=", district));
@@ -31,17 +35,19 @@ export const findVisiblePeople = (db, ids) =>
     .where("id", "in", ids)
     .execute();
 
-async function findNearestPeople(db, { near, radius, q, ...filters }, page) {
-  const search = q && (await planNameSearch(db, q));
-  const wanted = { table: "profiles", near, radius, search, isCandidate: admitsDistrict(filters) };
+function findNearestPeople(db, { near, radius, ...filters }, page) {
+  const wanted = {
+    table: "profiles",
+    near,
+    radius,
+    areFew: Boolean(filters.q),
+    isCandidate: admitsDistrict(filters),
+  };
   return fetchNearest(db, filteredBusinesses(db, filters), wanted, page);
 }
 
 export async function findPeople(db, { page, ...filters }) {
-  const { near, q } = filters;
-  const people = filteredProfiles(db, filters);
-  if (!near && !q) return fetchPage(people.select(["id", "nameKey", ...PERSON_COLUMNS]), BY_NAME, page);
-
-  const keys = await (near ? findNearestPeople(db, filters, page) : fetchNamed(db, people, q, page));
-  return loadPage(keys, (ids) => findVisiblePeople(db, ids));
+  if (filters.near)
+    return loadPage(await findNearestPeople(db, filters, page), (ids) => findVisiblePeople(db, ids));
+  return fetchPage(filteredProfiles(db, filters).select(["id", "nameKey", ...PERSON_COLUMNS]), BY_NAME, page);
 }

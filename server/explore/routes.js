@@ -2,6 +2,7 @@ import { peopleQuery, pinsQuery } from "@tarim-agi/rules/schemas/people";
 
 import { listOf } from "#server/platform/http/shapes.js";
 import { mapPage } from "#server/platform/paging.js";
+import { blockerIdOf } from "#server/profiles/blockQueries.js";
 import { personOf } from "#server/profiles/person.js";
 import { personShape } from "#server/profiles/shapes.js";
 
@@ -11,6 +12,10 @@ import { pinsShape } from "./shapes.js";
 
 export default async function exploreRoutes(app) {
   const { context } = app;
+  const filtersOf = async ({ caller, query }) => ({
+    ...query,
+    blockerId: await blockerIdOf(context.db, caller),
+  });
 
   app.get("/profiles", {
     config: { access: "visitor" },
@@ -19,7 +24,7 @@ export default async function exploreRoutes(app) {
       querystring: peopleQuery,
       response: { 200: listOf(personShape) },
     },
-    handler: async ({ query }) => mapPage(await findPeople(context.db, query), personOf),
+    handler: async (request) => mapPage(await findPeople(context.db, await filtersOf(request)), personOf),
   });
 
   app.get("/profiles/pins", {
@@ -29,6 +34,6 @@ export default async function exploreRoutes(app) {
       querystring: pinsQuery,
       response: { 200: pinsShape },
     },
-    handler: ({ query }) => listPins(context, query),
+    handler: async (request) => listPins(context, await filtersOf(request)),
   });
 }

@@ -87,13 +87,13 @@ export function editTopic(context, caller, id, { base, ...changes }) {
     // A general forum is its category, so a new category moves the topic.
     const forumId = forumOf(topic.forumId).scope === "general" ? categoryId : topic.forumId;
 
-    await linkContent(context, topic, content);
     await updatePost(context.db, "topics", id, {
       ...toContentColumns(content),
       categoryId,
       forumId,
       editedAt: context.now(),
     });
+    await linkContent(context, topic, content);
     if (title !== topic.title) await rewordNotifications(context, id, { title });
     return readTopic(context, caller, id);
   });

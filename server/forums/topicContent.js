@@ -4,12 +4,13 @@ import { bodyProblem } from "@tarim-agi/rules/topicBody";
 
 import { withdrawNotifications } from "#server/notifications/notify.js";
 import { invalid } from "#server/platform/errors.js";
-import { indexForSearch, removeFromSearch } from "#server/platform/search.js";
+import { indexWhere } from "#server/search/entryQueries.js";
 import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
 
 import { blocksToHtml, blocksToText } from "./blocks.js";
 import { htmlToBlocks } from "./htmlToBlocks.js";
 import { updatePost } from "./postQueries.js";
+import { TOPIC_INDEX } from "./searchIndex.js";
 
 const EXCERPT_LENGTH = 160;
 
@@ -36,9 +37,10 @@ export function toContentColumns({ title, blocks, photos }) {
   };
 }
 
-export async function linkContent(context, { id, authorId }, { title, blocks, photos }) {
+/** Call it once the topic is stored. */
+export async function linkContent(context, { id, authorId }, { photos }) {
   await attachUploads(context, { field: "photos", holderId: id, ownerId: authorId, urls: photos });
-  await indexForSearch(context.db, "topic", id, [title, blocksToText(blocks)]);
+  await indexWhere(context.db, TOPIC_INDEX, "id", id);
 }
 
 /** Removes what a topic's author wrote, with every copy of it, and applies `changes` to the row. */
@@ -46,7 +48,7 @@ export async function emptyTopic(context, id, changes) {
   const nothing = toContentColumns({ title: "", blocks: [], photos: [] });
   await updatePost(context.db, "topics", id, { ...nothing, editedAt: null, ...changes });
   await releaseUploads(context, id);
-  await removeFromSearch(context.db, id);
+  await indexWhere(context.db, TOPIC_INDEX, "id", id);
   await withdrawNotifications(context, id);
 }
 

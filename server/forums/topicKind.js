@@ -5,6 +5,7 @@ import { deleteTopicRows } from "./ownerQueries.js";
 import { isPublicIn, updatePost } from "./postQueries.js";
 import { exportedPosts, toTopic } from "./records.js";
 import { isAnsweredByOthers } from "./replyQueries.js";
+import { TOPIC_INDEX } from "./searchIndex.js";
 import { leavePlaceholder } from "./topicContent.js";
 import { findTopic, findTopicsOf, lockTopic } from "./topicQueries.js";
 
@@ -24,6 +25,7 @@ export default {
   isListing: false,
   hasPhotos: true,
   isPublic: () => isPublicIn("topics"),
+  searchIndex: TOPIC_INDEX,
   hide: changeCause(withCause),
   restore: changeCause(withoutCause),
 

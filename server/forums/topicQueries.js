@@ -1,8 +1,9 @@
 import { lockRow } from "#server/platform/database/writing.js";
 import { fetchPage, loadPage } from "#server/platform/paging.js";
-import { fetchMatches, planSearch } from "#server/platform/search.js";
+import { matching } from "#server/search/matchQueries.js";
 
 import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
+import { TOPIC_INDEX } from "./searchIndex.js";
 
 const LATEST_ACTIVITY_FIRST = {
   by: { "topics.lastActivityAt": "integer", "topics.id": "text" },
@@ -41,8 +42,12 @@ export async function findTopicPage(db, { forum, q, author, page }, viewerId) {
   const listed = (topics) => (forum ? shown(topics).where("topics.forumId", "=", forum) : shown(topics));
   if (!q) return fetchPage(listed(topicSummaries(db)), LATEST_ACTIVITY_FIRST, page);
 
-  const search = await planSearch(db, q, { table: "topics", idColumns: { topic: "id" } });
-  const keys = await fetchMatches(db, listed(db.selectFrom("topics")), search, LATEST_ACTIVITY_FIRST, page);
+  const matches = listed(db.selectFrom("topics")).$call(matching(db, TOPIC_INDEX, q));
+  const keys = await fetchPage(
+    matches.select(Object.keys(LATEST_ACTIVITY_FIRST.by)),
+    LATEST_ACTIVITY_FIRST,
+    page,
+  );
   return loadPage(keys, (ids) => shown(topicSummaries(db)).where("topics.id", "in", ids).execute());
 }
 

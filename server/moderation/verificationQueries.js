@@ -1,7 +1,8 @@
 import { countRows } from "#server/platform/database/counting.js";
-import { fetchPage, loadPage } from "#server/platform/paging.js";
-import { BY_NAME, fetchNamed } from "#server/profiles/nameQueries.js";
-import { findProfiles } from "#server/profiles/queries.js";
+import { fetchPage } from "#server/platform/paging.js";
+import { BY_NAME } from "#server/profiles/queries.js";
+import { PROFILE_INDEX } from "#server/profiles/searchIndex.js";
+import { matching } from "#server/search/matchQueries.js";
 import { allRequests, BY_AGE } from "#server/verification/queries.js";
 
 const pendingRequests = (db) => db.selectFrom("verificationRequests").where("status", "=", "pending");
@@ -21,9 +22,7 @@ export function findDecidedRequestsOf(db, profileId, limit) {
     .execute();
 }
 
-export async function findPageOfVerifiedProfiles(db, { q, page }) {
+export function findPageOfVerifiedProfiles(db, { q, page }) {
   const verified = db.selectFrom("profiles").where("verification", "=", "verified");
-  if (!q) return fetchPage(verified.selectAll(), BY_NAME, page);
-  const keys = await fetchNamed(db, verified, q, page);
-  return loadPage(keys, (ids) => findProfiles(db, ids));
+  return fetchPage(verified.selectAll().$call(matching(db, PROFILE_INDEX, q)), BY_NAME, page);
 }

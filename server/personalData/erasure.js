@@ -20,7 +20,7 @@ async function erase(context, { id, authId }) {
   const { db, files } = context;
   const uploads = await findUploadsOf(db, id);
   // These clear what would outlast the profile's row. All else goes with that row, by foreign key.
-  for (const kind of allKinds()) await kind.erase(context, id);
+  for (const kind of allKinds()) await kind.erase?.(context, id);
   await eraseModeration(context, id);
   await eraseNotifications(context, id);
   await endSessions(context, id);

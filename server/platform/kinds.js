@@ -16,7 +16,8 @@ import { readdir } from "node:fs/promises";
  *   `photos` and any fields of its own. Null once the item is deleted.
  * @property {(context, { ownerId, id }, cause) => Promise} hide For a listing, no `id` means all of the owner's.
  * @property {(context, { ownerId, id }, cause) => Promise} restore
- * @property {(context, profileId) => Promise} erase Clears what would outlast the profile's row.
+ * @property {object} [searchIndex] If it can be searched: see search/entryQueries.js.
+ * @property {(context, profileId) => Promise} [erase] Clears what would outlast the profile's row.
  * @property {(context, profileId) => Promise<object>} export Its lists in the owner's data, by name.
  */
 

@@ -26,11 +26,11 @@ function parseToken(page) {
 }
 
 /** Reads `page` as `{ offset }` or, from a token whose values have these types, `{ after }`. */
-export function readPage(page, keyTypes) {
+export function readPage(page, keyTypes, lastNumbered = LAST_NUMBERED_PAGE) {
   if (!page) return { offset: 0 };
   if (/^\d+$/.test(page)) {
-    if (page < 1 || page > LAST_NUMBERED_PAGE)
-      throw badPage(`Sayfa numarası 1 ile ${LAST_NUMBERED_PAGE} arasında olmalı.`);
+    if (page < 1 || page > lastNumbered)
+      throw badPage(`Sayfa numarası 1 ile ${lastNumbered} arasında olmalı.`);
     return { offset: (page - 1) * PAGE_SIZE };
   }
   const after = parseToken(page);

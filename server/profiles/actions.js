@@ -3,11 +3,10 @@ import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 
 import { invalid, validated } from "#server/platform/errors.js";
 import { toIso } from "#server/platform/http/shapes.js";
-import { indexForSearch } from "#server/platform/search.js";
 import { atomically } from "#server/platform/transactions.js";
 import { attachUploads } from "#server/uploads/holding.js";
 
-import { listingColumns, nameKeyOf } from "./listing.js";
+import { listingColumns } from "./listing.js";
 import { lockAuthor } from "./posting.js";
 import { toPublicProfile } from "./publicProfile.js";
 import {
@@ -77,8 +76,6 @@ export function changeProfile(context, id, changes) {
       mutedPushes: mutedPushes && JSON.stringify(mutedPushes),
     });
     if (interests) await replaceInterests(db, id, interests, context.now());
-    if ("displayName" in changes)
-      await indexForSearch(db, "profile", id, [changes.displayName], nameKeyOf(changes.displayName));
     if ("photoUrl" in changes) {
       await attachUploads(context, {
         field: "photoUrl",

@@ -4,10 +4,10 @@ import { sql } from "kysely";
 
 import { toIso } from "#server/platform/http/shapes.js";
 import { allKinds } from "#server/platform/kinds.js";
-import { removeFromSearch } from "#server/platform/search.js";
 
 import { readOwnProfile } from "./actions.js";
 import { findProfile, lockProfile, updateProfile } from "./queries.js";
+import { PROFILE_INDEX } from "./searchIndex.js";
 
 /** The cause under which listings follow a profile's change, if they do. Reports hide the page alone. */
 function causeForListings(before, after, cause) {
@@ -36,6 +36,7 @@ export default {
   isListing: false,
   hasPhotos: true,
   isPublic: () => sql`(profiles."hiddenBy" = 0 and profiles.type is not null)`,
+  searchIndex: PROFILE_INDEX,
   hide: changeCause(withCause, "hide"),
   restore: changeCause(withoutCause, "restore"),
 
@@ -46,8 +47,6 @@ export default {
     const photos = photoUrl ? [photoUrl] : [];
     return { title: displayName, text: description, photos, profession, website, phone };
   },
-
-  erase: ({ db }, id) => removeFromSearch(db, id),
 
   async export(context, id) {
     const profile = await readOwnProfile(context, id);

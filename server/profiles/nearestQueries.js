@@ -87,23 +87,15 @@ async function findAmongMany(db, rows, wanted, reach) {
 }
 
 /**
- * One page of the ids of those `rows` of `table` that match a `search`, if there is one, and lie
- * within a `radius`, if there is one, nearest to `near` first. It helps to say that the rows
- * `areFew`, or for which district ids `isCandidate`.
+ * One page of the ids of those `rows` of `table` that lie within a `radius`, if there is one, nearest
+ * to `near` first. Say so if the rows `areFew`, or come from a search: they are then simply sorted.
+ * It also helps to say for which district ids `isCandidate`.
  */
-export async function fetchNearest(
-  db,
-  rows,
-  { search, radius, areFew, isCandidate = () => true, ...where },
-  page,
-) {
+export async function fetchNearest(db, rows, { radius, areFew, isCandidate = () => true, ...where }, page) {
   const { offset, after } = readPage(page, ["number", "text"]);
   const wanted = { ...where, isCandidate, after, limit: offset + PAGE_SIZE + 1 };
   const reach = radius ? squaredDistanceAt(radius) : Infinity;
 
-  const matches = search ? rows.where(search.areCommon ? search.rowByRow : search.fromWords) : rows;
-  const found = await (areFew || search?.areCommon === false
-    ? findWithin(matches, wanted, reach)
-    : findAmongMany(db, matches, wanted, reach));
+  const found = await (areFew ? findWithin(rows, wanted, reach) : findAmongMany(db, rows, wanted, reach));
   return toPage(found.slice(offset), ({ squaredDistance, id }) => [squaredDistance, id]);
 }

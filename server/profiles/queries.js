@@ -1,6 +1,11 @@
 import { lockRow } from "#server/platform/database/writing.js";
+import { indexWhere } from "#server/search/entryQueries.js";
+import { allSearchIndexes } from "#server/search/rebuild.js";
 
 import { addToHeadcounts, affectsHeadcounts } from "./headcountQueries.js";
+import { SEARCHED_COLUMNS } from "./searchIndex.js";
+
+export const BY_NAME = { by: { "profiles.nameKey": "text", "profiles.id": "text" }, direction: "asc" };
 
 export const visibleProfiles = (db) =>
   db.selectFrom("profiles").where("hiddenBy", "=", 0).where("type", "is not", null);
@@ -35,6 +40,10 @@ export async function updateProfile(db, id, changes) {
   if (isRecounted) await addToHeadcounts(db, ifVisible, -1);
   await db.updateTable("profiles").set(changes).where("id", "=", id).execute();
   if (isRecounted) await addToHeadcounts(db, ifVisible);
+
+  if (!SEARCHED_COLUMNS.some((column) => column in changes)) return;
+  for (const index of allSearchIndexes().filter(({ readsProfile }) => readsProfile))
+    await indexWhere(db, index, "profiles.id", id);
 }
 
 export async function findInterests(db, profileId) {

@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { categoryOf } from "@tarim-agi/rules/categories";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
 
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
-import { indexForSearch, removeFromSearch } from "#server/platform/search.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
@@ -31,9 +29,6 @@ async function requireFreePlace(db, ownerId) {
   }
 }
 
-const indexService = (db, id, { title, description, categoryId }) =>
-  indexForSearch(db, "service", id, [title, description, categoryOf(categoryId).name]);
-
 /** Publishes a service. Sent again under the same id, it answers the first one and `isNew` is false. */
 export function publishService(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
@@ -46,7 +41,6 @@ export function publishService(context, caller, { id = randomUUID(), ...content 
       const now = context.now();
       const service = { id, state: "active", hiddenBy: 0, createdAt: now, updatedAt: now };
       await insertService(db, owner, { ...service, ...toServiceColumns(content) });
-      await indexService(db, id, content);
     }
     return { record: await readService(context, caller, id), isNew };
   });
@@ -77,7 +71,6 @@ export function editService(context, caller, id, { base, ...changes }) {
     const current = toService(service);
     requireNoConflict(current, changes, base);
     const content = validated(serviceSchema, { ...current, ...changes });
-    await indexService(context.db, id, content);
     return saveService(context, caller, id, toServiceColumns(content));
   });
 }
@@ -105,6 +98,5 @@ export function deleteService(context, caller, id) {
   return withOwnService(context, caller, id, async ({ db }) => {
     // The row stays to mark its id as used; what the owner wrote does not.
     await updateService(db, id, { state: "deleted", title: "", description: "", priceNote: null });
-    await removeFromSearch(db, id);
   });
 }

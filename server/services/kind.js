@@ -1,7 +1,6 @@
-import { removeFromSearch } from "#server/platform/search.js";
-
 import { findService, findServicesOf, isListed, setCause } from "./queries.js";
 import { toOwnService } from "./records.js";
+import { SERVICE_INDEX } from "./searchIndex.js";
 
 export default {
   name: "service",
@@ -11,6 +10,7 @@ export default {
   isListing: true,
   hasPhotos: false,
   isPublic: () => isListed,
+  searchIndex: SERVICE_INDEX,
   hide: ({ db }, which, cause) => setCause(db, which, cause, true),
   restore: ({ db }, which, cause) => setCause(db, which, cause, false),
 
@@ -19,10 +19,6 @@ export default {
     if (!row || row.state === "deleted") return null;
     const { title, description, categoryId, priceNote } = row;
     return { title, text: description, photos: [], categoryId, priceNote };
-  },
-
-  async erase({ db }, profileId) {
-    for (const { id } of await findServicesOf(db, profileId)) await removeFromSearch(db, id);
   },
 
   async export({ db }, profileId) {

@@ -2,6 +2,9 @@ import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { indexWhere } from "#server/search/entryQueries.js";
+
+import { SERVICE_INDEX } from "./searchIndex.js";
 
 export const NEWEST_FIRST = {
   by: { "services.createdAt": "integer", "services.id": "text" },
@@ -55,10 +58,12 @@ export async function insertService(db, owner, service) {
     .insertInto("services")
     .values({ ...service, ...ownerColumns(owner) })
     .execute();
+  await indexWhere(db, SERVICE_INDEX, "services.id", service.id);
 }
 
 export async function updateService(db, id, changes) {
   await db.updateTable("services").set(changes).where("id", "=", id).execute();
+  await indexWhere(db, SERVICE_INDEX, "services.id", id);
 }
 
 export async function setCause(db, { ownerId, id }, cause, applies) {

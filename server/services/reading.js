@@ -3,6 +3,7 @@ import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
 import { notFound } from "#server/platform/errors.js";
 import { mapPage } from "#server/platform/paging.js";
+import { blockerIdOf } from "#server/profiles/blockQueries.js";
 import { contactFor } from "#server/profiles/contact.js";
 import { joinedProfile } from "#server/profiles/person.js";
 import { findProfile } from "#server/profiles/queries.js";
@@ -22,7 +23,8 @@ async function assumedPoint(db, caller, { province, owner }) {
 
 export async function listServices({ db }, caller, { near, ...filters }) {
   const point = near ?? (await assumedPoint(db, caller, filters));
-  return mapPage(await findListedServices(db, { ...filters, near: point }), toService);
+  const blockerId = filters.owner ? undefined : await blockerIdOf(db, caller);
+  return mapPage(await findListedServices(db, { ...filters, near: point, blockerId }), toService);
 }
 
 export async function listOwnServices({ db }, caller, { page }) {

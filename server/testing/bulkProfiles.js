@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { termRowsOf } from "#server/platform/search.js";
 import { addToHeadcounts } from "#server/profiles/headcountQueries.js";
 import { listingColumns } from "#server/profiles/listing.js";
 import { visibleProfiles } from "#server/profiles/queries.js";
+import { PROFILE_INDEX } from "#server/profiles/searchIndex.js";
+import { indexRecords } from "#server/search/entryQueries.js";
 
 const ROWS_AT_ONCE = 500;
 
@@ -14,6 +15,12 @@ export async function insertRows(db, table, rows) {
       .values(rows.slice(start, start + ROWS_AT_ONCE))
       .execute();
   }
+}
+
+/** Indexes records that were written straight into the database. */
+export async function indexAll(db, index) {
+  const records = await index.records(db).execute();
+  while (records.length > 0) await indexRecords(db, index, records.splice(0, ROWS_AT_ONCE));
 }
 
 /** For profiles that were written straight into the database. */
@@ -34,10 +41,6 @@ export async function insertProfiles(db, profiles) {
   await insertRows(db, "accounts", rows.map(accountOf));
   await insertRows(db, "profiles", rows);
   await recountHeads(db);
-  await insertRows(
-    db,
-    "searchTerms",
-    rows.flatMap(({ id, displayName, nameKey }) => termRowsOf("profile", id, displayName, nameKey)),
-  );
+  await indexAll(db, PROFILE_INDEX);
   return rows;
 }

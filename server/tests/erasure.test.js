@@ -75,7 +75,7 @@ test("a user can take all their data along, and erasure then leaves none of it",
   });
 
   const before = await placesHolding(installation, traces);
-  for (const table of ["accounts", "searchTerms", "reports", "moderationLog", "notices", "drafts", "replies"])
+  for (const table of ["accounts", "reports", "moderationLog", "notices", "drafts", "replies"])
     assert.ok(before.includes(table), `the search would not find a trace in ${table}`);
 
   await user.ok.post("/me/deletion-request", { early: true });

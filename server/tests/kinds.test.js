@@ -13,7 +13,7 @@ import { startWorld } from "#server/testing/world.js";
 const PARTS = {
   string: ["name", "table", "ownerColumn", "label"],
   boolean: ["isListing", "hasPhotos"],
-  function: ["isPublic", "findContent", "hide", "restore", "erase", "export"],
+  function: ["isPublic", "findContent", "hide", "restore", "export"],
 };
 
 test("every reportable kind and every table that can be hidden has a complete declaration", async (t) => {

@@ -112,3 +112,13 @@ test("parallel publishing, renewing and restoring never pass 50", async (t) => {
   assert.deepEqual([active, await farmer.ok.post("/me/ads/renew")], [50, { renewed: 50, left }]);
   assert.equal((await farmer.ok.get(`/ads/${reported}`)).owner.adCount, 50);
 });
+
+test("ads that a clock running ahead expired return when it is corrected", async (t) => {
+  const world = await startWorld(t);
+  const ids = await publishMany(await world.farmer(), 1);
+  for (const days of [100, -100]) {
+    world.travel(days * DAY);
+    await world.runJob("warn-of-expiry");
+  }
+  for (const list of ["/ads", "/ads?q=bugday"]) assert.deepEqual(await listedIds(world.visitor, list), ids);
+});

@@ -13,13 +13,26 @@ import { pageToken } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
 import { startWorld } from "#server/testing/world.js";
 
-const WORDS = ["domates", "domatesler", "domat", "dolma", "su", "susam", "sulu", "elma", "taze"];
-const RARE_WORDS = ["domuz", "domuzlar"];
+const PRODUCTS = ["domates", "elma", "susam"];
+const WORDS = [...PRODUCTS, "ambalajlı", "sertifikalı"];
+
+// What is typed, and the words that a match has. Ads that sell the first of them come first.
+const SEARCHES = {
+  domates: ["domates"],
+  "satılık domatesler": ["domates"],
+  domate: ["domates"],
+  "sertifikalı elma": ["elma", "sertifikalı"],
+  ambalajlı: ["ambalajlı"],
+  lavanta: ["lavanta"],
+  satılık: [],
+};
+
 const PLACES = [42, 6, 65].flatMap((province) => districtsIn(province).slice(0, 4));
 const PRICES = [0.5, 12, 12.5, 18, 12_000, 12_500];
 
 const anyAd = fc.record({
-  words: fc.subarray(WORDS, { minLength: 1, maxLength: 4 }),
+  title: fc.constantFrom(...PRODUCTS),
+  words: fc.subarray(WORDS, { maxLength: 3 }),
   place: fc.constantFrom(...PLACES),
   categoryId: fc.constantFrom(1, 3, 4),
   price: fc.constantFrom(...PRICES),
@@ -38,31 +51,19 @@ const anyQuery = (sellers) =>
     min: sometimes(0, 12, 12.5),
     max: sometimes(12.5, 18, 12_000),
     per: sometimes("kg"),
-    q: sometimes(
-      "domat",
-      "dom",
-      "domatesl",
-      "su",
-      "sus",
-      "do",
-      "taze elma",
-      "su domates taze",
-      "dom domates",
-      "domuz",
-      "taze domuz",
-    ),
+    q: fc.constantFrom("", "", "", ...Object.keys(SEARCHES)),
+    product: fc.oneof(fc.constant(""), sometimes(...PRODUCTS)),
     owner: fc.oneof(fc.constant(""), sometimes(...sellers)),
     sort: fc.constantFrom("newest", "price_asc", "price_desc", "nearest"),
     near: fc.constantFrom("37.87,32.49", "38.5,43.4", "-10,100"),
   });
 
 /** What a list should hold, worked out in the plainest way from ads that are oldest first. */
-function expectedOf(ads, { province, district, category, min, max, per, q, owner, sort, near }) {
+function expectedOf(ads, { province, district, category, min, max, per, q, product, owner, sort, near }) {
   const [lat, lng] = near.split(",").map(Number);
   const priceOf = (ad) => (per && ad.unit === "ton" ? ad.price / 1000 : ad.price);
   const kmTo = (ad) => distanceKm({ lat, lng }, districtOf(ad.place.id));
-  const holds = (ad) => (typed) =>
-    ad.words.some((word) => (typed.length < 3 ? word === typed : word.startsWith(typed)));
+  const sought = SEARCHES[q] ?? [];
   const fits = (wanted, actual) => wanted === "" || wanted === actual;
 
   const found = ads
@@ -71,7 +72,9 @@ function expectedOf(ads, { province, district, category, min, max, per, q, owner
     .filter(
       (ad) => !(per && ad.unit === "crate") && priceOf(ad) >= (min || 0) && priceOf(ad) <= (max || Infinity),
     )
-    .filter((ad) => !q || q.split(" ").every(holds(ad)));
+    .filter(
+      (ad) => fits(product, ad.title) && sought.every((word) => [ad.title, ...ad.words].includes(word)),
+    );
   const cheapestFirst = found.toSorted((a, b) => priceOf(a) - priceOf(b));
   const sorted = {
     newest: found.toReversed(),
@@ -79,7 +82,8 @@ function expectedOf(ads, { province, district, category, min, max, per, q, owner
     price_desc: cheapestFirst.toReversed(),
     nearest: found.toReversed().sort((a, b) => kmTo(a) - kmTo(b)),
   };
-  return sorted[sort].map(({ id }) => id);
+  const isMention = (ad) => PRODUCTS.includes(sought[0]) && ad.title !== sought[0];
+  return sorted[sort].sort((a, b) => isMention(a) - isMention(b)).map(({ id }) => id);
 }
 
 /** Stores ads directly, since no seller may have this many. */
@@ -88,7 +92,7 @@ async function stock(world, sellers, count) {
     ...ad,
     id: randomUUID(),
     ownerId: sellers[ad.seller],
-    words: index % 20 === 0 ? [...ad.words, ...RARE_WORDS] : ad.words,
+    words: index % 20 === 0 ? [...ad.words, "lavanta"] : ad.words,
   }));
   await atomically(world.context, async ({ db, now }) => {
     for (const { id, ownerId, words, place, fate, ...content } of ads) {
@@ -96,7 +100,7 @@ async function stock(world, sellers, count) {
       await insertAd(db, {
         id,
         ownerId,
-        ...toAdColumns({ ...content, ...where, title: words[0], description: words.join(" ") }),
+        ...toAdColumns({ ...content, ...where, productId: content.title, description: words.join(", ") }),
         state: fate === "sold" ? "sold" : "active",
         hiddenBy: fate === "hidden" ? 1 : 0,
         createdAt: now(),
@@ -119,7 +123,10 @@ test("every filter, sort and page agrees with a plain reading of the rules", asy
     const parameters = new URLSearchParams(query);
     const numbered = await world.visitor.ok.get(`/ads?${parameters}&page=${page}`);
     const { count, countIsCapped } = await world.visitor.ok.get(`/ads/summary?${parameters}`);
-    assert.deepEqual(idsIn(await world.visitor.all(`/ads?${parameters}`)), expected);
+    const all = await world.visitor.all(`/ads?${parameters}`);
+    assert.deepEqual(idsIn(all), expected);
+    const [first] = SEARCHES[query.q] ?? [];
+    if (PRODUCTS.includes(first)) assert.ok(all.every((ad) => ad.isMention === (ad.title !== first)));
     assert.deepEqual(idsIn(numbered.items), expected.slice((page - 1) * 20, page * 20));
     assert.deepEqual([count, countIsCapped], [Math.min(expected.length, 1000), expected.length > 1000]);
   };
@@ -132,7 +139,13 @@ test("every filter, sort and page agrees with a plain reading of the rules", asy
 test("a page that names no position is refused", async (t) => {
   const { visitor } = await startWorld(t);
   const nearest = "sort=nearest&near=37.87,32.49";
-  for (const query of ["page=501", `page=${pageToken(["a"])}`, `${nearest}&page=${pageToken([1, 1])}`]) {
+  for (const query of [
+    "page=501",
+    `${nearest}&page=51`,
+    `page=${pageToken(["a"])}`,
+    `page=${pageToken([2, 1])}`,
+    `${nearest}&page=${pageToken([0, 1, 1])}`,
+  ]) {
     assert.deepEqual(Object.keys((await visitor.get(`/ads?${query}`)).body.fields), ["page"]);
   }
 });

@@ -32,19 +32,18 @@ export async function firstIdsOfEach(db, numbers, idsOf, limit) {
   return (await query.execute(db)).rows;
 }
 
-/** A table to select from. SQLite is told the index, since it keeps no statistics to choose by. */
+/**
+ * A table to select from. SQLite is told the index, since it keeps no statistics to choose by.
+ * Null stands for the table's own key.
+ */
 export function throughIndex(db, table, index, alias = table) {
   const name = sql`${sql.table(table)} as ${sql.id(alias)}`;
-  return isPostgres(db) ? name : sql`${name} indexed by ${sql.id(index)}`;
+  if (isPostgres(db)) return name;
+  return index ? sql`${name} indexed by ${sql.id(index)}` : sql`${name} not indexed`;
 }
 
-/** About how many rows a table has, without reading them. */
-export async function estimateRows(db, table) {
-  const query = isPostgres(db)
-    ? sql`select reltuples as estimate from pg_class where oid = ${`"${table}"`}::regclass`
-    : sql`select max(rowid) as estimate from ${sql.table(table)}`;
-  return Math.max(0, (await query.execute(db)).rows[0].estimate);
-}
+/** A Buffer as a value. */
+export const asBytes = (db, bytes) => (isPostgres(db) ? sql`${bytes}::bytea` : bytes);
 
 /** Whether no other open transaction has claimed this number. SQLite has one writer at a time. */
 export async function claimNumber(db, number) {

@@ -6,6 +6,9 @@ import { MIGRATIONS_TABLE } from "./migrate.js";
 /** Where PostgreSQL keeps events too large for a notification while they pass between servers. */
 export const RELAY_TABLE = "socket_io_attachments";
 
+// The search indexes, which are rebuilt from the records.
+const DERIVED_TABLE = /^(\w+Search|searchVersions)$/;
+
 // Neither lists computed columns, views or what serves an index.
 const COLUMNS = {
   postgres: sql`
@@ -24,6 +27,6 @@ const COLUMNS = {
 export async function listTables(db) {
   const { rows } = await COLUMNS[isPostgres(db) ? "postgres" : "sqlite"].execute(db);
   return [...new Set(rows.map(({ table }) => table))]
-    .filter((name) => name !== MIGRATIONS_TABLE && name !== RELAY_TABLE)
+    .filter((name) => name !== MIGRATIONS_TABLE && name !== RELAY_TABLE && !DERIVED_TABLE.test(name))
     .map((name) => ({ name, columns: rows.filter((row) => row.table === name).map((row) => row.column) }));
 }

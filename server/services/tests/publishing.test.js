@@ -139,8 +139,7 @@ test("an owner's services can be exported, and erased down to their search terms
   const { db } = world.context;
   assert.deepEqual(idsOf((await expert.ok.get("/me/export")).services), [id]);
 
-  await serviceKind.erase(world.context, expert.id);
   await db.deleteFrom("profiles").where("id", "=", expert.id).execute();
   assert.deepEqual(await db.selectFrom("services").select("id").execute(), []);
-  assert.deepEqual(await db.selectFrom("searchTerms").select("term").where("itemId", "=", id).execute(), []);
+  assert.deepEqual(await db.selectFrom("serviceSearch").select("id").execute(), []);
 });

@@ -1,0 +1,38 @@
+import { expiryCutoff } from "@tarim-agi/rules/adLife";
+import { toKurus } from "@tarim-agi/rules/money";
+import { readQuery } from "@tarim-agi/rules/search/query";
+import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
+
+import { blockerIdOf } from "#server/profiles/blockQueries.js";
+
+import { requireKnownProduct } from "./product.js";
+
+const NO_WORDS = { terms: [], primary: null, understood: [] };
+
+/** What was typed, as the reader understands it. Its `terms` are null if nothing can match. */
+export const readAdQuery = ({ q, exact }) => (q ? readQuery(q, { kind: "ad", exact }) : NO_WORDS);
+
+/** What every list of one request leaves out: expired ads, and those of people whom the caller blocks. */
+export async function scopeOf({ db, now }, caller, { owner }) {
+  return { cutoff: expiryCutoff(now()), blockerId: owner ? undefined : await blockerIdOf(db, caller) };
+}
+
+/** A request's filters as listQueries.js takes them. */
+export function toCriteria(scope, filters, { terms }) {
+  const { province, district, category, product, min, max, per, owner } = filters;
+  requireKnownProduct("product", product);
+  const toBound = (lira) => lira && toKurus(lira) * (per ? KILOGRAMS_IN.ton : 1);
+  return {
+    ...scope,
+    terms,
+    ownerId: owner,
+    provinceId: province,
+    districtId: district,
+    categoryId: category,
+    productId: product,
+    byWeight: per,
+    price: per ? "tonKurus" : "priceKurus",
+    min: toBound(min),
+    max: toBound(max),
+  };
+}
