@@ -1,3 +1,5 @@
+import { Readable } from "node:stream";
+
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
@@ -5,12 +7,17 @@ import { exportAccount } from "#server/auth/ownerData.js";
 import { exportDrafts } from "#server/drafts/ownerData.js";
 import { exportModeration } from "#server/moderation/ownerData.js";
 import { exportNotifications } from "#server/notifications/ownerData.js";
+import { jsonPieces } from "#server/platform/batches.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { allKinds } from "#server/platform/kinds.js";
 import { exportSocial } from "#server/social/ownerData.js";
 import { addressOf } from "#server/uploads/addresses.js";
 import { findUploadsOf } from "#server/uploads/queries.js";
 import { exportVerificationRequests } from "#server/verification/ownerData.js";
+
+import { exportShape } from "./shapes.js";
+
+export const EXPORT_NAME = "tarim-agi-verilerim";
 
 /** Puts names beside a record's ids, so that the file can be read without the app. */
 const withNames = (record) => ({
@@ -26,11 +33,14 @@ async function exportContent(context, id) {
     for (const [name, part] of Object.entries(await kind.export(context, id)))
       content[name] = Array.isArray(part) ? part.map(withNames) : withNames(part);
   }
-  return content;
+  const profileFields = Object.keys(exportShape.properties.profile.properties);
+  return {
+    ...content,
+    profile: Object.fromEntries(profileFields.map((name) => [name, content.profile[name]])),
+  };
 }
 
-/** Everything held about a profile. `origin` makes the addresses of its files whole. */
-export async function exportOwnData(context, id, origin) {
+async function exportOwnData(context, id, origin) {
   const uploads = await findUploadsOf(context.db, id);
 
   return {
@@ -44,4 +54,9 @@ export async function exportOwnData(context, id, origin) {
     notifications: await exportNotifications(context, id),
     ...(await exportModeration(context, id)),
   };
+}
+
+/** Everything held about a profile, as a stream of JSON. `origin` goes before the addresses of its files. */
+export async function streamOwnData(context, id, origin) {
+  return Readable.from(jsonPieces(await exportOwnData(context, id, origin)), { objectMode: false });
 }

@@ -4,22 +4,34 @@ import { HOUR } from "@tarim-agi/rules/time";
 import { publicOrigin } from "#server/platform/http/webApp.js";
 import { ownProfileShape } from "#server/profiles/shapes.js";
 
+import { streamArchive } from "./archive.js";
 import { cancelDeletion, requestDeletion } from "./deletionRequests.js";
-import { exportOwnData } from "./export.js";
+import { EXPORT_NAME, streamOwnData } from "./export.js";
 import { deletionRequestShape, exportShape } from "./shapes.js";
 
 const EXPORTS = { max: 10, timeWindow: HOUR };
 
-export default async function leavingRoutes(app) {
+const asDownload = (reply, extension) =>
+  reply
+    .type(`application/${extension}`)
+    .header("content-disposition", `attachment; filename="${EXPORT_NAME}.${extension}"`);
+
+export default async function personalDataRoutes(app) {
   const { context } = app;
 
   app.get("/me/export", {
     config: { access: "session", rateLimit: EXPORTS },
     schema: { summary: "Everything held about the caller", response: { 200: exportShape } },
-    handler(request, reply) {
-      reply.header("content-disposition", 'attachment; filename="tarim-agi-verilerim.json"');
-      return exportOwnData(context, request.caller.id, publicOrigin(request));
+    async handler(request, reply) {
+      const json = await streamOwnData(context, request.caller.id, publicOrigin(request));
+      return asDownload(reply, "json").send(json);
     },
+  });
+
+  app.get("/me/export.zip", {
+    config: { access: "session", rateLimit: EXPORTS },
+    schema: { summary: "The same, with every photo and document that the caller owns" },
+    handler: ({ caller }, reply) => asDownload(reply, "zip").send(streamArchive(context, caller.id)),
   });
 
   app.post("/me/deletion-request", {

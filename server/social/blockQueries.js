@@ -1,3 +1,4 @@
+import { fetchAll } from "#server/platform/batches.js";
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
 
@@ -5,7 +6,13 @@ import { PERSON_COLUMNS } from "#server/profiles/person.js";
 
 const LATEST_FIRST = { by: { "blocks.createdAt": "integer", "blocks.blockedId": "text" }, direction: "desc" };
 
-const blocksOf = (db, blockerId) => db.selectFrom("blocks").where("blockerId", "=", blockerId);
+// Hidden profiles are listed too, or their blocks could not be lifted.
+const blockedPeople = (db, blockerId) =>
+  db
+    .selectFrom("blocks")
+    .innerJoin("profiles", "profiles.id", "blockedId")
+    .select(["blocks.createdAt", "blockedId"])
+    .where("blockerId", "=", blockerId);
 
 export async function deleteBlock(db, blockerId, blockedId) {
   await db
@@ -14,13 +21,8 @@ export async function deleteBlock(db, blockerId, blockedId) {
     .execute();
 }
 
-/** Hidden profiles are listed too, or their blocks could not be lifted. */
-export function findBlockPage(db, blockerId, page) {
-  const people = blocksOf(db, blockerId)
-    .innerJoin("profiles", "profiles.id", "blocks.blockedId")
-    .select(["blocks.createdAt", "blocks.blockedId", ...PERSON_COLUMNS]);
-  return fetchPage(people, LATEST_FIRST, page);
-}
+export const findBlockPage = (db, blockerId, page) =>
+  fetchPage(blockedPeople(db, blockerId).select(PERSON_COLUMNS), LATEST_FIRST, page);
 
-export const findAllBlocks = (db, blockerId) =>
-  blocksOf(db, blockerId).select(["blockedId as profileId", "createdAt"]).orderBy("createdAt").execute();
+export const findAllBlocks = (db, blockerId, present) =>
+  fetchAll(blockedPeople(db, blockerId).select(["id as profileId", "displayName"]), LATEST_FIRST, present);

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { fetchAll } from "#server/platform/batches.js";
 import { countRows } from "#server/platform/database/counting.js";
 import { throughIndex } from "#server/platform/database/dialects.js";
 import { fetchPage } from "#server/platform/paging.js";
@@ -37,22 +38,23 @@ export function countFollows(db, side, profileId, blockerId) {
   );
 }
 
-/** The visible people on one side, latest first. */
+const latestFirst = ({ other }) => ({
+  by: { "follows.createdAt": "integer", [`follows.${other}`]: "text" },
+  direction: "desc",
+});
+
+const peopleOn = (db, side, profileId, blockerId) =>
+  followsOf(db, side, profileId, blockerId)
+    .innerJoin("profiles", "profiles.id", side.other)
+    .select(["follows.createdAt", side.other]);
+
+/** The visible people on one side. */
 export function findFollowPage(db, side, profileId, { page, blockerId }) {
-  const other = `follows.${side.other}`;
-  const people = followsOf(db, side, profileId, blockerId)
-    .innerJoin("profiles", "profiles.id", other)
-    .select(["follows.createdAt", other, ...PERSON_COLUMNS])
-    .where("profiles.hiddenBy", "=", 0);
-  return fetchPage(
-    people,
-    { by: { "follows.createdAt": "integer", [other]: "text" }, direction: "desc" },
-    page,
-  );
+  const people = peopleOn(db, side, profileId, blockerId).select(PERSON_COLUMNS).where("hiddenBy", "=", 0);
+  return fetchPage(people, latestFirst(side), page);
 }
 
-export const findAllFollows = (db, side, profileId) =>
-  followsOf(db, side, profileId)
-    .select([`${side.other} as profileId`, "createdAt"])
-    .orderBy("createdAt")
-    .execute();
+export function findAllFollows(db, side, profileId, present) {
+  const people = peopleOn(db, side, profileId).select(["id as profileId", "displayName", "hiddenBy"]);
+  return fetchAll(people, latestFirst(side), present);
+}

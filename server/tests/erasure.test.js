@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
+import { buffer } from "node:stream/consumers";
 import { test } from "node:test";
+import { promisify } from "node:util";
+
+import yauzl from "yauzl";
 
 import { startInstallation } from "#server/testing/command.js";
 import { dumpRecords, joinAs, until } from "#server/testing/hosted.js";
@@ -31,6 +36,21 @@ async function startWithFootprint(t) {
 async function filesIn(folder) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => path.join(parentPath, name));
+}
+
+/** An archive's files by their names. */
+async function unzip(bytes) {
+  const zip = await promisify(yauzl.fromBuffer)(bytes);
+  const entries = [];
+  await once(
+    zip.on("entry", (entry) => entries.push(entry)),
+    "end",
+  );
+  const read = async (entry) => [
+    entry.fileName,
+    await buffer(await promisify(zip.openReadStream).call(zip, entry)),
+  ];
+  return Object.fromEntries(await Promise.all(entries.map(read)));
 }
 
 /** The tables and files that hold any of the traces. On SQLite the files include the database and its log. */
@@ -72,6 +92,20 @@ test("a user can take all their data along, and erasure then leaves none of it",
       secrets.filter((secret) => json.includes(secret)),
       [],
     );
+  });
+
+  await t.test("the archive has those records, with names, and every file", async () => {
+    const { "tarim-agi-verilerim.json": json, ...files } = await unzip(await user.ok.get("/me/export.zip"));
+    const exported = JSON.parse(json);
+    assert.deepEqual(exported.ads, (await user.ok.get("/me/export")).ads);
+    assert.deepEqual(
+      [exported.follows[0].displayName, exported.profile.nameKey],
+      ["Örnek Çiftlik", undefined],
+    );
+
+    assert.deepEqual(exported.files.map(({ url }) => path.normalize(url)).sort(), Object.keys(files).sort());
+    assert.ok(Object.keys(files).some((name) => name.startsWith("documents/")));
+    for (const [name, bytes] of Object.entries(files)) assert.deepEqual(bytes, await user.ok.get(`/${name}`));
   });
 
   const before = await placesHolding(installation, traces);

@@ -126,6 +126,8 @@ test("counts and lists agree across pages, and leave hidden people out", async (
       crowd.map(({ id }) => ({ followerId: id, followeeId: farmer.id, createdAt: 0 })),
     );
     assert.equal((await pageOf(world.visitor, farmer)).followerCount, MOST_COUNTED);
+    const { followers } = await farmer.ok.get("/me/export");
+    assert.equal(new Set(followers.map(({ profileId }) => profileId)).size, MOST_COUNTED + 23);
     assert.match((await world.visitor.get("/profiles/pins?q=ornek")).body.fields.q, /Listeye geçin/);
   });
 });

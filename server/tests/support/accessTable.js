@@ -34,6 +34,7 @@ PUT    /me/password                                    401 204 204 204 204 204 2
 POST   /me/recovery-code                               401 200 200 200 200 200 200 403 200 passwords
 POST   /me/recovery-code/confirmation                  401 422 422 422 422 422 422 403 422 strangeCode
 GET    /me/export                                      401 200 200 200 200 200 200 200 200
+GET    /me/export.zip                                  401 200 200 200 200 200 200 200 200
 GET    /me/sanctions                                   401 200 200 200 200 200 200 403 200
 POST   /me/deletion-request                            401 201 201 201 201 201 201 201 201 changeOfStanding
 DELETE /me/deletion-request                            401 200 200 200 200 200 200 200 200 changeOfStanding
