@@ -9,6 +9,9 @@ const choose = (page, name) => page.getByRole("radio", { name }).click();
 const segment = (page, name) => page.getByRole("tab", { name }).click();
 const card = (page, words) => page.getByRole("article").filter({ hasText: words });
 
+const expectPhoto = (scope) =>
+  expect(scope.locator("img[src^='data:']").first()).toHaveJSProperty("naturalWidth", 320);
+
 /** Taps a decision, gives the reason if there is one, and confirms. */
 async function decide(page, scope, label, reason) {
   await button(scope, label).click();
@@ -31,7 +34,10 @@ test("reports hide an ad until a moderator dismisses them, or hides it and undoe
 }) => {
   const farmer = await world.farmer();
   const wheat = await farmer.ok.post("/ads", sampleAd());
-  const poison = await farmer.ok.post("/ads", sampleAd({ title: "Etiketsiz ot ilacı" }));
+  const poison = await farmer.ok.post(
+    "/ads",
+    sampleAd({ title: "Etiketsiz ot ilacı", photos: [(await farmer.ok.upload()).url] }),
+  );
   const [first, ...others] = await newMembers(world);
   await reportAs(others, "ad", wheat);
   await reportAs([first], "ad", poison);
@@ -60,11 +66,13 @@ test("reports hide an ad until a moderator dismisses them, or hides it and undoe
   await decide(page, card(page, "Masum bidon"), "Gizle", "Zirai ilaç satılamaz.");
   await expect(heading(page, "Bekleyen şikâyet yok")).toBeVisible();
   await owner.goto(`/ilan/${poison.id}`);
-  await expect(text(owner, "Moderatör tarafından kaldırıldı.")).toBeVisible();
+  await expect(text(owner, "Gerekçe: “Zirai ilaç satılamaz.”")).toBeVisible();
+  await expectPhoto(owner);
   await owner.goto("/bildirimler");
   await expect(text(owner, "Gerekçe: Zirai ilaç satılamaz.")).toBeVisible();
 
   await segment(page, "Kararlar");
+  await expectPhoto(card(page, "Zirai ilaç satılamaz."));
   await decide(page, card(page, "Zirai ilaç satılamaz."), "Gizlemeyi kaldır");
   await expect(heading(page, "Gizlenen içerik yok")).toBeVisible();
   expect(await statusOf(poison)).toBe(200);
@@ -120,6 +128,24 @@ test("a moderator hides without a report, suspends, lifts it, and erases an acco
   await expect(heading(page, "Erken silinmeyi isteyen yok")).toBeVisible();
   await earlyOnly.click();
   await expect(page.getByRole("article")).toHaveText([/Bekleyen Kişi.*Süre dolmadan silinemez$/]);
+});
+
+test("an ad does not link to a seller whom reports hide, whose photo a moderator still sees", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  await farmer.ok.put("/me", { photoUrl: (await farmer.ok.upload()).url });
+  const ad = await farmer.ok.post("/ads", sampleAd());
+  await reportAs(await newMembers(world), "profile", farmer);
+
+  const page = await open(`/ilan/${ad.id}`);
+  await expect(text(page, "Örnek Çiftlik")).toBeVisible();
+  await expect(link(page, /Örnek Çiftlik/).or(button(page, "Takip et"))).toBeHidden();
+
+  const review = await open(`/profil/${farmer.id}`, { as: await world.moderator() });
+  await expect(text(review, "Ekmeklik buğday")).toBeVisible();
+  await expectPhoto(review);
 });
 
 test("a reported topic shows where its links lead, and a reported reply opens in its topic", async ({
@@ -178,6 +204,10 @@ test("a document is reviewed without being kept, and a badge is refused, given a
   await page.reload();
   await link(page, /Örnek Danışmanlık.*1 eski başvuru/).click();
   await expect(text(page, "Gerekçe: Belge bulanık.")).toBeVisible();
+  await expert.ok.put("/me", { displayName: "Yeni Danışmanlık" });
+  await decide(page, page, "Onayla");
+  await expect(text(page, "Başvurudaki adı “Örnek Danışmanlık” idi.")).toBeVisible();
+  expect(await verification()).toBe("pending");
   await decide(page, page, "Onayla");
   await expect(heading(page, "Bekleyen başvuru yok")).toBeVisible();
   expect(await verification()).toBe("verified");

@@ -1,4 +1,4 @@
-import { api, http, path } from "./client";
+import { api, path } from "./client";
 
 const list = (name) => (query) => api.get(`/moderation/${name}`, query);
 
@@ -17,7 +17,8 @@ export const MODERATION_LISTS = {
 
 /** Each takes what it decides on and, where the owner is told why, `{ reason }`. */
 export const DECISION_CALLS = {
-  approve: ({ id }) => api.post(path`/moderation/verification-requests/${id}/approve`),
+  approve: ({ id, profile }) =>
+    api.post(path`/moderation/verification-requests/${id}/approve`, { displayName: profile.displayName }),
   reject: ({ id }, why) => api.post(path`/moderation/verification-requests/${id}/reject`, why),
   revoke: ({ id }, why) => api.post(path`/moderation/profiles/${id}/revoke-verification`, why),
   uphold: ({ id }, why) => api.post(path`/moderation/reports/${id}/hide`, why),
@@ -29,17 +30,7 @@ export const DECISION_CALLS = {
   erase: ({ id }) => api.post(path`/moderation/deletion-requests/${id}/complete`),
 };
 
-const toDataUri = (blob) =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-
 export const moderationApi = {
   summarise: () => api.get("/moderation/summary"),
   readVerificationRequest: (id) => api.get(path`/moderation/verification-requests/${id}`),
-  /** A document needs the bearer token. As a data URI it is only ever in memory, on every platform. */
-  readDocument: (url) => http.get(url, { responseType: "blob" }).then(({ data }) => toDataUri(data)),
 };

@@ -21,7 +21,8 @@ export function mapRecords(data, change) {
 export function recordsById(data) {
   const records = new Map();
   mapRecords(data, (record) => {
-    if (isUuid(record.id)) records.set(record.id, record);
+    // Beside a post, a hidden person lacks the photo that the owner and moderators see on the page.
+    if (isUuid(record.id) && !record.isHidden) records.set(record.id, record);
     return record;
   });
   return records;

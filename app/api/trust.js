@@ -1,7 +1,8 @@
-import { api, path } from "./client";
+import { allPages, api, path } from "./client";
 
 export const trustApi = {
   report: (report) => api.post("/reports", report),
+  listSanctions: () => allPages("/me/sanctions"),
 
   listBlocked: (query) => api.get("/me/blocks", query),
   block: (id) => api.put(path`/me/blocks/${id}`),

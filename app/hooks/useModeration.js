@@ -40,16 +40,6 @@ export function useNextApplication({ id, createdAt }) {
   );
 }
 
-/** A document, forgotten as soon as it leaves the screen. Its key is apart, so no decision fetches it again. */
-export const useDocument = (url) =>
-  useQuery({
-    queryKey: KEYS.documents.one(url),
-    queryFn: () => moderationApi.readDocument(url),
-    staleTime: Infinity,
-    gcTime: 0,
-    ...PRIVATE,
-  });
-
 // After these the case is gone from its list. It leaves at once, since a long queue is slow to fetch again.
 const CLOSING = ["approve", "reject", "uphold", "dismiss", "undo", "erase"];
 
@@ -59,6 +49,7 @@ export async function decide(name, subject, why) {
     await DECISION_CALLS[name](subject, why);
     toast(DECISIONS[name].done);
   } catch (error) {
+    if (error.code === "name_changed") refetch(KEYS.moderation.all);
     if (error.status !== 404 && !["already_decided", "not_verified"].includes(error.code)) throw error;
     showFailure(error);
   }

@@ -4,7 +4,7 @@ export const BLOCKING = {
   question: (name) => ({
     title: `${name} engellensin mi?`,
     message:
-      "Forum yazıları sizde kapalı görünür. Sizi takip edemez, ondan bildirim almazsınız. Kendisine haber verilmez.",
+      "İlanlarını, hizmetlerini ve adını artık görmezsiniz; forum yazıları sizde kapalı görünür. Numaranızı göremez, sizi takip edemez, konularınıza yanıt yazamaz. Kendisine haber verilmez.",
     confirmLabel: "Engelle",
   }),
   blocked: "Kişi engellendi.",

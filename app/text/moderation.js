@@ -72,6 +72,7 @@ export const MODERATION = {
     profession: "Doğrulanacak meslek",
     note: "Notu",
     description: "Tanıtımı",
+    renamed: (name) => `Başvurudaki adı “${name}” idi. Rozet, şimdiki adına verilir.`,
     earlier: "Önceki başvuruları",
     decided: "Bu başvuru sonuçlandı ve belgesi silindi.",
     next: "Sıradaki başvuru",

@@ -14,6 +14,6 @@ export const STANDING = {
         "Şikâyetler nedeniyle sayfanız geçici olarak gizli; ilanlarınız ve hizmetleriniz yayında. Sonucu size bildireceğiz.",
     },
   },
-  readReason: "Gerekçeyi oku",
+  reason: (words) => `Gerekçe: “${words}”`,
   appeal: (contact) => `İtiraz için: ${contact}`,
 };

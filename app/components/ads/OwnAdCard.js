@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import Photo from "#/components/photos/Photo";
+import HiddenCauses from "#/components/trust/HiddenCauses";
 import Button from "#/components/ui/Button";
 import IconButton from "#/components/ui/IconButton";
 import Panel from "#/components/ui/Panel";
@@ -15,7 +16,6 @@ import { daysUntil } from "#/text/dates";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
 
-import HiddenCauses from "./HiddenCauses";
 import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
@@ -46,7 +46,7 @@ export default function OwnAdCard({ ad, actions }) {
           {ad.status === "sold" && <Tag icon="checkmark-done" label={ADS.sold} />}
         </VStack>
       </Touchable>
-      <HiddenCauses ad={ad} />
+      <HiddenCauses item={ad} wording={OWN_ADS.causes} />
       <HStack wraps style={styles.buttons}>
         {ad.status === "active" && (
           <Button

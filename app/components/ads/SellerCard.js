@@ -3,20 +3,20 @@ import { StyleSheet, View } from "react-native";
 import Avatar from "#/components/people/Avatar";
 import BadgeButton from "#/components/people/BadgeButton";
 import FollowButton from "#/components/people/FollowButton";
+import PersonLink from "#/components/people/PersonLink";
 import Panel from "#/components/ui/Panel";
 import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
-import Touchable from "#/components/ui/Touchable";
 import { useProfile } from "#/hooks/useProfile";
 import { ADS } from "#/text/ads";
 import { TYPE_NAMES } from "#/text/people";
 
 export default function SellerCard({ seller }) {
-  const page = useProfile(seller.id).data;
+  const page = useProfile(seller.isHidden ? null : seller.id).data;
 
   return (
     <Panel style={styles.card}>
-      <Touchable to={["BusinessPage", { id: seller.id }]} style={styles.person}>
+      <PersonLink person={seller} style={styles.person}>
         <Avatar person={seller} size={46} />
         <VStack gap={2} fills>
           <Text weight="semibold">{seller.displayName}</Text>
@@ -24,8 +24,8 @@ export default function SellerCard({ seller }) {
             {[TYPE_NAMES[seller.type], ...(page ? ADS.detail.sellerFigures(page) : [])].join(" · ")}
           </Text>
         </VStack>
-      </Touchable>
-      <FollowButton profileId={seller.id} isSmall />
+      </PersonLink>
+      {!seller.isHidden && <FollowButton profileId={seller.id} isSmall />}
       {seller.verified && (
         <View style={styles.badge}>
           <BadgeButton person={seller} showsProfession />

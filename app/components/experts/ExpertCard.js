@@ -2,11 +2,11 @@ import { placeName } from "@tarim-agi/rules/places";
 
 import Avatar from "#/components/people/Avatar";
 import BadgeButton from "#/components/people/BadgeButton";
+import PersonLink from "#/components/people/PersonLink";
 import Icon from "#/components/ui/Icon";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
-import Touchable from "#/components/ui/Touchable";
 import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
@@ -15,7 +15,7 @@ export default function ExpertCard({ expert, from }) {
   const distance = from && distanceText(from, expert);
   return (
     <Panel>
-      <Touchable to={["BusinessPage", { id: expert.id }]}>
+      <PersonLink person={expert}>
         <HStack gap={GAP}>
           <Avatar person={expert} />
           <VStack gap={2} fills>
@@ -24,9 +24,9 @@ export default function ExpertCard({ expert, from }) {
               {[placeName(expert), distance].filter(Boolean).join(" · ")}
             </Text>
           </VStack>
-          <Icon name="chevron-forward" size={18} tone="muted" />
+          {!expert.isHidden && <Icon name="chevron-forward" size={18} tone="muted" />}
         </HStack>
-      </Touchable>
+      </PersonLink>
       <BadgeButton person={expert} showsProfession />
     </Panel>
   );

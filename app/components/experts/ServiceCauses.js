@@ -1,4 +1,4 @@
-import Notice from "#/components/ui/Notice";
+import HiddenCauses from "#/components/trust/HiddenCauses";
 import { OWN_ADS } from "#/text/ownAds";
 import { OWN_SERVICES } from "#/text/services";
 
@@ -6,7 +6,5 @@ const CAUSES = { ...OWN_ADS.causes, type_change: OWN_SERVICES.typeChanged };
 
 /** Tells an owner each reason why their service is hidden. */
 export default function ServiceCauses({ service }) {
-  return service.hiddenCauses?.map((cause) => (
-    <Notice key={cause} tone="warning" icon="eye-off-outline" message={CAUSES[cause]} />
-  ));
+  return <HiddenCauses item={service} wording={CAUSES} />;
 }

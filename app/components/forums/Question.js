@@ -3,6 +3,7 @@ import { categoryOf } from "@tarim-agi/rules/categories";
 import { StyleSheet } from "react-native";
 
 import PhotoPager from "#/components/photos/PhotoPager";
+import SanctionReason from "#/components/trust/SanctionReason";
 import Notice from "#/components/ui/Notice";
 import Panel from "#/components/ui/Panel";
 import Tag from "#/components/ui/Tag";
@@ -26,6 +27,7 @@ export default function Question({ topic }) {
   return (
     <UnlessBlocked post={topic}>
       <Panel>
+        {topic.status === "hidden" && <SanctionReason post={topic} />}
         {topic.forumId !== topic.categoryId && <Tag tone="muted" label={categoryOf(topic.categoryId).name} />}
         <Text variant="headline" heading={2} selectable>
           {POSTS.title(topic.title)}

@@ -1,3 +1,4 @@
+import SanctionReason from "#/components/trust/SanctionReason";
 import Button from "#/components/ui/Button";
 import Panel from "#/components/ui/Panel";
 import Tag from "#/components/ui/Tag";
@@ -27,6 +28,7 @@ export default function ReplyCard({ reply, topic, isPinned, isLinked, onEdit, ..
         {isSolution && <Tag icon="checkmark-circle" label={POSTS.solution} />}
         {isLinked && !isSolution && <Tag tone="warning" icon="arrow-undo-outline" label={REPLIES.linked} />}
         {isHidden && <Tag tone="warning" icon="eye-off-outline" label={POSTS.hidden} />}
+        {isHidden && <SanctionReason post={reply} />}
         <Byline post={reply} isByAsker={Boolean(reply.authorId) && reply.authorId === topic.authorId}>
           <PostMenu
             type="reply"

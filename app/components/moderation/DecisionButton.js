@@ -22,14 +22,15 @@ const REASON_SCHEMAS = {
 export default function DecisionButton({ decision, subject, onDecided, ...button }) {
   const [asksReason, setAsksReason] = useState(false);
   const carryOut = (why) => decide(decision, subject, why).then(onDecided);
-  const action = useAction(carryOut);
+  // The subject as it was at the tap: a refresh behind the question must not change what is confirmed.
+  const action = useAction((seen) => decide(decision, seen).then(onDecided));
   const schema = REASON_SCHEMAS[decision];
   const { label, title, message } = DECISIONS[decision];
   const isDestructive = Boolean(schema) || decision === "erase";
 
   async function ask() {
     if (schema) setAsksReason(true);
-    else if (await confirm({ title, message, confirmLabel: label, isDestructive })) action.mutate();
+    else if (await confirm({ title, message, confirmLabel: label, isDestructive })) action.mutate(subject);
   }
 
   return (

@@ -5,7 +5,7 @@ import Zoomable from "#/components/photos/Zoomable";
 import QueryState from "#/components/ui/QueryState";
 import { Bone, Loading } from "#/components/ui/Skeleton";
 import { FLEX } from "#/components/ui/Stacks";
-import { useDocument } from "#/hooks/useModeration";
+import { usePrivateFile } from "#/hooks/usePrivateFile";
 import { MODERATION } from "#/text/moderation";
 import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
@@ -13,7 +13,7 @@ import { themedStyles } from "#/theme/ThemeProvider";
 /** A verification document at its full sharpness. It is never written to the device. */
 export default function DocumentView({ url, height }) {
   const styles = useStyles();
-  const query = useDocument(url);
+  const query = usePrivateFile(url);
 
   if (!query.data) {
     const skeleton = (

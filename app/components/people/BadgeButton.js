@@ -51,6 +51,8 @@ export default function BadgeButton({ person, showsProfession, style }) {
   const [isOpen, setIsOpen] = useState(false);
   if (!person.verified) return null;
   const label = showsProfession ? `${PEOPLE.verified} · ${person.verifiedProfession}` : PEOPLE.verified;
+  // The explanation comes from the page, which a hidden profile does not have.
+  if (person.isHidden) return <Tag icon="shield-checkmark" label={label} style={style} />;
 
   return (
     <>

@@ -3,20 +3,20 @@ import { StyleSheet } from "react-native";
 import PlaceLine from "#/components/places/PlaceLine";
 import Panel from "#/components/ui/Panel";
 import { HStack } from "#/components/ui/Stacks";
-import Touchable from "#/components/ui/Touchable";
 import { GAP, RADIUS } from "#/theme/metrics";
 
+import PersonLink from "./PersonLink";
 import PersonSummary from "./PersonSummary";
 
 /** A card that opens a person's page. `end` is a button beside it. */
 export default function PersonRow({ person, from, end }) {
   return (
     <Panel style={styles.card}>
-      <Touchable to={["BusinessPage", { id: person.id }]} style={styles.person}>
+      <PersonLink person={person} style={styles.person}>
         <PersonSummary person={person} from={from}>
           <PlaceLine place={person} />
         </PersonSummary>
-      </Touchable>
+      </PersonLink>
       {end && <HStack style={styles.end}>{end}</HStack>}
     </Panel>
   );

@@ -5,7 +5,7 @@ import Icon from "#/components/ui/Icon";
 import { fileAddress } from "#/device/serverAddress";
 import { themedStyles } from "#/theme/ThemeProvider";
 
-import Picture from "./Picture";
+import RetryingPicture from "./RetryingPicture";
 
 /** An uploaded photo by its `url`, small unless `isFull`; or a local one by its `uri`; or a leaf for none. */
 export default function Photo({ url, uri, isFull, label = "", fit = "cover", style }) {
@@ -16,7 +16,7 @@ export default function Photo({ url, uri, isFull, label = "", fit = "cover", sty
   return (
     <View style={[styles.frame, !source && styles.blank, style]}>
       {source ? (
-        <Picture source={source} placeholder={isFull ? small : undefined} fit={fit} label={label} />
+        <RetryingPicture source={source} placeholder={isFull ? small : undefined} fit={fit} label={label} />
       ) : (
         <Icon name="leaf" size={36} tone="primary" style={styles.leaf} />
       )}

@@ -1,14 +1,16 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
-/** Fills its parent with the image at `source`, showing `placeholder` until that has loaded. */
-export default function Picture({ source, placeholder, fit, label }) {
+/** Fills its parent with the image at `source`, showing `placeholder` until that has loaded. A private one is not stored. */
+export default function Picture({ source, placeholder, fit, label, isPrivate, onError }) {
   return (
     <Image
       source={source}
       placeholder={placeholder}
       placeholderContentFit={fit}
       contentFit={fit}
+      cachePolicy={isPrivate ? "none" : "disk"}
+      onError={onError}
       recyclingKey={source}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}

@@ -2,10 +2,10 @@ import { useState } from "react";
 
 import { AdDescription, AdOverview } from "#/components/ads/AdOverview";
 import FavouriteButton from "#/components/ads/FavouriteButton";
-import HiddenCauses from "#/components/ads/HiddenCauses";
 import OtherAds from "#/components/ads/OtherAds";
 import SellerCard from "#/components/ads/SellerCard";
 import PhotoPager from "#/components/photos/PhotoPager";
+import HiddenCauses from "#/components/trust/HiddenCauses";
 import ReportButton from "#/components/trust/ReportButton";
 import SafetyNote from "#/components/trust/SafetyNote";
 import IconButton from "#/components/ui/IconButton";
@@ -45,7 +45,7 @@ const skeleton = (
 function Standing({ ad, isOwn }) {
   if (ad.status === "sold")
     return <Notice tone="warning" icon="checkmark-done" title={ADS.detail.soldNotice} />;
-  if (ad.status === "hidden") return <HiddenCauses ad={ad} />;
+  if (ad.status === "hidden") return <HiddenCauses item={ad} wording={OWN_ADS.causes} />;
   if (isOwn)
     return (
       ad.expiresAt && <Notice icon="time-outline" message={OWN_ADS.listedFor(daysUntil(ad.expiresAt))} />

@@ -23,12 +23,15 @@ import Verdict from "./Verdict";
 
 const WORDS = MODERATION.verification;
 
-function Applicant({ request: { profile, profession, note } }) {
+function Applicant({ request: { profile, displayName, profession, note } }) {
   return (
     <Panel>
       <Party party={profile}>
         <PlaceLine place={profile} />
       </Party>
+      {displayName && displayName !== profile.displayName && (
+        <Notice tone="warning" message={WORDS.renamed(displayName)} />
+      )}
       <VStack gap={0}>
         <Text variant="small" tone="muted">
           {WORDS.profession}
