@@ -2,7 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 
 // Published as ES modules or as source, which Metro compiles and Node would not.
 const COMPILED =
-  "react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@rnmapbox|@10play|uuid";
+  "react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@rnmapbox|@10play|@noble|uuid";
 
 const project = ({ watchPlugins: _forWatching, ...preset }) => ({
   ...preset,

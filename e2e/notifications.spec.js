@@ -234,6 +234,32 @@ test("a toggle silences the push and not the inbox, and a decision updates the o
   );
 });
 
+test("only replies that come into view are read, and another device's bell follows", async ({
+  open,
+  world,
+}) => {
+  const [asker, neighbour] = [await world.member(), await world.member()];
+  const topic = await postTopic(asker);
+  const replies = [];
+  while (replies.length < 25) replies.push(await postReply(neighbour, topic, `${replies.length + 1}. öneri`));
+  const firstUnread = async () => {
+    const unread = (await asker.all("/notifications")).findLast(({ read }) => !read);
+    return replies.find(({ id }) => id === unread?.replyId)?.body;
+  };
+  const other = await open("/pazar", { as: asker });
+  await expectUnread(other, 25);
+
+  const page = await open(`/konu/${topic.id}`, { as: asker });
+  await expect.poll(firstUnread).toMatch(/^[2-6]\. /);
+  for (let body = await firstUnread(); body; body = await firstUnread()) {
+    const reply = page.getByRole("article").filter({ has: page.getByText(body, { exact: true }) });
+    await expect(reply).not.toBeInViewport({ ratio: 1 });
+    await reply.evaluate((card) => card.parentElement.parentElement.scrollIntoView());
+    await expect.poll(firstUnread).not.toBe(body);
+  }
+  await expectUnread(other, 0);
+});
+
 test("a sign-in that was ended elsewhere leads to the welcome without a tap", async ({ open, world }) => {
   const member = await world.member();
   const page = await open("/pazar", { as: member });

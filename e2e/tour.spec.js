@@ -11,8 +11,8 @@ import { cutOffTexts, furnish, hiddenFocusRings, screenPatterns, wording } from 
 // too. ":id" stands for a fitting record.
 const TOURS = {
   visitor: [
-    "/giris>Şifremi unuttum",
-    "/giris>Kayıt ol>Hesap oluştur",
+    "/giris>Giriş yap>Şifremi unuttum",
+    "/giris>Hesap oluştur",
     "/kosullar",
     "/hesap",
     "/hakkinda",
@@ -32,7 +32,7 @@ const TOURS = {
   farmer: [
     "/hesap>İlgi alanlarım",
     "/hesap/duzenle",
-    "/hesap/guvenlik",
+    "/hesap/guvenlik>Değiştir",
     "/hesap/ilanlarim>Fiyatı değiştir>Kapat>Diğer işlemler",
     "/hesap/fiyatlarim",
     "/hesap/favorilerim",

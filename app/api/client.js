@@ -27,10 +27,14 @@ http.interceptors.request.use((config) => {
   return config;
 });
 
-async function noteExpiry({ headers }) {
+async function noteSessionEnd({ code, message }, { headers }) {
   const { token } = useSession.getState();
-  // A late answer to an earlier sign-in says nothing about this one.
+  // A late response to an earlier sign-in says nothing about this one.
   if (headers.Authorization !== `Bearer ${token}`) return;
+  if (code === "account_deleted") {
+    useSession.setState({ deletionNotice: message });
+    return;
+  }
   useSession.setState({ token: null });
   // Another tab may have signed in again since.
   if ((await tokenStore.read()) === token) await tokenStore.erase();
@@ -46,7 +50,7 @@ function toApiError({ code, config, response }) {
     useConnection.setState({ reachesServer: false });
     return offlineError();
   }
-  if (refusal?.code === "not_signed_in") noteExpiry(config);
+  if (["not_signed_in", "account_deleted"].includes(refusal?.code)) noteSessionEnd(refusal, config);
   return new ApiError({ message: COMMON.failure.unknown, ...refusal, status: response.status });
 }
 

@@ -9,7 +9,6 @@ import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from 
 import { accountApi } from "./account";
 import { queryClient, wipeCache } from "./cache";
 import { saveChanges } from "./changes";
-import { http } from "./client";
 
 export async function restoreSession() {
   await useSession.persist.rehydrate();
@@ -30,6 +29,7 @@ export const followOtherTabs = () =>
 export function adoptProfile(profile) {
   if (useSession.getState().profile?.id !== profile.id) return;
   useSession.setState({ profile });
+  usePreferences.setState({ loginKind: profile.login.includes("@") ? "email" : "phone" });
   if (!usePreferences.getState().isThemeUnsent) usePreferences.setState({ theme: profile.theme });
 }
 
@@ -45,11 +45,11 @@ export async function refreshProfile() {
   return adoptProfile(profile);
 }
 
-export async function beginSession({ token, profile, recoveryCode = null, newLogin = null }) {
+export async function beginSession({ token, profile, newCode = null }) {
   const before = useSession.getState().profile;
   // On a full device the sign-in still lasts until the app closes.
   await tokenStore.write(token).catch(() => {});
-  useSession.setState({ token, profile, recoveryCode, newLogin });
+  useSession.setState({ ...NO_SESSION, token, profile, newCode, deletionNotice: null });
   usePreferences.setState({ hasBeenWelcomed: true });
   adoptProfile(profile);
   if (before && before.id !== profile.id) await wipeCache();
@@ -68,12 +68,4 @@ export async function wipeSession() {
   await Promise.allSettled([tokenStore.erase(), wipeDrafts(), forgetPhotosExcept([]), forgetSavedFiles()]);
   // Last: by now the account's screens have gone, and do not fetch their pages into the empty cache.
   await wipeCache();
-}
-
-/** Wipes the device first, so that signing out works offline too. */
-export async function endSession() {
-  const { token } = useSession.getState();
-  await wipeSession();
-  if (token)
-    http.post("/auth/sign-out", {}, { headers: { Authorization: `Bearer ${token}` } }).catch(() => {});
 }

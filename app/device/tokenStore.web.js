@@ -3,6 +3,10 @@ const KEY = "token";
 
 export const tokenStore = {
   read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
+  async write(token) {
+    localStorage.setItem(KEY, token);
+    // Or the browser may clear the sign-in and the drafts to make room. Plain HTTP has no `storage`.
+    navigator.storage?.persist();
+  },
   erase: async () => localStorage.removeItem(KEY),
 };

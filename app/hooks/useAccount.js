@@ -1,22 +1,51 @@
-import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import { accountApi } from "#/api/account";
 import { refetch } from "#/api/cache";
-import { syncDrafts } from "#/api/draftSync";
 import { ALL_CONTENT } from "#/api/keys";
-import { adoptProfile, beginSession, endSession } from "#/api/session";
-import { draftsOf, gatherDrafts } from "#/stores/drafts";
-import { confirm } from "#/stores/messages";
+import { adoptProfile, beginSession, wipeSession } from "#/api/session";
+import { toast } from "#/stores/messages";
 import { useSession } from "#/stores/session";
-import { ACCOUNT } from "#/text/account";
+import { WELCOME } from "#/text/welcome";
 
 export { abandonSession } from "#/api/session";
 
-export const signUp = (form) =>
-  accountApi.signUp(form).then((session) => beginSession({ ...session, newLogin: form.login }));
+export const { changePassword } = accountApi;
+export const changeLogin = (form) => accountApi.changeLogin(form).then(adoptProfile);
 export const signIn = (form) => accountApi.signIn(form).then(beginSession);
-export const recoverAccount = (form) => accountApi.recover(form).then(beginSession);
-export const { changePassword, renewRecoveryCode } = accountApi;
+
+/** A taken login with its own password signs in: it is a returning user's, or a retry after a lost response. */
+export function signUp(form) {
+  return accountApi.signUp(form).then(
+    ({ recoveryCode, ...session }) => beginSession({ ...session, newCode: { recoveryCode, isFirst: true } }),
+    (refusal) => {
+      if (!refusal.fields?.login) throw refusal;
+      return signIn(form).catch(() => Promise.reject(refusal));
+    },
+  );
+}
+
+export async function recoverAccount(form) {
+  const { recoveryCode, ...session } = await accountApi.recover(form);
+  await beginSession({ ...session, newCode: { recoveryCode } });
+  toast(WELCOME.recovery.done);
+}
+
+/** The welcome then opens on the new code. */
+export async function renewRecoveryCode(form) {
+  useSession.setState({ newCode: await accountApi.renewRecoveryCode(form), isCodePutOff: false });
+}
+
+export async function confirmRecoveryCode(recoveryCode) {
+  try {
+    adoptProfile(await accountApi.confirmRecoveryCode(recoveryCode));
+    useSession.setState({ newCode: null });
+  } catch (error) {
+    // Another device has replaced it.
+    if (error.fields) useSession.setState({ newCode: null });
+    throw error;
+  }
+}
 
 export async function saveProfile(changes) {
   adoptProfile(await accountApi.change(changes));
@@ -24,20 +53,12 @@ export async function saveProfile(changes) {
   refetch(...ALL_CONTENT);
 }
 
-const isOnlyOnDevice = (draft) =>
-  !draft.isDiscarded && (!draft.isSynced || draft.photos.some(({ url }) => !url));
-
-export function useSignOut() {
-  const navigation = useNavigation();
-
-  return async function signOut() {
-    if (!(await confirm(ACCOUNT.signOut.question))) return;
-    await gatherDrafts();
-    await syncDrafts({ sendOnly: true });
-    const losesDraft = draftsOf(useSession.getState().profile.id).some(isOnlyOnDevice);
-    if (losesDraft && !(await confirm({ ...ACCOUNT.signOut.unsentDraft, isDestructive: true }))) return;
-
-    navigation.reset({ routes: [{ name: "Home" }] });
-    await endSession();
-  };
+/** Once the account's deletion is known, whichever device asked for it, wipes this one and says why. */
+export function useWipeOnDeletion(navigation) {
+  const isDeleted = useSession(({ profile, deletionNotice }) => Boolean(profile && deletionNotice));
+  useEffect(() => {
+    if (!isDeleted) return;
+    navigation.reset({ index: 1, routes: [{ name: "Home" }, { name: "AccountDeletion" }] });
+    wipeSession();
+  }, [isDeleted, navigation]);
 }

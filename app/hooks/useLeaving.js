@@ -1,10 +1,9 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
-
 import { queryClient } from "#/api/cache";
-import { adoptProfile, wipeSession } from "#/api/session";
+import { adoptProfile } from "#/api/session";
 import { trustApi } from "#/api/trust";
 import { saveJsonFile } from "#/device/savedFile";
 import { toast } from "#/stores/messages";
+import { useSession } from "#/stores/session";
 import { DELETION } from "#/text/deletion";
 import { PRIVACY } from "#/text/privacy";
 
@@ -19,19 +18,11 @@ async function downloadData() {
 
 export const useDataDownload = () => useAction(downloadData);
 
-/** `mutate({ early })` asks for deletion, wipes the device and closes every screen but the calling one. */
-export function useDeletionRequest({ onRequested }) {
-  const navigation = useNavigation();
-  const { key, name } = useRoute();
-
-  return useAction(trustApi.requestDeletion, {
-    onSuccess(request) {
-      onRequested(request);
-      navigation.reset({ index: 1, routes: [{ name: "Home" }, { key, name }] });
-      return wipeSession();
-    },
+/** `mutate({ early })` asks for deletion. `useWipeOnDeletion` does the rest, as on the account's other devices. */
+export const useDeletionRequest = () =>
+  useAction(trustApi.requestDeletion, {
+    onSuccess: (request) => useSession.setState({ deletionNotice: DELETION.receipt.message(request) }),
   });
-}
 
 export function useDeletionCancelling() {
   return useAction(trustApi.cancelDeletion, {

@@ -37,6 +37,7 @@ export function useLiveAccount() {
     [token, isOnline],
   );
   useLiveEvent("notification", () => refetchInbox());
+  useLiveEvent("notification:read", () => refetchInbox());
   useLiveEvent("connect", () => {
     refetchInbox();
     refetch(KEYS.topics.all, KEYS.replies.all);

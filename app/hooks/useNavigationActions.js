@@ -32,10 +32,13 @@ let awaitingAccount = null;
 
 /** What the visitor tapped before signing in, handed over once. */
 export function takeAwaitingAction() {
-  const action = awaitingAccount;
+  const action = awaitingAccount?.action;
   awaitingAccount = null;
   return action;
 }
+
+/** The props of the `ContactButtons` that the visitor tapped, if that is what they tapped. */
+export const awaitedContact = () => awaitingAccount?.contact;
 
 /**
  * `withAccount(action)` runs it at once or, for a visitor, when they have signed in and are back.
@@ -44,9 +47,9 @@ export function takeAwaitingAction() {
 export function useWithAccount(reason = "devam") {
   const navigation = useNavigation();
   return useCallback(
-    (action) => {
+    (action, contact) => {
       if (!welcomeStep(useSession.getState())) return action?.();
-      awaitingAccount = action;
+      awaitingAccount = { action, contact };
       return navigation.navigate("Welcome", { neden: reason });
     },
     [navigation, reason],

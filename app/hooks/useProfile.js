@@ -7,7 +7,7 @@ import { refreshProfile } from "#/api/session";
 import { useOwnProfile, useSession } from "#/stores/session";
 
 import { useAction } from "./useAction";
-import { useRecord } from "./useScreenQuery";
+import { useRecord, useScreenQuery } from "./useScreenQuery";
 
 /** A public profile, with its counts and whether the viewer follows it. */
 export const useProfile = (id) => useRecord(KEYS.profiles, profilesApi.read, id);
@@ -30,3 +30,12 @@ export function useSetFollowing(id) {
     onSuccess: (_response, isFollowed) => patchCached(KEYS.profiles.all, id, { isFollowed }),
   });
 }
+
+/** The person that `reload` returns, as a query that is never kept. Its data is null if there is none. */
+export const useReloadedPerson = (id, reload) =>
+  useScreenQuery({
+    queryKey: KEYS.device.named("person", id),
+    queryFn: async () => (await reload()) ?? null,
+    gcTime: 0,
+    meta: { isPrivate: true },
+  });

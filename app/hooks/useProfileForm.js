@@ -14,8 +14,8 @@ import { uploadedPhotos, usePhotos } from "./usePhotos";
 /** Saves those of the `values` that differ from `base`, the own profile as its user saw it. */
 export const editProfile = (base, values) => saveChanges({ id: base.id, base, values, send: saveProfile });
 
-/** The own profile as a form, for Profile Setup and for editing. Leaving a type asks first. */
-export function useProfileForm({ suggestedType, onSaved } = {}) {
+/** The own profile as a form, for editing and, with `proposed` values, for Profile Setup. Leaving a type asks first. */
+export function useProfileForm({ proposed, onSaved } = {}) {
   // What arrives later from another device must not count as a change made here.
   const [profile] = useState(useOwnProfile());
   const { type, displayName, provinceId, districtId, profession, phone, website, description, interests } =
@@ -27,7 +27,7 @@ export function useProfileForm({ suggestedType, onSaved } = {}) {
     schema: profileSchema,
     // In the order of the screen, since the first field with a problem is the one pointed out.
     initialValues: {
-      type: type ?? suggestedType,
+      type,
       displayName,
       provinceId,
       districtId,
@@ -36,6 +36,7 @@ export function useProfileForm({ suggestedType, onSaved } = {}) {
       website,
       description,
       interests,
+      ...proposed,
     },
     async save(values) {
       const warning = values.type !== type && ACCOUNT.leavingType[type];

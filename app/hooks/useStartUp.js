@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 
 import { watchConnection } from "#/api/connection";
 import { syncDrafts } from "#/api/draftSync";
+import { sendRevocations } from "#/api/revocations";
 import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
 import { forgetPhotosExcept } from "#/device/photoFiles";
 import { useIsOnline } from "#/stores/connection";
@@ -47,6 +48,10 @@ export function useStartUp() {
   }, []);
 
   useEffect(followOtherTabs, []);
+
+  useEffect(() => {
+    if (isOnline) sendRevocations();
+  }, [isOnline]);
   useEffect(() => focusManager.subscribe((isFocused) => isFocused && relocateViewer()), []);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import Icon from "#/components/ui/Icon";
 import MessageHost from "#/components/ui/MessageHost";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
+import { useWipeOnDeletion } from "#/hooks/useAccount";
 import { useLayout } from "#/hooks/useLayout";
 import { useSite } from "#/hooks/useSite";
 import { useIsKeyboardOpen, WindowInsetsContext } from "#/hooks/useWindowInsets";
@@ -53,6 +54,7 @@ export default function Shell({ state, navigation, children }) {
   useEffect(() => {
     if (needsWelcome && !isWelcoming) navigation.navigate("Welcome");
   }, [needsWelcome, isWelcoming, navigation]);
+  useWipeOnDeletion(navigation);
 
   return (
     <WindowInsetsContext value={insets}>

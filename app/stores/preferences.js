@@ -12,6 +12,8 @@ export const usePreferences = create(
       isThemeUnsent: false,
       adLayout: "grid",
       hasBeenWelcomed: false,
+      // "phone" or "email": what the last account here signed in with. Null until one has.
+      loginKind: null,
       // Where a visitor said they are.
       provinceId: null,
       // The screen to reopen if Android ends the app while the camera is open.

@@ -4,16 +4,17 @@ import { persist } from "zustand/middleware";
 import { keptOnDevice } from "./storage";
 
 export const SESSION_KEY = "session";
-export const NO_SESSION = { token: null, profile: null, recoveryCode: null, newLogin: null };
+export const NO_SESSION = { token: null, profile: null, newCode: null, isCodePutOff: false };
 
 /**
  * Who is signed in. A profile without a token is a sign-in that has expired: screens stay as they
- * are beneath the sign-in form. The token is kept in the token store. The recovery code, until it has
- * been shown, and the login that was just signed up with are only in memory.
+ * are beneath the sign-in form. The token is kept in the token store. The rest is only in memory:
+ * `newCode` is `{ recoveryCode, isFirst }` until the user confirms it, and `deletionNotice` says why
+ * a deleted account has left this device.
  */
 export const useSession = create(
   persist(
-    () => NO_SESSION,
+    () => ({ ...NO_SESSION, deletionNotice: null }),
     keptOnDevice(SESSION_KEY, ({ profile }) => ({ profile })),
   ),
 );
@@ -29,9 +30,9 @@ export const useOwnProfile = () => useSession((session) => session.profile);
 export const isLeaving = ({ profile } = useSession.getState()) => Boolean(profile?.deletionRequestedAt);
 
 /** What stands between this session and using the app with an account; null if nothing does. */
-export function welcomeStep({ token, profile, recoveryCode }) {
+export function welcomeStep({ token, profile, newCode, isCodePutOff }) {
   if (!token) return "signIn";
-  if (recoveryCode) return "recoveryCode";
   if (isLeaving({ profile })) return "pendingErasure";
-  return profile.type ? null : "profileSetup";
+  if (!profile.type) return "profileSetup";
+  return (newCode || profile.needsRecoveryCode) && !isCodePutOff ? "recoveryCode" : null;
 }

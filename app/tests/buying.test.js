@@ -24,11 +24,12 @@ test("a buyer calls and writes to a seller on a phone that denies it can open ei
   await app.waitFor(() => expect(pager().props.scrollEnabled).toBe(true));
 });
 
-test("a visitor who comes by a link signs in, and is shown the number that they tapped for", async () => {
+test("a visitor who comes by a link gives their login, and is shown the number that they tapped for", async () => {
   const app = await launch({ link: `tarimagi://ilan/${ad.id}` });
   await app.tap("Ara");
   await app.fillIn({ "Telefon veya e-posta": buyer.login, Şifre: buyer.password });
-  await app.tap("Giriş yap");
+  // The welcome opens on sign-up, which signs in whoever gives an existing login with its password.
+  await app.tap("Kullanım koşullarını kabul ediyorum.", "Hesap oluştur");
   await app.see(/532 123 45 67/);
   await app.tap("Ara");
   expect(phone.openedLinks).toEqual(["tel:+905321234567"]);

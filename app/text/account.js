@@ -63,6 +63,15 @@ export const ACCOUNT = {
   },
   security: {
     title: "Şifre ve güvenlik",
+    login: {
+      title: "Giriş bilginiz",
+      change: "Değiştir",
+      next: "Yeni telefon veya e-posta",
+      save: "Giriş bilgimi değiştir",
+      changed: "Giriş bilginiz değişti.",
+      changedButNotPhone:
+        "Giriş bilginiz değişti. Profilinizdeki telefon değişmedi; onu profilinizden düzenleyin.",
+    },
     changePassword: "Şifreyi değiştir",
     currentPassword: "Mevcut şifre",
     changed: "Şifreniz değişti. Diğer cihazlardan çıkış yapıldı.",

@@ -35,10 +35,13 @@ export const DELETION = {
       : `Hesabınız ${longDate(date)} tarihinde kalıcı olarak silinir. O güne kadar vazgeçebilirsiniz.`,
     confirmLabel: "Hesabımı sil",
   }),
-  receipt: ({ erasureAt, early }) => ({
+  losesApplication:
+    "Bekleyen doğrulama başvurunuz iptal edilir ve belgeniz hemen silinir. Vazgeçerseniz yeniden başvurmanız gerekir.",
+  receipt: {
     title: "Silme isteğiniz alındı",
-    message: `Profiliniz gizlendi. Hesabınız ${early ? "en geç " : ""}${longDate(erasureAt)} tarihinde silinecek. Vazgeçerseniz silinmeden önce giriş yapmanız yeterli.`,
-  }),
+    message: ({ erasureAt, early }) =>
+      `Profiliniz gizlendi. Hesabınız ${early ? "en geç " : ""}${longDate(erasureAt)} tarihinde silinecek. Vazgeçerseniz silinmeden önce giriş yapmanız yeterli.`,
+  },
   pending: {
     title: "Hesabınız silinmek üzere",
     about: (date) => `İsteğiniz üzerine en geç ${longDate(date)} tarihinde silinecek.`,

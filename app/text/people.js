@@ -14,6 +14,7 @@ export const PEOPLE = {
   whatsApp: "WhatsApp",
   phoneCopied: "Numara kopyalandı.",
   landline: "Bu bir sabit hat olduğu için yalnızca aranabilir.",
+  phoneWhileSuspended: "Hesabınız askıya alındığı için telefon numaralarını göremezsiniz.",
   phoneLimit: `Bir günde en çok ${ACCOUNT_LIMITS.phonesShownPerDay} kişinin numarasını görebilirsiniz. Yarın yeniden deneyin.`,
   phoneUnavailable: "Numara şu anda gösterilemiyor.",
 };

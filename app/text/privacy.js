@@ -10,7 +10,7 @@ const STORED = [
     name: "Giriş bilgileriniz",
     why: "Giriş yapabilmeniz için telefonunuz veya e-postanız. Şifreniz, kurtarma kodunuz ve oturumlarınız geri çevrilemeyen özetler olarak tutulur.",
     seenBy: "Başka hiçbir kullanıcı",
-    kept: `${UNTIL_ERASURE}. Oturumlar, çıkış yapınca veya bir yıl kullanılmayınca silinir.`,
+    kept: `${UNTIL_ERASURE}. Oturumlar, çıkış yapınca veya bir yıl kullanılmayınca silinir. Hesabınız silinirse, cihazlarınızdaki kayıtlar da silinebilsin diye oturum özetleri en çok bir yıl daha, size bağlanmadan tutulur.`,
   },
   {
     icon: "person-outline",

@@ -7,6 +7,7 @@ export const WELCOME = {
     devam: "Devam etmek için giriş yapın veya ücretsiz kayıt olun.",
     ilan: "İlan vermek için giriş yapın veya ücretsiz kayıt olun.",
     favori: "Favorilerinizi saklamak için giriş yapın veya ücretsiz kayıt olun.",
+    silme: "Hesabınızı silmek için giriş yapın.",
     numara: "Numarayı görmek için giriş yapın veya ücretsiz kayıt olun.",
   },
   promises: ["Ücret yok", "Komisyon yok", "Reklam yok"],
@@ -16,6 +17,7 @@ export const WELCOME = {
   asVisitor: "Ziyaretçi olarak devam et",
   expired: "Oturumunuz sona erdi. Giriş yapınca kaldığınız yerden devam edersiniz.",
   login: "Telefon veya e-posta",
+  switchKeyboardTo: { email: "E-posta yazacağım", phone: "Telefon yazacağım" },
   loginHint: "Yalnızca giriş için kullanılır, kimseye gösterilmez.",
   password: "Şifre",
   newPassword: "Yeni şifre",
@@ -31,15 +33,24 @@ export const WELCOME = {
       `Kodu kaybettiyseniz Tarım Ağı yöneticisinden yenisini isteyin${contact ? `: ${contact}` : "."}`,
     code: "Kurtarma kodu",
     submit: "Şifremi yenile",
+    done: "Şifreniz yenilendi.",
     back: "Girişe dön",
   },
   code: {
     title: "Kurtarma kodunuz",
     about: "Şifrenizi unutursanız hesabınıza bu kodla girersiniz. SMS veya e-posta göndermiyoruz.",
-    afterRecovery: {
+    renewed: {
       title: "Yeni kurtarma kodunuz",
-      about: "Şifreniz yenilendi. Eski kodunuz artık geçersiz, yerine bunu saklayın.",
+      about: "Eski kodunuz artık geçersiz, yerine bunu saklayın.",
     },
+    missing: {
+      title: "Kurtarma kodu alın",
+      about: "Şifrenizi unutursanız hesabınıza bu kodla girersiniz.",
+      message: "Kodunuzu kaydetme adımı yarım kaldı. Yeni bir kod oluşturup saklayın; eskisi geçersiz olur.",
+    },
+    later: "Daha sonra",
+    homeScreen:
+      "Bir hafta uğramazsanız tarayıcınız girişinizi unutabilir. Şifrenizi kaydedin, Paylaş menüsünden “Ana Ekrana Ekle”yi seçin ve girişi oradan yapın.",
     warning: "Bu kod bir daha gösterilmez. Bir kâğıda yazın veya fotoğrafını çekin, kimseyle paylaşmayın.",
     copied: "Kod kopyalandı.",
     done: "Kodu kaydettim",
@@ -48,6 +59,8 @@ export const WELCOME = {
     title: "Profilinizi oluşturun",
     about: "Bunları sonra da değiştirebilirsiniz.",
     submit: "Kaydet ve başla",
+    options: "Hesap seçenekleri",
+    callFirst: "Hemen arayabilir, profilinizi sonra tamamlayabilirsiniz.",
   },
   gate: {
     message: "İlan vermek, üreticileri aramak ve forumda yazmak için ücretsiz bir hesap yeterli.",

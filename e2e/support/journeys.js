@@ -3,6 +3,7 @@ import { PASSWORD } from "#server/testing/samples.js";
 import { button, fillIn } from "./controls.js";
 
 export async function signIn(page, { login }, password = PASSWORD) {
+  await page.getByRole("tab", { name: "Giriş yap" }).click();
   await fillIn(page, { "Telefon veya e-posta": login, Şifre: password });
   await button(page, "Giriş yap").click();
 }
@@ -22,3 +23,7 @@ export async function continueToPreview(page, priceStep = { Fiyat: "18,5" }) {
 
 /** The cards of the ads in view. */
 export const adCards = (page) => page.getByRole("main").locator('a[href^="/ilan/"]');
+
+/** The next request to this address reaches the server, and its response never arrives. */
+export const loseResponse = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });

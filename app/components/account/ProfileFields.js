@@ -12,7 +12,7 @@ import Field from "#/components/ui/Field";
 import Notice from "#/components/ui/Notice";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import TextField from "#/components/ui/TextField";
-import { useOwnProfile, useSession } from "#/stores/session";
+import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { TYPE_NAMES } from "#/text/people";
 
@@ -40,9 +40,9 @@ function TypeField({ value, onChange, error, pointedOut }) {
   );
 }
 
-/** A login is never made public unasked, but a newcomer need not type the same number twice. */
+/** A login is never made public unasked, but nobody has to type the same number twice. */
 function PhoneField(field) {
-  const { value: loginPhone } = readPhone(useSession((session) => session.newLogin) ?? "");
+  const { value: loginPhone } = readPhone(useOwnProfile().login ?? "");
   return (
     <VStack gap={0}>
       <TextField

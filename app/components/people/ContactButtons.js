@@ -13,11 +13,18 @@ import { PEOPLE } from "#/text/people";
 
 import PhoneSheet from "./PhoneSheet";
 
+/** Why a signed-in user was sent this person without a number. */
+export function whyNoPhone(person) {
+  if (useSession.getState().profile?.suspendedAt) return PEOPLE.phoneWhileSuspended;
+  return person?.phoneLimitReached ? PEOPLE.phoneLimit : PEOPLE.phoneUnavailable;
+}
+
 /**
  * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes
- * only to signed-in users, so `reload` must fetch the record again and answer its person.
+ * only to signed-in users, so `reload` must fetch the record again and return its person.
+ * `categoryId` is that of the listing, if they are on one.
  */
-export default function ContactButtons({ person, message, reload }) {
+export default function ContactButtons({ person, message, reload, categoryId }) {
   const withAccount = useWithAccount("numara");
   const [revealed, setRevealed] = useState(null);
   if (!person.hasPhone) return null;
@@ -27,13 +34,13 @@ export default function ContactButtons({ person, message, reload }) {
     if (!isOnline()) return toast(COMMON.offline.cannotWrite, { isProblem: true });
     const fresh = await reload();
     if (fresh?.phone) return setRevealed(fresh);
-    return toast(fresh?.phoneLimitReached ? PEOPLE.phoneLimit : PEOPLE.phoneUnavailable, { isProblem: true });
+    return toast(whyNoPhone(fresh), { isProblem: true });
   }
 
   const reach = (open) => () =>
     person.phone && useSession.getState().token
       ? open().catch(() => setRevealed(person))
-      : withAccount(reveal);
+      : withAccount(reveal, { person, message, reload, categoryId });
   const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
   const write = () => openLink(whatsAppLink(person.phone, message));
 

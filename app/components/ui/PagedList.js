@@ -15,6 +15,9 @@ import PullToRefresh from "./PullToRefresh";
 import QueryState, { dataOf } from "./QueryState";
 import { FLEX } from "./Stacks";
 
+// A row is seen when it is whole on screen, or fills this much of it.
+const SEEN = { viewAreaCoveragePercentThreshold: 30 };
+
 const inRows = (items, columns) =>
   Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
     items.slice(row * columns, (row + 1) * columns),
@@ -23,7 +26,8 @@ const inRows = (items, columns) =>
 /**
  * An endless list of `usePagedList` with all its states. `header` scrolls with it, and `banner`
  * spans the full width above that. A change of `resetKey` returns to the top; `clearance` keeps
- * the end clear of a floating button. `ref` is the `FlatList`'s.
+ * the end clear of a floating button. `onSeen`, which must not change, gets the items that come into
+ * view. `ref` is the `FlatList`'s.
  */
 export default function PagedList({
   list,
@@ -37,6 +41,7 @@ export default function PagedList({
   resetKey,
   clearance = 0,
   onRefresh,
+  onSeen,
   ref,
 }) {
   const { column } = useLayout(size);
@@ -49,6 +54,11 @@ export default function PagedList({
   const items = dataOf(list) && !(isOld && list.items.length === 0) ? list.items : undefined;
   const isTapPaused = useTapPause(items && !isOld ? items.map(({ id }) => id) : [], resetKey);
   const rows = useMemo(() => inRows(items ?? [], columns), [items, columns]);
+
+  const reportSeen = useMemo(
+    () => onSeen && (({ changed }) => onSeen(changed.flatMap((row) => (row.isViewable ? row.item : [])))),
+    [onSeen],
+  );
 
   useImperativeHandle(ref, () => scroller.current, []);
   useScrollToTop(scroller);
@@ -119,6 +129,8 @@ export default function PagedList({
         )
       }
       refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
+      viewabilityConfig={SEEN}
+      onViewableItemsChanged={reportSeen}
       onEndReached={fetchFurther}
       onEndReachedThreshold={1.5}
       initialNumToRender={columns > 1 ? 3 : 6}

@@ -18,6 +18,7 @@ export function BuyerActions({ ad, reload }) {
     <HStack gap={12}>
       <ContactButtons
         person={ad.owner}
+        categoryId={ad.categoryId}
         message={ADS.detail.whatsAppMessage(ad)}
         reload={async () => (await reload()).data?.owner}
       />

@@ -112,6 +112,7 @@ function ServicePage({ service, reload }) {
       <HStack gap={GAP}>
         <ContactButtons
           person={owner}
+          categoryId={service.categoryId}
           message={TEXT.whatsAppMessage(service)}
           reload={async () => (await reload()).data?.owner}
         />

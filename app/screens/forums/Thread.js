@@ -15,6 +15,7 @@ import { VStack } from "#/components/ui/Stacks";
 import StateMessage from "#/components/ui/StateMessage";
 import Text from "#/components/ui/Text";
 import { useReply } from "#/hooks/useForums";
+import { useSeenReplies } from "#/hooks/useSeenReplies";
 import { toast } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
 import { POSTS, REPLIES, TOPIC } from "#/text/forums";
@@ -47,6 +48,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
   const farReply = useFarReply(linkedId, topic, replies.items);
   const [edited, setEdited] = useState(null);
   const { listRef, propsOf, showSent } = useThreadScroll(linkedId);
+  const onSeen = useSeenReplies();
   const onSent = (id) => (replies.hasNextPage ? toast(REPLIES.sent) : showSent(id));
 
   // A solution that is the first reply anyway is pinned where it stands.
@@ -90,6 +92,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
         empty={takesReplies && <NoReplies isOwn={isOwn} />}
         skeleton={<RowsSkeleton count={2} />}
         onRefresh={onRefresh}
+        onSeen={onSeen}
       />
       {(edited || takesReplies) && (
         <Footer size="reading">

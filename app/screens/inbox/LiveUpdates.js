@@ -1,7 +1,5 @@
-import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 
-import { markRead, useLatestNotifications } from "#/hooks/useInbox";
 import { useLiveAccount } from "#/hooks/useLiveAccount";
 import { usePushes } from "#/hooks/usePushes";
 import { toast, useMessages } from "#/stores/messages";
@@ -29,13 +27,6 @@ export default function LiveUpdates({ navigation, route }) {
         : [[title, body].filter(Boolean).join("\n"), () => open(news[0])];
     toast(message, { icon: TOAST_ICON, action: { label: INBOX.open, onPress } });
   }
-
-  // Reading a topic reads the notifications of its replies, by whatever way it was opened.
-  const latest = useLatestNotifications({ enabled: false }).data;
-  const readInSight = useEffectEvent(() => latest?.items.filter(isInSight).forEach(markRead));
-  useEffect(() => {
-    if (AppState.currentState === "active") readInSight();
-  }, [latest, route.key]);
 
   // The inbox tells the same news, and the toast would cover it.
   useEffect(() => {

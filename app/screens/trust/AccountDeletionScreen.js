@@ -7,13 +7,14 @@ import Receipt from "#/components/trust/Receipt";
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
 import Button from "#/components/ui/Button";
 import CheckField from "#/components/ui/CheckField";
+import Notice from "#/components/ui/Notice";
 import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { useDeletionRequest } from "#/hooks/useLeaving";
 import { confirm } from "#/stores/messages";
-import { useOwnProfile } from "#/stores/session";
+import { useOwnProfile, useSession } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { DELETION } from "#/text/deletion";
 import { TRUST_TITLES } from "#/text/trustTitles";
@@ -40,15 +41,15 @@ function ForVisitor() {
         <Text tone="muted">{DELETION.signIn.message}</Text>
       </ScrollBody>
       <Footer>
-        <Button label={DELETION.signIn.action} to={["Welcome"]} />
+        <Button label={DELETION.signIn.action} to={["Welcome", { neden: "silme" }]} />
       </Footer>
     </>
   );
 }
 
-function RequestForm({ profile, onRequested }) {
+function RequestForm({ profile }) {
   const [early, setEarly] = useState(false);
-  const request = useDeletionRequest({ onRequested });
+  const request = useDeletionRequest();
 
   async function ask() {
     const question = DELETION.question({ date: dateIfAskedNow(), early });
@@ -69,6 +70,7 @@ function RequestForm({ profile, onRequested }) {
             </VStack>
           </HStack>
         )}
+        {profile.verification === "pending" && <Notice tone="warning" message={DELETION.losesApplication} />}
         <Steps />
         <RowGroup>
           <DownloadRow />
@@ -84,9 +86,9 @@ function RequestForm({ profile, onRequested }) {
 
 export default function AccountDeletionScreen() {
   const profile = useOwnProfile();
-  const [request, setRequest] = useState(null);
-  const signedOut = request ? (
-    <Receipt {...DELETION.receipt(request)} backLabel={COMMON.close} />
+  const notice = useSession((session) => session.deletionNotice);
+  const signedOut = notice ? (
+    <Receipt title={DELETION.receipt.title} message={notice} backLabel={COMMON.close} />
   ) : (
     <ForVisitor />
   );
@@ -94,7 +96,7 @@ export default function AccountDeletionScreen() {
   return (
     <Screen>
       <TopBar size="form" title={TRUST_TITLES.deletion} />
-      {profile ? <RequestForm key={profile.id} profile={profile} onRequested={setRequest} /> : signedOut}
+      {profile ? <RequestForm key={profile.id} profile={profile} /> : signedOut}
     </Screen>
   );
 }

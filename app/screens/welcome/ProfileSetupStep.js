@@ -1,38 +1,73 @@
-import { useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useState } from "react";
 
 import ProfileFields, { InterestsField } from "#/components/account/ProfileFields";
 import { photosBlocker } from "#/components/photos/PhotoWell";
-import Button from "#/components/ui/Button";
+import IconButton from "#/components/ui/IconButton";
+import MenuSheet from "#/components/ui/MenuSheet";
 import { Footer } from "#/components/ui/Screen";
-import { HStack } from "#/components/ui/Stacks";
 import SubmitButton from "#/components/ui/SubmitButton";
-import { useSignOut } from "#/hooks/useAccount";
+import TopBar from "#/components/ui/TopBar";
+import { awaitedContact } from "#/hooks/useNavigationActions";
 import { useProfileForm } from "#/hooks/useProfileForm";
+import { useSignOut } from "#/hooks/useSignOut";
+import { usePreferences } from "#/stores/preferences";
+import { useViewerLocation } from "#/stores/viewerLocation";
 import { ACCOUNT } from "#/text/account";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { WELCOME } from "#/text/welcome";
 
+import AwaitedContact from "./AwaitedContact";
+import { proposeProfile } from "./proposals";
 import WelcomeFrame from "./WelcomeFrame";
 
-export default function ProfileSetupStep() {
-  // Only a farmer can do what this newcomer came for.
-  const cameToSell = useRoute().params?.neden === "ilan";
-  const { form, photo } = useProfileForm({ suggestedType: cameToSell ? "farmer" : null });
+const TEXT = WELCOME.setup;
+
+/** The ways out of an unfinished account, kept far from the button that finishes it. */
+function AccountMenu() {
+  const navigation = useNavigation();
   const signOut = useSignOut();
+  const [isOpen, setIsOpen] = useState(false);
+  const rows = [
+    { icon: "log-out-outline", label: ACCOUNT.signOut.label, onPress: signOut },
+    {
+      icon: "trash-outline",
+      tone: "danger",
+      label: TRUST_TITLES.deletion,
+      onPress: () => navigation.navigate("AccountDeletion"),
+    },
+  ];
+
+  return (
+    <TopBar isTab size="form">
+      <IconButton icon="ellipsis-horizontal" label={TEXT.options} onPress={() => setIsOpen(true)} />
+      {isOpen && <MenuSheet title={TEXT.options} rows={rows} onClose={() => setIsOpen(false)} />}
+    </TopBar>
+  );
+}
+
+export default function ProfileSetupStep() {
+  const reason = useRoute().params?.neden;
+  const [contact] = useState(awaitedContact);
+  const [proposed] = useState(() =>
+    proposeProfile({
+      reason,
+      categoryId: contact?.categoryId,
+      point: useViewerLocation.getState().point,
+      provinceId: usePreferences.getState().provinceId,
+    }),
+  );
+  const { form, photo } = useProfileForm({ proposed });
 
   return (
     <WelcomeFrame
-      title={WELCOME.setup.title}
-      about={WELCOME.setup.about}
-      below={
-        <HStack wraps gap={24} style={{ justifyContent: "center" }}>
-          <Button kind="plain" label={ACCOUNT.signOut.label} onPress={signOut} />
-          <Button kind="plain" label={TRUST_TITLES.deletion} to={["AccountDeletion"]} />
-        </HStack>
-      }
+      title={TEXT.title}
+      about={TEXT.about}
+      bar={<AccountMenu />}
+      above={contact && <AwaitedContact {...contact} />}
       footer={
         <Footer>
-          <SubmitButton form={form} label={WELCOME.setup.submit} blockedBy={photosBlocker(photo)} />
+          <SubmitButton form={form} label={TEXT.submit} blockedBy={photosBlocker(photo)} />
         </Footer>
       }
     >

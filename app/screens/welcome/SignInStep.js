@@ -3,6 +3,8 @@ import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/sch
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import LoginField from "#/components/account/LoginField";
+import PasswordForm from "#/components/account/PasswordForm";
 import Button from "#/components/ui/Button";
 import CheckField from "#/components/ui/CheckField";
 import Icon from "#/components/ui/Icon";
@@ -12,11 +14,13 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import SubmitButton from "#/components/ui/SubmitButton";
 import Text from "#/components/ui/Text";
 import TextField, { PasswordField } from "#/components/ui/TextField";
+import TopBar from "#/components/ui/TopBar";
 import Touchable from "#/components/ui/Touchable";
 import { recoverAccount, signIn, signUp } from "#/hooks/useAccount";
 import { useForm } from "#/hooks/useForm";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { useSite } from "#/hooks/useSite";
+import { usePreferences } from "#/stores/preferences";
 import { useOwnProfile } from "#/stores/session";
 import { APP_NAME } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
@@ -67,8 +71,9 @@ function RecoveryCodeField(field) {
 export default function SignInStep() {
   const { neden } = useRoute().params ?? {};
   const reason = Object.hasOwn(WELCOME.reasons, neden) ? WELCOME.reasons[neden] : undefined;
-  const [mode, setMode] = useState("signIn");
   const hasExpired = Boolean(useOwnProfile());
+  const isNewDevice = usePreferences(({ loginKind }) => !loginKind);
+  const [mode, setMode] = useState(isNewDevice && !hasExpired && neden !== "silme" ? "signUp" : "signIn");
   const navigation = useNavigation();
   const goBack = useGoBack();
   // The screens beneath an expired sign-in were that account's.
@@ -88,45 +93,10 @@ export default function SignInStep() {
     setMode(next);
   }
 
-  const below = (
+  const fields = (submit) => (
     <>
-      <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
-      <Promises />
-    </>
-  );
-
-  return (
-    <WelcomeFrame
-      title={APP_NAME}
-      about={reason ?? WELCOME.tagline}
-      onBack={reason && goOnAsVisitor}
-      below={below}
-    >
-      {mode === "recover" ? (
-        <VStack gap={4}>
-          <Text variant="heading" heading={2}>
-            {WELCOME.recovery.title}
-          </Text>
-          <Text variant="small" tone="muted">
-            {WELCOME.recovery.about}
-          </Text>
-        </VStack>
-      ) : (
-        <Segments
-          options={{ signIn: WELCOME.signIn, signUp: WELCOME.signUp }}
-          value={mode}
-          onChange={switchTo}
-        />
-      )}
-      {hasExpired && <Notice tone="warning" message={WELCOME.expired} />}
-      <TextField
-        label={WELCOME.login}
+      <LoginField
         hint={mode === "signUp" ? WELCOME.loginHint : undefined}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
-        enterKeyHint="next"
         onSubmitEditing={() => (recoveryInput.current ?? passwordInput.current).focus()}
         {...form.field("login")}
       />
@@ -136,7 +106,7 @@ export default function SignInStep() {
         label={mode === "recover" ? WELCOME.newPassword : WELCOME.password}
         isNew={isNewPassword}
         hint={isNewPassword ? WELCOME.passwordHint : undefined}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submit}
         {...form.field("password")}
       />
       {mode === "signIn" && (
@@ -157,7 +127,42 @@ export default function SignInStep() {
           </HStack>
         </>
       )}
-      <SubmitButton form={form} label={MODES[mode].submit} />
+      <SubmitButton form={form} label={MODES[mode].submit} onPress={submit} />
+    </>
+  );
+
+  const below = (
+    <>
+      <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
+      <Promises />
+    </>
+  );
+
+  return (
+    <WelcomeFrame
+      title={APP_NAME}
+      about={reason ?? WELCOME.tagline}
+      bar={reason && <TopBar size="form" onBack={goOnAsVisitor} />}
+      below={below}
+    >
+      {mode === "recover" ? (
+        <VStack gap={4}>
+          <Text variant="heading" heading={2}>
+            {WELCOME.recovery.title}
+          </Text>
+          <Text variant="small" tone="muted">
+            {WELCOME.recovery.about}
+          </Text>
+        </VStack>
+      ) : (
+        <Segments
+          options={{ signIn: WELCOME.signIn, signUp: WELCOME.signUp }}
+          value={mode}
+          onChange={switchTo}
+        />
+      )}
+      {hasExpired && <Notice tone="warning" message={WELCOME.expired} />}
+      <PasswordForm onSubmit={form.submit}>{fields}</PasswordForm>
       {mode === "recover" && (
         <Button isSmall kind="plain" label={WELCOME.recovery.back} onPress={() => switchTo("signIn")} />
       )}

@@ -3,22 +3,15 @@ import { StyleSheet } from "react-native";
 import BrandHeader from "#/components/ui/BrandHeader";
 import Panel from "#/components/ui/Panel";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
-import TopBar from "#/components/ui/TopBar";
 import { GUTTER, RADIUS } from "#/theme/metrics";
 
-/** The green header with the leaf, a floating card for the children, and what comes `below` it. */
-export default function WelcomeFrame({ title, about, onBack, below, footer, children }) {
-  const header = (
-    <BrandHeader
-      size="form"
-      title={title}
-      about={about}
-      bar={onBack && <TopBar size="form" onBack={onBack} />}
-    />
-  );
+/** The green header with the leaf, a floating card for the children, and what comes `above` and `below` it. */
+export default function WelcomeFrame({ title, about, bar, above, below, footer, children }) {
+  const header = <BrandHeader size="form" title={title} about={about} bar={bar} />;
   return (
     <Screen>
       <ScrollBody size="form" header={header}>
+        {above && <Panel style={styles.card}>{above}</Panel>}
         <Panel style={styles.card}>{children}</Panel>
         {below}
       </ScrollBody>

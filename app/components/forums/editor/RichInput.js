@@ -22,7 +22,8 @@ import { useLayout } from "#/hooks/useLayout";
 import { useColors } from "#/theme/ThemeProvider";
 import { TYPE } from "#/theme/type";
 
-import { editorCss, LINK_OPTIONS } from "./editorSettings";
+import { editorCss, LINK_OPTIONS, MANUAL_NUMBERING } from "./editorSettings";
+import { PASTE_SCRIPT, PasteBridge } from "./pasteBridge";
 
 // The text scrolls within it, so the toolbar and the caret both fit above a small phone's keyboard.
 const HEIGHT = 180;
@@ -33,9 +34,10 @@ const bridgesFor = (css, placeholder) => [
   BoldBridge,
   ItalicBridge,
   BulletListBridge,
-  OrderedListBridge,
+  OrderedListBridge.extendExtension(MANUAL_NUMBERING),
   HardBreakBridge,
   HistoryBridge,
+  PasteBridge,
   LinkBridge.configureExtension(LINK_OPTIONS),
   // The library writes this into a script between single quotes, so it must hold none.
   PlaceholderBridge.configureExtension({ placeholder }),
@@ -44,7 +46,8 @@ const bridgesFor = (css, placeholder) => [
 // The page reads this list once, as it loads, and Android may inject the library's copy after that.
 function pageFor(bridges) {
   const names = JSON.stringify(bridges.map(({ name }) => name));
-  return editorHtml.replace("<head>", `<head><script>window.whiteListBridgeExtensions = ${names};</script>`);
+  const script = `window.whiteListBridgeExtensions = ${names};${PASTE_SCRIPT}`;
+  return editorHtml.replace("<head>", `<head><script>${script}</script>`);
 }
 
 function LoadedInput({ css, label, placeholder, value, onChange, children }) {
