@@ -1,12 +1,18 @@
 import { randomUUID } from "node:crypto";
 
+import { toTypedAd } from "@tarim-agi/rules/adFields";
 import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
+import sharp from "sharp";
 
+import { sampleService } from "#server/testing/experts.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
 import { sampleAd } from "#server/testing/samples.js";
 
-import { button, chooseFiles, field, fillIn, link, photoFile, text } from "./support/controls.js";
+import { button, chooseFiles, dialog, field, fillIn, link, photoFile, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { continueToPreview, PRODUCT, signIn } from "./support/journeys.js";
+
+const UPLOAD = /\/uploads(\?|$)/;
 
 const savedTitles = async (farmer) =>
   (await farmer.all("/me/drafts")).map(({ content }) => content.title).sort();
@@ -58,7 +64,8 @@ test("when two devices change one draft, both versions are kept", async ({ open,
     await expect.poll(() => savedTitles(farmer)).toEqual(["Bilgisayardan", title]);
   }
   await phone.goto("/hesap/ilanlarim?durum=taslaklar");
-  await expect(link(phone, "Devam et")).toHaveCount(2);
+  await expect(text(phone, "Bu cihazda az önce değiştirildi")).toBeVisible();
+  await expect(text(phone, /Başka bir (telefon|bilgisayar)da az önce değiştirildi/)).toBeVisible();
   await button(phone, "Sil").first().click();
   await button(phone, "Taslağı sil").click();
   await expect.poll(() => savedTitles(farmer)).toEqual(["Bilgisayardan"]);
@@ -126,40 +133,147 @@ test("the browser's Back steps through the editor, and a reload keeps the result
   await expect(page).toHaveURL("/pazar");
 });
 
-test("a draft can still be published when the ad that it made, or edits, has been deleted", async ({
+test("photos added offline wait with the draft, keep their order, and upload with no editor open", async ({
   open,
   world,
 }) => {
   const farmer = await world.farmer();
-  const { id } = await farmer.ok.post("/ads", sampleAd());
-  await saveDraft(farmer, "ad", {}, id);
-  await farmer.ok.delete(`/ads/${id}`);
+  const phone = await open("/ilan-ver", { as: farmer });
+  await phone.route(UPLOAD, (route) => route.fulfill({ status: 500, json: {} }));
+  await fillIn(phone, PRODUCT);
+  const widths = [300, 400, 500];
+  const files = await Promise.all(widths.map((width) => photoFile({ width, height: 200 })));
+  await chooseFiles(phone, button(phone, "Fotoğraf ekle"), files);
+  await expect.poll(async () => (await farmer.all("/me/drafts"))[0]?.photoSlots).toHaveLength(3);
 
-  const page = await open(`/ilan-ver?taslak=${id}`, { as: farmer });
+  const laptop = await open(phone.url(), { as: farmer });
+  await phone.goto("about:blank");
+  await continueToPreview(laptop);
+  await expect(text(laptop, "3 fotoğraf başka bir cihazınızda bekliyor").first()).toBeVisible();
+  await expect(button(laptop, "Yayınla")).toBeDisabled();
+
+  await phone.unroute(UPLOAD);
+  await phone.route(UPLOAD, (route) => route.fulfill({ status: 500, json: {} }), { times: 1 });
+  await phone.goto("/pazar");
+  await expect.poll(async () => (await farmer.all("/me/drafts"))[0].photos).toHaveLength(2);
+  await phone.reload();
+  await expect.poll(async () => (await farmer.all("/me/drafts"))[0].photos).toHaveLength(3);
+
+  await laptop.reload();
+  await button(laptop, "Yayınla").click();
+  await expect(text(laptop, "İlanınız yayında")).toBeVisible();
+  const [{ photos }] = await farmer.all("/me/ads");
+  const widthOf = async (url) => (await sharp((await farmer.get(url)).body).metadata()).width;
+  expect(await Promise.all(photos.map(widthOf))).toEqual(widths);
+  expect(await farmer.all("/me/drafts")).toEqual([]);
+});
+
+test("a draft that is published elsewhere never replaces its ad, nor the profile's new number", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  const page = await open("/ilan-ver", { as: farmer });
   await fillIn(page, PRODUCT);
-  await continueToPreview(page);
-  await button(page, "Yayınla").click();
-  await expect(text(page, "İlanınız yayında")).toBeVisible();
-  const ads = await farmer.all("/me/ads");
-  expect(ads).toMatchObject([{ title: PRODUCT.Başlık }]);
+  await button(page, "Devam").click();
+  await fillIn(page, { Fiyat: "18,5", "Telefon numaranız": "0532 111 22 33" });
+  await expect(text(page, "Taslak kaydedildi")).toBeVisible();
+  const [{ id }] = await farmer.all("/me/drafts");
+  const first = await farmer.ok.post("/ads", sampleAd({ id }));
+  await farmer.ok.put("/me", { phone: "0533 444 55 66" });
 
-  await page.goto(`/ilan-ver?duzenle=${ads[0].id}`);
+  await fillIn(page, { Fiyat: "25" });
+  await expect(text(page, "Sonradan yazdıklarınız yeni bir taslak oldu")).toBeVisible();
+  await button(page, "Devam").click();
+  await button(page, "Yayınla").click();
+  await button(page, "Ayrıca yayınla").click();
+  await expect(text(page, "İlanınız yayında")).toBeVisible();
+  expect(await farmer.all("/me/ads")).toMatchObject([
+    { title: PRODUCT.Başlık, price: 25 },
+    { id, title: first.title, price: first.price },
+  ]);
+  expect((await farmer.ok.get("/me")).phone).toBe("+905334445566");
+});
+
+test("an edit saves only what was changed in it, and asks about what was changed twice", async ({ open, world }) => {
+  const farmer = await world.farmer();
+  const { id } = await farmer.ok.post("/ads", sampleAd());
+  const page = await open(`/ilan-ver?duzenle=${id}`, { as: farmer });
   await fillIn(page, { Başlık: "Pembe domates" });
   await expect(page).toHaveURL(/taslak=/);
-  await expect(text(page, "Taslak kaydedildi")).toBeVisible();
-  const resumed = await open(page.url(), { as: farmer });
-  await expect(field(resumed, "Başlık")).toHaveValue("Pembe domates");
-  await expect(button(resumed, "Kaydet")).toBeHidden();
 
-  await farmer.ok.delete(`/ads/${ads[0].id}`);
-  await button(page, "Kaydet").click();
-  await expect(text(page, "Düzenlediğiniz ilan silinmiş")).toBeVisible();
+  await farmer.ok.put(`/ads/${id}`, { price: 777 });
   await page.reload();
-  await expect(text(page, "Düzenlediğiniz ilan silinmiş")).toBeVisible();
-  await continueToPreview(page, {});
+  await button(page, "Devam").click();
+  await expect(field(page, "Fiyat")).toHaveValue("777");
+
+  await farmer.ok.put(`/ads/${id}`, { price: 888, title: "Kokulu domates" });
+  await button(page, "Kaydet").click();
+  await expect(dialog(page)).toContainText(/Pembe domates.*Kokulu domates/);
+  await button(page, "Buradakini kaydet").click();
+  await expect.poll(() => farmer.all("/me/ads")).toMatchObject([{ title: "Pembe domates", price: 888 }]);
+  await expect.poll(() => farmer.all("/me/drafts")).toEqual([]);
+
+  // Release 0.1.0 kept no record of what an edit had changed.
+  const old = await saveDraft(farmer, "ad", { ...toTypedAd(sampleAd()), title: "Pembe domates", price: "5", adId: id });
+  await page.goto(`/ilan-ver?taslak=${old.id}`);
+  await button(page, "Kaydet").click();
+  await button(page, "Kayıtlı olan kalsın").click();
+  await expect.poll(() => farmer.all("/me/drafts")).toEqual([]);
+  expect(await farmer.all("/me/ads")).toMatchObject([{ price: 888 }]);
+});
+
+test("the edit of a deleted service is published anew, and that of a reply survives closing", async ({
+  open,
+  world,
+}) => {
+  const expert = await world.expert();
+  const { id } = await expert.ok.post("/services", sampleService());
+  const page = await open(`/hizmet-ekle?duzenle=${id}`, { as: expert });
+  await fillIn(page, { Başlık: "Zeytin budaması" });
+  await expert.ok.delete(`/services/${id}`);
+  await button(page, "Kaydet").click();
+  await expect(text(page, "Düzenlediğiniz hizmet silinmiş")).toBeVisible();
+  await page.reload();
   await button(page, "Yayınla").click();
-  await expect(text(page, "İlanınız yayında")).toBeVisible();
-  expect(await farmer.all("/me/ads")).toMatchObject([{ title: "Pembe domates" }]);
+  await expect.poll(() => expert.all("/me/services")).toMatchObject([{ title: "Zeytin budaması" }]);
+
+  const topic = await postTopic(expert);
+  const reply = await postReply(expert, topic, "Kükürt atın.");
+  await page.goto(`/konu/${topic.id}`);
+  await button(page, "Yanıt seçenekleri").click();
+  await button(page, "Düzenle").click();
+  await fillIn(page, { Yanıtınız: "Kükürt atın, ama serinde." });
+  await page.reload();
+  await expect(field(page, "Yanıtınız")).toHaveValue("Kükürt atın, ama serinde.");
+  await button(page, "Kaydet").click();
+  await expect(button(page, "Yanıtla")).toBeVisible();
+  expect((await expert.ok.get(`/replies/${reply.id}`)).body).toBe("Kükürt atın, ama serinde.");
+  await expect.poll(() => expert.all("/me/drafts")).toEqual([]);
+});
+
+test("the editor takes the district chosen on the way, shows its preview, and stops a suspended user at once", async ({
+  open,
+  world,
+}) => {
+  const [member, moderator] = [await world.member(), await world.moderator()];
+  const page = await open("/ilan-ver", { as: member });
+  await link(page, "Profilimi düzenle").click();
+  await page.getByRole("radio", { name: /Çiftçi/ }).click();
+  await fillIn(page, { İlçe: "Meram" });
+  await button(page, "Kaydet").click();
+  await fillIn(page, PRODUCT);
+  await button(page, "Devam").click();
+  await fillIn(page, { Fiyat: "18,5" });
+  await button(page, "Devam").dblclick({ delay: 60 });
+  await expect(text(page, "Meram")).toBeVisible();
+  await button(page, "Yayınla").click({ trial: true });
+  expect(await member.all("/me/ads")).toEqual([]);
+
+  await moderator.ok.post(`/moderation/profiles/${member.id}/suspend`, { reason: "Kapora isteyen ilanlar." });
+  await page.goto("/ilan-ver");
+  await expect(text(page, "Hesabınız askıya alındı")).toBeVisible();
+  await expect(field(page, "Başlık")).toBeHidden();
 });
 
 test("a full account says so, and abandoned replies can be found and deleted to make room", async ({
@@ -167,7 +281,7 @@ test("a full account says so, and abandoned replies can be found and deleted to 
   world,
 }) => {
   const farmer = await world.farmer();
-  await saveDraft(farmer, "reply", { topicId: randomUUID(), body: "Yarım bir yanıt" });
+  await saveDraft(farmer, "reply", { topicId: randomUUID(), body: `Yarım bir yanıt${"\nve devamı".repeat(5)}` });
   for (let count = 1; count < DRAFT_LIMITS.perAccount; count += 1) await saveDraft(farmer, "service", {});
   const page = await open("/ilan-ver", { as: farmer });
   await fillIn(page, { Başlık: "Sığmayan taslak" });
@@ -176,7 +290,8 @@ test("a full account says so, and abandoned replies can be found and deleted to 
 
   await page.goto("/forum");
   await link(page, "Yarım kalan yazılarınız").click();
-  await expect(text(page, "Yarım bir yanıt")).toBeVisible();
+  expect(await text(page, "Yarım bir yanıt").evaluate((all) => all.scrollHeight - all.clientHeight)).toBe(0);
+  await expect(button(page, "Kopyala")).toBeVisible();
   await button(page, "Sil").click();
   await button(page, "Taslağı sil").click();
   await expect.poll(() => savedTitles(farmer)).toContain("Sığmayan taslak");

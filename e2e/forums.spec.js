@@ -227,10 +227,13 @@ test("signal lost during a reply loses and doubles nothing", async ({ open, worl
   await replyAndLoseSignal("Üç", { getsThrough: true });
   await fillIn(page, { Yanıtınız: "Üç, düzeltildi" });
   await page.context().setOffline(false);
-  await button(page, "Yanıtla").click();
 
-  await expect(replies(page)).toHaveText([/Bir$/, /İki$/, /Üç, düzeltildi$/]);
-  expect(await storedReplies(member, topic)).toEqual(["Bir", "İki", "Üç, düzeltildi"]);
+  // The box stays as it is, focus and all, while its words move to a new draft.
+  await expect(text(page, "önceki hâli zaten yayınlandı")).toBeVisible();
+  await page.keyboard.type("!");
+  await expect(field(page, "Yanıtınız")).toHaveValue("Üç, düzeltildi!");
+  await expect(replies(page)).toHaveText([/Bir$/, /İki$/, /Üç$/]);
+  expect(await storedReplies(member, topic)).toEqual(["Bir", "İki", "Üç"]);
 });
 
 test("markup that people type stays text, and a new topic reaches its open forum", async ({

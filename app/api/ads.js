@@ -1,10 +1,10 @@
-import { allPages, api, createOnce, path } from "./client";
+import { allPages, api, path } from "./client";
 
 export const adsApi = {
   list: (query) => api.get("/ads", query),
   summarise: (query) => api.get("/ads/summary", query),
   read: (id) => api.get(path`/ads/${id}`),
-  publish: (ad) => createOnce("/ads", ad),
+  publish: (ad) => api.post("/ads", ad),
   change: ({ id, ...changes }) => api.put(path`/ads/${id}`, changes),
   changePrices: ({ base, ...prices }) =>
     api.put("/me/ads/prices", { prices: Object.entries(prices).map(([id, price]) => ({ id, price })), base }),

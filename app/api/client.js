@@ -80,21 +80,3 @@ export async function allPages(path, query) {
 
 /** A path with its values escaped: an id may come straight from the address bar. */
 export const path = (parts, ...values) => String.raw({ raw: parts }, ...values.map(encodeURIComponent));
-
-async function createOrUpdate(collection, id, content) {
-  const { status, data } = await http.post(collection, { id, ...content });
-  return status === 201 ? data : api.put(collection + path`/${id}`, content);
-}
-
-/** Another uuid, and the same one on every try. */
-const idAfter = (id) => ((parseInt(id[0], 16) + 1) % 16).toString(16) + id.slice(1);
-
-/**
- * Creates a record under its draft's id. If an earlier try got through after all, what was typed
- * since is saved onto that record; if that one has been deleted since, a new one is made.
- */
-export const createOnce = (collection, { id, ...content }) =>
-  createOrUpdate(collection, id, content).catch((error) => {
-    if (error.status !== 404) throw error;
-    return createOrUpdate(collection, idAfter(id), content);
-  });

@@ -1,9 +1,9 @@
-import { api, createOnce, path } from "./client";
+import { api, path } from "./client";
 
 export const topicsApi = {
   list: (query) => api.get("/topics", query),
   read: (id) => api.get(path`/topics/${id}`),
-  publish: (topic) => createOnce("/topics", topic),
+  publish: (topic) => api.post("/topics", topic),
   change: ({ id, ...changes }) => api.put(path`/topics/${id}`, changes),
   setSolution: ({ id, replyId }) => api.put(path`/topics/${id}/solution`, { replyId }),
   remove: (id) => api.delete(path`/topics/${id}`),
@@ -12,7 +12,7 @@ export const topicsApi = {
 export const repliesApi = {
   list: (query) => api.get("/replies", query),
   read: (id) => api.get(path`/replies/${id}`),
-  publish: (reply) => createOnce("/replies", reply),
-  change: ({ id, body }) => api.put(path`/replies/${id}`, { body }),
+  publish: (reply) => api.post("/replies", reply),
+  change: ({ id, ...changes }) => api.put(path`/replies/${id}`, changes),
   remove: (id) => api.delete(path`/replies/${id}`),
 };

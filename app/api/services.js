@@ -1,10 +1,10 @@
-import { api, createOnce, path } from "./client";
+import { api, path } from "./client";
 
 export const servicesApi = {
   list: (query) => api.get("/services", query),
   listOwn: (query) => api.get("/me/services", query),
   read: (id) => api.get(path`/services/${id}`),
-  publish: (service) => createOnce("/services", service),
+  publish: (service) => api.post("/services", service),
   change: ({ id, ...changes }) => api.put(path`/services/${id}`, changes),
   pause: (id) => api.post(path`/services/${id}/pause`),
   resume: (id) => api.post(path`/services/${id}/resume`),

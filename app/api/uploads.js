@@ -1,13 +1,18 @@
+import { openPhoto } from "#/device/photoFiles";
+
 import { http, TIMEOUT_MS } from "./client";
 
 // Progress counts the bytes that the system has taken, which may be a whole photo at once. On the
 // slowest line they leave at about this rate, with no further sign of progress.
 const SLOWEST_BYTES_PER_MS = 5;
 
-/** Uploads a photo and returns its URL. It times out after 15 seconds without progress, not in all. */
-export async function sendPhoto(part, { purpose, onProgress }) {
+/** Uploads a kept photo and returns its URL, or null if this device lacks it. It times out after 15 seconds without progress, not in all. */
+export async function uploadPhoto(key, onProgress, purpose = "photo") {
+  const file = await openPhoto(key);
+  if (!file) return null;
+
   const form = new FormData();
-  form.append("file", part);
+  form.append("file", file.part);
 
   const stall = new AbortController();
   const startedAt = Date.now();

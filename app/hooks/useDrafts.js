@@ -1,102 +1,99 @@
-import { useNavigation } from "@react-navigation/native";
 import debounce from "lodash.debounce";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 
-import { openDraftIds, syncDrafts } from "#/api/draftSync";
-import { draftWithId, putDraft, useDraftStore } from "#/stores/drafts";
+import { draftEngine } from "#/api/draftSync";
+import { draftStore, useDraftStore } from "#/stores/drafts";
 import { confirm } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
 import { DRAFTS } from "#/text/drafts";
 
-const sendSoon = debounce(() => syncDrafts({ sendOnly: true }), 1000, { maxWait: 10_000 });
+const sendSoon = debounce(draftEngine.send, 1000, { maxWait: 10_000 });
 
-/** The user's drafts of these kinds, newest first, with those from their other devices. */
-export function useDraftList(...kinds) {
+/** The user's drafts of these kinds that are on this device, newest first. */
+export function useKeptDrafts(...kinds) {
   const ownerId = useOwnProfile()?.id;
-  const drafts = useDraftStore((store) => store.drafts);
-  const [isFetched, setIsFetched] = useState(false);
-
-  useEffect(() => {
-    syncDrafts().then(() => setIsFetched(true));
-  }, []);
-
-  const items = Object.values(drafts)
+  return Object.values(useDraftStore((store) => store.drafts))
     .filter((draft) => draft.ownerId === ownerId && kinds.includes(draft.kind) && !draft.isDiscarded)
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
-  return { items, isFetched };
 }
 
-function discardDraft(id) {
-  const draft = draftWithId(id);
-  if (!draft) return;
-  putDraft({ ...draft, content: {}, photos: [], isDiscarded: true, isSynced: false });
-  syncDrafts({ sendOnly: true });
+/** The same, and it fetches those from the user's other devices. */
+export function useDraftList(...kinds) {
+  const [isFetched, setIsFetched] = useState(false);
+  useEffect(() => {
+    draftEngine.sync().then(() => setIsFetched(true));
+  }, []);
+  return { items: useKeptDrafts(...kinds), isFetched };
 }
 
 export async function askToDiscardDraft(id) {
-  if (await confirm({ ...DRAFTS.discardQuestion, isDestructive: true })) discardDraft(id);
+  if (await confirm({ ...DRAFTS.discardQuestion, isDestructive: true })) draftEngine.discard(id);
+}
+
+function stateOf(draft, didNotFit) {
+  if (!draft) return null;
+  if (draft.isSynced) return "account";
+  if (didNotFit) return "unsaved";
+  return draft.isOverLimit ? "overLimit" : "device";
 }
 
 /**
- * Saves an editor's `content` and `photos` whenever they change: on the device at once, and to the
- * account soon after. With `isInAddress` its id goes into the `taslak` parameter, for a reload.
- * Publish under `id`, then call `finish`. `state` is null, "device", "account",
- * "overLimit" (the account has no room for it) or "unsaved".
+ * Keeps a `useForm` form and its draft alike. What is typed is saved on the device at once, and to
+ * the account soon after. What arrives from elsewhere resets the form, and `resets` counts that.
+ * `state` is null, "device", "account", "overLimit" (the account has no room for it) or "unsaved".
  */
-export function useDraft({ kind, draftId, content, photos = [], isInAddress = true }) {
-  const navigation = useNavigation();
-  const ownerId = useRef(useOwnProfile().id).current;
-  const [id, setId] = useState(() => draftId ?? uuid());
-  const snapshot = JSON.stringify({ content, photos });
-  const lastSaved = useRef(snapshot);
-  const isFinished = useRef(false);
+export function useDraft(kind, { draftId, content, photos = [] }, form) {
+  const ownerId = useOwnProfile().id;
+  const [editor] = useState(() => draftEngine.editorOf(draftId ?? uuid(), { ownerId, kind, content, photos }));
+  const stored = useDraftStore(({ drafts }) => (drafts[editor.id]?.isDiscarded ? undefined : drafts[editor.id]));
+  const didNotFit = useDraftStore((store) => store.didNotFit[editor.id]);
+  const [resets, setResets] = useState(0);
 
-  useEffect(() => {
-    openDraftIds.add(id);
-    const stop = useDraftStore.subscribe(({ lastFork }, before) => {
-      if (lastFork !== before.lastFork && lastFork.from === id) setId(lastFork.to);
-    });
-    return () => {
-      stop();
-      openDraftIds.delete(id);
-      sendSoon.flush();
-    };
-  }, [id]);
-
-  useEffect(() => {
-    if (snapshot === lastSaved.current || isFinished.current) return;
-    lastSaved.current = snapshot;
-    const { revision = 0, isOverLimit } = draftWithId(id) ?? {};
-    putDraft({
-      id,
-      ownerId,
-      kind,
-      ...JSON.parse(snapshot),
-      revision,
-      isOverLimit,
-      updatedAt: new Date().toISOString(),
-      isSynced: false,
-    });
+  function edit(update) {
+    editor.edit(update);
     sendSoon();
-  }, [snapshot, id, ownerId, kind]);
-
-  const state = useDraftStore(({ drafts, isDeviceFull }) => {
-    if (!drafts[id] || drafts[id].isDiscarded) return null;
-    if (drafts[id].isSynced) return "account";
-    if (isDeviceFull) return "unsaved";
-    return drafts[id].isOverLimit ? "overLimit" : "device";
-  });
-
-  const exists = state !== null;
-  useEffect(() => {
-    if (exists && isInAddress) navigation.setParams({ taslak: id });
-  }, [exists, isInAddress, id, navigation]);
-
-  function finish() {
-    isFinished.current = true;
-    discardDraft(id);
   }
 
-  return { id, state, finish };
+  useEffect(() => {
+    editor.open();
+    return () => {
+      editor.close();
+      if (draftStore.find(editor.id)) draftEngine.sync();
+    };
+  }, [editor]);
+
+  const typed = JSON.stringify(form.values);
+  const agreed = useRef(typed);
+  const saveTyped = useEffectEvent(() => edit(() => ({ content: form.values })));
+  useEffect(() => {
+    if (typed === agreed.current) return;
+    agreed.current = typed;
+    saveTyped();
+  }, [typed]);
+
+  const showArrived = useEffectEvent(({ drafts }, before) => {
+    const [now, earlier] = [drafts, before.drafts].map((all) => JSON.stringify(all[editor.id]?.content));
+    if (!now || now === earlier || now === agreed.current) return;
+    const values = { ...content, ...drafts[editor.id].content };
+    agreed.current = JSON.stringify(values);
+    form.reset(values);
+    setResets((count) => count + 1);
+  });
+  useEffect(() => draftStore.subscribe((...states) => showArrived(...states)), []);
+
+  // The photos stay on screen while the editor of a published draft closes.
+  const [lastPhotos, setLastPhotos] = useState(photos);
+  if (stored && stored.photos !== lastPhotos) setLastPhotos(stored.photos);
+
+  return {
+    id: editor.id,
+    stored,
+    photos: lastPhotos,
+    state: stateOf(stored, didNotFit),
+    resets,
+    edit,
+    publish: editor.publish,
+    discard: () => draftEngine.discard(editor.id),
+  };
 }

@@ -55,13 +55,17 @@ const adoptTopic = (topic) => adoptRecord(KEYS.topics, topic);
 export const publishTopic = (topic) => topicsApi.publish(topic).then(adoptTopic);
 export const changeTopic = (changes) => topicsApi.change(changes).then(adoptTopic);
 
-export async function publishReply(reply) {
-  appendReply(await repliesApi.publish(reply));
+export async function publishReply(typed) {
+  const reply = await repliesApi.publish(typed);
+  appendReply(reply);
   refetch(KEYS.topics.all);
+  return reply;
 }
 
 export async function changeReply(changes) {
-  updateCopies(await repliesApi.change(changes));
+  const reply = await repliesApi.change(changes);
+  updateCopies(reply);
+  return reply;
 }
 
 /** Returns a function that asks `text.removeQuestion`, and then deletes the post with the given id. */

@@ -4,19 +4,21 @@ import { thumbUrlOf } from "@tarim-agi/rules/photos";
 import { useEffect, useRef, useState } from "react";
 import { Linking, Platform } from "react-native";
 import { v4 as uuid } from "uuid";
+import { createStore, useStore } from "zustand";
 
+import { draftEngine } from "#/api/draftSync";
+import { createUploadQueue } from "#/api/uploadQueue";
+import { uploadPhoto } from "#/api/uploads";
 import { keepPhoto, openPhoto } from "#/device/photoFiles";
 import { pickPictures, recoverPictures } from "#/device/photoPicker";
 import { fileAddress } from "#/device/serverAddress";
+import { useIsOnline } from "#/stores/connection";
 import { toast } from "#/stores/messages";
 import { usePreferences } from "#/stores/preferences";
+import { useSession } from "#/stores/session";
 import { PHOTOS } from "#/text/photos";
 
-import { useUploads } from "./useUploads";
-
-/** Photos that are on the server already, as an editor starts from them. */
-export const uploadedPhotos = (urls) =>
-  urls.filter(Boolean).map((url) => ({ key: url.split("/").at(-1), url }));
+const ELSEWHERE_POLL_MS = 10_000;
 
 /** Where each photo can be shown from: this device's file if there is one, else the server. */
 function usePreviews(photos) {
@@ -34,16 +36,13 @@ function usePreviews(photos) {
 
 /**
  * The photos of an editor, from picking to their URLs. With a `max` of 1 a new photo replaces the
- * old. `photos` is what a draft keeps, `tiles` what `PhotoWell` shows, and `urls` what is published.
+ * old. `tiles` is what `PhotoWell` shows, and `urls` what is saved.
  */
-export function usePhotos({ initial = [], max, purpose = "photo" }) {
+function usePhotoList({ photos, setPhotos, uploads, max, purpose }) {
   const route = useRoute();
-  const [photos, setPhotos] = useState(initial);
   const [preparing, setPreparing] = useState(0);
   const previewOf = usePreviews(photos);
-  const { states, retry } = useUploads(photos, purpose, (key, url) =>
-    setPhotos((all) => all.map((photo) => (photo.key === key ? { key, url } : photo))),
-  );
+  const states = useStore(uploads.store);
   const room = max === 1 ? 1 : max - photos.length - preparing;
 
   async function take(pictures) {
@@ -97,7 +96,6 @@ export function usePhotos({ initial = [], max, purpose = "photo" }) {
   }));
 
   return {
-    photos,
     tiles,
     max,
     preparing,
@@ -105,8 +103,9 @@ export function usePhotos({ initial = [], max, purpose = "photo" }) {
     urls: photos.map(({ url }) => url).filter(Boolean),
     isSettled: preparing === 0 && photos.every(({ url }) => url),
     problem: tiles.find((tile) => tile.problem)?.problem,
+    elsewhere: tiles.filter((tile) => tile.isElsewhere).length,
     add,
-    retry,
+    retry: (key) => uploads.retry([key]),
     remove: (key) => setPhotos((all) => all.filter((photo) => photo.key !== key)),
     moveTo: (key, index) =>
       setPhotos((all) => {
@@ -114,4 +113,49 @@ export function usePhotos({ initial = [], max, purpose = "photo" }) {
         return [...others.slice(0, index), all.find((photo) => photo.key === key), ...others.slice(index)];
       }),
   };
+}
+
+/** The photos of a `useDraft`. They belong to the draft, and upload whether or not it is open. */
+export function useDraftPhotos(draft, max) {
+  const list = usePhotoList({
+    photos: draft.photos,
+    setPhotos: (update) => draft.edit(({ photos }) => ({ photos: update(photos) })),
+    uploads: draftEngine.uploads,
+    max,
+  });
+
+  const awaitsOtherDevice = list.elsewhere > 0;
+  useEffect(() => {
+    if (!awaitsOtherDevice) return undefined;
+    const timer = setInterval(draftEngine.sync, ELSEWHERE_POLL_MS);
+    return () => clearInterval(timer);
+  }, [awaitsOtherDevice]);
+  return list;
+}
+
+function createFormPhotos(initial, purpose) {
+  const store = createStore(() => initial);
+  function setPhotos(update) {
+    store.setState(update, true);
+    uploads.run();
+  }
+  const uploads = createUploadQueue({
+    waitingKeys: () => store.getState().flatMap(({ key, url }) => (url ? [] : key)),
+    upload: (key, onProgress) => uploadPhoto(key, onProgress, purpose),
+    onUploaded: (key, url) => setPhotos((all) => all.map((photo) => (photo.key === key ? { key, url } : photo))),
+  });
+  return { store, setPhotos, uploads };
+}
+
+/** The photos of a form that has no draft. */
+export function usePhotos({ initial = [], max, purpose }) {
+  const [{ store, setPhotos, uploads }] = useState(() => createFormPhotos(initial, purpose));
+
+  // Failed uploads start again by themselves when the signal, or the sign-in, is back.
+  const canSend = [useIsOnline(), useSession((session) => session.token)].every(Boolean);
+  useEffect(() => {
+    if (canSend) uploads.retry();
+  }, [canSend, uploads]);
+
+  return usePhotoList({ photos: useStore(store), setPhotos, uploads, max, purpose });
 }

@@ -1,4 +1,5 @@
 import { formatPhone } from "@tarim-agi/rules/phone";
+import { slotsOf } from "@tarim-agi/rules/photos";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 import { useState } from "react";
 
@@ -9,7 +10,7 @@ import { ACCOUNT } from "#/text/account";
 
 import { saveProfile } from "./useAccount";
 import { useForm } from "./useForm";
-import { uploadedPhotos, usePhotos } from "./usePhotos";
+import { usePhotos } from "./usePhotos";
 
 /** Saves those of the `values` that differ from `base`, the own profile as its user saw it. */
 export const editProfile = (base, values) => saveChanges({ id: base.id, base, values, send: saveProfile });
@@ -20,7 +21,7 @@ export function useProfileForm({ proposed, onSaved } = {}) {
   const [profile] = useState(useOwnProfile());
   const { type, displayName, provinceId, districtId, profession, phone, website, description, interests } =
     profile;
-  const photo = usePhotos({ initial: uploadedPhotos([profile.photoUrl]), max: 1 });
+  const photo = usePhotos({ initial: slotsOf([profile.photoUrl]), max: 1 });
   const photoUrl = photo.urls[0] ?? null;
 
   const form = useForm({

@@ -8,7 +8,7 @@ import { sendRevocations } from "#/api/revocations";
 import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
 import { forgetPhotosExcept } from "#/device/photoFiles";
 import { useIsOnline } from "#/stores/connection";
-import { loadDrafts, useDraftStore } from "#/stores/drafts";
+import { draftStore, loadDrafts } from "#/stores/drafts";
 import { usePreferences } from "#/stores/preferences";
 import { isLeaving, useSession } from "#/stores/session";
 import { relocateViewer } from "#/stores/viewerLocation";
@@ -17,7 +17,7 @@ import { prefetchNewestAds } from "./useAds";
 
 async function restoreDrafts() {
   await loadDrafts();
-  const photos = Object.values(useDraftStore.getState().drafts).flatMap((draft) => draft.photos);
+  const photos = Object.values(draftStore.getState().drafts).flatMap((draft) => draft.photos);
   // Tidying up can fail, or finish, after the first screen.
   forgetPhotosExcept(photos.map(({ key }) => key)).catch(() => {});
 }

@@ -50,10 +50,4 @@ export const COMMON = {
     message: "Yaptığınız değişiklikler kaybolur.",
     confirmLabel: "Kaydetmeden çık",
   },
-  draft: {
-    device: "Taslak bu cihaza kaydedildi",
-    account: "Taslak kaydedildi",
-    overLimit: "Taslak yalnızca bu cihazda. Hesabınızda yer açmak için eski taslakları silin.",
-    unsaved: "Cihazınızda yer yok, taslak kaydedilemedi",
-  },
 };

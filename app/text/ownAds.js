@@ -99,7 +99,6 @@ export const AD_EDITOR = {
     message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
     action: "Profilimi düzenle",
   },
-  wasDeleted: "Düzenlediğiniz ilan silinmiş. Yazdıklarınızı yeni bir ilan olarak yayınlayabilirsiniz.",
   full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
   published: {
     title: "İlanınız yayında",

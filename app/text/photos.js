@@ -18,7 +18,9 @@ export const PHOTOS = {
   zoomOut: "Uzaklaştır",
   openSettings: "Ayarlar",
   cameraDenied: "Kamera izni yok. Ayarlardan izin verebilir veya galeriden seçebilirsiniz.",
-  gone: "Bu fotoğraf artık bulunamıyor. Kaldırıp yeniden ekleyin.",
+  elsewhere: "Başka cihazda",
+  waitingElsewhere: (count) =>
+    `${count} fotoğraf başka bir cihazınızda bekliyor. Uygulamayı orada açın veya bu fotoğrafları kaldırın.`,
   waiting: "Fotoğraflar yükleniyor…",
   blocked: "Yüklenemeyen fotoğraf var. Yeniden deneyin veya kaldırın.",
   progress: (share) => `%${Math.round(share * 100)}`,

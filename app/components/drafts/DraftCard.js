@@ -7,32 +7,49 @@ import Panel from "#/components/ui/Panel";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
+import { copyText } from "#/device/links";
 import { askToDiscardDraft } from "#/hooks/useDrafts";
+import { toast } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 import { timeAgo } from "#/text/dates";
 import { DRAFTS } from "#/text/drafts";
 import { GAP } from "#/theme/metrics";
 
-/** A draft in a list. `to` is where it is carried on with, and `note` says what it is a draft of. */
-export default function DraftCard({ draft, title = draft.content.title, note, to }) {
-  const { id, photos, updatedAt, isSynced } = draft;
+async function copy(text) {
+  await copyText(text);
+  toast(DRAFTS.copied);
+}
+
+/**
+ * A draft in a list. `to` is where it is carried on with, and `note` says what it is a draft of.
+ * `text` is shown whole in place of a title, since the topic that it answers may be gone.
+ */
+export default function DraftCard({ draft, text, note, to }) {
+  const { id, content, photos, updatedAt, isSynced } = draft;
+  const waiting = photos.filter(({ url }) => !url).length;
 
   return (
     <Panel style={styles.card}>
       <HStack gap={GAP} style={styles.summary}>
         {photos[0]?.url && <Photo url={photos[0].url} style={styles.photo} />}
         <VStack gap={3} fills>
-          <Text weight="semibold" numberOfLines={2}>
-            {title || DRAFTS.untitled}
-          </Text>
+          {text ? (
+            <Text selectable>{text}</Text>
+          ) : (
+            <Text weight="semibold" numberOfLines={2}>
+              {content.title || DRAFTS.untitled}
+            </Text>
+          )}
           <Text variant="caption" tone="muted">
-            {[note, timeAgo(updatedAt)].filter(Boolean).join(" · ")}
+            {[note, DRAFTS.changed(draft, timeAgo(updatedAt))].filter(Boolean).join(" · ")}
           </Text>
           {!isSynced && <Tag tone="warning" label={DRAFTS.onlyHere} />}
+          {waiting > 0 && <Tag tone="warning" label={DRAFTS.waitingPhotos(waiting)} />}
         </VStack>
       </HStack>
       <HStack style={styles.buttons}>
         <Button isSmall kind="soft" label={DRAFTS.resume} to={to} style={FLEX.share} />
+        {Boolean(text) && <IconButton kind="bare" icon="copy-outline" label={COMMON.copy} onPress={() => copy(text)} />}
         <IconButton
           kind="bare"
           tone="danger"

@@ -1,73 +1,75 @@
 import { useIsFocused } from "@react-navigation/native";
 import { replySchema } from "@tarim-agi/rules/schemas/forum";
 import { useEffect, useEffectEvent, useState } from "react";
-import { v4 as uuid } from "uuid";
 
+import DraftNote from "#/components/drafts/DraftNote";
 import Button from "#/components/ui/Button";
-import DraftNote from "#/components/ui/DraftNote";
-import { feelSuccess } from "#/device/haptics";
-import { useDraft, useDraftList } from "#/hooks/useDrafts";
-import { useForm } from "#/hooks/useForm";
+import Text from "#/components/ui/Text";
+import { useDraftList } from "#/hooks/useDrafts";
 import { publishReply } from "#/hooks/useForums";
 import { useWithAccount } from "#/hooks/useNavigationActions";
+import { usePostForm } from "#/hooks/usePostForm";
 import { useOwnProfile } from "#/stores/session";
+import { DRAFTS } from "#/text/drafts";
 import { REPLIES } from "#/text/forums";
 
 import ReplyFields from "./ReplyFields";
 
-function ReplyForm({ draftId, start, replies, onSent }) {
-  const { topicId } = start;
-  const form = useForm({
+/** `kept` is a draft for this topic. If it turns up before anything is typed, `onRestart` opens it. */
+function ReplyForm({ topicId, kept, replies, onSent, onRestart }) {
+  const [start] = useState({ draftId: kept?.id, content: kept?.content ?? { topicId, body: "" } });
+  const { form, draft } = usePostForm({
+    kind: "reply",
+    start,
     schema: replySchema,
-    initialValues: start,
-    save: ({ body }) => publishReply({ id: draft.id, topicId, body }).then(finish),
+    publish: (reply) => publishReply({ ...reply, topicId }),
+    onDone: finish,
   });
-  const draft = useDraft({ kind: "reply", draftId, content: form.values, isInAddress: false });
 
   function finish() {
-    draft.finish();
-    feelSuccess();
+    onRestart();
     onSent(draft.id);
   }
 
-  // The answer was lost on the way, but the thread shows that the reply got through.
-  const hasArrived =
-    !form.isSaving && replies?.some(({ id, body }) => id === draft.id && body === form.cleaned?.body);
-  const onArrived = useEffectEvent(finish);
+  // Its response was lost, or another device sent it: the thread shows that the reply got through.
+  const hasArrived = draft.state === "account" && !form.isSaving && replies?.some(({ id }) => id === draft.id);
+  const hasBetterStart = Boolean(kept) && !draft.stored && !form.isSaving;
+  const moveOn = useEffectEvent(() => {
+    if (!hasArrived) return onRestart();
+    draft.discard();
+    return finish();
+  });
   useEffect(() => {
-    if (hasArrived) onArrived();
-  }, [hasArrived]);
+    if (hasArrived || hasBetterStart) moveOn();
+  }, [hasArrived, hasBetterStart]);
 
   // Emptying the box is how a reply is given up.
-  const onLeave = useEffectEvent(() => form.values.body.trim() === "" && draft.finish());
-  useEffect(() => () => onLeave(), []);
+  const onLeave = useEffectEvent(() => draft.stored?.content.body.trim() === "" && draft.discard());
+  useEffect(() => () => void onLeave(), []);
 
   return (
     <>
       {draft.state === "unsaved" && <DraftNote state={draft.state} />}
+      {draft.stored?.publishedId && (
+        <Text variant="small" tone="warning" role="status">
+          {DRAFTS.wasPublished}
+        </Text>
+      )}
       <ReplyFields form={form} submitLabel={REPLIES.send} />
     </>
   );
 }
 
-/** Reopens the user's draft for this topic. Its id becomes the reply's, so sending twice makes one reply. */
-function DraftedReply({ topicId, replies, onSent }) {
-  const kept = useDraftList("reply").items.find(({ content }) => content.topicId === topicId);
-  const [freshId, setFreshId] = useState(() => uuid());
-  const draftId = kept?.id ?? freshId;
-  // The same topic may have been opened over this screen, and its draft changed there.
-  const visit = `${draftId} ${useIsFocused()}`;
-
-  function startAfresh(sentId) {
-    setFreshId(uuid());
-    onSent(sentId);
-  }
-
-  const start = { topicId, body: "", ...kept?.content };
-  return <ReplyForm key={visit} {...{ draftId, start, replies }} onSent={startAfresh} />;
+function DraftedReply(props) {
+  const { items } = useDraftList("reply");
+  const kept = items.find(({ content }) => content.topicId === props.topicId && !content.replyId);
+  const [round, setRound] = useState(0);
+  // The same topic may have been opened over this screen, and its draft sent there.
+  const visit = `${round} ${useIsFocused()}`;
+  return <ReplyForm key={visit} {...props} kept={kept} onRestart={() => setRound(round + 1)} />;
 }
 
-/** Writes a new reply to a topic, or leads a visitor to sign in. `onSent` hears the reply's id. */
+/** Writes a new reply to a topic, or leads a visitor to sign in. `onSent` gets the reply's id. */
 export default function ReplyBar(props) {
   const profile = useOwnProfile();
   const withAccount = useWithAccount();

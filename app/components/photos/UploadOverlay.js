@@ -6,14 +6,15 @@ import { PHOTOS } from "#/text/photos";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 /** Lies over a tile of `usePhotos` until it is uploaded: its progress, or that it needs another try. */
-export default function UploadOverlay({ tile: { url, problem, progress = 0 } }) {
+export default function UploadOverlay({ tile: { url, problem, isElsewhere, progress = 0 } }) {
   const styles = useStyles();
   if (url) return null;
+  const status = isElsewhere ? PHOTOS.elsewhere : PHOTOS.progress(progress);
   return (
     <View style={[styles.overlay, problem && styles.failed]}>
       {problem && <Icon name="refresh" size={20} tone="onScrim" />}
       <Text variant="caption" weight="semibold" tone="onScrim" isCentred>
-        {problem ? PHOTOS.retry : PHOTOS.progress(progress)}
+        {problem ? PHOTOS.retry : status}
       </Text>
     </View>
   );

@@ -8,9 +8,9 @@ import Text from "./Text";
 
 /**
  * Sends a `useForm` form, under its last failure and maybe `beside` another button. Offline, or while
- * `blockedBy` gives a reason, it is disabled and says why.
+ * `blockedBy` gives a reason, it is disabled and says why. With `isHeld` it ignores taps but looks the same.
  */
-export default function SubmitButton({ form, blockedBy, beside, ...button }) {
+export default function SubmitButton({ form, blockedBy, isHeld, beside, ...button }) {
   const reason = useIsOnline() ? blockedBy : COMMON.offline.cannotWrite;
   return (
     <VStack gap={8}>
@@ -26,7 +26,8 @@ export default function SubmitButton({ form, blockedBy, beside, ...button }) {
         <Button
           onPress={form.submit}
           isBusy={form.isSaving}
-          disabled={Boolean(reason)}
+          disabled={Boolean(reason) || isHeld}
+          isGreyed={Boolean(reason)}
           style={FLEX.share}
           {...button}
         />

@@ -14,7 +14,6 @@ import Notice from "#/components/ui/Notice";
 import SelectField from "#/components/ui/SelectField";
 import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
-import { useOwnProfile } from "#/stores/session";
 import { quantityWithUnit } from "#/text/ads";
 import { AD_EDITOR } from "#/text/ownAds";
 import { RADIUS } from "#/theme/metrics";
@@ -63,10 +62,9 @@ function ProductStep({ form, photos }) {
   );
 }
 
-function PriceStep({ form }) {
+function PriceStep({ form, asksForPhone }) {
   const { unit } = form.values;
   const { value: quantity, unit: typedUnit = unit } = readAdQuantity(form.values.quantity);
-  const asksForPhone = !useOwnProfile().phone || form.values.phone !== "";
 
   return (
     <>
@@ -95,7 +93,7 @@ function PreviewStep({ form, photos }) {
       <Text variant="small" tone="muted">
         {AD_EDITOR.preview}
       </Text>
-      {photos.problem ? (
+      {photos.problem || photos.elsewhere > 0 ? (
         <PhotoWell photos={photos} hasCover />
       ) : (
         <Photo uri={photos.tiles[0]?.uri} style={{ aspectRatio: 1.6, borderRadius: RADIUS.sheet }} />

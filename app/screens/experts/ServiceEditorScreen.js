@@ -1,10 +1,8 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 
+import PostEditor from "#/components/drafts/PostEditor";
 import ExpertsOnly from "#/components/experts/ExpertsOnly";
-import QueryState from "#/components/ui/QueryState";
-import Screen, { ScrollBody } from "#/components/ui/Screen";
-import TopBar from "#/components/ui/TopBar";
-import { useEditorStart } from "#/hooks/useEditorStart";
+import { useEditedId } from "#/hooks/useEditorStart";
 import { useService } from "#/hooks/useServices";
 import { useOwnProfile } from "#/stores/session";
 import { EXPERT_TITLES } from "#/text/expertTitles";
@@ -22,35 +20,31 @@ const blankIn = (provinceId) => ({
   phone: "",
 });
 
-const fromService = ({ id, title, categoryId, description, areaProvinceIds, priceNote }) => ({
-  content: { title, categoryId, description, areaProvinceIds, priceNote: priceNote ?? "", serviceId: id },
+const toTyped = ({ title, categoryId, description, areaProvinceIds, priceNote }) => ({
+  title,
+  categoryId,
+  description,
+  areaProvinceIds,
+  priceNote: priceNote ?? "",
 });
 
 /** Opens a draft (`taslak`), a service to edit (`duzenle`), or a new one. */
 export default function ServiceEditorScreen({ route: { params = {} } }) {
   const profile = useOwnProfile();
-  const source = useService(params.duzenle);
-  const { start, drafts } = useEditorStart({
-    kind: "service",
-    draftId: params.taslak,
-    blank: blankIn(profile.provinceId),
-    source: params.duzenle && source,
-    fromSource: fromService,
-  });
-  const serviceId = start?.content.serviceId ?? params.duzenle;
-  const isRefused = !canOfferServices(profile) && !serviceId;
+  const postId = useEditedId("service", params);
+  const source = useService(postId);
 
   return (
-    <Screen>
-      <TopBar size="form" title={serviceId ? SERVICE_EDITOR.editTitle : EXPERT_TITLES.newService} />
-      {start && !isRefused ? (
-        <ServiceForm
-          start={start}
-          unfinished={drafts.find(({ content }) => content.serviceId === serviceId)}
-        />
-      ) : (
-        <ScrollBody size="form">{isRefused ? <ExpertsOnly /> : <QueryState query={source} />}</ScrollBody>
-      )}
-    </Screen>
+    <PostEditor
+      kind="service"
+      Form={ServiceForm}
+      titles={{ new: EXPERT_TITLES.newService, edit: SERVICE_EDITOR.editTitle }}
+      draftId={params.taslak}
+      postId={postId}
+      source={postId && source}
+      blank={blankIn(profile.provinceId)}
+      toTyped={toTyped}
+      refusal={!postId && !canOfferServices(profile) && <ExpertsOnly />}
+    />
   );
 }

@@ -1,33 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
-import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
 
-import UnfinishedDraft from "#/components/drafts/UnfinishedDraft";
+import DraftNote from "#/components/drafts/DraftNote";
+import DraftNotices from "#/components/drafts/DraftNotices";
 import AreaField from "#/components/experts/AreaField";
-import DraftNote from "#/components/ui/DraftNote";
 import Notice from "#/components/ui/Notice";
-import { Footer, ScrollBody } from "#/components/ui/Screen";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import SelectField from "#/components/ui/SelectField";
 import SubmitButton from "#/components/ui/SubmitButton";
 import TextField from "#/components/ui/TextField";
-import { feelSuccess } from "#/device/haptics";
-import { saveProfile } from "#/hooks/useAccount";
-import { useDraft } from "#/hooks/useDrafts";
-import { useForm } from "#/hooks/useForm";
+import TopBar from "#/components/ui/TopBar";
 import { useGoBack } from "#/hooks/useNavigationActions";
+import { usePostForm } from "#/hooks/usePostForm";
 import { changeService, publishService, useOwnServices } from "#/hooks/useServices";
 import { toast } from "#/stores/messages";
-import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { OWN_SERVICES, SERVICE_EDITOR as TEXT, SERVICES } from "#/text/services";
 
-const schema = serviceSchema.shape({ phone: profileSchema.fields.phone });
-
-function ServiceFields({ form: { field, values } }) {
-  const asksForPhone = !useOwnProfile().phone || values.phone !== "";
+function ServiceFields({ form: { field }, asksForPhone }) {
   return (
     <>
       <TextField
@@ -57,34 +50,29 @@ function ServiceFields({ form: { field, values } }) {
   );
 }
 
-/** Publishes or edits a service. `unfinished` is an earlier draft to offer instead. */
-export default function ServiceForm({ start, unfinished }) {
+/** Publishes or edits a service, in a `PostEditor`. */
+export default function ServiceForm({ title, editor }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const { serviceId } = start.content;
+  const serviceId = editor.postId;
   const isFull = useOwnServices().items?.length >= SERVICE_LIMITS.perExpert && !serviceId;
 
-  const form = useForm({
-    schema,
-    initialValues: start.content,
-    async save({ phone, ...content }) {
-      if (phone) await saveProfile({ phone });
-      const { id } = await (serviceId ? changeService : publishService)({
-        ...content,
-        id: serviceId ?? draft.id,
-      });
-      draft.finish();
-      feelSuccess();
+  const { form, draft, asksForPhone } = usePostForm({
+    ...editor,
+    schema: serviceSchema,
+    publish: publishService,
+    change: changeService,
+    onDone({ id }) {
       toast(serviceId ? OWN_SERVICES.done.saved : OWN_SERVICES.done.published);
       return serviceId ? goBack() : navigation.replace("ServiceDetail", { id });
     },
   });
-  const draft = useDraft({ kind: "service", draftId: start.draftId, content: form.values });
 
   return (
-    <>
+    <Screen>
+      <TopBar size="form" title={title} />
       <ScrollBody size="form">
-        {unfinished && !draft.state && <UnfinishedDraft draft={unfinished} />}
+        <DraftNotices editor={editor} draft={draft} />
         {isFull && (
           <Notice
             tone="warning"
@@ -92,12 +80,12 @@ export default function ServiceForm({ start, unfinished }) {
             actions={[{ label: EXPERT_TITLES.ownServices, to: ["OwnServices"] }]}
           />
         )}
-        <ServiceFields form={form} />
+        <ServiceFields form={form} asksForPhone={asksForPhone} />
       </ScrollBody>
       <Footer>
         <DraftNote state={draft.state} />
         <SubmitButton form={form} label={serviceId ? COMMON.save : TEXT.publish} />
       </Footer>
-    </>
+    </Screen>
   );
 }

@@ -9,9 +9,9 @@ import { FORUM_DRAFTS } from "#/text/forums";
 import { FORUM_TITLES } from "#/text/forumTitles";
 import { GAP } from "#/theme/metrics";
 
-function cardOf({ id, kind, content: { topicId, body } }) {
+function cardOf({ id, kind, content: { topicId, replyId, body } }) {
   const note = CONTENT_KINDS[kind].name;
-  if (kind === "reply") return { title: body, note, to: ["TopicDetail", { id: topicId }] };
+  if (kind === "reply") return { text: body, note: replyId ? DRAFTS.ofEdit : note, to: ["TopicDetail", { id: topicId }] };
   return { note: topicId ? DRAFTS.ofEdit : note, to: ["TopicEditor", { taslak: id }] };
 }
 

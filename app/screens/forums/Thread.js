@@ -1,10 +1,9 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import Question from "#/components/forums/Question";
 import ReplyBar from "#/components/forums/ReplyBar";
 import ReplyCard from "#/components/forums/ReplyCard";
-import ReplyEditBar from "#/components/forums/ReplyEditBar";
+import ReplyEditBar, { useReplyEdit } from "#/components/forums/ReplyEditBar";
 import PermissionNotice from "#/components/inbox/PermissionNotice";
 import Notice from "#/components/ui/Notice";
 import PagedList from "#/components/ui/PagedList";
@@ -46,7 +45,7 @@ function NoReplies({ isOwn }) {
 export default function Thread({ topic, replies, linkedId, onRefresh }) {
   const isOwn = useOwnProfile()?.id === topic.authorId;
   const farReply = useFarReply(linkedId, topic, replies.items);
-  const [edited, setEdited] = useState(null);
+  const edit = useReplyEdit(topic.id);
   const { listRef, propsOf, showSent } = useThreadScroll(linkedId);
   const onSeen = useSeenReplies();
   const onSent = (id) => (replies.hasNextPage ? toast(REPLIES.sent) : showSent(id));
@@ -59,7 +58,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
       isPinned={isPinned}
       topic={topic}
       isLinked={reply.id === linkedId}
-      onEdit={edited ? undefined : setEdited}
+      onEdit={edit.start ? undefined : edit.begin}
       {...((isPinned || reply.id !== topic.solutionReplyId) && propsOf(reply))}
     />
   );
@@ -94,10 +93,10 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
         onRefresh={onRefresh}
         onSeen={onSeen}
       />
-      {(edited || takesReplies) && (
+      {(edit.start || takesReplies) && (
         <Footer size="reading">
-          {edited ? (
-            <ReplyEditBar reply={edited} onClose={() => setEdited(null)} />
+          {edit.start ? (
+            <ReplyEditBar key={edit.start.draftId} start={edit.start} onClose={edit.end} />
           ) : (
             <ReplyBar topicId={topic.id} replies={replies.items} onSent={onSent} />
           )}

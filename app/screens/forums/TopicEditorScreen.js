@@ -1,12 +1,9 @@
 import { forumOf } from "@tarim-agi/rules/forums";
 
-import QueryState from "#/components/ui/QueryState";
-import Screen, { ScrollBody } from "#/components/ui/Screen";
+import PostEditor from "#/components/drafts/PostEditor";
 import StateMessage from "#/components/ui/StateMessage";
-import TopBar from "#/components/ui/TopBar";
-import { useEditorStart } from "#/hooks/useEditorStart";
+import { useEditedId } from "#/hooks/useEditorStart";
 import { useTopic } from "#/hooks/useForums";
-import { uploadedPhotos } from "#/hooks/usePhotos";
 import { useOwnProfile } from "#/stores/session";
 import { TOPIC_EDITOR } from "#/text/forums";
 import { FORUM_TITLES } from "#/text/forumTitles";
@@ -21,39 +18,29 @@ const blankIn = (forum) => ({
   forumId: forum?.scope === "regional" ? forum.id : null,
 });
 
-const fromTopic = ({ id, title, body, categoryId, photos }) => ({
-  content: { title, body, categoryId, topicId: id },
-  photos: uploadedPhotos(photos),
-});
+const toTyped = ({ title, body, categoryId }) => ({ title, body, categoryId });
 
 /** Opens a draft (`taslak`), a topic to edit (`duzenle`), or a new one in a `forum`. */
 export default function TopicEditorScreen({ route: { params = {} } }) {
   const ownId = useOwnProfile().id;
-  const source = useTopic(params.duzenle);
-  const { start, drafts } = useEditorStart({
-    kind: "topic",
-    draftId: params.taslak,
-    blank: blankIn(forumOf(Number(params.forum))),
-    source: params.duzenle && source,
-    fromSource: fromTopic,
-  });
-  const topicId = start?.content.topicId ?? params.duzenle;
-  const isRefused = source.data && source.data.authorId !== ownId;
+  const postId = useEditedId("topic", params);
+  const source = useTopic(postId);
+  // A deleted topic that others have answered stays, without an author.
+  const isWithdrawn = source.data?.withdrawn && Boolean(params.taslak);
+  const isForeign = source.data && source.data.authorId !== ownId && !isWithdrawn;
 
   return (
-    <Screen>
-      <TopBar size="form" title={topicId ? TOPIC_EDITOR.editTitle : FORUM_TITLES.newTopic} />
-      {start && !isRefused ? (
-        <TopicForm start={start} unfinished={drafts.find(({ content }) => content.topicId === topicId)} />
-      ) : (
-        <ScrollBody size="form">
-          {isRefused ? (
-            <StateMessage icon="lock-closed-outline" {...TOPIC_EDITOR.notOwn} />
-          ) : (
-            <QueryState query={source} />
-          )}
-        </ScrollBody>
-      )}
-    </Screen>
+    <PostEditor
+      kind="topic"
+      Form={TopicForm}
+      titles={{ new: FORUM_TITLES.newTopic, edit: TOPIC_EDITOR.editTitle }}
+      draftId={params.taslak}
+      postId={postId}
+      source={postId && source}
+      blank={blankIn(forumOf(Number(params.forum)))}
+      toTyped={toTyped}
+      isWithdrawn={isWithdrawn}
+      refusal={isForeign && <StateMessage icon="lock-closed-outline" {...TOPIC_EDITOR.notOwn} />}
+    />
   );
 }

@@ -4,56 +4,48 @@ import { forumsFor } from "@tarim-agi/rules/forums";
 import { FORUM_LIMITS } from "@tarim-agi/rules/limits";
 import { topicSchema } from "@tarim-agi/rules/schemas/forum";
 
-import UnfinishedDraft from "#/components/drafts/UnfinishedDraft";
+import DraftNote from "#/components/drafts/DraftNote";
+import DraftNotices from "#/components/drafts/DraftNotices";
 import BodyField from "#/components/forums/editor/BodyField";
 import PhotoWell, { photosBlocker } from "#/components/photos/PhotoWell";
-import DraftNote from "#/components/ui/DraftNote";
-import { Footer, ScrollBody } from "#/components/ui/Screen";
+import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import SelectField from "#/components/ui/SelectField";
 import SubmitButton from "#/components/ui/SubmitButton";
 import TextField from "#/components/ui/TextField";
-import { feelSuccess } from "#/device/haptics";
-import { useDraft } from "#/hooks/useDrafts";
-import { useForm } from "#/hooks/useForm";
+import TopBar from "#/components/ui/TopBar";
 import { changeTopic, publishTopic } from "#/hooks/useForums";
 import { useGoBack } from "#/hooks/useNavigationActions";
-import { usePhotos } from "#/hooks/usePhotos";
+import { useDraftPhotos } from "#/hooks/usePhotos";
+import { usePostForm } from "#/hooks/usePostForm";
 import { toast } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { POSTS, TOPIC_EDITOR } from "#/text/forums";
 
-/** A new topic, or with a `topicId` in its content an edit. `unfinished` is an earlier draft to offer instead. */
-export default function TopicForm({ start, unfinished }) {
+/** Publishes or edits a topic, in a `PostEditor`. */
+export default function TopicForm({ title, editor }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const regionalForums = forumsFor(useOwnProfile().provinceId).filter(({ scope }) => scope === "regional");
-  const { topicId } = start.content;
+  const topicId = editor.postId;
 
-  const photos = usePhotos({ initial: start.photos, max: FORUM_LIMITS.photos });
-  const form = useForm({
+  const { form, draft } = usePostForm({
+    ...editor,
     schema: topicSchema,
-    initialValues: start.content,
-    async save(content) {
-      const send = topicId ? changeTopic : publishTopic;
-      const { id } = await send({ ...content, id: topicId ?? draft.id, photos: photos.urls });
-      draft.finish();
-      feelSuccess();
+    publish: publishTopic,
+    change: changeTopic,
+    onDone({ id }) {
       toast(topicId ? POSTS.saved : TOPIC_EDITOR.published);
       return topicId ? goBack() : navigation.replace("TopicDetail", { id });
     },
   });
-  const draft = useDraft({
-    kind: "topic",
-    draftId: start.draftId,
-    content: form.values,
-    photos: photos.photos,
-  });
+  const photos = useDraftPhotos(draft, FORUM_LIMITS.photos);
 
   return (
-    <>
+    <Screen>
+      <TopBar size="form" title={title} />
       <ScrollBody size="form">
-        {unfinished && !draft.state && <UnfinishedDraft draft={unfinished} />}
+        <DraftNotices editor={editor} draft={draft} />
         <TextField
           label={TOPIC_EDITOR.title}
           placeholder={TOPIC_EDITOR.titleExample}
@@ -65,7 +57,7 @@ export default function TopicForm({ start, unfinished }) {
           options={categoriesOfKind("forum")}
           {...form.field("categoryId")}
         />
-        <BodyField {...form.field("body")} />
+        <BodyField key={draft.resets} {...form.field("body")} />
         <PhotoWell photos={photos} />
         {!topicId && (
           <SelectField
@@ -84,6 +76,6 @@ export default function TopicForm({ start, unfinished }) {
           blockedBy={photosBlocker(photos)}
         />
       </Footer>
-    </>
+    </Screen>
   );
 }

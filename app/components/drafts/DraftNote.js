@@ -1,10 +1,9 @@
 import { StyleSheet } from "react-native";
 
-import { COMMON } from "#/text/common";
-
-import Icon from "./Icon";
-import { FLEX, HStack } from "./Stacks";
-import Text from "./Text";
+import Icon from "#/components/ui/Icon";
+import { FLEX, HStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
+import { DRAFTS } from "#/text/drafts";
 
 /** Says where a draft of `useDraft` has been saved. */
 export default function DraftNote({ state }) {
@@ -18,7 +17,7 @@ export default function DraftNote({ state }) {
         tone={tone}
       />
       <Text variant="caption" tone={tone} style={FLEX.shrink}>
-        {COMMON.draft[state]}
+        {DRAFTS.states[state]}
       </Text>
     </HStack>
   );

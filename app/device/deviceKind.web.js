@@ -1,0 +1,1 @@
+export const DEVICE_KIND = /Mobi|Android/.test(navigator.userAgent) ? "phone" : "computer";
