@@ -149,7 +149,7 @@ test("photos added offline wait with the draft, keep their order, and upload wit
   const laptop = await open(phone.url(), { as: farmer });
   await phone.goto("about:blank");
   await continueToPreview(laptop);
-  await expect(text(laptop, "3 fotoğraf başka bir cihazınızda bekliyor").first()).toBeVisible();
+  await expect(text(laptop, "3 fotoğraf başka bir cihazınızda bekliyor")).toBeVisible();
   await expect(button(laptop, "Yayınla")).toBeDisabled();
 
   await phone.unroute(UPLOAD);
@@ -195,7 +195,10 @@ test("a draft that is published elsewhere never replaces its ad, nor the profile
   expect((await farmer.ok.get("/me")).phone).toBe("+905334445566");
 });
 
-test("an edit saves only what was changed in it, and asks about what was changed twice", async ({ open, world }) => {
+test("an edit saves only what was changed in it, and asks about what was changed twice", async ({
+  open,
+  world,
+}) => {
   const farmer = await world.farmer();
   const { id } = await farmer.ok.post("/ads", sampleAd());
   const page = await open(`/ilan-ver?duzenle=${id}`, { as: farmer });
@@ -215,7 +218,12 @@ test("an edit saves only what was changed in it, and asks about what was changed
   await expect.poll(() => farmer.all("/me/drafts")).toEqual([]);
 
   // Release 0.1.0 kept no record of what an edit had changed.
-  const old = await saveDraft(farmer, "ad", { ...toTypedAd(sampleAd()), title: "Pembe domates", price: "5", adId: id });
+  const old = await saveDraft(farmer, "ad", {
+    ...toTypedAd(sampleAd()),
+    title: "Pembe domates",
+    price: "5",
+    adId: id,
+  });
   await page.goto(`/ilan-ver?taslak=${old.id}`);
   await button(page, "Kaydet").click();
   await button(page, "Kayıtlı olan kalsın").click();
@@ -281,7 +289,10 @@ test("a full account says so, and abandoned replies can be found and deleted to 
   world,
 }) => {
   const farmer = await world.farmer();
-  await saveDraft(farmer, "reply", { topicId: randomUUID(), body: `Yarım bir yanıt${"\nve devamı".repeat(5)}` });
+  await saveDraft(farmer, "reply", {
+    topicId: randomUUID(),
+    body: `Yarım bir yanıt${"\nve devamı".repeat(5)}`,
+  });
   for (let count = 1; count < DRAFT_LIMITS.perAccount; count += 1) await saveDraft(farmer, "service", {});
   const page = await open("/ilan-ver", { as: farmer });
   await fillIn(page, { Başlık: "Sığmayan taslak" });

@@ -128,7 +128,10 @@ test("a publish whose response is lost makes one ad, and leaves no draft", async
 
   await button(page, "Yayınla").dblclick();
   await expect(text(page, "İlanınız yayında")).toBeVisible();
-  expect([await farmer.all("/me/ads"), await farmer.all("/me/drafts")]).toMatchObject([[{ price: 18.5 }], []]);
+  expect([await farmer.all("/me/ads"), await farmer.all("/me/drafts")]).toMatchObject([
+    [{ price: 18.5 }],
+    [],
+  ]);
 });
 
 test("a sold ad leaves the market and stays under My Profile; the sale can be undone @wide", async ({

@@ -160,6 +160,16 @@ export function createDraftEngine({ drafts, account, upload, session, writer, de
     uploads.retry();
   }
 
+  /** Sends what any tab has left unsent, before a sign-out. Returns whether the account now has it all. */
+  async function sendEverything() {
+    await drafts.gather();
+    await send();
+    const waitsHere = ({ key, url }) => !url && !uploads.store.getState()[key]?.isElsewhere;
+    return ownDrafts().every(
+      (draft) => draft.isDiscarded || (draft.isSynced && !draft.photos.some(waitsHere)),
+    );
+  }
+
   async function discard(id) {
     const draft = drafts.find(id);
     if (draft) await drafts.put({ ...draft, isDiscarded: true, isSynced: false });
@@ -215,5 +225,5 @@ export function createDraftEngine({ drafts, account, upload, session, writer, de
     return editor;
   }
 
-  return { editorOf, send, sync, discard, uploads };
+  return { editorOf, send, sendEverything, sync, discard, uploads };
 }

@@ -24,6 +24,3 @@ export const draftEngine = createDraftEngine({
   writer: uuid(),
   device: DEVICE_KIND,
 });
-
-/** Sends this device's changes to the account and, unless `sendOnly`, takes the account's drafts. */
-export const syncDrafts = ({ sendOnly } = {}) => (sendOnly ? draftEngine.send() : draftEngine.sync());

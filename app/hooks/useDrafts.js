@@ -45,8 +45,12 @@ function stateOf(draft, didNotFit) {
  */
 export function useDraft(kind, { draftId, content, photos = [] }, form) {
   const ownerId = useOwnProfile().id;
-  const [editor] = useState(() => draftEngine.editorOf(draftId ?? uuid(), { ownerId, kind, content, photos }));
-  const stored = useDraftStore(({ drafts }) => (drafts[editor.id]?.isDiscarded ? undefined : drafts[editor.id]));
+  const [editor] = useState(() =>
+    draftEngine.editorOf(draftId ?? uuid(), { ownerId, kind, content, photos }),
+  );
+  const stored = useDraftStore(({ drafts }) =>
+    drafts[editor.id]?.isDiscarded ? undefined : drafts[editor.id],
+  );
   const didNotFit = useDraftStore((store) => store.didNotFit[editor.id]);
   const [resets, setResets] = useState(0);
 

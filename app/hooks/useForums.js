@@ -65,6 +65,7 @@ export async function publishReply(typed) {
 export async function changeReply(changes) {
   const reply = await repliesApi.change(changes);
   updateCopies(reply);
+  refetch(KEYS.topics.all);
   return reply;
 }
 

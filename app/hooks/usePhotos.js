@@ -142,7 +142,8 @@ function createFormPhotos(initial, purpose) {
   const uploads = createUploadQueue({
     waitingKeys: () => store.getState().flatMap(({ key, url }) => (url ? [] : key)),
     upload: (key, onProgress) => uploadPhoto(key, onProgress, purpose),
-    onUploaded: (key, url) => setPhotos((all) => all.map((photo) => (photo.key === key ? { key, url } : photo))),
+    onUploaded: (key, url) =>
+      setPhotos((all) => all.map((photo) => (photo.key === key ? { key, url } : photo))),
   });
   return { store, setPhotos, uploads };
 }

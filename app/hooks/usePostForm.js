@@ -46,7 +46,18 @@ function caughtUp({ content, photos }, post, toTyped) {
  * The form of an ad, service, topic or reply, with its draft. It calls `publish` for a new post, and
  * `change` for the one with `postId`; `source` is that post's query. `onDone` gets the saved post.
  */
-export function usePostForm({ kind, start, postId, source, toTyped, schema, publish, change, onDone, onProblem }) {
+export function usePostForm({
+  kind,
+  start,
+  postId,
+  source,
+  toTyped,
+  schema,
+  publish,
+  change,
+  onDone,
+  onProblem,
+}) {
   const hasPhone = Boolean(useOwnProfile().phone);
   const asksForPhone = "phone" in start.content && !hasPhone;
 

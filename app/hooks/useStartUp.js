@@ -3,7 +3,7 @@ import { getLinkingURL } from "expo-linking";
 import { useEffect, useState } from "react";
 
 import { watchConnection } from "#/api/connection";
-import { syncDrafts } from "#/api/draftSync";
+import { draftEngine } from "#/api/draftSync";
 import { sendRevocations } from "#/api/revocations";
 import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
 import { forgetPhotosExcept } from "#/device/photoFiles";
@@ -31,7 +31,7 @@ async function restoreDevice() {
 function catchUpWithAccount() {
   // What is on the device serves until the next try.
   refreshProfile().catch(() => {});
-  syncDrafts();
+  draftEngine.sync();
 }
 
 /** Reads what the device kept, and stays in step with the account. True once screens can be drawn. */

@@ -6,6 +6,6 @@ import { writeToDevice } from "./storage";
 
 export const draftStore = createDraftStore(AsyncStorage, writeToDevice);
 
-export const { load: loadDrafts, gather: gatherDrafts, wipe: wipeDrafts, allOf: draftsOf } = draftStore;
+export const { load: loadDrafts, wipe: wipeDrafts } = draftStore;
 
 export const useDraftStore = (selector) => useStore(draftStore, selector);

@@ -33,7 +33,8 @@ export const DRAFTS = {
   },
   secondPostQuestion: {
     title: "Ayrıca yayınlansın mı?",
-    message: "Önceki hâli zaten yayınlandı ve değişmeyecek. Yalnızca düzeltmek istiyorsanız vazgeçip onu düzenleyin.",
+    message:
+      "Önceki hâli zaten yayınlandı ve değişmeyecek. Yalnızca düzeltmek istiyorsanız vazgeçip onu düzenleyin.",
     confirmLabel: "Ayrıca yayınla",
   },
   changedMeanwhile: "Taslak bu arada değişti. Son hâline bakıp yeniden gönderin.",

@@ -19,6 +19,7 @@ export const PHOTOS = {
   openSettings: "Ayarlar",
   cameraDenied: "Kamera izni yok. Ayarlardan izin verebilir veya galeriden seçebilirsiniz.",
   elsewhere: "Başka cihazda",
+  blockedElsewhere: "Başka cihazda bekleyen fotoğraf var.",
   waitingElsewhere: (count) =>
     `${count} fotoğraf başka bir cihazınızda bekliyor. Uygulamayı orada açın veya bu fotoğrafları kaldırın.`,
   waiting: "Fotoğraflar yükleniyor…",

@@ -2,7 +2,13 @@
 const { existsSync } = require("node:fs");
 const path = require("node:path");
 
-const TARGETS = { "#": "app", "#app": "app", "#package.json": "package.json", "#scripts": "scripts", "#server": "server" };
+const TARGETS = {
+  "#": "app",
+  "#app": "app",
+  "#package.json": "package.json",
+  "#scripts": "scripts",
+  "#server": "server",
+};
 
 exports.interfaceVersion = 2;
 

@@ -1,9 +1,8 @@
 import { countRows } from "#server/platform/database/counting.js";
+import { allKinds } from "#server/platform/kinds.js";
 import { fetchPage } from "#server/platform/paging.js";
 
 const LATEST_FIRST = { by: { "drafts.updatedAt": "integer", "drafts.id": "text" }, direction: "desc" };
-
-const POST_TABLES = ["ads", "services", "topics", "replies"];
 
 const rowsOf = (db, ownerId) => db.selectFrom("drafts").where("ownerId", "=", ownerId);
 const draftsOf = (db, ownerId) => rowsOf(db, ownerId).where("isClosed", "=", 0);
@@ -47,7 +46,7 @@ export async function pruneClosedDrafts(db, ownerId, kept) {
 }
 
 export async function isPostId(db, id) {
-  const [first, ...others] = POST_TABLES.map((table) =>
+  const [first, ...others] = allKinds().map(({ table }) =>
     db.selectFrom(table).select("id").where("id", "=", id),
   );
   return Boolean(await first.unionAll(others).executeTakeFirst());

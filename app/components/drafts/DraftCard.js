@@ -49,7 +49,9 @@ export default function DraftCard({ draft, text, note, to }) {
       </HStack>
       <HStack style={styles.buttons}>
         <Button isSmall kind="soft" label={DRAFTS.resume} to={to} style={FLEX.share} />
-        {Boolean(text) && <IconButton kind="bare" icon="copy-outline" label={COMMON.copy} onPress={() => copy(text)} />}
+        {Boolean(text) && (
+          <IconButton kind="bare" icon="copy-outline" label={COMMON.copy} onPress={() => copy(text)} />
+        )}
         <IconButton
           kind="bare"
           tone="danger"

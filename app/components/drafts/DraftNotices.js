@@ -25,7 +25,10 @@ export default function DraftNotices({ editor: { kind, unfinished, wasDeleted },
           icon="document-text-outline"
           message={DRAFTS.unfinished(unfinished.content.title || DRAFTS.untitled)}
           actions={[
-            { label: DRAFTS.resume, onPress: () => navigation.replace(editorScreen, { taslak: unfinished.id }) },
+            {
+              label: DRAFTS.resume,
+              onPress: () => navigation.replace(editorScreen, { taslak: unfinished.id }),
+            },
             { label: DRAFTS.discard, onPress: () => askToDiscardDraft(unfinished.id) },
           ]}
         />

@@ -45,5 +45,7 @@ export default function PostEditor({ refusal, isWithdrawn, ...props }) {
       </Placeholder>
     );
   }
-  return <StartedEditor {...props} wasDeleted={Boolean(postId) && (isWithdrawn || source.error?.status === 404)} />;
+  return (
+    <StartedEditor {...props} wasDeleted={Boolean(postId) && (isWithdrawn || source.error?.status === 404)} />
+  );
 }

@@ -32,7 +32,8 @@ function ReplyForm({ topicId, kept, replies, onSent, onRestart }) {
   }
 
   // Its response was lost, or another device sent it: the thread shows that the reply got through.
-  const hasArrived = draft.state === "account" && !form.isSaving && replies?.some(({ id }) => id === draft.id);
+  const hasArrived =
+    draft.state === "account" && !form.isSaving && replies?.some(({ id }) => id === draft.id);
   const hasBetterStart = Boolean(kept) && !draft.stored && !form.isSaving;
   const moveOn = useEffectEvent(() => {
     if (!hasArrived) return onRestart();

@@ -20,7 +20,7 @@ import { usePhotoSource } from "./usePhotoSource";
 /** Why a form with these photos cannot be sent yet, for `SubmitButton`; null if it can. */
 export function photosBlocker({ isSettled, problem, elsewhere }) {
   if (isSettled) return null;
-  if (elsewhere > 0) return PHOTOS.waitingElsewhere(elsewhere);
+  if (elsewhere > 0) return PHOTOS.blockedElsewhere;
   return problem ? PHOTOS.blocked : PHOTOS.waiting;
 }
 
@@ -47,7 +47,11 @@ export default function PhotoWell({ photos, hasCover, error, pointedOut }) {
   const { tiles, max, preparing, canAdd } = photos;
 
   return (
-    <Field error={error ?? photos.problem} hint={photos.elsewhere > 0 ? PHOTOS.waitingElsewhere(photos.elsewhere) : undefined} pointedOut={pointedOut}>
+    <Field
+      error={error ?? photos.problem}
+      hint={photos.elsewhere > 0 ? PHOTOS.waitingElsewhere(photos.elsewhere) : undefined}
+      pointedOut={pointedOut}
+    >
       <HStack isSpread>
         <Text variant="small" weight="semibold">
           {PHOTOS.label}

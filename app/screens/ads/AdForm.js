@@ -73,11 +73,7 @@ export default function AdForm({ title, editor }) {
 
   return (
     <Screen>
-      <TopBar
-        size="form"
-        title={title}
-        onBack={step > 0 ? stepBack : goBack}
-      />
+      <TopBar size="form" title={title} onBack={step > 0 ? stepBack : goBack} />
       <View style={column}>
         <StepBar steps={AD_EDITOR.steps} current={step} onChange={goTo} />
       </View>

@@ -11,7 +11,8 @@ import { GAP } from "#/theme/metrics";
 
 function cardOf({ id, kind, content: { topicId, replyId, body } }) {
   const note = CONTENT_KINDS[kind].name;
-  if (kind === "reply") return { text: body, note: replyId ? DRAFTS.ofEdit : note, to: ["TopicDetail", { id: topicId }] };
+  if (kind === "reply")
+    return { text: body, note: replyId ? DRAFTS.ofEdit : note, to: ["TopicDetail", { id: topicId }] };
   return { note: topicId ? DRAFTS.ofEdit : note, to: ["TopicEditor", { taslak: id }] };
 }
 

@@ -90,7 +90,12 @@ export async function startDevice(user, disk = new Map()) {
     },
     openEditor(id = randomUUID()) {
       device.editor?.close();
-      device.editor = device.engine.editorOf(id, { ownerId: user.id, kind: "ad", content: { words: [] }, photos: [] });
+      device.editor = device.engine.editorOf(id, {
+        ownerId: user.id,
+        kind: "ad",
+        content: { words: [] },
+        photos: [],
+      });
       device.editor.open();
     },
     closeEditor() {

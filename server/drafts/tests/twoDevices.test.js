@@ -15,7 +15,9 @@ import { startDevice } from "./device.js";
 const RUNS = Number(process.env.DRAFT_RUNS ?? 25);
 const SEED = Number(process.env.DRAFT_SEED ?? 1);
 
-const PHOTO = await sharp({ create: { width: 64, height: 64, channels: 3, background: "green" } }).jpeg().toBuffer();
+const PHOTO = await sharp({ create: { width: 64, height: 64, channels: 3, background: "green" } })
+  .jpeg()
+  .toBuffer();
 
 let world;
 before(async () => (world = await openWorld({ settings: { RATE_LIMITS: "off" } })));
@@ -37,7 +39,8 @@ async function startFarmer() {
     return device.editor.edit(update);
   }
 
-  const type = (device) => edit(device, ({ content }) => ({ content: { words: [...content.words, mint("w")] } }));
+  const type = (device) =>
+    edit(device, ({ content }) => ({ content: { words: [...content.words, mint("w")] } }));
 
   async function publish(device) {
     const draft = device.shown();
@@ -74,6 +77,14 @@ async function startFarmer() {
     open(device, pick = 0) {
       device.openEditor(device.list()[pick % device.list().length]?.id);
     },
+    async pickUpTogether(device, pick) {
+      if (!device.shown()) await type(device);
+      await device.engine.sync();
+      const other = devices.find((candidate) => candidate !== device);
+      await act(other, "sync");
+      if (other.drafts.find(device.editor.id)) other.openEditor(device.editor.id);
+      else moves.open(other, pick);
+    },
     close: (device) => device.closeEditor(),
     discard(device) {
       const draft = device.shown();
@@ -109,23 +120,39 @@ async function startFarmer() {
 
     const [drafts, ads] = [await farmer.all("/me/drafts"), await farmer.all("/me/ads")];
     for (const device of devices) {
-      const work = (list, photos) => list.map((one) => JSON.stringify([one.id, one.content, one[photos]])).sort();
+      const work = (list, photos) =>
+        list.map((one) => JSON.stringify([one.id, one.content, one[photos]])).sort();
       assert.deepEqual(work(device.list(), "photos"), work(drafts, "photoSlots"), "the devices agree");
     }
     for (const ad of ads) {
-      const [first, now] = [firstSeen.get(ad.id), ad].map(({ description, photos, updatedAt }) => [description, photos, updatedAt]);
+      const [first, now] = [firstSeen.get(ad.id), ad].map(({ description, photos, updatedAt }) => [
+        description,
+        photos,
+        updatedAt,
+      ]);
       assert.deepEqual(now, first, "no post changed");
       assert.ok(!drafts.some(({ id }) => id === ad.id), "a published draft is gone");
     }
 
-    const posted = ads.map(({ description, photos }) => [...description.split(" ").slice(2), ...photos.map(keyOf)]);
+    const posted = ads.map(({ description, photos }) => [
+      ...description.split(" ").slice(2),
+      ...photos.map(keyOf),
+    ]);
     const drafted = drafts.map(({ content, photos }) => [...content.words, ...photos.map(keyOf)]);
     const kept = new Set([...posted.flat(), ...drafted.flat(), ...givenUp]);
-    assert.deepEqual(made.filter((part) => !kept.has(part)), [], "nothing is lost");
+    assert.deepEqual(
+      made.filter((part) => !kept.has(part)),
+      [],
+      "nothing is lost",
+    );
 
     for (const parts of [...posted, ...drafted]) {
       const photos = parts.filter((part) => part.startsWith("p"));
-      assert.deepEqual(photos, made.filter((part) => photos.includes(part)), "photos keep their order");
+      assert.deepEqual(
+        photos,
+        made.filter((part) => photos.includes(part)),
+        "photos keep their order",
+      );
     }
     // A second post or draft is right only for words or photos that the others lack.
     const versions = [...posted, ...drafted].map(String);
@@ -150,7 +177,8 @@ const step = (devices, moves) =>
 const WRITING = { type: 6, addPhoto: 2, save: 4, typeWhileSaving: 2, sync: 4, deliverLate: 1 };
 const ANYTHING = {
   ...WRITING,
-  open: 5,
+  open: 2,
+  pickUpTogether: 4,
   close: 1,
   publish: 4,
   typeWhilePublishing: 1,
@@ -160,13 +188,17 @@ const ANYTHING = {
 };
 
 const holds = (steps, check, numRuns) =>
-  fc.assert(fc.asyncProperty(fc.array(steps, { minLength: 1, maxLength: 50, size: "max" }), check), { seed: SEED, numRuns });
+  fc.assert(fc.asyncProperty(fc.array(steps, { minLength: 1, maxLength: 40, size: "max" }), check), {
+    seed: SEED,
+    numRuns,
+  });
 
 test("two devices in any order lose nothing, post no draft twice and change no post", () =>
   holds(
     step(2, ANYTHING),
     async (steps) => {
       const { devices, act, finish } = await startFarmer();
+      await act(devices[0], "pickUpTogether");
       for (const [index, ...move] of steps) await act(devices[index], ...move);
       await finish();
     },
@@ -177,7 +209,11 @@ test("one device never conflicts with itself, whatever the line does", () =>
   holds(
     step(1, { ...WRITING, restart: 2, restartWhileSaving: 1 }),
     async (steps) => {
-      const { devices: [device], act, finish } = await startFarmer();
+      const {
+        devices: [device],
+        act,
+        finish,
+      } = await startFarmer();
       await act(device, "type");
       for (const [, ...move] of steps) {
         await act(device, ...move);
@@ -226,7 +262,17 @@ test("a draft is not published behind the back of a device that has added to it"
 
 test("photos added offline upload with no editor open, in order, and reach the device that is typing", async () => {
   const offline = ["A addPhoto down", "A addPhoto down", "A addPhoto down", "A restart", "A save"];
-  const script = [...offline, "B sync", "B open", "B type", "B save", "A sync", "B type", "B sync", "B publish"];
+  const script = [
+    ...offline,
+    "B sync",
+    "B open",
+    "B type",
+    "B save",
+    "A sync",
+    "B type",
+    "B sync",
+    "B publish",
+  ];
   assert.deepEqual(await play(...script), {
     outcome: "published",
     posted: [["w3", "w4", "p0", "p1", "p2"]],
@@ -244,13 +290,23 @@ test("drafts that release 0.1.0 left on a device reach the account whole", async
     [discarded, { content: {}, isSynced: false, isDiscarded: true }],
   ]) {
     const { revision, updatedAt } = await farmer.ok.put(`/me/drafts/${id}`, { content: { title: "Elma" } });
-    disk.set(`draft:${id}`, JSON.stringify({ id, ownerId: farmer.id, kind: "ad", photos: [], revision, updatedAt, ...rest }));
+    disk.set(
+      `draft:${id}`,
+      JSON.stringify({ id, ownerId: farmer.id, kind: "ad", photos: [], revision, updatedAt, ...rest }),
+    );
   }
 
   const device = await startDevice(farmer, disk);
   device.files.set("a.jpg", PHOTO);
   await device.engine.sync();
   await device.settle();
-  const stored = (await farmer.all("/me/drafts")).map(({ id, content, photos }) => [id, content.title, photos.length]);
-  assert.deepEqual(stored, [[waiting, "Elma", 1], [unsent, "Elma ve armut", 0]]);
+  const stored = (await farmer.all("/me/drafts")).map(({ id, content, photos }) => [
+    id,
+    content.title,
+    photos.length,
+  ]);
+  assert.deepEqual(stored, [
+    [waiting, "Elma", 1],
+    [unsent, "Elma ve armut", 0],
+  ]);
 });
