@@ -74,7 +74,7 @@ const ZONES = [
 const TESTS = ["**/tests/**", "server/testing/**", "e2e/**"];
 
 export default [
-  { ignores: ["dist", "data", "test-results", "app/{generated,android,ios,.expo}"] },
+  { ignores: ["coverage", "dist", "data", "test-results", "app/{generated,android,ios,.expo}"] },
   js.configs.recommended,
   {
     languageOptions: { ecmaVersion: "latest" },

@@ -6,6 +6,7 @@ import { findChromium } from "./scripts/lib/browser.js";
 
 export default defineConfig({
   testDir: "e2e",
+  testMatch: "*.spec.js",
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(4, availableParallelism()),

@@ -109,7 +109,7 @@ export const PRIVACY = {
       ],
       mapboxToken && [
         "Harita",
-        "Keşfet’teki harita Mapbox’tan yüklenir. Haritayı açtığınızda Mapbox, IP adresinizi ve baktığınız bölgeyi görür.",
+        "Keşfet’teki harita Mapbox’tan yüklenir. Haritayı açtığınızda Mapbox, IP adresinizi ve baktığınız bölgeyi görür; açılışları saymak için cihazınıza rastgele bir numara kaydeder.",
       ],
       [
         "Çökme raporları",
