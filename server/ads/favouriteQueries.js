@@ -1,12 +1,14 @@
 import { expiryCutoff } from "@tarim-agi/rules/adLife";
+import { sql } from "kysely";
 
+import { fetchAll } from "#server/platform/batches.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { isAmong } from "#server/platform/database/dialects.js";
 import { insertIfNew } from "#server/platform/database/writing.js";
 import { fetchPage } from "#server/platform/paging.js";
 import { withoutBlocked } from "#server/profiles/blockQueries.js";
 
-import { adsWithOwner, isListedSince } from "./queries.js";
+import { adsWithOwner, isPublicSince } from "./queries.js";
 
 const LATEST_FIRST = {
   by: { "favourites.favouredAt": "integer", "favourites.adId": "text" },
@@ -19,19 +21,22 @@ export function findPageOfFavourites(db, profileId, page, now) {
     .select(["favourites.favouredAt", "favourites.adId"])
     .where("favourites.profileId", "=", profileId)
     .$call(withoutBlocked(profileId, "ads.ownerId"))
-    .where((row) =>
-      row.or([isListedSince(expiryCutoff(now)), row.and({ "ads.state": "sold", "ads.hiddenBy": 0 })]),
-    );
+    .where(isPublicSince(expiryCutoff(now)));
   return fetchPage(favourites, LATEST_FIRST, page);
 }
 
-export function findFavouritesOf(db, profileId) {
-  return db
+/** Every favourite, with its ad's `title` while that is public. */
+export function findAllFavourites(db, profileId, now, present) {
+  const favourites = db
     .selectFrom("favourites")
-    .selectAll()
-    .where("profileId", "=", profileId)
-    .orderBy("favouredAt")
-    .execute();
+    .innerJoin("ads", "ads.id", "favourites.adId")
+    .select([
+      "adId",
+      "favouredAt",
+      sql`case when ${isPublicSince(expiryCutoff(now))} then ads.title end`.as("title"),
+    ])
+    .where("profileId", "=", profileId);
+  return fetchAll(favourites, LATEST_FIRST, present);
 }
 
 const selectFavoured = compiledQuery((db, { profileId, adIds }) =>

@@ -5,9 +5,9 @@ import { sql } from "kysely";
 import { withdrawNotifications } from "#server/notifications/notify.js";
 import { toIso } from "#server/platform/http/shapes.js";
 
-import { findFavouritesOf } from "./favouriteQueries.js";
+import { findAllFavourites } from "./favouriteQueries.js";
 import { hideAds, restoreAds } from "./hiding.js";
-import { findAd, findAdsOf, isListedSince } from "./queries.js";
+import { findAd, findAdsOf, findAllAdsOf, isPublicSince } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
 
@@ -18,8 +18,7 @@ export default {
   label: "İlanınız",
   isListing: true,
   hasPhotos: true,
-  isPublic: (now) =>
-    sql`(${isListedSince(sql`${now} - ${sql.lit(AD_LIMITS.lifeDays * DAY)}`)} or (ads.state = 'sold' and ads."hiddenBy" = 0))`,
+  isPublic: (now) => isPublicSince(sql`${now} - ${sql.lit(AD_LIMITS.lifeDays * DAY)}`),
   searchIndex: AD_INDEX,
   hide: hideAds,
   restore: restoreAds,
@@ -36,11 +35,10 @@ export default {
   },
 
   async export({ db, now }, profileId) {
-    const ads = await findAdsOf(db, profileId);
-    const favourites = await findFavouritesOf(db, profileId);
+    const toFavourite = ({ adId, title, favouredAt }) => ({ adId, title, createdAt: toIso(favouredAt) });
     return {
-      ads: ads.map((row) => ({ ...toOwnAd(row, now()), owner: undefined })),
-      favourites: favourites.map(({ adId, favouredAt }) => ({ adId, createdAt: toIso(favouredAt) })),
+      ads: await findAllAdsOf(db, profileId, (row) => ({ ...toOwnAd(row, now()), owner: undefined })),
+      favourites: await findAllFavourites(db, profileId, now(), toFavourite),
     };
   },
 };

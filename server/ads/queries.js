@@ -1,6 +1,7 @@
 import { expiryCutoff, WAITING_FOR_RENEWAL } from "@tarim-agi/rules/adLife";
 import { sql } from "kysely";
 
+import { fetchAll } from "#server/platform/batches.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { claimNumber } from "#server/platform/database/dialects.js";
 import { fetchPage } from "#server/platform/paging.js";
@@ -22,6 +23,10 @@ export const adsWithOwner = (db) =>
 export const isListedSince = (cutoff) =>
   sql`(ads.state = 'active' and ads."hiddenBy" = 0 and ads."updatedAt" > ${cutoff})`;
 
+/** A condition for `where`: anyone may open the ad, which is listed or sold. */
+export const isPublicSince = (cutoff) =>
+  sql`(${isListedSince(cutoff)} or (ads.state = 'sold' and ads."hiddenBy" = 0))`;
+
 const selectAd = compiledQuery((db, { id }) => adsWithOwner(db).where("ads.id", "=", id));
 
 export const findAd = async (db, id) => (await selectAd(db, { id }))[0];
@@ -30,6 +35,9 @@ export const findAd = async (db, id) => (await selectAd(db, { id }))[0];
 export function findAdsOf(db, ownerId) {
   return undeletedAdsOf(db, ownerId).orderBy("ads.publishedAt", "desc").execute();
 }
+
+export const findAllAdsOf = (db, ownerId, present) =>
+  fetchAll(undeletedAdsOf(db, ownerId), NEWEST_FIRST, present);
 
 export function findPageOfAdsOf(db, ownerId, { status, page }, now) {
   const ads = undeletedAdsOf(db, ownerId).$if(Boolean(status), (all) => all.where(groupAt(now), "=", status));

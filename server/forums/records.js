@@ -48,9 +48,10 @@ export function toReply(row, viewer) {
   return { ...toPost(row, viewer), topicId: row.topicId, topicTitle: row.topicTitle, body: row.body };
 }
 
-/** An author's posts for their data, without what only a screen needs. */
-export const exportedPosts = (rows, present) =>
-  rows
-    .filter(({ state }) => state === "posted")
-    .map((row) => present(row, { id: row.authorId }))
-    .map(({ author, authorBlocked, erased, withdrawn, blocks, excerpt, ...post }) => post);
+/** A post for its author's data, without what only a screen needs. */
+export const toExported = (present) => (row) => {
+  const { author, authorBlocked, erased, withdrawn, blocks, excerpt, ...post } = present(row, {
+    id: row.authorId,
+  });
+  return post;
+};

@@ -2,9 +2,9 @@ import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
 
 import { eraseRepliesOf } from "./ownerQueries.js";
 import { isPublicIn, updatePost } from "./postQueries.js";
-import { exportedPosts, toReply } from "./records.js";
+import { toExported, toReply } from "./records.js";
 import { lockReply } from "./replyActions.js";
-import { findRepliesOf, findReply } from "./replyQueries.js";
+import { findAllRepliesOf, findReply } from "./replyQueries.js";
 import { recountReplies } from "./topicQueries.js";
 
 const changeCause =
@@ -38,6 +38,6 @@ export default {
 
   erase: ({ db }, profileId) => eraseRepliesOf(db, profileId),
   export: async ({ db }, profileId) => ({
-    replies: exportedPosts(await findRepliesOf(db, profileId), toReply),
+    replies: await findAllRepliesOf(db, profileId, toExported(toReply)),
   }),
 };

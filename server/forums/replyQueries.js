@@ -1,3 +1,4 @@
+import { fetchAll } from "#server/platform/batches.js";
 import { fetchPage } from "#server/platform/paging.js";
 
 import { isPublicIn, listable, postsWithAuthor } from "./postQueries.js";
@@ -10,8 +11,9 @@ export function findReply(db, id) {
   return replies(db).where("replies.id", "=", id).executeTakeFirst();
 }
 
-export function findRepliesOf(db, authorId) {
-  return replies(db).where("replies.authorId", "=", authorId).orderBy("replies.createdAt").execute();
+export function findAllRepliesOf(db, authorId, present) {
+  const written = listable(replies(db), "replies", { author: authorId, viewerId: authorId });
+  return fetchAll(written, { by: BY_TIME, direction: "asc" }, present);
 }
 
 /** With `topic`, the caller must have checked that the viewer may see that topic. */

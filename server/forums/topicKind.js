@@ -3,11 +3,11 @@ import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
 import { blocksToText } from "./blocks.js";
 import { deleteTopicRows } from "./ownerQueries.js";
 import { isPublicIn, updatePost } from "./postQueries.js";
-import { exportedPosts, toTopic } from "./records.js";
+import { toExported, toTopic } from "./records.js";
 import { isAnsweredByOthers } from "./replyQueries.js";
 import { TOPIC_INDEX } from "./searchIndex.js";
 import { leavePlaceholder } from "./topicContent.js";
-import { findTopic, findTopicsOf, lockTopic } from "./topicQueries.js";
+import { findAllTopicsOf, findTopic, findTopicsOf, lockTopic } from "./topicQueries.js";
 
 const changeCause =
   (change) =>
@@ -46,6 +46,6 @@ export default {
   },
 
   export: async ({ db }, profileId) => ({
-    topics: exportedPosts(await findTopicsOf(db, profileId), toTopic),
+    topics: await findAllTopicsOf(db, profileId, toExported(toTopic)),
   }),
 };

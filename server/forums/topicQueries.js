@@ -1,3 +1,4 @@
+import { fetchAll } from "#server/platform/batches.js";
 import { lockRow } from "#server/platform/database/writing.js";
 import { fetchPage, loadPage } from "#server/platform/paging.js";
 import { matching } from "#server/search/matchQueries.js";
@@ -35,6 +36,11 @@ export function findTopic(db, id) {
 
 export function findTopicsOf(db, authorId) {
   return wholeTopics(db).where("topics.authorId", "=", authorId).orderBy("topics.id").execute();
+}
+
+export function findAllTopicsOf(db, authorId, present) {
+  const written = listable(wholeTopics(db), "topics", { author: authorId, viewerId: authorId });
+  return fetchAll(written, LATEST_ACTIVITY_FIRST, present);
 }
 
 export async function findTopicPage(db, { forum, q, author, page }, viewerId) {

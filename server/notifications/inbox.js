@@ -1,5 +1,6 @@
 import { MOST_COUNTED, PAGE_SIZE } from "@tarim-agi/rules/limits";
 
+import { collectBatches } from "#server/platform/batches.js";
 import { mapPage, readPage, toPage } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
 
@@ -18,9 +19,13 @@ import { toNotification } from "./records.js";
 
 const newestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
 
+const positionOf = ({ createdAt, id }) => [createdAt, id];
+
 export async function findWholeInbox(db, profileId) {
-  const shared = await findCategoryEntries(db, await findReader(db, profileId));
-  return [...(await findOwnEntries(db, profileId)), ...shared].sort(newestFirst);
+  const reader = await findReader(db, profileId);
+  const own = await collectBatches((range) => findOwnEntries(db, profileId, range), positionOf);
+  const shared = await collectBatches((range) => findCategoryEntries(db, reader, range), positionOf);
+  return [...own, ...shared].sort(newestFirst);
 }
 
 export async function listInbox(context, caller, { page }) {
@@ -36,10 +41,7 @@ export async function listInbox(context, caller, { page }) {
   const entries = [...(await findOwnEntries(db, caller.id, range)), ...shared].sort(newestFirst);
   const unread = (await countUnread(db, caller.id)) + (await countUnreadInCategories(db, reader));
   return {
-    ...mapPage(
-      toPage(entries.slice(offset), ({ createdAt, id }) => [createdAt, id]),
-      toNotification,
-    ),
+    ...mapPage(toPage(entries.slice(offset), positionOf), toNotification),
     unreadCount: Math.min(unread, MOST_COUNTED),
   };
 }

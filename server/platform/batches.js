@@ -8,7 +8,7 @@ import { inPageOrder, pageToken } from "./paging.js";
 const BATCH = 100;
 
 /** Every row of `find({ page, limit })`, as `present` returns it. `positionOf(row)` continues the list. */
-export async function collectBatches(find, positionOf, present) {
+export async function collectBatches(find, positionOf, present = (row) => row) {
   const items = [];
   for (let page; ; await nextTurn()) {
     const rows = await find({ page, limit: BATCH });

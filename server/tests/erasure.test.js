@@ -99,8 +99,8 @@ test("a user can take all their data along, and erasure then leaves none of it",
     const exported = JSON.parse(json);
     assert.deepEqual(exported.ads, (await user.ok.get("/me/export")).ads);
     assert.deepEqual(
-      [exported.follows[0].displayName, exported.profile.nameKey],
-      ["Örnek Çiftlik", undefined],
+      [exported.follows[0].displayName, exported.favourites[0].title, exported.profile.nameKey],
+      ["Örnek Çiftlik", "Ekmeklik buğday", undefined],
     );
 
     assert.deepEqual(exported.files.map(({ url }) => path.normalize(url)).sort(), Object.keys(files).sort());
