@@ -135,3 +135,26 @@ test("followers hear of a new ad until it is deleted", async (t) => {
   await farmer.ok.delete(`/ads/${draft.id}`);
   assert.deepEqual(await inbox(), []);
 });
+
+test("a price list is saved whole or not at all, and not over a newer price", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, other] = [await world.farmer(), await world.farmer()];
+  const publish = async (owner) => (await owner.ok.post("/ads", sampleAd({ price: 10 }))).id;
+  const [first, second, foreign] = [await publish(farmer), await publish(farmer), await publish(other)];
+  const stored = async () => (await farmer.all("/me/ads")).map(({ price }) => price).reverse();
+  const save = (id, price) =>
+    farmer.put("/me/ads/prices", {
+      prices: [{ id: first, price: "11,5" }, { id, price }],
+      base: { [first]: 10, [id]: 10 },
+    });
+
+  assert.equal((await save(second, 0)).status, 422);
+  assert.equal((await save(foreign, 12)).body.code, "ad_missing");
+  await farmer.ok.put(`/ads/${second}`, { price: 13, base: { price: 10 } });
+  assert.deepEqual((await save(second, 12)).body.current, { [second]: 13 });
+  assert.deepEqual(await stored(), [10, 13]);
+
+  assert.equal((await save(second, 13)).status, 200);
+  assert.equal((await save(second, 13)).status, 200, "a repeat is no conflict");
+  assert.deepEqual(await stored(), [11.5, 13]);
+});
