@@ -107,6 +107,8 @@ test("what an ad's page learns reaches the list: a new price, and that the ad is
   const page = await open("/pazar");
   await expect(adCards(page)).toHaveCount(1);
 
+  // The list's own refresh never arrives.
+  await page.route(/\/ads(\?|$)/, () => {});
   await farmer.ok.put(`/ads/${id}`, { price: 777 });
   await adCards(page).click();
   await expect(text(page, "777 ₺")).toBeVisible();

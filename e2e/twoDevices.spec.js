@@ -3,7 +3,7 @@ import { place, sampleAd } from "#server/testing/samples.js";
 
 import { button, dialog, fillIn, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { adCards } from "./support/journeys.js";
+import { adCards, loseResponse } from "./support/journeys.js";
 
 // The page is one device, and the API client the same account on another.
 
@@ -14,10 +14,6 @@ async function publishEach(farmer, titles, changes) {
   for (const title of titles) ads.push(await farmer.ok.post("/ads", sampleAd({ title, ...changes })));
   return ads;
 }
-
-/** The next such request reaches the server, but its response is lost. */
-const loseResponse = (page, url) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test("the profile and the switches save only what was changed here, and a conflict is asked about", async ({
   open,
@@ -51,13 +47,20 @@ test("the profile and the switches save only what was changed here, and a confli
   await button(page, "Buradakini kaydet").click();
   await expect.poll(me).toMatchObject(place(7, "Serik"));
 
+  // The screen's own read of the profile arrives after the switch's save.
+  const slowRead = new Promise((resolve) => {
+    page.route("**/me", async (route) => resolve([route, await route.fetch()]), { times: 1 });
+  });
   await link(page, "Bildirim ayarları").click();
+  const [route, response] = await slowRead;
   const switches = page.getByRole("switch");
   await expect(switches.first()).toBeChecked();
   await farmer.ok.put("/me", { mutedPushes: ["ad_expiring"] });
   await switches.first().click();
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(2);
+  await route.fulfill({ response });
   expect((await me()).mutedPushes).toHaveLength(2);
+  await expect(page.getByRole("switch", { checked: false })).toHaveCount(2);
 });
 
 test("prices are saved all or none, and the last typed one wins after a lost response", async ({

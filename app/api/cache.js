@@ -81,7 +81,7 @@ export async function wipeCache() {
 
 /** Refetches what is on screen under these keys, and marks the rest stale. */
 export const refetch = (...keys) =>
-  Promise.all(keys.map((key) => queryClient.invalidateQueries({ queryKey: [key].flat() })));
+  Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
 /** A record as some list under `queryKey` holds it. */
 export function findListed(queryKey, id) {
@@ -116,7 +116,7 @@ export function adoptRecord(keys, record) {
 
 /** Sets fields of a record wherever it is cached under `queryKey`. */
 export const patchCached = (queryKey, id, changes) =>
-  changeQueries({ queryKey: [queryKey].flat() }, (data) =>
+  changeQueries({ queryKey }, (data) =>
     mapRecords(data, (record) => (record.id === id ? { ...record, ...changes } : record)),
   );
 

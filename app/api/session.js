@@ -25,9 +25,14 @@ export const followOtherTabs = () =>
     await Promise.all([loadDrafts(), wipeCache()]);
   });
 
+// Orders the profile's copies, so that a slow read cannot undo a save that overtook it.
+let lastTurn = 0;
+let adoptedTurn = 0;
+
 /** Takes the server's copy of the own profile, and with it the account's theme. */
-export function adoptProfile(profile) {
-  if (useSession.getState().profile?.id !== profile.id) return;
+export function adoptProfile(profile, turn = (lastTurn += 1)) {
+  if (useSession.getState().profile?.id !== profile.id || turn < adoptedTurn) return;
+  adoptedTurn = turn;
   useSession.setState({ profile });
   usePreferences.setState({ loginKind: profile.login.includes("@") ? "email" : "phone" });
   if (!usePreferences.getState().isThemeUnsent) usePreferences.setState({ theme: profile.theme });
@@ -35,12 +40,13 @@ export function adoptProfile(profile) {
 
 /** Sends a theme that was chosen as a visitor or offline, and reads what other devices changed. */
 export async function refreshProfile() {
-  if (isLeaving()) return adoptProfile(await accountApi.read());
   const { theme, isThemeUnsent } = usePreferences.getState();
+  if (!isThemeUnsent || isLeaving()) {
+    const turn = (lastTurn += 1);
+    return adoptProfile(await accountApi.read(), turn);
+  }
   const base = useSession.getState().profile;
-  const profile = await (isThemeUnsent
-    ? saveChanges({ id: "theme", base, values: { theme }, send: accountApi.change })
-    : accountApi.read());
+  const profile = await saveChanges({ id: "theme", base, values: { theme }, send: accountApi.change });
   if (usePreferences.getState().theme === theme) usePreferences.setState({ isThemeUnsent: false });
   return adoptProfile(profile);
 }

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import MessageHost from "#/components/messages/MessageHost";
 import Icon from "#/components/ui/Icon";
-import MessageHost from "#/components/ui/MessageHost";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useWipeOnDeletion } from "#/hooks/useAccount";

@@ -108,10 +108,20 @@ export default function PagedList({
           <View style={[column, styles.header]}>
             {header}
             {hasFailed && !list.isFetchNextPageError && failure(COMMON.failure.stale, list.refresh)}
-            {items && isOld && <Notice tone="muted" icon="hourglass-outline" message={COMMON.searching} />}
           </View>
+          {items && isOld && (
+            <View style={styles.overRows}>
+              <Notice
+                tone="muted"
+                icon="hourglass-outline"
+                message={COMMON.searching}
+                style={styles.loading}
+              />
+            </View>
+          )}
         </>
       }
+      ListHeaderComponentStyle={styles.above}
       ListEmptyComponent={
         <View style={[column, styles.empty, isTapPaused && styles.paused]}>
           {items ? empty : <QueryState query={list} skeleton={skeleton} />}
@@ -144,6 +154,9 @@ export default function PagedList({
 const styles = StyleSheet.create({
   header: { gap: 8 },
   row: { flexDirection: "row", gap: GAP, paddingTop: 4, paddingBottom: GAP - 4 },
+  above: { zIndex: 1 },
+  overRows: { position: "absolute", top: "100%", left: 0, right: 0, alignItems: "center" },
+  loading: { width: 240, marginTop: 24 },
   old: { opacity: 0.35 },
   paused: { pointerEvents: "none" },
   empty: { paddingTop: 4 },

@@ -144,7 +144,10 @@ test("a price list is saved whole or not at all, and not over a newer price", as
   const stored = async () => (await farmer.all("/me/ads")).map(({ price }) => price).reverse();
   const save = (id, price) =>
     farmer.put("/me/ads/prices", {
-      prices: [{ id: first, price: "11,5" }, { id, price }],
+      prices: [
+        { id: first, price: "11,5" },
+        { id, price },
+      ],
       base: { [first]: 10, [id]: 10 },
     });
 

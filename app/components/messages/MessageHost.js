@@ -1,11 +1,12 @@
+
+import Button from "#/components/ui/Button";
+import Sheet from "#/components/ui/Sheet";
+import Text from "#/components/ui/Text";
+import ToastArea from "#/components/ui/ToastArea";
 import { useMessages } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 
-import Button from "./Button";
 import Comparison from "./Comparison";
-import Sheet from "./Sheet";
-import Text from "./Text";
-import ToastArea from "./ToastArea";
 
 function Question({
   title,

@@ -1,13 +1,12 @@
-import { thumbUrlOf } from "@tarim-agi/rules/photos";
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
-import { fileAddress } from "#/device/serverAddress";
+import Photo from "#/components/photos/Photo";
+import { HStack, VStack } from "#/components/ui/Stacks";
+import Text from "#/components/ui/Text";
 import { CONFLICT } from "#/text/conflicts";
 import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
-import { HStack, VStack } from "./Stacks";
-import Text from "./Text";
 
 function Version({ name, value }) {
   const styles = useStyles();
@@ -19,7 +18,7 @@ function Version({ name, value }) {
       {Array.isArray(value) ? (
         <HStack wraps>
           {value.map((url) => (
-            <Image key={url} source={{ uri: fileAddress(thumbUrlOf(url)) }} style={styles.photo} />
+            <Photo key={url} url={url} style={styles.photo} />
           ))}
         </HStack>
       ) : (
