@@ -139,6 +139,11 @@ export default [
         "error",
         { selector: "Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]", message: "Colours live in theme/." },
         { selector: "JSXText[value=/[a-z]/i]", message: "Wording lives in text/." },
+        {
+          selector:
+            "CallExpression[callee.name='refetch'] > Literal, Property[key.name=/^(queryKey|refetches)$/] > ArrayExpression > Literal",
+          message: "Query keys live in api/keys.js.",
+        },
       ],
     },
   },
