@@ -6,13 +6,10 @@ import { http, TIMEOUT_MS } from "./client";
 // slowest line they leave at about this rate, with no further sign of progress.
 const SLOWEST_BYTES_PER_MS = 5;
 
-/** Uploads a kept photo and returns its URL, or null if this device lacks it. It times out after 15 seconds without progress, not in all. */
-export async function uploadPhoto(key, onProgress, purpose = "photo") {
-  const file = await openPhoto(key);
-  if (!file) return null;
-
+/** Uploads a photo and returns its URL. It times out after 15 seconds without progress, not in all. */
+export async function sendPhoto(part, { purpose, onProgress }) {
   const form = new FormData();
-  form.append("file", file.part);
+  form.append("file", part);
 
   const stall = new AbortController();
   const startedAt = Date.now();
@@ -38,4 +35,10 @@ export async function uploadPhoto(key, onProgress, purpose = "photo") {
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Uploads the photo that this device keeps under `key`. Returns null if it has none. */
+export async function uploadPhoto(key, onProgress, purpose = "photo") {
+  const file = await openPhoto(key);
+  return file && sendPhoto(file.part, { purpose, onProgress });
 }
