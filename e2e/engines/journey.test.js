@@ -13,12 +13,10 @@ import { userOf } from "./user.js";
 const STEPS = {
   async "signs up"(user, world) {
     await user.open(world.url);
-    await user.tap("tab", "Kayıt ol");
     await user.type("Telefon veya e-posta", "0532 123 45 67");
     await user.type("Şifre", PASSWORD);
     await user.tap("checkbox", /Kullanım koşullarını/);
     await user.tap("button", "Hesap oluştur");
-    await user.tap("button", "Kodu kaydettim");
 
     await user.tap("radio", /Çiftçi/);
     await user.tap("button", "Giriş numaramı kullan");
@@ -27,6 +25,7 @@ const STEPS = {
     await user.choose("İlçe", "Karatay");
     await user.tap("checkbox", "Seracılık");
     await user.tap("button", "Kaydet ve başla");
+    await user.tap("button", "Kodu kaydettim");
   },
 
   async "publishes an ad with a photo"(user, { visitor }) {
