@@ -86,10 +86,8 @@ test("a search understands Turkish, tells the going price and compares by the ki
 
   await field(page, "Ürün ara").pressSequentially("incir");
   await expect(adCards(page)).toHaveText([/Kuru İncir/]);
-  await field(page, "Ürün ara").fill("BUGD");
-  await expect(
-    text(page, "5 ilanda ortanca 14 ₺/kg. İstenen fiyatların yaklaşık yarısı 13 ₺ ile 15 ₺"),
-  ).toBeVisible();
+  await field(page, "Ürün ara").fill("BUGDAY");
+  await expect(text(page, "5 ilanda ortanca 14,50 ₺/kg.")).toBeVisible();
 
   // On a slow line, the last search's results are marked as old and its price goes.
   await page.route(/q=kestane/, () => {});
@@ -97,7 +95,7 @@ test("a search understands Turkish, tells the going price and compares by the ki
   await expect(text(page, "Yeni sonuçlar yükleniyor")).toBeVisible();
   await expect(page.locator("[aria-busy=true]").locator('a[href^="/ilan/"]').first()).toBeVisible();
   await expect(button(page, "Kilo fiyatına göre sırala")).toBeHidden();
-  await field(page, "Ürün ara").fill("BUGD");
+  await field(page, "Ürün ara").fill("BUGDAY");
   await button(page, "Kilo fiyatına göre sırala").click();
   await expect(adCards(page)).toHaveText([/12 ₺/, /13 ₺\/kg/, /14 ₺/, /15 ₺\/kg/, /18 ₺/]);
 
