@@ -1,5 +1,7 @@
+import { DAY } from "@tarim-agi/rules/time";
+
 import { applyForBadge } from "#server/testing/experts.js";
-import { newMembers, reportAs } from "#server/testing/moderation.js";
+import { hideAs, newMembers, REASON, reportAs } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 
 import { button, dialog, field, heading, link, text } from "./support/controls.js";
@@ -110,7 +112,7 @@ test("a moderator hides without a report, suspends, lifts it, and erases an acco
   await choose(page, "Sahte hesap");
   await button(dialog(page), "Askıya al").click();
   await expect(button(page, "Askıyı kaldır")).toBeVisible();
-  await expect(text(await open("/hesap", { as: farmer }), "Hesabınız askıya alındı.")).toBeVisible();
+  await expect(text(await open("/hesap", { as: farmer }), "Gerekçe: “Sahte hesap”")).toBeVisible();
 
   await link(page, "Geçmişi").click();
   await expect(page.getByRole("article")).toHaveText([/^Askıya alındı.*Sahte hesap/, /Yanıltıcı fiyat/]);
@@ -147,6 +149,40 @@ test("an ad does not link to a seller whom reports hide, whose photo a moderator
   const review = await open(`/profil/${farmer.id}`, { as: await world.moderator() });
   await expect(text(review, "Ekmeklik buğday")).toBeVisible();
   await expectPhoto(review);
+});
+
+test("a removed ad keeps its reason after its days are up, and offers no way back", async ({
+  open,
+  world,
+}) => {
+  const farmer = await world.farmer();
+  const ad = await farmer.ok.post("/ads", sampleAd());
+  await hideAs(await world.moderator(), "ad", ad);
+  world.travel(100 * DAY);
+
+  const page = await open(`/ilan/${ad.id}`, { as: farmer });
+  await expect(text(page, REASON.reason)).toBeVisible();
+  await expect(page.getByText(/yeniden yayınla/i)).toBeHidden();
+});
+
+test("a suspended user is told why Ara gives no number, and removes what an earlier type left", async ({
+  open,
+  world,
+}) => {
+  const phone = "05321234567";
+  const ad = await (await world.farmer({ phone })).ok.post("/ads", sampleAd());
+  const user = await world.farmer({ phone });
+  await user.ok.put("/me", { type: "member" });
+  await (await world.moderator()).ok.post(`/moderation/profiles/${user.id}/suspend`, REASON);
+
+  const page = await open(`/ilan/${ad.id}`, { as: user });
+  await button(page, "Ara").click();
+  await expect(text(page, "Hesabınız askıya alındığı için")).toBeVisible();
+
+  await page.goto("/hesap/duzenle");
+  await field(page, /telefon/i).fill("");
+  await button(page, "Kaydet").click();
+  await expect.poll(async () => (await user.ok.get("/me")).phone).toBeNull();
 });
 
 test("a reported topic shows where its links lead, and a reported reply opens in its topic", async ({

@@ -5,6 +5,7 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
 import { applyForBadge } from "#server/testing/experts.js";
 import { sampleAd } from "#server/testing/samples.js";
+import { unzip } from "#server/testing/unzip.js";
 
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
@@ -15,8 +16,8 @@ const inTurkish = (moment) =>
 
 async function downloadData(page) {
   const [file] = await Promise.all([page.waitForEvent("download"), button(page, /Verilerimi indir/).click()]);
-  expect(file.suggestedFilename()).toBe("tarim-agi-verilerim.json");
-  return JSON.parse(await readFile(await file.path(), "utf8"));
+  expect(file.suggestedFilename()).toBe("tarim-agi-verilerim.zip");
+  return JSON.parse((await unzip(await readFile(await file.path())))["tarim-agi-verilerim.json"]);
 }
 
 async function requestDeletion(page) {

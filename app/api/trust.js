@@ -8,7 +8,6 @@ export const trustApi = {
   block: (id) => api.put(path`/me/blocks/${id}`),
   unblock: (id) => api.delete(path`/me/blocks/${id}`),
 
-  exportData: () => api.get("/me/export"),
   requestDeletion: (choice) => api.post("/me/deletion-request", choice),
   cancelDeletion: () => api.delete("/me/deletion-request"),
 };

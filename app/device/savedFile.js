@@ -1,24 +1,18 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { shareAsync } from "expo-sharing";
 
 const folder = () => new Directory(Paths.cache, "saved");
 
-/** Offers a JSON file in the system's share sheet. It stays afterwards: the chosen app may read it late. */
-export async function saveJsonFile(name, json) {
-  folder().create({ idempotent: true });
-  const file = new File(folder(), name);
-  file.create({ overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
-}
-
-/** Downloads a file straight to disk, and offers it in the system's share sheet. It stays afterwards: the chosen app may read it late. */
+/** Downloads a file and offers it in the share sheet. It stays afterwards: the chosen app may read it late. */
 export async function saveDownload(url, { headers, name, mimeType }) {
   folder().create({ idempotent: true });
   const file = await File.downloadFileAsync(url, new File(folder(), name), { headers, idempotent: true });
   await shareAsync(file.uri, { mimeType });
 }
 
+/** Removes the downloads, and the photos that screens have shown. */
 export async function forgetSavedFiles() {
   if (folder().exists) folder().delete();
+  await Image.clearDiskCache();
 }

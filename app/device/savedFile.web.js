@@ -1,10 +1,3 @@
-export async function saveJsonFile(name, json) {
-  const href = URL.createObjectURL(new Blob([json], { type: "application/json" }));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
-  // Safari reads the address only after the user has agreed to the download.
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
-}
-
 export async function saveDownload(url, { headers, name }) {
   const response = await fetch(url, { headers });
   if (!response.ok) throw new Error(`${url} returned ${response.status}`);

@@ -1,7 +1,7 @@
 import { queryClient } from "#/api/cache";
+import { download } from "#/api/downloads";
 import { adoptProfile } from "#/api/session";
 import { trustApi } from "#/api/trust";
-import { saveJsonFile } from "#/device/savedFile";
 import { toast } from "#/stores/messages";
 import { useSession } from "#/stores/session";
 import { DELETION } from "#/text/deletion";
@@ -9,14 +9,10 @@ import { PRIVACY } from "#/text/privacy";
 
 import { useAction } from "./useAction";
 
-async function downloadData() {
-  const json = JSON.stringify(await trustApi.exportData(), null, 2);
-  await saveJsonFile(PRIVACY.download.fileName, json).catch((cause) => {
-    throw new Error(PRIVACY.download.failed, { cause });
-  });
-}
-
-export const useDataDownload = () => useAction(downloadData);
+export const useDataDownload = () =>
+  useAction(() =>
+    download("/me/export.zip", { name: PRIVACY.download.fileName, mimeType: "application/zip" }),
+  );
 
 /** `mutate({ early })` asks for deletion. `useWipeOnDeletion` does the rest, as on the account's other devices. */
 export const useDeletionRequest = () =>

@@ -1,5 +1,5 @@
 import { launch, launchAs } from "./support/app";
-import { phone, picture } from "./support/phone";
+import { phone, picture, readFile } from "./support/phone";
 import { server } from "./support/server";
 
 const keptPhotos = () => {
@@ -27,4 +27,24 @@ test("signing out leaves nothing of the account on the phone", async () => {
 
   const again = await launch({ link: "tarimagi://hesap" });
   await again.see("Ziyaretçi olarak geziyorsunuz");
+});
+
+test("an owner sees the photo of a hidden ad from memory, and saves their data as an archive", async () => {
+  const farmer = await server.person("farmer");
+  const ad = await server.publishAd(farmer);
+  const hiding = { targetType: "ad", targetId: ad.id, reason: "Yanıltıcı fiyat" };
+  await server.call(await server.person("moderator"), "post", "/moderation/hidings", hiding);
+
+  const app = await launchAs(farmer, { page: `/ilan/${ad.id}` });
+  await app.see(/Gerekçe: “Yanıltıcı fiyat”/);
+  const pictures = (cachePolicy) => app.screen.UNSAFE_getAllByProps({ cachePolicy });
+  app.fireEvent(pictures("disk")[0], "error");
+  await app.waitFor(() =>
+    expect(pictures("none")[0].props.source).toMatch(/^data:image\/jpeg;base64,\/9j\//),
+  );
+
+  const privacy = await launch({ link: "tarimagi://gizlilik" });
+  await privacy.tap(/Verilerimi indir/);
+  await privacy.waitFor(() => expect(phone.sharedFiles).toEqual([expect.stringMatching(/verilerim\.zip$/)]));
+  expect(String(readFile(phone.sharedFiles[0]))).toBe(`mock:${server.url}/me/export.zip`);
 });

@@ -40,7 +40,7 @@ export const ACCOUNT = {
     interests: "İlgi alanları",
     interestsHint: "Bu alanlarda yeni bir forum konusu açılınca haber veririz.",
     losesExactPoint:
-      "İlçeniz değişince haritadaki tam konumunuz kaldırılır. Profil sayfanızdan yeniden ekleyebilirsiniz.",
+      "Bu değişiklikle haritadaki tam konumunuz kaldırılır. Çiftçi ve uzmanlar, profil sayfasından yeniden ekleyebilir.",
     profession: "Meslek",
     phone: "Telefon",
     phoneHint: "Yalnızca giriş yapmış kullanıcılara gösterilir.",

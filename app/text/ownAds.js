@@ -52,7 +52,7 @@ export const OWN_ADS = {
   causes: {
     expired: "Süresi doldu. Yeniden yayınlayabilirsiniz.",
     reports: "Şikâyetler nedeniyle inceleniyor. Sonucu size bildireceğiz.",
-    moderator: "Moderatör tarafından kaldırıldı. Gerekçesi bildirimlerinizde.",
+    moderator: "Moderatör tarafından kaldırıldı.",
     type_change: "Profil türünüz değişince yayından kalktı. Çiftçi profiliyle yenileyebilirsiniz.",
     deletion_request: "Hesap silme isteğiniz nedeniyle gizli.",
     owner_moderated: "Profilinizle birlikte moderatör tarafından gizlendi.",

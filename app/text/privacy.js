@@ -23,7 +23,7 @@ const STORED = [
     icon: "call-outline",
     name: "İletişim numaranız",
     why: "Size doğrudan ulaşılması için. Vermek zorunda değilsiniz.",
-    seenBy: "Giriş yapmış kullanıcılar",
+    seenBy: "Giriş yapmış kullanıcılar; engelledikleriniz göremez",
     kept: "Siz kaldırana kadar",
   },
   {
@@ -31,13 +31,13 @@ const STORED = [
     name: "Tam konumunuz",
     why: "Yalnızca siz açarsanız, haritada yerinizi göstermek için. Yakındakileri ararken gönderilen konum ise yaklaşık bir kilometreye yuvarlanır ve saklanmaz.",
     seenBy: "Açıkken herkes",
-    kept: "Siz kapatana kadar",
+    kept: "Siz kapatana, ilçenizi değiştirene veya Üye olana kadar",
   },
   {
     icon: "pricetags-outline",
     name: "Paylaştıklarınız",
     why: "Yayınlanması için ilanlarınız, hizmetleriniz, forum yazılarınız ve fotoğraflarınız. Fotoğraflardaki konum ve cihaz bilgisi atılır.",
-    seenBy: "Herkes",
+    seenBy: "Yayındayken herkes; gizlenince veya kaldırılınca yalnızca siz ve moderatörler",
     kept: `Siz silene kadar; kullanılmayan fotoğraflar ${PHOTO_LIMITS.unusedDays} gün daha`,
   },
   {
@@ -50,7 +50,7 @@ const STORED = [
   {
     icon: "shield-checkmark-outline",
     name: "Doğrulama başvurunuz",
-    why: "Mesleğinizi doğrulamak için belgeniz, notunuz ve başvurunun sonucu.",
+    why: "Mesleğinizi doğrulamak için belgeniz, o günkü adınız, notunuz ve başvurunun sonucu.",
     seenBy: "Siz ve moderatörler; onaylanan mesleği, adı ve tarihi herkes",
     kept: "Belge, başvuru sonuçlanınca veya iptal edilince silinir. Sonuç, hesabınız silinene kadar kalır.",
   },
@@ -81,9 +81,8 @@ export const PRIVACY = {
   lead: "Yalnızca uygulamanın çalışması için gerekeni saklarız. Verileriniz satılmaz; çerez ve reklam takibi yoktur.",
   download: {
     label: "Verilerimi indir",
-    about: "Hakkınızda saklananlar, tek dosyada",
-    fileName: "tarim-agi-verilerim.json",
-    failed: "Dosya kaydedilemedi. Cihazınızda yer açıp yeniden deneyin.",
+    about: "Kayıtlarınız ve fotoğraflarınız, tek dosyada",
+    fileName: "tarim-agi-verilerim.zip",
   },
   deletionAbout: `Hemen gizlenir, ${ACCOUNT_LIMITS.erasureDays} gün sonra silinir`,
   stored: { title: "Neyi, neden saklıyoruz?", seenBy: "Kim görür", kept: "Saklama süresi", items: STORED },

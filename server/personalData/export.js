@@ -29,14 +29,13 @@ const withNames = (record) => ({
 
 async function exportContent(context, id) {
   const content = {};
-  for (const kind of allKinds()) {
-    for (const [name, part] of Object.entries(await kind.export(context, id)))
-      content[name] = Array.isArray(part) ? part.map(withNames) : withNames(part);
-  }
+  for (const kind of allKinds()) Object.assign(content, await kind.export(context, id));
+
+  const profile = withNames(content.profile);
   const profileFields = Object.keys(exportShape.properties.profile.properties);
   return {
     ...content,
-    profile: Object.fromEntries(profileFields.map((name) => [name, content.profile[name]])),
+    profile: Object.fromEntries(profileFields.map((name) => [name, profile[name]])),
   };
 }
 
@@ -58,5 +57,7 @@ async function exportOwnData(context, id, origin) {
 
 /** Everything held about a profile, as a stream of JSON. `origin` goes before the addresses of its files. */
 export async function streamOwnData(context, id, origin) {
-  return Readable.from(jsonPieces(await exportOwnData(context, id, origin)), { objectMode: false });
+  return Readable.from(jsonPieces(await exportOwnData(context, id, origin), withNames), {
+    objectMode: false,
+  });
 }

@@ -26,8 +26,8 @@ export const fetchAll = (query, order, present) =>
     present,
   );
 
-/** A record as JSON text, in pieces of a batch of list items each. */
-export async function* jsonPieces(record) {
+/** A record as JSON text, in pieces of a batch of list items each. `present` is applied to each item. */
+export async function* jsonPieces(record, present) {
   let separator = "{";
   for (const [name, value] of Object.entries(record)) {
     yield `${separator}\n${JSON.stringify(name)}: `;
@@ -38,7 +38,7 @@ export async function* jsonPieces(record) {
     }
     yield "[";
     for (let start = 0; start < value.length; start += BATCH) {
-      const items = value.slice(start, start + BATCH).map((item) => `\n  ${JSON.stringify(item)}`);
+      const items = value.slice(start, start + BATCH).map((item) => `\n  ${JSON.stringify(present(item))}`);
       yield (start > 0 ? "," : "") + items.join();
       await nextTurn();
     }

@@ -1,15 +1,11 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
-import { buffer } from "node:stream/consumers";
 import { test } from "node:test";
-import { promisify } from "node:util";
-
-import yauzl from "yauzl";
 
 import { startInstallation } from "#server/testing/command.js";
 import { dumpRecords, joinAs, until } from "#server/testing/hosted.js";
+import { unzip } from "#server/testing/unzip.js";
 
 import { leaveFootprint, MARK, PHONE, POINT } from "./support/footprint.js";
 
@@ -36,21 +32,6 @@ async function startWithFootprint(t) {
 async function filesIn(folder) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => path.join(parentPath, name));
-}
-
-/** An archive's files by their names. */
-async function unzip(bytes) {
-  const zip = await promisify(yauzl.fromBuffer)(bytes);
-  const entries = [];
-  await once(
-    zip.on("entry", (entry) => entries.push(entry)),
-    "end",
-  );
-  const read = async (entry) => [
-    entry.fileName,
-    await buffer(await promisify(zip.openReadStream).call(zip, entry)),
-  ];
-  return Object.fromEntries(await Promise.all(entries.map(read)));
 }
 
 /** The tables and files that hold any of the traces. On SQLite the files include the database and its log. */

@@ -81,11 +81,12 @@ export function InterestsField(field) {
 /** The fields of a `useProfileForm`, but for the interests. */
 export default function ProfileFields({ form, photo }) {
   const { values, field } = form;
-  // A field that the chosen type does not use stays in sight for as long as it holds a mistake.
-  const shows = (name, isUsed) => isUsed || Boolean(field(name).error);
   const profile = useOwnProfile();
-  const losesExactPoint = profile.showExactLocation && values.districtId !== profile.districtId;
+  // A field that the chosen type does not use stays in sight while it holds a mistake or a stored value.
+  const shows = (name, isUsed) => isUsed || Boolean(field(name).error || profile[name]);
   const isBusiness = hasBusinessPage(values);
+  const losesExactPoint =
+    profile.showExactLocation && (values.districtId !== profile.districtId || !isBusiness);
 
   return (
     <>

@@ -15,7 +15,7 @@ import PhoneSheet from "./PhoneSheet";
 
 /** Why a signed-in user was sent this person without a number. */
 export function whyNoPhone(person) {
-  if (useSession.getState().profile?.suspendedAt) return PEOPLE.phoneWhileSuspended;
+  if (person?.callerSuspended) return PEOPLE.phoneWhileSuspended;
   return person?.phoneLimitReached ? PEOPLE.phoneLimit : PEOPLE.phoneUnavailable;
 }
 

@@ -9,13 +9,13 @@ import { farPointWarning, useExactLocation } from "#/hooks/useExactLocation";
 import { useOwnProfile } from "#/stores/session";
 import { EXACT_LOCATION as TEXT } from "#/text/businessPage";
 
-/** Sets or takes back the exact point of the own page. Whoever still shows one can always take it back. */
+/** Sets or takes back the exact point of the own page. */
 export default function ExactLocationRow() {
   const profile = useOwnProfile();
   const { show, remove, isLocating } = useExactLocation();
   const [isOpen, setIsOpen] = useState(false);
   const isShown = profile.showExactLocation;
-  if (!isShown && !hasBusinessPage(profile)) return null;
+  if (!hasBusinessPage(profile)) return null;
 
   const close = () => setIsOpen(false);
   const closing = (action) => () => {
@@ -24,9 +24,7 @@ export default function ExactLocationRow() {
   };
   const buttons = (
     <>
-      {hasBusinessPage(profile) && (
-        <Button icon="locate" label={isShown ? TEXT.update : TEXT.show} onPress={closing(show)} />
-      )}
+      <Button icon="locate" label={isShown ? TEXT.update : TEXT.show} onPress={closing(show)} />
       {isShown && <Button kind="danger" label={TEXT.remove} onPress={closing(remove)} />}
     </>
   );

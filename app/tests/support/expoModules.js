@@ -60,6 +60,7 @@ export const expoModules = () => ({
   FileSystem: phone.fileSystem,
   ExpoImageManipulator: { manipulate },
   ExpoLinking: { getLinkingURL: () => phone.openingLink },
+  ExpoSharing: { shareAsync: async (uri) => phone.sharedFiles.push(uri) },
   ExpoSplashScreen: { preventAutoHideAsync: nothing, hide: () => (phone.showsSplash = false) },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key) => phone.keychain.get(key) ?? null,

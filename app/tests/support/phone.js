@@ -25,6 +25,7 @@ export function resetPhone() {
     settingsDialogs: 0,
     openingLink: null,
     openedLinks: [],
+    sharedFiles: [],
     tray: [],
     tappedNotification: null,
     backgroundTasks: new Set(),
