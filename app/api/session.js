@@ -21,7 +21,7 @@ export const followOtherTabs = () =>
   watchOtherTabs(SESSION_KEY, async () => {
     const [profile, token] = await Promise.all([readKeptProfile(), tokenStore.read()]);
     if (profile?.id === useSession.getState().profile?.id) return;
-    useSession.setState(profile ? { ...NO_SESSION, token, profile } : NO_SESSION);
+    useSession.setState(profile ? { ...NO_SESSION, token, profile, deletionNotice: null } : NO_SESSION);
     await Promise.all([loadDrafts(), wipeCache()]);
   });
 

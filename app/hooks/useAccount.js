@@ -58,7 +58,8 @@ export function useWipeOnDeletion(navigation) {
   const isDeleted = useSession(({ profile, deletionNotice }) => Boolean(profile && deletionNotice));
   useEffect(() => {
     if (!isDeleted) return;
-    navigation.reset({ index: 1, routes: [{ name: "Home" }, { name: "AccountDeletion" }] });
+    // In this order, since the welcome refuses to close for as long as there is a token.
     wipeSession();
+    navigation.reset({ index: 1, routes: [{ name: "Home" }, { name: "AccountDeletion" }] });
   }, [isDeleted, navigation]);
 }

@@ -13,6 +13,9 @@ test("a member writes a topic with formatted text", async () => {
   await app.fillIn({ Başlık: TOPIC.title });
   const editor = await app.labelled("Açıklama");
   const { page, startScript } = editor.props;
+  expect(startScript).toContain('"orderedList":{"extendConfig":{"addInputRules":null');
+  app.fireEvent(editor, "pasteHtml", "<table><tr><td>Üre 46</td><td>10<sup>3</sup></td></tr></table>");
+  expect(page.lastScript).toContain('pasteHTML("<p>Üre 46 | 10<sup>³</sup></p>")');
   app.fireEvent(editor, "typeHtml", TOPIC.body);
 
   app.fireEvent(editor, "select", { from: 14, to: 24 });

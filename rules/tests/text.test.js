@@ -4,6 +4,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { DISTRICTS, districtsIn, PROVINCES } from "../places.js";
+import { adChangesSchema } from "../schemas/ad.js";
+import { check } from "../schemas/check.js";
 import { countCharacters, fold, searchTerms, tidyLine, tidyText } from "../text.js";
 
 test("folding ignores case and Turkish diacritics", () => {
@@ -32,6 +34,14 @@ test("text that draws nothing is empty", () => {
     fc.property(fc.string({ unit: invisible }), (typed) => assert.equal(tidyText(typed), "")),
     { seed: 42, numRuns: 1000 },
   );
+});
+
+test("blank characters do not make a title long enough", () => {
+  const problemOf = (title) => check(adChangesSchema, { title }).fields.title;
+  for (const blank of ["\u3164", "\u2800"]) {
+    assert.match(problemOf(blank.repeat(8)), /başlık yazın/);
+    assert.match(problemOf(`a${blank.repeat(8)}b`), /En az 5 karakter/);
+  }
 });
 
 test("a stack of accents is cut, and what scripts and emoji need stays", () => {

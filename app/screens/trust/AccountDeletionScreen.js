@@ -1,5 +1,5 @@
 import { erasureAt } from "@tarim-agi/rules/deletion";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import Avatar from "#/components/people/Avatar";
 import DownloadRow from "#/components/trust/DownloadRow";
@@ -86,7 +86,10 @@ function RequestForm({ profile }) {
 
 export default function AccountDeletionScreen() {
   const profile = useOwnProfile();
-  const notice = useSession((session) => session.deletionNotice);
+  // It is for the screen that opens on the deletion, and not for the device's next user.
+  const [notice] = useState(() => useSession.getState().deletionNotice);
+  useEffect(() => void useSession.setState({ deletionNotice: null }), []);
+
   const signedOut = notice ? (
     <Receipt title={DELETION.receipt.title} message={notice} backLabel={COMMON.close} />
   ) : (

@@ -2,8 +2,8 @@ import { createElement, useImperativeHandle, useRef } from "react";
 import { Platform } from "react-native";
 
 /**
- * Stands in for the editor's page, and replies to the editor's bridge. A test fires "typeHtml" and
- * "select" at it, and reads its `page`.
+ * Stands in for the editor's page, and replies to the editor's bridge. A test fires "typeHtml",
+ * "pasteHtml" and "select" at it, and reads its `page`.
  */
 export function WebView({
   ref,
@@ -35,7 +35,7 @@ export function WebView({
   };
 
   useImperativeHandle(ref, () => ({
-    injectJavaScript() {},
+    injectJavaScript: (script) => Object.assign(page, { lastScript: script }),
     postMessage(message) {
       const { type, payload } = JSON.parse(message).payload;
       setTimeout(() => ACTIONS[type]?.(payload));
@@ -47,6 +47,7 @@ export function WebView({
     page,
     startScript: injectedJavaScriptBeforeContentLoaded,
     onSelect: (selection) => change({ selection, isFocused: true }),
+    onPasteHtml: (html) => tell("paste", html),
     onTypeHtml(html) {
       page.html = html;
       tell("content-update");
