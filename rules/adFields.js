@@ -45,9 +45,8 @@ export const readAdQuantity = positive(readQuantity, {
 
 /** A number that may be typed with its unit, which must be the one that `unitOf` finds in the form. */
 export const amountField = (read, unitOf) =>
-  readField(read, "number").test("unit", (_value, { originalValue, parent, createError }) => {
-    const message =
-      typeof originalValue === "string" && unitProblem(read(originalValue).unit, unitOf(parent));
+  readField(read, "number").test("unit", (value, { originalValue, parent, createError }) => {
+    const message = typeof value === "number" && unitProblem(read(originalValue).unit, unitOf(parent));
     return !message || createError({ message });
   });
 

@@ -1,10 +1,15 @@
 import { categoryOf } from "../categories.js";
 import { formatDecimal } from "../numbers.js";
 import { districtOf, provinceOf } from "../places.js";
+import { reject } from "../reading.js";
 import { countCharacters, plainLine, tidyLine, tidyText } from "../text.js";
 import { array, mixed, number, string } from "./yup.js";
 
-const isBlank = (input) => typeof input === "string" && plainLine(input) === "";
+// Far more than any number or address, and little enough to be read at once.
+const LONGEST_READ = 1000;
+
+const isTooLong = (input) => input.length > LONGEST_READ;
+const isBlank = (input) => typeof input === "string" && !isTooLong(input) && plainLine(input) === "";
 
 // One visible character can join any number of emoji; this bounds what is stored.
 const CODE_UNITS_PER_CHARACTER = 12;
@@ -31,10 +36,11 @@ export const lineField = (limits) => bounded(tidyLine, limits);
 export const textField = (limits) => bounded(tidyText, limits);
 
 /**
- * A field that `read` turns from what was typed into what is stored, with the reader's own
+ * A field that `reader` turns from what was typed into what is stored, with the reader's own
  * message where it cannot. Left blank it is null.
  */
-export function readField(read, type = "string") {
+export function readField(reader, type = "string") {
+  const read = (input) => (isTooLong(input) ? reject("Yazdığınız çok uzun.") : reader(input));
   const isReadable = (input) => typeof input === "string" || typeof input === type;
   return mixed()
     .transform((input) => {

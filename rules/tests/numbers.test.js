@@ -67,6 +67,10 @@ test("a price that cannot be read names its cause", () => {
   assert.match(readAdPrice("9".repeat(400)).problem, /en çok/);
 });
 
+test("a page of text in a price is refused unread", () => {
+  assert.match(check(adChangesSchema, { price: "1 ".repeat(1000) }).fields.price, /çok uzun/);
+});
+
 test("quantities take three decimals", () => {
   assert.deepEqual(
     ["1,125", "1.125", "0.125"].map((typed) => readAdQuantity(typed).value),
