@@ -4,6 +4,7 @@ import compileSerialiser from "fast-json-stringify";
 import Fastify, { LogController } from "fastify";
 
 import { identifyCaller, requireCaller } from "./auth/sessions.js";
+import { createHealth } from "./platform/health.js";
 import { useAccessControl } from "./platform/http/access.js";
 import { useLoadShedding, useStreamCleanUp } from "./platform/http/inFlight.js";
 import { useOpenApi } from "./platform/http/openapi.js";
@@ -49,11 +50,13 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   });
   app.decorate("context", context);
   app.decorate("jobs", createScheduler(context, app.log));
+  app.decorate("health", createHealth(app));
   app.setErrorHandler(answerError);
   app.setSerializerCompiler(compileOnFirstUse);
 
   useLoadShedding(app);
   useStreamCleanUp(app);
+  if (settings.metricsPort) (await import("./platform/metrics.js")).useMetrics(app, settings.metricsPort);
   await useSecurityHeaders(app, settings);
   useAccessControl(app, (token) => requireCaller(context, token));
   if (settings.rateLimits) await useRateLimits(app);
@@ -73,7 +76,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   realtime.attach(app.server, (token) => identifyCaller(context, token));
   app.addHook("preClose", async () => realtime.close());
   app.addHook("onClose", async () => {
-    await app.jobs.stop();
+    await Promise.all([app.jobs.stop(), app.health.stop()]);
     await context.close();
   });
 

@@ -3,7 +3,7 @@ import { Command } from "commander";
 
 import manifest from "../package.json" with { type: "json" };
 import { HostError } from "./platform/errors.js";
-import { isDatabaseAway, isDiskFull } from "./platform/outages.js";
+import { isDatabaseAway, isDiskFull, StorageError } from "./platform/outages.js";
 import { describeSettings } from "./platform/settings.js";
 
 // Whatever a command writes holds personal data, so it is for this user alone.
@@ -53,12 +53,14 @@ program
   .command("backup")
   .description("write all records and files to one archive, also while the server runs")
   .argument("<file>", "the archive to make, such as 2027-01-06.tar; it must not exist")
+  .option("--files <folder>", "keep the files there instead, and copy only those that it lacks")
   .action(from("backup", "backUpTo"));
 
 program
   .command("restore")
-  .description("fill an empty DATA_DIR and database, of either kind, from an archive")
+  .description("fill an empty database and folder or bucket from an archive")
   .argument("<file>", "an archive that backup made, with this release or an earlier one")
+  .option("--files <folder>", "the folder that the backup was made with, if any")
   .action(from("backup", "restoreFrom"));
 
 program
@@ -74,7 +76,7 @@ program
 
 /** One line for what the host can fix. Anything else is a fault of ours, and keeps its stack. */
 function explain(error) {
-  if (error instanceof HostError) return error.message;
+  if (error instanceof HostError || error instanceof StorageError) return error.message;
   if (isDiskFull(error)) return `The disk is full: ${error.message}`;
   if (isDatabaseAway(error)) return `The database does not answer: ${error.message || error.code}`;
   if (error.syscall) return error.message;

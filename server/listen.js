@@ -23,6 +23,7 @@ export async function listen(app) {
   }
 
   app.jobs.start();
+  app.health.start();
   closeWithGrace({ delay: 15_000, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, "closing after an error");
     // Node closes only the connections that are idle now, not those that become so.

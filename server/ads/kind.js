@@ -7,9 +7,11 @@ import { toIso } from "#server/platform/http/shapes.js";
 
 import { findAllFavourites } from "./favouriteQueries.js";
 import { hideAds, restoreAds } from "./hiding.js";
-import { findAd, findAdsOf, findAllAdsOf, isPublicSince } from "./queries.js";
+import { deleteSomeAdsOf, findAd, findAllAdsOf, isPublicSince } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
+
+const ERASED_AT_ONCE = 25;
 
 export default {
   name: "ad",
@@ -31,7 +33,9 @@ export default {
   },
 
   async erase(context, profileId) {
-    for (const { id } of await findAdsOf(context.db, profileId)) await withdrawNotifications(context, id);
+    const deleted = await deleteSomeAdsOf(context.db, profileId, ERASED_AT_ONCE);
+    for (const { id } of deleted) await withdrawNotifications(context, id);
+    return deleted.length === ERASED_AT_ONCE;
   },
 
   async export({ db, now }, profileId) {

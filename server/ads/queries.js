@@ -102,3 +102,8 @@ export async function updateAd(db, id, changes) {
   const update = db.updateTable("ads").set(columns).where("id", "=", id);
   await indexRecords(db, AD_INDEX, await update.returningAll().execute());
 }
+
+export function deleteSomeAdsOf(db, ownerId, limit) {
+  const some = db.selectFrom("ads").select("id").where("ownerId", "=", ownerId).limit(limit);
+  return db.deleteFrom("ads").where("id", "in", some).returning("id").execute();
+}

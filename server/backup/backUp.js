@@ -3,42 +3,60 @@ import { open, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import manifest from "#package.json" with { type: "json" };
+import { LEASES_TABLE, withBackupLease } from "#server/platform/backupLease.js";
 import { appliedMigrations } from "#server/platform/database/migrate.js";
+import { openDatabase } from "#server/platform/database/open.js";
 import { listTables } from "#server/platform/database/tables.js";
 import { HostError } from "#server/platform/errors.js";
-import { syncFolder } from "#server/platform/files.js";
+import { openFolder, syncFolder } from "#server/platform/files/folder.js";
+import { FILES_AT_ONCE } from "#server/platform/files/store.js";
 import { fileNamesOf } from "#server/uploads/addresses.js";
 
 import { packArchive } from "./archive.js";
-import { fileEntry, manifestEntry, recordsEntry } from "./entries.js";
+import { fileEntry, keptFileEntry, manifestEntry, recordsEntry } from "./entries.js";
 import { batchesOf, inSnapshot } from "./queries.js";
 
-/** Yields the files of these uploads, and answers the uploads that belong in the archive. */
-async function* filesOf(uploads, files, tally) {
-  const kept = [];
-  for (const upload of uploads) {
-    const names = fileNamesOf(upload);
-    const contents = await Promise.all(names.map(files.readForBackup));
-    // It is still arriving or being swept away, and nothing refers to it.
-    if (upload.unusedSince !== null && contents.includes(undefined)) continue;
-
-    kept.push(upload);
-    for (const [index, name] of names.entries()) {
-      if (contents[index]) yield fileEntry(name, contents[index]);
-      tally[contents[index] ? "files" : "missingFiles"] += 1;
-    }
-  }
-  return kept;
+/** A file's entry, or undefined if the file is missing. With a `kept` folder the bytes go there, once. */
+async function entryFor({ files, kept }, name) {
+  if (await kept?.touch(name)) return keptFileEntry(name);
+  const bytes = await files.read(name);
+  if (!bytes) return undefined;
+  if (!kept) return fileEntry(name, bytes);
+  await kept.write(name, bytes);
+  return keptFileEntry(name);
 }
 
-async function* entriesOf({ db, files, now }, tally) {
-  const migrations = await appliedMigrations(db);
-  yield manifestEntry({ release: manifest.version, createdAt: new Date(now()), migrations });
+/** Yields the files of these uploads, and returns the uploads that belong in the archive. */
+async function* filesOf(context, uploads, tally) {
+  const entriesOf = (upload) => Promise.all(fileNamesOf(upload).map((name) => entryFor(context, name)));
+  const included = [];
+  for (let start = 0; start < uploads.length; start += FILES_AT_ONCE) {
+    const some = uploads.slice(start, start + FILES_AT_ONCE);
+    for (const [index, entries] of (await Promise.all(some.map(entriesOf))).entries()) {
+      // Nothing refers to it, so nothing is lost with it.
+      if (some[index].unusedSince !== null && entries.includes(undefined)) continue;
+      included.push(some[index]);
+      for (const entry of entries) tally[entry ? "files" : "missingFiles"] += 1;
+      yield* entries.filter(Boolean);
+    }
+  }
+  return included;
+}
 
-  for (const table of await listTables(db)) {
+async function* entriesOf(context, tally) {
+  const { db, now, kept } = context;
+  const migrations = await appliedMigrations(db);
+  yield manifestEntry({
+    release: manifest.version,
+    createdAt: new Date(now()),
+    migrations,
+    hasKeptFiles: Boolean(kept),
+  });
+
+  for (const table of (await listTables(db)).filter(({ name }) => name !== LEASES_TABLE)) {
     let number = 0;
     for await (const batch of batchesOf(db, table)) {
-      const records = table.name === "uploads" ? yield* filesOf(batch, files, tally) : batch;
+      const records = table.name === "uploads" ? yield* filesOf(context, batch, tally) : batch;
       if (records.length > 0) yield recordsEntry(table, (number += 1), records);
       tally.records += records.length;
     }
@@ -66,13 +84,24 @@ async function writeNewFile(file, write) {
   }
 }
 
-/** Writes all records as of one moment, and their files. `tally` counts them as it goes. */
-export function backUp(context, file, { tally, signal }) {
+/**
+ * Writes all records as of one moment, and their files. With `filesFolder`, the files go there and
+ * the archive only names them. `tally` counts as it goes.
+ */
+export async function backUp(context, file, { tally, signal, filesFolder }) {
+  const { settings, databaseFile } = context;
+  const kept = filesFolder && (await openFolder(filesFolder));
+
+  async function writeSnapshot(handle) {
+    const reader = await openDatabase({ url: settings.databaseUrl, file: databaseFile, prepare() {} });
+    await inSnapshot(reader, (db) =>
+      handle.writeFile(packArchive(entriesOf({ ...context, db, kept }, tally)), { signal }),
+    ).finally(() => reader.destroy());
+  }
+
+  // A database that has yet to be upgraded takes no lease.
+  const takesLease = (await listTables(context.db)).some(({ name }) => name === LEASES_TABLE);
   return writeNewFile(file, (handle) =>
-    context.files.backupRetention.during(() =>
-      inSnapshot(context.db, (db) =>
-        handle.writeFile(packArchive(entriesOf({ ...context, db }, tally)), { signal }),
-      ),
-    ),
+    takesLease ? withBackupLease(context, () => writeSnapshot(handle)) : writeSnapshot(handle),
   );
 }

@@ -5,11 +5,17 @@ import { isPostgres } from "#server/platform/database/columns.js";
 // SQLite binds at most 32,766 values in a statement, which this allows for up to 131 columns.
 const BATCH = 250;
 
+// These transactions wait for files, perhaps for long.
+async function allowIdling(db) {
+  if (isPostgres(db)) await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
+}
+
 /** Runs `read` on the database as it is at one moment, while others go on writing. */
 export function inSnapshot(db, read) {
   return db.connection().execute(async (db) => {
     // Not db.transaction(), which on SQLite would keep every writer waiting.
     await (isPostgres(db) ? sql`begin isolation level repeatable read read only` : sql`begin`).execute(db);
+    await allowIdling(db);
     const result = await read(db);
     await sql`commit`.execute(db);
     return result;
@@ -78,7 +84,10 @@ export async function inBulkTransaction(db, work) {
 
   await enforce(sql`off`);
   try {
-    return await db.transaction().execute((db) => work(db, (load) => loadInto(db, load)));
+    return await db.transaction().execute(async (db) => {
+      await allowIdling(db);
+      return work(db, (load) => loadInto(db, load));
+    });
   } finally {
     await enforce(sql`on`);
   }

@@ -8,22 +8,26 @@ import { readSettings } from "#server/platform/settings.js";
 import { withExistingData } from "./existingData.js";
 import { describeTally, withProgress } from "./progress.js";
 
-export async function backUpTo(file) {
-  // A backup changes nothing, so it also works between installing a release and starting it.
+export async function backUpTo(file, { files: filesFolder }) {
+  // A backup changes no record, so it also works between installing a release and starting it.
   const tally = await withExistingData(
-    (context) => withProgress("Backing up", (progress) => backUp(context, file, progress)),
+    (context) =>
+      withProgress("Backing up", (progress) => backUp(context, file, { ...progress, filesFolder })),
     { mayBeOlder: true },
   );
-  console.log(`Wrote ${describeTally(tally)} to ${file}.`);
+  console.log(`Wrote ${describeTally(tally)} to ${[file, filesFolder].filter(Boolean).join(" and ")}.`);
+  const store = readSettings().bucket ? "the bucket" : "DATA_DIR";
   if (tally.missingFiles > 0)
-    throw new HostError(`The backup lacks ${tally.missingFiles} files that were missing from DATA_DIR.`);
+    throw new HostError(`The backup lacks ${tally.missingFiles} files that were missing from ${store}.`);
 }
 
-export async function restoreFrom(file) {
+export async function restoreFrom(file, { files: filesFolder }) {
   const settings = readSettings();
   const archive = await open(file);
   const tally = await withProgress("Restoring", (progress) =>
-    restore(settings, archive.createReadStream(), progress),
+    restore(settings, archive.createReadStream(), { ...progress, filesFolder }),
   ).finally(() => archive.close());
   console.log(`Restored ${describeTally(tally)} from ${file}.`);
+  if (tally.missingFiles > 0)
+    throw new HostError(`${tally.missingFiles} files were missing from ${filesFolder}.`);
 }

@@ -11,8 +11,9 @@ import { readSettings } from "#server/platform/settings.js";
  */
 export async function withExistingData(work, { mayBeOlder = false } = {}) {
   const settings = readSettings();
-  const { dataDir, databaseUrl } = settings;
-  if (!existsSync(dataDir)) throw new HostError(`DATA_DIR ${dataDir} does not exist.`);
+  const { dataDir, databaseUrl, bucket } = settings;
+  if (!(databaseUrl && bucket) && !existsSync(dataDir))
+    throw new HostError(`DATA_DIR ${dataDir} does not exist.`);
   if (!databaseUrl && !existsSync(databaseFileIn(dataDir)))
     throw new HostError(`DATA_DIR ${dataDir} holds no database, and DATABASE_URL is not set.`);
 

@@ -7,8 +7,9 @@ import { withExistingData } from "./existingData.js";
 export function runJob(name) {
   return withExistingData(async (context) => {
     const { buildServer } = await import("#server/build.js");
-    // The jobs are the server's plugins. The context is closed by the one who opened it.
-    const app = await buildServer({ ...context, close() {} });
+    // The jobs are the server's plugins. The metrics' port is the running server's, and the context is not ours to close.
+    const settings = { ...context.settings, metricsPort: undefined };
+    const app = await buildServer({ ...context, settings, close() {} });
     try {
       const names = app.jobs.names();
       if (!name) return console.log(names.join("\n"));

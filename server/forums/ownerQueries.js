@@ -1,4 +1,5 @@
 import { countRows } from "#server/platform/database/counting.js";
+import { isAmong } from "#server/platform/database/dialects.js";
 
 import { isPublicIn } from "./postQueries.js";
 
@@ -17,11 +18,29 @@ export async function deleteTopicRows(db, id) {
   await db.deleteFrom("topics").where("id", "=", id).execute();
 }
 
+export const findSomeTopicsOf = (db, authorId, limit) =>
+  db.selectFrom("topics").selectAll().where("authorId", "=", authorId).limit(limit).execute();
+
+const ERASED_AT_ONCE = 500;
+
+/** Erases a batch of a user's replies, and returns whether there may be more. */
 export async function eraseRepliesOf(db, authorId) {
-  await db.deleteFrom("replies").where("authorId", "=", authorId).where("state", "=", "deleted").execute();
+  const some = await db
+    .selectFrom("replies")
+    .select("id")
+    .where("authorId", "=", authorId)
+    .limit(ERASED_AT_ONCE)
+    .execute();
+  const isInBatch = isAmong(
+    db,
+    "id",
+    some.map(({ id }) => id),
+  );
+  await db.deleteFrom("replies").where(isInBatch).where("state", "=", "deleted").execute();
   await db
     .updateTable("replies")
     .set({ state: "erased", authorId: null, body: "", editedAt: null })
-    .where("authorId", "=", authorId)
+    .where(isInBatch)
     .execute();
+  return some.length === ERASED_AT_ONCE;
 }

@@ -1,13 +1,15 @@
 import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
 
 import { blocksToText } from "./blocks.js";
-import { deleteTopicRows } from "./ownerQueries.js";
+import { deleteTopicRows, findSomeTopicsOf } from "./ownerQueries.js";
 import { isPublicIn, updatePost } from "./postQueries.js";
 import { toExported, toTopic } from "./records.js";
 import { isAnsweredByOthers } from "./replyQueries.js";
 import { TOPIC_INDEX } from "./searchIndex.js";
 import { leavePlaceholder } from "./topicContent.js";
-import { findAllTopicsOf, findTopic, findTopicsOf, lockTopic } from "./topicQueries.js";
+import { findAllTopicsOf, findTopic, lockTopic } from "./topicQueries.js";
+
+const ERASED_AT_ONCE = 20;
 
 const changeCause =
   (change) =>
@@ -39,10 +41,12 @@ export default {
   // A topic that others answered stays as an empty placeholder.
   async erase(context, profileId) {
     const { db } = context;
-    for (const topic of await findTopicsOf(db, profileId)) {
+    const topics = await findSomeTopicsOf(db, profileId, ERASED_AT_ONCE);
+    for (const topic of topics) {
       await leavePlaceholder(context, topic, "erased");
       if (!(await isAnsweredByOthers(db, topic))) await deleteTopicRows(db, topic.id);
     }
+    return topics.length === ERASED_AT_ONCE;
   },
 
   export: async ({ db }, profileId) => ({

@@ -1,3 +1,5 @@
+import { countRows } from "#server/platform/database/counting.js";
+
 import { findNotice } from "./queries.js";
 
 export async function insertAnnouncement(db, announcement) {
@@ -52,3 +54,5 @@ export async function findAudience(db, { followersOf, profileIds }, { afterId, l
     .execute();
   return rows.map(({ followerId }) => followerId);
 }
+
+export const countAnnouncements = (db) => countRows(db, db.selectFrom("announcements"));

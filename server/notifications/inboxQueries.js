@@ -71,6 +71,18 @@ export async function markAsRead(db, recipientId, ids) {
     .execute();
 }
 
-export async function deleteInbox(db, recipientId) {
-  await db.deleteFrom("notifications").where("recipientId", "=", recipientId).execute();
+/** Deletes at most `limit` of a user's inbox rows, and returns their notices' ids. */
+export async function deleteSomeOfInbox(db, recipientId, limit) {
+  const some = db
+    .selectFrom("notifications")
+    .select("noticeId")
+    .where("recipientId", "=", recipientId)
+    .limit(limit);
+  const deleted = await db
+    .deleteFrom("notifications")
+    .where("recipientId", "=", recipientId)
+    .where("noticeId", "in", some)
+    .returning("noticeId")
+    .execute();
+  return deleted.map(({ noticeId }) => noticeId);
 }

@@ -1,6 +1,7 @@
 import { inSteps } from "#server/platform/steps.js";
 
 import { deliveryStep } from "./announce.js";
+import { countAnnouncements } from "./announcementQueries.js";
 import { categoryStep } from "./categoryNotices.js";
 import { pruneChunk } from "./pruning.js";
 import { createWorker } from "./worker.js";
@@ -17,7 +18,9 @@ export default async function notificationJobs(app) {
   context.courier = courier;
 
   // The job takes over what a failure, or another server's end, left undelivered.
-  app.jobs.add("deliver-announcements", "*/30 * * * * *", courier.run);
+  app.jobs.add("deliver-announcements", "*/30 * * * * *", courier.run, {
+    backlog: ({ db }) => countAnnouncements(db),
+  });
   app.jobs.add(
     "prune-notifications",
     "41 3 * * *",

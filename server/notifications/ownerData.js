@@ -1,20 +1,29 @@
 import { atomically } from "#server/platform/transactions.js";
 
 import { findWholeInbox } from "./inbox.js";
-import { deleteInbox } from "./inboxQueries.js";
-import { deletePushPausesOf, withdrawNotices, withdrawNoticesSentTo } from "./queries.js";
+import { deleteSomeOfInbox } from "./inboxQueries.js";
+import {
+  deletePushPausesOf,
+  withdrawNotices,
+  withdrawSomeNoticesBy,
+  withdrawUnreceivedNotices,
+} from "./queries.js";
 import { toNotification } from "./records.js";
 
 export async function exportNotifications({ db }, profileId) {
   return (await findWholeInbox(db, profileId)).map(toNotification);
 }
 
-/** Erases a user's inbox, and what they caused in others'. Call it before their profile is deleted. */
+const ERASED_AT_ONCE = 500;
+
+/** Erases a batch of a user's inbox and of what they caused in others'. Returns whether there may be more. */
 export function eraseNotifications(context, profileId) {
   return atomically(context, async ({ db }) => {
-    await withdrawNotices(db, { actorId: profileId, targetId: profileId });
-    await withdrawNoticesSentTo(db, profileId);
-    await deleteInbox(db, profileId);
-    await deletePushPausesOf(db, profileId);
+    if ((await withdrawSomeNoticesBy(db, profileId, ERASED_AT_ONCE)) === ERASED_AT_ONCE) return true;
+    const noticeIds = await deleteSomeOfInbox(db, profileId, ERASED_AT_ONCE);
+    await withdrawUnreceivedNotices(db, noticeIds);
+    if (noticeIds.length === ERASED_AT_ONCE) return true;
+    await withdrawNotices(db, { targetId: profileId });
+    return (await deletePushPausesOf(db, profileId, ERASED_AT_ONCE)) === ERASED_AT_ONCE;
   });
 }

@@ -1,3 +1,5 @@
+import { deleteSomePushPauses } from "./queries.js";
+
 export function findOldestNoticeBefore(db, cutoff) {
   return db
     .selectFrom("notices")
@@ -23,17 +25,5 @@ export async function deletePartOfNotice(db, noticeId, limit) {
   if (numDeletedRows < limit) await db.deleteFrom("notices").where("id", "=", noticeId).execute();
 }
 
-/** Deletes at most `limit` pauses that ended by `cutoff`, and returns how many. */
-export async function deleteEndedPushPauses(db, cutoff, limit) {
-  const some = db
-    .selectFrom("pushPauses")
-    .select(["source", "recipientId"])
-    .where("endsAt", "<=", cutoff)
-    .limit(limit);
-  const { numDeletedRows } = await db
-    .deleteFrom("pushPauses")
-    .where((row) => row(row.refTuple("source", "recipientId"), "in", some))
-    .where("endsAt", "<=", cutoff)
-    .executeTakeFirst();
-  return Number(numDeletedRows);
-}
+export const deleteEndedPushPauses = (db, cutoff, limit) =>
+  deleteSomePushPauses(db, (row) => row("endsAt", "<=", cutoff), limit);

@@ -80,12 +80,19 @@ export const findPushPause = (db, recipientId, source) =>
     .where((row) => row.and({ source, recipientId }))
     .executeTakeFirst();
 
-export async function deletePushPausesOf(db, profileId) {
-  await db
+/** Deletes at most `limit` of the pauses that match `isMeant`, and returns how many. */
+export async function deleteSomePushPauses(db, isMeant, limit) {
+  const some = db.selectFrom("pushPauses").select(["source", "recipientId"]).where(isMeant).limit(limit);
+  const { numDeletedRows } = await db
     .deleteFrom("pushPauses")
-    .where((row) => row.or({ source: profileId, recipientId: profileId }))
-    .execute();
+    .where((row) => row(row.refTuple("source", "recipientId"), "in", some))
+    .where(isMeant)
+    .executeTakeFirst();
+  return Number(numDeletedRows);
 }
+
+export const deletePushPausesOf = (db, profileId, limit) =>
+  deleteSomePushPauses(db, (row) => row.or({ source: profileId, recipientId: profileId }), limit);
 
 export async function rewordNotices(db, targetId, words) {
   await db
@@ -110,16 +117,18 @@ export async function withdrawNotices(db, idsByColumn) {
     .execute();
 }
 
-/** Empties the notices that only this user received, since those may speak of them. */
-export async function withdrawNoticesSentTo(db, recipientId) {
-  const inbox = db.selectFrom("notifications").select("noticeId");
+/** Empties at most `limit` of the notices that a user caused, and returns how many. */
+export async function withdrawSomeNoticesBy(db, actorId, limit) {
+  const some = db.selectFrom("notices").select("id").where("actorId", "=", actorId).limit(limit);
+  return Number((await emptyNotices(db).where("id", "in", some).executeTakeFirst()).numUpdatedRows);
+}
+
+/** Empties those of these notices that nobody else received, since they may speak of the one who did. */
+export async function withdrawUnreceivedNotices(db, ids) {
+  const inInbox = db.selectFrom("notifications").select("noticeId").whereRef("noticeId", "=", "notices.id");
   await emptyNotices(db)
-    .where("id", "in", inbox.where("recipientId", "=", recipientId))
+    .where(isAmong(db, "id", ids))
     .where("id", "not in", db.selectFrom("announcements").select("noticeId"))
-    .where((row) =>
-      row.not(
-        row.exists(inbox.whereRef("noticeId", "=", "notices.id").where("recipientId", "!=", recipientId)),
-      ),
-    )
+    .where((row) => row.not(row.exists(inInbox)))
     .execute();
 }

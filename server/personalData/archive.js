@@ -11,7 +11,7 @@ async function fill(zip, context, id) {
   const { outputStream } = zip;
   // Each file lies at the address by which the records name it.
   for (const upload of await findUploadsOf(context.db, id)) {
-    const bytes = await context.files.readForBackup(fileNamesOf(upload)[0]);
+    const bytes = await context.files.read(fileNamesOf(upload)[0]);
     if (outputStream.destroyed) return;
     if (bytes) zip.addBuffer(bytes, addressOf(upload).slice(1), { compress: false });
     if (outputStream.writableNeedDrain) await once(outputStream, "drain");

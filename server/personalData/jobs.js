@@ -1,7 +1,13 @@
+import { erasureCutoff } from "@tarim-agi/rules/deletion";
+
 import { eraseDueAccounts } from "./erasure.js";
+import { findLeavingSince } from "./queries.js";
 import { emptyWriteAheadLog } from "./vacuum.js";
 
 export default async function personalDataJobs(app) {
-  app.jobs.add("erase-due-accounts", "41 * * * *", eraseDueAccounts, { isIrreversible: true });
+  app.jobs.add("erase-due-accounts", "41 * * * *", eraseDueAccounts, {
+    isIrreversible: true,
+    backlog: async ({ db, now }) => (await findLeavingSince(db, erasureCutoff(now()))).length,
+  });
   app.jobs.add("empty-write-ahead-log", "*/10 * * * *", emptyWriteAheadLog);
 }

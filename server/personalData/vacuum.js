@@ -1,9 +1,10 @@
-import { stat, statfs } from "node:fs/promises";
+import { stat } from "node:fs/promises";
 
 import { sql } from "kysely";
 
 import { isPostgres } from "#server/platform/database/columns.js";
 import { HostError } from "#server/platform/errors.js";
+import { freeBytesIn } from "#server/platform/health.js";
 
 // SQLite overwrites a deleted row, but copies of it outlast that in two places: the write-ahead
 // log, and the free space of pages that the row once moved out of. PostgreSQL's files are its host's.
@@ -26,8 +27,7 @@ export async function vacuum(context) {
   const { db, databaseFile } = context;
   // One copy in a temporary file, and one in the log.
   const needed = 2 * (await stat(databaseFile)).size;
-  const { bavail, bsize } = await statfs(databaseFile);
-  if (bavail * bsize < needed)
+  if ((await freeBytesIn(context.folder)) < needed)
     throw new HostError(
       `The rewrite needs ${Math.ceil(needed / 1e6)} MB free in DATA_DIR. Nothing was changed.`,
     );

@@ -1,10 +1,10 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { openDatabase } from "./database/open.js";
 import { HostError } from "./errors.js";
-import { openFileStore } from "./files.js";
+import { openFileStore } from "./files/store.js";
 import { lockFolder } from "./folderLock.js";
 import { loadKinds } from "./kinds.js";
 import { createRealtime } from "./realtime.js";
@@ -24,9 +24,10 @@ export async function openContext(
 ) {
   await loadKinds();
   const folder = temporary ? await mkdtemp(path.join(tmpdir(), "tarim-agi-")) : settings.dataDir;
-  const files = await openFileStore(uploadsFolderIn(folder)).catch((error) => {
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => {
     throw new HostError(`DATA_DIR must be a folder that this user may write to: ${error.message}.`);
   });
+  const files = await openFileStore({ bucket: settings.bucket, folder: uploadsFolderIn(folder) });
   // Null where the records are in PostgreSQL, or only in memory.
   const databaseFile = temporary || settings.databaseUrl ? null : databaseFileIn(folder);
   const unlock =
@@ -42,5 +43,5 @@ export async function openContext(
     if (temporary) await rm(folder, { recursive: true, force: true });
   }
 
-  return { settings, db, databaseFile, files, realtime, now, close };
+  return { settings, db, folder, databaseFile, files, realtime, now, close };
 }

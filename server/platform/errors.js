@@ -38,6 +38,11 @@ const comeBackLater = (code, cause) =>
 
 export const unavailable = () => comeBackLater("unavailable", "Veritabanına şu anda ulaşılamıyor.");
 
+export const storageUnavailable = () =>
+  comeBackLater("storage_unavailable", "Fotoğraflar şu anda kaydedilemiyor ve açılamıyor.");
+
+export const fileMissing = () => comeBackLater("file_missing", "Bu dosyaya şu anda ulaşılamıyor.");
+
 // One serves all: in a flood, making each its own stack would cost more than the rest of a refusal.
 const OVERLOADED = comeBackLater("overloaded", "Sunucu şu anda çok yoğun.");
 export const overloaded = () => OVERLOADED;

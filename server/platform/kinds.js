@@ -17,7 +17,7 @@ import { readdir } from "node:fs/promises";
  * @property {(context, { ownerId, id }, cause) => Promise} hide For a listing, no `id` means all of the owner's.
  * @property {(context, { ownerId, id }, cause) => Promise} restore
  * @property {object} [searchIndex] If it can be searched: see search/entryQueries.js.
- * @property {(context, profileId) => Promise} [erase] Clears what would outlast the profile's row.
+ * @property {(context, profileId) => Promise} [erase] Clears a batch of what would outlast the profile's row, and returns whether there may be more.
  * @property {(context, profileId) => Promise<object>} export Its lists in the owner's data, by name.
  */
 

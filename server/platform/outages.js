@@ -15,3 +15,10 @@ export const isDiskFull = (error) => FULL.test(error.code);
 export const isDeadlock = (error) => error.code === "40P01";
 
 export const isDatabaseAway = (error) => AWAY.test(error.code) || CONNECTION_LOST.test(error.message);
+
+/** The folder or bucket of uploads is out of reach. Its cause may look like the database's, so it has no code. */
+export class StorageError extends Error {
+  constructor(place, cause) {
+    super(`The files in ${place} are out of reach: ${cause.code ?? cause.name}: ${cause.message}`);
+  }
+}

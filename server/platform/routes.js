@@ -10,12 +10,15 @@ export default async function platformRoutes(app) {
 
   app.get("/health", {
     config: { access: "open", rateLimit: false, isAlwaysServed: true },
-    schema: { summary: "200 while the database answers", response: { 200: record({ status: text }) } },
+    schema: {
+      summary: "200 while the database responds, with what else needs the host's attention",
+      response: { 200: record({ status: text, problems: arrayOf(text) }) },
+    },
     async handler() {
       await sql`select 1`.execute(db).catch(() => {
         throw unavailable();
       });
-      return { status: "ok" };
+      return { status: "ok", problems: app.health.problems() };
     },
   });
 

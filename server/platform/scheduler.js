@@ -77,10 +77,20 @@ export function createScheduler(context, log) {
   const whenIdle = () => Promise.all([...jobs.values()].map(({ running }) => running));
 
   return {
-    /** `work(context)` gets a `signal` that aborts when the server stops. See clock.js for `isIrreversible`. */
-    add(name, pattern, work, { isIrreversible = false } = {}) {
-      jobs.set(name, { cron: new Cron(pattern), work, isIrreversible });
+    /**
+     * `work(context)` gets a `signal` that aborts when the server stops. See clock.js for `isIrreversible`.
+     * `backlog(context)` counts what waits for the job.
+     */
+    add(name, pattern, work, options) {
+      jobs.set(name, { cron: new Cron(pattern), work, ...options });
     },
+
+    backlogs: () =>
+      Promise.all(
+        [...jobs]
+          .filter(([, job]) => job.backlog)
+          .map(async ([name, job]) => [name, await job.backlog(context)]),
+      ),
 
     names: () => [...jobs.keys()].sort(),
 

@@ -1,9 +1,27 @@
 import path from "node:path";
+import { unescape } from "node:querystring";
 
 import { DEFAULT_APP_ID } from "@tarim-agi/rules/appLinks";
 import envSchema from "env-schema";
 
 import { HostError } from "./errors.js";
+
+// A secret is taken as pasted, with its slashes and plus signs, or percent-encoded.
+const S3_ADDRESS =
+  /^(https?):\/\/([^:@/\s]+):([^@\s]+)@([\w.[\]:-]+)\/([a-z\d][a-z\d.-]+)((?:\/[\w-][\w.-]*)*)\/?(?:\?region=([\w-]+))?$/;
+
+function readBucket(address) {
+  const [, scheme, key, secret, host, bucket, folder, region = "us-east-1"] = S3_ADDRESS.exec(address);
+  const prefix = folder && `${folder.slice(1)}/`;
+  return {
+    endpoint: `${scheme}://${host}`,
+    region,
+    accessKeyId: unescape(key),
+    secretAccessKey: unescape(secret),
+    bucket,
+    prefix,
+  };
+}
 
 // A description completes the sentence "NAME must be …" in the message for a wrong value.
 const SETTINGS = {
@@ -22,6 +40,12 @@ const SETTINGS = {
   },
   DATA_DIR: { type: "string", default: "./data", description: "a folder" },
   DATABASE_URL: { type: "string", pattern: "^postgres(ql)?://", description: "a postgres:// URL" },
+  S3_URL: {
+    type: "string",
+    pattern: S3_ADDRESS.source,
+    description: "https://KEY:SECRET@host/bucket, perhaps followed by /folder and ?region=NAME",
+  },
+  METRICS_PORT: { type: "integer", minimum: 1, maximum: 65535, description: "a port number up to 65535" },
   PUBLIC_URL: {
     type: "string",
     pattern: "^https?://[^/\\s?#@]+/?$",
@@ -88,6 +112,8 @@ export function readSettings(environment = process.env) {
     port: values.PORT,
     dataDir: path.resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
+    bucket: values.S3_URL && readBucket(values.S3_URL),
+    metricsPort: values.METRICS_PORT,
     publicUrl: values.PUBLIC_URL?.replace(/\/$/, ""),
     trustProxy: values.TRUST_PROXY !== "none" && values.TRUST_PROXY,
     rateLimits: values.RATE_LIMITS === "on",

@@ -3,13 +3,16 @@ import { randomUUID } from "node:crypto";
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { thumbUrlOf } from "@tarim-agi/rules/photos";
+import { HOUR } from "@tarim-agi/rules/time";
 
 import { breaksRule } from "#server/platform/errors.js";
+import { atomically } from "#server/platform/transactions.js";
 
 import { fileNamesOf, addressOf } from "./addresses.js";
 import { renderUpload } from "./pictures.js";
 import { countUsedUploads, insertUpload } from "./queries.js";
 import { eraseSurplus } from "./removal.js";
+import { deleteRemovals, insertRemovals } from "./removalQueries.js";
 
 async function requireRoom(db, ownerId) {
   const most = PHOTO_LIMITS.usedPerAccount;
@@ -21,17 +24,30 @@ async function requireRoom(db, ownerId) {
   }
 }
 
-export async function storeUpload(context, ownerId, bytes, purpose = "photo") {
-  const { db, files, now } = context;
+/** The pictures to store of a file that a user sent. */
+export async function prepareUpload({ db }, ownerId, bytes, purpose) {
   await requireRoom(db, ownerId);
-  const pictures = await renderUpload(bytes, purpose);
-  const upload = { id: randomUUID(), ownerId, purpose, isFresh: 1, unusedSince: now() };
+  return renderUpload(bytes, purpose);
+}
 
-  // The record comes first, so that the sweep finds the files of an upload that was cut short.
-  await insertUpload(db, upload);
-  await Promise.all(fileNamesOf(upload).map((name, index) => files.write(name, pictures[index])));
+export async function saveUpload(context, ownerId, pictures, purpose) {
+  const { db, files, now } = context;
+  const upload = { id: randomUUID(), ownerId, purpose, isFresh: 1, unusedSince: now() };
+  const names = fileNamesOf(upload);
+
+  // The files of an upload that is cut short are removed in an hour, and never get a record.
+  await insertRemovals(db, names, now() + HOUR);
+  await Promise.all(names.map((name, index) => files.write(name, pictures[index])));
+  await atomically(context, async ({ db }) => {
+    await deleteRemovals(db, names);
+    await insertUpload(db, upload);
+  });
   await eraseSurplus(context, ownerId);
 
   const url = addressOf(upload);
   return { url, thumbUrl: purpose === "photo" ? thumbUrlOf(url) : undefined };
+}
+
+export async function storeUpload(context, ownerId, bytes, purpose = "photo") {
+  return saveUpload(context, ownerId, await prepareUpload(context, ownerId, bytes, purpose), purpose);
 }

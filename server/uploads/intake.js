@@ -5,6 +5,7 @@ import path from "node:path";
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 
 import { invalid, tooLarge } from "#server/platform/errors.js";
+import { failAsStorage } from "#server/platform/files/store.js";
 
 import { busy, createPool } from "./bufferPool.js";
 
@@ -40,8 +41,8 @@ async function readInto(buffer, scratch) {
   return buffer.subarray(0, bytesRead);
 }
 
-/** Answers `take(request, use)`, which receives a request's file and, in its turn, calls `use(bytes)`. */
-export function createIntake({ files, settings }) {
+/** Returns `take(request, use)`, which receives a request's file and, in its turn, calls `use(bytes)`. */
+export function createIntake({ folder, settings }) {
   const withBuffer = createPool(Array.from({ length: BUFFERS }, () => Buffer.alloc(PHOTO_LIMITS.bytes)));
   const arriving = new Map();
 
@@ -54,7 +55,7 @@ export function createIntake({ files, settings }) {
     arriving.set(id, count + 1);
     let scratch;
     try {
-      scratch = await openScratch(files.root);
+      scratch = await openScratch(folder).catch(failAsStorage(folder));
       await receiveInto(scratch, request);
       return await withBuffer(async (buffer) => use(await readInto(buffer, scratch)));
     } finally {

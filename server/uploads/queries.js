@@ -1,4 +1,5 @@
 import { countRows } from "#server/platform/database/counting.js";
+import { isAmong } from "#server/platform/database/dialects.js";
 
 export async function insertUpload(db, upload) {
   await db.insertInto("uploads").values(upload).execute();
@@ -87,6 +88,22 @@ export async function findSurplusIds(db, ownerId, { kept, limit }) {
   return surplus.map(({ id }) => id);
 }
 
-export async function deleteUsesOf(db, uploadId) {
-  await db.deleteFrom("uploadUses").where("uploadId", "=", uploadId).execute();
+export async function findUploadIdsOf(db, ownerId, limit) {
+  const rows = await db
+    .selectFrom("uploads")
+    .select("id")
+    .where("ownerId", "=", ownerId)
+    .limit(limit)
+    .execute();
+  return rows.map(({ id }) => id);
 }
+
+const deleteAmong = (db, ids) =>
+  db
+    .deleteFrom("uploads")
+    .where(isAmong(db, "id", ids))
+    .returningAll();
+
+export const deleteUploads = (db, ids) => deleteAmong(db, ids).execute();
+
+export const deleteUnused = (db, ids) => deleteAmong(db, ids).where("unusedSince", "is not", null).execute();

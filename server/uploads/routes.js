@@ -4,11 +4,11 @@ import { idParams } from "@tarim-agi/rules/schemas/query";
 import { object, string } from "@tarim-agi/rules/schemas/yup";
 import { HOUR } from "@tarim-agi/rules/time";
 
-import { notFound } from "#server/platform/errors.js";
+import { fileMissing, notFound } from "#server/platform/errors.js";
 import { record, text } from "#server/platform/http/shapes.js";
 
 import { createPhotoAccess, documentFileFor } from "./access.js";
-import { storeUpload } from "./actions.js";
+import { prepareUpload, saveUpload } from "./actions.js";
 import { createIntake } from "./intake.js";
 
 const PHOTO_FILE = /^([0-9a-f-]{36})(\.thumb)?\.jpg$/;
@@ -20,7 +20,17 @@ export default async function uploadRoutes(app) {
   const { context } = app;
   const admit = createPhotoAccess(context);
   const take = createIntake(context);
-  const sendStored = (reply, name) => reply.sendFile(context.files.relativePath(name), context.files.root);
+
+  async function sendStored(reply, name) {
+    // A store that does not respond must not use up the places of other requests.
+    reply.request.leave?.();
+    // A name's bytes never change.
+    const etag = `"${name}"`;
+    if (reply.request.headers["if-none-match"] === etag) return reply.code(304).header("etag", etag).send();
+    const file = await context.files.open(name);
+    if (!file) throw fileMissing();
+    return reply.headers({ etag, "content-type": "image/jpeg", "content-length": file.size }).send(file.body);
+  }
 
   await app.register(multipart, {
     throwFileSizeLimit: false,
@@ -36,8 +46,12 @@ export default async function uploadRoutes(app) {
       response: { 201: record({ url: text, thumbUrl: text }) },
     },
     async handler(request, reply) {
-      const store = (bytes) => storeUpload(context, request.caller.id, bytes, request.query.purpose);
-      return reply.code(201).send(await take(request, store));
+      const {
+        caller,
+        query: { purpose = "photo" },
+      } = request;
+      const pictures = await take(request, (bytes) => prepareUpload(context, caller.id, bytes, purpose));
+      return reply.code(201).send(await saveUpload(context, caller.id, pictures, purpose));
     },
   });
 

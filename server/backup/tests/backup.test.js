@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, rmSync, statSync, utimesSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
@@ -10,6 +10,8 @@ import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
 import { assertPhotosServed, joinAs, publishWithPhoto } from "#server/testing/hosted.js";
 import { contentsOf, storeSamples } from "#server/testing/samplesOnDisk.js";
+import { uploadAt } from "#server/uploads/addresses.js";
+import { eraseUpload, removeDueFiles } from "#server/uploads/removal.js";
 
 async function succeed(installation, ...words) {
   const { code, stderr } = await installation.run(...words);
@@ -77,16 +79,38 @@ test("a backup under load holds all that was acknowledged before it, with its fi
 });
 
 test("a file that is removed during a backup is in it, and then gone from the disk", async (t) => {
-  const { installation, ad, archive } = await startWithAnAd(t);
+  const { installation, farmer, ad, archive } = await startWithAnAd(t);
   const context = await openContext(readSettings(installation.env));
   const { files } = context;
-  const readForBackup = (name) => files.remove(name).then(() => files.readForBackup(name));
+  const photo = uploadAt(ad.photos[0]);
+  const read = (name) => eraseUpload(context, photo.id).then(() => files.read(name));
   const tally = { records: 0, files: 0, missingFiles: 0 };
-  await backUp({ ...context, files: { ...files, readForBackup } }, archive, { tally }).finally(context.close);
+  await backUp({ ...context, files: { ...files, read } }, archive, { tally });
+  assert.equal((await farmer.get(ad.photos[0])).status, 404);
+  await removeDueFiles(context).finally(context.close);
 
   assert.deepEqual([tally.files, tally.missingFiles], [2, 0]);
   const left = readdirSync(installation.env.DATA_DIR, { recursive: true });
-  assert.ok(!left.some((name) => name.includes(path.basename(ad.photos[0], ".jpg"))));
+  assert.ok(!left.some((name) => name.includes(photo.id)));
+});
+
+test("daily backups share one folder of files, into which each is copied once", async (t) => {
+  const { installation, farmer, ad } = await startWithAnAd(t);
+  const inFolder = (name) => path.join(installation.folder, name);
+  const name = path.basename(ad.photos[0]);
+  const copy = inFolder(`kept/${name.slice(0, 2)}/${name}`);
+  await succeed(installation, "backup", "monday.tar", "--files", "kept");
+  const { ino } = statSync(copy);
+  utimesSync(copy, 1, 1);
+  await publishWithPhoto(farmer);
+  await succeed(installation, "backup", "tuesday.tar", "--files", "kept");
+  assert.ok(statSync(copy).ino === ino && statSync(copy).mtimeMs > 1000, "it is dated anew, and not copied");
+  assert.ok(!readFileSync(inFolder("tuesday.tar")).includes(readFileSync(copy)));
+
+  const target = await startInstallation(t);
+  assert.match((await target.run("restore", inFolder("tuesday.tar"))).stderr, /Name it with --files/);
+  await succeed(target, "restore", inFolder("tuesday.tar"), "--files", inFolder("kept"));
+  assert.deepEqual((await contentsOf(target)).files, (await contentsOf(installation)).files);
 });
 
 test("a backup replaces no file, leaves none when stopped, and says when files are missing", async (t) => {

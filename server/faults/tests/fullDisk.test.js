@@ -32,6 +32,7 @@ test("a photo that does not fit is refused, and leaves no part of itself", async
 
   // The first does not fit as it arrives; the second does, but not once it is encoded anew.
   for (const quality of [95, 40]) assertFull(await farmer.upload(await photo.jpeg({ quality }).toBuffer()));
+  assert.deepEqual((await farmer.ok.get("/health")).problems, ["disk_full"]);
   await publishWithPhoto(farmer);
   await assertPhotosServed(installation, server);
   assert.ok(!readdirSync(installation.env.DATA_DIR, { recursive: true }).join().includes(".partial"));

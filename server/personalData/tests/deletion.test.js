@@ -3,7 +3,10 @@ import { test } from "node:test";
 
 import { DAY, HOUR } from "@tarim-agi/rules/time";
 
+import { insertFollowers } from "#server/testing/audiences.js";
 import { idsOf } from "#server/testing/client.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
+import { dumpRecords } from "#server/testing/hosted.js";
 import { hideAs, newMembers, reportAs, signInAgain } from "#server/testing/moderation.js";
 import { PASSWORD, sampleAd } from "#server/testing/samples.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
@@ -102,4 +105,22 @@ test("an item stays in the queue when those who reported it are erased", async (
   assert.deepEqual([item.reports[0].reporter, item.reports[0].reason], [null, null]);
   await moderator.ok.post(`/moderation/reports/${item.id}/dismiss`);
   await world.visitor.ok.get(`/ads/${ad.id}`);
+});
+
+test("users who follow and answer each other are erased at once, one of them in many steps", async (t) => {
+  const world = await startWorld(t);
+  const { db } = world.context;
+  const [moderator, ...pair] = [await world.moderator(), await world.farmer(), await world.farmer()];
+  for (const [user, other] of [pair, pair.toReversed()]) {
+    await user.ok.post("/follows", { followeeId: other.id });
+    await postReply(other, await postTopic(user));
+  }
+  await insertFollowers(db, pair[0].id, 600);
+  for (let count = 0; count < 26; count += 1) await pair[0].ok.post("/ads", sampleAd());
+  await world.runJob("deliver-announcements");
+  for (const user of pair) await user.ok.post("/me/deletion-request", { early: true });
+
+  await Promise.all(pair.map(({ id }) => moderator.ok.post(`/moderation/deletion-requests/${id}/complete`)));
+  const records = JSON.stringify(await dumpRecords(db));
+  assert.ok(![sampleAd().title, ...pair.map(({ id }) => id)].some((trace) => records.includes(trace)));
 });

@@ -1,5 +1,5 @@
-import { notFound, Refusal, tooLarge, unavailable } from "#server/platform/errors.js";
-import { isDatabaseAway, isDiskFull } from "#server/platform/outages.js";
+import { notFound, Refusal, storageUnavailable, tooLarge, unavailable } from "#server/platform/errors.js";
+import { isDatabaseAway, isDiskFull, StorageError } from "#server/platform/outages.js";
 
 const QUIET_MS = 10_000;
 const outages = new WeakMap();
@@ -15,8 +15,12 @@ function logOutage(request, error, code) {
   Object.assign(outage, { requests: 0, loggedAt: performance.now() });
 }
 
+export const wasRefusedLately = ({ log }, code) =>
+  performance.now() - outages.get(log)?.[code]?.loggedAt < 3 * QUIET_MS;
+
 function toRefusal(error) {
   if (error instanceof Refusal) return error;
+  if (error instanceof StorageError) return storageUnavailable();
   if (error.statusCode === 404) return notFound();
   if (error.statusCode === 413) return tooLarge("Gönderdiğiniz veri çok büyük.");
   if (error.statusCode >= 400 && error.statusCode < 500) {

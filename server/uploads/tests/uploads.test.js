@@ -7,6 +7,7 @@ import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
+import { StorageError } from "#server/platform/outages.js";
 import { insertRows } from "#server/testing/bulkProfiles.js";
 import { applyForBadge } from "#server/testing/experts.js";
 import { sampleTopic } from "#server/testing/forums.js";
@@ -182,19 +183,16 @@ test("unused photos beyond an account's share go at once, the oldest first", asy
   assert.deepEqual(statuses, [200, 200, 404, 404, 200, 200]);
 });
 
-test("a document whose erasure was cut short goes with the next sweep", async (t) => {
+test("a document whose erasure was cut short cannot be opened, and goes with the next job", async (t) => {
   const world = await startWorld(t);
   const expert = await world.expert();
   const { id, documentUrl } = await applyForBadge(expert);
   const { files } = world.context;
-  const failing = {
-    ...world.context,
-    files: { ...files, remove: () => Promise.reject(new Error("cut short")) },
-  };
-  const stored = () => readdirSync(files.root, { recursive: true }).filter((name) => name.endsWith(".jpg"));
+  const fail = () => Promise.reject(new StorageError(files.place, new Error("cut short")));
+  const stored = () => readdirSync(files.place, { recursive: true }).filter((name) => name.endsWith(".jpg"));
 
-  await assert.rejects(cancelOwnRequest(failing, expert, id), /cut short/);
-  assert.equal(stored().length, 1);
-  await world.runJob("sweep-uploads");
+  await cancelOwnRequest({ ...world.context, files: { ...files, remove: fail } }, expert, id);
+  assert.deepEqual([stored().length, (await expert.get(documentUrl)).status], [1, 404]);
+  await world.runJob("remove-files");
   assert.deepEqual([stored(), (await expert.get(documentUrl)).status], [[], 404]);
 });

@@ -113,7 +113,7 @@ test("only its owner and moderators fetch a document, and nobody once the reques
     await end(id);
     assert.deepEqual(await statuses(documentUrl), [401, 404, 404, 404]);
   }
-  const files = await readdir(world.context.files.root, { recursive: true });
+  const files = await readdir(world.context.files.place, { recursive: true });
   assert.deepEqual(
     files.filter((name) => name.endsWith(".jpg")),
     [],

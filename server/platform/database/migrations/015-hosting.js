@@ -64,8 +64,22 @@ async function watchJobs(db) {
   await db.schema.dropTable("recentErasures").execute();
 }
 
+async function queueFileRemovals(db) {
+  await db.schema
+    .createTable("fileRemovals")
+    .addColumn("name", keyType(db), primary)
+    .addColumn("dueAt", "bigint", required)
+    .execute();
+  await db.schema
+    .createTable("backupLeases")
+    .addColumn("id", keyType(db), primary)
+    .addColumn("endsAt", "bigint", required)
+    .execute();
+}
+
 export async function up(db) {
   await finishTopicAnnouncements(db);
   await addCategoryNotices(db);
   await watchJobs(db);
+  await queueFileRemovals(db);
 }
