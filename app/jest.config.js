@@ -16,7 +16,6 @@ const project = ({ watchPlugins: _forWatching, ...preset }) => ({
 
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
-  // The first test of a run waits for Babel to compile the whole app.
-  testTimeout: 300_000,
+  testTimeout: 60_000,
   maxWorkers: 2,
 };

@@ -137,7 +137,7 @@ for (const [who, stops] of Object.entries(TOURS)) {
     open,
     world,
   }) => {
-    test.setTimeout(600_000);
+    const startedAt = Date.now();
     const content = await furnish(world);
     const addressOf = await addressesIn(content);
     const hosts = new Set();
@@ -150,6 +150,8 @@ for (const [who, stops] of Object.entries(TOURS)) {
     });
 
     for (const stop of stops) {
+      // A minute for each stop, however many there are.
+      test.setTimeout(Date.now() - startedAt + 60_000);
       const [pattern, ...taps] = stop.split(">");
       await page.goto(addressOf(pattern), { waitUntil: "networkidle" });
       await expectFitForEveryone(page, pattern);

@@ -11,7 +11,9 @@ import { buildWebAppIfStale, installPackages } from "./lib/setUp.js";
 
 const COVERAGE_DATA = path.join(ROOT, "coverage/tmp");
 
-function runNodeTests(folder, filters, { env, isWanted = () => true } = {}) {
+const WATCHDOG = `--import=${import.meta.resolve("./lib/watchdog.js")}`;
+
+function runNodeTests(folder, filters, { env, isWanted = () => true, isWatched = true } = {}) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true })
     .map((file) => path.join(folder, file))
     .filter((file) => file.endsWith(".test.js") && !file.includes("node_modules") && isWanted(file))
@@ -23,7 +25,7 @@ function runNodeTests(folder, filters, { env, isWanted = () => true } = {}) {
     "--test-timeout=900000",
     `--test-concurrency=${availableParallelism()}`,
   ];
-  run(process.execPath, ["--test", ...options, ...files], { env });
+  run(process.execPath, ["--test", ...options, ...(isWatched ? [WATCHDOG] : []), ...files], { env });
 }
 
 /** True if a stage's programs are installed. Outside CI, a stage that lacks them is left out with a notice. */
@@ -74,7 +76,8 @@ const STAGES = {
 
   phones: () => run(process.execPath, ["scripts/phones.js"]),
 
-  package: (filters) => runNodeTests("scripts/tests", filters),
+  // An install that builds the web app is silent for minutes.
+  package: (filters) => runNodeTests("scripts/tests", filters, { isWatched: false }),
 
   async browser(filters) {
     await buildWebAppIfStale();

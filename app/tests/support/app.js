@@ -16,8 +16,6 @@ export async function launch({ link = null, prepare } = {}) {
   prepare?.();
   const registered = jest.spyOn(AppRegistry, "registerComponent").mockImplementation(() => {});
   require("#/index");
-  // Now, so that no wait for a screen includes Babel's work.
-  require("#/navigation/deferredScreens");
   const screen = render(createElement(registered.mock.lastCall[1]()));
   await waitFor(() => expect(phone.showsSplash).toBe(false));
 

@@ -3,7 +3,7 @@ import { format } from "node:util";
 import "react-native-gesture-handler/jestSetup";
 
 import { resetPhone } from "./phone";
-import { killApp } from "./process";
+import { killApp, startProcess } from "./process";
 import { server } from "./server";
 
 // These draw or animate on the native side, and their makers supply the stand-ins.
@@ -29,6 +29,16 @@ beforeAll(async () => {
   await server.start();
   process.env.EXPO_PUBLIC_SERVER_URL = server.url;
 });
+
+// With a cold cache Babel takes minutes over the whole app. No test's time limit should include that.
+beforeAll(() => {
+  complaints = [];
+  resetPhone();
+  startProcess();
+  require("#/App");
+  require("#/navigation/deferredScreens");
+  killApp();
+}, 600_000);
 afterAll(() => server.stop());
 
 beforeEach(() => {
