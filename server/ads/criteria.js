@@ -4,13 +4,22 @@ import { readQuery } from "@tarim-agi/rules/search/query";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { blockerIdOf } from "#server/profiles/blockQueries.js";
+import { expandPrefixes } from "#server/search/prefixQueries.js";
 
 import { requireKnownProduct } from "./product.js";
+import { AD_INDEX } from "./searchIndex.js";
 
 const NO_WORDS = { terms: [], primary: null, understood: [] };
 
 /** What was typed, as the reader understands it. Its `terms` are null if nothing can match. */
-export const readAdQuery = ({ q, exact }) => (q ? readQuery(q, { kind: "ad", exact }) : NO_WORDS);
+export async function readAdQuery(db, { q, exact }) {
+  const { terms, primary, understood } = q ? readQuery(q, { kind: "ad", exact }) : NO_WORDS;
+  return {
+    terms: await expandPrefixes(db, AD_INDEX, terms),
+    primary: await expandPrefixes(db, AD_INDEX, primary),
+    understood,
+  };
+}
 
 /** What every list of one request leaves out: expired ads, and those of people whom the caller blocks. */
 export async function scopeOf({ db, now }, caller, { owner }) {

@@ -5,11 +5,12 @@ import { countUpTo } from "#server/platform/database/counting.js";
 import { asBytes, isAmong, throughIndex } from "#server/platform/database/dialects.js";
 import { blockedBy } from "#server/profiles/blockQueries.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
-import { entriesMatching, tagOf, toExpression } from "#server/search/matchQueries.js";
+import { entriesMatching, toExpression } from "#server/search/matchQueries.js";
 
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { AD_COLUMNS } from "./records.js";
-import { AD_INDEX, TAGGED_COLUMNS } from "./searchIndex.js";
+import { AD_INDEX } from "./searchIndex.js";
+import { narrowingTerms, TAGGED_COLUMNS, tagOf } from "./tags.js";
 
 // A list is read in two steps. The first finds the ads' keys (`publishedAt`) among the entries of
 // AD_INDEX. The second reads the rows of the few that the page holds.
@@ -17,26 +18,31 @@ import { AD_INDEX, TAGGED_COLUMNS } from "./searchIndex.js";
 // Bound as a fraction, a key would not let FTS5 skip to it.
 const asInteger = (value) => sql`cast(${value} as bigint)`;
 
-/** The condition of each filter in a list's criteria. It applies if the filter has a value. */
+/** The condition of each filter in a list's criteria, the cheapest first. It applies if the filter has a value. */
 const FILTERS = {
   provinceId: (id) => sql`"provinceId" = ${id}`,
   districtId: (id) => sql`"districtId" = ${id}`,
-  districtIds: (ids, { db }) => isAmong(db, "districtId", ids),
   categoryId: (id) => sql`"categoryId" = ${id}`,
   productId: (id) => sql`"productId" = ${id}`,
-  ownerId: (id) => sql`"publishedAt" in (select "publishedAt" from ads where "ownerId" = ${id})`,
-  blockerId: (id) => sql`"ownerId" not in ${blockedBy(id)}`,
   min: (kurus, { price }) => sql`${sql.ref(price)} >= ${kurus}`,
   max: (kurus, { price }) => sql`${sql.ref(price)} <= ${kurus}`,
   byWeight: () => sql`"tonKurus" is not null`,
   cutoff: (moment) => sql`"updatedAt" > ${moment}`,
+  districtIds: (ids, { db }) => isAmong(db, "districtId", ids),
+  exceptDistrictIds: (ids, { db }) => sql`not ${isAmong(db, "districtId", ids)}`,
+  // Only `ads` has an index by owner. A search has a tag instead, or it would be run once for each key.
+  ownerId: (id, { isSearch }) =>
+    isSearch
+      ? sql`"ownerId" = ${id}`
+      : sql`"publishedAt" in (select "publishedAt" from ads where "ownerId" = ${id})`,
+  blockerId: (id) => sql`"ownerId" not in ${blockedBy(id)}`,
 };
 
 /** The entries' indexes by their first column, the most selective first, with the orders that each has. */
 const INDEXES = {
   districtId: ["publishedAt"],
   productId: ["publishedAt"],
-  provinceId: ["publishedAt", "priceKurus"],
+  provinceId: ["publishedAt"],
   categoryId: ["publishedAt", "priceKurus"],
 };
 
@@ -49,31 +55,23 @@ function indexFor({ districtIds, ...filters }, by) {
 }
 
 function entries(db, params, { price, by = "publishedAt" }) {
-  const source = params.expression
+  const isSearch = Boolean(params.expression);
+  const source = isSearch
     ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
     : throughIndex(db, AD_INDEX.table, indexFor(params, by), "listed");
   return Object.entries(FILTERS)
     .filter(([name]) => params[name])
-    .reduce(
-      (query, [name, filter]) => query.where(filter(params[name], { db, price })),
-      db.selectFrom(source),
-    );
+    .map(([name, filter]) => filter(params[name], { db, price, isSearch }))
+    .reduce((query, condition) => query.where(condition), db.selectFrom(source));
 }
-
-// More alternatives than this cost the text index more than they save.
-const MOST_TAGS = 64;
 
 /** Runs a query. Where there are words, the text index takes over the filters for which it has tags. */
 function run(query, db, { terms, except, price, ...values }, shape) {
   if (terms.length > 0) {
-    const tags = [];
+    const tags = narrowingTerms(values, price);
     for (const column of TAGGED_COLUMNS.filter((column) => values[column])) {
       tags.push([tagOf(column, values[column])]);
       values[column] = null;
-    }
-    if (values.districtIds?.length <= MOST_TAGS) {
-      tags.push(values.districtIds.map((id) => tagOf("districtId", id)));
-      values.districtIds = null;
     }
     values.expression = toExpression(db, [...terms, ...tags], except);
   }
@@ -114,12 +112,12 @@ const selectByDistrict = compiledQuery((db, params, shape) =>
     .limit(sql.lit(shape.limit)),
 );
 
-/** The keys of up to `limit` matches in these districts: in their order, and newest first within each. */
+/** The keys of up to `limit` matches: in the order of their districts, and newest first within each. */
 export function findByDistrict(db, criteria, districtIds, limit) {
   // Two bytes of rank at each district's id: the one kind of list that both databases index in one step.
   const ranks = Buffer.alloc(2 * (Math.max(...districtIds) + 1));
   districtIds.forEach((id, rank) => ranks.writeUInt16BE(rank, 2 * id));
-  return run(selectByDistrict, db, { ...criteria, districtIds, ranks }, { limit });
+  return run(selectByDistrict, db, { ...criteria, ranks }, { limit });
 }
 
 const selectCount = compiledQuery((db, params, shape) =>

@@ -38,7 +38,7 @@ function sectionsOf(criteria, { terms, primary }) {
 /** One page of `{ row, isMention }`. Its token names a section and a position in that. */
 export async function findListedAds(context, caller, query) {
   const { db } = context;
-  const reading = readAdQuery(query);
+  const reading = await readAdQuery(db, query);
   const criteria = toCriteria(await scopeOf(context, caller, query), query, reading);
   const { keys, find, lastNumbered } = orderOf(db, criteria, query);
 

@@ -5,8 +5,9 @@ import { badPage } from "#server/platform/paging.js";
 
 import { findByDistrict, findInOrder } from "./listQueries.js";
 
-// After the first district, so many more are read at a time, so that ads far off cost nothing.
-const RING_SIZES = [8, 64, Infinity];
+// So many districts are read at a time before all the rest, so that ads far off seldom cost anything.
+// Each ring repeats a search's work, and a wide one would cost it as much as all the rest.
+const RING_SIZES = { list: [1, 16, 128], search: [16] };
 
 /** The ids of the districts that a list's criteria admit, nearest first. */
 export function districtsByDistance({ provinceId, districtId }, near) {
@@ -19,16 +20,24 @@ export function districtsByDistance({ provinceId, districtId }, near) {
 
 /** At least `limit` matches if there are so many: in the order of `districts`, and newest first within each. */
 export async function findNearest(db, criteria, districts, { after, limit }) {
-  const start = after ? districts.indexOf(after[0]) : 0;
-  if (start < 0) throw badPage();
-  const [districtId, ...farther] = districts.slice(start);
-  if (!districtId) return [];
+  const sizes = [...RING_SIZES[criteria.terms.length > 0 ? "search" : "list"], Infinity];
+  const findIn = (districtId, after) =>
+    findInOrder(db, { ...criteria, districtId }, { after, limit, also: ["districtId"] });
 
-  const range = { after: after?.slice(1), limit, also: ["districtId"] };
-  const found = await findInOrder(db, { ...criteria, districtId }, range);
-  for (const size of RING_SIZES) {
-    if (found.length < limit && farther.length > 0)
-      found.push(...(await findByDistrict(db, criteria, farther.splice(0, size), limit)));
+  let read = after ? districts.indexOf(after[0]) + 1 : 0;
+  if (after && read === 0) throw badPage();
+  const found = after ? await findIn(after[0], after.slice(1)) : [];
+
+  for (const size of sizes) {
+    const ring = districts.slice(read, read + size);
+    if (found.length >= limit || ring.length === 0) break;
+    const inRing = size < Infinity ? { districtIds: ring } : { exceptDistrictIds: districts.slice(0, read) };
+    found.push(
+      ...(await (ring.length === 1
+        ? findIn(ring[0])
+        : findByDistrict(db, { ...criteria, ...inRing }, ring, limit))),
+    );
+    read += size;
   }
   return found;
 }

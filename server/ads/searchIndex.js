@@ -2,24 +2,17 @@ import { isListed } from "@tarim-agi/rules/adLife";
 import { documentTokens } from "@tarim-agi/rules/search/documents";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
-import { tagOf } from "#server/search/matchQueries.js";
-
 import { rereadProducts } from "./product.js";
+import { PRICE_COLUMNS, TAGGED_COLUMNS, tagsOf } from "./tags.js";
 
 /** How far the job has taken an ad toward its expiry. Every update of its days starts it anew. */
 export const EXPIRY_STEPS = { none: 0, warned: 1, expired: 2 };
-
-/** The columns whose values are also tokens, so that the text index filters a search by them. */
-export const TAGGED_COLUMNS = ["districtId", "productId", "provinceId", "categoryId"];
 
 // An entry outlasts its ad's days until the job next runs, so lists still compare `updatedAt`.
 const hasEntry = (ad) => isListed(ad, ad.updatedAt) && ad.expiryStep < EXPIRY_STEPS.expired;
 
 const kilogramsOf = ({ quantityThousandths, unit }) =>
   unit in KILOGRAMS_IN ? (quantityThousandths * KILOGRAMS_IN[unit]) / 1000 : null;
-
-const tagsOf = (ad) =>
-  TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column]));
 
 /**
  * Every list of the market reads these entries, with or without words, so ads of past years cost nothing.
@@ -31,7 +24,7 @@ export const AD_INDEX = {
   table: "adSearch",
   source: "ads",
   key: "publishedAt",
-  columns: [...TAGGED_COLUMNS, "ownerId", "priceKurus", "tonKurus", "updatedAt"],
+  columns: [...TAGGED_COLUMNS, ...PRICE_COLUMNS, "ownerId", "updatedAt"],
   revision: 1,
   records: (db) => db.selectFrom("ads").selectAll(),
   tokensOf: (ad) =>

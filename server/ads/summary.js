@@ -6,7 +6,8 @@ import { countMatches } from "./listQueries.js";
 import { widerSearches, withoutPart } from "./widening.js";
 
 /** How many ads a list with these filters holds, as `{ count, countIsCapped }`. */
-export async function countAds(db, scope, filters, reading = readAdQuery(filters)) {
+export async function countAds(db, scope, filters, reading) {
+  reading ??= await readAdQuery(db, filters);
   const criteria = toCriteria(scope, filters, reading);
   const count = reading.terms ? await countMatches(db, criteria, MOST_COUNTED + 1) : 0;
   return { count: Math.min(count, MOST_COUNTED), countIsCapped: count > MOST_COUNTED };
@@ -40,7 +41,7 @@ async function findWider(db, scope, filters, parts) {
 export async function summariseMarket(context, caller, filters) {
   const { db } = context;
   const scope = await scopeOf(context, caller, filters);
-  const reading = readAdQuery(filters);
+  const reading = await readAdQuery(db, filters);
   const understood = describeQuery(reading.understood);
   const found = await countAds(db, scope, filters, reading);
   if (found.count === 0)

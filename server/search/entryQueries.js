@@ -21,37 +21,34 @@ import { isAmong } from "#server/platform/database/dialects.js";
  * @property {(db, records) => Promise<object[]>} [reread] Updates what else was read from their text.
  */
 
-/** SQLite's FTS5 table, whose row ids are those of the entries. */
-export const tokenTableOf = ({ table }) => sql.id(`${table}Tokens`);
+/** The name of PostgreSQL's GIN index, and of SQLite's FTS5 table, whose row ids are those of the entries. */
+export const tokenIndexOf = ({ table }) => sql.id(`${table}Tokens`);
 
-function upsertEntries(db, { table, key, columns = [] }, entries) {
+// The entries travel as one JSON value, so that the SQL does not depend on their number.
+
+function upsertEntries(db, { table, key, columns = [] }, json) {
   const written = isPostgres(db) ? [...columns, "tokens"] : columns;
-  const toRow = ({ record, tokens }) => ({
-    ...Object.fromEntries([key, ...columns].map((column) => [column, record[column]])),
-    ...(isPostgres(db) && { tokens: sql`array_to_tsvector(${tokens}::text[])` }),
-  });
-  const rowOf = (name) => sql`(${sql.join(written.map((column) => sql.id(name, column)))})`;
-  const updateIfChanged = (conflict) =>
-    conflict
-      .doUpdateSet(Object.fromEntries(written.map((column) => [column, sql.id("excluded", column)])))
-      .where(sql`${rowOf(table)} is distinct from ${rowOf("excluded")}`);
-
-  return db
-    .insertInto(table)
-    .values(entries.map(toRow))
-    .onConflict((conflict) =>
-      written.length > 0 ? updateIfChanged(conflict.column(key)) : conflict.doNothing(),
-    )
-    .execute();
+  const names = (list, ...prefix) => sql.join(list.map((column) => sql.id(...prefix, column)));
+  const all = [key, ...written];
+  const rows = isPostgres(db)
+    ? sql`select ${names(all)} from json_populate_recordset(null::${sql.id(table)}, ${json})`
+    : sql`select ${sql.join(all.map((column) => sql`value ->> ${sql.lit(column)}`))} from json_each(${json}) where true`;
+  const [stored, sent] = [names(written, table), names(written, "excluded")];
+  const onConflict =
+    written.length > 0
+      ? sql`update set (${names(written)}) = (select ${sent}) where (${stored}) is distinct from (${sent})`
+      : sql`nothing`;
+  return sql`insert into ${sql.id(table)} (${names(all)}) ${rows} on conflict (${sql.id(key)}) do ${onConflict}`.execute(
+    db,
+  );
 }
 
-function replaceChangedTokens(db, index, entries) {
-  const pairs = entries.map(({ record, tokens }) => [record[index.key], tokens.join(" ")]);
-  return sql`insert or replace into ${tokenTableOf(index)} (rowid, tokens)
-    select entry.rowid, pair.value ->> 1
-    from json_each(${pairs}) as pair
-    cross join ${sql.id(index.table)} as entry on ${sql.id("entry", index.key)} = pair.value ->> 0
-    where pair.value ->> 1 is not (select tokens from ${tokenTableOf(index)} where rowid = entry.rowid)
+function replaceChangedTokens(db, index, json) {
+  const { table, key } = index;
+  return sql`insert or replace into ${tokenIndexOf(index)} (rowid, tokens)
+    select entry.rowid, value ->> 'tokens'
+    from json_each(${json}) cross join ${sql.id(table)} as entry on ${sql.id("entry", key)} = value ->> ${sql.lit(key)}
+    where value ->> 'tokens' is not (select tokens from ${tokenIndexOf(index)} where rowid = entry.rowid)
   `.execute(db);
 }
 
@@ -65,14 +62,20 @@ export async function deleteEntries(db, { table, key }, keys) {
 
 /** Brings the entries of these records up to date. Call it in the transaction that changed them. */
 export async function indexRecords(db, index, records) {
-  const all = records.map((record) => ({ record, tokens: index.tokensOf(record) }));
-  const entries = all.filter(({ tokens }) => tokens);
-  const gone = all.filter(({ tokens }) => !tokens).map(({ record }) => record[index.key]);
+  const { key, columns = [] } = index;
+  const [entries, gone] = [[], []];
+  for (const record of records) {
+    const tokens = index.tokensOf(record);
+    const copied = Object.fromEntries([key, ...columns].map((column) => [column, record[column]]));
+    if (tokens) entries.push({ ...copied, tokens: tokens.join(" ") });
+    else gone.push(record[key]);
+  }
 
   await deleteEntries(db, index, gone);
   if (entries.length === 0) return;
-  await upsertEntries(db, index, entries);
-  if (!isPostgres(db)) await replaceChangedTokens(db, index, entries);
+  const json = JSON.stringify(entries);
+  await upsertEntries(db, index, json);
+  if (!isPostgres(db)) await replaceChangedTokens(db, index, json);
 }
 
 /** The same for the records whose `column` has this value. */

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 
 import { isPostgres } from "#server/platform/database/columns.js";
 
-import { tokenTableOf } from "./entryQueries.js";
+import { tokenIndexOf } from "./entryQueries.js";
 
 const SYNTAX = {
   postgres: { and: " & ", or: " | ", andNot: " & !", token: (text) => `'${text}'`, prefix: ":*" },
@@ -12,9 +12,6 @@ const SYNTAX = {
 
 // These characters mean nothing within quotes in either language, so no text can become syntax.
 const TOKEN = /^([a-z0-9_-]+)(\*?)$/;
-
-/** A token for a column's value, so that the text index can filter by it. No word of a text reads as one. */
-export const tagOf = (column, value) => `_${column.slice(0, 4).toLowerCase()}${value}`;
 
 /**
  * A search in the database's own language: entries that match all of `terms`, but not all of
@@ -42,7 +39,7 @@ export function entriesMatching(db, index, expression) {
   // Ordered by FTS5's own row id, matches need no sorting.
   const keyColumn = columns ? sql`matched.rowid` : sql.id("entry", key);
   return sql`(select ${sql.join([sql`${keyColumn} as ${sql.id(key)}`, ...copied])}
-    from ${tokenTableOf(index)}(${expression}) as matched
+    from ${tokenIndexOf(index)}(${expression}) as matched
     cross join ${sql.id(table)} as entry on entry.rowid = matched.rowid)`;
 }
 

@@ -6,7 +6,8 @@ import { atomically } from "#server/platform/transactions.js";
 import { indexRecords } from "./entryQueries.js";
 import { countRecords, findVersions, inBulk, lockNextRecords, saveVersion } from "./rebuildQueries.js";
 
-const BATCH = 500;
+const BATCH = 2500;
+const REPORT_FROM = 500;
 const REPORT_EVERY = 10_000;
 
 export const allSearchIndexes = () => allKinds().flatMap(({ searchIndex }) => searchIndex ?? []);
@@ -26,7 +27,7 @@ async function rebuild(context, index, report) {
   const count = (number) => number.toLocaleString("en");
   let [records, done] = [[], 0];
   do {
-    if (done % REPORT_EVERY === 0 && total > BATCH)
+    if (done % REPORT_EVERY === 0 && total >= REPORT_FROM)
       report(`Building the search index of ${index.source}: ${count(done)} of ${count(total)}`);
     records = await rebuildBatch(context, index, records.at(-1)?.[index.key]);
     done += records.length;

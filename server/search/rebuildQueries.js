@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import { isPostgres } from "#server/platform/database/columns.js";
 
-import { tokenTableOf } from "./entryQueries.js";
+import { tokenIndexOf } from "./entryQueries.js";
 
 /** The version with which each index was last built whole, by its table. */
 export async function findVersions(db) {
@@ -41,13 +41,18 @@ export function lockNextRecords(db, index, { after, limit }) {
 
 /** Runs `write`, which may replace most of an index, and leaves the index compact. */
 export async function inBulk(db, index, write) {
+  const tokens = tokenIndexOf(index);
   if (isPostgres(db)) {
+    const setFastUpdate = (isOn) =>
+      sql`alter index ${tokens} set (fastupdate = ${sql.lit(isOn)})`.execute(db);
+    // GIN then takes entries in batches, and `vacuum` adds the last of them.
+    await setFastUpdate(true);
     await write();
-    await sql`vacuum (analyze, skip_locked) ${sql.id(index.table)}`.execute(db);
+    await setFastUpdate(false);
+    await sql`vacuum (analyze) ${sql.id(index.table)}`.execute(db);
     return;
   }
 
-  const tokens = tokenTableOf(index);
   const setSecureDelete = (isOn) =>
     sql`insert into ${tokens} (${tokens}, rank) values ('secure-delete', ${sql.lit(Number(isOn))})`.execute(
       db,

@@ -19,8 +19,7 @@ export async function insertRows(db, table, rows) {
 
 /** Indexes records that were written straight into the database. */
 export async function indexAll(db, index) {
-  const records = await index.records(db).execute();
-  while (records.length > 0) await indexRecords(db, index, records.splice(0, ROWS_AT_ONCE));
+  await indexRecords(db, index, await index.records(db).execute());
 }
 
 /** For profiles that were written straight into the database. */

@@ -48,7 +48,6 @@ const AD_ORDERS = [
   ["priceKurus"],
   ["tonKurus"],
   ["provinceId", "publishedAt"],
-  ["provinceId", "priceKurus"],
   ["categoryId", "publishedAt"],
   ["categoryId", "priceKurus"],
   ["districtId", "publishedAt"],
@@ -72,9 +71,15 @@ async function createAdSearch(db) {
       .addColumn("ownerId", key, required),
   );
 
+  if (!isPostgres(db))
+    await sql`create virtual table adSearchVocabulary using fts5vocab(adSearchTokens, instance)`.execute(db);
+
   for (const leading of AD_ORDERS) {
-    const index = db.schema.createIndex(`adSearch_${leading.join("_")}`).on("adSearch");
-    await index.columns([...new Set([...leading, ...COVERED])]).execute();
+    const index = db.schema
+      .createIndex(`adSearch_${leading.join("_")}`)
+      .on("adSearch")
+      .columns([...new Set([...leading, ...COVERED])]);
+    await (leading[0] === "tonKurus" ? index.where("tonKurus", "is not", null) : index).execute();
   }
 }
 

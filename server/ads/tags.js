@@ -1,0 +1,44 @@
+// Tags are tokens for an ad's columns. With them the text index passes over the ads that a filter
+// rules out, which would otherwise be read one by one.
+
+/** A tag of one of these columns stands for its value exactly. */
+export const TAGGED_COLUMNS = ["districtId", "productId", "provinceId", "categoryId"];
+
+export const PRICE_COLUMNS = ["priceKurus", "tonKurus"];
+
+const LETTERS = {
+  districtId: "d",
+  productId: "p",
+  provinceId: "i",
+  categoryId: "c",
+  priceKurus: "k",
+  tonKurus: "t",
+  ownerId: "o",
+};
+
+/** No token of a text begins with "_". */
+export const tagOf = (column, value) => `_${LETTERS[column]}${value}`;
+
+// Each band of prices reaches twice as high as the one before.
+const bandOf = (kurus) => Math.floor(Math.log2(kurus));
+
+const ownerTag = (ownerId) => tagOf("ownerId", ownerId.slice(0, 3));
+
+export const tagsOf = (ad) => [
+  ...TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column])),
+  ...PRICE_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, bandOf(ad[column]))),
+  ownerTag(ad.ownerId),
+];
+
+// With more alternatives than these, a term costs the text index more than it saves.
+const MOST = { districts: 16, bands: 3 };
+
+/** Terms that every ad within these filters meets, and few others. `price` is the column of `min` and `max`. */
+export function narrowingTerms({ districtIds, min, max, ownerId }, price) {
+  const bands = min && max ? bandOf(max) - bandOf(min) + 1 : Infinity;
+  return [
+    districtIds?.length <= MOST.districts && districtIds.map((id) => tagOf("districtId", id)),
+    bands <= MOST.bands && Array.from({ length: bands }, (_, index) => tagOf(price, bandOf(min) + index)),
+    ownerId && [ownerTag(ownerId)],
+  ].filter(Boolean);
+}
