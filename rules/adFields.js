@@ -1,6 +1,9 @@
+import { fromTermBits, TERMS, toTermBits } from "./adTerms.js";
+import { readDay } from "./days.js";
 import { AD_LIMITS } from "./limits.js";
 import { formatLira, formatLiraAmount, readLira, toKurus, toLira } from "./money.js";
 import { formatDecimal } from "./numbers.js";
+import { CONTENT_UNITS, PACKED_UNITS, readPack } from "./packs.js";
 import { reject } from "./reading.js";
 import {
   categoryField,
@@ -10,7 +13,7 @@ import {
   readField,
   textField,
 } from "./schemas/fields.js";
-import { string } from "./schemas/yup.js";
+import { array, string } from "./schemas/yup.js";
 import { readQuantity, unitProblem, UNITS } from "./units.js";
 
 /**
@@ -24,6 +27,7 @@ import { readQuantity, unitProblem, UNITS } from "./units.js";
  * @property {string} createdAt
  * @property {string} publishedAt What "newest" sorts by
  * @property {string} updatedAt When its days last started
+ * @property {string | null} priceChangedAt When its price, unit or pack last changed
  * @property {boolean} [isFavourite] For a signed-in caller
  */
 
@@ -53,6 +57,35 @@ export const amountField = (read, unitOf) =>
 export const priceField = (unitOf) => amountField(readAdPrice, unitOf).required("Fiyatı yazın.");
 
 export const productField = () => lineField({ max: 60 });
+
+const PACK_SHAPE = {
+  type: "object",
+  properties: { amount: { type: "number" }, unit: { type: "string", enum: CONTENT_UNITS } },
+};
+
+// A pack whose amount is left blank, or whose ad is no longer sold in packs, is no pack.
+const packField = () =>
+  readField(readPack, "object")
+    .meta({ jsonSchema: PACK_SHAPE })
+    .transform((pack) => (pack?.amount === "" ? null : pack))
+    .when("unit", ([unit], pack) =>
+      !unit || PACKED_UNITS.includes(unit) ? pack : pack.transform(() => null),
+    );
+
+const termsField = () =>
+  array(string().required().oneOf(TERMS, "Listedeki koşullardan seçin.")).transform((terms) =>
+    terms?.every?.((term) => TERMS.includes(term)) ? fromTermBits(toTermBits(terms)) : (terms ?? []),
+  );
+
+const quantityField = () => amountField(readAdQuantity, ({ unit }) => unit);
+
+const minOrderField = () =>
+  quantityField().test("within", (minOrder, { parent: { quantity }, createError }) => {
+    if (!(typeof quantity === "number" && typeof minOrder === "number" && minOrder > quantity)) return true;
+    return createError({
+      message: `En az sipariş (${formatDecimal(minOrder)}), eldeki miktardan çok olamaz.`,
+    });
+  });
 
 const AS_JSON = { toColumn: JSON.stringify, fromColumn: JSON.parse };
 const AS_THOUSANDTHS = { toColumn: (value) => Math.round(value * 1000), fromColumn: (value) => value / 1000 };
@@ -104,14 +137,46 @@ export const AD_FIELDS = {
     blank: "kg",
     example: "crate",
   },
+  pack: {
+    schema: packField(),
+    shape: { ...PACK_SHAPE, nullable: true },
+    blank: null,
+    toTyped: ({ amount, unit }) => ({ amount: formatDecimal(amount), unit }),
+    ...AS_JSON,
+    example: { amount: 12.5, unit: "kg" },
+  },
   quantity: {
-    schema: amountField(readAdQuantity, ({ unit }) => unit),
+    schema: quantityField(),
     shape: { type: "number", nullable: true },
     blank: "",
     toTyped: formatDecimal,
     column: "quantityThousandths",
     ...AS_THOUSANDTHS,
     example: 1200.125,
+  },
+  minOrder: {
+    schema: minOrderField(),
+    shape: { type: "number", nullable: true },
+    blank: "",
+    toTyped: formatDecimal,
+    column: "minOrderThousandths",
+    ...AS_THOUSANDTHS,
+    example: 2.5,
+  },
+  readyOn: {
+    schema: readField(readDay),
+    shape: { type: "string", nullable: true },
+    blank: null,
+    example: "2027-06-15",
+  },
+  terms: {
+    schema: termsField(),
+    shape: { type: "array", items: { type: "string" } },
+    blank: [],
+    toColumn: toTermBits,
+    fromColumn: fromTermBits,
+    absent: [],
+    example: ["negotiable", "delivers"],
   },
   photos: {
     schema: photosField(AD_LIMITS.photos),

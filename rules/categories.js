@@ -19,6 +19,7 @@ export const CATEGORIES = [
     "Gübre ve Toprak",
     "Makine ve Ekipman",
     "Diğer",
+    "Arazi ve Sera",
   ]),
   ...numbered("service", 101, [
     "Tarım Danışmanlığı",
@@ -51,6 +52,9 @@ export const CATEGORIES = [
     "Hobi Bahçeciliği",
   ]),
 ];
+
+export const MACHINE_CATEGORY = 15;
+export const LAND_CATEGORY = 17;
 
 const byId = new Map(CATEGORIES.map((category) => [category.id, category]));
 

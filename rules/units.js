@@ -11,16 +11,15 @@ export const UNIT_NAMES = {
   litre: "litre",
   sack: "çuval",
   head: "baş",
+  box: "koli",
+  tin: "teneke",
+  bunch: "demet",
+  hive: "kovan",
 };
 
 export const UNITS = Object.keys(UNIT_NAMES);
 
 export const KILOGRAMS_IN = { kg: 1, ton: 1000 };
-
-/** The price of one kilogram, or null for what is not sold by weight. */
-export function pricePerKg({ price, unit }) {
-  return unit in KILOGRAMS_IN ? price / KILOGRAMS_IN[unit] : null;
-}
 
 const OTHER_NAMES = { kilo: "kg", kilogram: "kg", tane: "piece", lt: "litre", da: "decare", donum: "decare" };
 const UNIT_BY_WORD = new Map([

@@ -1,17 +1,13 @@
+import { priceWithUnit, quantityWithUnit, unitPrice } from "@tarim-agi/rules/adWording";
 import { formatLira } from "@tarim-agi/rules/money";
 import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
 import { districtOf, placeName } from "@tarim-agi/rules/places";
-import { pricePerKg, UNIT_NAMES } from "@tarim-agi/rules/units";
 
 import { distanceText } from "./places";
 
-export const perUnit = (unit) => `/ ${UNIT_NAMES[unit]}`;
-export const priceWithUnit = ({ price, unit }) => `${formatLira(price)} ${perUnit(unit)}`;
-export const quantityWithUnit = ({ quantity, unit }) => `${formatDecimal(quantity)} ${UNIT_NAMES[unit]}`;
-const kiloPrice = (lira) => (lira < 0.01 ? "0,01 ₺/kg’dan az" : `${formatLira(lira)}/kg`);
+export { priceWithUnit, quantityWithUnit };
 
-/** A price by the ton always comes with its price by the kilogram. */
-export const kiloPriceOfTon = (ad) => (ad.unit === "ton" ? kiloPrice(pricePerKg(ad)) : null);
+const kiloPrice = (lira) => unitPrice(lira, "kg");
 
 export const distanceToAd = (from, { districtId }) =>
   distanceText(from, { ...districtOf(districtId), districtId });

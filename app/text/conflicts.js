@@ -1,12 +1,9 @@
+import { AD_WORDING } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { formatLira } from "@tarim-agi/rules/money";
-import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { formatPhone } from "@tarim-agi/rules/phone";
 import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
-import { UNIT_NAMES } from "@tarim-agi/rules/units";
 
 import { ACCOUNT } from "./account";
-import { AD_EDITOR } from "./ownAds";
 import { TYPE_NAMES } from "./people";
 
 export const CONFLICT = {
@@ -24,18 +21,14 @@ export const CONFLICT = {
 const categoryName = (id) => categoryOf(id).name;
 const listOf = (nameOf) => (ids) => ids.map(nameOf).join(", ");
 
-// A field's label, and how its value reads where that is not as it is stored. An ad's field that
-// is missing here keeps its label from the editor.
+// A field's label, and how its value reads where that is not as it is stored.
 const FIELDS = {
-  title: ["Başlık"],
-  description: ["Açıklama"],
+  ...Object.fromEntries(
+    Object.entries(AD_WORDING).map(([name, { label, format }]) => [name, [label, format]]),
+  ),
   body: ["Yazı", (html) => html.replace(/(?:<\/?(?:p|br|strong|em|a|ul|ol|li)\b[^<>]*>)+/g, " ").trim()],
-  categoryId: ["Kategori", categoryName],
   districtId: ["Yer", (districtId) => placeName({ ...districtOf(districtId), districtId })],
   photos: ["Fotoğraflar", (urls) => urls],
-  price: ["Fiyat", formatLira],
-  unit: ["Birim", (unit) => UNIT_NAMES[unit]],
-  quantity: ["Miktar", formatDecimal],
   priceNote: ["Ücret"],
   areaProvinceIds: ["Hizmet verilen iller", listOf((id) => provinceOf(id).name)],
   type: [ACCOUNT.form.type, (type) => TYPE_NAMES[type]],
@@ -50,6 +43,6 @@ const FIELDS = {
 
 /** A field's `label`, and a `format` that returns a value as text or as a list of photos. */
 export function describeField(name) {
-  const [label = AD_EDITOR[name] ?? "Bilgi", read = String] = FIELDS[name] ?? [];
+  const [label = "Bilgi", read = String] = FIELDS[name] ?? [];
   return { label, format: (value) => (value === null || value.length === 0 ? CONFLICT.empty : read(value)) };
 }

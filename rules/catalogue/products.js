@@ -1,9 +1,7 @@
 import { readProductRows, readRows, slugOf } from "./dataFiles.js";
 
 export const PLANTING_CATEGORY = 13;
-export const MACHINE_CATEGORY = 15;
 export const OTHER_CATEGORY = 16;
-export const LAND_CATEGORY = 17;
 const NUT_AND_OLIVE_CATEGORIES = [5, 6];
 
 /** What a plant is grown from, by product id, with the word that follows the plant's name. */

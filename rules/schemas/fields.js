@@ -41,7 +41,7 @@ export const textField = (limits) => bounded(tidyText, limits);
  */
 export function readField(reader, type = "string") {
   const read = (input) => (isTooLong(input) ? reject("Yazdığınız çok uzun.") : reader(input));
-  const isReadable = (input) => typeof input === "string" || typeof input === type;
+  const isReadable = (input) => input !== null && ["string", type].includes(typeof input);
   return mixed()
     .transform((input) => {
       if (isBlank(input)) return null;

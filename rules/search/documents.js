@@ -1,5 +1,5 @@
-import { GROUPS, LAND_CATEGORY, OTHER_CATEGORY, productOf } from "../catalogue/products.js";
-import { categoryOf } from "../categories.js";
+import { GROUPS, OTHER_CATEGORY, productOf } from "../catalogue/products.js";
+import { LAND_CATEGORY , categoryOf } from "../categories.js";
 import { hasVariety } from "./lexicon.js";
 import { tokenOfLot } from "./lots.js";
 import { findPhrases } from "./phrases.js";

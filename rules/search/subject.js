@@ -1,12 +1,6 @@
 import { hasVariety, MEANINGS } from "./lexicon.js";
-import {
-  GROWN_FROM,
-  grownId,
-  MACHINE_CATEGORY,
-  PLANTING_CATEGORY,
-  PRODUCTS,
-  productOf,
-} from "../catalogue/products.js";
+import { GROWN_FROM, grownId, PLANTING_CATEGORY, PRODUCTS, productOf } from "../catalogue/products.js";
+import { MACHINE_CATEGORY } from "../categories.js";
 
 // Tells the goods that a title sells, or a query asks for, from those that only describe them.
 

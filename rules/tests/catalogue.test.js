@@ -4,23 +4,12 @@ import { test } from "node:test";
 import icons from "@iconify-json/fluent-emoji-flat/icons.json" with { type: "json" };
 
 import { parseRows, readRows } from "../catalogue/dataFiles.js";
-import {
-  EXPERT_TERMS,
-  GROUPS,
-  LAND_CATEGORY,
-  LISTED_PRODUCTS,
-  productOf,
-  PRODUCTS,
-} from "../catalogue/products.js";
+import { EXPERT_TERMS, GROUPS, LISTED_PRODUCTS, productOf, PRODUCTS } from "../catalogue/products.js";
 import { categoryOf } from "../categories.js";
 import { provinceOf } from "../places.js";
 import { readProduct } from "../search/documents.js";
 import { CONCEPTS, keyOf } from "../search/lexicon.js";
-import { UNITS as AD_UNITS } from "../units.js";
-
-// The catalogue also has land, and packs in which an ad cannot be priced.
-const UNITS = [...new Set([...AD_UNITS, "box", "tin", "bunch", "hive"])];
-const isProductCategory = (id) => id === LAND_CATEGORY || categoryOf(id)?.kind === "product";
+import { UNITS } from "../units.js";
 
 // People who edit the catalogue read these messages, and may not be programmers.
 
@@ -36,7 +25,7 @@ function checkEach(entries, problemsOf) {
 
 test("every product has a category, units and a picture that exist", () => {
   checkEach(LISTED_PRODUCTS, ({ categoryId, units, picture }) => [
-    !isProductCategory(categoryId) && `"category" must be the number of a product category.`,
+    categoryOf(categoryId)?.kind !== "product" && `"category" must be the number of a product category.`,
     units.length === 0 && `add "units", the most usual first.`,
     ...units.map((unit) => !UNITS.includes(unit) && `"${unit}" is no unit. Use ${UNITS.join(", ")}.`),
     picture && !icons.icons[picture] && `there is no picture called "${picture}". You may leave it out.`,

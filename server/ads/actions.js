@@ -29,7 +29,7 @@ import { deleteFavouritesOfAd } from "./favouriteQueries.js";
 import { productColumns } from "./product.js";
 import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
 import { adNotFound, readAd } from "./reading.js";
-import { toAd, toAdColumns } from "./records.js";
+import { toAd, toAdColumns, toEditedColumns } from "./records.js";
 
 function requireSeller(profile) {
   if (!canPublishAds(profile))
@@ -115,7 +115,7 @@ export function editAd(context, caller, id, { base, ...changes }) {
     await attachPhotos(context, ad, content);
     if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
     return saveAd(context, caller, id, {
-      ...toAdColumns(content),
+      ...toEditedColumns(content, ad, context.now()),
       ...productColumns(content, "productId" in changes, ad),
       ...edited(ad, context.now()),
     });

@@ -1,11 +1,10 @@
-import { formatLira } from "@tarim-agi/rules/money";
+import { priceWithUnit } from "@tarim-agi/rules/adWording";
 import { placeName } from "@tarim-agi/rules/places";
-import { UNIT_NAMES } from "@tarim-agi/rules/units";
 
 import { findPublicAd } from "./reading.js";
 import { toAd } from "./records.js";
 
-const priceAndPlace = (ad) => `${formatLira(ad.price)}/${UNIT_NAMES[ad.unit]} · ${placeName(ad)}`;
+const priceAndPlace = (ad) => `${priceWithUnit(ad, "/")} · ${placeName(ad)}`;
 
 /** What a chat app shows for a link to an ad, or nothing if visitors may not see that ad. */
 export async function previewAd(context, id) {

@@ -1,5 +1,6 @@
 import { AD_FIELDS } from "@tarim-agi/rules/adFields";
 import { adStatus, expiresAt, hiddenCauses } from "@tarim-agi/rules/adLife";
+import { kilogramsPerUnit } from "@tarim-agi/rules/packs";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { personOf } from "#server/profiles/person.js";
@@ -15,12 +16,17 @@ const FIELDS = Object.entries(AD_FIELDS).map(([name, field]) => {
 
 /** The columns that `toAd` reads. */
 export const AD_COLUMNS = [
-  ...["id", "ownerId", "state", "hiddenBy", "createdAt", "publishedAt", "updatedAt"],
+  ...["id", "ownerId", "state", "hiddenBy", "createdAt", "publishedAt", "updatedAt", "priceChangedAt"],
   ...FIELDS.map(({ column }) => column),
 ];
 
-const tonKurusOf = ({ priceKurus, unit }) =>
-  unit in KILOGRAMS_IN ? priceKurus * (KILOGRAMS_IN.ton / KILOGRAMS_IN[unit]) : null;
+/** What lists compare by weight: the price of a ton, and the whole lot's kilograms. */
+function weightColumns({ priceKurus, quantityThousandths }, kilograms) {
+  return {
+    tonKurus: kilograms && Math.max(1, Math.round((priceKurus * KILOGRAMS_IN.ton) / kilograms)),
+    lotKg: kilograms && quantityThousandths && Math.floor((quantityThousandths * kilograms) / 1000),
+  };
+}
 
 export function toAdColumns(content) {
   const columns = {};
@@ -28,7 +34,16 @@ export function toAdColumns(content) {
     const value = content[name] ?? absent;
     columns[column] = value === null ? null : toColumn(value);
   }
-  return { ...columns, tonKurus: tonKurusOf(columns) };
+  return { ...columns, ...weightColumns(columns, kilogramsPerUnit(content)) };
+}
+
+const PRICE_COLUMNS = ["priceKurus", "unit", "pack"];
+
+/** The columns for an edit of the ad in `row`. */
+export function toEditedColumns(content, row, now) {
+  const columns = toAdColumns(content);
+  const isRepriced = PRICE_COLUMNS.some((column) => columns[column] !== row[column]);
+  return { ...columns, ...(isRepriced && { priceChangedAt: now }) };
 }
 
 // Times stay dates, which the serialiser writes faster than `toISOString` does.
@@ -40,6 +55,7 @@ export function toAd(row, now) {
     createdAt: new Date(row.createdAt),
     publishedAt: new Date(row.publishedAt),
     updatedAt: new Date(row.updatedAt),
+    priceChangedAt: row.priceChangedAt && new Date(row.priceChangedAt),
     owner: personOf(row),
   };
   for (const { name, column, fromColumn } of FIELDS)

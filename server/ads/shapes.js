@@ -22,6 +22,7 @@ export const adShape = record({
   createdAt: time,
   publishedAt: time,
   updatedAt: time,
+  priceChangedAt: orNull(time),
   owner: personShape,
   isFavourite: boolean,
 });

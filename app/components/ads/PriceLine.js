@@ -1,22 +1,30 @@
-import { formatLira } from "@tarim-agi/rules/money";
+import { describePrice } from "@tarim-agi/rules/adWording";
+import { StyleSheet } from "react-native";
 
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
-import { kiloPriceOfTon, perUnit } from "#/text/ads";
 
+/** An ad's price with what it buys: its unit or pack, what that comes to per kg or litre, and whether it is rent. */
 export default function PriceLine({ ad, isLarge }) {
-  const small = isLarge ? "body" : "caption";
+  const { rent, amount, per, comparable } = describePrice(ad);
+  const small = { variant: isLarge ? "body" : "caption", style: FLEX.shrink };
   return (
-    <HStack wraps style={{ alignItems: "baseline", columnGap: 4, rowGap: 0 }}>
-      <Text variant={isLarge ? "price" : "heading"} tone="primary" style={FLEX.shrink}>
-        {formatLira(ad.price)}
-      </Text>
-      <Text variant={small} tone="muted">
-        {perUnit(ad.unit)}
-      </Text>
-      {ad.unit === "ton" && (
-        <Text variant={small} tone="muted" style={FLEX.shrink}>{`(${kiloPriceOfTon(ad)})`}</Text>
+    <HStack wraps style={styles.line}>
+      {rent && (
+        <Text {...small} weight="semibold" style={styles.rent}>
+          {rent}
+        </Text>
       )}
+      <Text variant={isLarge ? "price" : "heading"} tone="primary" style={FLEX.shrink}>
+        {amount}
+      </Text>
+      {per && <Text {...small} tone="muted">{`/ ${per}`}</Text>}
+      {comparable && <Text {...small} tone="muted">{`(${comparable})`}</Text>}
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: "baseline", columnGap: 4, rowGap: 0 },
+  rent: { width: "100%" },
+});

@@ -1,0 +1,92 @@
+import { isForRent } from "./adTerms.js";
+import { categoryOf, LAND_CATEGORY, MACHINE_CATEGORY } from "./categories.js";
+import { dayAt, formatDay } from "./days.js";
+import { formatLira } from "./money.js";
+import { formatDecimal } from "./numbers.js";
+import { contentOf } from "./packs.js";
+import { UNIT_NAMES } from "./units.js";
+
+// How an ad reads, in the app and on the pages that the server renders.
+
+export const TERM_NAMES = {
+  negotiable: "Pazarlık olur",
+  organic: "Organik",
+  delivers: "Teslimat var",
+  ships: "Kargo var",
+  forRent: "Kiralık",
+};
+
+/** An ad's terms as a buyer reads them. Nobody checks "organic", and the label says so. */
+export const termLabels = ({ terms = [] }) =>
+  terms.map((term) => (term === "organic" ? "Organik (satıcı beyanı)" : TERM_NAMES[term]));
+
+export const amountWithUnit = ({ amount, unit }) => `${formatDecimal(amount)} ${UNIT_NAMES[unit]}`;
+export const quantityWithUnit = ({ quantity, unit }) => amountWithUnit({ amount: quantity, unit });
+
+const HOLDING = { kg: "kg’lık", litre: "litrelik", piece: "adetlik" };
+
+/** "kg", or "25 kg’lık çuval". */
+const unitName = ({ unit, pack }) =>
+  pack ? `${formatDecimal(pack.amount)} ${HOLDING[pack.unit]} ${UNIT_NAMES[unit]}` : UNIT_NAMES[unit];
+
+/** "18,50 ₺/kg". */
+export function unitPrice(lira, unit) {
+  const name = UNIT_NAMES[unit];
+  return lira < 0.01 ? `${name} başına 1 kuruştan az` : `${formatLira(lira)}/${name}`;
+}
+
+// One tractor, or a whole farm, has a price and no price "per piece".
+const isSoldWhole = ({ unit, quantity, categoryId }) =>
+  unit === "piece" && !(quantity > 1) && [MACHINE_CATEGORY, LAND_CATEGORY].includes(categoryId);
+
+export const priceLabel = (ad) =>
+  isForRent(ad) ? (ad.categoryId === LAND_CATEGORY ? "Yıllık kira" : "Kira") : "Fiyat";
+
+/**
+ * The parts of an ad's price, each of which but `amount` may be null: `rent` ("Yıllık kira"),
+ * `amount` ("450 ₺"), `per` ("25 kg’lık çuval") and `comparable` ("18 ₺/kg").
+ */
+export function describePrice(ad) {
+  const content = contentOf(ad);
+  return {
+    rent: isForRent(ad) ? priceLabel(ad) : null,
+    amount: formatLira(ad.price),
+    per: isSoldWhole(ad) ? null : unitName(ad),
+    comparable: content.amount === 1 ? null : unitPrice(ad.price / content.amount, content.unit),
+  };
+}
+
+/** "450 ₺ / 25 kg’lık çuval", or "Yıllık kira: 3.500 ₺ / dekar". */
+export function priceWithUnit(ad, slash = " / ") {
+  const { rent, amount, per } = describePrice(ad);
+  return `${rent ? `${rent}: ` : ""}${amount}${per ? slash + per : ""}`;
+}
+
+/**
+ * Each field's `label`, and a `format(value, ad)` where it does not read as it is stored. The editor
+ * and the question about conflicting edits use them. An ad's page lists the field if `isFact(value, now)`.
+ */
+export const AD_WORDING = {
+  title: { label: "Başlık" },
+  productId: { label: "Ürün" },
+  categoryId: { label: "Kategori", format: (id) => categoryOf(id).name },
+  description: { label: "Açıklama" },
+  price: { label: "Fiyat", format: formatLira },
+  unit: { label: "Birim", format: (unit) => UNIT_NAMES[unit] },
+  pack: { label: "İçindeki miktar", format: amountWithUnit },
+  terms: { label: "Koşullar", format: (terms) => termLabels({ terms }).join(", ") },
+  quantity: { label: "Miktar", format: inUnitOfAd, isFact: () => true },
+  minOrder: { label: "En az sipariş", format: inUnitOfAd, isFact: () => true },
+  readyOn: { label: "Hazır olacağı gün", format: formatDay, isFact: (day, now) => day > dayAt(now) },
+};
+
+function inUnitOfAd(amount, ad) {
+  return ad ? amountWithUnit({ amount, unit: ad.unit }) : formatDecimal(amount);
+}
+
+/** What an ad's page lists, as `{ name, label, value }`. */
+export function factsOf(ad, now) {
+  return Object.entries(AD_WORDING)
+    .filter(([name, { isFact }]) => ad[name] && isFact?.(ad[name], now))
+    .map(([name, { label, format = String }]) => ({ name, label, value: format(ad[name], ad) }));
+}
