@@ -118,10 +118,9 @@ test("nearest first uses a picked province, then the device, and keeps the point
   // A browser that is slow to tell whether it may give its location is not yet looking for it.
   await page.evaluate(() => void (navigator.permissions.query = () => new Promise(() => {})));
   await sortBy(page, "En yakın");
-  await expect(button(page, "Konumumu kullan")).toBeVisible();
-  await button(page, "İl seç").click();
+  await button(page, "Yakındakiler için yerinizi seçin").click();
   await dialog(page).getByRole("radio", { name: "Trabzon" }).click();
-  await expect(text(page, "Uzaklıklar Trabzon merkezine göre.")).toBeVisible();
+  await expect(text(page, "Uzaklıklar Trabzon merkezinden")).toBeVisible();
   await expect(adCards(page)).toHaveText([/Rize.*6\d km/, /Karatay/, /Kumluca/]);
 
   await field(page, "Ürün ara").fill("kumluca");

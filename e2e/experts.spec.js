@@ -29,10 +29,10 @@ async function fillDirectory(world) {
   return vet;
 }
 
-async function allowLocation(page) {
-  await button(page, "Konumumu kullan").click();
+async function allowLocation(page, banner) {
+  await button(page, banner).click();
   await expect(text(dialog(page), "saklanmaz ve kimseye gösterilmez")).toBeVisible();
-  await button(page, "İzin ver").click();
+  await button(page, "Konumumu kullan").click();
 }
 
 test("with location denied, experts are ordered from the profile's district and a banner says so @wide", async ({
@@ -44,11 +44,16 @@ test("with location denied, experts are ordered from the profile's district and 
   const deny = (page) => page.context().grantPermissions([]);
   const page = await open("/uzmanlar", { as: await world.member(), geolocation: IN_ANTALYA, prepare: deny });
 
-  await expect(text(page, "Konum izni yok. Uzaklıklar Konya / Karatay merkezine göre.")).toBeVisible();
   await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
   await expect(serviceCards(page).first()).toContainText("39 km");
-  await button(page, "Konumumu kullan").click();
+  await allowLocation(page, "Konum izni yok. Yeriniz: Karatay");
   await expect(heading(page, "Konum izni kapalı")).toBeVisible();
+
+  await page.reload();
+  await button(page, "Uyarıyı gizle").click();
+  await page.reload();
+  await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
+  await expect(text(page, "Konum izni yok")).toBeHidden();
 });
 
 test("a visitor picks a province, then shares a point that stays out of the address", async ({
@@ -60,17 +65,16 @@ test("a visitor picks a province, then shares a point that stays out of the addr
   await expect(serviceCards(page)).toHaveCount(3);
   await expect(text(page, /\d km/)).toHaveCount(0);
 
-  await button(page, "İl seç").click();
+  await button(page, "Yakındakiler için yerinizi seçin").click();
   await dialog(page).getByRole("radio", { name: "Ankara" }).click();
-  await expect(text(page, "Uzaklıklar Ankara merkezine göre.")).toBeVisible();
   await expect(serviceCards(page)).toHaveText([/Polatlı/, /Çumra/, /Kumluca/]);
 
   await page.context().grantPermissions(["geolocation"]);
   const request = page.waitForRequest(/\/services\?.*near=36/);
-  await allowLocation(page);
+  await allowLocation(page, "Uzaklıklar Ankara merkezinden");
   expect(new URL((await request).url()).searchParams.get("near")).toBe("36.9,30.71");
   await expect(serviceCards(page)).toHaveText(FROM_ANTALYA);
-  await expect(text(page, "merkezine göre")).toHaveCount(0);
+  await expect(text(page, "merkezinden")).toHaveCount(0);
   await expect(page).toHaveURL("/uzmanlar");
 });
 
@@ -88,14 +92,14 @@ test("a device that stays silent for 8 seconds is given up on, and a late fix st
   const page = await open("/uzmanlar", { as: await world.member(), prepare });
   await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
 
-  await button(page, "Konumumu kullan").click();
+  await button(page, "Uzaklıklar Karatay merkezinden").click();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
-  await button(page, "İzin ver").dispatchEvent("click");
+  await button(page, "Konumumu kullan").dispatchEvent("click");
   await expect.poll(() => page.evaluate(() => "answerPosition" in window)).toBe(true);
   await page.clock.runFor(7900);
   await expect(text(page, "Konumunuz aranıyor")).toBeVisible();
   await page.clock.runFor(100);
-  await expect(text(page, "Konumunuz bulunamadı. Uzaklıklar Konya / Karatay merkezine göre.")).toBeVisible();
+  await expect(text(page, "Konum alınamadı. Yeriniz: Karatay")).toBeVisible();
   await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
 
   await page.clock.resume();
@@ -111,8 +115,10 @@ test("filters live in the address, an empty result widens, and a service leads t
   await grantBadge(await world.moderator(), vet.expert);
   const page = await open("/uzmanlar");
 
-  await field(page, "Hizmet veya uzman ara").fill("POLATLI toprak");
+  await field(page, "Hizmet, meslek veya yer ara").fill("POLATLI toprak");
   await expect(serviceCards(page)).toHaveText([/Polatlı Proje/]);
+  await field(page, "Hizmet, meslek veya yer ara").fill("konya ziraat mühendisi");
+  await expect(serviceCards(page)).toHaveText([/Çumra Veteriner/]);
   await button(page, "Aramayı temizle").click();
   await page.getByRole("checkbox", { name: "Yalnız doğrulanmış" }).click();
   await expect(serviceCards(page)).toHaveText([/Çumra Veteriner.*Doğrulanmış.*Ziraat Mühendisi/]);

@@ -108,7 +108,7 @@ test("near me keeps to its radius, on the map and in the list, and search finds 
   world,
 }) => {
   await world.farmer({ displayName: "Yakın Bahçe", ...NORTH_OF_KONYA(6) });
-  await world.expert({ displayName: "Orta Danışman", ...NORTH_OF_KONYA(20) });
+  await world.expert({ displayName: "Orta Danışman", profession: "Veteriner hekim", ...NORTH_OF_KONYA(20) });
   await world.farmer({ displayName: "Uzak Tarla", ...NORTH_OF_KONYA(45) });
   const far = await world.farmer({ displayName: "İncir Bahçesi", ...KUMLUCA });
 
@@ -131,7 +131,9 @@ test("near me keeps to its radius, on the map and in the list, and search finds 
   await page.getByRole("searchbox").fill("incir");
   await button(page, "Filtreleri temizle").click();
   await expect(people(page)).toHaveCount(4);
-  await page.getByRole("searchbox").fill("incir");
+  await page.getByRole("searchbox").fill("konya baytar");
+  await expect(people(page)).toHaveText([/Orta Danışman/]);
+  await page.getByRole("searchbox").fill("antalya incir");
   await expect(people(page)).toHaveText([/İncir Bahçesi/]);
 
   await far.ok.post("/me/deletion-request");
@@ -153,7 +155,7 @@ test("without the device's location, near me measures from the profile's distric
   await world.farmer({ displayName: "Ova Çiftliği", ...KARATAY });
   const page = await open("/kesfet?km=25&gorunum=liste", { as: await world.member(KUMLUCA) });
 
-  await expect(text(page, "Uzaklıklar Antalya / Kumluca merkezine göre.")).toBeVisible();
+  await expect(text(page, "Uzaklıklar Kumluca merkezinden")).toBeVisible();
   await expect(people(page)).toHaveText([/Kumluca Sera/]);
 });
 

@@ -20,7 +20,7 @@ const TOURS = {
     "/gizlilik",
     "/pazar>Filtreler",
     "/ilan/:id>1. fotoğrafı büyüt",
-    "/uzmanlar>İl seç",
+    "/uzmanlar>Yakındakiler için yerinizi seçin",
     "/hizmet/:id",
     "/kisiler",
     "/uzmanlar>Kategori",

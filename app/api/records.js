@@ -28,10 +28,13 @@ export function recordsById(data) {
   return records;
 }
 
+// Says where an ad stands in one search, and nothing about the ad.
+const OF_THE_LIST = "isMention";
+
 /** A copy with `fresh`'s values, but no field that it lacked: a card does not get a page's phone number. */
 export function updateCopy(copy, fresh) {
   if (!fresh) return copy;
   const isSameRecord = (key) => copy[key]?.id && copy[key].id === fresh[key]?.id;
-  const shared = Object.keys(copy).filter((key) => key in fresh && !isSameRecord(key));
+  const shared = Object.keys(copy).filter((key) => key in fresh && key !== OF_THE_LIST && !isSameRecord(key));
   return replaceEqualDeep(copy, { ...copy, ...Object.fromEntries(shared.map((key) => [key, fresh[key]])) });
 }

@@ -1,5 +1,5 @@
 import { roundPoint } from "@tarim-agi/rules/distance";
-import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
+import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 import { useEffect, useMemo } from "react";
 
 import { usePreferences } from "#/stores/preferences";
@@ -8,7 +8,7 @@ import { locateViewer, useViewerLocation } from "#/stores/viewerLocation";
 
 /**
  * Where distances are measured from: the device, else the profile's district, else the province
- * that a visitor picked, else nowhere. `place` names a fallback, and `near` is the point for the API.
+ * that a visitor picked, else nowhere. `place` is such a fallback, and `near` is the point for the API.
  * It reads the device only where that is already allowed; `LocationBanner` does the asking.
  */
 export function useViewerPoint({ enabled = true } = {}) {
@@ -32,7 +32,7 @@ export function useViewerPoint({ enabled = true } = {}) {
     point,
     near: point ? `${point.lat},${point.lng}` : undefined,
     isFromDevice: Boolean(device.point),
-    place: device.point || !centre ? null : placeName(home),
+    place: device.point || !centre ? null : home,
     homeProvince: provinceOf(home.provinceId),
     canPickProvince: !profile?.districtId,
     problem: device.problem,

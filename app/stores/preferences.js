@@ -16,6 +16,9 @@ export const usePreferences = create(
       loginKind: null,
       // Where a visitor said they are.
       provinceId: null,
+      isLocationBannerDismissed: false,
+      // The market's, the latest first. Sign-out wipes them.
+      recentSearches: [],
       // The screen to reopen if Android ends the app while the camera is open.
       interruptedRoute: null,
     }),

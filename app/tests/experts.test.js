@@ -10,15 +10,15 @@ test("with location refused, distances are from the profile's district, and the 
   phone.answer = "blocked";
   const app = await launchAs(await server.person("member"), { page: "/uzmanlar" });
   await app.waitFor(() => expect(pointsSent()).toHaveLength(1));
-  await app.tap("Konumumu kullan", "İzin ver");
-  await app.see("Konum izni yok. Uzaklıklar Konya / Karatay merkezine göre.");
+  await app.tap("Uzaklıklar Karatay merkezinden", "Konumumu kullan");
 
-  await app.tap("Konumumu kullan", "Ayarları aç");
+  const refused = "Konum izni yok. Yeriniz: Karatay";
+  await app.tap(refused, "Konumumu kullan", "Ayarları aç");
   await app.waitFor(() => expect(phone.openedLinks).toEqual(["app-settings:"]));
 
   phone.permissions.location = "granted";
-  await app.tap("Konumumu kullan");
-  await app.gone(/merkezine göre/);
+  await app.tap(refused, "Konumumu kullan");
+  await app.gone(refused);
   await app.waitFor(() => expect(pointsSent()).toContain("36.37,30.29"));
 });
 

@@ -3,6 +3,7 @@ export const APP_NAME = "Tarım Ağı";
 export const COMMON = {
   back: "Geri",
   close: "Kapat",
+  dismiss: "Uyarıyı gizle",
   cancel: "Vazgeç",
   save: "Kaydet",
   continue: "Devam",

@@ -1,7 +1,7 @@
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 
 export const EXPLORE = {
-  search: "Çiftçi veya uzman ara",
+  search: "Ad, meslek veya yer ara",
   showList: "Liste",
   showMap: "Harita",
   nearMe: "Yakınımda",

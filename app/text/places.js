@@ -1,13 +1,19 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
 
 const NO_DEVICE_POINT = {
-  unasked: "",
-  denied: "Konum izni yok. ",
-  blocked: "Konum izni yok. ",
-  off: "Konumunuz kapalı. ",
-  silent: "Konumunuz bulunamadı. ",
+  denied: "Konum izni yok.",
+  blocked: "Konum izni yok.",
+  off: "Konum kapalı.",
+  silent: "Konum alınamadı.",
 };
+
+/** "Karatay", but "Rize" for a province's central district or for the whole of it. */
+export function shortPlaceName({ provinceId, districtId }) {
+  const district = districtOf(districtId)?.name;
+  return district && district !== "Merkez" ? district : provinceOf(provinceId).name;
+}
 
 /** How far `to` is from the viewer. A point has a `districtId` if it lies in, or stands for, a known district. */
 export function distanceText(from, to) {
@@ -26,18 +32,20 @@ export const PLACES = {
   noSuchProvince: "Bu adla bir il yok. Yazımı kontrol edin.",
   provinceFirst: "Önce il seçin",
   banner: {
-    fallback: (problem, place) => `${NO_DEVICE_POINT[problem] ?? ""}Uzaklıklar ${place} merkezine göre.`,
-    nowhere: (problem) =>
-      `${NO_DEVICE_POINT[problem] ?? ""}En yakındakileri görmek için konumunuzu paylaşın veya ilinizi seçin.`,
+    line(problem, place) {
+      const cause = NO_DEVICE_POINT[problem];
+      if (!place) return cause ? `${cause} İlinizi seçin` : "Yakındakiler için yerinizi seçin";
+      const name = shortPlaceName(place);
+      return cause ? `${cause} Yeriniz: ${name}` : `Uzaklıklar ${name} merkezinden`;
+    },
     locating: "Konumunuz aranıyor…",
+    title: "Neredesiniz?",
+    measuredFrom: (place) => `Uzaklıklar şimdilik ${placeName(place)} merkezine göre.`,
     allow: "Konumumu kullan",
-    pickProvince: "İl seç",
-    yourProvince: "Bulunduğunuz il",
-
     reason: {
       title: "Konumunuz kullanılsın mı?",
       message:
-        "Yalnızca size en yakın olanları sıralamak için kullanılır. Yaklaşık 1 km’ye yuvarlanır, saklanmaz ve kimseye gösterilmez.",
+        "Konumunuz yalnızca yakındakileri bulmak için kullanılır. Yaklaşık 1 km’ye yuvarlanır, saklanmaz ve kimseye gösterilmez.",
       confirmLabel: "İzin ver",
     },
     blocked: {

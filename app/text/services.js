@@ -12,7 +12,7 @@ export function areaName(provinceIds, most = Infinity) {
 }
 
 export const SERVICES = {
-  search: "Hizmet veya uzman ara",
+  search: "Hizmet, meslek veya yer ara",
   verified: "Doğrulanmış",
   verifiedOnly: "Yalnız doğrulanmış",
   category: "Kategori",

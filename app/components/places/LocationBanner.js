@@ -1,7 +1,10 @@
 import { useState } from "react";
 import { Linking, Platform } from "react-native";
 
-import Notice from "#/components/ui/Notice";
+import Banner from "#/components/ui/Banner";
+import Button from "#/components/ui/Button";
+import Sheet from "#/components/ui/Sheet";
+import Text from "#/components/ui/Text";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { confirm } from "#/stores/messages";
 import { usePreferences } from "#/stores/preferences";
@@ -12,51 +15,68 @@ import ProvinceSheet from "./ProvinceSheet";
 
 const TEXT = PLACES.banner;
 
-/** Gives the reason, then asks for the device's location. Where that was refused for good, it tells the way back. */
-export async function askForLocation() {
-  const problemNow = () => useViewerLocation.getState().problem;
-  const wasBlocked = problemNow() === "blocked";
-  if (problemNow() === "unasked" && !(await confirm(TEXT.reason))) return;
+const problemNow = () => useViewerLocation.getState().problem;
 
+/** Brings a dismissed banner back, for a user who has just asked for something that needs a location. */
+export const restoreLocationBanner = () => usePreferences.setState({ isLocationBannerDismissed: false });
+
+/** Reads the device's location. Where that was refused for good, it tells the way back. */
+async function locate() {
+  const wasBlocked = problemNow() === "blocked";
   await locateViewer({ mayAsk: true });
   if (!wasBlocked || problemNow() !== "blocked") return;
   if (await confirm({ ...TEXT.blocked, ...(Platform.OS === "web" && { confirmLabel: null }) }))
     Linking.openSettings();
 }
 
+/** Gives the reason, then asks for the device's location. After a refusal for good, the banner takes over. */
+export async function askForLocation() {
+  restoreLocationBanner();
+  if (problemNow() === "blocked") return;
+  if (problemNow() !== "unasked" || (await confirm(TEXT.reason))) await locate();
+}
+
+/** Offers the device's location, and to a visitor also the provinces. */
+function OriginSheet({ viewer: { place, canPickProvince, homeProvince }, onClose }) {
+  const closingThen = (action) => (choice) => {
+    onClose();
+    action(choice);
+  };
+  const Frame = canPickProvince ? ProvinceSheet : Sheet;
+
+  return (
+    <Frame
+      title={TEXT.title}
+      value={homeProvince?.id}
+      onChange={closingThen((provinceId) => usePreferences.setState({ provinceId }))}
+      onClose={onClose}
+    >
+      {place && <Text>{TEXT.measuredFrom(place)}</Text>}
+      <Button icon="navigate" label={TEXT.allow} onPress={closingThen(locate)} />
+      <Text variant="small" tone="muted">
+        {TEXT.reason.message}
+      </Text>
+    </Frame>
+  );
+}
+
 /** Names the place that distances are measured from while that is not the device, and offers to change it. */
-export default function LocationBanner() {
-  const { isFromDevice, isLocating, place, problem, canPickProvince, homeProvince } = useViewerPoint();
-  const [isPicking, setIsPicking] = useState(false);
-  if (isFromDevice) return null;
-
-  function pick(provinceId) {
-    setIsPicking(false);
-    usePreferences.setState({ provinceId });
-  }
-
-  const fallback = place ? TEXT.fallback(problem, place) : TEXT.nowhere(problem);
-  const actions = [
-    isLocating ? { label: TEXT.locating, disabled: true } : { label: TEXT.allow, onPress: askForLocation },
-    canPickProvince && { label: TEXT.pickProvince, onPress: () => setIsPicking(true) },
-  ];
+export default function LocationBanner({ style }) {
+  const viewer = useViewerPoint();
+  const isDismissed = usePreferences((preferences) => preferences.isLocationBannerDismissed);
+  const [isOpen, setIsOpen] = useState(false);
+  if (viewer.isFromDevice || isDismissed) return null;
 
   return (
     <>
-      <Notice
-        tone="warning"
-        icon="navigate-circle-outline"
-        message={fallback}
-        actions={actions.filter(Boolean)}
+      <Banner
+        icon="navigate"
+        message={viewer.isLocating ? TEXT.locating : TEXT.line(viewer.problem, viewer.place)}
+        onPress={() => setIsOpen(true)}
+        onDismiss={() => usePreferences.setState({ isLocationBannerDismissed: true })}
+        style={style}
       />
-      {isPicking && (
-        <ProvinceSheet
-          title={TEXT.yourProvince}
-          value={homeProvince?.id}
-          onChange={pick}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      {isOpen && <OriginSheet viewer={viewer} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -7,13 +7,14 @@ import SearchField from "#/components/ui/SearchField";
 import Sheet from "#/components/ui/Sheet";
 import { PLACES } from "#/text/places";
 
-/** The provinces, searchable. As in `ChipsField`, an array as `value` allows many. */
-export default function ProvinceSheet({ value, onChange, ...sheet }) {
+/** The provinces, searchable, below any `children`. As in `ChipsField`, an array as `value` allows many. */
+export default function ProvinceSheet({ value, onChange, children, ...sheet }) {
   const [typed, setTyped] = useState("");
   const options = provincesMatching(typed);
 
   return (
     <Sheet {...sheet}>
+      {children}
       <SearchField label={PLACES.provinceSearch} value={typed} onChange={setTyped} />
       <ChipsField
         label={PLACES.province}

@@ -13,7 +13,7 @@ export default function ChipsField({ options, value, onChange, onBlur: _onBlur, 
       <HStack wraps role={allowsMany ? "group" : "radiogroup"} aria-label={field.label} style={{ rowGap: 0 }}>
         {options.map(({ id, name }) => (
           <Chip
-            key={id}
+            key={id ?? name}
             role={allowsMany ? "checkbox" : "radio"}
             label={name}
             isSelected={isChosen(id)}

@@ -23,11 +23,19 @@ const inRows = (items, columns) =>
     items.slice(row * columns, (row + 1) * columns),
   );
 
+/** Rows of items. Those from the first that `startsSection` on begin a row of their own. */
+function toRows(items, columns, startsSection) {
+  const start = startsSection ? items.findIndex(startsSection) : -1;
+  if (start < 0) return { rows: inRows(items, columns) };
+  const before = inRows(items.slice(0, start), columns);
+  return { rows: [...before, ...inRows(items.slice(start), columns)], dividedRow: before.length };
+}
+
 /**
  * An endless list of `usePagedList` with all its states. `header` scrolls with it, and `banner`
  * spans the full width above that. A change of `resetKey` returns to the top; `clearance` keeps
  * the end clear of a floating button. `onSeen`, which must not change, gets the items that come into
- * view. `ref` is the `FlatList`'s.
+ * view. `divider` is `{ element, isBefore(item) }`, for a list of two sections. `ref` is the `FlatList`'s.
  */
 export default function PagedList({
   list,
@@ -38,6 +46,7 @@ export default function PagedList({
   header,
   empty,
   skeleton,
+  divider,
   resetKey,
   clearance = 0,
   onRefresh,
@@ -53,7 +62,10 @@ export default function PagedList({
   const isOld = list.isPlaceholderData;
   const items = dataOf(list) && !(isOld && list.items.length === 0) ? list.items : undefined;
   const isTapPaused = useTapPause(items && !isOld ? items.map(({ id }) => id) : [], resetKey);
-  const rows = useMemo(() => inRows(items ?? [], columns), [items, columns]);
+  const { rows, dividedRow } = useMemo(
+    () => toRows(items ?? [], columns, divider?.isBefore),
+    [items, columns, divider],
+  );
 
   const reportSeen = useMemo(
     () => onSeen && (({ changed }) => onSeen(changed.flatMap((row) => (row.isViewable ? row.item : [])))),
@@ -90,16 +102,16 @@ export default function PagedList({
       ref={scroller}
       data={rows}
       keyExtractor={([first]) => String(first.id)}
-      renderItem={({ item: row }) => (
-        <View
-          aria-busy={isOld}
-          style={[column, styles.row, isOld && styles.old, isTapPaused && styles.paused]}
-        >
-          {Array.from({ length: columns }, (_, index) => (
-            <View key={row[index]?.id ?? index} style={FLEX.share}>
-              {row[index] && renderItem(row[index])}
-            </View>
-          ))}
+      renderItem={({ item: row, index: rowIndex }) => (
+        <View aria-busy={isOld} style={[column, isOld && styles.old, isTapPaused && styles.paused]}>
+          {rowIndex === dividedRow && divider.element}
+          <View style={styles.row}>
+            {Array.from({ length: columns }, (_, index) => (
+              <View key={row[index]?.id ?? index} style={FLEX.share}>
+                {row[index] && renderItem(row[index])}
+              </View>
+            ))}
+          </View>
         </View>
       )}
       ListHeaderComponent={

@@ -1,6 +1,6 @@
 import { SEARCH_LIMITS } from "@tarim-agi/rules/limits";
 import debounce from "lodash.debounce";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { COMMON } from "#/text/common";
@@ -11,8 +11,12 @@ import TextBox from "./TextBox";
 
 const PAUSE_MS = 300;
 
-/** Searches as the user types: `onChange` hears the text after each pause. */
-export default function SearchField({ label, value = "", onChange, style }) {
+/**
+ * Searches as the user types: `onChange` gets the text after each pause. `onStart` is called when
+ * they turn to the field or type, and `onFinish` with the text when they submit or leave it.
+ * `ref.replace(text)` searches for something else at once.
+ */
+export default function SearchField({ label, value = "", onChange, onStart, onFinish, ref, ...input }) {
   const [typed, setTyped] = useState(value);
   const latest = useRef({});
   latest.current.onChange = onChange;
@@ -33,10 +37,23 @@ export default function SearchField({ label, value = "", onChange, style }) {
     latest.current.reported = value;
   }, [value]);
 
+  function replace(text) {
+    setTyped(text);
+    report(text);
+    report.flush();
+  }
+  useImperativeHandle(ref, () => ({ replace }));
+
   function type(text) {
     setTyped(text);
     report(text);
     if (text === "") report.flush();
+    onStart?.();
+  }
+
+  function finish() {
+    report.flush();
+    onFinish?.(latest.current.reported);
   }
 
   return (
@@ -46,7 +63,9 @@ export default function SearchField({ label, value = "", onChange, style }) {
       placeholder={label}
       value={typed}
       onChange={type}
-      onSubmitEditing={report.flush}
+      onFocus={onStart}
+      onSubmitEditing={finish}
+      onBlur={finish}
       maxLength={SEARCH_LIMITS.length}
       enterKeyHint="search"
       autoCorrect={false}
@@ -58,11 +77,11 @@ export default function SearchField({ label, value = "", onChange, style }) {
             tone="muted"
             icon="close-circle"
             label={COMMON.clearSearch}
-            onPress={() => type("")}
+            onPress={() => replace("")}
           />
         )
       }
-      style={style}
+      {...input}
     />
   );
 }

@@ -11,6 +11,7 @@ export default function TextBox({
   label,
   value,
   onChange,
+  onFocus,
   onBlur,
   isInvalid,
   start,
@@ -31,7 +32,10 @@ export default function TextBox({
         aria-invalid={isInvalid}
         value={value ?? ""}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

@@ -2,7 +2,6 @@ import { TYPE_ICONS } from "#/components/explore/Pin";
 import { askForLocation } from "#/components/places/LocationBanner";
 import Chip from "#/components/ui/Chip";
 import { HStack } from "#/components/ui/Stacks";
-import { useViewerLocation } from "#/stores/viewerLocation";
 import { EXPLORE } from "#/text/explore";
 import { TYPE_NAMES } from "#/text/people";
 
@@ -12,8 +11,7 @@ import { RADII_KM, USUAL_RADIUS_KM } from "./exploreChoices";
 export default function ExploreChips({ type, radius, onChange }) {
   function toggleNearMe() {
     onChange({ radius: radius ? null : USUAL_RADIUS_KM });
-    // Where it is blocked, the banner names the place used and offers the way back.
-    if (!radius && useViewerLocation.getState().problem !== "blocked") askForLocation();
+    if (!radius) askForLocation();
   }
 
   return (

@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import PersonRow from "#/components/people/PersonRow";
 import LocationBanner from "#/components/places/LocationBanner";
 import PagedList from "#/components/ui/PagedList";
@@ -17,13 +15,7 @@ export default function NearbyList({ filters, viewer, explainsDistances, onClear
   return (
     <PagedList
       list={list}
-      header={
-        explainsDistances && (
-          <View style={!viewer.isFromDevice && { marginBottom: 8 }}>
-            <LocationBanner />
-          </View>
-        )
-      }
+      header={explainsDistances && <LocationBanner style={{ marginBottom: 4 }} />}
       renderItem={(person) => <PersonRow person={person} from={viewer.point} />}
       empty={
         isNarrowed ? (
