@@ -48,7 +48,7 @@ export const ABOUT = {
     ],
     [
       "Yazı tipi ve simgeler",
-      "Inter (© The Inter Project Authors, SIL OFL 1.1); Ionicons (© Ionic, MIT). Örnek içerikteki çizimler: Fluent Emoji (© Microsoft, MIT).",
+      "Inter (© The Inter Project Authors, SIL OFL 1.1); Ionicons (© Ionic, MIT). Ürün çizimleri: Fluent Emoji (© Microsoft, MIT).",
     ],
   ],
   licence: {

@@ -1,0 +1,22 @@
+import { View } from "react-native";
+
+import Photo from "#/components/photos/Photo";
+import { themedStyles } from "#/theme/ThemeProvider";
+
+import GoodsPicture from "./GoodsPicture";
+
+/** An ad's first photo, small; without one, the drawing of its product. */
+export default function AdCover({ ad: { photos, productId, categoryId }, style }) {
+  const styles = useStyles();
+  if (photos?.length > 0) return <Photo url={photos[0]} style={style} />;
+  return (
+    <View style={[styles.ground, style]}>
+      <GoodsPicture productId={productId} categoryId={categoryId} style={styles.drawing} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { overflow: "hidden", backgroundColor: colors.tint },
+  drawing: { position: "absolute", inset: "20%" },
+}));
