@@ -16,6 +16,7 @@ const SERVER_LAYERS = [
   ["ads", "services", "verification", "forums"],
   ["social", "explore", "moderation"],
   ["ownProfile", "personalData"],
+  ["spreadsheets"],
   ["demo", "backup"],
   ["commands"],
 ];

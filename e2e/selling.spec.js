@@ -213,11 +213,11 @@ test("an owner reprices in place, edits, copies and deletes @wide", async ({ ope
   await expect(text(page, "Yayındaki ilanlar: 2 / 50")).toBeVisible();
 
   await link(page, "Fiyatları güncelle").click();
-  await fillIn(page, { "Ekmeklik sert buğday": "15.000", "Makarnalık buğday": "0" });
-  await button(page, "2 fiyatı kaydet").click();
+  await fillIn(page, { "Ekmeklik sert buğday: Fiyat": "15.000", "Makarnalık buğday: Fiyat": "0" });
+  await button(page, "2 değişikliği kaydet").click();
   await expect(text(page, "Fiyat sıfırdan büyük olmalı.")).toBeVisible();
-  await fillIn(page, { "Makarnalık buğday": "14250" });
-  await button(page, "1 fiyatı kaydet").click();
+  await fillIn(page, { "Makarnalık buğday: Fiyat": "14250" });
+  await button(page, "1 değişikliği kaydet").click();
   await expect(adCards(page)).toHaveText([/Makarnalık.*14\.250 ₺/, /Ekmeklik.*15\.000 ₺/]);
 
   await choose("Sil");

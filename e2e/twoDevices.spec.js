@@ -72,21 +72,22 @@ test("prices are saved all or none, and the last typed one wins after a lost res
     price: 10,
   });
   const prices = async () => (await farmer.all("/me/ads")).map(({ price }) => price).reverse();
+  const priceOf = ({ title }) => `${title}: Fiyat`;
   const page = await open("/hesap/ilanlarim", { as: farmer });
 
   await link(page, "Fiyatları güncelle").click();
-  await fillIn(page, { [barley.title]: "11", [wheat.title]: "12", [oats.title]: "13" });
+  await fillIn(page, { [priceOf(barley)]: "11", [priceOf(wheat)]: "12", [priceOf(oats)]: "13" });
   await farmer.ok.delete(`/ads/${oats.id}`);
-  await button(page, "3 fiyatı kaydet").click();
+  await button(page, "3 değişikliği kaydet").click();
   await expect(text(page, "İlanlardan biri silindiği için")).toBeVisible();
   expect(await prices()).toEqual([10, 10]);
 
   await loseResponse(page, "**/me/ads/prices");
-  await button(page, "2 fiyatı kaydet").click();
+  await button(page, "2 değişikliği kaydet").click();
   await expect(text(page, "Bağlantı koptuğu için")).toBeVisible();
   await expect(text(page, "Çevrimdışısınız")).toHaveCount(0);
-  await fillIn(page, { [barley.title]: "10", [wheat.title]: "14" });
-  await button(page, "1 fiyatı kaydet").click();
+  await fillIn(page, { [priceOf(barley)]: "10", [priceOf(wheat)]: "14" });
+  await button(page, "1 değişikliği kaydet").click();
   await expect(adCards(page)).toHaveText([/14 ₺/, /10 ₺/]);
   expect(await prices()).toEqual([10, 14]);
 

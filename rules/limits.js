@@ -62,6 +62,8 @@ export const PHOTO_LIMITS = {
   unusedPerAccount: 500,
 };
 
+export const SPREADSHEET_LIMITS = { bytes: 2 * 1024 * 1024, unzippedBytes: 20 * 1024 * 1024, rows: 1000 };
+
 export const SEARCH_LIMITS = { length: 100, words: 8, prefixFrom: 3 };
 
 /** `contentLength` counts the content as JSON text, and leaves room for the longest topic's markup. */

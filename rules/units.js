@@ -27,6 +27,9 @@ const UNIT_BY_WORD = new Map([
   ...Object.entries(OTHER_NAMES),
 ]);
 
+/** The unit that a folded word names, if any. */
+export const unitNamed = (word) => UNIT_BY_WORD.get(word);
+
 /** Splits "18 tl/kg", "500 kilo" or "kilosu 18 tl" into the amount and its unit, if it names one. */
 function splitUnit(typed) {
   const [opening, first] = /^([a-z]+?)s?[iu] /.exec(typed) ?? [];

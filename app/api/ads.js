@@ -1,3 +1,5 @@
+import { changesIn } from "@tarim-agi/rules/priceList";
+
 import { allPages, api, path } from "./client";
 
 export const adsApi = {
@@ -6,8 +8,7 @@ export const adsApi = {
   read: (id) => api.get(path`/ads/${id}`),
   publish: (ad) => api.post("/ads", ad),
   change: ({ id, ...changes }) => api.put(path`/ads/${id}`, changes),
-  changePrices: ({ base, ...prices }) =>
-    api.put("/me/ads/prices", { prices: Object.entries(prices).map(([id, price]) => ({ id, price })), base }),
+  changePrices: ({ base, ...cells }) => api.put("/me/ads/prices", { prices: changesIn(cells), base }),
   markSold: (id) => api.post(path`/ads/${id}/sold`),
   renew: (id) => api.post(path`/ads/${id}/renew`),
   remove: (id) => api.delete(path`/ads/${id}`),

@@ -6,8 +6,8 @@ import { http, TIMEOUT_MS } from "./client";
 // slowest line they leave at about this rate, with no further sign of progress.
 const SLOWEST_BYTES_PER_MS = 5;
 
-/** Uploads a photo and returns its URL. It times out after 15 seconds without progress, not in all. */
-export async function sendPhoto(part, { purpose, onProgress }) {
+/** Posts a file and returns the response's body. It times out after 15 seconds without progress, not in all. */
+export async function sendFile(path, part, { params, onProgress } = {}) {
   const form = new FormData();
   form.append("file", part);
 
@@ -22,20 +22,24 @@ export async function sendPhoto(part, { purpose, onProgress }) {
 
   restartTimer();
   try {
-    const { data } = await http.post("/uploads", form, {
-      params: { purpose },
+    const { data } = await http.post(path, form, {
+      params,
       timeout: 0,
       signal: stall.signal,
       onUploadProgress({ loaded, progress = 0 }) {
         restartTimer(loaded);
-        onProgress(progress);
+        onProgress?.(progress);
       },
     });
-    return data.url;
+    return data;
   } finally {
     clearTimeout(timer);
   }
 }
+
+/** Uploads a photo and returns its URL. */
+export const sendPhoto = async (part, { purpose, onProgress }) =>
+  (await sendFile("/uploads", part, { params: { purpose }, onProgress })).url;
 
 /** Uploads the photo that this device keeps under `key`. Returns null if it has none. */
 export async function uploadPhoto(key, onProgress, purpose = "photo") {

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { cellsOf, readCellName } from "@tarim-agi/rules/priceList";
 import { useCallback } from "react";
 
 import { adsApi } from "#/api/ads";
@@ -6,7 +7,8 @@ import { adoptRecord, dropListed, refetch, updateCopies } from "#/api/cache";
 import { saveChanges } from "#/api/changes";
 import { KEYS } from "#/api/keys";
 import { confirm, toast } from "#/stores/messages";
-import { priceWithUnit } from "#/text/ads";
+import { priceWithUnit, quantityWithUnit } from "#/text/ads";
+import { CONFLICT } from "#/text/conflicts";
 import { OWN_ADS } from "#/text/ownAds";
 
 import { useAction } from "./useAction";
@@ -40,18 +42,22 @@ export const useAdsOnSale = () =>
     meta: { isPrivate: true },
   });
 
-/** Saves, all or none, those of the `prices` by ad id that differ from the `ads` that the user saw. */
-export async function changePrices(ads, prices) {
-  const base = Object.fromEntries(ads.map(({ id, price }) => [id, price]));
-  function describe(adId) {
-    const { title, unit } = ads.find(({ id }) => id === adId);
-    return { label: title, format: (price) => priceWithUnit({ price, unit }) };
+/** Saves, all or none, those `cells` of a price list that differ from the `ads` that the user saw. */
+export async function changePrices(ads, cells) {
+  function describe(name) {
+    const { id, field } = readCellName(name);
+    const ad = ads.find((each) => each.id === id);
+    const withUnit = field === "price" ? priceWithUnit : quantityWithUnit;
+    return {
+      label: ad.title,
+      format: (value) => (value === null ? CONFLICT.empty : withUnit({ ...ad, [field]: value })),
+    };
   }
   try {
     const { items } = await saveChanges({
       id: "prices",
-      base,
-      values: prices,
+      base: cellsOf(ads),
+      values: cells,
       describe,
       send: adsApi.changePrices,
     });

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { launch, launchAs } from "./support/app";
-import { cachedFiles, phone, picture } from "./support/phone";
+import { cachedFiles, phone, picture, readFile } from "./support/phone";
 import { startProcess } from "./support/process";
 import { server } from "./support/server";
 
@@ -43,6 +43,32 @@ test("a farmer publishes an ad with photos from the gallery and the camera", asy
   expect(JSON.stringify(app.screen.toJSON().children, ["children", "props", "source", "uri"])).toContain(
     `"uri":"${server.url}/`,
   );
+});
+
+test("ads come from pasted cells, go to the share sheet, and come back as a file", async () => {
+  const farmer = await server.person("farmer");
+  const app = await launchAs(farmer, { page: "/hesap/excel" });
+  await app.tap(/Hücreleri yapıştır/);
+  await app.fillIn({
+    "Kopyaladığınız hücreler": `Ürün\tFiyat\tAçıklama\n${PRODUCT.Başlık}\t18,50\t${PRODUCT.Açıklama}`,
+  });
+  await app.tap("Önizle", "1 ilanı yayınla", "İlanlarımı gör", "Excel ile yükle", /İlanlarımı indir/);
+  await app.waitFor(() => expect(phone.sharedFiles).toEqual([expect.stringMatching(/ilanlarim\.xlsx$/)]));
+  const cachedBefore = cachedFiles();
+
+  const [{ id }] = (await server.call(farmer, "get", "/me/ads")).items;
+  await server.call(farmer, "put", `/ads/${id}`, { price: 20 });
+  phone.document = Buffer.alloc(3 * 1024 ** 2);
+  await app.tap("Dosya seç");
+  await app.see("Dosya en çok 2 MB olabilir.");
+  phone.document = readFile(phone.sharedFiles[0]);
+  await app.tap("Dosya seç", /Dosyadaki/, "1 ilanı güncelle");
+  await app.see("1 ilan güncellendi.");
+  expect(await server.call(farmer, "get", `/ads/${id}`)).toMatchObject({
+    title: PRODUCT.Başlık,
+    price: 18.5,
+  });
+  await app.waitFor(() => expect(cachedFiles()).toEqual(cachedBefore));
 });
 
 test("a camera that is refused for good leads to the settings", async () => {

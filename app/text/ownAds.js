@@ -11,11 +11,6 @@ export const OWN_ADS = {
   renewAll: "Tümünü yenile",
   changePrice: "Fiyatı değiştir",
   newPrice: "Yeni fiyat",
-  priceList: {
-    title: "Fiyatları güncelle",
-    save: (count) => (count > 0 ? `${count} fiyatı kaydet` : "Kaydet"),
-    saved: (count) => `${count} ilanın fiyatı güncellendi.`,
-  },
   duplicate: "Kopyasını oluştur",
   more: "Diğer işlemler",
   moreFor: (title) => `Diğer işlemler: ${title}`,

@@ -2,6 +2,7 @@ import { amountField, ofEachAdField, productField, readAdPrice } from "../adFiel
 import { OWN_AD_GROUPS } from "../adLife.js";
 import { AD_LIMITS } from "../limits.js";
 import { readLira } from "../money.js";
+import { PRICE_LIST_FIELDS } from "../priceList.js";
 import { baseField, categoryField, changesOf, districtField, idField, provinceField } from "./fields.js";
 import { nearField, pageField, searchField } from "./query.js";
 import { array, boolean, object, string } from "./yup.js";
@@ -10,9 +11,9 @@ export const adSchema = object(ofEachAdField("schema"));
 export const newAdSchema = adSchema.shape({ id: idField() });
 export const adChangesSchema = changesOf(adSchema);
 
-/** `base` holds the earlier prices, by ad id. */
+/** `base` holds the earlier values, by the names of their cells in priceList.js. */
 export const priceListSchema = object({
-  prices: array(object({ id: idField().required(), price: adSchema.fields.price }).required())
+  prices: array(adSchema.pick(PRICE_LIST_FIELDS).partial().shape({ id: idField().required() }).required())
     .required()
     .max(AD_LIMITS.active),
   base: baseField(),

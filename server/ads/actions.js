@@ -31,7 +31,7 @@ import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries
 import { adNotFound, readAd } from "./reading.js";
 import { toAd, toAdColumns, toEditedColumns } from "./records.js";
 
-function requireSeller(profile) {
+export function requireSeller(profile) {
   if (!canPublishAds(profile))
     throw forbidden("farmers_only", "İlan vermek için profil türünüz Çiftçi olmalı.");
   requireUnsanctioned(profile);
@@ -49,41 +49,67 @@ async function requireFreePlace({ db, now }, ownerId) {
 const attachPhotos = (context, { id, ownerId }, { photos = [] }) =>
   attachUploads(context, { field: "photos", holderId: id, ownerId, urls: photos });
 
-const tellFollowers = (context, { id, ownerId, title }, { displayName }) =>
-  announce(context, {
+/** One notification, however many ads: for several it leads to the seller's page. */
+function tellFollowers(context, ads, { id: ownerId, displayName }) {
+  const about =
+    ads.length === 1
+      ? {
+          targetType: "ad",
+          targetId: ads[0].id,
+          title: `${displayName} yeni bir ilan yayınladı`,
+          body: ads[0].title,
+        }
+      : {
+          targetType: "profile",
+          targetId: ownerId,
+          title: `${displayName} ${ads.length} yeni ilan yayınladı`,
+          body: "İlanları sayfasında görebilirsiniz.",
+        };
+  return announce(context, {
     audience: { followersOf: ownerId },
     actorId: ownerId,
     kind: "new_ad_from_followed",
-    targetType: "ad",
-    targetId: id,
-    title: `${displayName} yeni bir ilan yayınladı`,
-    body: title,
+    ...about,
   });
+}
 
-/** Publishes an ad. Sent again under the same id, it answers the first one and `isNew` is false. */
+async function createAd(context, owner, id, content) {
+  requireSeller(owner);
+  await requireFreePlace(context, owner.id);
+  await admitPost(context, owner, "ad");
+
+  const now = context.now();
+  const ad = {
+    id,
+    ownerId: owner.id,
+    createdAt: now,
+    ...published(now),
+    ...toAdColumns(content),
+    ...productColumns(content, true),
+  };
+  await insertAd(context.db, ad);
+  await attachPhotos(context, ad, content);
+  return ad;
+}
+
+/** Publishes an ad. Sent again under the same id, it returns the first one and `isNew` is false. */
 export function publishAd(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
     const owner = await lockAuthor(context.db, caller.id);
     const isNew = !(await isResent(context.db, "ads", id, owner.id));
-    if (isNew) {
-      requireSeller(owner);
-      await requireFreePlace(context, owner.id);
-      await admitPost(context, owner, "ad");
-
-      const now = context.now();
-      const ad = {
-        id,
-        ownerId: owner.id,
-        createdAt: now,
-        ...published(now),
-        ...toAdColumns(content),
-        ...productColumns(content, true),
-      };
-      await insertAd(context.db, ad);
-      await attachPhotos(context, ad, content);
-      await tellFollowers(context, ad, owner);
-    }
+    if (isNew) await tellFollowers(context, [await createAd(context, owner, id, content)], owner);
     return { record: await readAd(context, caller, id), isNew };
+  });
+}
+
+/** Publishes several ads in turn, all or none, and returns their ids. */
+export function publishAds(context, caller, contents) {
+  return atomically(context, async (context) => {
+    const owner = await lockAuthor(context.db, caller.id);
+    const ads = [];
+    for (const content of contents) ads.push(await createAd(context, owner, randomUUID(), content));
+    if (ads.length > 0) await tellFollowers(context, ads, owner);
+    return ads.map(({ id }) => id);
   });
 }
 

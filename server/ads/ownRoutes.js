@@ -40,7 +40,7 @@ export default async function ownAdRoutes(app) {
   app.put("/me/ads/prices", {
     config: { access: "member" },
     schema: {
-      summary: "Change the prices of several of the caller's ads, all or none",
+      summary: "Change the prices and quantities of several of the caller's ads, all or none",
       body: priceListSchema,
       response: { 200: listOf(ownAdShape) },
     },

@@ -6,6 +6,7 @@ import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useRenewAllAds } from "#/hooks/useOwnAds";
+import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
@@ -24,13 +25,13 @@ export default function OwnAdsSummary({ counts: { active, expired }, isFarmer })
           <View style={[styles.filled, { width: `${(100 * active) / AD_LIMITS.active}%` }]} />
         </View>
       </VStack>
-      {isFarmer && active + expired > 0 && (
+      {isFarmer && (
         <HStack wraps style={styles.buttons}>
           {active > 1 && (
             <Button
               isSmall
               kind="soft"
-              label={OWN_ADS.priceList.title}
+              label={AD_TOOL_TITLES.priceList}
               to={["PriceList"]}
               style={styles.button}
             />
@@ -38,11 +39,20 @@ export default function OwnAdsSummary({ counts: { active, expired }, isFarmer })
           <Button
             isSmall
             kind="soft"
-            label={OWN_ADS.renewAll}
-            isBusy={renewAll.isPending}
-            onPress={() => renewAll.mutate()}
+            label={AD_TOOL_TITLES.spreadsheet}
+            to={["Spreadsheet"]}
             style={styles.button}
           />
+          {active + expired > 0 && (
+            <Button
+              isSmall
+              kind="soft"
+              label={OWN_ADS.renewAll}
+              isBusy={renewAll.isPending}
+              onPress={() => renewAll.mutate()}
+              style={styles.button}
+            />
+          )}
         </HStack>
       )}
     </Panel>

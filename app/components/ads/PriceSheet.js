@@ -1,5 +1,6 @@
 import { priceField } from "@tarim-agi/rules/adFields";
 import { formatLiraAmount } from "@tarim-agi/rules/money";
+import { cellsOf } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
 import { useState } from "react";
 
@@ -19,7 +20,7 @@ export default function PriceSheet({ ad, onClose }) {
     schema: object({ price: priceField(() => ad.unit) }),
     initialValues: { price: formatLiraAmount(ad.price) },
     async save({ price }) {
-      await changePrices([seen], { [ad.id]: price });
+      await changePrices([seen], cellsOf([{ id: ad.id, price }]));
       onClose();
       toast(OWN_ADS.done.saved);
     },

@@ -1,85 +1,151 @@
-import { priceField, readAdPrice } from "@tarim-agi/rules/adFields";
-import { formatLiraAmount } from "@tarim-agi/rules/money";
+import { amountField, priceField, readAdQuantity, toTypedAd } from "@tarim-agi/rules/adFields";
+import { placeName } from "@tarim-agi/rules/places";
+import { cellName, cellsOf, readCellName, readPastedColumn } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
-import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { fold, wordsOf } from "@tarim-agi/rules/text";
+import { useMemo, useRef, useState } from "react";
 
-import PriceField from "#/components/ads/PriceField";
-import Photo from "#/components/photos/Photo";
-import Panel from "#/components/ui/Panel";
+import ColumnSheet from "#/components/ads/ColumnSheet";
+import PriceListRows from "#/components/ads/PriceListRows";
+import Button from "#/components/ui/Button";
 import QueryState from "#/components/ui/QueryState";
 import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
-import { FLEX } from "#/components/ui/Stacks";
+import SearchField from "#/components/ui/SearchField";
+import { FLEX, HStack } from "#/components/ui/Stacks";
 import StateMessage from "#/components/ui/StateMessage";
 import SubmitButton from "#/components/ui/SubmitButton";
 import TopBar from "#/components/ui/TopBar";
+import { usePastedCells } from "#/device/pasting";
 import { useForm } from "#/hooks/useForm";
+import { useLayout } from "#/hooks/useLayout";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { changePrices, useAdsOnSale } from "#/hooks/useOwnAds";
 import { toast } from "#/stores/messages";
 import { ADS } from "#/text/ads";
+import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { OWN_ADS } from "#/text/ownAds";
+import { PRICE_LIST } from "#/text/priceList";
 import { GAP } from "#/theme/metrics";
 
-const TEXT = OWN_ADS.priceList;
+const schemaOf = ({ unit }, field) =>
+  field === "price" ? priceField(() => unit) : amountField(readAdQuantity, () => unit);
+
+const matches = (ad, query) =>
+  wordsOf(query).every((word) => fold(`${ad.title} ${placeName(ad)}`).includes(word));
 
 function PriceListForm({ onSale }) {
   // Prices that arrive later must not count as the seller's changes.
   const [seen] = useState(onSale);
-  const ads = seen.filter(({ id }) => onSale.some((ad) => ad.id === id));
-  const inputs = useRef([]);
-  const byAd = (valueOf) => Object.fromEntries(ads.map((ad) => [ad.id, valueOf(ad)]));
+  const { ads, schema, initialValues } = useMemo(() => {
+    const ads = seen.filter(({ id }) => onSale.some((ad) => ad.id === id));
+    return {
+      ads,
+      schema: object(cellsOf(ads, schemaOf)),
+      initialValues: cellsOf(ads, (ad, field) => toTypedAd(ad)[field]),
+    };
+  }, [seen, onSale]);
+  const [query, setQuery] = useState("");
+  const [isPasting, setIsPasting] = useState(false);
+  const { isWide } = useLayout();
+  const inputs = useRef({});
+  const shown = ads.filter((ad) => matches(ad, query));
 
   const form = useForm({
-    schema: object(byAd(({ unit }) => priceField(() => unit))),
-    initialValues: byAd(({ price }) => formatLiraAmount(price)),
-    async save(prices) {
-      const saved = await changePrices(ads, prices);
-      if (saved.length > 0) toast(TEXT.saved(saved.length));
+    schema,
+    initialValues,
+    onProblem: (name) => shown.some(({ id }) => id === readCellName(name).id) || setQuery(""),
+    async save(cells) {
+      const saved = await changePrices(ads, cells);
+      if (saved.length > 0) toast(PRICE_LIST.saved(saved.length));
       leave();
     },
   });
-  const changed = ads.filter(({ id, price }) => readAdPrice(form.values[id]).value !== price);
+  const changed = Object.entries(cellsOf(ads))
+    .filter(
+      ([name, saved]) =>
+        form.values[name] !== initialValues[name] &&
+        schema.fields[name].cast(form.values[name], { assert: false }) !== saved,
+    )
+    .map(([name]) => name);
   const leave = useLeaveGuard(changed.length > 0);
+
+  /** Writes a column down `targets`, or returns why it cannot. A shorter one fits only if its start was chosen. */
+  function fillDown(text, field, targets, { mayBeShorter } = {}) {
+    const { value: values, problem } = readPastedColumn(text);
+    if (problem) return problem;
+    if (values.length > targets.length || (values.length < targets.length && !mayBeShorter))
+      return PRICE_LIST.paste.mismatch(values.length, targets.length);
+    values.forEach((value, index) => value && form.set(cellName(targets[index].id, field), value));
+    toast(PRICE_LIST.paste.done(values.filter(Boolean).length));
+    return undefined;
+  }
+
+  usePastedCells((text, input) => {
+    const name = Object.keys(inputs.current).find((each) => inputs.current[each] === input);
+    if (!name) return false;
+    const { id, field } = readCellName(name);
+    const problem = fillDown(text, field, shown.slice(shown.findIndex((ad) => ad.id === id)), {
+      mayBeShorter: true,
+    });
+    if (problem) toast(problem, { isProblem: true });
+    return true;
+  });
+
+  function cellProps(ad, field) {
+    const name = cellName(ad.id, field);
+    const below = shown[shown.indexOf(ad) + 1];
+    return {
+      ...form.field(name),
+      isChanged: changed.includes(name),
+      ref: (input) => void (inputs.current[name] = input),
+      onSubmitEditing: () => below && inputs.current[cellName(below.id, field)].focus(),
+    };
+  }
 
   return (
     <>
-      <ScrollBody size="form" style={{ gap: GAP }}>
-        {ads.map((ad, index) => (
-          <Panel key={ad.id} style={styles.line}>
-            <Photo url={ad.photos[0]} style={styles.photo} />
-            <PriceField
-              ref={(input) => void (inputs.current[index] = input)}
-              label={ad.title}
-              unit={ad.unit}
-              {...(!changed.includes(ad) && { hint: undefined })}
-              selectTextOnFocus
-              enterKeyHint="next"
-              onSubmitEditing={() => inputs.current[index + 1]?.focus()}
-              style={FLEX.share}
-              {...form.field(ad.id)}
-            />
-          </Panel>
-        ))}
+      <ScrollBody size="wide" style={{ gap: GAP }}>
+        <HStack>
+          <SearchField label={PRICE_LIST.search} value={query} onChange={setQuery} style={FLEX.share} />
+          <Button
+            kind="soft"
+            icon={isWide ? "clipboard-outline" : undefined}
+            label={PRICE_LIST.paste[isWide ? "label" : "shortLabel"]}
+            aria-label={PRICE_LIST.paste.label}
+            onPress={() => setIsPasting(true)}
+          />
+        </HStack>
+        {shown.length > 0 ? (
+          <PriceListRows ads={shown} cellProps={cellProps} />
+        ) : (
+          <StateMessage icon="search-outline" {...PRICE_LIST.noMatch} />
+        )}
       </ScrollBody>
       <Footer>
-        <SubmitButton form={form} label={TEXT.save(changed.length)} />
+        <SubmitButton form={form} label={PRICE_LIST.save(changed.length)} />
       </Footer>
+      {isPasting && (
+        <ColumnSheet
+          count={shown.length}
+          onPaste={(text, field) => fillDown(text, field, shown)}
+          onClose={() => setIsPasting(false)}
+        />
+      )}
     </>
   );
 }
 
-/** Every price that is on sale in one form, for the day when they all change. */
+/** Every price and quantity that is on sale in one form, for the day when they all change. */
 export default function PriceListScreen() {
   const ads = useAdsOnSale();
   const publish = { label: ADS.publish, icon: "add", to: ["AdEditor"] };
   return (
     <Screen>
-      <TopBar size="form" title={TEXT.title} />
+      <TopBar size="wide" title={AD_TOOL_TITLES.priceList} />
       {ads.data?.length > 0 ? (
         <PriceListForm onSale={ads.data} />
       ) : (
-        <ScrollBody size="form">
+        <ScrollBody size="wide">
           {ads.data ? (
             <StateMessage icon="pricetags-outline" {...OWN_ADS.empty.active} action={publish} />
           ) : (
@@ -90,8 +156,3 @@ export default function PriceListScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "flex-start", padding: GAP },
-  photo: { width: 78, height: 78, borderRadius: 10 },
-});

@@ -1,4 +1,5 @@
 import { ADS } from "#/text/ads";
+import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { AD_EDITOR, OWN_ADS } from "#/text/ownAds";
 
 import AdDetailScreen from "./AdDetailScreen";
@@ -16,6 +17,7 @@ export default [
   { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true, signInReason: "ilan" },
   { name: "AdPublished", path: "ilan-ver/:id", title: AD_EDITOR.published.title, needsAccount: true },
   { name: "OwnAds", path: "hesap/ilanlarim", title: OWN_ADS.title, needsAccount: true },
-  { name: "PriceList", path: "hesap/fiyatlarim", title: OWN_ADS.priceList.title, needsAccount: true },
+  { name: "PriceList", path: "hesap/fiyatlarim", title: AD_TOOL_TITLES.priceList, needsAccount: true },
+  { name: "Spreadsheet", path: "hesap/excel", title: AD_TOOL_TITLES.spreadsheet, needsAccount: true },
   { name: "Favourites", path: "hesap/favorilerim", title: ADS.favourites.title, needsAccount: true },
 ];

@@ -1,3 +1,4 @@
+import { downloadFile } from "./networking";
 import { cacheFile, phone, readFile } from "./phone";
 
 const CAMERA_SIZE = { width: 4000, height: 3000 };
@@ -57,9 +58,16 @@ const nothing = async () => {};
 /** The native halves of Expo's packages, by the names that their JavaScript asks for. */
 export const expoModules = () => ({
   ExpoGo: null,
-  FileSystem: phone.fileSystem,
+  FileSystem: { ...phone.fileSystem, downloadFileAsync: downloadFile },
   ExpoImageManipulator: { manipulate },
   ExpoLinking: { getLinkingURL: () => phone.openingLink },
+  ExpoDocumentPicker: {
+    // Android may know no more of a file than its name.
+    getDocumentAsync: async () =>
+      phone.document
+        ? { canceled: false, assets: [{ uri: cacheFile(phone.document), name: "liste.xlsx" }] }
+        : { canceled: true, assets: null },
+  },
   ExpoSharing: { shareAsync: async (uri) => phone.sharedFiles.push(uri) },
   ExpoSplashScreen: { preventAutoHideAsync: nothing, hide: () => (phone.showsSplash = false) },
   ExpoSecureStore: {

@@ -1,6 +1,7 @@
+import { once } from "node:events";
 import { request } from "node:http";
 
-import { phone, readFile } from "./phone";
+import { phone, readFile, writeFile } from "./phone";
 import { server } from "./server";
 
 const BOUNDARY = "phone-boundary";
@@ -25,6 +26,13 @@ const blobOf = (bytes, { headers }) => ({
   size: bytes.length,
   type: headers["content-type"],
 });
+
+/** The native half of expo-file-system's download, which rejects unless the status is 2xx. */
+export async function downloadFile(url, { uri }, { headers }) {
+  const [response] = await once(request(url, { headers, agent: false }).end(), "response");
+  if (response.statusCode >= 300) throw new Error(`${url} returned ${response.statusCode}`);
+  return writeFile(uri, Buffer.concat(await response.toArray()));
+}
 
 /** The native half of React Native's XMLHttpRequest, on Node's HTTP client. `emit` raises its events. */
 export function networking(platform, emit) {

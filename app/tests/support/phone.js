@@ -25,6 +25,8 @@ export function resetPhone() {
     settingsDialogs: 0,
     openingLink: null,
     openedLinks: [],
+    // The bytes of the file that the user chooses, or null if they choose none.
+    document: null,
     sharedFiles: [],
     tray: [],
     tappedNotification: null,
@@ -41,13 +43,15 @@ export const readFile = (uri) => Buffer.from(new fileSystem.FileSystemFile(uri).
 export const cachedFiles = () =>
   new fileSystem.FileSystemDirectory(fileSystem.cacheDirectory).listAsRecords();
 
-let files = 0;
-export function cacheFile(bytes) {
-  const file = new fileSystem.FileSystemFile(`${fileSystem.cacheDirectory}${(files += 1)}.jpg`);
-  file.create();
+export function writeFile(uri, bytes) {
+  const file = new fileSystem.FileSystemFile(uri);
+  file.create({ overwrite: true });
   file.write(Uint8Array.from(bytes));
   return file.uri;
 }
+
+let files = 0;
+export const cacheFile = (bytes) => writeFile(`${fileSystem.cacheDirectory}${(files += 1)}.jpg`, bytes);
 
 /** A photo as the picker hands it over. */
 export const picture = async () => ({ uri: cacheFile(await server.photo()), mimeType: "image/jpeg" });

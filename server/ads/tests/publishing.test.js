@@ -145,19 +145,32 @@ test("a price list is saved whole or not at all, and not over a newer price", as
   const save = (id, price) =>
     farmer.put("/me/ads/prices", {
       prices: [
-        { id: first, price: "11,5" },
+        { id: first, price: "11,5", quantity: "1.200" },
         { id, price },
       ],
-      base: { [first]: 10, [id]: 10 },
+      base: { [`${first}:price`]: 10, [`${id}:price`]: 10 },
     });
 
   assert.equal((await save(second, 0)).status, 422);
   assert.equal((await save(foreign, 12)).body.code, "ad_missing");
   await farmer.ok.put(`/ads/${second}`, { price: 13, base: { price: 10 } });
-  assert.deepEqual((await save(second, 12)).body.current, { [second]: 13 });
+  assert.deepEqual((await save(second, 12)).body.current, { [`${second}:price`]: 13 });
   assert.deepEqual(await stored(), [10, 13]);
 
   assert.equal((await save(second, 13)).status, 200);
   assert.equal((await save(second, 13)).status, 200, "a repeat is no conflict");
   assert.deepEqual(await stored(), [11.5, 13]);
+
+  await farmer.ok.put(`/ads/${first}`, { minOrder: 100 });
+  const tooFew = await farmer.put("/me/ads/prices", { prices: [{ id: first, quantity: 50 }] });
+  assert.match(tooFew.body.fields[`${first}:quantity`], /En az sipariş/);
+
+  const clear = (seen) =>
+    farmer.put("/me/ads/prices", {
+      prices: [{ id: first, quantity: null }],
+      base: { [`${first}:quantity`]: seen },
+    });
+  assert.deepEqual((await clear(900)).body.current, { [`${first}:quantity`]: 1200 });
+  const [{ price, quantity }] = (await clear(1200)).body.items;
+  assert.deepEqual([price, quantity], [11.5, null]);
 });

@@ -5,6 +5,7 @@ import { applyForBadge, grantBadge, sampleRequest, sampleService } from "#server
 import { sampleTopic } from "#server/testing/forums.js";
 import { hideAs, REASON, sampleReport } from "#server/testing/moderation.js";
 import { PASSWORD, sampleAd, samplePhoto } from "#server/testing/samples.js";
+import { fileBody } from "#server/testing/spreadsheets.js";
 import { uploadAt } from "#server/uploads/addresses.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
@@ -76,6 +77,7 @@ export const REQUESTS = {
       (caller === leaving ? requestDeletion : cancelDeletion)(world.context, caller, { early: false }),
   }),
 
+  spreadsheet: () => ({ body: fileBody("Başlık;Fiyat\nSalkım domates;18,50") }),
   async upload() {
     const body = new FormData();
     body.set("file", new Blob([await samplePhoto()]), "photo.jpg");

@@ -59,6 +59,8 @@ DELETE /ads/:id                                        401 403 204 403 403 403 4
 GET    /me/ads                                         401 200 200 200 200 200 200 403 200
 GET    /me/ads/summary                                 401 200 200 200 200 200 200 403 200
 POST   /me/ads/renew                                   401 403 200 403 200 403 403 403 403
+GET    /me/ads/export                                  401 200 200 200 200 200 200 403 200
+POST   /me/ads/import                                  401 403 200 403 200 403 403 403 403 spreadsheet
 GET    /me/favourites                                  401 200 200 200 200 200 200 403 200
 PUT    /me/ads/prices                                  401 422 200 422 422 422 403 403 422 prices
 PUT    /me/favourites/:adId                            401 204 204 204 204 204 204 403 204 ad

@@ -1,0 +1,2 @@
+/** The first load needs these titles, and none of their screens' other wording. */
+export const AD_TOOL_TITLES = { priceList: "Fiyatları güncelle", spreadsheet: "Excel ile yükle" };

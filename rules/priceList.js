@@ -1,0 +1,46 @@
+import { accept, reject } from "./reading.js";
+
+// A price list is edited as cells, each named by its ad and its field, as in "<ad id>:price".
+
+export const PRICE_LIST_FIELDS = ["price", "quantity"];
+
+export const cellName = (id, field) => `${id}:${field}`;
+
+/** The ad's `id` and the `field` that a cell's name stands for. */
+export function readCellName(name) {
+  const [id, field] = name.split(":");
+  return { id, field };
+}
+
+/** Every cell that these ads, or changes of ads, have. Its value is `valueOf(ad, field)`. */
+export function cellsOf(ads, valueOf = (ad, field) => ad[field]) {
+  const cells = ads.flatMap((ad) =>
+    PRICE_LIST_FIELDS.filter((field) => field in ad).map((field) => [
+      cellName(ad.id, field),
+      valueOf(ad, field),
+    ]),
+  );
+  return Object.fromEntries(cells);
+}
+
+/** The reverse of `cellsOf`. */
+export function changesIn(cells) {
+  const byId = {};
+  for (const [name, value] of Object.entries(cells)) {
+    const { id, field } = readCellName(name);
+    byId[id] = { ...byId[id], id, [field]: value };
+  }
+  return Object.values(byId);
+}
+
+/** The values of a column copied from a spreadsheet, without its heading. An empty cell is "". */
+export function readPastedColumn(text) {
+  const lines = text
+    .trimEnd()
+    .split(/\r\n?|\n/)
+    .map((line) => line.trim());
+  if (lines.some((line) => line.includes("\t")))
+    return reject("Birden çok sütun kopyalamışsınız. Yalnızca sayıların sütununu kopyalayın.");
+  const values = /^\D+$/.test(lines[0]) && /\p{L}/u.test(lines[0]) ? lines.slice(1) : lines;
+  return values.some(Boolean) ? accept(values) : reject("Tablonuzdan kopyaladığınız sayıları yapıştırın.");
+}

@@ -1,0 +1,134 @@
+import { readAdPrice } from "@tarim-agi/rules/adFields";
+import { OTHER_CATEGORY, productOf } from "@tarim-agi/rules/catalogue/products";
+import { isSameValue } from "@tarim-agi/rules/changes";
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { adSchema } from "@tarim-agi/rules/schemas/ad";
+import { check } from "@tarim-agi/rules/schemas/check";
+import { readProduct } from "@tarim-agi/rules/search/documents";
+import { fold, plainLine } from "@tarim-agi/rules/text";
+
+import { readCells } from "./cells.js";
+import { COLUMNS } from "./columns.js";
+import { categoryIdFor } from "./names.js";
+import { fieldsChangedSince } from "./versions.js";
+
+const FIELDS = Object.values(COLUMNS).flatMap(({ fields = [] }) => fields);
+
+// The values of each group mean something only together, so one is never kept without the others.
+const COUPLED = { unit: ["price", "quantity"], districtId: ["provinceId"] };
+
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
+const plainKey = (cell) => fold(plainLine(String(cell ?? "")));
+const titleKey = ({ title, districtId }) => `${districtId} ${plainKey(title)}`;
+
+/** Checks values by the ad's own schema. `ad` holds those that are valid, and `fields` the messages. */
+function validate(values, problems) {
+  const { value, fields } = check(adSchema, values);
+  const messages = { ...fields, ...problems };
+  if (Object.keys(messages).length === 0) return { ad: value };
+
+  const valid = FIELDS.filter((name) => !messages[name]);
+  const ad = adSchema.pick(valid).cast(values, { assert: false, stripUnknown: true });
+  return { ad: { ...ad, title: ad.title ?? values.title?.slice(0, AD_LIMITS.title.max) }, fields: messages };
+}
+
+function planNew(typed, problems, home) {
+  const title = (typed.title ?? "").slice(0, 2 * AD_LIMITS.title.max);
+  const categoryId = typed.categoryId ?? categoryIdFor(title) ?? OTHER_CATEGORY;
+  const productId = readProduct(title, { categoryId });
+  const usualUnit = productOf(productId)?.units[0];
+  const unit = typed.unit ?? readAdPrice(typed.price ?? "").unit ?? usualUnit;
+
+  const unitProblem = !unit && { unit: "Hangi birimle satıldığını Birim sütununa yazın." };
+  const { ad, fields } = validate({ ...home, ...typed, categoryId, unit }, { ...unitProblem, ...problems });
+  return { action: fields ? "error" : "create", ad: { ...ad, productId }, fields };
+}
+
+function planEdit(saved, typed, problems, version) {
+  // What a sack held says nothing about a crate.
+  const pack = (typed.unit ?? saved.unit) === saved.unit ? saved.pack : null;
+  const { ad, fields } = validate({ ...saved, pack, ...typed }, problems);
+  if (fields) return { action: "error", ad: { ...ad, id: saved.id }, fields };
+
+  const changed = FIELDS.filter((name) => !isSameValue(ad[name], saved[name]));
+  const outdated = version
+    ? fieldsChangedSince(version, saved).flatMap((name) => [name, ...(COUPLED[name] ?? [])])
+    : [];
+  const conflicts = changed.filter((name) => outdated.includes(name));
+  return {
+    action: changed.length > 0 ? "update" : "unchanged",
+    ad: { ...ad, id: saved.id },
+    ...(changed.length > 0 && { saved: pick(saved, changed) }),
+    ...(conflicts.length > 0 && { conflicts }),
+  };
+}
+
+/** An ad that was sold or deleted since the export stays so. Its row is in the way only if it was edited. */
+function planOffSale(id, typed, version, seller) {
+  const { ad } = validate(typed, {});
+  if (version && fieldsChangedSince(version, { ...ad, id, ownerId: seller.id }).length === 0)
+    return { action: "unchanged", ad: { ...ad, id }, isOffSale: true };
+  const message =
+    "Bu numarayla yayında bir ilanınız yok. Satırı silin; yeni ilan olacaksa İlan no hücresini boşaltın.";
+  return { action: "error", ad, fields: { id: message } };
+}
+
+function planRow({ cells, overflows }, table, { seller, ads }) {
+  const id = plainKey(cells.id);
+  const version = plainKey(cells.version);
+  const numbered = ads.find((ad) => ad.id === id);
+  const home = pick(numbered ?? seller, ["provinceId", "districtId"]);
+  const { typed, problems } = readCells(cells, table, home);
+
+  if (overflows) {
+    const message = "Bu satırda sütun adlarından fazla hücre var. Virgül içeren hücreleri tırnak içine alın.";
+    return { action: "error", ad: { title: typed.title }, fields: { row: message } };
+  }
+  // An exported row had every value, so a quantity or a pack that is missing from it was cleared.
+  const cleared = version && {
+    ...(table.columns.includes("quantity") && { quantity: null }),
+    ...(typed.unit && { pack: null }),
+  };
+  if (numbered) return planEdit(numbered, { ...cleared, ...typed }, problems, version);
+  if (id) return planOffSale(id, typed, version, seller);
+
+  const key = titleKey({ ...home, ...typed });
+  const namesakes =
+    problems.provinceId || problems.districtId ? [] : ads.filter((ad) => titleKey(ad) === key);
+  if (namesakes.length === 0) return planNew(typed, problems, home);
+  if (namesakes.length === 1)
+    return planEdit(namesakes[0], { ...typed, title: namesakes[0].title }, problems);
+  const message = `Bu ilçede bu başlıkla ${namesakes.length} ilanınız var. İlanlarınızı indirip o dosyadaki İlan no ile yükleyin.`;
+  return { action: "error", ad: { title: typed.title }, fields: { title: message } };
+}
+
+/**
+ * Works out what each row of a table would do to a seller's active `ads`, and writes nothing.
+ * A row that changes an ad has `saved`, the values that it replaces, and `conflicts` names those
+ * of them that are newer than the file.
+ */
+export function planImport(table, { seller, ads }) {
+  const lineByAd = new Map();
+  let freePlaces = AD_LIMITS.active - ads.length;
+
+  function problemAmongRows({ action, ad }, line) {
+    const key = ad.id ?? titleKey(ad);
+    const earlier = lineByAd.get(key);
+    if (earlier && ad.id)
+      return {
+        row: `Bu ilan ${earlier}. satırda da var. Birini silin; yeni ilan olacaksa İlan no hücresini boşaltıp başlığını değiştirin.`,
+      };
+    if (earlier) return { title: `Bu başlık ${earlier}. satırda da var. Birini silin veya değiştirin.` };
+    lineByAd.set(key, line);
+    if (action === "create" && (freePlaces -= 1) < 0)
+      return { row: `En çok ${AD_LIMITS.active} ilanınız yayında olabilir; bu satıra yer kalmadı.` };
+    return null;
+  }
+
+  return table.rows.map((row) => {
+    const { line } = row;
+    const planned = planRow(row, table, { seller, ads });
+    const fields = planned.fields ?? problemAmongRows(planned, line);
+    return fields ? { line, action: "error", ad: planned.ad, fields } : { line, ...planned, fields: {} };
+  });
+}
