@@ -13,13 +13,18 @@ const CACHE_FOR_A_DAY = `private, max-age=${DAY / 1000}`;
 
 /** Returns `admit(caller, id)`, which refuses a photo that the caller may not see, or returns its Cache-Control. */
 export function createPhotoAccess({ db, now }) {
-  // Requests that arrive together share a query. Nothing is cached, so a hiding holds at once on every server.
+  // Requests that arrive during one query share the next. Nothing is cached, so a hiding holds at once on every server.
+  let query;
   const isPublic = new DataLoader(
     async (ids) => {
-      const found = new Set(await findPublicUploadIds(db, ids, now()));
+      query = findPublicUploadIds(db, ids, now());
+      const found = new Set(await query);
       return ids.map((id) => found.has(id));
     },
-    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
+    {
+      cache: false,
+      batchScheduleFn: (dispatch) => Promise.allSettled([query]).then(() => setImmediate(dispatch)),
+    },
   );
 
   return async function admit(caller, id) {

@@ -19,6 +19,8 @@ export async function syncFolder(folder) {
   await handle.sync().finally(() => handle.close());
 }
 
+const ONE_CHUNK = 64 * 1024;
+
 const unfinished = (file) => `${file}.partial`;
 
 function ifMissing(error) {
@@ -52,12 +54,17 @@ export async function openFolder(root) {
     async open(name) {
       const handle = await open(pathOf(name)).catch(ifMissing);
       if (!handle) return undefined;
-      const body = handle.createReadStream();
-      const { size } = await handle.stat().catch((error) => {
-        body.destroy();
-        throw error;
-      });
-      return { size, body };
+      let body;
+      try {
+        const { size } = await handle.stat();
+        // A stream costs more than a thumbnail's one read.
+        if (size <= ONE_CHUNK)
+          return { size, body: (await handle.read(Buffer.alloc(size), 0, size, 0)).buffer };
+        body = handle.createReadStream();
+        return { size, body };
+      } finally {
+        if (!body) await handle.close();
+      }
     },
 
     async remove(name) {
