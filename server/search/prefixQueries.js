@@ -4,8 +4,8 @@ import { isPostgres } from "#server/platform/database/columns.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 
 // FTS5 reads every entry of a prefix before it returns the first, but skips through a token's
-// entries. So where a prefix stands for only a few tokens, a search names those.
-const MOST_TOKENS = 16;
+// entries. So where a prefix stands for few enough tokens, a search names those.
+const MOST_TOKENS = 128;
 
 const selectTokens = compiledQuery((db, { prefix }, table) => {
   const firstFrom = (text) =>
