@@ -15,7 +15,7 @@ const SERVER_LAYERS = [
   ["auth", "notifications", "drafts"],
   ["ads", "services", "verification", "forums"],
   ["social", "explore", "moderation"],
-  ["ownProfile", "personalData"],
+  ["ownProfile", "personalData", "pages"],
   ["spreadsheets"],
   ["demo", "backup"],
   ["commands"],
@@ -152,5 +152,5 @@ export default [
   // These reach out of the app's package, where its aliases end.
   { files: ["app/tests/support/**"], rules: { "no-restricted-imports": "off" } },
   { files: ["app/tests/**"], languageOptions: { globals: globals.jest } },
-  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  { files: ["e2e/**", "bench/**", "server/pages/browser/**"], languageOptions: { globals: globals.browser } },
 ];

@@ -2,7 +2,7 @@ import { cp, mkdtemp, readdir, readFile, rename, rm, writeFile } from "node:fs/p
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { BUILT_WEB_APP } from "#server/platform/http/webApp.js";
+import { BUILT_WEB_APP } from "#server/pages/webApp.js";
 import { sampleAd } from "#server/testing/samples.js";
 
 import { button, field, fillIn, heading, link, tab, text } from "./support/controls.js";

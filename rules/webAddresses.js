@@ -23,3 +23,15 @@ export const WEB_SECTIONS = [
   "kosullar",
   "hakkinda",
 ];
+
+/** The addresses without an id that search engines may index. */
+export const PUBLIC_SECTIONS = [
+  "",
+  "pazar",
+  "uzmanlar",
+  "forum",
+  "ucretsiz",
+  "gizlilik",
+  "kosullar",
+  "hakkinda",
+];

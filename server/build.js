@@ -4,6 +4,8 @@ import compileSerialiser from "fast-json-stringify";
 import Fastify, { LogController } from "fastify";
 
 import { identifyCaller, requireCaller } from "./auth/sessions.js";
+import { INLINE_SCRIPT } from "./pages/assets.js";
+import { BUILT_WEB_APP, useWebApp } from "./pages/webApp.js";
 import { createHealth } from "./platform/health.js";
 import { useAccessControl } from "./platform/http/access.js";
 import { useLoadShedding, useStreamCleanUp } from "./platform/http/inFlight.js";
@@ -11,7 +13,6 @@ import { useOpenApi } from "./platform/http/openapi.js";
 import { useRateLimits, useSecurityHeaders } from "./platform/http/protection.js";
 import { answerError } from "./platform/http/refusals.js";
 import { useYupValidation } from "./platform/http/validation.js";
-import { BUILT_WEB_APP, useWebApp } from "./platform/http/webApp.js";
 import { loggerOptions } from "./platform/log.js";
 import { createScheduler } from "./platform/scheduler.js";
 import { rebuildStaleIndexes } from "./search/rebuild.js";
@@ -57,7 +58,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   useLoadShedding(app);
   useStreamCleanUp(app);
   if (settings.metricsPort) (await import("./platform/metrics.js")).useMetrics(app, settings.metricsPort);
-  await useSecurityHeaders(app, settings);
+  await useSecurityHeaders(app, settings, INLINE_SCRIPT);
   useAccessControl(app, (token) => requireCaller(context, token));
   if (settings.rateLimits) await useRateLimits(app);
   useYupValidation(app);

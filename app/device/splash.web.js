@@ -1,2 +1,2 @@
-// The page's own splash is replaced by the first screen.
-export const hideSplash = () => {};
+// The plain splash goes by itself when the first screen is drawn.
+export { takeOverPage as hideSplash } from "./serverPage.web";

@@ -1,12 +1,12 @@
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
 import { adsApi } from "#/api/ads";
-import { patchCached, queryClient, refetch } from "#/api/cache";
+import { patchCached, refetch } from "#/api/cache";
 import { KEYS } from "#/api/keys";
 import { useSession } from "#/stores/session";
 
 import { useAction } from "./useAction";
-import { pagedQuery, usePagedList, usePlaceholder } from "./usePagedList";
+import { usePagedList, usePlaceholder } from "./usePagedList";
 import { useRecord, useScreenQuery } from "./useScreenQuery";
 
 /** Whether to show "İlan ver": to farmers, and to visitors, who may be one. */
@@ -14,9 +14,6 @@ export const useIsOfferedPublishing = () => useSession(({ profile }) => !profile
 
 const FAVOURITES = KEYS.ads.named("favourites");
 const isActive = ({ status }) => status === "active";
-
-export const prefetchNewestAds = () =>
-  queryClient.prefetchInfiniteQuery(pagedQuery(KEYS.ads.list, adsApi.list, {}));
 
 export const useAdList = (query, options) =>
   usePagedList(KEYS.ads.list, adsApi.list, query, {

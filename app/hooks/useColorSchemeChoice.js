@@ -1,3 +1,4 @@
+import { PALETTES } from "@tarim-agi/rules/palettes";
 import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
@@ -5,7 +6,6 @@ import { refreshProfile } from "#/api/session";
 import { applyAppearance } from "#/device/appearance";
 import { usePreferences } from "#/stores/preferences";
 import { useSession } from "#/stores/session";
-import { PALETTES } from "#/theme/palettes";
 
 /** "light" or "dark", by the user's choice or else the system's. */
 export function useColorSchemeChoice() {

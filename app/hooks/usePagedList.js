@@ -8,7 +8,7 @@ import { useIsOnline } from "#/stores/connection";
 /** While a new search is on its way the old results stay; offline, they would pass for the new ones. */
 export const usePlaceholder = () => (useIsOnline() ? keepPreviousData : undefined);
 
-export const pagedQuery = (key, fetchPage, query) => ({
+const pagedQuery = (key, fetchPage, query) => ({
   queryKey: [...key, query],
   queryFn: ({ pageParam }) => fetchPage({ ...query, page: pageParam }),
   initialPageParam: null,

@@ -1,10 +1,10 @@
 import { focusManager } from "@tanstack/react-query";
-import { getLinkingURL } from "expo-linking";
 import { useEffect, useState } from "react";
 
 import { watchConnection } from "#/api/connection";
 import { draftEngine } from "#/api/draftSync";
 import { sendRevocations } from "#/api/revocations";
+import { seedCache } from "#/api/seeding";
 import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
 import { forgetPhotosExcept } from "#/device/photoFiles";
 import { useIsOnline } from "#/stores/connection";
@@ -12,8 +12,6 @@ import { draftStore, loadDrafts } from "#/stores/drafts";
 import { usePreferences } from "#/stores/preferences";
 import { isLeaving, useSession } from "#/stores/session";
 import { relocateViewer } from "#/stores/viewerLocation";
-
-import { prefetchNewestAds } from "./useAds";
 
 async function restoreDrafts() {
   await loadDrafts();
@@ -24,8 +22,7 @@ async function restoreDrafts() {
 
 async function restoreDevice() {
   await Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreDrafts()]);
-  // Asked for now, the first ads arrive while the first screen is being drawn.
-  if (getLinkingURL()?.endsWith("/pazar")) prefetchNewestAds();
+  seedCache();
 }
 
 function catchUpWithAccount() {

@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { documentTitle } from "@tarim-agi/rules/wording";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState } from "react";
 
 import { keepForOffline } from "#/device/release";
-import { APP_NAME } from "#/text/common";
+import { dropCanonicalOnLeaving } from "#/device/serverPage";
 import { useColors, useScheme } from "#/theme/ThemeProvider";
 
 import HomeTabs from "./HomeTabs";
@@ -24,7 +25,7 @@ const SCREENS = STACK_ROUTES.map((route) => (
   />
 ));
 
-const DOCUMENT_TITLE = { formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(" · ") };
+const DOCUMENT_TITLE = { formatter: (options) => documentTitle(options?.title) };
 
 // By then the first screen has its data and photos.
 const PRELOAD_AFTER_MS = 4000;
@@ -50,6 +51,7 @@ export default function RootStack() {
       linking={LINKING}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
+      onStateChange={dropCanonicalOnLeaving}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
       <Root.Navigator screenOptions={{ headerShown: false }} layout={(props) => <Shell {...props} />}>

@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Tarım Ağı</title>
-    <meta name="description" content="Üreticiden doğrudan alın, uzmana kolayca ulaşın. Her şey ücretsiz." />
     <meta name="theme-color" content="#047857" />
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="manifest" href="/manifest.webmanifest" />

@@ -1,4 +1,4 @@
-export const APP_NAME = "Tarım Ağı";
+export { APP_NAME } from "@tarim-agi/rules/wording";
 
 export const COMMON = {
   back: "Geri",

@@ -1,7 +1,6 @@
+import { PALETTES } from "@tarim-agi/rules/palettes";
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-
-import { PALETTES } from "./palettes";
 
 const SchemeContext = createContext("light");
 

@@ -22,13 +22,22 @@ async function precompress() {
   );
 }
 
-// Expo links every style sheet in the page. A disabled one is fetched only when a map enables it.
-async function deferMapboxStyles() {
+/**
+ * Expo links every style sheet in the page, and nothing is drawn until they have arrived. So the
+ * fonts' sheet goes inline, and Mapbox's is disabled until a map enables it.
+ */
+async function unblockStyles() {
   const page = path.join(OUTPUT, "index.html");
-  const html = (await readFile(page, "utf8"))
-    .replace(/<link rel="preload"[^>]*mapbox-gl[^>]*>/, "")
-    .replace(/<link (?=rel="stylesheet"[^>]*mapbox-gl)/, "<link disabled ");
-  await writeFile(page, html);
+  const html = await readFile(page, "utf8");
+  const [fontsLink, fontsFile] = /<link rel="stylesheet" href="([^"]+\/fonts-[^"]+)">/.exec(html);
+  const fonts = await readFile(path.join(OUTPUT, fontsFile), "utf8");
+  await writeFile(
+    page,
+    html
+      .replace(/<link rel="preload"[^>]*as="style">/g, "")
+      .replace(/<link (?=rel="stylesheet"[^>]*mapbox-gl)/, "<link disabled ")
+      .replace(fontsLink, () => `<style>${fonts}</style>`),
+  );
 }
 
 // With this hint Chrome compiles the first script on another thread, while it is still arriving.
@@ -49,7 +58,7 @@ export async function buildWebApp() {
       EXPO_UNSTABLE_TREE_SHAKING: "1",
     },
   });
-  await deferMapboxStyles();
+  await unblockStyles();
   await compileEarly();
   await buildServiceWorker(OUTPUT);
   await precompress();

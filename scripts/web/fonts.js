@@ -74,9 +74,8 @@ export async function buildFonts() {
     }),
   ]);
 
-  await writeFile(path.join(GENERATED, "glyphs.json"), JSON.stringify(glyphs));
-  await writeFile(
-    path.join(GENERATED, "fonts.css"),
-    [...faces, "[data-glyph]::before{content:attr(data-glyph)}"].join("\n"),
+  const iconRules = Object.entries(glyphs).map(
+    ([name, glyph]) => `[data-icon=${name}]::before{content:"${glyph}"}`,
   );
+  await writeFile(path.join(GENERATED, "fonts.css"), [...faces, ...iconRules].join("\n"));
 }

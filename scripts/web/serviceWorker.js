@@ -15,7 +15,6 @@ export async function buildServiceWorker(folder) {
       "index.html",
       "favicon.svg",
       "fonts/*",
-      "_expo/static/css/fonts-*.css",
       "_expo/static/js/web/{index,__*,deferredScreens,BrowserZoom}-*.js",
     ],
     maximumFileSizeToCacheInBytes: 4 * 1024 * 1024,

@@ -8,13 +8,11 @@ import {
 import { idParams } from "@tarim-agi/rules/schemas/query";
 
 import { publishingRoute } from "#server/drafts/publishing.js";
-import { previewRoute } from "#server/platform/http/previews.js";
 import { noContent } from "#server/platform/http/shapes.js";
 import { useReadPool } from "#server/platform/readPool/pool.js";
 
 import { deleteAd, editAd, markAdSold, publishAd, renewAd } from "./actions.js";
 import * as pooled from "./pooledReads.js";
-import { previewAd } from "./preview.js";
 import { readAd } from "./reading.js";
 import { adDetailShape } from "./shapes.js";
 
@@ -51,8 +49,6 @@ export default async function adRoutes(app) {
     },
     handler: handlerFor("suggestions"),
   });
-
-  app.get("/ilan/:id", previewRoute(previewAd));
 
   app.get("/ads/:id", {
     config: { access: "visitor" },

@@ -1,4 +1,4 @@
-import { forumOf, forumsFor } from "@tarim-agi/rules/forums";
+import { forumsFor } from "@tarim-agi/rules/forums";
 import { seesHidden } from "@tarim-agi/rules/permissions";
 
 import { forbidden, notFound } from "#server/platform/errors.js";
@@ -74,15 +74,4 @@ export async function readReply({ db }, caller, id) {
   if (!canSee(reply, caller)) throw replyNotFound();
   const topic = await requireTopic(db, caller, reply.topicId);
   return toReply({ ...reply, topicTitle: topic.title }, await viewerOf(db, caller, [reply]));
-}
-
-/** What a chat app shows for a link to a topic, or nothing if strangers cannot read it. */
-export async function previewTopic({ db }, id) {
-  const topic = await findTopic(db, id);
-  if (!canSee(topic) || topic.state !== "posted") return undefined;
-  return {
-    title: topic.title,
-    description: `${forumOf(topic.forumId).name} forumu · ${topic.excerpt}`,
-    imageUrl: JSON.parse(topic.photos)[0],
-  };
 }

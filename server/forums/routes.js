@@ -1,9 +1,8 @@
 import { whenAnnounced } from "#server/notifications/delivery.js";
-import { previewRoute } from "#server/platform/http/previews.js";
 import { arrayOf } from "#server/platform/http/shapes.js";
 
 import { emitReplyToNotified, emitTopicToNotified, serveWatches } from "./live.js";
-import { listForums, previewTopic } from "./reading.js";
+import { listForums } from "./reading.js";
 import { forumShape } from "./shapes.js";
 
 export default async function forumRoutes(app) {
@@ -20,6 +19,4 @@ export default async function forumRoutes(app) {
     },
     handler: ({ caller }) => listForums(context, caller),
   });
-
-  app.get("/konu/:id", previewRoute(previewTopic));
 }

@@ -1,7 +1,7 @@
 import { deletionRequestSchema } from "@tarim-agi/rules/schemas/deletion";
 import { HOUR } from "@tarim-agi/rules/time";
 
-import { publicOrigin } from "#server/platform/http/webApp.js";
+import { publicOrigin } from "#server/platform/site.js";
 import { ownProfileShape } from "#server/profiles/shapes.js";
 
 import { streamArchive } from "./archive.js";

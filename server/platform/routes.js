@@ -2,11 +2,11 @@ import { CATEGORIES } from "@tarim-agi/rules/categories";
 import { sql } from "kysely";
 
 import { unavailable } from "./errors.js";
-import { arrayOf, boolean, integer, orNull, record, text } from "./http/shapes.js";
-import { publicOrigin } from "./http/webApp.js";
+import { arrayOf, integer, record, text } from "./http/shapes.js";
+import { readSite, siteShape } from "./site.js";
 
 export default async function platformRoutes(app) {
-  const { db, settings } = app.context;
+  const { db } = app.context;
 
   app.get("/health", {
     config: { access: "open", rateLimit: false, isAlwaysServed: true },
@@ -37,22 +37,8 @@ export default async function platformRoutes(app) {
     config: { access: "open" },
     schema: {
       summary: "What the host has set that the app needs to know",
-      response: {
-        200: record({
-          publicUrl: text,
-          operatorName: orNull(text),
-          operatorContact: orNull(text),
-          mapboxToken: orNull(text),
-          isDemo: boolean,
-        }),
-      },
+      response: { 200: siteShape },
     },
-    handler: async (request) => ({
-      publicUrl: publicOrigin(request),
-      operatorName: settings.operatorName ?? null,
-      operatorContact: settings.operatorContact ?? null,
-      mapboxToken: settings.mapboxToken ?? null,
-      isDemo: Boolean(settings.isDemo),
-    }),
+    handler: async (request) => readSite(request),
   });
 }

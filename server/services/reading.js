@@ -42,11 +42,3 @@ export async function readService(context, caller, id) {
   const contact = status === "active" ? await contactFor(context, caller, joinedProfile(row)) : {};
   return { ...service, owner: { ...service.owner, ...contact } };
 }
-
-/** What a chat app shows for a link to a service, or nothing where a visitor would see none. */
-export async function previewService({ db }, id) {
-  const row = await findService(db, id);
-  if (!row || serviceStatus(row) !== "active") return undefined;
-  const { title, description, owner } = toService(row);
-  return { title, description: `${owner.displayName} · ${description}`, imageUrl: owner.photoUrl };
-}

@@ -2,11 +2,10 @@ import { idParams, pageQuery } from "@tarim-agi/rules/schemas/query";
 import { newServiceSchema, serviceChangesSchema, serviceListQuery } from "@tarim-agi/rules/schemas/service";
 
 import { publishingRoute } from "#server/drafts/publishing.js";
-import { previewRoute } from "#server/platform/http/previews.js";
 import { listOf, noContent } from "#server/platform/http/shapes.js";
 
 import { deleteService, editService, pauseService, publishService, resumeService } from "./actions.js";
-import { listOwnServices, listServices, previewService, readService } from "./reading.js";
+import { listOwnServices, listServices, readService } from "./reading.js";
 import { ownServiceShape, serviceDetailShape, serviceShape } from "./shapes.js";
 
 const oneService = { params: idParams, response: { 200: serviceDetailShape } };
@@ -73,6 +72,4 @@ export default async function serviceRoutes(app) {
     handler: async ({ caller, params }, reply) =>
       reply.code(204).send(await deleteService(context, caller, params.id)),
   });
-
-  app.get("/hizmet/:id", previewRoute(previewService));
 }

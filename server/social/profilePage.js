@@ -1,5 +1,4 @@
 import { hasBusinessPage, seesHidden } from "@tarim-agi/rules/permissions";
-import { placeName } from "@tarim-agi/rules/places";
 
 import { countListedAds } from "#server/ads/queries.js";
 import { countPostsOf } from "#server/forums/ownerQueries.js";
@@ -52,17 +51,5 @@ export async function readProfilePage(context, caller, id) {
     isBlocked: await hasBlocked(db, blockerId, id),
     ...(await countsOf(context, id, blockerId)),
     ...(await contactFor(context, caller, profile)),
-  };
-}
-
-/** What a chat app shows for a link to a profile, or nothing where a visitor would see none. */
-export async function previewProfile({ db }, id) {
-  const profile = await findProfile(db, id);
-  if (!isVisible(profile)) return undefined;
-  const { displayName, photoUrl, profession, description } = shownPart(profile);
-  return {
-    title: displayName,
-    description: [profession, placeName(profile), description].filter(Boolean).join(" · "),
-    imageUrl: photoUrl,
   };
 }

@@ -44,7 +44,7 @@ async function startScene(t) {
   return { world, farmer, expert, reader, moderator, question, ad, service, topic, reply, photos };
 }
 
-/** Every list, record and preview through which the scene could show. */
+/** Every list, record and page through which the scene could show. */
 function windowsOn({ farmer, expert, reader, question, ad, service, topic, reply }) {
   const ofPerson = ({ id }) => [
     ...["", "/followers", "/following"].map((part) => `/profiles/${id}${part}`),
@@ -53,7 +53,7 @@ function windowsOn({ farmer, expert, reader, question, ad, service, topic, reply
   // prettier-ignore
   return [
     "/ads", "/ads?q=sakli", "/ads?sort=price_asc&per=kg", `/ads?sort=nearest&${NEAR}`, "/ads?province=42",
-    `/ads?owner=${farmer.id}`, `/ads/${ad.id}`, `/ilan/${ad.id}`,
+    `/ads?owner=${farmer.id}`, `/ads/${ad.id}`, `/ilan/${ad.id}`, "/pazar",
     "/services", "/services?q=sakli", `/services?${NEAR}`, `/services?owner=${expert.id}`,
     `/services/${service.id}`, `/hizmet/${service.id}`,
     "/profiles", "/profiles?q=sakli", `/profiles?${NEAR}&radius=50`, "/profiles/pins",
@@ -195,7 +195,7 @@ test("a profile that reports hid shows only as the owner of its listings", async
   await scene.farmer.ok.put("/me", { showExactLocation: true, lat: 37.918273, lng: 32.645546 });
   await byReports("profile", "farmer")(scene);
   const elsewhere = (await sightings(scene, "Sakliciftlik")).filter(
-    (path) => !/^\/(ads|ilan|me\/favourites)/.test(path),
+    (path) => !/^\/(ads|ilan|pazar|me\/favourites)/.test(path),
   );
   assert.deepEqual(elsewhere, []);
   assert.deepEqual(await sightings(scene, "37.918273"), []);

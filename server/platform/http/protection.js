@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { OutgoingMessage } from "node:http";
 
 import cors from "@fastify/cors";
@@ -12,12 +13,12 @@ const REQUESTS_PER_MINUTE = { account: 600, address: 6000 };
 
 const MAPBOX_HOSTS = ["https://api.mapbox.com", "https://*.tiles.mapbox.com", "https://events.mapbox.com"];
 
-function contentPolicy({ mapboxToken }) {
+function contentPolicy({ mapboxToken }, inlineScript) {
   return {
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
-      scriptSrc: ["'self'"],
+      scriptSrc: ["'self'", `'sha256-${createHash("sha256").update(inlineScript).digest("base64")}'`],
       // React Native for Web writes its styles while it runs.
       styleSrc: ["'self'", "'unsafe-inline'"],
       // A photo that was just picked is read from a blob: or data: address.
@@ -32,10 +33,10 @@ function contentPolicy({ mapboxToken }) {
   };
 }
 
-/** Helmet's headers are the same for every answer, so they are worked out once. */
-function securityHeaders(settings) {
+/** Helmet's headers are the same for every response, so they are worked out once. */
+function securityHeaders(settings, inlineScript) {
   const setHeaders = helmet({
-    contentSecurityPolicy: contentPolicy(settings),
+    contentSecurityPolicy: contentPolicy(settings, inlineScript),
     crossOriginResourcePolicy: { policy: "same-site" },
     // Mapbox checks a token that is restricted by URL against the referrer.
     referrerPolicy: { policy: settings.mapboxToken ? "strict-origin" : "no-referrer" },
@@ -47,9 +48,10 @@ function securityHeaders(settings) {
   return response.getHeaders();
 }
 
-export async function useSecurityHeaders(app, settings) {
+/** `inlineScript` is the one script that a page may hold in itself. */
+export async function useSecurityHeaders(app, settings, inlineScript) {
   // Routes that serve files replace `no-store` with their own lifetime.
-  const headers = { ...securityHeaders(settings), "cache-control": "no-store" };
+  const headers = { ...securityHeaders(settings, inlineScript), "cache-control": "no-store" };
   app.addHook("onRequest", (_request, reply, done) => {
     reply.headers(headers);
     done();

@@ -44,8 +44,11 @@ test("the web app is served on its own addresses, under a strict policy", async 
   const { visitor } = await startWorld(t, { webApp });
 
   const page = await visitor.get("/pazar?il=42");
-  assert.equal(String(page.body), "<title>Tarım Ağı</title>");
-  assert.match(page.headers.get("content-security-policy"), /default-src 'self';script-src 'self';/);
+  assert.match(String(page.body), /^<title>Pazar · Tarım Ağı</);
+  assert.match(
+    page.headers.get("content-security-policy"),
+    /default-src 'self';script-src 'self' 'sha256-[^' ]+';/,
+  );
   assert.match(
     (await visitor.get("/index-0123456789abcdef0123.js")).headers.get("cache-control"),
     /immutable/,
@@ -53,10 +56,11 @@ test("the web app is served on its own addresses, under a strict policy", async 
 
   const missing = await visitor.get("/index-ffffffffffffffffffff.js");
   assert.deepEqual([missing.status, missing.headers.get("cache-control")], [404, "no-store"]);
-  const cutShort = await visitor.get("/ilan/%E0%A4%A", undefined, { accept: "text/html" });
-  assert.deepEqual([cutShort.status, String(cutShort.body)], [404, "<title>Tarım Ağı</title>"]);
-  const mistyped = await visitor.get("/pazra", undefined, { accept: "text/html" });
-  assert.deepEqual([mistyped.status, String(mistyped.body)], [404, "<title>Tarım Ağı</title>"]);
+  for (const address of ["/ilan/%E0%A4%A", "/pazra"]) {
+    const { status, body } = await visitor.get(address, undefined, { accept: "text/html" });
+    assert.equal(status, 404);
+    assert.match(String(body), /^<title>Tarım Ağı</);
+  }
 });
 
 test("an account that calls too often waits, and its neighbours do not", async (t) => {

@@ -47,7 +47,9 @@ export const REQUESTS = {
   hiddenTopic: hidden("topic", topic),
   hiddenReply: hidden("reply", reply),
 
-  webPage: () => ({ id: "pazar" }),
+  webPage: () => ({ id: "hesap" }),
+  forum: () => ({ id: 201 }),
+  sitemapFile: () => ({ id: "sayfalar" }),
   suspendedProfile: ({ suspended }) => ({ id: suspended.id }),
   profileChange: () => ({ body: { description: "Yeni tanıtım yazısı." } }),
   passwords: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),

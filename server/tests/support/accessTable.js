@@ -21,6 +21,11 @@ GET    /ilan/:id                                       200 200 200 200 200 200 2
 GET    /hizmet/:id                                     200 200 200 200 200 200 200 200 200 service
 GET    /profil/:id                                     200 200 200 200 200 200 200 200 200 stranger
 GET    /konu/:id                                       200 200 200 200 200 200 200 200 200 topic
+GET    /forum/:id                                      200 200 200 200 200 200 200 200 200 forum
+GET    /pazar                                          200 200 200 200 200 200 200 200 200
+GET    /robots.txt                                     200 200 200 200 200 200 200 200 200
+GET    /sitemap.xml                                    200 200 200 200 200 200 200 200 200
+GET    /sitemap-:id.xml                                200 200 200 200 200 200 200 200 200 sitemapFile
 
 POST   /auth/sign-up                                   201 201 201 201 201 201 201 201 201 signUp
 POST   /auth/sign-in                                   200 200 200 200 200 200 200 200 200 signIn

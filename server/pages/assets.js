@@ -1,0 +1,39 @@
+import { readFileSync } from "node:fs";
+
+import * as metrics from "@tarim-agi/rules/metrics";
+import { PALETTES } from "@tarim-agi/rules/palettes";
+
+// A page holds its own styles and script: on a weak signal, each further request costs half a second.
+
+const read = (name) =>
+  readFileSync(new URL(`browser/${name}`, import.meta.url), "utf8").replace(
+    /\/\*.*?\*\/|^\s*\/\/[^\n]*|^\s+/gms,
+    "",
+  );
+
+const variables = (values, prefix = "", format = String) =>
+  Object.entries(values)
+    .map(([name, value]) => `--${prefix}${name}:${format(value)};`)
+    .join("");
+
+const px = (length) => `${length}px`;
+const font = ([size, lineHeight, weight]) =>
+  `${weight === "bold" ? 800 : 400} ${size / 16}rem/${lineHeight / 16}rem Inter,system-ui,sans-serif`;
+const colours = (scheme) => `color-scheme:${scheme};${variables(PALETTES[scheme])}`;
+
+const { GUTTER, GAP, TOUCH_TARGET, CONTROL_HEIGHT, RAIL_WIDTH, RADIUS, MAX_WIDTH, TYPE_SCALE, WIDE_FROM } =
+  metrics;
+const LENGTHS = { gutter: GUTTER, gap: GAP, target: TOUCH_TARGET, control: CONTROL_HEIGHT, rail: RAIL_WIDTH };
+
+export const STYLES = [
+  `#page{${colours("light")}${variables(LENGTHS, "", px)}${variables(RADIUS, "radius-", px)}`,
+  `${variables(MAX_WIDTH, "width-", px)}${variables(TYPE_SCALE, "font-", font)}}`,
+  `[data-scheme=dark] #page{${colours("dark")}}`,
+  read("narrow.css"),
+  `@media(min-width:${WIDE_FROM}px){${read("wide.css")}}`,
+]
+  .join("")
+  .replace(/\n/g, " ")
+  .replace(/([{};:,]) | (?=\{)/g, "$1");
+
+export const INLINE_SCRIPT = read("early.js");

@@ -1,0 +1,23 @@
+import compileSerialiser from "fast-json-stringify";
+
+import * as market from "#server/ads/pooledReads.js";
+import { adDetailShape } from "#server/ads/shapes.js";
+import { listOf, record } from "#server/platform/http/shapes.js";
+import { siteShape } from "#server/platform/site.js";
+import { serviceDetailShape, serviceShape } from "#server/services/shapes.js";
+import { profilePageShape } from "#server/social/shapes.js";
+
+// The responses that a page may carry, in the API's own shapes. app/api/seeding.js caches each by its name.
+const SHAPE = record({
+  site: siteShape,
+  ad: adDetailShape,
+  ads: market.list.shape,
+  summary: market.summary.shape,
+  profile: profilePageShape,
+  service: serviceDetailShape,
+  services: listOf(serviceShape),
+});
+
+let serialise;
+
+export const serialiseData = (data) => (serialise ??= compileSerialiser(SHAPE))(data);
