@@ -1,5 +1,7 @@
+import { TABS } from "@tarim-agi/rules/wording";
+
 export const ACCOUNT = {
-  title: "Profil",
+  title: TABS.account.title,
   visitor: { name: "Hoş geldiniz", about: "Ziyaretçi olarak geziyorsunuz" },
   editProfile: "Profili düzenle",
   saved: "Profiliniz kaydedildi.",

@@ -1,7 +1,9 @@
+import { WORDING } from "@tarim-agi/rules/wording";
+
 export { APP_NAME } from "@tarim-agi/rules/wording";
 
 export const COMMON = {
-  back: "Geri",
+  back: WORDING.back,
   close: "Kapat",
   dismiss: "Uyarıyı gizle",
   cancel: "Vazgeç",
@@ -10,7 +12,7 @@ export const COMMON = {
   retry: "Yeniden dene",
   edit: "Düzenle",
   remove: "Sil",
-  share: "Paylaş",
+  share: WORDING.share,
   copy: "Kopyala",
   choose: "Seçin",
   loading: "Yükleniyor",
@@ -22,8 +24,8 @@ export const COMMON = {
   linkCopied: "Bağlantı kopyalandı.",
   slideBack: "Sola kaydır",
   slideOn: "Sağa kaydır",
-  mainMenu: "Ana menü",
-  demo: "Deneme sunucusu: içerik örnektir, kaydedilmez.",
+  mainMenu: WORDING.mainMenu,
+  demo: WORDING.demo,
   removeChoice: (label) => `${label} seçimini kaldır`,
   offline: {
     banner: "Çevrimdışısınız. Kayıtlı sayfalar gösteriliyor.",

@@ -1,5 +1,7 @@
+import { TABS } from "@tarim-agi/rules/wording";
+
 export const EXPERT_TITLES = {
-  services: "Uzmanlar",
+  services: TABS.experts.title,
   service: "Hizmet",
   newService: "Hizmet ekle",
   ownServices: "Hizmetlerim",

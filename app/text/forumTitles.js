@@ -1,5 +1,7 @@
+import { TABS } from "@tarim-agi/rules/wording";
+
 export const FORUM_TITLES = {
-  forums: "Forum",
+  forums: TABS.forum.title,
   topics: "Konular",
   topic: "Konu",
   drafts: "Forum taslakları",

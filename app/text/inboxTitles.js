@@ -1,5 +1,7 @@
+import { WORDING } from "@tarim-agi/rules/wording";
+
 export const INBOX_TITLES = {
-  inbox: "Bildirimler",
+  inbox: WORDING.inbox,
   settings: "Bildirim ayarları",
-  bell: (unread) => (unread ? `Bildirimler, ${unread} okunmamış` : "Bildirimler"),
+  bell: (unread) => (unread ? `Bildirimler, ${unread} okunmamış` : WORDING.inbox),
 };

@@ -1,17 +1,18 @@
 import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
+import { TYPE_NAMES, WORDING } from "@tarim-agi/rules/wording";
 
-export const TYPE_NAMES = { member: "Üye", farmer: "Çiftçi", expert: "Uzman" };
+export { TYPE_NAMES };
 
 /** What stands under a name: the profession that a moderator approved, or else the type. */
 export const standingOf = ({ verifiedProfession, type }) => verifiedProfession ?? TYPE_NAMES[type];
 
 export const PEOPLE = {
-  verified: "Doğrulanmış",
+  verified: WORDING.verified,
   you: "Siz",
-  follow: "Takip et",
+  follow: WORDING.follow,
   following: "Takiptesiniz",
-  call: "Ara",
-  whatsApp: "WhatsApp",
+  call: WORDING.call,
+  whatsApp: WORDING.whatsApp,
   phoneCopied: "Numara kopyalandı.",
   landline: "Bu bir sabit hat olduğu için yalnızca aranabilir.",
   phoneWhileSuspended: "Hesabınız askıya alındığı için telefon numaralarını göremezsiniz.",
@@ -21,7 +22,7 @@ export const PEOPLE = {
 
 export const BADGE = {
   title: "Doğrulanmış uzman",
-  explain: (label) => `${label}: rozetin anlamı`,
+  explain: WORDING.explainBadge,
   checked: "Bir moderatör, bu kişinin gönderdiği diplomayı veya oda kayıt belgesini inceleyip onayladı.",
   profession: "Onaylanan meslek",
   date: "Onay tarihi",

@@ -1,3 +1,5 @@
+import { WORDING } from "@tarim-agi/rules/wording";
+
 export const PHOTOS = {
   label: "Fotoğraflar",
   add: "Ekle",
@@ -12,8 +14,8 @@ export const PHOTOS = {
   retry: "Yeniden dene",
   preparing: "Fotoğraf hazırlanıyor",
 
-  previous: "Önceki fotoğraf",
-  next: "Sonraki fotoğraf",
+  previous: WORDING.previousPhoto,
+  next: WORDING.nextPhoto,
   zoomIn: "Yakınlaştır",
   zoomOut: "Uzaklaştır",
   openSettings: "Ayarlar",
@@ -27,7 +29,7 @@ export const PHOTOS = {
   progress: (share) => `%${Math.round(share * 100)}`,
   numbered: (number) => `${number}. fotoğraf`,
   failed: (number) => `${number}. fotoğraf yüklenemedi, yeniden dene`,
-  enlarge: (number) => `${number}. fotoğrafı büyüt`,
+  enlarge: WORDING.enlargePhoto,
   tooMany: (max) => `En çok ${max} fotoğraf ekleyebilirsiniz. Fazlası alınmadı.`,
   unreadable: (name) =>
     `${name ?? "Bu dosya"} fotoğraf olarak açılamadı. JPEG, PNG veya WebP bir fotoğraf seçin.`,

@@ -1,6 +1,7 @@
 import { distanceKm } from "@tarim-agi/rules/distance";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
+import { WORDING } from "@tarim-agi/rules/wording";
 
 const NO_DEVICE_POINT = {
   denied: "Konum izni yok.",
@@ -26,7 +27,7 @@ export function distanceText(from, to) {
 export const PLACES = {
   province: "İl",
   district: "İlçe",
-  everywhere: "Tüm Türkiye",
+  everywhere: WORDING.everywhere,
   everyDistrict: "Tüm ilçeler",
   provinceSearch: "İl adı veya plaka",
   noSuchProvince: "Bu adla bir il yok. Yazımı kontrol edin.",

@@ -1,15 +1,7 @@
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
-import { coversCountry, provincesIn } from "@tarim-agi/rules/serviceArea";
+import { areaName, SERVICE_WORDING } from "@tarim-agi/rules/serviceWording";
 
-import { PLACES } from "./places";
-
-/** "Tüm Türkiye", "Karaman, Konya", or past `most` names "Adana, Aksaray, Ankara ve 9 il daha". */
-export function areaName(provinceIds, most = Infinity) {
-  if (coversCountry(provinceIds)) return PLACES.everywhere;
-  const names = provincesIn(provinceIds).map(({ name }) => name);
-  const listed = names.slice(0, most).join(", ");
-  return names.length > most ? `${listed} ve ${names.length - most} il daha` : listed;
-}
+export { areaName };
 
 export const SERVICES = {
   search: "Hizmet, meslek veya yer ara",
@@ -33,15 +25,7 @@ export const SERVICES = {
     all: "Filtreleri temizle",
   },
   shareText: ({ title, owner }) => `${title} · ${owner.displayName}`,
-  detail: {
-    description: "Açıklama",
-    area: "Hizmet bölgesi",
-    price: "Ücret",
-    askForPrice: "Uzmana sorun",
-    others: "Uzmanın diğer hizmetleri",
-    noPhone: "Bu uzman telefon numarası eklememiş.",
-    whatsAppMessage: ({ title }) => `Merhaba, Tarım Ağı’ndaki “${title}” hizmetiniz için yazıyorum.`,
-  },
+  detail: SERVICE_WORDING,
 };
 
 export const OWN_SERVICES = {

@@ -1,6 +1,8 @@
+import { WORDING } from "@tarim-agi/rules/wording";
+
 // What the first web load needs of these screens. Their other wording loads on demand.
 export const TRUST_TITLES = {
-  report: "Şikâyet et",
+  report: WORDING.report,
   blocked: "Engellediklerim",
   freeUse: "Ücretsiz kullanım sözümüz",
   privacy: "Gizlilik ve verilerim",
@@ -9,9 +11,4 @@ export const TRUST_TITLES = {
   review: "Doğrulama başvurusu",
   terms: "Kullanım koşulları",
   about: "Hakkında ve lisanslar",
-};
-
-export const SAFETY_NOTE = {
-  title: "Önceden kapora göndermeyin.",
-  message: "Ürünü veya işi görmeden ödeme yapmayın. Tarım Ağı sizden hiçbir zaman para istemez.",
 };

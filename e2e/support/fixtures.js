@@ -15,6 +15,9 @@ function plantSession({ token, profile }) {
   });
 }
 
+/** Waits until the app has replaced the page that the server sent, if it sent one. */
+export const takenOver = (page) => page.locator("#page").waitFor({ state: "detached" });
+
 export const test = base.extend({
   /** Options for `openWorld`, such as `settings`. Set them with `test.use`. */
   worldOptions: [{}, { option: true }],
@@ -48,6 +51,7 @@ export const test = base.extend({
       );
       await prepare?.(page);
       await page.goto(path);
+      await takenOver(page);
       return page;
     });
 

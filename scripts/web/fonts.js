@@ -6,7 +6,7 @@ import path from "node:path";
 import subsetFont from "subset-font";
 
 import { sourceFiles } from "../lib/freshness.js";
-import { APP } from "../lib/run.js";
+import { APP, ROOT } from "../lib/run.js";
 
 const { resolve } = createRequire(path.join(APP, "package.json"));
 const ICONS = path.join(
@@ -23,11 +23,14 @@ const LETTERS = `${ASCII}çÇğĞıİöÖşŞüÜâÂîÎûÛêÊé₺€©°²�
 const FONT_FOLDER = path.join(APP, "public/fonts");
 const GENERATED = path.join(APP, "generated");
 
-/** The icons whose names appear as strings in the app's code, each with its character. */
+/** The icons whose names appear as strings in the app's code and shared wording, each with its character. */
 async function iconsInUse() {
   const codePoints = JSON.parse(await readFile(path.join(ICONS, "glyphmaps/Ionicons.json")));
   const sources = await Promise.all(
-    sourceFiles(APP)
+    [
+      ...sourceFiles(APP),
+      ...sourceFiles(path.join(ROOT, "rules")).filter((file) => /wording/i.test(path.basename(file))),
+    ]
       .filter((file) => file.endsWith(".js"))
       .map((file) => readFile(file, "utf8")),
   );

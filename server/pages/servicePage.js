@@ -1,10 +1,34 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { placeName } from "@tarim-agi/rules/places";
 import { coversCountry, provincesIn } from "@tarim-agi/rules/serviceArea";
+import {
+  areaAndPrice,
+  areaName,
+  CATEGORY_ICONS,
+  OTHER_SERVICES_SHOWN,
+  SERVICE_WORDING as TEXT,
+} from "@tarim-agi/rules/serviceWording";
+import { TABS } from "@tarim-agi/rules/wording";
 
 import { listServices, readService } from "#server/services/reading.js";
 
+import { html } from "./html.js";
+import {
+  badge,
+  contactButtons,
+  facts,
+  icon,
+  notice,
+  passage,
+  personLink,
+  reportLink,
+  safetyNote,
+  shareButton,
+  tag,
+} from "./parts.js";
 import { redact } from "./redaction.js";
 import { partyOf } from "./structuredData.js";
+import { detailTemplate } from "./templates.js";
 
 const serviceOf = ({ title, description, categoryId, areaProvinceIds, owner }, origin) => ({
   "@type": "Service",
@@ -16,6 +40,54 @@ const serviceOf = ({ title, description, categoryId, areaProvinceIds, owner }, o
     ? { "@type": "Country", name: "Türkiye" }
     : provincesIn(areaProvinceIds).map(({ name }) => ({ "@type": "AdministrativeArea", name })),
 });
+
+const heading = ({ title, categoryId }) =>
+  html`<div class="heading">
+    <span class="symbol">${icon(CATEGORY_ICONS[categoryId])}</span>
+    <div class="fill">
+      <b>${categoryOf(categoryId).name}</b>
+      <h1>${title}</h1>
+    </div>
+  </div>`;
+
+const summaryCard = (service) =>
+  html`<a class="panel tight" href="/hizmet/${service.id}">
+    ${tag(categoryOf(service.categoryId).name, { start: CATEGORY_ICONS[service.categoryId] })}
+    <b>${service.title}</b>
+    <p class="note">${areaAndPrice(service)}</p>
+  </a>`;
+
+function body({ service, services }, site) {
+  const { owner } = service;
+  const others = services.items.filter(({ id }) => id !== service.id).slice(0, OTHER_SERVICES_SHOWN);
+  const terms = [
+    { icon: "map-outline", label: TEXT.area, value: areaName(service.areaProvinceIds) },
+    { icon: "wallet-outline", label: TEXT.price, value: service.priceNote ?? TEXT.askForPrice },
+  ];
+  const blocks = [
+    ["lead", heading(service)],
+    [
+      "aside",
+      html`<div class="panel expert">
+        ${personLink(owner, placeName(owner), icon("chevron-forward"))}${badge(owner)}
+      </div>`,
+    ],
+    ["lead", facts(terms)],
+    ["lead", passage(TEXT.description, service.description)],
+    ["aside", owner.hasPhone && contactButtons()],
+    ["aside", owner.hasPhone ? safetyNote() : notice({ message: TEXT.noPhone })],
+    [
+      "lead",
+      others.length > 0 &&
+        html`<section class="stack">
+          <h2>${TEXT.others}</h2>
+          ${others.map(summaryCard)}
+        </section>`,
+    ],
+  ];
+  const tools = [shareButton(), reportLink("service", service)];
+  return detailTemplate({ name: "service", tab: TABS.experts, tools, blocks }, site);
+}
 
 async function readData(context, id) {
   const service = await readService(context, null, id);
@@ -32,5 +104,6 @@ export async function servicePage(context, id) {
     imageUrl: service.owner.photoUrl,
     structuredData: (origin) => serviceOf(service, origin),
     data,
+    body: (site) => body(data, site),
   };
 }

@@ -1,14 +1,11 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { areaAndPrice, CATEGORY_ICONS } from "@tarim-agi/rules/serviceWording";
 
 import Panel from "#/components/ui/Panel";
 import { VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
-import { areaName } from "#/text/services";
 
-import { CATEGORY_ICONS } from "./categoryIcons";
-
-const PROVINCES_NAMED = 3;
 
 /** A service where its expert is known: its category, or `tag` instead, its title, area and price. */
 export function ServiceSummary({ service: { title, categoryId, areaProvinceIds, priceNote }, tag }) {
@@ -17,7 +14,7 @@ export function ServiceSummary({ service: { title, categoryId, areaProvinceIds, 
       {tag ?? <Tag icon={CATEGORY_ICONS[categoryId]} label={categoryOf(categoryId).name} />}
       <Text weight="semibold">{title}</Text>
       <Text variant="small" tone="muted">
-        {[areaName(areaProvinceIds, PROVINCES_NAMED), priceNote].filter(Boolean).join("\n")}
+        {areaAndPrice({ areaProvinceIds, priceNote })}
       </Text>
     </VStack>
   );

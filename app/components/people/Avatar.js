@@ -1,17 +1,10 @@
+import { initialsOf } from "@tarim-agi/rules/wording";
 import { View } from "react-native";
 
 import Photo from "#/components/photos/Photo";
 import Icon from "#/components/ui/Icon";
 import Text from "#/components/ui/Text";
 import { themedStyles } from "#/theme/ThemeProvider";
-
-function initialsOf(name) {
-  const words = name.match(/\p{L}+/gu) ?? [];
-  return words
-    .slice(0, 2)
-    .map(([first]) => (first === "i" ? "İ" : first.toUpperCase()))
-    .join("");
-}
 
 /** A person's photo, or their initials; a figure for nobody. `uri` shows a photo that is not uploaded yet. */
 export default function Avatar({ person, uri, size = 48, isOnHeader }) {

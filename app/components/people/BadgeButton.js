@@ -1,3 +1,4 @@
+import { badgeLabel } from "@tarim-agi/rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -50,7 +51,7 @@ function BadgeSheet({ profileId, onClose }) {
 export default function BadgeButton({ person, showsProfession, style }) {
   const [isOpen, setIsOpen] = useState(false);
   if (!person.verified) return null;
-  const label = showsProfession ? `${PEOPLE.verified} · ${person.verifiedProfession}` : PEOPLE.verified;
+  const label = showsProfession ? badgeLabel(person) : PEOPLE.verified;
   // The explanation comes from the page, which a hidden profile does not have.
   if (person.isHidden) return <Tag icon="shield-checkmark" label={label} style={style} />;
 

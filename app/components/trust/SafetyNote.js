@@ -1,5 +1,6 @@
+import { SAFETY_NOTE } from "@tarim-agi/rules/wording";
+
 import Notice from "#/components/ui/Notice";
-import { SAFETY_NOTE } from "#/text/trustTitles";
 
 /** Warns against paying in advance, wherever someone is about to deal with a stranger. */
 export default function SafetyNote() {

@@ -1,7 +1,7 @@
 import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
+import { CATEGORY_ICONS } from "@tarim-agi/rules/serviceWording";
 import { useState } from "react";
 
-import { CATEGORY_ICONS } from "#/components/experts/categoryIcons";
 import FilterChip from "#/components/experts/FilterChip";
 import ProvinceFilter from "#/components/experts/ProvinceFilter";
 import Chip from "#/components/ui/Chip";

@@ -1,7 +1,7 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { CATEGORY_ICONS, OTHER_SERVICES_SHOWN } from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
-import { CATEGORY_ICONS } from "#/components/experts/categoryIcons";
 import ExpertCard from "#/components/experts/ExpertCard";
 import ServiceCauses from "#/components/experts/ServiceCauses";
 import ServiceControls from "#/components/experts/ServiceControls";
@@ -34,7 +34,6 @@ import { FIRST_STEPS } from "#/text/verification";
 import { GAP, GUTTER } from "#/theme/metrics";
 
 const TEXT = SERVICES.detail;
-const OTHERS_SHOWN = 3;
 
 function Heading({ service }) {
   return (
@@ -78,7 +77,7 @@ function OtherServices({ service }) {
       <Text weight="bold" heading={2}>
         {TEXT.others}
       </Text>
-      {others.slice(0, OTHERS_SHOWN).map((other) => (
+      {others.slice(0, OTHER_SERVICES_SHOWN).map((other) => (
         <ServiceSummaryCard key={other.id} service={other} />
       ))}
     </VStack>

@@ -1,12 +1,9 @@
+import { TABS } from "@tarim-agi/rules/wording";
+
 import { EXPERT_TITLES as TITLES } from "#/text/expertTitles";
 
 export default [
-  {
-    name: "ServiceList",
-    path: "uzmanlar",
-    title: TITLES.services,
-    tab: { icon: "ribbon-outline", activeIcon: "ribbon" },
-  },
+  { name: "ServiceList", ...TABS.experts },
   { name: "ServiceDetail", path: "hizmet/:id", title: TITLES.service },
   { name: "ServiceEditor", path: "hizmet-ekle", title: TITLES.newService, needsAccount: true },
   { name: "OwnServices", path: "hesap/hizmetlerim", title: TITLES.ownServices, needsAccount: true },

@@ -1,3 +1,4 @@
+import { TABS } from "@tarim-agi/rules/wording";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +16,6 @@ import TopBar from "#/components/ui/TopBar";
 import { useLayout } from "#/hooks/useLayout";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { EXPLORE } from "#/text/explore";
-import { EXPLORE_TITLE } from "#/text/exploreTitles";
 import { GAP, RADIUS } from "#/theme/metrics";
 
 import ExploreChips from "./ExploreChips";
@@ -56,7 +56,7 @@ export default function ExploreScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <TopBar isTab size="wide" title={EXPLORE_TITLE}>
+      <TopBar isTab size="wide" title={TABS.explore.title}>
         {!isWide && (
           <Button
             isSmall

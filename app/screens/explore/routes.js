@@ -1,5 +1,3 @@
-import { EXPLORE_TITLE } from "#/text/exploreTitles";
+import { TABS } from "@tarim-agi/rules/wording";
 
-export default [
-  { name: "Explore", path: "kesfet", title: EXPLORE_TITLE, tab: { icon: "map-outline", activeIcon: "map" } },
-];
+export default [{ name: "Explore", ...TABS.explore }];

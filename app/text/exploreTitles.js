@@ -1,1 +1,0 @@
-export const EXPLORE_TITLE = "Keşfet";

@@ -1,0 +1,104 @@
+.list h1 {
+  font: var(--font-title);
+}
+.list header {
+  padding-bottom: 6px;
+}
+.search {
+  display: flex;
+  gap: 8px;
+  padding-bottom: 6px;
+}
+.search form {
+  flex: 1;
+  display: flex;
+  align-items: center;
+  padding-left: 14px;
+  border: 1px solid var(--line);
+  border-radius: var(--radius-field);
+  background: var(--card);
+  color: var(--muted);
+}
+.search form:focus-within {
+  border-color: var(--primary);
+  box-shadow: 0 0 0 1px var(--primary);
+}
+input {
+  flex: 1;
+  align-self: stretch;
+  padding: 0 14px 0 8px;
+  outline: 0;
+  color: var(--text);
+}
+input::placeholder {
+  color: var(--muted);
+}
+.tiles {
+  gap: 2px;
+  padding: 2px calc(var(--edge) - 4px);
+}
+.tiles button {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  font: var(--font-caption);
+  font-weight: 600;
+}
+.tiles span {
+  display: grid;
+  place-items: center;
+  width: 56px;
+  height: 52px;
+  margin: 4px;
+  border-radius: var(--radius-card);
+  background: var(--card);
+  box-shadow: var(--shadow);
+  content-visibility: auto;
+}
+.tiles img {
+  width: 36px;
+  height: 36px;
+}
+.tiles :first-child {
+  color: var(--primary);
+}
+.tiles > :first-child span {
+  outline: 2px solid;
+  outline-offset: 2px;
+}
+.totals {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin: -2px 0 -6px;
+}
+.totals .button.small {
+  padding-inline: 4px;
+}
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(var(--narrowest, 150px), 1fr));
+  gap: var(--gap);
+  padding: 4px 0 88px;
+}
+[data-ad-layout="list"] .grid {
+  --narrowest: min(420px, 100%);
+}
+[data-ad-layout="list"] .grid .panel {
+  flex-direction: row;
+}
+[data-ad-layout="list"] .grid .cover {
+  width: 112px;
+  min-height: 112px;
+  aspect-ratio: auto;
+}
+[data-ad-layout="list"] .grid h3 {
+  min-height: 0;
+  margin-right: 34px;
+}
+[data-ad-layout="list"] .grid .round {
+  top: 0;
+  right: 0;
+  background: none;
+  box-shadow: none;
+}
