@@ -8,7 +8,16 @@ const keysUnder = (root) => ({
 });
 
 const CONTENT_ROOTS = Object.values(CONTENT_KINDS).map(({ queryRoot }) => queryRoot);
-const OTHER_ROOTS = ["notifications", "verification", "moderation", "files", "site", "map", "device"];
+const OTHER_ROOTS = [
+  "notifications",
+  "verification",
+  "moderation",
+  "files",
+  "site",
+  "products",
+  "map",
+  "device",
+];
 
 /**
  * Every query key, by its root: `KEYS.ads.all` matches all that is cached about ads, `one(id)` is a

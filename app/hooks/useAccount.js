@@ -1,3 +1,4 @@
+import { readPhone } from "@tarim-agi/rules/phone";
 import { useEffect } from "react";
 
 import { accountApi } from "#/api/account";
@@ -5,7 +6,7 @@ import { refetch } from "#/api/cache";
 import { ALL_CONTENT } from "#/api/keys";
 import { adoptProfile, beginSession, wipeSession } from "#/api/session";
 import { toast } from "#/stores/messages";
-import { useSession } from "#/stores/session";
+import { useOwnProfile, useSession } from "#/stores/session";
 import { WELCOME } from "#/text/welcome";
 
 export { abandonSession } from "#/api/session";
@@ -52,6 +53,15 @@ export async function saveProfile(changes) {
   // The name, the phone and the type show on, or hide, whatever this user has published.
   refetch(...ALL_CONTENT);
 }
+
+/** A number that is added in passing never replaces one that the profile has got since. */
+export const addPhone = (phone) =>
+  saveProfile({ phone, base: { phone: null } }).catch((error) => {
+    if (error.code !== "changed_elsewhere") throw error;
+  });
+
+/** The number that the user signs in with, if they do. */
+export const useLoginPhone = () => readPhone(useOwnProfile().login ?? "").value;
 
 /** Once the account's deletion is known, whichever device asked for it, wipes this one and says why. */
 export function useWipeOnDeletion(navigation) {

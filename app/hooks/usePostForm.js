@@ -9,17 +9,11 @@ import { confirm } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
 import { DRAFTS } from "#/text/drafts";
 
-import { saveProfile } from "./useAccount";
+import { addPhone } from "./useAccount";
 import { useDraft } from "./useDrafts";
 import { useForm } from "./useForm";
 
 const urlsOf = (photos) => photos.map(({ url }) => url);
-
-/** A number that was typed into a draft never replaces one that the profile has got since. */
-const addPhone = (phone) =>
-  saveProfile({ phone, base: { phone: null } }).catch((error) => {
-    if (error.code !== "changed_elsewhere") throw error;
-  });
 
 /** An edit's draft, with the post's new values in the fields that its user has not touched; null if there are none. */
 function caughtUp({ content, photos }, post, toTyped) {
@@ -44,7 +38,8 @@ function caughtUp({ content, photos }, post, toTyped) {
 
 /**
  * The form of an ad, service, topic or reply, with its draft. It calls `publish` for a new post, and
- * `change` for the one with `postId`; `source` is that post's query. `onDone` gets the saved post.
+ * `change` for the one with `postId`; `source` is that post's query. `isReady` may ask a last question about the
+ * values, and `onDone` gets the saved post.
  */
 export function usePostForm({
   kind,
@@ -55,11 +50,12 @@ export function usePostForm({
   schema,
   publish,
   change,
+  isReady,
   onDone,
   onProblem,
 }) {
-  const hasPhone = Boolean(useOwnProfile().phone);
-  const asksForPhone = "phone" in start.content && !hasPhone;
+  const profile = useOwnProfile();
+  const asksForPhone = "phone" in start.content && !profile.phone && !profile.declinesPhone;
 
   const form = useForm({
     schema: useMemo(
@@ -69,6 +65,7 @@ export function usePostForm({
     initialValues: start.content,
     onProblem,
     async save({ phone, ...fields }) {
+      if (isReady && !(await isReady(fields))) return;
       if (phone) await addPhone(phone);
       const values = schema.fields.photos ? { ...fields, photos: urlsOf(draft.photos) } : fields;
       const post = await (postId ? saveEdit : saveNew)(values);

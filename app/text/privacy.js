@@ -44,7 +44,7 @@ const STORED = [
     icon: "options-outline",
     name: "Tercihleriniz ve taslaklarınız",
     why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, engelledikleriniz, ayarlarınız ve taslaklarınız.",
-    seenBy: "Yalnızca siz",
+    seenBy: "Yalnızca siz. Satıcı, ilanını kimlerin favorilediğini değil, yalnızca sayısını görür.",
     kept: UNTIL_CHANGED,
   },
   {
@@ -67,6 +67,13 @@ const STORED = [
     why: "Kötüye kullanımı incelemek için şikâyetleriniz, şikâyet edilen içeriğin kopyası ve hakkınızdaki moderatör kararları.",
     seenBy: "Siz ve moderatörler",
     kept: "Kopya, karar verilince silinir. Hesabınız silinince kalan kayıtlardan bilgileriniz çıkarılır.",
+  },
+  {
+    icon: "eye-outline",
+    name: "Bakılma sayıları",
+    why: "Bir ilana kaç kişinin baktığı, aramak veya yazmak istediği ve onu favorilediği. Kimin baktığı kaydedilmez: aynı kişi iki kez sayılmasın diye, yalnızca sunucunun belleğinde bir gün duran, geri çevrilemeyen bir özet kullanılır.",
+    seenBy: "Toplamları yalnızca ilanın sahibi",
+    kept: UNTIL_ERASURE,
   },
   {
     icon: "speedometer-outline",

@@ -44,6 +44,7 @@ export const profileSchema = object({
 
 /** What `PUT /me` takes: any part of the profile, and the account's preferences. */
 export const profileChangesSchema = changesOf(profileSchema).shape({
+  declinesPhone: boolean().meta({ description: "Stops the reminders to add a phone number" }),
   showExactLocation: boolean(),
   lat: number().min(35.5, OUTSIDE_COUNTRY).max(42.5, OUTSIDE_COUNTRY).nullable(),
   lng: number().min(25.5, OUTSIDE_COUNTRY).max(45, OUTSIDE_COUNTRY).nullable(),

@@ -52,6 +52,18 @@ export async function findFavouredIds(db, profileId, adIds) {
   return (await selectFavoured(db, { profileId, adIds })).map(({ adId }) => adId);
 }
 
+const selectCounts = compiledQuery((db, { ownerId, adIds }) =>
+  db
+    .selectFrom("favourites")
+    .select(["adId", db.fn.countAll().as("count")])
+    .where(isAmong(db, "adId", adIds))
+    .where("profileId", "!=", ownerId)
+    .groupBy("adId"),
+);
+
+/** How many people other than their owner have saved these ads, as rows of `{ adId, count }`. */
+export const countFavourites = (db, ownerId, adIds) => selectCounts(db, { ownerId, adIds });
+
 export async function insertFavourite(db, favourite) {
   await insertIfNew(db, "favourites", favourite);
 }

@@ -10,6 +10,7 @@ import { hideAds, restoreAds } from "./hiding.js";
 import { deleteSomeAdsOf, findAd, findAllAdsOf, isPublicSince } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
+import { addStats } from "./stats.js";
 
 const ERASED_AT_ONCE = 25;
 
@@ -38,10 +39,13 @@ export default {
     return deleted.length === ERASED_AT_ONCE;
   },
 
-  async export({ db, now }, profileId) {
+  async export(context, profileId) {
+    const { db, now } = context;
+    const ads = await findAllAdsOf(db, profileId, (row) => ({ ...toOwnAd(row, now()), owner: undefined }));
+    await addStats(context, ads);
     const toFavourite = ({ adId, title, favouredAt }) => ({ adId, title, createdAt: toIso(favouredAt) });
     return {
-      ads: await findAllAdsOf(db, profileId, (row) => ({ ...toOwnAd(row, now()), owner: undefined })),
+      ads,
       favourites: await findAllFavourites(db, profileId, now(), toFavourite),
     };
   },

@@ -10,6 +10,7 @@ import { findFavouredIds } from "./favouriteQueries.js";
 import { findListedAds } from "./listing.js";
 import { countAdsByGroup, countListedAds, findAd, findPageOfAdsOf } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
+import { addStats } from "./stats.js";
 
 export const adNotFound = () => notFound("Bu ilan yayında değil.");
 
@@ -32,10 +33,12 @@ export async function listAds(context, caller, query) {
   return page;
 }
 
-export async function listOwnAds({ db, now }, caller, query) {
+export async function listOwnAds(context, caller, query) {
+  const { db, now } = context;
   const moment = now();
   const page = mapPage(await findPageOfAdsOf(db, caller.id, query, moment), (row) => toOwnAd(row, moment));
   await markFavourites(db, caller, page.items);
+  await addStats(context, page.items);
   return page;
 }
 
@@ -63,5 +66,6 @@ export async function readAd(context, caller, id) {
   const contact = status === "active" ? await contactFor(context, caller, joinedProfile(row)) : {};
   const adCount = await countListedAds(context.db, row.ownerId, now);
   await markFavourites(context.db, caller, [ad]);
+  if (caller?.id === ad.ownerId) await addStats(context, [ad]);
   return { ...ad, owner: { ...ad.owner, ...contact, adCount } };
 }

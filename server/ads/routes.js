@@ -53,7 +53,11 @@ export default async function adRoutes(app) {
   app.get("/ads/:id", {
     config: { access: "visitor" },
     schema: { summary: "Read an ad", params: idParams, response: { 200: adDetailShape } },
-    handler: ({ caller, params }) => readAd(context, caller, params.id),
+    async handler(request) {
+      const ad = await readAd(context, request.caller, request.params.id);
+      if (ad.status === "active") context.visits.countView(request, ad);
+      return ad;
+    },
   });
 
   app.post(

@@ -28,7 +28,11 @@ export const adShape = record({
 });
 
 /** What only its owner, or a moderator, learns about an ad. */
-export const ownAdShape = extended(adShape, { hiddenCauses: arrayOf(text), expiresAt: time });
+export const ownAdShape = extended(adShape, {
+  hiddenCauses: arrayOf(text),
+  expiresAt: time,
+  stats: record({ views: integer, contacts: integer, favourites: integer }),
+});
 
 export const adDetailShape = extended(ownAdShape, { owner: extended(contactShape, { adCount: integer }) });
 

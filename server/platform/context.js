@@ -8,12 +8,13 @@ import { openFileStore } from "./files/store.js";
 import { lockFolder } from "./folderLock.js";
 import { loadKinds } from "./kinds.js";
 import { createRealtime } from "./realtime.js";
+import { createVisitCounter } from "./visits.js";
 
 export const databaseFileIn = (folder) => path.join(folder, "tarim-agi.sqlite");
 export const uploadsFolderIn = (folder) => path.join(folder, "uploads");
 
 /**
- * What every action is handed: `{ settings, db, files, realtime, now }`. A temporary context keeps
+ * What every action is handed: `{ settings, db, files, realtime, visits, now }`. A temporary context keeps
  * the embedded database in memory and its files in a folder that `close` removes.
  * `prepare` is given the open database in place of the migrations. `isOnlyServer` refuses an embedded
  * database that another server has open, since events could not pass between the two.
@@ -35,13 +36,15 @@ export async function openContext(
   const db = await openDatabase({ url: settings.databaseUrl, file: databaseFile ?? ":memory:", prepare });
 
   const realtime = createRealtime(settings);
+  const visits = createVisitCounter({ db, now });
 
   async function close() {
     await realtime.leavePeers();
+    await visits.close();
     await db.destroy();
     unlock?.();
     if (temporary) await rm(folder, { recursive: true, force: true });
   }
 
-  return { settings, db, folder, databaseFile, files, realtime, now, close };
+  return { settings, db, folder, databaseFile, files, realtime, visits, now, close };
 }

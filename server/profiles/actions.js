@@ -25,6 +25,7 @@ export async function readOwnProfile({ db }, id) {
     ...profile,
     ...toPublicProfile(profile),
     login,
+    declinesPhone: Boolean(profile.declinesPhone),
     needsRecoveryCode: Boolean(codeShownTo),
     lat: profile.lat,
     lng: profile.lng,
@@ -54,7 +55,7 @@ function exactPoint(profile, changes) {
 
 /** Applies validated changes to a profile, and answers its row from before them. */
 export function changeProfile(context, id, changes) {
-  const { interests, mutedPushes, showExactLocation: _isShown, ...columns } = changes;
+  const { interests, mutedPushes, declinesPhone, showExactLocation: _isShown, ...columns } = changes;
 
   return atomically(context, async (context) => {
     const { db } = context;
@@ -73,6 +74,7 @@ export function changeProfile(context, id, changes) {
       ...columns,
       ...point,
       ...listingColumns({ ...before, ...columns, ...point }),
+      declinesPhone: declinesPhone === undefined ? undefined : Number(declinesPhone),
       mutedPushes: mutedPushes && JSON.stringify(mutedPushes),
     });
     if (interests) await replaceInterests(db, id, interests, context.now());

@@ -48,6 +48,7 @@ export const ownProfileShape = extended(publicProfileShape, {
   needsRecoveryCode: boolean,
   role: text,
   phone: orNull(text),
+  declinesPhone: boolean,
   verification: text,
   interests: arrayOf(integer),
   theme: text,

@@ -1,22 +1,20 @@
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { PROFILE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
-import { formatPhone, readPhone } from "@tarim-agi/rules/phone";
 import { View } from "react-native";
 
 import PlaceFields from "#/components/places/PlaceFields";
 import ActionRow from "#/components/ui/ActionRow";
-import Chip from "#/components/ui/Chip";
 import ChipsField from "#/components/ui/ChipsField";
 import Field from "#/components/ui/Field";
 import Notice from "#/components/ui/Notice";
-import { HStack, VStack } from "#/components/ui/Stacks";
 import TextField from "#/components/ui/TextField";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { TYPE_NAMES } from "#/text/people";
 
 import AvatarField from "./AvatarField";
+import PhoneField from "./PhoneField";
 
 const TEXT = ACCOUNT.form;
 const TYPE_ICONS = { member: "person-outline", farmer: "leaf-outline", expert: "ribbon-outline" };
@@ -37,33 +35,6 @@ function TypeField({ value, onChange, error, pointedOut }) {
         ))}
       </View>
     </Field>
-  );
-}
-
-/** A login is never made public unasked, but nobody has to type the same number twice. */
-function PhoneField(field) {
-  const { value: loginPhone } = readPhone(useOwnProfile().login ?? "");
-  return (
-    <VStack gap={0}>
-      <TextField
-        label={TEXT.phone}
-        isOptional
-        hint={TEXT.phoneHint}
-        inputMode="tel"
-        autoComplete="tel"
-        {...field}
-      />
-      {loginPhone && !field.value && (
-        <HStack>
-          <Chip
-            isTinted
-            icon="call-outline"
-            label={TEXT.useLoginPhone}
-            onPress={() => field.onChange(formatPhone(loginPhone))}
-          />
-        </HStack>
-      )}
-    </VStack>
   );
 }
 
@@ -98,7 +69,9 @@ export default function ProfileFields({ form, photo }) {
       {shows("profession", canOfferServices(values)) && (
         <TextField label={TEXT.profession} isOptional {...field("profession")} />
       )}
-      {shows("phone", isBusiness) && <PhoneField {...field("phone")} />}
+      {shows("phone", isBusiness) && (
+        <PhoneField label={TEXT.phone} isOptional hint={TEXT.phoneHint} {...field("phone")} />
+      )}
       {shows("website", isBusiness) && (
         <TextField
           label={TEXT.website}

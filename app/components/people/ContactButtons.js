@@ -22,9 +22,9 @@ export function whyNoPhone(person) {
 /**
  * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes
  * only to signed-in users, so `reload` must fetch the record again and return its person.
- * `categoryId` is that of the listing, if they are on one.
+ * `categoryId` is that of the listing, if they are on one, and `onContact` is called when a tap leads to the number.
  */
-export default function ContactButtons({ person, message, reload, categoryId }) {
+export default function ContactButtons({ person, message, reload, categoryId, onContact }) {
   const withAccount = useWithAccount("numara");
   const [revealed, setRevealed] = useState(null);
   if (!person.hasPhone) return null;
@@ -33,14 +33,17 @@ export default function ContactButtons({ person, message, reload, categoryId }) 
   async function reveal() {
     if (!isOnline()) return toast(COMMON.offline.cannotWrite, { isProblem: true });
     const fresh = await reload();
-    if (fresh?.phone) return setRevealed(fresh);
-    return toast(whyNoPhone(fresh), { isProblem: true });
+    if (!fresh?.phone) return toast(whyNoPhone(fresh), { isProblem: true });
+    onContact?.();
+    return setRevealed(fresh);
   }
 
-  const reach = (open) => () =>
-    person.phone && useSession.getState().token
-      ? open().catch(() => setRevealed(person))
-      : withAccount(reveal, { person, message, reload, categoryId });
+  const reach = (open) => () => {
+    if (!person.phone || !useSession.getState().token)
+      return withAccount(reveal, { person, message, reload, categoryId, onContact });
+    onContact?.();
+    return open().catch(() => setRevealed(person));
+  };
   const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
   const write = () => openLink(whatsAppLink(person.phone, message));
 

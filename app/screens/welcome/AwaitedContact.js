@@ -12,7 +12,7 @@ import { COMMON } from "#/text/common";
 import { WELCOME } from "#/text/welcome";
 
 /** The number that a newcomer signed up for, so that the call need not wait for their profile. */
-export default function AwaitedContact({ person, message, reload }) {
+export default function AwaitedContact({ person, message, reload, onContact }) {
   const query = useReloadedPerson(person.id, reload);
   const phone = query.data?.phone;
 
@@ -41,7 +41,7 @@ export default function AwaitedContact({ person, message, reload }) {
         </Text>
       </VStack>
       <HStack>
-        <ContactButtons person={query.data} message={message} reload={reload} />
+        <ContactButtons person={query.data} message={message} reload={reload} onContact={onContact} />
       </HStack>
       <Text variant="small" tone="muted" isCentred>
         {WELCOME.setup.callFirst}

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { startsAt } from "../columns.js";
+import { belongsTo, keyType, primary, startsAt } from "../columns.js";
 
 /** What lists filter by, on the ads and on their search entries. */
 async function addFilterColumns(db, table) {
@@ -9,7 +9,22 @@ async function addFilterColumns(db, table) {
   await db.schema.alterTable(table).addColumn("lotKg", "bigint").execute();
 }
 
+async function createVisitTotals(db) {
+  await db.schema
+    .createTable("visitTotals")
+    // The id of a listing of any kind.
+    .addColumn("id", keyType(db), primary)
+    .addColumn("ownerId", keyType(db), belongsTo("profiles.id"))
+    .addColumn("views", "bigint", startsAt(0))
+    .addColumn("contacts", "bigint", startsAt(0))
+    .execute();
+  await db.schema.createIndex("visitTotalsByOwner").on("visitTotals").column("ownerId").execute();
+}
+
 export async function up(db) {
+  await createVisitTotals(db);
+  await db.schema.alterTable("profiles").addColumn("declinesPhone", "integer", startsAt(0)).execute();
+
   const added = { pack: "text", minOrderThousandths: "bigint", readyOn: "text", priceChangedAt: "bigint" };
   for (const [name, type] of Object.entries(added))
     await db.schema.alterTable("ads").addColumn(name, type).execute();
