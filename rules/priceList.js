@@ -33,14 +33,21 @@ export function changesIn(cells) {
   return Object.values(byId);
 }
 
-/** The values of a column copied from a spreadsheet, without its heading. An empty cell is "". */
-export function readPastedColumn(text) {
+/**
+ * The values of a column copied from a spreadsheet, without its heading, for a list of `rows`. An empty
+ * cell is "". A column of another length would put prices beside the wrong ads, and is refused.
+ */
+export function readPastedColumn(text, { rows, mayBeShorter }) {
   const lines = text
-    .trimEnd()
+    .replace(/\r?\n$/, "")
     .split(/\r\n?|\n/)
     .map((line) => line.trim());
   if (lines.some((line) => line.includes("\t")))
     return reject("Birden çok sütun kopyalamışsınız. Yalnızca sayıların sütununu kopyalayın.");
+
   const values = /^\D+$/.test(lines[0]) && /\p{L}/u.test(lines[0]) ? lines.slice(1) : lines;
-  return values.some(Boolean) ? accept(values) : reject("Tablonuzdan kopyaladığınız sayıları yapıştırın.");
+  if (!values.some(Boolean)) return reject("Tablonuzdan kopyaladığınız sayıları yapıştırın.");
+  if (values.slice(rows).some(Boolean) || (values.length < rows && !mayBeShorter))
+    return reject(`${values.length} satır yapıştırdınız, ama yazılacak ${rows} ilan var.`);
+  return accept(values.slice(0, rows));
 }

@@ -11,7 +11,6 @@ export const PRICE_LIST = {
     field: "Kopyaladığınız sütun",
     hint: (count) => `Listedeki ${count} ilana yukarıdan aşağıya yazılır. Boş satırın ilanı değişmez.`,
     action: "Listeye yaz",
-    mismatch: (values, ads) => `${values} satır yapıştırdınız, ama yazılacak ${ads} ilan var.`,
     done: (count) => `${count} değer yazıldı. Kontrol edip kaydedin.`,
   },
 };

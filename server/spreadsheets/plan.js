@@ -96,8 +96,12 @@ function planRow({ cells, overflows }, table, { seller, ads }) {
   const namesakes =
     problems.provinceId || problems.districtId ? [] : ads.filter((ad) => titleKey(ad) === key);
   if (namesakes.length === 0) return planNew(typed, problems, home);
-  if (namesakes.length === 1)
-    return planEdit(namesakes[0], { ...typed, title: namesakes[0].title }, problems);
+  if (namesakes.length === 1) {
+    const [saved] = namesakes;
+    // The version is this ad's own if only İlan no was removed, and another's in a copied row.
+    const isOwnVersion = version && !fieldsChangedSince(version, saved).includes("title");
+    return planEdit(saved, { ...typed, title: saved.title }, problems, isOwnVersion && version);
+  }
   const message = `Bu ilçede bu başlıkla ${namesakes.length} ilanınız var. İlanlarınızı indirip o dosyadaki İlan no ile yükleyin.`;
   return { action: "error", ad: { title: typed.title }, fields: { title: message } };
 }

@@ -6,6 +6,8 @@ import { badFile, tooManyRows } from "./errors.js";
 import { readText } from "./textFile.js";
 import { isZip, readSheets } from "./xlsxFile.js";
 
+const MOST_IGNORED = 30;
+
 const isBlank = (cell) => /^[-–—]?$/.test(tidyLine(String(cell ?? "")));
 const quoted = (names) => names.map((name) => `“${tidyLine(name)}”`).join(" ve ");
 
@@ -98,6 +100,9 @@ export async function readTable(bytes) {
     units: Object.fromEntries(columns.map(({ column, unit }) => [column, unit])),
     delimiter: sheet.delimiter,
     decimalMark: decimalMarkOf(rows, sheet.delimiter),
-    ignoredColumns: headings.filter(isIgnored).map((heading) => tidyLine(String(heading))),
+    ignoredColumns: headings
+      .filter(isIgnored)
+      .slice(0, MOST_IGNORED)
+      .map((heading) => tidyLine(String(heading)).slice(0, 60)),
   };
 }

@@ -3,9 +3,12 @@ import { CsvError, parse } from "csv-parse/sync";
 import jschardet from "jschardet";
 
 import { findHeader, HEADER_WITHIN } from "./columns.js";
-import { badFile, tooManyRows, unsupportedFile } from "./errors.js";
+import { badFile, tooManyRows, tooMuchContent, unsupportedFile } from "./errors.js";
 
 const DELIMITERS = ["\t", ";", ","];
+
+// As many as Excel has.
+const MOST_COLUMNS = 16_384;
 
 // The names that jschardet returns, and the labels that TextDecoder knows them by.
 const ENCODINGS = { "utf-8": "utf-8", "utf-16-le": "utf-16le", "windows-1254": "windows-1254" };
@@ -19,7 +22,7 @@ function decode(bytes) {
 /** `line` counts rows as a spreadsheet does, where a cell of several lines is in one row. */
 function parseRows(text, options) {
   const rows = [];
-  let line = 0;
+  let records = 0;
   try {
     parse(text, {
       ...options,
@@ -27,16 +30,18 @@ function parseRows(text, options) {
       relax_column_count: true,
       relax_quotes: true,
       ltrim: true,
-      on_record(cells) {
-        line += 1;
-        if (cells.some((cell) => cell.trim())) rows.push({ line, cells });
+      skip_empty_lines: true,
+      on_record(cells, { empty_lines: emptyLines }) {
+        records += 1;
+        if (cells.length > MOST_COLUMNS) throw tooMuchContent();
+        if (cells.some((cell) => cell.trim())) rows.push({ line: records + emptyLines, cells });
         if (rows.length > SPREADSHEET_LIMITS.rows + HEADER_WITHIN) throw tooManyRows();
       },
     });
     return { rows };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    return { rows, brokenLine: line + 1 };
+    return { rows, brokenLine: records + error.empty_lines + 1 };
   }
 }
 

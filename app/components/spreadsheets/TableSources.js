@@ -92,5 +92,5 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row" },
   header: { backgroundColor: colors.well },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  cell: { padding: 8 },
+  cell: { minWidth: 0, padding: 8 },
 }));

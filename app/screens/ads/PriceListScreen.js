@@ -70,11 +70,9 @@ function PriceListForm({ onSale }) {
   const leave = useLeaveGuard(changed.length > 0);
 
   /** Writes a column down `targets`, or returns why it cannot. A shorter one fits only if its start was chosen. */
-  function fillDown(text, field, targets, { mayBeShorter } = {}) {
-    const { value: values, problem } = readPastedColumn(text);
+  function fillDown(text, field, targets, options) {
+    const { value: values, problem } = readPastedColumn(text, { rows: targets.length, ...options });
     if (problem) return problem;
-    if (values.length > targets.length || (values.length < targets.length && !mayBeShorter))
-      return PRICE_LIST.paste.mismatch(values.length, targets.length);
     values.forEach((value, index) => value && form.set(cellName(targets[index].id, field), value));
     toast(PRICE_LIST.paste.done(values.filter(Boolean).length));
     return undefined;

@@ -205,6 +205,8 @@ test("an old export asks before it undoes a later change, and revives no ad", as
     [undecided.status, ...actionsOf(undecided)],
     [422, "error", "error", "unchanged", "unchanged"],
   );
+  const withoutIds = table.slice(0, 2).map((row) => row.slice(1));
+  assert.deepEqual((await send(farmer, withoutIds)).body.rows[0].conflicts, ["price"]);
   const [wheat, barley, rye] = undecided.body.rows;
   assert.deepEqual([wheat.conflicts, wheat.ad.price, wheat.saved.price], [["price"], 13500, 15000]);
   assert.deepEqual([barley.conflicts, rye.isOffSale], [["price", "unit"], true]);

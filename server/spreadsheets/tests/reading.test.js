@@ -147,6 +147,15 @@ test("cells are read as people fill them in, or refused with the cause", async (
   }
 });
 
+test("a row has the number that its spreadsheet shows", async () => {
+  const rows = [["Liste"], [], HEADER, WHEAT, [], [null, null], TOMATO];
+  for (const content of [toCsv(rows), await toXlsx(rows)])
+    assert.deepEqual(
+      (await plan(content)).rows.map(({ line }) => line),
+      [4, 7],
+    );
+});
+
 test("amounts in a CSV are read by the marks that its program wrote", async () => {
   const cases = [
     [";", "19,80 ?", "12.500", [19.8, 12500]],
@@ -197,7 +206,7 @@ test("a file that is ambiguous, unsupported or far larger than it looks is refus
     [toCsv([HEADER]), /hiç satır yok/],
     ["Fiyat;Miktar\n1;2", /Başlık sütunu yok/],
     ["Başlık;Satış fiyatı;Yeni fiyat\nElma;1;2", /“Satış fiyatı” ve “Yeni fiyat”/],
-    ['Başlık;Fiyat\nElma;1\n"Armut;2', /^3\. satırda açılan tırnak/],
+    ['Başlık;Fiyat\nElma;1\n\n"Armut;2', /^4\. satırda açılan tırnak/],
     [await writeWorkbook(twoTables).toBuffer(), /“Sebze” ve “Tahıl”/],
     [await samplePhoto(), /okuyamadık/],
     [(await toXlsx(TABLE)).subarray(0, 900), /okuyamadık/],
