@@ -103,7 +103,9 @@ test("live posts reach watchers and the notified once, and nobody else", async (
 test("a blocked author's posts are marked for the blocker, and bring no notification or event", async (t) => {
   const world = await startWorld(t);
   const [blocker, nuisance] = [await interested(world), await world.member()];
-  const topic = await postTopic(blocker);
+  // Another's topic, since nobody can reply in the topics of one who blocked them.
+  const topic = await postTopic(await world.member(), { categoryId: 214 });
+  await postReply(blocker, topic);
   await postReply(nuisance, topic);
   await blocker.ok.put(`/me/blocks/${nuisance.id}`);
   const socket = await connectSocket(t, blocker);
@@ -115,6 +117,6 @@ test("a blocked author's posts are marked for the blocker, and bring no notifica
   assert.deepEqual([await heard(socket, "reply:new"), socket.received], [[], []]);
   const marks = async (user, path) => (await user.all(path)).map(({ authorBlocked }) => authorBlocked);
   assert.deepEqual(await marks(blocker, "/topics"), [true, false]);
-  assert.deepEqual(await marks(blocker, `/replies?topic=${topic.id}`), [true, true]);
+  assert.deepEqual(await marks(blocker, `/replies?topic=${topic.id}`), [false, true, true]);
   assert.deepEqual(await marks(world.visitor, "/topics"), [false, false]);
 });
