@@ -14,7 +14,7 @@ const SERVER_LAYERS = [
   ["profiles"],
   ["auth", "notifications", "drafts"],
   ["ads", "services", "verification", "forums"],
-  ["social", "explore", "moderation"],
+  ["social", "explore", "moderation", "prices", "savedSearches"],
   ["ownProfile", "personalData", "pages"],
   ["spreadsheets"],
   ["demo", "backup"],

@@ -19,6 +19,8 @@ const TOURS = {
     "/ucretsiz",
     "/gizlilik",
     "/pazar>Filtreler",
+    "/fiyatlar",
+    "/fiyatlar/:productId>Gün gün göster",
     "/ilan/:id>1. fotoğrafı büyüt",
     "/uzmanlar>Yakındakiler için yerinizi seçin",
     "/hizmet/:id",
@@ -86,6 +88,7 @@ async function addressesIn({ users, ad, service, topic }) {
   return (pattern) =>
     pattern
       .replace(":targetType/:targetId", `service/${service.id}`)
+      .replace(":productId", "patates")
       .replace(":id", ids[pattern.split(/[/?]/)[1]]);
 }
 

@@ -31,6 +31,11 @@ export const AD_LIMITS = {
   relistDays: 30,
 };
 
+/** Fewer ads or sellers would be a price list, not a market. A price `slipFactor` times off has the wrong unit. */
+export const GOING_PRICE_LIMITS = { ads: 5, sellers: 3, slipFactor: 10, historyDays: 90 };
+
+export const SAVED_SEARCH_LIMITS = { perAccount: 20 };
+
 export const SERVICE_LIMITS = {
   title: { min: 5, max: 80 },
   description: { min: 20, max: 2000 },
@@ -73,6 +78,10 @@ export const NOTIFICATION_LIMITS = {
   // A user gets one push about new topics, and one about each seller's new ads, in this long.
   topicPushMinutes: 10,
   adPushMinutes: 120,
+  // The same for all saved searches together, and for all price drops.
+  buyerPushMinutes: 10,
+  priceDropPercent: 5,
+  priceDropDays: 7,
   keptDays: 90,
   markedAtOnce: 100,
 };

@@ -3,6 +3,7 @@ export const WEB_SECTIONS = [
   "",
   "giris",
   "pazar",
+  "fiyatlar",
   "ilan",
   "ilan-ver",
   "uzmanlar",

@@ -9,6 +9,8 @@ const keysUnder = (root) => ({
 
 const CONTENT_ROOTS = Object.values(CONTENT_KINDS).map(({ queryRoot }) => queryRoot);
 const OTHER_ROOTS = [
+  "prices",
+  "savedSearches",
   "notifications",
   "verification",
   "moderation",

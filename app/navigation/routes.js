@@ -7,6 +7,7 @@ import inboxRoutes from "#/screens/inbox/routes";
 import MissingScreen from "#/screens/MissingScreen";
 import moderationRoutes from "#/screens/moderation/routes";
 import peopleRoutes from "#/screens/people/routes";
+import priceRoutes from "#/screens/prices/routes";
 import trustRoutes from "#/screens/trust/routes";
 import welcomeRoutes from "#/screens/welcome/routes";
 import { COMMON } from "#/text/common";
@@ -19,6 +20,7 @@ import { COMMON } from "#/text/common";
  */
 export const ROUTES = [
   ...adRoutes,
+  ...priceRoutes,
   ...expertRoutes,
   ...forumRoutes,
   ...exploreRoutes,

@@ -1,39 +1,69 @@
 import { productOf } from "@tarim-agi/rules/catalogue/products";
-import { MOST_COUNTED } from "@tarim-agi/rules/limits";
+import { GOING_PRICE_LIMITS, MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { toLira } from "@tarim-agi/rules/money";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { findInOrder } from "./listQueries.js";
 
-// Fewer would be one seller's price list, not a market.
-const ENOUGH = { ads: 5, sellers: 3 };
+// An offer is an ad that is sold by weight, as `{ ownerId, tonKurus }`.
+
+/** The newest offers that meet some criteria, with `also` some more columns. */
+export function findOffers(db, criteria, also = []) {
+  // A buyer's own price range would only be read back to them.
+  const byWeight = { ...criteria, byWeight: true, min: null, max: null };
+  return findInOrder(db, byWeight, { limit: MOST_COUNTED, also: ["ownerId", "tonKurus", ...also] });
+}
+
+/** Offers by the value of a column, as `[value, offers]`. */
+export function groupOffers(offers, column) {
+  const groups = new Map(offers.map((offer) => [offer[column], []]));
+  for (const offer of offers) groups.get(offer[column]).push(offer);
+  return [...groups];
+}
 
 function quantile(values, share) {
+  if (values.length === 1) return values[0];
   const sorted = Float64Array.from(values).sort();
   const position = (sorted.length - 1) * share;
   const [below, above] = [sorted[Math.floor(position)], sorted[Math.ceil(position)]];
   return below + (above - below) * (position % 1);
 }
 
-/** What the newest ads of one product ask for a kilogram, or null if they are too few. Each seller counts once. */
-export async function findGoingPrice(db, criteria, productId) {
-  // A buyer's own price range would only be read back to them.
-  const byWeight = { ...criteria, productId, byWeight: true, min: null, max: null };
-  const ads = await findInOrder(db, byWeight, { limit: MOST_COUNTED, also: ["ownerId", "tonKurus"] });
+const mediansBySeller = (offers, valueOf) =>
+  groupOffers(offers, "ownerId").map(([, own]) => quantile(own.map(valueOf), 0.5));
 
-  const bySeller = new Map(ads.map(({ ownerId }) => [ownerId, []]));
-  for (const { ownerId, tonKurus } of ads) bySeller.get(ownerId).push(tonKurus);
-  if (ads.length < ENOUGH.ads || bySeller.size < ENOUGH.sellers) return null;
+/** Leaves out prices so far from the others that their unit must be wrong, such as a ton's entered by the kilogram. */
+export function withoutUnitSlips(offers) {
+  // Between a price and its thousandfold, the plain median would side with the thousandfold.
+  const logOf = ({ tonKurus }) => Math.log(tonKurus);
+  const middle = quantile(mediansBySeller(offers, logOf), 0.5);
+  return offers.filter((offer) => Math.abs(logOf(offer) - middle) < Math.log(GOING_PRICE_LIMITS.slipFactor));
+}
 
-  const prices = [...bySeller.values()].map((own) => quantile(own, 0.5));
+/** What these offers ask for a kilogram, or null if they are too few. Each seller counts once. */
+export function priceOfOffers(offers) {
+  const prices = mediansBySeller(offers, ({ tonKurus }) => tonKurus);
+  if (offers.length < GOING_PRICE_LIMITS.ads || prices.length < GOING_PRICE_LIMITS.sellers) return null;
+
   const perKg = (share) => toLira(Math.round(quantile(prices, share) / KILOGRAMS_IN.ton));
   return {
-    productId,
-    productName: productOf(productId).name,
     low: perKg(0.25),
     median: perKg(0.5),
     high: perKg(0.75),
-    count: ads.length,
-    sellers: bySeller.size,
+    count: offers.length,
+    sellers: prices.length,
   };
+}
+
+export const nameProduct = (productId) => ({ productId, productName: productOf(productId).name });
+
+/** The going price of one product, from its offers, or null. */
+export function goingPriceOf(productId, offers) {
+  const price = priceOfOffers(withoutUnitSlips(offers));
+  return price && { ...nameProduct(productId), ...price };
+}
+
+export async function findGoingPrice(db, criteria, productId) {
+  const price = priceOfOffers(await findOffers(db, { ...criteria, productId }));
+  return price && { ...nameProduct(productId), ...price };
 }

@@ -1,5 +1,6 @@
 import { memo, useMemo } from "react";
 import { Platform, View } from "react-native";
+import { Circle, Path, Svg } from "react-native-svg";
 
 import QueryState from "#/components/ui/QueryState";
 import { FLEX } from "#/components/ui/Stacks";
@@ -18,7 +19,7 @@ import { cornersAround, isInFrame, toScreen, viewAround } from "./viewport";
 const BOX = 96;
 
 // A drag changes only the picture's window, and leaves these alone.
-const Provinces = memo(function Provinces({ Path, provinces }) {
+const Provinces = memo(function Provinces({ provinces }) {
   const { land, landBorder } = useColors();
   return provinces.map(({ id, path }) => (
     <Path
@@ -33,7 +34,7 @@ const Provinces = memo(function Provinces({ Path, provinces }) {
   ));
 });
 
-function Ground({ library: { Svg, Path, Circle }, provinces, view, frame, circle }) {
+function Ground({ provinces, view, frame, circle }) {
   const colors = useColors();
   const centre = toDrawing(view);
   const pixel = 2 ** (DRAWING_ZOOM - view.zoom);
@@ -42,7 +43,7 @@ function Ground({ library: { Svg, Path, Circle }, provinces, view, frame, circle
 
   return (
     <Svg {...frame} viewBox={`${centre.x - width / 2} ${centre.y - height / 2} ${width} ${height}`}>
-      <Provinces Path={Path} provinces={provinces} />
+      <Provinces provinces={provinces} />
       {circle && (
         <Circle
           cx={middle.x}
@@ -78,7 +79,7 @@ function Drawing({ library, view: restingView, frame, markers, circle, onMove })
   return (
     <View {...handlers} style={[FLEX.share, styles.surface]}>
       <View aria-hidden style={styles.untouchable}>
-        <Ground library={library} provinces={provinces} view={view} frame={frame} circle={circle} />
+        <Ground provinces={provinces} view={view} frame={frame} circle={circle} />
       </View>
       <PlaceNames provinces={provinces} markers={markers} view={view} frame={frame} />
       {markers

@@ -1,3 +1,2 @@
 // Loaded on demand. Import nothing of the app here: Metro would move it into the first load.
 export { default as outlines } from "@tarim-agi/rules/geography/province-outlines.json";
-export { Circle, Path, Svg } from "react-native-svg";

@@ -47,6 +47,7 @@ export const REQUESTS = {
   hiddenTopic: hidden("topic", topic),
   hiddenReply: hidden("reply", reply),
 
+  product: () => ({ id: "patates" }),
   webPage: () => ({ id: "hesap" }),
   forum: () => ({ id: 201 }),
   sitemapFile: () => ({ id: "sayfalar" }),

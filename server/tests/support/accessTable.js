@@ -70,6 +70,8 @@ GET    /me/favourites                                  401 200 200 200 200 200 2
 PUT    /me/ads/prices                                  401 422 200 422 422 422 403 403 422 prices
 PUT    /me/favourites/:adId                            401 204 204 204 204 204 204 403 204 ad
 DELETE /me/favourites/:adId                            401 204 204 204 204 204 204 403 204 ad
+GET    /prices                                         200 200 200 200 200 200 200 200 200
+GET    /prices/:productId                              200 200 200 200 200 200 200 200 200 product
 
 GET    /services                                       200 200 200 200 200 200 200 200 200
 GET    /services/:id                                   200 200 200 200 200 200 200 200 200 service

@@ -1,0 +1,2 @@
+export { default as GoingPrices } from "./GoingPricesScreen";
+export { default as ProductPrice } from "./ProductPriceScreen";

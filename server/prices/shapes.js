@@ -1,0 +1,34 @@
+import { marketSummaryShape } from "#server/ads/shapes.js";
+import {
+  arrayOf,
+  extended,
+  integer,
+  listOf,
+  number,
+  orNull,
+  record,
+  text,
+} from "#server/platform/http/shapes.js";
+
+const goingPriceShape = record(marketSummaryShape.properties.perKg.properties);
+const priceFiguresShape = record({
+  median: number,
+  low: number,
+  high: number,
+  count: integer,
+  sellers: integer,
+});
+
+export const priceListShape = listOf(
+  extended(goingPriceShape, { categoryId: integer, weekAgo: orNull(number) }),
+);
+
+export const productPriceShape = record({
+  productId: text,
+  productName: text,
+  categoryId: integer,
+  today: text,
+  perKg: orNull(goingPriceShape),
+  byProvince: arrayOf(extended(priceFiguresShape, { provinceId: integer })),
+  history: arrayOf(extended(priceFiguresShape, { day: text })),
+});
