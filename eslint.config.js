@@ -10,7 +10,7 @@ import knownWording from "./scripts/lint/knownWording.js";
 // A layer may import only the layers before it.
 const SERVER_LAYERS = [
   ["platform"],
-  ["uploads", "search"],
+  ["uploads", "pictures", "search"],
   ["profiles"],
   ["auth", "notifications", "drafts"],
   ["ads", "services", "verification", "forums"],

@@ -142,10 +142,10 @@ test("a sold ad leaves the market and stays under My Profile; the sale can be un
   await farmer.ok.post("/ads", sampleAd());
   const page = await open("/pazar", { as: farmer });
   await adCards(page).click();
-  await button(page, "Satıldı olarak işaretle").click();
+  await button(page, "Sattım").click();
   await expect(text(page, "Bu ürün satıldı.")).toBeInViewport();
   await button(page, "Geri al").click();
-  await button(page, "Satıldı olarak işaretle").click();
+  await button(page, "Sattım").click();
   await expect(text(page, "Bu ürün satıldı.")).toBeVisible();
 
   await page.goBack();
@@ -163,7 +163,7 @@ test("a double tap sells one ad, and the toast names it", async ({ open, world }
   // With one ad sold already, no new tab moves the list.
   await farmer.ok.post(`/ads/${(await farmer.ok.post("/ads", sampleAd())).id}/sold`);
   const page = await open("/hesap/ilanlarim", { as: farmer });
-  const markSold = button(page, "Satıldı olarak işaretle");
+  const markSold = button(page, "Sattım");
   // In the page, so that the second tap comes in the very moment when the next row moves up.
   await markSold.first().evaluate((first) => {
     const { x, y, width, height } = first.getBoundingClientRect();
@@ -236,6 +236,6 @@ test("expired ads are renewed one by one, or all at once", async ({ open, world 
 
   await button(page, "Yeniden yayınla").first().click();
   await expect(adCards(page)).toHaveCount(2);
-  await button(page, "Tümünü yenile").click();
+  await button(page, "Süreleri uzat").click();
   await expect(page.getByRole("radio", { name: "Yayında (3)" })).toBeVisible();
 });

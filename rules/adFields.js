@@ -114,7 +114,12 @@ export const AD_FIELDS = {
     example: 3,
   },
   // The server knows the catalogue, checks a chosen product and reads it from the title otherwise.
-  productId: { schema: productField(), shape: { type: "string", nullable: true }, example: "domates" },
+  productId: {
+    schema: productField(),
+    shape: { type: "string", nullable: true },
+    blank: null,
+    example: "domates",
+  },
   description: {
     schema: textField(AD_LIMITS.description).required("Ürününüzü kısaca anlatın."),
     shape: { type: "string" },

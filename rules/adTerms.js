@@ -7,3 +7,8 @@ export const toTermBits = (terms) => terms.reduce((bits, term) => bits | bitOf(t
 export const fromTermBits = (bits) => TERMS.filter((term) => bits & bitOf(term));
 
 export const isForRent = ({ terms }) => Boolean(terms?.includes("forRent"));
+
+export const withRent = (terms, isRent) => [
+  ...terms.filter((term) => term !== "forRent"),
+  ...(isRent ? ["forRent"] : []),
+];

@@ -62,6 +62,8 @@ export function priceWithUnit(ad, slash = " / ") {
   return `${rent ? `${rent}: ` : ""}${amount}${per ? slash + per : ""}`;
 }
 
+export const priceChangeNote = (when) => `Fiyat ${when} güncellendi.`;
+
 /**
  * Each field's `label`, and a `format(value, ad)` where it does not read as it is stored. The editor
  * and the question about conflicting edits use them. An ad's page lists the field if `isFact(value, now)`.

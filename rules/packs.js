@@ -1,5 +1,6 @@
 import { formatDecimal } from "./numbers.js";
 import { accept, reject } from "./reading.js";
+import { fold } from "./text.js";
 import { KILOGRAMS_IN, readQuantity, UNIT_NAMES, unitProblem } from "./units.js";
 
 // A pack is `{ amount, unit }`: what one sack, crate, box, tin or bale holds.
@@ -41,4 +42,23 @@ export function kilogramsPerUnit(ad) {
 export function pricePerKg(ad) {
   const kilograms = kilogramsPerUnit(ad);
   return kilograms && ad.price / kilograms;
+}
+
+const PACK_WORDS = { cuval: "sack", kasa: "crate", koli: "box", viyol: "box", teneke: "tin", balya: "bale" };
+const CONTENT_WORDS = { kg: "kg", kilo: "kg", litre: "litre", lt: "litre", l: "litre", adet: "piece" };
+const anyOf = (words) => Object.keys(words).join("|");
+
+// "25 kiloluk çuval", "17 lt teneke" and "30'lu viyol", folded.
+const PACK_IN_TITLE = new RegExp(
+  `(?<![\\d.,])(\\d+(?:,\\d+)?) ?(?:(${anyOf(CONTENT_WORDS)})\\W?(?:l[iu]k)?|\\W?l[iu]) (${anyOf(PACK_WORDS)})`,
+);
+
+// "500 kg çuvallı patates" gives the size of the lot.
+const LARGEST_IN_TITLE = { kg: 100, litre: 100, piece: 500 };
+
+/** The pack that a title names, as an ad's `{ unit, pack }`, or null. */
+export function findPack(title) {
+  const [, amount, content, packWord] = PACK_IN_TITLE.exec(fold(title)) ?? [];
+  const { value: pack } = readPack({ amount, unit: CONTENT_WORDS[content] ?? "piece" });
+  return pack && pack.amount <= LARGEST_IN_TITLE[pack.unit] ? { unit: PACK_WORDS[packWord], pack } : null;
 }

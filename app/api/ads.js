@@ -9,6 +9,7 @@ export const adsApi = {
   publish: (ad) => api.post("/ads", ad),
   change: ({ id, ...changes }) => api.put(path`/ads/${id}`, changes),
   changePrices: ({ base, ...cells }) => api.put("/me/ads/prices", { prices: changesIn(cells), base }),
+  countContact: (id) => api.post(path`/ads/${id}/contacts`),
   markSold: (id) => api.post(path`/ads/${id}/sold`),
   renew: (id) => api.post(path`/ads/${id}/renew`),
   remove: (id) => api.delete(path`/ads/${id}`),

@@ -34,6 +34,9 @@ export function useAdSummary(query, options) {
 /** One ad. The seller's phone comes only with the ad itself, not with a list's copy. */
 export const useAd = (id) => useRecord(KEYS.ads, adsApi.read, id, { opensFromList: true });
 
+/** Adds to the seller's totals. The buyer is on their way to a call, so a failure is not worth telling. */
+export const countContact = (id) => adsApi.countContact(id).catch(() => {});
+
 export const useFavourites = () => usePagedList(FAVOURITES, adsApi.listFavourites);
 
 /** `mutate({ id, isFavourite })`. The heart turns at once, and turns back if the server refuses. */

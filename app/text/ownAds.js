@@ -3,12 +3,11 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 export const OWN_ADS = {
   title: "İlanlarım",
   undo: "Geri al",
-  markSold: "Satıldı",
-  markSoldLabel: "Satıldı olarak işaretle",
-  renew: "Yenile",
+  markSold: "Sattım",
+  renew: "Süreyi uzat",
   renewAbout: `Süresi yeniden ${AD_LIMITS.lifeDays} gün olur`,
   relist: "Yeniden yayınla",
-  renewAll: "Tümünü yenile",
+  renewAll: "Süreleri uzat",
   changePrice: "Fiyatı değiştir",
   newPrice: "Yeni fiyat",
   duplicate: "Kopyasını oluştur",
@@ -30,7 +29,7 @@ export const OWN_ADS = {
   },
   empty: {
     active: { title: "Yayında ilanınız yok", message: "İlan vermek ücretsizdir ve bir dakika sürer." },
-    sold: { title: "Satılan ilanınız yok", message: "Satıldı olarak işaretlediğiniz ilanlar burada durur." },
+    sold: { title: "Satılan ilanınız yok", message: "“Sattım” dediğiniz ilanlar burada durur." },
     expired: {
       title: "Yayından kalkan ilanınız yok",
       message: `İlanlar son güncellemeden ${AD_LIMITS.lifeDays} gün sonra yayından kalkar.`,
@@ -48,14 +47,14 @@ export const OWN_ADS = {
     expired: "Süresi doldu. Yeniden yayınlayabilirsiniz.",
     reports: "Şikâyetler nedeniyle inceleniyor. Sonucu size bildireceğiz.",
     moderator: "Moderatör tarafından kaldırıldı.",
-    type_change: "Profil türünüz değişince yayından kalktı. Çiftçi profiliyle yenileyebilirsiniz.",
+    type_change: "Profil türünüz değişince yayından kalktı. Çiftçi profiliyle yeniden yayınlayabilirsiniz.",
     deletion_request: "Hesap silme isteğiniz nedeniyle gizli.",
     owner_moderated: "Profilinizle birlikte moderatör tarafından gizlendi.",
     no_place: "İlan sınırınız dolduğu için bekliyor. Yer açıp yeniden yayınlayın.",
   },
   removeQuestion: {
     title: "İlan silinsin mi?",
-    message: "Silinen ilan geri getirilemez. Ürünü sattıysanız “Satıldı” olarak işaretleyebilirsiniz.",
+    message: "Silinen ilan geri getirilemez. Ürünü sattıysanız “Sattım” diyebilirsiniz.",
     confirmLabel: "İlanı sil",
   },
   done: {
@@ -64,42 +63,6 @@ export const OWN_ADS = {
     removed: "İlan silindi.",
     saved: "İlanınız güncellendi.",
     renewedAll: ({ renewed, left }) =>
-      `${renewed} ilan yenilendi.${left > 0 ? ` ${left} ilan için yer kalmadı.` : ""}`,
-  },
-};
-
-export const AD_EDITOR = {
-  newTitle: "İlan ver",
-  editTitle: "İlanı düzenle",
-  steps: ["Ürün", "Fiyat ve konum", "Önizleme"],
-  title: "Başlık",
-  titleExample: "Örnek: Salkım domates, günlük hasat",
-  category: "Kategori",
-  description: "Açıklama",
-  descriptionExample: "Çeşidi, kalitesi, teslim şekli…",
-  price: "Fiyat",
-  unit: "Birim",
-  quantity: "Miktar",
-  readAs: (reading) => `İlanda görünecek: ${reading}`,
-  free: { title: "İlan vermek ücretsiz.", message: "Komisyon ve aracı yok." },
-  phone: { label: "Telefon numaranız", hint: "Profilinizde numara yok. Yazmazsanız alıcılar size ulaşamaz." },
-  preview: "Alıcılar ilanınızı böyle görecek.",
-  publish: "Yayınla",
-  notOwn: {
-    title: "Bu ilan sizin değil",
-    message: "Bir ilanı yalnızca sahibi düzenleyebilir veya kopyalayabilir.",
-  },
-  farmersOnly: {
-    title: "Yalnızca çiftçiler ilan verebilir",
-    message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
-    action: "Profilimi düzenle",
-  },
-  full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
-  published: {
-    title: "İlanınız yayında",
-    message: `${AD_LIMITS.lifeDays} gün boyunca pazarda görünecek. Paylaşırsanız daha çok alıcıya ulaşır.`,
-    share: "İlanı paylaş",
-    another: "Bir ilan daha ver",
-    market: "Pazara dön",
+      `${renewed} ilanın süresi uzatıldı.${left > 0 ? ` ${left} ilan için yer kalmadı.` : ""}`,
   },
 };

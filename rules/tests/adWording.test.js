@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
+import { doubtAbout } from "../adDoubts.js";
 import { describePrice, factsOf, priceWithUnit } from "../adWording.js";
 import { dayAt, partsOfDay, readDay } from "../days.js";
 
@@ -40,4 +41,23 @@ test("a day reads the same in each spelling", () => {
     [day, partsOfDay(day).reverse().join(mark)].every((typed) => readDay(typed).value === day),
   );
   fc.assert(readsBack, { seed: 15 });
+});
+
+test("a seller is asked about an odd unit or a price ten times off, but not about what an edit leaves alone", () => {
+  const known = { product: { id: "domates", units: ["kg", "ton", "crate"] }, perKg: { median: 20 } };
+  const earlier = (price, unit) => ({ ...known, earlier: { price, unit, productId: "domates" } });
+  for (const [ad, facts, doubt] of [
+    [{ price: 199, unit: "kg" }, known, null],
+    [{ price: 200, unit: "kg" }, known, "goingPrice"],
+    [{ price: 20, unit: "ton" }, known, "goingPrice"],
+    [{ price: 20, unit: "crate", pack: { amount: 20, unit: "kg" } }, known, "goingPrice"],
+    [{ price: 400, unit: "crate" }, known, null],
+    [{ price: 20, unit: "head" }, known, "unit"],
+    [{ price: 135_000, unit: "kg" }, {}, "kiloPrice"],
+    [{ price: 20, unit: "head" }, earlier(20, "head"), null],
+    [{ price: 500, unit: "kg" }, earlier(500, "kg"), null],
+    [{ price: 20, unit: "kg" }, earlier(2000, "kg"), null],
+    [{ price: 4000, unit: "crate" }, earlier(400, "crate"), "earlierPrice"],
+  ])
+    assert.deepEqual([ad, doubtAbout(ad, facts)], [ad, doubt]);
 });

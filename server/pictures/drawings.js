@@ -23,8 +23,14 @@ const CATEGORY_DRAWINGS = {
   14: "potted-plant",
   15: "tractor",
   16: "basket",
-  17: "national-park",
+  17: "field",
 };
+
+// The set has no farmland.
+const FIELD = `<clipPath id="frame"><rect x="2" y="2" width="28" height="28" rx="3"/></clipPath><g clip-path="url(#frame)">
+  <path fill="#AEDDFF" d="M0 0h32v16H0z"/><circle cx="23" cy="8" r="3" fill="#FCD53F"/>
+  <path fill="#44911B" d="M0 15q7-7 16-1q8-3 16 0v3H0z"/><path fill="#A56953" d="M0 15h32v17H0z"/>
+  <path fill="#86D72F" d="M15 15h2l2 17h-6zM10.5 15h2L8 32H1zM19.5 15h2L31 32h-7zM6 15h2l-8 12v-7zM24 15h2l6 5v7z"/></g>`;
 
 // Each drawing fills a square of 32.
 const LAYOUTS = {
@@ -48,7 +54,7 @@ async function load() {
   await initWasm(readOfPackage("@resvg/resvg-wasm/index_bg.wasm"));
   const { icons } = JSON.parse(await readOfPackage("@iconify-json/fluent-emoji-flat/icons.json"));
   const used = [...Object.keys(CATEGORY_DRAWINGS), ...PRODUCTS.map(({ id }) => id)].map(drawingOf);
-  return new Map(used.map((name) => [name, icons[name].body]));
+  return new Map(used.map((name) => [name, name === "field" ? FIELD : icons[name].body]));
 }
 
 let loading;

@@ -37,11 +37,13 @@ export async function openWorld({ settings, ...options } = {}) {
     return Object.assign(createClient(url, token), { id: profile.id, login, recoveryCode });
   }
 
-  const withProfile = (type) => async (profile) => {
-    const user = await signUp();
-    await user.ok.put("/me", { type, displayName: NAMES[type], ...KARATAY, interests: [201], ...profile });
-    return user;
-  };
+  const withProfile =
+    (type) =>
+    async ({ login, ...profile } = {}) => {
+      const user = await signUp(login);
+      await user.ok.put("/me", { type, displayName: NAMES[type], ...KARATAY, interests: [201], ...profile });
+      return user;
+    };
 
   return {
     app,

@@ -1,3 +1,4 @@
+import { factsOf, priceChangeNote, termLabels } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { placeName } from "@tarim-agi/rules/places";
 import { StyleSheet } from "react-native";
@@ -5,20 +6,23 @@ import { StyleSheet } from "react-native";
 import Fact from "#/components/ui/Fact";
 import Panel from "#/components/ui/Panel";
 import { Passage } from "#/components/ui/Passages";
-import { VStack } from "#/components/ui/Stacks";
+import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
-import { ADS, distanceToAd, quantityWithUnit } from "#/text/ads";
-import { longDate } from "#/text/dates";
+import { ADS, distanceToAd } from "#/text/ads";
+import { longDate, timeAgo } from "#/text/dates";
 
 import PriceLine from "./PriceLine";
 
 const TEXT = ADS.detail;
 
+const ICONS = { quantity: "cube-outline", minOrder: "basket-outline", readyOn: "hourglass-outline" };
+
 const AdFact = (fact) => <Fact style={styles.fact} {...fact} />;
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {
+  const terms = termLabels(ad);
   return (
     <VStack>
       <VStack gap={6}>
@@ -27,13 +31,23 @@ export function AdOverview({ ad, from, heading = 1 }) {
           {ad.title}
         </Text>
         <PriceLine ad={ad} isLarge />
+        {ad.priceChangedAt && (
+          <Text variant="small" tone="muted">
+            {priceChangeNote(timeAgo(ad.priceChangedAt))}
+          </Text>
+        )}
+        {terms.length > 0 && (
+          <HStack wraps gap={6}>
+            {terms.map((label) => (
+              <Tag key={label} icon="checkmark" label={label} />
+            ))}
+          </HStack>
+        )}
       </VStack>
       <Panel style={styles.facts}>
-        <AdFact
-          icon="cube-outline"
-          label={TEXT.quantity}
-          value={ad.quantity ? quantityWithUnit(ad) : TEXT.quantityUnknown}
-        />
+        {factsOf(ad, Date.now()).map(({ name, ...fact }) => (
+          <AdFact key={name} icon={ICONS[name] ?? "information-circle-outline"} {...fact} />
+        ))}
         <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
         <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
         {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceToAd(from, ad)} />}

@@ -2,7 +2,6 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import Photo from "#/components/photos/Photo";
 import HiddenCauses from "#/components/trust/HiddenCauses";
 import Button from "#/components/ui/Button";
 import IconButton from "#/components/ui/IconButton";
@@ -11,11 +10,13 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
+import VisitStats from "#/components/ui/VisitStats";
 import { ADS } from "#/text/ads";
 import { daysUntil } from "#/text/dates";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
 
+import AdCover from "./AdCover";
 import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
@@ -30,7 +31,7 @@ export default function OwnAdCard({ ad, actions }) {
   return (
     <Panel style={styles.card}>
       <Touchable to={["AdDetail", { id: ad.id }]} style={styles.summary}>
-        <Photo url={ad.photos[0]} style={styles.photo} />
+        <AdCover ad={ad} style={styles.photo} />
         <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
             {ad.title}
@@ -46,6 +47,7 @@ export default function OwnAdCard({ ad, actions }) {
           {ad.status === "sold" && <Tag icon="checkmark-done" label={ADS.sold} />}
         </VStack>
       </Touchable>
+      {ad.stats && <VisitStats stats={ad.stats} />}
       <HiddenCauses item={ad} wording={OWN_ADS.causes} />
       <HStack wraps style={styles.buttons}>
         {ad.status === "active" && (

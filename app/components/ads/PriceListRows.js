@@ -4,7 +4,6 @@ import { PRICE_LIST_FIELDS } from "@tarim-agi/rules/priceList";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
 import { View } from "react-native";
 
-import Photo from "#/components/photos/Photo";
 import Panel from "#/components/ui/Panel";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
@@ -14,6 +13,8 @@ import { priceWithUnit, quantityWithUnit } from "#/text/ads";
 import { PRICE_LIST } from "#/text/priceList";
 import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
+
+import AdCover from "./AdCover";
 
 const { columns: COLUMNS } = PRICE_LIST;
 
@@ -44,7 +45,7 @@ function AmountCell({ ad, field, isChanged, isInTable, ...input }) {
 function AdName({ ad }) {
   return (
     <HStack gap={GAP}>
-      <Photo url={ad.photos[0]} style={useStyles().photo} />
+      <AdCover ad={ad} style={useStyles().photo} />
       <VStack gap={0} fills>
         <Text weight="semibold">{ad.title}</Text>
         <Text variant="small" tone="muted">

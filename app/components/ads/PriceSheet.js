@@ -31,6 +31,7 @@ export default function PriceSheet({ ad, onClose }) {
       <PriceField
         label={OWN_ADS.newPrice}
         unit={ad.unit}
+        goods={ad}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={form.submit}

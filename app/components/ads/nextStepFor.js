@@ -9,7 +9,6 @@ export function nextStepFor(ad, actions) {
     return {
       icon: "checkmark-done",
       label: OWN_ADS.markSold,
-      "aria-label": OWN_ADS.markSoldLabel,
       onPress: () => actions.markSold(id),
     };
   return isRenewable(hiddenCauses) ? { label: OWN_ADS.relist, onPress: () => actions.renew(id) } : null;

@@ -14,7 +14,6 @@ import PhotoGallery from "./PhotoGallery";
 export default function PhotoPager({ urls, counterInset = GUTTER, style }) {
   const [index, setIndex] = useState(0);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  if (urls.length === 0) return <Photo style={style} />;
 
   return (
     <View style={[styles.pager, style]}>

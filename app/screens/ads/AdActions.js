@@ -6,6 +6,7 @@ import ContactButtons from "#/components/people/ContactButtons";
 import Button from "#/components/ui/Button";
 import IconButton from "#/components/ui/IconButton";
 import { FLEX, HStack } from "#/components/ui/Stacks";
+import { countContact } from "#/hooks/useAds";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { useAdActions } from "#/hooks/useOwnAds";
 import { useTapPause } from "#/hooks/useTapPause";
@@ -20,6 +21,7 @@ export function BuyerActions({ ad, reload }) {
         person={ad.owner}
         categoryId={ad.categoryId}
         message={ADS.detail.whatsAppMessage(ad)}
+        onContact={() => countContact(ad.id)}
         reload={async () => (await reload()).data?.owner}
       />
     </HStack>

@@ -1,7 +1,10 @@
 import { useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import AdCover from "#/components/ads/AdCover";
 import { AdDescription, AdOverview } from "#/components/ads/AdOverview";
 import FavouriteButton from "#/components/ads/FavouriteButton";
+import NoPhoneNotice from "#/components/ads/NoPhoneNotice";
 import OtherAds from "#/components/ads/OtherAds";
 import SellerCard from "#/components/ads/SellerCard";
 import PhotoPager from "#/components/photos/PhotoPager";
@@ -15,6 +18,7 @@ import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import { Bone, Loading } from "#/components/ui/Skeleton";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import TopBar from "#/components/ui/TopBar";
+import VisitStats from "#/components/ui/VisitStats";
 import { useAd } from "#/hooks/useAds";
 import { useLayout } from "#/hooks/useLayout";
 import { usePageTitle } from "#/hooks/useNavigationActions";
@@ -33,6 +37,9 @@ import { BuyerActions, OwnerActions } from "./AdActions";
 // Before any text can pass beneath its buttons, also on an ad without photos.
 const BAR_TURNS_SOLID_AT = 64;
 
+const BAR_HEIGHT = 64;
+const DRAWING_HEIGHT = 104;
+
 const skeleton = (
   <Loading>
     <Bone height={240} />
@@ -46,11 +53,23 @@ function Standing({ ad, isOwn }) {
   if (ad.status === "sold")
     return <Notice tone="warning" icon="checkmark-done" title={ADS.detail.soldNotice} />;
   if (ad.status === "hidden") return <HiddenCauses item={ad} wording={OWN_ADS.causes} />;
-  if (isOwn)
+  if (isOwn) {
     return (
-      ad.expiresAt && <Notice icon="time-outline" message={OWN_ADS.listedFor(daysUntil(ad.expiresAt))} />
+      <>
+        {ad.expiresAt && <Notice icon="time-outline" message={OWN_ADS.listedFor(daysUntil(ad.expiresAt))} />}
+        <NoPhoneNotice />
+        {ad.stats && <VisitStats stats={ad.stats} />}
+      </>
     );
+  }
   return !ad.owner.hasPhone && <Notice tone="muted" message={ADS.detail.noPhone} />;
+}
+
+/** The drawing of an ad without photos, clear of the buttons above it and the sheet below. */
+function BlankHeader({ ad }) {
+  const top = useSafeAreaInsets().top + BAR_HEIGHT;
+  const bottom = RADIUS.sheet + GUTTER;
+  return <AdCover ad={ad} style={{ height: top + DRAWING_HEIGHT + bottom }} drawingStyle={{ top, bottom }} />;
 }
 
 function AdPage({ ad, reload }) {
@@ -89,7 +108,11 @@ function AdPage({ ad, reload }) {
         <ScrollBody size="wide">
           <HStack gap={32} style={styles.columns}>
             <VStack gap={24} style={styles.leftColumn}>
-              <PhotoPager urls={ad.photos} style={[styles.widePager, !hasPhotos && styles.wideBlank]} />
+              {hasPhotos ? (
+                <PhotoPager urls={ad.photos} style={styles.widePager} />
+              ) : (
+                <AdCover ad={ad} style={styles.wideBlank} />
+              )}
               <AdDescription ad={ad} />
             </VStack>
             <VStack gap={GUTTER} fills>
@@ -109,11 +132,11 @@ function AdPage({ ad, reload }) {
       {bar}
       <ScrollBody
         header={
-          <PhotoPager
-            urls={ad.photos}
-            counterInset={GUTTER + RADIUS.sheet}
-            style={hasPhotos ? styles.pager : styles.blank}
-          />
+          hasPhotos ? (
+            <PhotoPager urls={ad.photos} counterInset={GUTTER + RADIUS.sheet} style={styles.pager} />
+          ) : (
+            <BlankHeader ad={ad} />
+          )
         }
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > BAR_TURNS_SOLID_AT)}
@@ -153,7 +176,6 @@ export default function AdDetailScreen({ route }) {
 const useStyles = themedStyles((colors) => ({
   barOnPhoto: { position: "absolute", top: 0, zIndex: 1 },
   barOnText: { backgroundColor: colors.page, boxShadow: colors.shadow, pointerEvents: "auto" },
-  blank: { height: 184 },
   pager: { width: "100%", aspectRatio: 1.1, maxHeight: 440 },
   sheet: {
     marginTop: -RADIUS.sheet,
@@ -164,6 +186,6 @@ const useStyles = themedStyles((colors) => ({
   },
   columns: { alignItems: "flex-start" },
   leftColumn: { flex: 1.3 },
-  wideBlank: { aspectRatio: 3 },
+  wideBlank: { aspectRatio: 2.2, borderRadius: RADIUS.sheet },
   widePager: { aspectRatio: 4 / 3, borderRadius: RADIUS.sheet },
 }));

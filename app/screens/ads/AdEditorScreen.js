@@ -6,7 +6,7 @@ import StateMessage from "#/components/ui/StateMessage";
 import { useAd } from "#/hooks/useAds";
 import { useEditedId } from "#/hooks/useEditorStart";
 import { useOwnProfile } from "#/stores/session";
-import { AD_EDITOR } from "#/text/ownAds";
+import { AD_EDITOR } from "#/text/adEditor";
 
 import AdForm from "./AdForm";
 

@@ -21,11 +21,14 @@ import { useDraftPhotos } from "#/hooks/usePhotos";
 import { usePostForm } from "#/hooks/usePostForm";
 import { useTapPause } from "#/hooks/useTapPause";
 import { toast } from "#/stores/messages";
+import { AD_EDITOR } from "#/text/adEditor";
 import { COMMON } from "#/text/common";
-import { AD_EDITOR, OWN_ADS } from "#/text/ownAds";
+import { OWN_ADS } from "#/text/ownAds";
 
 import { STEPS } from "./AdFormSteps";
+import { useAdAdvice } from "./useAdAdvice";
 
+const PRICE_STEP = 1;
 const LAST_STEP = STEPS.length - 1;
 
 /** The three steps of publishing or editing an ad, in a `PostEditor`. */
@@ -43,6 +46,11 @@ export default function AdForm({ title, editor }) {
     schema: adSchema,
     publish: publishAd,
     change: changeAd,
+    async isReady(ad) {
+      if (await advice.confirmPrice(ad)) return true;
+      showStep(PRICE_STEP);
+      return false;
+    },
     onProblem: (name) => showStep(STEPS.findIndex(({ fields }) => fields.includes(name))),
     onDone({ id }) {
       if (!adId) return navigation.replace("AdPublished", { id });
@@ -50,13 +58,18 @@ export default function AdForm({ title, editor }) {
       return goBack();
     },
   });
+  const advice = useAdAdvice(form, { isEdit: Boolean(adId) });
   const photos = useDraftPhotos(draft, AD_LIMITS.photos);
 
   const asked = Number(params?.adim) - 1;
   // An address can name the preview before there is anything to preview.
   const step = STEPS[asked] && (asked < LAST_STEP || form.cleaned) ? asked : 0;
-  const goTo = (index) =>
-    form.review(STEPS.slice(0, index).flatMap(({ fields }) => fields)) && showStep(index);
+  function goTo(index) {
+    const passed = STEPS.slice(0, index).flatMap(({ fields }) => fields);
+    // On a slow line nobody waits for the category that the title will bring.
+    const isAwaited = (name) => name === "categoryId" && advice.isLoading && index < LAST_STEP;
+    if (form.review(passed.filter((name) => !isAwaited(name)))) showStep(index);
+  }
   const { Content } = STEPS[step];
   const stepBack = () => showStep(step - 1);
   useBackAsStep(step > 0 && !form.isSaving, stepBack);
@@ -86,7 +99,7 @@ export default function AdForm({ title, editor }) {
             actions={[{ label: OWN_ADS.title, to: ["OwnAds"] }]}
           />
         )}
-        <Content key={draft.resets} {...{ form, photos, asksForPhone }} />
+        <Content key={draft.resets} {...{ form, advice, photos, asksForPhone }} />
       </ScrollBody>
       <Footer>
         <DraftNote state={draft.state} />

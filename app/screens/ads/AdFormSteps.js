@@ -1,111 +1,87 @@
-import { readAdQuantity } from "@tarim-agi/rules/adFields";
+import { BLANK_AD_FORM } from "@tarim-agi/rules/adFields";
+import { AD_WORDING } from "@tarim-agi/rules/adWording";
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
-import { UNIT_NAMES } from "@tarim-agi/rules/units";
-import { useRef } from "react";
 
+import AdCover from "#/components/ads/AdCover";
 import { AdDescription, AdOverview } from "#/components/ads/AdOverview";
-import PriceField from "#/components/ads/PriceField";
+import ProductField from "#/components/ads/ProductField";
 import Photo from "#/components/photos/Photo";
 import PhotoWell from "#/components/photos/PhotoWell";
-import PlaceFields from "#/components/places/PlaceFields";
-import ChipsField from "#/components/ui/ChipsField";
 import Notice from "#/components/ui/Notice";
 import SelectField from "#/components/ui/SelectField";
+import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
-import { quantityWithUnit } from "#/text/ads";
-import { AD_EDITOR } from "#/text/ownAds";
+import { AD_EDITOR } from "#/text/adEditor";
 import { RADIUS } from "#/theme/metrics";
 
-import { suggestCategory } from "./suggestCategory";
+import AdPriceStep from "./AdPriceStep";
 
-const UNIT_OPTIONS = Object.entries(UNIT_NAMES).map(([id, name]) => ({ id, name }));
-
-function ProductStep({ form, photos }) {
-  // The category follows the title until the seller picks one, or comes to this step with one.
-  const isCategoryChosen = useRef(form.values.categoryId !== null);
-  function chooseCategory(id) {
-    isCategoryChosen.current = id !== null;
-    form.set("categoryId", id);
-  }
-  function changeTitle(title) {
-    if (!isCategoryChosen.current) form.set("categoryId", suggestCategory(title));
-    form.set("title", title);
-  }
+function ProductStep({ form, advice: { field, product }, photos }) {
+  const { title } = form.values;
+  const isUnknown = product === null && title.length >= AD_LIMITS.title.min;
 
   return (
     <>
       <PhotoWell photos={photos} hasCover />
-      <TextField
-        label={AD_EDITOR.title}
-        placeholder={AD_EDITOR.titleExample}
-        limit={AD_LIMITS.title.max}
-        {...form.field("title")}
-        onChange={changeTitle}
-      />
+      <VStack gap={0}>
+        <TextField
+          label={AD_WORDING.title.label}
+          placeholder={AD_EDITOR.titleExample}
+          limit={AD_LIMITS.title.max}
+          {...field("title")}
+        />
+        {(product || isUnknown || field("productId").error) && (
+          <ProductField product={product} title={title} {...field("productId")} />
+        )}
+      </VStack>
       <SelectField
-        label={AD_EDITOR.category}
+        label={AD_WORDING.categoryId.label}
         options={categoriesOfKind("product")}
-        {...form.field("categoryId")}
-        onChange={chooseCategory}
+        {...field("categoryId")}
       />
       <TextField
-        label={AD_EDITOR.description}
+        label={AD_WORDING.description.label}
         placeholder={AD_EDITOR.descriptionExample}
         multiline
         limit={AD_LIMITS.description.max}
-        {...form.field("description")}
+        {...field("description")}
       />
       <Notice {...AD_EDITOR.free} />
     </>
   );
 }
 
-function PriceStep({ form, asksForPhone }) {
-  const { unit } = form.values;
-  const { value: quantity, unit: typedUnit = unit } = readAdQuantity(form.values.quantity);
-
-  return (
-    <>
-      <ChipsField label={AD_EDITOR.unit} options={UNIT_OPTIONS} {...form.field("unit")} />
-      <PriceField label={AD_EDITOR.price} unit={unit} {...form.field("price")} />
-      <TextField
-        label={AD_EDITOR.quantity}
-        isOptional
-        inputMode="decimal"
-        suffix={UNIT_NAMES[unit]}
-        hint={quantity ? AD_EDITOR.readAs(quantityWithUnit({ quantity, unit: typedUnit })) : undefined}
-        {...form.field("quantity")}
-      />
-      <PlaceFields province={form.field("provinceId")} district={form.field("districtId")} />
-      {asksForPhone && (
-        <TextField {...AD_EDITOR.phone} inputMode="tel" autoComplete="tel" {...form.field("phone")} />
-      )}
-    </>
+function Cover({ ad, photos }) {
+  if (photos.problem || photos.elsewhere > 0) return <PhotoWell photos={photos} hasCover />;
+  const borderRadius = RADIUS.sheet;
+  return photos.tiles.length > 0 ? (
+    <Photo uri={photos.tiles[0].uri} style={{ aspectRatio: 1.6, borderRadius }} />
+  ) : (
+    <AdCover ad={ad} style={{ aspectRatio: 2.4, borderRadius }} />
   );
 }
 
-function PreviewStep({ form, photos }) {
-  const ad = { ...form.cleaned, publishedAt: Date.now() };
+function PreviewStep({ form, advice, photos }) {
+  const ad = { ...form.cleaned, productId: advice.product?.id, publishedAt: Date.now() };
   return (
     <>
       <Text variant="small" tone="muted">
         {AD_EDITOR.preview}
       </Text>
-      {photos.problem || photos.elsewhere > 0 ? (
-        <PhotoWell photos={photos} hasCover />
-      ) : (
-        <Photo uri={photos.tiles[0]?.uri} style={{ aspectRatio: 1.6, borderRadius: RADIUS.sheet }} />
-      )}
+      <Cover ad={ad} photos={photos} />
       <AdOverview ad={ad} heading={2} />
       <AdDescription ad={ad} />
     </>
   );
 }
 
+const PRODUCT_FIELDS = ["title", "productId", "categoryId", "description"];
+const OTHER_FIELDS = Object.keys(BLANK_AD_FORM).filter((name) => !PRODUCT_FIELDS.includes(name));
+
 export const STEPS = [
-  { Content: ProductStep, fields: ["title", "categoryId", "description"] },
-  { Content: PriceStep, fields: ["unit", "price", "quantity", "provinceId", "districtId", "phone"] },
+  { Content: ProductStep, fields: PRODUCT_FIELDS },
+  { Content: AdPriceStep, fields: ["phone", ...OTHER_FIELDS] },
   { Content: PreviewStep, fields: [] },
 ];

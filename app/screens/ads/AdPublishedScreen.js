@@ -1,4 +1,5 @@
 import AdCard from "#/components/ads/AdCard";
+import NoPhoneNotice from "#/components/ads/NoPhoneNotice";
 import Button from "#/components/ui/Button";
 import { dataOf } from "#/components/ui/QueryState";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
@@ -8,8 +9,8 @@ import TopBar from "#/components/ui/TopBar";
 import { useAd } from "#/hooks/useAds";
 import { useHomeButton } from "#/hooks/useNavigationActions";
 import { useShare } from "#/hooks/useShare";
+import { AD_EDITOR } from "#/text/adEditor";
 import { sharingOf } from "#/text/ads";
-import { AD_EDITOR } from "#/text/ownAds";
 
 import AdDetailScreen from "./AdDetailScreen";
 
@@ -27,6 +28,7 @@ export default function AdPublishedScreen({ navigation, route }) {
       <TopBar size="form" title={AD_EDITOR.newTitle} />
       <ScrollBody size="form">
         <StateMessage icon="checkmark-circle" title={TEXT.title} message={TEXT.message} />
+        <NoPhoneNotice />
         <AdCard ad={ad} isRow />
         <VStack gap={8}>
           <Button icon="share-social-outline" label={TEXT.share} onPress={() => share(sharingOf(ad))} />

@@ -1,6 +1,7 @@
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
 import { useAdColumns } from "#/components/ads/AdCard";
+import NoPhoneNotice from "#/components/ads/NoPhoneNotice";
 import OwnAdCard from "#/components/ads/OwnAdCard";
 import OwnAdsSummary from "#/components/ads/OwnAdsSummary";
 import DraftCard from "#/components/drafts/DraftCard";
@@ -101,7 +102,14 @@ export default function OwnAdsScreen({ navigation, route }) {
           status={tab}
           empty={empty}
           onRefresh={summary.refetch}
-          header={showsSummary && <OwnAdsSummary counts={counts} isFarmer={isFarmer} />}
+          header={
+            showsSummary && (
+              <>
+                {counts.active > 0 && <NoPhoneNotice style={{ marginVertical: 4 }} />}
+                <OwnAdsSummary counts={counts} isFarmer={isFarmer} />
+              </>
+            )
+          }
         />
       )}
     </Screen>

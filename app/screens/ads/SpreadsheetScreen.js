@@ -16,8 +16,8 @@ import { useBackAsStep } from "#/hooks/useBackAsStep";
 import { useHomeButton } from "#/hooks/useNavigationActions";
 import { useImport } from "#/hooks/useSpreadsheet";
 import { useOwnProfile } from "#/stores/session";
+import { AD_EDITOR } from "#/text/adEditor";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
-import { AD_EDITOR } from "#/text/ownAds";
 import { SPREADSHEET } from "#/text/spreadsheet";
 import { GAP } from "#/theme/metrics";
 

@@ -1,6 +1,7 @@
+import { AD_EDITOR } from "#/text/adEditor";
 import { ADS } from "#/text/ads";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
-import { AD_EDITOR, OWN_ADS } from "#/text/ownAds";
+import { OWN_ADS } from "#/text/ownAds";
 
 import AdDetailScreen from "./AdDetailScreen";
 import AdListScreen from "./AdListScreen";

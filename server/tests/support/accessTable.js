@@ -14,6 +14,9 @@ GET    /*                                              200 200 200 200 200 200 2
 GET    /health                                         200 200 200 200 200 200 200 200 200
 GET    /openapi.json                                   200 200 200 200 200 200 200 200 200
 GET    /categories                                     200 200 200 200 200 200 200 200 200
+GET    /products                                       200 200 200 200 200 200 200 200 200
+GET    /products/proposal                              200 200 200 200 200 200 200 200 200
+GET    /pictures/:id.png                               200 200 200 200 200 200 200 200 200 product
 GET    /site                                           200 200 200 200 200 200 200 200 200
 GET    /.well-known/assetlinks.json                    404 404 404 404 404 404 404 404 404
 GET    /.well-known/apple-app-site-association         404 404 404 404 404 404 404 404 404
@@ -58,6 +61,7 @@ GET    /ads/:id                                        200 200 200 200 200 200 2
 GET    /ads/:id                                        404 404 200 404 404 404 404 404 200 hiddenAd
 POST   /ads                                            401 403 201 403 201 403 403 403 403 ad
 PUT    /ads/:id                                        401 403 200 403 403 403 403 403 403 ad
+POST   /ads/:id/contacts                               401 204 204 204 204 204 204 403 204 ad
 POST   /ads/:id/sold                                   401 403 200 403 403 403 403 403 403 ad
 POST   /ads/:id/renew                                  401 403 200 403 403 403 403 403 403 ad
 DELETE /ads/:id                                        401 403 204 403 403 403 403 403 403 ad

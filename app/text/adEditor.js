@@ -1,0 +1,94 @@
+import { describePrice, priceWithUnit, unitPrice } from "@tarim-agi/rules/adWording";
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { formatLira, formatLiraAmount } from "@tarim-agi/rules/money";
+import { UNIT_NAMES } from "@tarim-agi/rules/units";
+
+/** "450 ₺ / 25 kg’lık çuval · 18 ₺/kg". */
+export const priceInFull = (ad) =>
+  [priceWithUnit(ad), describePrice(ad).comparable?.replace(" ", "\u00a0")].filter(Boolean).join(" · ");
+
+const CHECK_PRICE = "Fiyat doğru mu?";
+
+const DOUBTS = {
+  unit: (_ad, { product }) => [
+    "Birim doğru mu?",
+    `${product.name} genelde ${UNIT_NAMES[product.units[0]]} ile satılır.`,
+  ],
+  goingPrice: (_ad, { perKg }) => [
+    CHECK_PRICE,
+    `Diğer ilanlarda genelde ${unitPrice(perKg.median, "kg")} isteniyor.`,
+  ],
+  earlierPrice: (_ad, { earlier }) => [CHECK_PRICE, `Önceki fiyatınız: ${priceWithUnit(earlier)}.`],
+  kiloPrice: () => [CHECK_PRICE, "Bir kilo için bu fiyat çok yüksek görünüyor."],
+};
+
+/** The question for a doubt of `doubtAbout`. Its main button goes back to correct the ad. */
+export function questionAbout(doubt, ad, known) {
+  const [title, reason] = DOUBTS[doubt](ad, known);
+  return {
+    title,
+    message: `${reason}\nSizin yazdığınız: ${priceInFull(ad)}`,
+    confirmLabel: "Düzelt",
+    declineLabel: "Evet, doğru",
+  };
+}
+
+export const AD_EDITOR = {
+  newTitle: "İlan ver",
+  editTitle: "İlanı düzenle",
+  steps: ["Ürün", "Fiyat ve konum", "Önizleme"],
+  titleExample: "Örnek: Salkım domates, günlük hasat",
+  descriptionExample: "Çeşidi, kalitesi, teslim şekli…",
+  product: {
+    named: (name) => `Ürün: ${name}`,
+    unknown: "Ürün başlıktan anlaşılamadı",
+    change: "Değiştir",
+    choose: "Seç",
+    sheetTitle: "Ne satıyorsunuz?",
+    search: "Ürün adı",
+    hint: "Ürünün adını yazın. Seçtiğiniz ürün, ilanınızın aramalarda bulunmasını sağlar.",
+    noMatch:
+      "Başlığınıza uyan böyle bir ürün yok. Başlıkta başka bir ürün yazıyorsa önce başlığı değiştirin.",
+  },
+  otherUnits: "Diğer",
+  otherUnitsLabel: "Diğer birimler",
+  pack: { label: (unit) => `Bir ${UNIT_NAMES[unit]} ne kadar?`, unit: "Ölçüsü" },
+  offer: { label: "İlan türü", sale: "Satılık", rent: "Kiralık" },
+  goingPrice: ({ productName, low, high }) =>
+    `${productName}: ilanlarda kilosu genelde ${low === high ? "" : `${formatLiraAmount(low)}–`}${formatLira(high)}`,
+  extras: "Satış koşulu ekle",
+  organicHint: "“Organik”, ilanda sizin beyanınız olarak görünür.",
+  day: { day: "Ayın kaçı", now: "Şimdi hazır" },
+  readAs: (reading) => `İlanda görünecek: ${reading}`,
+  free: { title: "İlan vermek ücretsiz.", message: "Komisyon ve aracı yok." },
+  phone: { label: "Telefon numaranız", hint: "Profilinizde numara yok. Yazmazsanız alıcılar size ulaşamaz." },
+  preview: "Alıcılar ilanınızı böyle görecek.",
+  publish: "Yayınla",
+  notOwn: {
+    title: "Bu ilan sizin değil",
+    message: "Bir ilanı yalnızca sahibi düzenleyebilir veya kopyalayabilir.",
+  },
+  farmersOnly: {
+    title: "Yalnızca çiftçiler ilan verebilir",
+    message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
+    action: "Profilimi düzenle",
+  },
+  full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
+  published: {
+    title: "İlanınız yayında",
+    message: `${AD_LIMITS.lifeDays} gün boyunca pazarda görünecek. Paylaşırsanız daha çok alıcıya ulaşır.`,
+    share: "İlanı paylaş",
+    another: "Bir ilan daha ver",
+    market: "Pazara dön",
+  },
+};
+
+export const NO_PHONE = {
+  notice: { title: "Alıcılar size ulaşamıyor.", message: "Profilinizde telefon numarası yok." },
+  show: (phone) => `${phone} görünsün`,
+  add: "Numara ekle",
+  addAnother: "Başka numara",
+  decline: "İstemiyorum",
+  added: "Numaranız artık ilanlarınızda görünüyor.",
+  declined: "İsterseniz numaranızı sonradan profilinizden ekleyebilirsiniz.",
+};
