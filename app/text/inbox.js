@@ -42,6 +42,14 @@ export const PUSH = {
     },
     new_reply: { label: "Yanıtlar", about: "Açtığınız veya yanıtladığınız konularda" },
     new_ad_from_followed: { label: "Yeni ilanlar", about: "Takip ettiğiniz çiftçilerden" },
+    new_ad_for_search: {
+      label: "Kayıtlı aramalar",
+      about: `Uyan ilan çıkınca, ${NOTIFICATION_LIMITS.buyerPushMinutes} dakikada en çok bir kez`,
+    },
+    price_drop: {
+      label: "Düşen fiyatlar",
+      about: `Favorileriniz en az %${NOTIFICATION_LIMITS.priceDropPercent} ucuzlayınca`,
+    },
     verification_result: { label: "Doğrulama sonucu", about: "Başvurunuz sonuçlandığında" },
     ad_expiring: { label: "Süresi dolan ilanlar", about: "İlanınız yayından kalkmadan önce" },
     moderation_notice: { label: "Moderasyon kararları", about: "Hesabınız ve paylaşımlarınız hakkında" },

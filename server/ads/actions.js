@@ -26,6 +26,7 @@ import { lockProfile } from "#server/profiles/queries.js";
 import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
 
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
+import { notePriceDrop } from "./priceDrops.js";
 import { productColumns } from "./product.js";
 import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
 import { adNotFound, readAd } from "./reading.js";
@@ -143,6 +144,7 @@ export function editAd(context, caller, id, { base, ...changes }) {
     return saveAd(context, caller, id, {
       ...toEditedColumns(content, ad, context.now()),
       ...productColumns(content, "productId" in changes, ad),
+      ...(await notePriceDrop(context, ad, content)),
       ...edited(ad, context.now()),
     });
   });

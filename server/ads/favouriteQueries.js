@@ -64,6 +64,11 @@ const selectCounts = compiledQuery((db, { ownerId, adIds }) =>
 /** How many people other than their owner have saved these ads, as rows of `{ adId, count }`. */
 export const countFavourites = (db, ownerId, adIds) => selectCounts(db, { ownerId, adIds });
 
+export async function findFavourerIds(db, adId) {
+  const favourites = await db.selectFrom("favourites").select("profileId").where("adId", "=", adId).execute();
+  return favourites.map(({ profileId }) => profileId);
+}
+
 export async function insertFavourite(db, favourite) {
   await insertIfNew(db, "favourites", favourite);
 }

@@ -9,6 +9,8 @@ import { findPushPause, findRecipients, startPushPauses } from "./queries.js";
 const PAUSES = {
   new_topic: () => ({ source: "new_topic", minutes: NOTIFICATION_LIMITS.topicPushMinutes }),
   new_ad_from_followed: ({ actorId }) => ({ source: actorId, minutes: NOTIFICATION_LIMITS.adPushMinutes }),
+  new_ad_for_search: ({ kind }) => ({ source: kind, minutes: NOTIFICATION_LIMITS.buyerPushMinutes }),
+  price_drop: ({ kind }) => ({ source: kind, minutes: NOTIFICATION_LIMITS.buyerPushMinutes }),
 };
 
 async function withoutPaused(db, notice, ids, now) {

@@ -6,7 +6,7 @@ import { DAY } from "@tarim-agi/rules/time";
 import { hideAds } from "#server/ads/hiding.js";
 import { startWorld } from "#server/testing/world.js";
 
-import { listedIds, publishMany } from "./support.js";
+import { listedIds, publishEach, publishMany } from "./support.js";
 
 test("ads that arrive between two pages neither repeat nor hide any", async (t) => {
   const world = await startWorld(t);
@@ -60,4 +60,56 @@ test("favourites show what was sold, and never what is hidden", async (t) => {
 
   world.travel(90 * DAY);
   assert.deepEqual(await listedIds(buyer, "/me/favourites"), [sold]);
+});
+
+test("a favourite's drop of 5% is told once a week, however the price is changed", async (t) => {
+  const world = await startWorld(t);
+  const [buyer, blocker, farmer] = [await world.member(), await world.member(), await world.farmer()];
+  const sack = { price: 100, unit: "sack", pack: { amount: 50, unit: "kg" } };
+  const [id, other] = await publishEach(farmer, [sack, sack]);
+  for (const user of [buyer, blocker])
+    for (const adId of [id, other]) await user.ok.put(`/me/favourites/${adId}`);
+  await blocker.ok.put(`/me/blocks/${farmer.id}`);
+
+  const dropsOf = async (user) =>
+    (await user.all("/notifications")).filter(({ kind }) => kind === "price_drop");
+  async function told() {
+    const drops = (await dropsOf(buyer)).filter(({ read }) => !read);
+    await buyer.ok.post("/notifications/read");
+    return drops.map(
+      ({ title, push }) => `${title.match(/[\d,]+(?= ₺)/g).join(">")}${push ? " pushed" : ""}`,
+    );
+  }
+  async function edit(changes, days = 0) {
+    world.travel(days * DAY);
+    await farmer.ok.put(`/ads/${id}`, changes);
+    return told();
+  }
+
+  assert.deepEqual(await edit({ price: 95.01 }), []);
+  assert.deepEqual(await edit({ price: 95 }), ["100>95 pushed"]);
+  assert.deepEqual(await edit({ price: 80 }, 6), []);
+  assert.deepEqual(await edit({ price: 79, title: "Yeni başlık" }, 1), []);
+  assert.deepEqual(await edit({ price: 40, pack: { amount: 25, unit: "kg" } }), []);
+  assert.deepEqual(await edit({ price: 2, unit: "kg" }), []);
+  assert.deepEqual(await edit({ price: 3 }), []);
+
+  const prices = [id, other].map((id) => ({ id, price: 2.5 }));
+  await farmer.ok.put("/me/ads/prices", { prices });
+  assert.deepEqual(await told(), ["100>2,50", "3>2,50 pushed"]);
+
+  world.travel(7 * DAY);
+  const form = new FormData();
+  form.set("file", new Blob([`İlan no;Fiyat\n${id};2`]), "fiyatlar.csv");
+  await farmer.ok.post("/me/ads/import?apply=true", form);
+  assert.deepEqual(await told(), ["2,50>2 pushed"]);
+
+  await farmer.ok.post(`/ads/${id}/sold`);
+  assert.deepEqual(await edit({ price: 1 }, 7), []);
+  await hideAds(world.context, { ownerId: farmer.id, id }, "reports");
+  await blocker.ok.delete(`/me/blocks/${farmer.id}`);
+  assert.deepEqual(
+    [(await dropsOf(buyer)).map(({ targetId }) => targetId), await dropsOf(blocker)],
+    [[other], []],
+  );
 });

@@ -18,4 +18,8 @@ function createPriceHistory(db) {
 export async function up(db) {
   await createPriceHistory(db);
   await db.schema.createIndex("priceHistoryByDay").on("priceHistory").column("day").execute();
+
+  // The price from which a drop is measured, if that is not the current one, and when one was last told.
+  for (const column of ["peakKurus", "dropToldAt"])
+    await db.schema.alterTable("ads").addColumn(column, "bigint").execute();
 }
