@@ -2,6 +2,7 @@ import { readAdPrice, readAdQuantity } from "@tarim-agi/rules/adFields";
 import { placeName } from "@tarim-agi/rules/places";
 import { PRICE_LIST_FIELDS } from "@tarim-agi/rules/priceList";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
+import { memo } from "react";
 import { View } from "react-native";
 
 import Panel from "#/components/ui/Panel";
@@ -23,8 +24,12 @@ const AMOUNTS = {
   quantity: { read: readAdQuantity, format: quantityWithUnit, suffix: (unit) => UNIT_NAMES[unit] },
 };
 
+// A key press would redraw a hundred inputs. A cell's handlers depend only on its other props.
+const hasSameValues = (before, after) =>
+  Object.keys(after).every((name) => typeof after[name] === "function" || after[name] === before[name]);
+
 /** A changed amount is echoed as it was read: "12.500" and "12,50" are one slip apart. */
-function AmountCell({ ad, field, isChanged, isInTable, ...input }) {
+const AmountCell = memo(function AmountCell({ ad, field, isChanged, isInTable, inputRef, below, focus, ...input }) {
   const styles = useStyles();
   const { read, format, suffix } = AMOUNTS[field];
   const { value } = read(input.value);
@@ -33,6 +38,8 @@ function AmountCell({ ad, field, isChanged, isInTable, ...input }) {
       aria-label={PRICE_LIST.cell(ad.title, COLUMNS[field])}
       {...(isInTable ? { suffix: suffix(ad.unit) } : { label: `${COLUMNS[field]} (${suffix(ad.unit)})` })}
       hint={isChanged && value ? format({ ...ad, [field]: value }) : undefined}
+      ref={inputRef}
+      onSubmitEditing={() => below && focus(below)}
       inputMode="decimal"
       enterKeyHint="next"
       selectTextOnFocus
@@ -40,9 +47,9 @@ function AmountCell({ ad, field, isChanged, isInTable, ...input }) {
       {...input}
     />
   );
-}
+}, hasSameValues);
 
-function AdName({ ad }) {
+const AdName = memo(function AdName({ ad }) {
   return (
     <HStack gap={GAP}>
       <AdCover ad={ad} style={useStyles().photo} />
@@ -54,7 +61,7 @@ function AdName({ ad }) {
       </VStack>
     </HStack>
   );
-}
+});
 
 function Table({ ads, cellProps }) {
   const styles = useStyles();

@@ -95,8 +95,9 @@ function PriceListForm({ onSale }) {
     return {
       ...form.field(name),
       isChanged: changed.includes(name),
-      ref: (input) => void (inputs.current[name] = input),
-      onSubmitEditing: () => below && inputs.current[cellName(below.id, field)].focus(),
+      inputRef: (input) => void (inputs.current[name] = input),
+      below: below && cellName(below.id, field),
+      focus: (other) => inputs.current[other].focus(),
     };
   }
 
