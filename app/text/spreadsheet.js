@@ -48,6 +48,11 @@ export const SPREADSHEET = {
     error: "Hatalı",
     conflict: "Seçim bekliyor",
   },
+  doubts: {
+    unit: "Bu ürün genellikle bu birimle satılmaz. Birimi kontrol edin.",
+    earlierPrice: "Bu fiyat öncekinden en az on kat farklı. Kontrol edin.",
+    kiloPrice: "Kilo fiyatı çok yüksek görünüyor. Birimi kontrol edin.",
+  },
   offSale: "Bu ilan artık yayında değil; öyle kalacak.",
   columns: { id: "İlan no", provinceId: "İl", districtId: "İlçe" },
   ignored: (names) => `Şu sütunlar kullanılmadı: ${names.join(", ")}.`,

@@ -24,15 +24,13 @@ const DISTRICT_KEYS = DISTRICTS.map((district) => ({ ...district, key: keyOf(dis
 
 const singularWords = (text) => wordsIn(text).map((word) => word.replace(/l[ae]r$/, ""));
 
-/** The category of the product that a text names, if it has one. */
-export const categoryIdFor = (text) => productOf(readProduct(text))?.categoryId;
-
 /** Takes a category's name, a part of it that no other has, or a product. */
 export function readCategory(cell) {
   const words = singularWords(cell);
   const partial = CATEGORIES.filter(({ name }) => words.every((word) => singularWords(name).includes(word)));
   const exact = partial.find(({ name }) => singularWords(name).length === words.length);
-  const categoryId = exact?.id ?? (partial.length === 1 ? partial[0].id : categoryIdFor(cell));
+  const categoryId =
+    exact?.id ?? (partial.length === 1 ? partial[0].id : productOf(readProduct(cell))?.categoryId);
   return categoryId
     ? accept({ categoryId })
     : reject(`“${cell}” adında bir kategori yok. Boş bırakırsanız başlığa göre seçilir.`);

@@ -1,15 +1,16 @@
+import { doubtAbout } from "@tarim-agi/rules/adDoubts";
 import { readAdPrice } from "@tarim-agi/rules/adFields";
 import { OTHER_CATEGORY, productOf } from "@tarim-agi/rules/catalogue/products";
 import { isSameValue } from "@tarim-agi/rules/changes";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { check } from "@tarim-agi/rules/schemas/check";
-import { readProduct } from "@tarim-agi/rules/search/documents";
 import { fold, plainLine } from "@tarim-agi/rules/text";
+
+import { proposeAd } from "#server/ads/proposals.js";
 
 import { readCells } from "./cells.js";
 import { COLUMNS } from "./columns.js";
-import { categoryIdFor } from "./names.js";
 import { fieldsChangedSince } from "./versions.js";
 
 const FIELDS = Object.values(COLUMNS).flatMap(({ fields = [] }) => fields);
@@ -32,16 +33,26 @@ function validate(values, problems) {
   return { ad: { ...ad, title: ad.title ?? values.title?.slice(0, AD_LIMITS.title.max) }, fields: messages };
 }
 
+/** What a row leaves out is proposed from its title, as in the editor. */
 function planNew(typed, problems, home) {
-  const title = (typed.title ?? "").slice(0, 2 * AD_LIMITS.title.max);
-  const categoryId = typed.categoryId ?? categoryIdFor(title) ?? OTHER_CATEGORY;
-  const productId = readProduct(title, { categoryId });
-  const usualUnit = productOf(productId)?.units[0];
-  const unit = typed.unit ?? readAdPrice(typed.price ?? "").unit ?? usualUnit;
+  const title = typed.title?.slice(0, 2 * AD_LIMITS.title.max);
+  const { product, isForRent, ...proposed } = proposeAd({ title, category: typed.categoryId });
+  const unit = typed.unit ?? readAdPrice(typed.price ?? "").unit ?? proposed.unit;
+  const defaults = {
+    ...home,
+    categoryId: product?.categoryId ?? OTHER_CATEGORY,
+    pack: unit === proposed.unit ? proposed.pack : null,
+    terms: isForRent ? ["forRent"] : [],
+  };
 
   const unitProblem = !unit && { unit: "Hangi birimle satıldığını Birim sütununa yazın." };
-  const { ad, fields } = validate({ ...home, ...typed, categoryId, unit }, { ...unitProblem, ...problems });
-  return { action: fields ? "error" : "create", ad: { ...ad, productId }, fields };
+  const { ad, fields } = validate({ ...defaults, ...typed, unit }, { ...unitProblem, ...problems });
+  if (fields) return { action: "error", ad, fields };
+  return {
+    action: "create",
+    ad: { ...ad, productId: product?.id ?? null },
+    doubt: doubtAbout(ad, { product }),
+  };
 }
 
 function planEdit(saved, typed, problems, version) {
@@ -51,14 +62,17 @@ function planEdit(saved, typed, problems, version) {
   if (fields) return { action: "error", ad: { ...ad, id: saved.id }, fields };
 
   const changed = FIELDS.filter((name) => !isSameValue(ad[name], saved[name]));
+  if (changed.length === 0) return { action: "unchanged", ad: { ...ad, id: saved.id } };
+
   const outdated = version
     ? fieldsChangedSince(version, saved).flatMap((name) => [name, ...(COUPLED[name] ?? [])])
     : [];
   const conflicts = changed.filter((name) => outdated.includes(name));
   return {
-    action: changed.length > 0 ? "update" : "unchanged",
+    action: "update",
     ad: { ...ad, id: saved.id },
-    ...(changed.length > 0 && { saved: pick(saved, changed) }),
+    saved: pick(saved, changed),
+    doubt: doubtAbout(ad, { product: productOf(saved.productId), earlier: saved }),
     ...(conflicts.length > 0 && { conflicts }),
   };
 }

@@ -29,7 +29,16 @@ const hasSameValues = (before, after) =>
   Object.keys(after).every((name) => typeof after[name] === "function" || after[name] === before[name]);
 
 /** A changed amount is echoed as it was read: "12.500" and "12,50" are one slip apart. */
-const AmountCell = memo(function AmountCell({ ad, field, isChanged, isInTable, inputRef, below, focus, ...input }) {
+const AmountCell = memo(function AmountCell({
+  ad,
+  field,
+  isChanged,
+  isInTable,
+  inputRef,
+  below,
+  focus,
+  ...input
+}) {
   const styles = useStyles();
   const { read, format, suffix } = AMOUNTS[field];
   const { value } = read(input.value);

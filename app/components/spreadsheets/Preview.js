@@ -9,8 +9,12 @@ import { SPREADSHEET } from "#/text/spreadsheet";
 
 import PreviewRow, { kindOf } from "./PreviewRow";
 
+const KINDS = Object.keys(SPREADSHEET.kinds);
+
 // What needs the seller's attention comes first.
-const KINDS = ["error", "conflict", "update", "create", "unchanged"];
+const ORDER = ["error", "conflict", "doubt", "update", "create", "unchanged"];
+const groupOf = (row) => (row.doubt && row.action !== "error" ? "doubt" : kindOf(row));
+
 const SHOWN_AT_FIRST = 60;
 
 export const countByKind = (rows) =>
@@ -20,7 +24,7 @@ export const countByKind = (rows) =>
 export default function Preview({ draft: { name, rows, ignoredColumns }, choices, onChoose }) {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const counts = countByKind(rows);
-  const sorted = KINDS.flatMap((kind) => rows.filter(({ asRead }) => kindOf(asRead) === kind));
+  const sorted = ORDER.flatMap((group) => rows.filter(({ asRead }) => groupOf(asRead) === group));
   const disputed = rows.filter(({ conflicts }) => conflicts).map(({ line }) => line);
   const chooseAll = Object.entries(SPREADSHEET.conflict.all).map(([choice, label]) => ({
     label,

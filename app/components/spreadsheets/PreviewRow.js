@@ -101,6 +101,11 @@ export default function PreviewRow({ row, choice, onChoose }) {
         </Text>
       )}
       <Changes row={row} />
+      {row.doubt && kind !== "unchanged" && (
+        <Text variant="small" tone="warning">
+          {SPREADSHEET.doubts[row.doubt]}
+        </Text>
+      )}
       {row.conflicts && <ConflictChoice row={row.asRead} choice={choice} onChoose={onChoose} />}
     </Panel>
   );

@@ -37,9 +37,12 @@ test("45 products are previewed, then published once in the file's order, with o
       unit: "kg",
       categoryId: 3,
       productId: "domates",
+      pack: null,
+      terms: [],
       ...KARATAY,
     },
     fields: {},
+    doubt: null,
   });
   assert.deepEqual(await farmer.all("/me/ads"), []);
 
@@ -245,6 +248,20 @@ test("a title matches the one active ad that has it in the district", async () =
   const response = await send(farmer, table);
   assert.deepEqual(actionsOf(response), ["update", "create", "error", "create"]);
   assert.deepEqual(response.body.rows[0].saved, { price: 13500, description: sampleAd().description });
+});
+
+test("a price or a unit that looks like a slip is pointed out", async () => {
+  const farmer = await world.farmer();
+  await publish(farmer, { title: "Yemlik arpa" });
+  const table = [
+    ["Başlık", "Fiyat", "Birim", "Açıklama"],
+    ["Yemlik arpa", 13.5],
+    ["Gebe düve", 135000, "litre", DESCRIPTION],
+  ];
+  assert.deepEqual(
+    (await send(farmer, table)).body.rows.map(({ doubt }) => doubt),
+    ["earlierPrice", "unit"],
+  );
 });
 
 test("what is too large or missing is refused", async () => {

@@ -109,6 +109,8 @@ test("cells are read as people fill them in, or refused with the cause", async (
     [{ Birim: "30’lu koli" }, { unit: "box", pack: { amount: 30, unit: "piece" } }],
     [{ Birim: "5 lt" }, { unit: /“25 kg çuval” gibi yazın/ }],
     [{ Kategori: "Zeytinyağı" }, { categoryId: 6 }],
+    [{ Başlık: "Sızma zeytinyağı, 17 lt teneke" }, { unit: "tin", pack: { amount: 17, unit: "litre" } }],
+    [{ Başlık: "Kiralık sulu tarla" }, { unit: "decare", terms: ["forRent"] }],
     [{ Başlık: "Gebe düve" }, { unit: "head", categoryId: 11 }],
     [
       { Başlık: "Şundan bundan", Birim: "adet" },
