@@ -2,6 +2,12 @@
 
 export const CHART_SIZE = 1000;
 
+/** Room for a dot on the edge, in the chart's own units. */
+export const CHART_MARGIN = { x: 20, y: 60 };
+
+const { x: sideways, y: upwards } = CHART_MARGIN;
+export const CHART_VIEW_BOX = `${-sideways} ${-upwards} ${CHART_SIZE + 2 * sideways} ${CHART_SIZE + 2 * upwards}`;
+
 const STEPS = [1, 2, 5, 10];
 
 /** Three to five round values, from at most `min` to at least `max`. */

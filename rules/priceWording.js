@@ -18,6 +18,8 @@ export function daysOfHistory({ today, history }) {
   });
 }
 
+export const chartPointOf = ({ price }) => price && { value: price.median, low: price.low, high: price.high };
+
 /** "15 Haziran". */
 function shortDay(day) {
   const [, month, date] = partsOfDay(day);

@@ -29,6 +29,7 @@ export const WEB_SECTIONS = [
 export const PUBLIC_SECTIONS = [
   "",
   "pazar",
+  "fiyatlar",
   "uzmanlar",
   "forum",
   "ucretsiz",

@@ -7,12 +7,13 @@ import { KEYS } from "./keys";
 const asPages = (page) => page && { pages: [page], pageParams: [null] };
 
 /** Pairs of a query's key and its data, from the responses that server/pages/data.js names. */
-function toQueries({ site, ad, ads, summary, profile, service, services }) {
+function toQueries({ site, ad, ads, summary, price, profile, service, services }) {
   return [
     [KEYS.site.all, site],
     [KEYS.ads.one(ad?.id), ad],
     [[...KEYS.ads.list, { owner: ad?.ownerId }], asPages(ads)],
     [KEYS.ads.named("summary", {}), summary],
+    [KEYS.prices.one(price?.productId), price],
     [KEYS.profiles.one(profile?.id), profile],
     [KEYS.services.one(service?.id), service],
     [[...KEYS.services.list, { owner: service?.ownerId }], asPages(services)],

@@ -29,7 +29,7 @@ export const STYLES = [
   `#page{${colours("light")}${variables(LENGTHS, "", px)}${variables(RADIUS, "radius-", px)}`,
   `${variables(MAX_WIDTH, "width-", px)}${variables(TYPE_SCALE, "font-", font)}}`,
   `[data-scheme=dark] #page{${colours("dark")}}`,
-  ...["parts.css", "list.css", "detail.css"].map(read),
+  ...["parts.css", "list.css", "detail.css", "prices.css"].map(read),
   `@media(min-width:${WIDE_FROM}px){${read("wide.css")}}`,
 ]
   .join("")

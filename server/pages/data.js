@@ -4,6 +4,7 @@ import * as market from "#server/ads/pooledReads.js";
 import { adDetailShape } from "#server/ads/shapes.js";
 import { listOf, record } from "#server/platform/http/shapes.js";
 import { siteShape } from "#server/platform/site.js";
+import { productPriceShape } from "#server/prices/shapes.js";
 import { serviceDetailShape, serviceShape } from "#server/services/shapes.js";
 import { profilePageShape } from "#server/social/shapes.js";
 
@@ -13,6 +14,7 @@ const SHAPE = record({
   ad: adDetailShape,
   ads: market.list.shape,
   summary: market.summary.shape,
+  price: productPriceShape,
   profile: profilePageShape,
   service: serviceDetailShape,
   services: listOf(serviceShape),

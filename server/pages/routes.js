@@ -7,6 +7,7 @@ import { publicOrigin } from "#server/platform/site.js";
 import { adPage } from "./adPage.js";
 import { forumPage, topicPage } from "./forumPages.js";
 import { marketPage } from "./marketPage.js";
+import { pricePage } from "./pricePage.js";
 import { profilePage } from "./profilePage.js";
 import { servicePage } from "./servicePage.js";
 import { robotsTxt, sitemapFile, sitemapIndex } from "./sitemap.js";
@@ -41,6 +42,7 @@ export default async function pageRoutes(app) {
   page("/pazar", ({ query }) => marketPage(context, query));
   page("/ilan/:id", (request) => adPage(context, idOf(request)));
   page("/hizmet/:id", (request) => servicePage(context, idOf(request)));
+  page("/fiyatlar/:productId", ({ params }) => pricePage(context, params.productId));
   page("/profil/:id", (request) => profilePage(context, idOf(request)));
   page("/konu/:id", (request) => topicPage(context, idOf(request)));
   page("/forum/:id", ({ params }) => forumPage(Number(params.id)));

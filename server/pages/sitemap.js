@@ -3,6 +3,7 @@ import { forumsFor } from "@tarim-agi/rules/forums";
 import { PUBLIC_SECTIONS } from "@tarim-agi/rules/webAddresses";
 
 import { notFound } from "#server/platform/errors.js";
+import { listPrices } from "#server/prices/reading.js";
 
 import { html } from "./html.js";
 import { estimateCount, findIndexed, INDEXED } from "./sitemapQueries.js";
@@ -39,9 +40,14 @@ export async function sitemapIndex(context, origin) {
   );
 }
 
+const fixedPaths = async (context) => [
+  ...PUBLIC_SECTIONS,
+  ...forumsFor().map(({ id }) => `forum/${id}`),
+  ...(await listPrices(context)).items.map(({ productId }) => `fiyatlar/${productId}`),
+];
+
 async function entriesOf(context, file) {
-  if (file === FIXED_PAGES)
-    return [...PUBLIC_SECTIONS, ...forumsFor().map(({ id }) => `forum/${id}`)].map((path) => ({ path }));
+  if (file === FIXED_PAGES) return (await fixedPaths(context)).map((path) => ({ path }));
 
   const [, name, prefix = ""] = /^(\w+)(?:-(\w+))?$/.exec(file) ?? [];
   const section = Object.hasOwn(INDEXED, name) && INDEXED[name];

@@ -1,4 +1,4 @@
-import { daysOfHistory, PRICE_WORDING } from "@tarim-agi/rules/priceWording";
+import { chartPointOf, daysOfHistory, PRICE_WORDING } from "@tarim-agi/rules/priceWording";
 import { useState } from "react";
 
 import Button from "#/components/ui/Button";
@@ -12,8 +12,6 @@ import { useSite } from "#/hooks/useSite";
 
 const TEXT = PRICE_WORDING.history;
 
-const toPoint = ({ price }) => price && { value: price.median, low: price.low, high: price.high };
-
 /** A product's chart, which is also given in words and, on request, day by day. */
 export default function PriceHistory({ price }) {
   const [showsRows, setShowsRows] = useState(false);
@@ -25,7 +23,7 @@ export default function PriceHistory({ price }) {
       <Panel>
         {isDemo && <Tag tone="warning" label={TEXT.sample} />}
         <LineChart
-          points={days.map(toPoint)}
+          points={days.map(chartPointOf)}
           label={TEXT.describe(price.history)}
           ends={[days[0], days.at(-1)].map(({ day }) => TEXT.day(day))}
           formatTick={TEXT.tick}

@@ -1,4 +1,4 @@
-import { CHART_SIZE, drawChart } from "@tarim-agi/rules/chart";
+import { CHART_MARGIN, CHART_SIZE, CHART_VIEW_BOX, drawChart } from "@tarim-agi/rules/chart";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
@@ -8,9 +8,6 @@ import { useColors } from "#/theme/ThemeProvider";
 import { HStack, VStack } from "./Stacks";
 import Text from "./Text";
 
-// Room for a dot on the edge, in the chart's own units.
-const MARGIN = { x: 20, y: 60 };
-const VIEW_BOX = [-MARGIN.x, -MARGIN.y, CHART_SIZE + 2 * MARGIN.x, CHART_SIZE + 2 * MARGIN.y].join(" ");
 const CAPTION_HEIGHT = 16;
 
 const STROKE = {
@@ -34,7 +31,8 @@ export default function LineChart({ points, label, ends, formatTick = String, sm
   const { ticks, grid, band, line, dots } = drawChart(points, { smallestStep });
   const plotHeight = height * fontScale;
   // Each tick's label is centred on its grid line.
-  const inset = (plotHeight * MARGIN.y) / (CHART_SIZE + 2 * MARGIN.y) - (CAPTION_HEIGHT * fontScale) / 2;
+  const inset =
+    (plotHeight * CHART_MARGIN.y) / (CHART_SIZE + 2 * CHART_MARGIN.y) - (CAPTION_HEIGHT * fontScale) / 2;
 
   return (
     <HStack accessible role="img" aria-label={label} gap={4} style={styles.chart}>
@@ -44,7 +42,7 @@ export default function LineChart({ points, label, ends, formatTick = String, sm
         ))}
       </View>
       <VStack gap={2} fills>
-        <Svg width="100%" height={plotHeight} viewBox={VIEW_BOX} preserveAspectRatio="none">
+        <Svg width="100%" height={plotHeight} viewBox={CHART_VIEW_BOX} preserveAspectRatio="none">
           <Path d={grid} {...STROKE} stroke={colors.line} strokeWidth={1} />
           <Path d={band} fill={colors.primary} fillOpacity={0.16} />
           <Path d={line} {...STROKE} stroke={colors.primary} strokeWidth={2.5} />

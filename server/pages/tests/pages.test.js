@@ -85,6 +85,7 @@ test("a page carries what the API gives a visitor, whoever asks", async (t) => {
       `/hizmet/${service.id}`,
       { service: `/services/${service.id}`, services: `/services?owner=${expert.id}` },
     ],
+    [`/fiyatlar/${ad.productId}`, { price: `/prices/${ad.productId}` }],
     ["/pazar?fbclid=1", { ads: "/ads", summary: "/ads/summary" }],
   ]) {
     const expected = { site: await world.visitor.ok.get("/site") };
@@ -189,6 +190,7 @@ test("only what is public is indexed and in the sitemap, and what is gone is a 4
   const unlisted = [
     `/ilan/${sold.id}`,
     `/profil/${member.id}`,
+    "/fiyatlar/domates",
     "/hesap",
     "/giris",
     "/bildirimler",
@@ -196,7 +198,13 @@ test("only what is public is indexed and in the sitemap, and what is gone is a 4
   ];
   const gone = [
     ...[hidden.id, deleted.id, randomUUID(), "yok%00"].map((id) => `/ilan/${id}`),
-    ...[`/hizmet/${paused.id}`, `/konu/${withdrawn.id}`, `/profil/${banned.id}`, "/forum/999"],
+    ...[
+      `/hizmet/${paused.id}`,
+      `/konu/${withdrawn.id}`,
+      `/profil/${banned.id}`,
+      "/forum/999",
+      "/fiyatlar/yok",
+    ],
   ];
   for (const [addresses, expected] of [
     [listed, [200, true]],
@@ -214,6 +222,17 @@ test("only what is public is indexed and in the sitemap, and what is gone is a 4
   world.travel(91 * DAY);
   assert.equal((await open(records[0])).status, 404);
   assert.ok(!(await sitemap()).includes(records[0]));
+});
+
+test("a product's price page is indexed once it has a price", async (t) => {
+  const { world, open, sitemap } = await startSite(t);
+  for (const price of [10, 12, 14, 16, 18])
+    await (await world.farmer()).ok.post("/ads", sampleAd({ title: "Salkım domates", unit: "kg", price }));
+
+  const { html, isIndexed, item } = await open("/fiyatlar/domates");
+  assert.ok(isIndexed && (await sitemap()).includes("/fiyatlar/domates"));
+  assert.ok(html.includes("<strong>14 ₺/kg</strong>"));
+  assert.deepEqual([item.offers.lowPrice, item.offers.highPrice], [12, 16]);
 });
 
 test("a large section of the sitemap is split, and each record is in one file", async (t) => {

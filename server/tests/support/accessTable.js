@@ -25,6 +25,7 @@ GET    /hizmet/:id                                     200 200 200 200 200 200 2
 GET    /profil/:id                                     200 200 200 200 200 200 200 200 200 stranger
 GET    /konu/:id                                       200 200 200 200 200 200 200 200 200 topic
 GET    /forum/:id                                      200 200 200 200 200 200 200 200 200 forum
+GET    /fiyatlar/:productId                            200 200 200 200 200 200 200 200 200 product
 GET    /pazar                                          200 200 200 200 200 200 200 200 200
 GET    /robots.txt                                     200 200 200 200 200 200 200 200 200
 GET    /sitemap.xml                                    200 200 200 200 200 200 200 200 200
