@@ -32,6 +32,7 @@ export default async function replyRoutes(app) {
     publishingRoute(postReply, {
       summary: "Post a reply; the same id again answers the first one",
       body: newReplySchema,
+      queueKey: ({ topicId }) => topicId,
       shape: replyShape,
     }),
   );

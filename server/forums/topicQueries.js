@@ -34,10 +34,6 @@ export function findTopic(db, id) {
   return wholeTopics(db).where("topics.id", "=", id).executeTakeFirst();
 }
 
-export function findTopicsOf(db, authorId) {
-  return wholeTopics(db).where("topics.authorId", "=", authorId).orderBy("topics.id").execute();
-}
-
 export function findAllTopicsOf(db, authorId, present) {
   const written = listable(wholeTopics(db), "topics", { author: authorId, viewerId: authorId });
   return fetchAll(written, LATEST_ACTIVITY_FIRST, present);

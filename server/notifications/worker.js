@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { inSteps } from "#server/platform/steps.js";
 
 /** Runs work in the background whenever it is woken: `step` does a little, and returns whether there is more. */
@@ -6,9 +8,11 @@ export function createWorker(step, onError) {
   let isQueued = false;
   let isStopped = false;
 
-  function work() {
+  async function work() {
+    // The request that woke it gets its response first.
+    await setImmediate();
     isQueued = false;
-    return inSteps({}, () => !isStopped && step());
+    await inSteps({}, () => !isStopped && step());
   }
 
   /** Settles once the work that is waiting now is done. */
