@@ -6,7 +6,7 @@ const gapAfter = (startedAt) => Math.min(25, Math.max(3, (performance.now() - st
 
 /** Does long work a little at a time: `step` returns whether there is more. A job's `signal` ends it. */
 export async function inSteps({ signal }, step) {
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const startedAt = performance.now();
     hasMore = await step();
     await pause(gapAfter(startedAt), undefined, { signal });

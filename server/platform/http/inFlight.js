@@ -35,7 +35,9 @@ function createPacer(server) {
 
   function runSome() {
     // More connections may be waiting behind that one.
-    const batch = Object.entries(queues).flatMap(([kind, queue]) => queue.splice(0, hasAccepted ? 1 : PER_TURN[kind]));
+    const batch = Object.entries(queues).flatMap(([kind, queue]) =>
+      queue.splice(0, hasAccepted ? 1 : PER_TURN[kind]),
+    );
     hasAccepted = false;
     turn = batch.length > 0 ? setImmediate(runSome) : undefined;
     for (const work of batch) work();
