@@ -23,6 +23,19 @@ export const termLabels = ({ terms = [] }) =>
 export const amountWithUnit = ({ amount, unit }) => `${formatDecimal(amount)} ${UNIT_NAMES[unit]}`;
 export const quantityWithUnit = ({ quantity, unit }) => amountWithUnit({ amount: quantity, unit });
 
+// A word each, the weightiest first. The price already says that it is rent.
+const CARD_TERMS = { organic: "Organik", delivers: "Teslimatlı", ships: "Kargolu", negotiable: "Pazarlıklı" };
+
+/** What a card says of the lot: its `quantity`, unless that is one piece or unstated, and up to two `terms`. */
+export function describeLot(ad) {
+  const isOnePiece = ad.quantity === 1 && ad.unit === "piece";
+  const terms = Object.keys(CARD_TERMS).filter((term) => ad.terms.includes(term));
+  return {
+    quantity: ad.quantity && !isOnePiece ? quantityWithUnit(ad) : null,
+    terms: terms.slice(0, 2).map((term) => CARD_TERMS[term]),
+  };
+}
+
 const HOLDING = { kg: "kg’lık", litre: "litrelik", piece: "adetlik" };
 
 /** "kg", or "25 kg’lık çuval". */

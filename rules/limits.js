@@ -69,7 +69,7 @@ export const PHOTO_LIMITS = {
 
 export const SPREADSHEET_LIMITS = { bytes: 2 * 1024 * 1024, unzippedBytes: 20 * 1024 * 1024, rows: 1000 };
 
-export const SEARCH_LIMITS = { length: 100, words: 8, prefixFrom: 3 };
+export const SEARCH_LIMITS = { length: 100, words: 8, prefixFrom: 3, radius: 2000, minKg: 1_000_000_000 };
 
 /** `contentLength` counts the content as JSON text, and leaves room for the longest topic's markup. */
 export const DRAFT_LIMITS = { perAccount: 100, contentLength: 60_000, writers: 20 };

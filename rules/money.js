@@ -19,3 +19,7 @@ export function formatLiraAmount(lira) {
 }
 
 export const formatLira = (lira) => `${formatLiraAmount(lira)} ₺`;
+
+/** "9,68–10,88 ₺". */
+export const formatLiraRange = (low, high) =>
+  low === high ? formatLira(low) : `${formatLiraAmount(low)}–${formatLira(high)}`;

@@ -1,7 +1,7 @@
 import { unitPrice } from "./adWording.js";
 import { dayAt, MONTH_NAMES, partsOfDay } from "./days.js";
 import { GOING_PRICE_LIMITS } from "./limits.js";
-import { formatLira, formatLiraAmount } from "./money.js";
+import { formatLira, formatLiraRange } from "./money.js";
 import { formatCount, formatDecimal } from "./numbers.js";
 import { DAY } from "./time.js";
 
@@ -28,8 +28,7 @@ function shortDay(day) {
 
 const perKg = (lira) => unitPrice(lira, "kg");
 
-const range = ({ low, high }) =>
-  low === high ? formatLira(low) : `${formatLiraAmount(low)}–${formatLira(high)}`;
+const range = ({ low, high }) => formatLiraRange(low, high);
 
 const sellerCount = ({ sellers }) => `${formatCount(sellers)} satıcı`;
 

@@ -5,6 +5,7 @@ import { allPages, api, path } from "./client";
 export const adsApi = {
   list: (query) => api.get("/ads", query),
   summarise: (query) => api.get("/ads/summary", query),
+  suggest: (query) => api.get("/ads/suggestions", query),
   read: (id) => api.get(path`/ads/${id}`),
   publish: (ad) => api.post("/ads", ad),
   change: ({ id, ...changes }) => api.put(path`/ads/${id}`, changes),

@@ -4,6 +4,7 @@ import { forgetSavedFiles } from "#/device/savedFile";
 import { tokenStore } from "#/device/tokenStore";
 import { loadDrafts, wipeDrafts } from "#/stores/drafts";
 import { usePreferences } from "#/stores/preferences";
+import { forgetSearches } from "#/stores/recentSearches";
 import { isLeaving, NO_SESSION, readKeptProfile, SESSION_KEY, useSession } from "#/stores/session";
 
 import { accountApi } from "./account";
@@ -22,6 +23,7 @@ export const followOtherTabs = () =>
     const [profile, token] = await Promise.all([readKeptProfile(), tokenStore.read()]);
     if (profile?.id === useSession.getState().profile?.id) return;
     useSession.setState(profile ? { ...NO_SESSION, token, profile, deletionNotice: null } : NO_SESSION);
+    if (!profile) forgetSearches();
     await Promise.all([loadDrafts(), wipeCache()]);
   });
 
@@ -71,6 +73,7 @@ export async function abandonSession() {
 /** Leaves nothing of the account on the device. */
 export async function wipeSession() {
   useSession.setState(NO_SESSION);
+  forgetSearches();
   await Promise.allSettled([tokenStore.erase(), wipeDrafts(), forgetPhotosExcept([]), forgetSavedFiles()]);
   // Last: by now the account's screens have gone, and do not fetch their pages into the empty cache.
   await wipeCache();

@@ -31,6 +31,18 @@ export function useAdSummary(query, options) {
   });
 }
 
+/** What the words of `query` may become, with counts. The last ones stay while the next are fetched. */
+export function useAdSuggestions(query, { enabled }) {
+  const { data } = useScreenQuery({
+    queryKey: KEYS.ads.named("suggestions", query),
+    queryFn: () => adsApi.suggest(query),
+    placeholderData: usePlaceholder(),
+    enabled: enabled && Boolean(query.q),
+    meta: { isPrivate: true },
+  });
+  return data?.items ?? [];
+}
+
 /** One ad. The seller's phone comes only with the ad itself, not with a list's copy. */
 export const useAd = (id) => useRecord(KEYS.ads, adsApi.read, id, { opensFromList: true });
 

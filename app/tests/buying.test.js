@@ -35,6 +35,18 @@ test("a visitor who comes by a link gives their login, and is shown the number t
   expect(phone.openedLinks).toEqual(["tel:+905321234567"]);
 });
 
+test("a suggestion searches at once, and is offered again as a recent search", async () => {
+  const app = await launchAs(buyer);
+  const word = ad.title.split(" ").at(-1);
+  await app.fillIn({ "Ürün ara": word.slice(0, -1) });
+  await app.tap(/1 ilan$/);
+  await app.control(/seçimini kaldır$/);
+
+  await app.fillIn({ "Ürün ara": "" });
+  await app.tap("Son aramaları sil");
+  await app.gone("Son aramaları sil");
+});
+
 test("a first start opens the welcome, and a visitor goes on to the market", async () => {
   const app = await launch();
   await app.tap("Ziyaretçi olarak devam et");

@@ -111,7 +111,7 @@ export const PRIVACY = {
       ],
       [
         "Cihazınızda kalanlar",
-        "Bağlantı yokken de çalışması için oturumunuz, taslaklarınız ve son baktığınız sayfalar cihazınızda tutulur. Çıkış yapınca silinir.",
+        "Bağlantı yokken de çalışması için oturumunuz, taslaklarınız ve son baktığınız sayfalar cihazınızda tutulur. Son aramalarınız da yalnızca orada durur. Hepsi çıkış yapınca silinir.",
       ],
       mapboxToken && [
         "Harita",

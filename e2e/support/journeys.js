@@ -1,4 +1,4 @@
-import { PASSWORD } from "#server/testing/samples.js";
+import { PASSWORD, sampleAd } from "#server/testing/samples.js";
 
 import { button, fillIn } from "./controls.js";
 
@@ -27,3 +27,10 @@ export const adCards = (page) => page.getByRole("main").locator('a[href^="/ilan/
 /** The next request to this address reaches the server, and its response never arrives. */
 export const loseResponse = (page, url) =>
   page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+/** Publishes one ad for each set of changes to the sample, in turn. */
+export async function publish(farmer, ...ads) {
+  const published = [];
+  for (const ad of ads) published.push(await farmer.ok.post("/ads", sampleAd(ad)));
+  return published;
+}

@@ -1,8 +1,8 @@
 import { PROFILE_TYPES } from "../permissions.js";
 import { accept, reject } from "../reading.js";
 import { districtField, idField, provinceField, readField } from "./fields.js";
-import { nearField, pageField, searchField } from "./query.js";
-import { number, object, string } from "./yup.js";
+import { areaFields, pageField, searchField } from "./query.js";
+import { object, string } from "./yup.js";
 
 export const followSchema = object({ followeeId: idField().required() });
 export const blockParams = object({ profileId: idField().required() });
@@ -12,10 +12,7 @@ const peopleFilters = object({
   type: string().oneOf(PROFILE_TYPES),
   province: provinceField(),
   district: districtField(),
-  radius: number().min(1).max(2000).meta({ description: "Kilometres from `near`" }),
-  near: nearField().when("radius", ([radius], near) =>
-    radius ? near.required("Uzaklığa göre aramak için konum gerekir.") : near,
-  ),
+  ...areaFields(),
 });
 
 export const peopleQuery = peopleFilters.shape({ page: pageField() });

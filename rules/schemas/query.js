@@ -3,7 +3,7 @@ import { SEARCH_LIMITS } from "../limits.js";
 import { accept, reject } from "../reading.js";
 import { wordsOf } from "../text.js";
 import { idField, lineField, readField } from "./fields.js";
-import { object, string } from "./yup.js";
+import { number, object, string } from "./yup.js";
 
 // Parameters that several lists share.
 
@@ -26,6 +26,14 @@ function readPoint(typed) {
 
 /** `lat,lng`, read as `{ lat, lng }`. */
 export const nearField = () => readField(readPoint);
+
+/** `radius` and the `near` that it needs. */
+export const areaFields = () => ({
+  radius: number().min(1).max(SEARCH_LIMITS.radius).meta({ description: "Kilometres from `near`" }),
+  near: nearField().when("radius", ([radius], near) =>
+    radius ? near.required("Uzaklığa göre aramak için konum gerekir.") : near,
+  ),
+});
 
 export const pageQuery = object({ page: pageField() });
 export const idParams = object({ id: idField().required() });

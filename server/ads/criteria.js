@@ -1,4 +1,5 @@
 import { expiryCutoff } from "@tarim-agi/rules/adLife";
+import { toTermBits } from "@tarim-agi/rules/adTerms";
 import { toKurus } from "@tarim-agi/rules/money";
 import { readQuery } from "@tarim-agi/rules/search/query";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
@@ -6,8 +7,10 @@ import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 import { blockerIdOf } from "#server/profiles/blockQueries.js";
 import { expandPrefixes } from "#server/search/prefixQueries.js";
 
+import { districtsByDistance } from "./nearest.js";
 import { requireKnownProduct } from "./product.js";
 import { AD_INDEX } from "./searchIndex.js";
+import { isSoldByWeight } from "./soldByWeight.js";
 
 const NO_WORDS = { terms: [], primary: null, understood: [] };
 
@@ -27,10 +30,11 @@ export async function scopeOf({ db, now }, caller, { owner }) {
 }
 
 /** A request's filters as listQueries.js takes them. */
-export function toCriteria(scope, filters, { terms }) {
-  const { province, district, category, product, min, max, per, owner } = filters;
+export function toCriteria(scope, filters, { terms, understood }) {
+  const { province, district, category, product, min, max, minKg, radius, near, owner } = filters;
   requireKnownProduct("product", product);
-  const toBound = (lira) => lira && toKurus(lira) * (per ? KILOGRAMS_IN.ton : 1);
+  const byWeight = filters.per === "auto" ? isSoldByWeight(filters, understood) : filters.per === "kg";
+  const toBound = (lira) => lira && toKurus(lira) * (byWeight ? KILOGRAMS_IN.ton : 1);
   return {
     ...scope,
     terms,
@@ -39,8 +43,11 @@ export function toCriteria(scope, filters, { terms }) {
     districtId: district,
     categoryId: category,
     productId: product,
-    byWeight: per,
-    price: per ? "tonKurus" : "priceKurus",
+    districtIds: radius && districtsByDistance({ provinceId: province, districtId: district }, near, radius),
+    minKg,
+    termBits: toTermBits(filters.terms ?? []) || null,
+    byWeight: byWeight || null,
+    price: byWeight ? "tonKurus" : "priceKurus",
     min: toBound(min),
     max: toBound(max),
   };

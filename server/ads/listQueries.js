@@ -27,6 +27,8 @@ const FILTERS = {
   min: (kurus, { price }) => sql`${sql.ref(price)} >= ${kurus}`,
   max: (kurus, { price }) => sql`${sql.ref(price)} <= ${kurus}`,
   byWeight: () => sql`"tonKurus" is not null`,
+  minKg: (kilograms) => sql`"lotKg" >= ${kilograms}`,
+  termBits: (bits) => sql`(terms & ${asInteger(bits)}) = ${asInteger(bits)}`,
   cutoff: (moment) => sql`"updatedAt" > ${moment}`,
   districtIds: (ids, { db }) => isAmong(db, "districtId", ids),
   exceptDistrictIds: (ids, { db }) => sql`not ${isAmong(db, "districtId", ids)}`,
@@ -46,19 +48,22 @@ const INDEXES = {
   categoryId: ["publishedAt", "priceKurus"],
 };
 
+// More districts than these hold so many ads that a list fills sooner from an index in its own order.
+const FEW_DISTRICTS = 128;
+
 /** The index that serves a list without words. Null is the table itself, which is in the order of its key. */
-function indexFor({ districtIds, ...filters }, by) {
+function indexFor(filters, { by, hasFewDistricts }) {
   if (filters.ownerId) return null;
-  const first = districtIds ? "districtId" : Object.keys(INDEXES).find((column) => filters[column]);
+  const first = hasFewDistricts ? "districtId" : Object.keys(INDEXES).find((column) => filters[column]);
   if (!first) return by === "publishedAt" ? null : `adSearch_${by}`;
   return `adSearch_${first}_${INDEXES[first].includes(by) ? by : "publishedAt"}`;
 }
 
-function entries(db, params, { price, by = "publishedAt" }) {
+function entries(db, params, { price, by = "publishedAt", hasFewDistricts }) {
   const isSearch = Boolean(params.expression);
   const source = isSearch
     ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
-    : throughIndex(db, AD_INDEX.table, indexFor(params, by), "listed");
+    : throughIndex(db, AD_INDEX.table, indexFor(params, { by, hasFewDistricts }), "listed");
   return Object.entries(FILTERS)
     .filter(([name]) => params[name])
     .map(([name, filter]) => filter(params[name], { db, price, isSearch }))
@@ -75,7 +80,7 @@ function run(query, db, { terms, except, price, ...values }, shape) {
     }
     values.expression = toExpression(db, [...terms, ...tags], except);
   }
-  return query(db, values, { price, ...shape });
+  return query(db, values, { price, hasFewDistricts: values.districtIds?.length <= FEW_DISTRICTS, ...shape });
 }
 
 /** The columns that order a list, and that a token for its next page holds. */

@@ -9,7 +9,7 @@ import { districtsByDistance, findNearest } from "./nearest.js";
 /** The columns that a page token holds for this sort, and how to find the matches that follow one. */
 function orderOf(db, criteria, { sort, near }) {
   if (sort === "nearest") {
-    const districts = districtsByDistance(criteria, near);
+    const districts = criteria.districtIds ?? districtsByDistance(criteria, near);
     return {
       keys: ["districtId", "publishedAt"],
       // No index has this order, so a far page by number would sort all the ads before it.

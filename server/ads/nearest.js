@@ -9,11 +9,12 @@ import { findByDistrict, findInOrder } from "./listQueries.js";
 // Each ring repeats a search's work, and a wide one would cost it as much as all the rest.
 const RING_SIZES = { list: [1, 16, 128], search: [16] };
 
-/** The ids of the districts that a list's criteria admit, nearest first. */
-export function districtsByDistance({ provinceId, districtId }, near) {
+/** The ids of the districts that a list's criteria admit, up to `radius` km away, nearest first. */
+export function districtsByDistance({ provinceId, districtId }, near, radius = Infinity) {
   return DISTRICTS.filter((district) => district.provinceId === (provinceId ?? district.provinceId))
     .filter(({ id }) => id === (districtId ?? id))
     .map((district) => ({ id: district.id, km: distanceKm(near, district) }))
+    .filter(({ km }) => km <= radius)
     .sort((a, b) => a.km - b.km || a.id - b.id)
     .map(({ id }) => id);
 }
@@ -22,7 +23,7 @@ export function districtsByDistance({ provinceId, districtId }, near) {
 export async function findNearest(db, criteria, districts, { after, limit }) {
   const sizes = [...RING_SIZES[criteria.terms.length > 0 ? "search" : "list"], Infinity];
   const findIn = (districtId, after) =>
-    findInOrder(db, { ...criteria, districtId }, { after, limit, also: ["districtId"] });
+    findInOrder(db, { ...criteria, districtId, districtIds: null }, { after, limit, also: ["districtId"] });
 
   let read = after ? districts.indexOf(after[0]) + 1 : 0;
   if (after && read === 0) throw badPage();

@@ -1,6 +1,5 @@
 import { isListed } from "@tarim-agi/rules/adLife";
 import { documentTokens } from "@tarim-agi/rules/search/documents";
-import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { rereadProducts } from "./product.js";
 import { PRICE_COLUMNS, TAGGED_COLUMNS, tagsOf } from "./tags.js";
@@ -10,9 +9,6 @@ export const EXPIRY_STEPS = { none: 0, warned: 1, expired: 2 };
 
 // An entry outlasts its ad's days until the job next runs, so lists still compare `updatedAt`.
 const hasEntry = (ad) => isListed(ad, ad.updatedAt) && ad.expiryStep < EXPIRY_STEPS.expired;
-
-const kilogramsOf = ({ quantityThousandths, unit }) =>
-  unit in KILOGRAMS_IN ? (quantityThousandths * KILOGRAMS_IN[unit]) / 1000 : null;
 
 /**
  * Every list of the market reads these entries, with or without words, so ads of past years cost nothing.
@@ -24,10 +20,9 @@ export const AD_INDEX = {
   table: "adSearch",
   source: "ads",
   key: "publishedAt",
-  columns: [...TAGGED_COLUMNS, ...PRICE_COLUMNS, "ownerId", "updatedAt"],
-  revision: 1,
+  columns: [...TAGGED_COLUMNS, ...PRICE_COLUMNS, "lotKg", "terms", "ownerId", "updatedAt"],
+  revision: 2,
   records: (db) => db.selectFrom("ads").selectAll(),
-  tokensOf: (ad) =>
-    hasEntry(ad) ? [...documentTokens({ ...ad, kind: "ad", lotKg: kilogramsOf(ad) }), ...tagsOf(ad)] : null,
+  tokensOf: (ad) => (hasEntry(ad) ? [...documentTokens({ ...ad, kind: "ad" }), ...tagsOf(ad)] : null),
   reread: rereadProducts,
 };

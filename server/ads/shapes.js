@@ -67,6 +67,7 @@ const goingPriceShape = record({
 export const marketSummaryShape = record({
   ...COUNT,
   understood: understoodShape,
+  isSoldByWeight: boolean,
   perKg: orNull(goingPriceShape),
   wider: orNull(record({ ...COUNT, filters: { type: "object", additionalProperties: true } })),
 });

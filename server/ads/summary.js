@@ -3,7 +3,8 @@ import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { readAdQuery, scopeOf, toCriteria } from "./criteria.js";
 import { findGoingPrice } from "./goingPrice.js";
 import { countMatches } from "./listQueries.js";
-import { widerSearches, withoutPart } from "./widening.js";
+import { isSoldByWeight } from "./soldByWeight.js";
+import { toParameters, widerSearches, withoutPart } from "./widening.js";
 
 /** How many ads a list with these filters holds, as `{ count, countIsCapped }`. */
 export async function countAds(db, scope, filters, reading) {
@@ -32,7 +33,7 @@ function describeQuery(parts) {
 async function findWider(db, scope, filters, parts) {
   for (const wider of widerSearches(filters, parts)) {
     const found = await countAds(db, scope, wider);
-    if (found.count > 0) return { filters: wider, ...found };
+    if (found.count > 0) return { filters: toParameters(wider), ...found };
   }
   return null;
 }
@@ -44,20 +45,12 @@ export async function summariseMarket(context, caller, filters) {
   const reading = await readAdQuery(db, filters);
   const understood = describeQuery(reading.understood);
   const found = await countAds(db, scope, filters, reading);
+  const summary = { ...found, understood, isSoldByWeight: isSoldByWeight(filters, reading.understood) };
   if (found.count === 0)
-    return {
-      ...found,
-      understood,
-      perKg: null,
-      wider: await findWider(db, scope, filters, reading.understood),
-    };
+    return { ...summary, perKg: null, wider: await findWider(db, scope, filters, reading.understood) };
 
   const productId = filters.product ?? understood.productId;
-  const things = toCriteria(scope, filters, { terms: [...reading.terms, ...(reading.primary ?? [])] });
-  return {
-    ...found,
-    understood,
-    perKg: productId && (await findGoingPrice(db, things, productId)),
-    wider: null,
-  };
+  const terms = [...reading.terms, ...(reading.primary ?? [])];
+  const things = toCriteria(scope, filters, { ...reading, terms });
+  return { ...summary, perKg: productId && (await findGoingPrice(db, things, productId)), wider: null };
 }

@@ -1,3 +1,5 @@
+import { fromTermBits } from "@tarim-agi/rules/adTerms";
+
 // Tags are tokens for an ad's columns. With them the text index passes over the ads that a filter
 // rules out, which would otherwise be read one by one.
 
@@ -13,6 +15,7 @@ const LETTERS = {
   categoryId: "c",
   priceKurus: "k",
   tonKurus: "t",
+  terms: "s",
   ownerId: "o",
 };
 
@@ -24,9 +27,12 @@ const bandOf = (kurus) => Math.floor(Math.log2(kurus));
 
 const ownerTag = (ownerId) => tagOf("ownerId", ownerId.slice(0, 3));
 
+const termTags = (bits) => fromTermBits(bits).map((term) => tagOf("terms", term.toLowerCase()));
+
 export const tagsOf = (ad) => [
   ...TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column])),
   ...PRICE_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, bandOf(ad[column]))),
+  ...termTags(ad.terms),
   ownerTag(ad.ownerId),
 ];
 
@@ -34,11 +40,14 @@ export const tagsOf = (ad) => [
 const MOST = { districts: 16, bands: 3 };
 
 /** Terms that every ad within these filters meets, and few others. `price` is the column of `min` and `max`. */
-export function narrowingTerms({ districtIds, min, max, ownerId }, price) {
+export function narrowingTerms({ districtIds, min, max, termBits, ownerId }, price) {
   const bands = min && max ? bandOf(max) - bandOf(min) + 1 : Infinity;
   return [
-    districtIds?.length <= MOST.districts && districtIds.map((id) => tagOf("districtId", id)),
+    districtIds?.length > 0 &&
+      districtIds.length <= MOST.districts &&
+      districtIds.map((id) => tagOf("districtId", id)),
     bands <= MOST.bands && Array.from({ length: bands }, (_, index) => tagOf(price, bandOf(min) + index)),
+    ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
   ].filter(Boolean);
 }

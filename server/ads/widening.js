@@ -1,4 +1,5 @@
 import { GROUPS, productOf, PRODUCTS } from "@tarim-agi/rules/catalogue/products";
+import { SEARCH_LIMITS } from "@tarim-agi/rules/limits";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
 // Ways to widen a search that finds nothing. Each step changes `{ filters, parts }`, where `parts`
@@ -28,7 +29,8 @@ const NARROWEST_FIRST = GROUPS.map((group) => ({ ...group, size: sizeOf(group) }
 const groupsOf = (productId) => NARROWEST_FIRST.filter(({ id }) => productOf(productId)?.groups.includes(id));
 
 /** From what a buyer gives up most easily to what they give up last. */
-function stepsFor({ district, province, min, max, per, category, product }, parts) {
+function stepsFor(filters, parts) {
+  const { district, province, radius, min, max, per, minKg, terms, category, product } = filters;
   const places = parts.filter(({ type }) => type === "place");
   const goods = parts.filter(({ type }) => GOODS.includes(type));
   const details = parts.filter((part) => !places.includes(part) && !goods.includes(part));
@@ -36,9 +38,14 @@ function stepsFor({ district, province, min, max, per, category, product }, part
   return [
     district && changeFilters({ district: null, province: districtOf(district).provinceId }),
     ...places.map((part) => part.districtId && retype(part, provinceOf(part.provinceId).name)),
-    (min || max || per) && changeFilters({ min: null, max: null, per: null }),
+    2 * radius <= SEARCH_LIMITS.radius && changeFilters({ radius: 2 * radius }),
+    terms && changeFilters({ terms: null }),
+    (min || max) && changeFilters({ min: null, max: null }),
+    per && changeFilters({ min: null, max: null, per: null }),
+    minKg && changeFilters({ minKg: null }),
     category && changeFilters({ category: null }),
-    (district || province) && changeFilters({ district: null, province: null }),
+    (district || province || radius) &&
+      changeFilters({ district: null, province: null, radius: null, near: null }),
     ...places.map((part) => retype(part)),
     ...details.map((part) => retype(part)),
     ...goods.slice(1).map((part) => retype(part)),
@@ -52,7 +59,14 @@ function toFilters({ filters, parts }) {
   return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-/** Parameters of `GET /ads`, the nearest to `filters` first: each step alone, then more and more of them. */
+/** Filters as a request writes them, where a point and a list are text. */
+export const toParameters = ({ near, terms, ...filters }) => ({
+  ...filters,
+  ...(near && { near: `${near.lat},${near.lng}` }),
+  ...(terms && { terms: terms.join(",") }),
+});
+
+/** Filters of `GET /ads`, the nearest to `filters` first: each step alone, then more and more of them. */
 export function widerSearches(filters, understood) {
   const start = { filters, parts: understood.map((part, id) => ({ ...part, id })) };
   const steps = stepsFor(filters, start.parts);

@@ -1,7 +1,7 @@
+import { describeLot } from "@tarim-agi/rules/adWording";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Photo from "#/components/photos/Photo";
 import PlaceLine from "#/components/places/PlaceLine";
 import Panel from "#/components/ui/Panel";
 import { Bone, Loading } from "#/components/ui/Skeleton";
@@ -13,10 +13,12 @@ import { ADS, distanceToAd } from "#/text/ads";
 import { timeAgo } from "#/text/dates";
 import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 
+import AdCover from "./AdCover";
 import FavouriteButton from "./FavouriteButton";
 import PriceLine from "./PriceLine";
 
 const NARROWEST = { phoneCard: 150, wideCard: 220, row: 420 };
+const ROW_PHOTO = 112;
 
 // A grid card's title always takes this height, so that the prices of a row line up.
 const TWO_LINES = 40;
@@ -32,11 +34,12 @@ export function useAdColumns({ asRows, size = "wide" } = {}) {
 function AdCard({ ad, isRow, from }) {
   const { fontScale } = useLayout();
   const distance = from && distanceToAd(from, ad);
+  const { quantity, terms } = describeLot(ad);
 
   return (
     <View style={styles.fill}>
       <Panel isFlush to={["AdDetail", { id: ad.id }]} style={[styles.fill, isRow && styles.row]}>
-        <Photo url={ad.photos[0]} style={isRow ? styles.rowPhoto : styles.gridPhoto} />
+        <AdCover ad={ad} style={isRow ? styles.rowPhoto : styles.gridPhoto} />
         {ad.status === "sold" && <Tag tone="onScrim" label={ADS.sold} style={styles.sold} />}
         <VStack gap={2} style={[styles.details, isRow && FLEX.share]}>
           <Text
@@ -49,12 +52,23 @@ function AdCard({ ad, isRow, from }) {
           </Text>
           <View style={styles.fill}>
             <PriceLine ad={ad} />
+            {terms.length > 0 && (
+              <Text variant="caption" weight="semibold">
+                {terms.join(" · ")}
+              </Text>
+            )}
           </View>
           <PlaceLine place={ad} />
           <Text variant="caption" tone="muted">
             {[distance, timeAgo(ad.publishedAt)].filter(Boolean).join(" · ")}
           </Text>
         </VStack>
+        {quantity && (
+          // Last, so that a screen reader begins with the title.
+          <View style={[styles.overPhoto, isRow ? styles.overRowPhoto : styles.gridPhoto]}>
+            <Tag tone="onScrim" label={quantity} />
+          </View>
+        )}
       </Panel>
       <FavouriteButton
         ad={ad}
@@ -90,8 +104,10 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: "row" },
   gridPhoto: { aspectRatio: 1.4 },
-  rowPhoto: { width: 112, minHeight: 112 },
+  rowPhoto: { width: ROW_PHOTO, minHeight: ROW_PHOTO },
   details: { flexGrow: 1, padding: 10 },
+  overPhoto: { position: "absolute", top: 0, width: "100%", justifyContent: "flex-end", padding: 6 },
+  overRowPhoto: { width: ROW_PHOTO, height: "100%" },
   besideHeart: { marginRight: TOUCH_TARGET - 10 },
   sold: { position: "absolute", top: 8, left: 8 },
   heart: { position: "absolute", top: 0, right: 0 },

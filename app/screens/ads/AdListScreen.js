@@ -1,17 +1,16 @@
+import { categoryOf } from "@tarim-agi/rules/categories";
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import AdGrid from "#/components/ads/AdGrid";
 import GoingPrice from "#/components/ads/GoingPrice";
 import InboxBell from "#/components/inbox/InboxBell";
-import LocationBanner from "#/components/places/LocationBanner";
+import LocationBanner, { restoreLocationBanner } from "#/components/places/LocationBanner";
 import Button from "#/components/ui/Button";
 import FloatingButton, { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
 import IconButton from "#/components/ui/IconButton";
-import MenuSheet from "#/components/ui/MenuSheet";
 import Screen from "#/components/ui/Screen";
-import SearchField from "#/components/ui/SearchField";
 import { FLEX, HStack } from "#/components/ui/Stacks";
-import StateMessage from "#/components/ui/StateMessage";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { useAdList, useAdSummary, useIsOfferedPublishing } from "#/hooks/useAds";
@@ -19,134 +18,122 @@ import { useLayout } from "#/hooks/useLayout";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { usePreferences } from "#/stores/preferences";
 import { ADS } from "#/text/ads";
+import { MARKET } from "#/text/market";
 
-import { CategoryChips, SetFilterChips } from "./FilterChips";
+import CategoryTiles from "./CategoryTiles";
+import FilterChips from "./FilterChips";
 import FilterSheet from "./FilterSheet";
-import { filtersFrom, NO_FILTERS, paramsFor, SORTS } from "./marketFilters";
+import { centreOf, filtersFrom, hasFilters, isPerKg, paramsFor, toOrdering, toQuery } from "./marketFilters";
+import MarketSearch from "./MarketSearch";
+import NoAds from "./NoAds";
+import SortSheet, { sortName } from "./SortSheet";
 
-function SortSheet({ order, onChange, onClose }) {
-  const rows = Object.entries(SORTS).map(([name, { per }]) => ({
-    label: ADS.sort[name],
-    about: per && ADS.sort.byWeightOnly,
-    isSelected: name === order,
-    onPress: () => onChange(name),
-  }));
-  return <MenuSheet title={ADS.sort.title} rows={rows} onClose={onClose} />;
-}
-
-function NoAds({ filters, order, onChange }) {
-  const { per } = SORTS[order];
-  if (!per && Object.values(filters).every((value) => value === undefined))
-    return <StateMessage icon="storefront-outline" {...ADS.none} />;
-
-  const { title, message, clear, everywhere } = ADS.noMatch;
-  const action = {
-    label: clear,
-    onPress: () => onChange({ ...NO_FILTERS, q: null, order: per ? null : order }),
-  };
-  return (
-    <StateMessage icon="search-outline" {...{ title, message, action }}>
-      {filters.q && filters.province && (
-        <Button
-          kind="plain"
-          label={everywhere}
-          onPress={() => onChange({ province: null, district: null })}
-        />
-      )}
-    </StateMessage>
-  );
-}
+const needsViewerPoint = (filters) =>
+  !centreOf(filters) && (filters.order === "yakin" || Boolean(filters.radius));
 
 export default function AdListScreen({ navigation, route }) {
-  const { column, isWide } = useLayout("wide");
+  const { isWide } = useLayout();
   const asRows = usePreferences((preferences) => preferences.adLayout === "list");
   const showsPublish = useIsOfferedPublishing() && !isWide;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  const { order, ...filters } = useMemo(() => filtersFrom(route.params), [route.params]);
-  const change = (changes) => navigation.setParams(paramsFor(changes));
-  const { sort, per } = SORTS[order];
+  const filters = useMemo(() => filtersFrom(route.params), [route.params]);
+  function change(changes) {
+    if (!needsViewerPoint(filters) && needsViewerPoint({ ...filters, ...changes })) restoreLocationBanner();
+    navigation.setParams(paramsFor(changes));
+  }
 
-  const wantsNearest = sort === "nearest";
-  const viewer = useViewerPoint({ enabled: Boolean(sort) });
-  // Until there is a point to measure from, the newest show under the banner that asks for one.
-  const ordering = wantsNearest ? viewer.near && { sort, near: viewer.near } : { sort };
-  const list = useAdList({ ...filters, per, ...ordering });
-  const summary = useAdSummary({ ...filters, per });
+  // Whoever compares prices also weighs the way there.
+  const showsDistance = filters.order !== "yeni" || Boolean(filters.radius);
+  const viewer = useViewerPoint({ enabled: showsDistance });
+  const centre = useMemo(() => centreOf(filters), [filters]);
+  const origin = centre ?? viewer.point;
+
+  const query = toQuery(filters, viewer.point);
+  const list = useAdList({ ...query, ...toOrdering(filters.order, origin) });
+  const summary = useAdSummary(query);
   const totals = summary.isPlaceholderData ? undefined : summary.data;
+  const perKg = isPerKg(filters, summary.data);
+  const order = sortName(filters.order, perKg);
+  const isBrowsing = !filters.q && !hasFilters({ ...filters, category: null });
 
   const header = (
-    <>
-      <CategoryChips
-        filters={filters}
-        homeProvince={viewer.homeProvince}
-        onChange={change}
-        onOpenSheet={() => setSheet("filters")}
-      />
-      <SetFilterChips filters={filters} per={per} onChange={change} />
-      {wantsNearest && <LocationBanner />}
-      {filters.q && totals?.perKg && (
-        <GoingPrice perKg={totals.perKg} onCompare={per ? undefined : () => change({ order: "kilo-ucuz" })} />
+    <View>
+      {isBrowsing ? (
+        <CategoryTiles value={filters.category} onChange={(category) => change({ category })} />
+      ) : (
+        <FilterChips
+          filters={filters}
+          understood={summary.data?.understood}
+          isPerKg={perKg}
+          homeProvince={viewer.homeProvince}
+          onChange={change}
+        />
       )}
-      <HStack isSpread style={{ marginTop: -8 }}>
-        <Text variant="small" tone="muted" role="status">
-          {totals && ADS.count(totals)}
+      {needsViewerPoint(filters) && <LocationBanner />}
+      {totals?.perKg && <GoingPrice perKg={totals.perKg} />}
+      <HStack style={styles.totals}>
+        <Text variant="small" tone="muted" role="status" style={FLEX.share}>
+          {totals && MARKET.count(totals, isBrowsing && categoryOf(filters.category)?.name)}
         </Text>
         <Button
           isSmall
           kind="plain"
           icon="swap-vertical"
-          label={ADS.sort[order]}
-          aria-label={ADS.sort.label(ADS.sort[order])}
+          label={order}
+          aria-label={MARKET.sort.label(order)}
           onPress={() => setSheet("sort")}
         />
       </HStack>
-    </>
+    </View>
   );
 
   return (
     <Screen>
-      <TopBar isTab size="wide" title={ADS.title}>
+      <TopBar isTab size="wide" title={ADS.title} style={!isWide && styles.slimBar}>
         <IconButton
           icon={asRows ? "grid-outline" : "list-outline"}
-          label={asRows ? ADS.showAsGrid : ADS.showAsList}
+          label={asRows ? MARKET.showAsGrid : MARKET.showAsList}
           onPress={() => usePreferences.setState({ adLayout: asRows ? "grid" : "list" })}
         />
         <InboxBell />
       </TopBar>
-      <HStack style={[column, { paddingBottom: 8 }]}>
-        <SearchField
-          label={ADS.search}
-          value={filters.q}
-          onChange={(q) => change({ q })}
-          style={FLEX.share}
+      <MarketSearch
+        query={query}
+        isUnmatched={list.items?.length === 0}
+        onSearch={(q) => change({ q, exact: null })}
+        action={
+          <IconButton
+            kind="filled"
+            icon="options-outline"
+            label={MARKET.filters.title}
+            onPress={() => setSheet("filters")}
+          />
+        }
+      >
+        <AdGrid
+          list={list}
+          asRows={asRows}
+          from={showsDistance ? origin : undefined}
+          header={header}
+          empty={<NoAds filters={filters} wider={totals?.wider} isPerKg={perKg} onChange={change} />}
+          resetKey={JSON.stringify(filters)}
+          clearance={showsPublish ? FLOATING_CLEARANCE : 0}
+          onRefresh={summary.refetch}
         />
-        <IconButton
-          kind="filled"
-          icon="options-outline"
-          label={ADS.filters.title}
-          onPress={() => setSheet("filters")}
-        />
-      </HStack>
-      <AdGrid
-        list={list}
-        asRows={asRows}
-        // Whoever compares prices also weighs the way there.
-        from={sort && viewer.point}
-        header={header}
-        empty={<NoAds filters={filters} order={order} onChange={change} />}
-        resetKey={JSON.stringify([filters, order])}
-        clearance={showsPublish ? FLOATING_CLEARANCE : 0}
-        onRefresh={summary.refetch}
-      />
-      {showsPublish && <FloatingButton label={ADS.publish} to={["AdEditor"]} />}
-      {sheet === "filters" && (
-        <FilterSheet filters={filters} per={per} onApply={change} onClose={closeSheet} />
-      )}
+        {showsPublish && <FloatingButton label={ADS.publish} to={["AdEditor"]} />}
+      </MarketSearch>
+      {sheet === "filters" && <FilterSheet filters={filters} onApply={change} onClose={closeSheet} />}
       {sheet === "sort" && (
-        <SortSheet order={order} onChange={(name) => change({ order: name })} onClose={closeSheet} />
+        <SortSheet order={filters.order} isPerKg={perKg} onChange={change} onClose={closeSheet} />
       )}
     </Screen>
   );
 }
+
+// Every pixel above the first card counts: it starts in the top 40% of a small phone, whatever is chosen.
+const styles = StyleSheet.create({
+  slimBar: { minHeight: 0, paddingBottom: 6 },
+  totals: { marginTop: -2, marginBottom: -6 },
+});

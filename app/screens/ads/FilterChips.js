@@ -1,73 +1,80 @@
-import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
+import { TERM_NAMES } from "@tarim-agi/rules/adWording";
+import { categoryOf } from "@tarim-agi/rules/categories";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
-import Button from "#/components/ui/Button";
 import Chip from "#/components/ui/Chip";
-import { HStack } from "#/components/ui/Stacks";
 import Strip from "#/components/ui/Strip";
-import { ADS } from "#/text/ads";
 import { COMMON } from "#/text/common";
-import { PLACES } from "#/text/places";
+import { MARKET } from "#/text/market";
+import { shortPlaceName } from "#/text/places";
+import { TOUCH_TARGET } from "#/theme/metrics";
 
-import { NO_FILTERS } from "./marketFilters";
+import { hasFilters, NO_FILTERS } from "./marketFilters";
 
-const TEXT = ADS.filters;
-const CATEGORIES = [{ name: TEXT.all }, ...categoriesOfKind("product")];
+const TEXT = MARKET.filters;
 
-/** The ways to choose a place while none is set, and the categories. A search can go to `homeProvince` in one tap. */
-export function CategoryChips({ filters: { q, province, category }, homeProvince, onChange, onOpenSheet }) {
-  return (
-    <Strip>
-      {!province && (
-        <Chip
-          isTinted
-          icon="location"
-          endIcon="chevron-down"
-          label={PLACES.everywhere}
-          onPress={onOpenSheet}
-        />
-      )}
-      {!province && q && homeProvince && (
-        <Chip label={TEXT.only(homeProvince.name)} onPress={() => onChange({ province: homeProvince.id })} />
-      )}
-      <HStack role="radiogroup" aria-label={TEXT.category}>
-        {CATEGORIES.map(({ id, name }) => (
-          <Chip
-            key={name}
-            role="radio"
-            isSelected={id === category}
-            label={name}
-            onPress={() => onChange({ category: id })}
-          />
-        ))}
-      </HStack>
-    </Strip>
-  );
+function describePlace({ province, district, radius }) {
+  const nowhere = { province: null, district: null, radius: null };
+  if (radius) {
+    const centre = province && shortPlaceName({ provinceId: province, districtId: district });
+    return [{ label: TEXT.within(radius, centre), removal: nowhere }];
+  }
+  return [
+    province && { label: provinceOf(province).name, removal: nowhere },
+    district && { label: districtOf(district).name, removal: { district: null } },
+  ];
 }
 
-/** Everything that is set, all in sight, to be removed one by one or at once. */
-export function SetFilterChips({ filters: { province, district, category, min, max }, per, onChange }) {
-  const set = [
-    province && [provinceOf(province).name, { province: null, district: null }],
-    district && [districtOf(district).name, { district: null }],
-    category && [categoryOf(category).name, { category: null }],
-    (min ?? max) !== undefined && [TEXT.priceRange({ min, max }, Boolean(per)), { min: null, max: null }],
+/** Each filter that is set, as its `label` and the change that is its `removal`. */
+export function describeFilters(filters, isPerKg) {
+  const { category, minKg, terms = [], min, max } = filters;
+  return [
+    ...describePlace(filters),
+    category && { label: categoryOf(category).name, removal: { category: null } },
+    minKg && { label: TEXT.atLeast(minKg), removal: { minKg: null } },
+    (min ?? max) !== undefined && {
+      label: TEXT.priceRange({ min, max }, isPerKg),
+      removal: { min: null, max: null },
+    },
+    ...terms.map((term) => ({
+      label: TERM_NAMES[term],
+      removal: { terms: terms.filter((other) => other !== term) },
+    })),
   ].filter(Boolean);
-  if (set.length === 0) return null;
+}
+
+/**
+ * One row of all that narrows the list, each removable: what the server `understood` of the words,
+ * then the filters. A search can go to `homeProvince` in one tap.
+ */
+export default function FilterChips({ filters, understood, isPerKg, homeProvince, onChange }) {
+  const { q, exact, province, radius } = filters;
+  const parts = understood?.parts ?? [];
+  const misspelt = parts.filter(({ corrected }) => corrected).map(({ typed }) => typed);
+  const isAnywhere = understood && !province && !radius && !parts.some(({ type }) => type === "place");
+
+  const removable = ({ label, removal }, index) => (
+    <Chip
+      key={`${index} ${label}`}
+      isTinted
+      endIcon="close"
+      label={label}
+      aria-label={COMMON.removeChoice(label)}
+      onPress={() => onChange(removal)}
+    />
+  );
+  const offer = (label, changes, icon) => (
+    <Chip icon={icon} label={label} onPress={() => onChange(changes)} />
+  );
 
   return (
-    <HStack wraps style={{ rowGap: 0, marginTop: -6 }}>
-      {set.map(([label, removal]) => (
-        <Chip
-          key={label}
-          isTinted
-          endIcon="close"
-          label={label}
-          aria-label={COMMON.removeChoice(label)}
-          onPress={() => onChange(removal)}
-        />
-      ))}
-      <Button isSmall kind="plain" label={TEXT.clear} onPress={() => onChange(NO_FILTERS)} />
-    </HStack>
+    <Strip gap={6} style={{ minHeight: TOUCH_TARGET }}>
+      {parts.map(({ label, without }) => ({ label, removal: { q: without } })).map(removable)}
+      {misspelt.length > 0 && offer(MARKET.search.asTyped(misspelt.join(" ")), { exact: true }, "arrow-undo")}
+      {exact && offer(MARKET.search.corrected, { exact: null })}
+      {describeFilters(filters, isPerKg).map(removable)}
+      {q && isAnywhere && homeProvince && offer(TEXT.only(homeProvince.name), { province: homeProvince.id })}
+      {hasFilters(filters) && offer(TEXT.clear, NO_FILTERS)}
+    </Strip>
   );
 }

@@ -2,7 +2,7 @@ import { phone } from "./phone";
 import { startProcess } from "./process";
 import { server } from "./server";
 
-const TAPPABLE = /^(button|link|tab|radio|checkbox|switch)$/;
+const TAPPABLE = /^(button|link|tab|radio|checkbox|switch|option)$/;
 
 /** Starts the app from its entry file, cold, and answers ways to use it. `prepare` runs just before. */
 export async function launch({ link = null, prepare } = {}) {

@@ -37,6 +37,8 @@ const anyAd = fc.record({
   categoryId: fc.constantFrom(1, 3, 4),
   price: fc.constantFrom(...PRICES),
   unit: fc.constantFrom("kg", "ton", "crate"),
+  quantity: fc.constantFrom(null, 0.5, 20, 300, 20_000),
+  terms: fc.subarray(["organic", "delivers", "forRent"]),
   fate: fc.constantFrom(...Array(7).fill("listed"), "sold", "hidden", "expired"),
   seller: fc.nat(2),
 });
@@ -51,6 +53,9 @@ const anyQuery = (sellers) =>
     min: sometimes(0, 12, 12.5),
     max: sometimes(12.5, 18, 12_000),
     per: sometimes("kg"),
+    radius: sometimes(30, 250, 700, 2000),
+    minKg: sometimes(300, 20_000),
+    terms: sometimes("organic", "forRent,delivers"),
     q: fc.constantFrom("", "", "", ...Object.keys(SEARCHES)),
     product: fc.oneof(fc.constant(""), sometimes(...PRODUCTS)),
     owner: fc.oneof(fc.constant(""), sometimes(...sellers)),
@@ -59,7 +64,10 @@ const anyQuery = (sellers) =>
   });
 
 /** What a list should hold, worked out in the plainest way from ads that are oldest first. */
-function expectedOf(ads, { province, district, category, min, max, per, q, product, owner, sort, near }) {
+function expectedOf(ads, query) {
+  const { province, district, category, min, max, per, q, product, owner, sort, near, radius, minKg } = query;
+  const terms = query.terms.split(",").filter(Boolean);
+  const kilogramsOf = (ad) => ad.quantity * ({ kg: 1, ton: 1000 }[ad.unit] ?? 0);
   const [lat, lng] = near.split(",").map(Number);
   const priceOf = (ad) => (per && ad.unit === "ton" ? ad.price / 1000 : ad.price);
   const kmTo = (ad) => distanceKm({ lat, lng }, districtOf(ad.place.id));
@@ -68,6 +76,8 @@ function expectedOf(ads, { province, district, category, min, max, per, q, produ
 
   const found = ads
     .filter((ad) => ad.fate === "listed" && fits(owner, ad.ownerId) && fits(category, ad.categoryId))
+    .filter((ad) => kmTo(ad) <= (radius || Infinity) && kilogramsOf(ad) >= (minKg || 0))
+    .filter((ad) => terms.every((term) => ad.terms.includes(term)))
     .filter((ad) => fits(province, ad.place.provinceId) && fits(district, ad.place.id))
     .filter(
       (ad) => !(per && ad.unit === "crate") && priceOf(ad) >= (min || 0) && priceOf(ad) <= (max || Infinity),
@@ -131,7 +141,7 @@ test("every filter, sort and page agrees with a plain reading of the rules", asy
     assert.deepEqual([count, countIsCapped], [Math.min(expected.length, 1000), expected.length > 1000]);
   };
   const property = fc.asyncProperty(anyQuery(sellers), fc.integer({ min: 1, max: 8 }), agrees);
-  await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
+  await fc.assert(property, { seed: 1, numRuns: 80, endOnFailure: true });
   await world.runJob("warn-of-expiry");
   await fc.assert(property, { seed: 2, numRuns: 30, endOnFailure: true });
 });
@@ -147,5 +157,20 @@ test("a page that names no position is refused", async (t) => {
     `${nearest}&page=${pageToken([0, 1, 1])}`,
   ]) {
     assert.deepEqual(Object.keys((await visitor.get(`/ads?${query}`)).body.fields), ["page"]);
+  }
+});
+
+test("a radius, a least quantity or a term that cannot be read is refused by name", async (t) => {
+  const { visitor } = await startWorld(t);
+  for (const [query, field] of [
+    ["radius=300", "near"],
+    ["radius=0&near=41,29", "radius"],
+    ["radius=2001&near=41,29", "radius"],
+    ["minKg=-1", "minKg"],
+    ["minKg=20+ton", "minKg"],
+    ["terms=organic,cheap", "terms"],
+  ]) {
+    for (const path of ["/ads", "/ads/summary", "/ads/suggestions"])
+      assert.deepEqual(Object.keys((await visitor.get(`${path}?${query}`)).body.fields), [field], query);
   }
 });

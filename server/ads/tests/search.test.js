@@ -6,7 +6,7 @@ import { forgetVersions } from "#server/search/rebuildQueries.js";
 import { KUMLUCA, sampleAd } from "#server/testing/samples.js";
 import { startWorld } from "#server/testing/world.js";
 
-import { publishEach } from "./support.js";
+import { listedIds, publishEach } from "./support.js";
 
 const vegetable = (title, changes) => ({ title, categoryId: 3, price: 20, unit: "kg", ...changes });
 
@@ -129,6 +129,12 @@ test("the summary says what was understood, and offers the nearest wider search 
     [{ q: "pembe domates", category: 4, min: 50 }, { q: "domates" }],
     [{ q: "limon" }, { q: "Narenciye" }],
     [{ province: 1 }, {}],
+    [
+      { q: "domates", radius: 200, near: "37.87,32.49" },
+      { q: "domates", radius: 400, near: "37.87,32.49" },
+    ],
+    [{ q: "domates", radius: 1, near: "0,0" }, { q: "domates" }],
+    [{ q: "domates", terms: "organic,ships", minKg: 900_000 }, { q: "domates" }],
     [{ q: "zürafa", province: 1 }, undefined],
     [{ q: "%" }, undefined],
   ];
@@ -136,6 +142,28 @@ test("the summary says what was understood, and offers the nearest wider search 
     const { count, wider } = await summary(query);
     assert.deepEqual([count, wider?.filters], [0, filters], JSON.stringify(query));
     if (wider) assert.equal((await world.visitor.all(pathOf("/ads", filters))).length, wider.count);
+  }
+});
+
+test("per=auto compares by the kilogram whatever is usually sold by weight", async (t) => {
+  const world = await startWorld(t);
+  const tomatoes = await publishEach(await world.farmer(), [
+    vegetable("Salçalık domates", { price: 8000, unit: "ton" }),
+    vegetable("Salkım domates", { price: 18, unit: "kg" }),
+    vegetable("Pembe domates", { price: 500, unit: "crate", pack: { amount: 20, unit: "kg" } }),
+    vegetable("Köy domatesi", { price: 300, unit: "crate" }),
+  ]);
+  const listed = (query) =>
+    listedIds(world.visitor, pathOf("/ads", { per: "auto", sort: "price_asc", ...query }));
+  assert.deepEqual(await listed({ q: "domates" }), tomatoes.slice(0, 3));
+  assert.deepEqual(await listed({ category: 3, max: 20 }), tomatoes.slice(0, 2));
+  assert.deepEqual(await listed({ min: 400 }), [tomatoes[2], tomatoes[0]]);
+
+  const weighed = [{ q: "20 ton patates" }, { q: "narenciye" }, { q: "tahıl" }, { product: "bal" }];
+  const others = [{}, { q: "traktör", category: 3 }, { q: "saman" }, { q: "büyükbaş" }, { category: 8 }];
+  for (const query of [...weighed, ...others]) {
+    const { isSoldByWeight } = await world.visitor.ok.get(pathOf("/ads/summary", query));
+    assert.equal(isSoldByWeight, weighed.includes(query), JSON.stringify(query));
   }
 });
 

@@ -41,6 +41,8 @@ const COVERED = [
   "categoryId",
   "priceKurus",
   "tonKurus",
+  "lotKg",
+  "terms",
   "updatedAt",
 ];
 
@@ -64,6 +66,8 @@ async function createAdSearch(db) {
       .addColumn("updatedAt", "bigint", required)
       .addColumn("priceKurus", "bigint", required)
       .addColumn("tonKurus", "bigint")
+      .addColumn("lotKg", "bigint")
+      .addColumn("terms", "integer", required)
       .addColumn("provinceId", "integer", required)
       .addColumn("districtId", "integer", required)
       .addColumn("categoryId", "integer", required)

@@ -2,13 +2,6 @@ import { sql } from "kysely";
 
 import { belongsTo, keyType, primary, startsAt } from "../columns.js";
 
-/** What lists filter by, on the ads and on their search entries. */
-async function addFilterColumns(db, table) {
-  await db.schema.alterTable(table).addColumn("terms", "integer", startsAt(0)).execute();
-  // The quantity in whole kilograms. Null if it is not stated, or not a weight.
-  await db.schema.alterTable(table).addColumn("lotKg", "bigint").execute();
-}
-
 async function createVisitTotals(db) {
   await db.schema
     .createTable("visitTotals")
@@ -29,8 +22,9 @@ export async function up(db) {
   for (const [name, type] of Object.entries(added))
     await db.schema.alterTable("ads").addColumn(name, type).execute();
 
-  await addFilterColumns(db, "ads");
-  await addFilterColumns(db, "adSearch");
+  await db.schema.alterTable("ads").addColumn("terms", "integer", startsAt(0)).execute();
+  // The quantity in whole kilograms. Null if it is not stated, or not a weight.
+  await db.schema.alterTable("ads").addColumn("lotKg", "bigint").execute();
   await sql`update ads set "lotKg" = "quantityThousandths" / (case unit when 'kg' then 1000 else 1 end)
     where unit in ('kg', 'ton') and "quantityThousandths" is not null`.execute(db);
 }
