@@ -1,18 +1,14 @@
-import { setImmediate } from "node:timers/promises";
-
 import { inSteps } from "#server/platform/steps.js";
 
 /** Runs work in the background whenever it is woken: `step` does a little, and returns whether there is more. */
-export function createWorker(step, onError) {
+export function createWorker(context, step, onError) {
   let latest = Promise.resolve();
   let isQueued = false;
   let isStopped = false;
 
-  async function work() {
-    // The request that woke it gets its response first.
-    await setImmediate();
+  function work() {
     isQueued = false;
-    await inSteps({}, () => !isStopped && step());
+    return inSteps(context, () => !isStopped && step());
   }
 
   /** Settles once the work that is waiting now is done. */

@@ -7,7 +7,7 @@ import { eraseModeration } from "#server/moderation/ownerData.js";
 import { eraseNotifications } from "#server/notifications/ownerData.js";
 import { forbidden, notFound } from "#server/platform/errors.js";
 import { allKinds } from "#server/platform/kinds.js";
-import { inSteps } from "#server/platform/steps.js";
+import { inSteps, oneAtATime } from "#server/platform/steps.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 import { eraseSomeUploadsOf } from "#server/uploads/removal.js";
@@ -46,17 +46,18 @@ const withLockedProfile = (context, id, work) =>
 
 /** Erases an account if `mayBegin(context, profile)`. From then on nobody can sign in to it and cancel. */
 async function eraseAccount(context, id, mayBegin) {
-  const hasBegun = await withLockedProfile(context, id, async (context, profile) => {
-    if (!(await mayBegin(context, profile))) return false;
-    await endSessions(context, id);
-    await updateAccount(context.db, profile.authId, { login: profile.authId });
-    await updateProfile(context.db, id, { deletionRequestedAt: LONG_AGO });
-    return true;
-  });
-  if (!hasBegun) return;
-  await inSteps(context, () =>
-    withLockedProfile(context, id, (context, profile) => profile && eraseSome(context, profile)),
-  );
+  const begin = () =>
+    withLockedProfile(context, id, async (context, profile) => {
+      if (!(await mayBegin(context, profile))) return false;
+      await endSessions(context, id);
+      await updateAccount(context.db, profile.authId, { login: profile.authId });
+      await updateProfile(context.db, id, { deletionRequestedAt: LONG_AGO });
+      return true;
+    });
+  if (await oneAtATime(context, id, begin))
+    await inSteps(context, () =>
+      withLockedProfile(context, id, (context, profile) => profile && eraseSome(context, profile)),
+    );
 }
 
 export async function eraseEarly(context, moderator, profileId) {
