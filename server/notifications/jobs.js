@@ -11,7 +11,8 @@ export default async function notificationJobs(app) {
   const logFailure = (error) => app.log.error({ err: error }, "a delivery of notifications failed");
   const sendLive = categoryStep(context, { wake: () => courier.wake(), onError: logFailure });
   const fillInboxes = deliveryStep(context, logFailure);
-  const courier = createWorker(context, 
+  const courier = createWorker(
+    context,
     async () => [await sendLive(), await fillInboxes()].includes(true),
     logFailure,
   );
