@@ -36,7 +36,7 @@ test("a business page shows what its owner filled in, and a visitor signs in to 
 
   await button(page, "Takip et").click();
   await signIn(page, await world.member({ displayName: "Elif Kaya" }));
-  await expect(button(page, "Takiptesiniz")).toBeVisible();
+  await expect(button(page, "Takip ediliyor")).toBeVisible();
   await link(page, /1\s*Takipçi/).click();
   await expect(personRows(page)).toHaveText([/Elif Kaya/]);
 

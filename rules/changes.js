@@ -4,7 +4,12 @@
 const comparable = (value) =>
   Array.isArray(value) && value.every(Number.isFinite) ? [...value].sort((a, b) => a - b) : (value ?? null);
 
-export const isSameValue = (a, b) => JSON.stringify(comparable(a)) === JSON.stringify(comparable(b));
+const withSortedKeys = (_key, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+
+const serialize = (value) => JSON.stringify(comparable(value), withSortedKeys);
+
+export const isSameValue = (a, b) => serialize(a) === serialize(b);
 
 /** The fields that someone else has changed since `base`, to another value than this edit's. */
 export const conflictingFields = (current, changes, base = {}) =>

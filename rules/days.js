@@ -1,6 +1,6 @@
 import { accept, reject } from "./reading.js";
 import { plainLine } from "./text.js";
-import { HOUR } from "./time.js";
+import { TURKIYE_OFFSET } from "./time.js";
 
 // A day of the calendar is text such as "2027-06-15", which sorts rightly and has no time zone.
 
@@ -14,7 +14,7 @@ const SPELLINGS = [
 ];
 
 /** The day that it is in Türkiye at this moment. */
-export const dayAt = (moment) => new Date(moment + 3 * HOUR).toISOString().slice(0, 10);
+export const dayAt = (moment) => new Date(moment + TURKIYE_OFFSET).toISOString().slice(0, 10);
 
 export const toDay = (year, month, day) => dayAt(Date.UTC(year, month - 1, day));
 

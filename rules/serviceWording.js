@@ -1,7 +1,9 @@
+import { hoursFacts } from "./hoursWording.js";
+import { districtsIn } from "./places.js";
 import { coversCountry, provincesIn } from "./serviceArea.js";
-import { WORDING } from "./wording.js";
+import { TYPE_NAMES, WORDING } from "./wording.js";
 
-// How a service reads, in the app and on the pages that the server renders.
+// How a service and its expert read, in the app and on the pages that the server renders.
 
 export const CATEGORY_ICONS = {
   101: "leaf-outline",
@@ -18,20 +20,6 @@ export const CATEGORY_ICONS = {
   112: "ribbon-outline",
 };
 
-/** "Tüm Türkiye", "Karaman, Konya", or past `most` names "Adana, Aksaray, Ankara ve 9 il daha". */
-export function areaName(provinceIds, most = Infinity) {
-  if (coversCountry(provinceIds)) return WORDING.everywhere;
-  const names = provincesIn(provinceIds).map(({ name }) => name);
-  const listed = names.slice(0, most).join(", ");
-  return names.length > most ? `${listed} ve ${names.length - most} il daha` : listed;
-}
-
-const PROVINCES_NAMED = 3;
-
-/** What a service's card says beneath its title, on two lines. */
-export const areaAndPrice = ({ areaProvinceIds, priceNote }) =>
-  [areaName(areaProvinceIds, PROVINCES_NAMED), priceNote].filter(Boolean).join("\n");
-
 export const OTHER_SERVICES_SHOWN = 3;
 
 export const SERVICE_WORDING = {
@@ -41,5 +29,34 @@ export const SERVICE_WORDING = {
   askForPrice: "Uzmana sorun",
   others: "Uzmanın diğer hizmetleri",
   noPhone: "Bu uzman telefon numarası eklememiş.",
-  whatsAppMessage: ({ title }) => `Merhaba, Tarım Ağı’ndaki “${title}” hizmetiniz için yazıyorum.`,
 };
+
+/** "Tüm Türkiye", "Karaman, Konya (Çumra, Meram)", or past `most` provinces "Adana, Ankara ve 9 il daha". */
+export function areaName({ areaProvinceIds, areaDistrictIds }, most = Infinity) {
+  if (coversCountry(areaProvinceIds) && areaDistrictIds.length === 0) return WORDING.everywhere;
+  const names = provincesIn(areaProvinceIds).map(({ id, name }) => {
+    const districts = districtsIn(id).filter((district) => areaDistrictIds.includes(district.id));
+    if (districts.length === 0) return name;
+    const listed = districts.map((district) => district.name).join(", ");
+    return `${name} (${districts.length > most ? `${districts.length} ilçe` : listed})`;
+  });
+  const listed = names.slice(0, most).join(", ");
+  return names.length > most ? `${listed} ve ${names.length - most} il daha` : listed;
+}
+
+/** The profession that a moderator approved, or else the expert's own word, marked as that. */
+export const professionOf = ({ verifiedProfession, profession }) =>
+  verifiedProfession ?? (profession ? `${profession} (kendi beyanı)` : TYPE_NAMES.expert);
+
+const PROVINCES_NAMED = 3;
+
+/** What a service's card says beneath its title, on two lines. */
+export const areaAndPrice = (service) =>
+  [areaName(service, PROVINCES_NAMED), service.priceNote].filter(Boolean).join("\n");
+
+/** A service's terms, each as `{ icon, label, value }`. */
+export const serviceFacts = (service) => [
+  { icon: "map-outline", label: SERVICE_WORDING.area, value: areaName(service) },
+  { icon: "wallet-outline", label: SERVICE_WORDING.price, value: service.priceNote ?? SERVICE_WORDING.askForPrice },
+  ...hoursFacts(service.owner),
+];

@@ -45,12 +45,3 @@ export const WORDING = {
 };
 
 export const badgeLabel = ({ verifiedProfession }) => `${WORDING.verified} · ${verifiedProfession}`;
-
-/** What stands in for a missing photo of a person. */
-export function initialsOf(name) {
-  const words = name.match(/\p{L}+/gu) ?? [];
-  return words
-    .slice(0, 2)
-    .map(([first]) => (first === "i" ? "İ" : first.toUpperCase()))
-    .join("");
-}

@@ -1,4 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 
 import { patchCached } from "#/api/cache";
 import { KEYS } from "#/api/keys";
@@ -11,6 +12,10 @@ import { useRecord, useScreenQuery } from "./useScreenQuery";
 
 /** A public profile, with its counts and whether the viewer follows it. */
 export const useProfile = (id) => useRecord(KEYS.profiles, profilesApi.read, id);
+
+/** A profile once some screen has fetched it. */
+export const useCachedProfile = (id) =>
+  useQuery({ queryKey: KEYS.profiles.one(id), queryFn: () => profilesApi.read(id), enabled: false }).data;
 
 function refreshOwnProfile() {
   // The device's copy serves until the next try.

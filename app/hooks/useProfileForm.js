@@ -36,6 +36,8 @@ export function useProfileForm({ proposed, onSaved } = {}) {
       phone: phone && formatPhone(phone),
       website,
       description,
+      hours: profile.hours ?? null,
+      onCall: profile.onCall ?? false,
       interests,
       ...proposed,
     },

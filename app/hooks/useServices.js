@@ -1,10 +1,15 @@
-import { adoptRecord, dropListed } from "#/api/cache";
+import { isAvailableIn, slotAt } from "@tarim-agi/rules/hours";
+import { useMemo } from "react";
+
+import { adoptRecord, dropListed, queryClient } from "#/api/cache";
 import { KEYS } from "#/api/keys";
 import { servicesApi } from "#/api/services";
+import { useIsOnline } from "#/stores/connection";
 import { confirm, toast } from "#/stores/messages";
-import { OWN_SERVICES } from "#/text/services";
+import { OWN_SERVICES, SERVICES } from "#/text/services";
 
 import { useAction } from "./useAction";
+import { useNow } from "./useNow";
 import { usePagedList, usePlaceholder } from "./usePagedList";
 import { useRecord } from "./useScreenQuery";
 
@@ -18,11 +23,48 @@ export const useServiceList = (query, options) =>
     ...options,
   });
 
+function groupByExpert(services) {
+  const groups = new Map(services.map(({ ownerId }) => [ownerId, { id: ownerId, services: [] }]));
+  for (const service of services) groups.get(service.ownerId).services.push(service);
+  return [...groups.values()];
+}
+
+/** The directory as `{ id, services }` for each expert. With `availableNow`, one who has closed since drops out. */
+export function useDirectory(query) {
+  const list = useServiceList(query);
+  const slot = slotAt(useNow());
+  const { availableNow } = query;
+  const items = useMemo(
+    () => list.items && groupByExpert(list.items.filter(({ owner }) => !availableNow || isAvailableIn(owner, slot))),
+    [list.items, availableNow, slot],
+  );
+  return { ...list, items };
+}
+
 /** The own services in every status. All that an expert may have fit on the first page. */
 export const useOwnServices = () => usePagedList(OWN, servicesApi.listOwn);
 
 /** One service. The expert's phone comes only with the service itself, not with a list's copy. */
 export const useService = (id) => useRecord(KEYS.services, servicesApi.read, id, { opensFromList: true });
+
+/** The props of the `ContactButtons` for a service, whether it came from a list or by itself. */
+export function useServiceContact(service) {
+  const { id, owner, categoryId } = service;
+  const queryKey = KEYS.services.one(id);
+  // A call needs no internet, so a number that was fetched earlier serves offline.
+  const lastFetched = !useIsOnline() && queryClient.getQueryData(queryKey)?.owner;
+
+  return {
+    person: { ...lastFetched, ...owner },
+    categoryId,
+    message: SERVICES.whatsAppMessage(service),
+    reload: () =>
+      queryClient.fetchQuery({ queryKey, queryFn: () => servicesApi.read(id) }).then(
+        (fresh) => fresh.owner,
+        () => undefined,
+      ),
+  };
+}
 
 const adopt = (service) => adoptRecord(KEYS.services, service);
 

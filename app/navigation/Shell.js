@@ -1,4 +1,3 @@
-import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,7 +16,6 @@ import { COMMON } from "#/text/common";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import OverlayHistory from "./OverlayHistory";
-import { TAB_ROUTES } from "./routes";
 import SideRail from "./SideRail";
 
 function useBanner() {
@@ -72,7 +70,7 @@ export default function Shell({ state, navigation, children }) {
           <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
             <View style={styles.columns}>
               {isWide && !isWelcoming && (
-                <SideRail activeTab={getFocusedRouteNameFromRoute(state.routes[0]) ?? TAB_ROUTES[0].name} />
+                <SideRail routes={state.routes} />
               )}
               <View style={FLEX.share}>{children}</View>
             </View>

@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { ScrollView } from "react-native";
 
 import Button from "#/components/ui/Button";
@@ -6,6 +7,7 @@ import LeafDisc from "#/components/ui/LeafDisc";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useIsOfferedPublishing } from "#/hooks/useAds";
+import { useCachedProfile } from "#/hooks/useProfile";
 import { ADS } from "#/text/ads";
 import { APP_NAME, COMMON } from "#/text/common";
 import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "#/theme/metrics";
@@ -14,8 +16,17 @@ import { themedStyles } from "#/theme/ThemeProvider";
 import { TAB_ROUTES } from "./routes";
 import TabLink from "./TabLink";
 
+/** The tab beneath the open screens. The market lies beneath any linked profile, but has no experts. */
+function useActiveTab(routes) {
+  const beneath = getFocusedRouteNameFromRoute(routes[0]) ?? TAB_ROUTES[0].name;
+  const { name, params } = routes.at(-1);
+  const profile = useCachedProfile(name === "BusinessPage" ? params.id : undefined);
+  return beneath === TAB_ROUTES[0].name && profile?.type === "expert" ? "ServiceList" : beneath;
+}
+
 /** The tabs of a wide screen. Unlike the bar, it stays beside whatever is opened from them. */
-export default function SideRail({ activeTab }) {
+export default function SideRail({ routes }) {
+  const activeTab = useActiveTab(routes);
   const styles = useStyles();
   return (
     <ScrollView

@@ -13,6 +13,7 @@ export const BUSINESS_PAGE = {
   whatsAppMessage: "Merhaba, size Tarım Ağı’ndaki sayfanızdan ulaşıyorum.",
   hidden: "Bu profil şu anda başkalarına gösterilmiyor.",
   blocked: "Bu kişiyi engellediniz.",
+  solutions: "Forumda çözüm",
   sections: { ads: "İlanlar", services: "Hizmetler", posts: "Forum yazıları" },
   empty: {
     ads: { title: "Yayında ilan yok", message: "Yeni ilanlar burada görünür." },
@@ -32,7 +33,7 @@ export const PEOPLE_LISTS = {
     followers: { title: "Henüz takipçi yok", message: "Bu sayfayı takip edenler burada görünür." },
     following: {
       title: "Takip edilen kimse yok",
-      message: "Bir çiftçiyi takip edenler, yeni ilanlarından hemen haberdar olur.",
+      message: "Takip ettiğiniz kişilerin yeni ilan ve hizmetlerini size haber veririz.",
     },
   },
 };

@@ -1,5 +1,6 @@
 import { AD_WORDING } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { describeHours, HOURS_WORDING } from "@tarim-agi/rules/hoursWording";
 import { formatPhone } from "@tarim-agi/rules/phone";
 import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
 
@@ -31,6 +32,9 @@ const FIELDS = {
   photos: ["Fotoğraflar", (urls) => urls],
   priceNote: ["Ücret"],
   areaProvinceIds: ["Hizmet verilen iller", listOf((id) => provinceOf(id).name)],
+  areaDistrictIds: ["Gidilen ilçeler", listOf((id) => districtOf(id).name)],
+  hours: [HOURS_WORDING.hours, describeHours],
+  onCall: [HOURS_WORDING.onCall, (isOn) => (isOn ? "Evet" : "Hayır")],
   type: [ACCOUNT.form.type, (type) => TYPE_NAMES[type]],
   displayName: ["Ad"],
   photoUrl: [ACCOUNT.form.photo, (url) => [url]],

@@ -4,6 +4,7 @@ export const EXPERT_TITLES = {
   services: TABS.experts.title,
   service: "Hizmet",
   newService: "Hizmet ekle",
+  hours: "Çalışma saatlerim",
   ownServices: "Hizmetlerim",
   verification: "Doğrulama başvurusu",
   businessPage: "Profil",

@@ -1,16 +1,34 @@
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
-import { areaName, SERVICE_WORDING } from "@tarim-agi/rules/serviceWording";
+import { districtOf } from "@tarim-agi/rules/places";
 
-export { areaName };
+import { shortPlaceName } from "./places";
 
 export const SERVICES = {
   search: "Hizmet, meslek veya yer ara",
   verified: "Doğrulanmış",
-  verifiedOnly: "Yalnız doğrulanmış",
   category: "Kategori",
-  everyCategory: "Tüm kategoriler",
-  servedProvince: "Hizmet verilen il",
-  chosen: (filter, choice) => `${filter}: ${choice}`,
+  // By category, the most urgent first.
+  mainKinds: new Map([
+    [107, "Veteriner"],
+    [102, "Bitki sağlığı"],
+    [101, "Danışman"],
+    [103, "Toprak"],
+    [104, "Sulama"],
+    [110, "Makine"],
+    [111, "Hibe"],
+  ]),
+  filters: {
+    title: "Filtreler",
+    comesHome: "İlçeme gelenler",
+    verifiedOnly: "Yalnız doğrulanmış",
+    everyCategory: "Tüm kategoriler",
+    province: "Hizmet verilen il",
+    clear: "Temizle",
+    show: "Uzmanları göster",
+  },
+  comesHome: "İlçenize geliyor",
+  comesTo: (districtId) => `${shortPlaceName({ ...districtOf(districtId), districtId })} için geliyor`,
+  showMore: (count) => `${count} hizmet daha göster`,
   none: {
     title: "Henüz hizmet yok",
     message: "Eklenen hizmetler burada, size en yakın olandan başlayarak sıralanır.",
@@ -18,6 +36,8 @@ export const SERVICES = {
   askInForum: "Sorunuzu forumda sorun",
   noMatch: { title: "Uygun hizmet bulunamadı", message: "Aramayı genişletmeyi deneyin." },
   widen: {
+    availableNow: "Şu an kapalı olanları da göster",
+    district: "İlin tamamında ara",
     province: "Tüm Türkiye’de ara",
     verified: "Doğrulanmamışları da göster",
     category: "Tüm kategorilerde ara",
@@ -25,7 +45,7 @@ export const SERVICES = {
     all: "Filtreleri temizle",
   },
   shareText: ({ title, owner }) => `${title} · ${owner.displayName}`,
-  detail: SERVICE_WORDING,
+  whatsAppMessage: ({ title }) => `Merhaba, Tarım Ağı’ndaki “${title}” hizmetiniz için yazıyorum.`,
 };
 
 export const OWN_SERVICES = {
@@ -67,12 +87,29 @@ export const SERVICE_EDITOR = {
   chooseProvinces: "İl seç",
   provincesChosen: (count) => (count > 0 ? `Tamam (${count} il)` : "Tamam"),
   moreProvinces: (count) => `${count} il daha`,
+  districts: "Gittiğiniz ilçeler",
+  chooseDistricts: "Yalnız bazı ilçelere gidiyorsanız onları seçin",
+  districtsChosen: (count) => `Tamam (${count > 0 ? `${count} ilçe` : "tüm ilçeler"})`,
+  narrow: { label: "İlçe seç", about: "İlçe seçmediğiniz illerin tamamına gidersiniz" },
   phone: {
     label: "Telefon numaranız",
     hint: "Profilinizde numara yok. Yazmazsanız üreticiler size ulaşamaz.",
   },
   publish: "Yayınla",
   full: `En çok ${SERVICE_LIMITS.perExpert} hizmetiniz olabilir. Yenisini yayınlamak için birini silin.`,
+};
+
+export const HOURS = {
+  onCall: { label: "7/24 acil çağrı alıyorum", about: "Gece ve hafta sonu da aranabilirsiniz" },
+  weekly: { label: "Çalışma saatlerimi göster", about: "Bu saatlerde “Şu an açık” görünürsünüz" },
+  shortDays: ["Pzt", "Sal", "Çar", "Per", "Cum", "Cmt", "Paz"],
+  period: (number) => `${number}. saat aralığı`,
+  opens: "Açılış",
+  closes: "Kapanış",
+  overnight: ({ closes }) => `Kapanış ertesi gün saat ${closes}.`,
+  add: "Başka gün veya saat ekle",
+  remove: "Bu aralığı kaldır",
+  saved: "Çalışma saatleriniz kaydedildi.",
 };
 
 export const EXPERTS_ONLY = {

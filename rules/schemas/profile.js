@@ -14,6 +14,7 @@ import {
   textField,
   uploadField,
 } from "./fields.js";
+import { hoursField } from "./hours.js";
 import { boolean, number, object, string } from "./yup.js";
 
 const CHOOSE_INTEREST = "En az bir ilgi alanı seçin.";
@@ -40,6 +41,8 @@ export const profileSchema = object({
   profession: lineField(PROFILE_LIMITS.profession).test(honest(posingProblem)),
   website: readField(readWebsite),
   phone: readField(readPhone),
+  hours: hoursField(),
+  onCall: boolean(),
 });
 
 /** What `PUT /me` takes: any part of the profile, and the account's preferences. */

@@ -1,7 +1,9 @@
 import { SERVICE_LIMITS } from "../limits.js";
+import { districtsWithin } from "../serviceArea.js";
 import {
   categoryField,
   changesOf,
+  districtField,
   idField,
   lineField,
   provinceField,
@@ -18,6 +20,12 @@ export const serviceSchema = object({
   categoryId: categoryField("service").required("Kategori seçin."),
   description: textField(SERVICE_LIMITS.description).required("Hizmetinizi kısaca anlatın."),
   areaProvinceIds: setField(provinceField().required()).required(CHOOSE_AREA).min(1, CHOOSE_AREA),
+  areaDistrictIds: setField(districtField().required()).test(
+    "in-area",
+    "Seçtiğiniz ilçeler, hizmet verdiğiniz illere bağlı olmalı.",
+    (ids, { parent: { areaProvinceIds } }) =>
+      ![ids, areaProvinceIds].every(Array.isArray) || districtsWithin(areaProvinceIds, ids).length === ids.length,
+  ),
   priceNote: lineField(SERVICE_LIMITS.priceNote),
 });
 
@@ -27,6 +35,8 @@ export const serviceChangesSchema = changesOf(serviceSchema);
 export const serviceListQuery = object({
   category: categoryField("service"),
   province: provinceField(),
+  district: districtField(),
+  availableNow: boolean(),
   verified: boolean(),
   q: searchField(),
   owner: idField(),

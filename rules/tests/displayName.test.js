@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { displayNameProblem } from "../displayName.js";
+import { initialsOf } from "../initials.js";
 import { DISTRICTS, PROVINCES } from "../places.js";
 import { check } from "../schemas/check.js";
 import { profileChangesSchema } from "../schemas/profile.js";
@@ -63,4 +64,18 @@ test("a profession cannot fake the badge either", () => {
   assert.match(problemOf("Doğrulanmış veteriner"), /rozet/);
   assert.equal(problemOf("Ziraat Yüksek Mühendisi"), undefined);
   assert.equal(problemOf(""), undefined);
+});
+
+test("initials skip titles, but not the words of a business's name", () => {
+  for (const [name, initials] of Object.entries({
+    "Vet. Hek. Ayşe Demir": "AD",
+    "ZİR.YÜK.MÜH. ismail kaya": "İK",
+    "Veteriner Hekim Ali Öz": "AÖ",
+    "Dr. Şule": "Ş",
+    "Veteriner Kliniği": "VK",
+    "Çumra Veteriner": "ÇV",
+    "Vet. Hek.": "VH",
+    1453: "",
+  }))
+    assert.equal(initialsOf(name), initials, name);
 });

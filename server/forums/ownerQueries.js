@@ -3,14 +3,17 @@ import { isAmong } from "#server/platform/database/dialects.js";
 
 import { isPublicIn } from "./postQueries.js";
 
-/** How many of a user's posts others can see, as `{ topicCount, replyCount }`. */
+/** How many of a user's posts others can see, and how many of their replies solved someone else's topic. */
 export async function countPostsOf(db, profileId) {
   const publicPosts = (table) =>
     db.selectFrom(table).where(`${table}.authorId`, "=", profileId).where(isPublicIn(table));
   const replies = publicPosts("replies")
     .innerJoin("topics", "topics.id", "replies.topicId")
     .where(isPublicIn("topics"));
-  return { topicCount: await countRows(db, publicPosts("topics")), replyCount: await countRows(db, replies) };
+  const solutions = replies
+    .whereRef("topics.solutionReplyId", "=", "replies.id")
+    .where("topics.authorId", "is distinct from", profileId);
+  return { topicCount: await countRows(db, publicPosts("topics")), replyCount: await countRows(db, replies), solutionCount: await countRows(db, solutions) };
 }
 
 export async function deleteTopicRows(db, id) {

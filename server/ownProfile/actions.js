@@ -7,6 +7,7 @@ import { atomically } from "#server/platform/transactions.js";
 import { changeProfile, readOwnProfile } from "#server/profiles/actions.js";
 import { lockProfile } from "#server/profiles/queries.js";
 import serviceKind from "#server/services/kind.js";
+import { copyAvailability } from "#server/services/queries.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
 async function followChangeOfType(context, before, after) {
@@ -42,6 +43,8 @@ export function changeOwnProfile(context, { id }, { base, ...sent }) {
     const changes = base ? await reconcile(context, id, sent, base) : sent;
     const before = await changeProfile(context, id, changes);
     await followChangeOfType(context, before, { ...before, ...changes });
-    return readOwnProfile(context, id);
+    const profile = await readOwnProfile(context, id);
+    if ("hours" in changes || "onCall" in changes) await copyAvailability(context.db, profile);
+    return profile;
   });
 }

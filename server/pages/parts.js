@@ -1,5 +1,6 @@
+import { initialsOf } from "@tarim-agi/rules/initials";
 import { drawingUrlOf, thumbUrlOf } from "@tarim-agi/rules/photos";
-import { badgeLabel, initialsOf, SAFETY_NOTE, WORDING } from "@tarim-agi/rules/wording";
+import { badgeLabel, SAFETY_NOTE, WORDING } from "@tarim-agi/rules/wording";
 
 import { html } from "./html.js";
 

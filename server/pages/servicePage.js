@@ -1,12 +1,14 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { availabilityTags } from "@tarim-agi/rules/hoursWording";
 import { placeName } from "@tarim-agi/rules/places";
 import { coversCountry, provincesIn } from "@tarim-agi/rules/serviceArea";
 import {
   areaAndPrice,
-  areaName,
   CATEGORY_ICONS,
   OTHER_SERVICES_SHOWN,
+  professionOf,
   SERVICE_WORDING as TEXT,
+  serviceFacts,
 } from "@tarim-agi/rules/serviceWording";
 import { TABS } from "@tarim-agi/rules/wording";
 
@@ -57,22 +59,22 @@ const summaryCard = (service) =>
     <p class="note">${areaAndPrice(service)}</p>
   </a>`;
 
-function body({ service, services }, site) {
+function expertCard(expert, moment) {
+  const about = html`${!expert.verified && html`${professionOf(expert)}<br />`}${placeName(expert)}`;
+  const tags = [badge(expert), ...availabilityTags(expert, moment).map(({ label, icon, tone }) => tag(label, { start: icon, tone }))];
+  return html`<div class="panel expert">
+    ${personLink(expert, about, icon("chevron-forward"))}
+    ${tags.some(Boolean) && html`<div class="tags">${tags}</div>`}
+  </div>`;
+}
+
+function body({ service, services }, site, moment) {
   const { owner } = service;
   const others = services.items.filter(({ id }) => id !== service.id).slice(0, OTHER_SERVICES_SHOWN);
-  const terms = [
-    { icon: "map-outline", label: TEXT.area, value: areaName(service.areaProvinceIds) },
-    { icon: "wallet-outline", label: TEXT.price, value: service.priceNote ?? TEXT.askForPrice },
-  ];
   const blocks = [
     ["lead", heading(service)],
-    [
-      "aside",
-      html`<div class="panel expert">
-        ${personLink(owner, placeName(owner), icon("chevron-forward"))}${badge(owner)}
-      </div>`,
-    ],
-    ["lead", facts(terms)],
+    ["aside", expertCard(owner, moment)],
+    ["lead", facts(serviceFacts(service))],
     ["lead", passage(TEXT.description, service.description)],
     ["aside", owner.hasPhone && contactButtons()],
     ["aside", owner.hasPhone ? safetyNote() : notice({ message: TEXT.noPhone })],
@@ -104,6 +106,6 @@ export async function servicePage(context, id) {
     imageUrl: service.owner.photoUrl,
     structuredData: (origin) => serviceOf(service, origin),
     data,
-    body: (site) => body(data, site),
+    body: (site) => body(data, site, context.now()),
   };
 }

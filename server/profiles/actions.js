@@ -8,7 +8,7 @@ import { attachUploads } from "#server/uploads/holding.js";
 
 import { listingColumns } from "./listing.js";
 import { lockAuthor } from "./posting.js";
-import { toPublicProfile } from "./publicProfile.js";
+import { hoursOf, toPublicProfile } from "./publicProfile.js";
 import {
   findInterests,
   findLogin,
@@ -53,9 +53,11 @@ function exactPoint(profile, changes) {
   return { lat, lng };
 }
 
-/** Applies validated changes to a profile, and answers its row from before them. */
+const toFlag = (isSet) => (isSet === undefined ? undefined : Number(isSet));
+
+/** Applies validated changes to a profile, and returns its row from before them. */
 export function changeProfile(context, id, changes) {
-  const { interests, mutedPushes, declinesPhone, showExactLocation: _isShown, ...columns } = changes;
+  const { interests, mutedPushes, hours, onCall, declinesPhone, showExactLocation: _isShown, ...columns } = changes;
 
   return atomically(context, async (context) => {
     const { db } = context;
@@ -67,15 +69,17 @@ export function changeProfile(context, id, changes) {
 
     // Set-up must be whole, and a later change must leave it so: a new province needs a new district.
     if (touchesPage)
-      validated(profileSchema, { ...before, interests: await findInterests(db, id), ...changes });
+      validated(profileSchema, { ...before, ...hoursOf(before), interests: await findInterests(db, id), ...changes });
 
     const point = exactPoint(before, changes);
     await updateProfile(db, id, {
       ...columns,
       ...point,
       ...listingColumns({ ...before, ...columns, ...point }),
-      declinesPhone: declinesPhone === undefined ? undefined : Number(declinesPhone),
+      declinesPhone: toFlag(declinesPhone),
       mutedPushes: mutedPushes && JSON.stringify(mutedPushes),
+      hours: hours && JSON.stringify(hours),
+      onCall: toFlag(onCall),
     });
     if (interests) await replaceInterests(db, id, interests, context.now());
     if ("photoUrl" in changes) {

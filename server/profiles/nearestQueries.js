@@ -2,7 +2,7 @@ import { PAGE_SIZE } from "@tarim-agi/rules/limits";
 import { sql } from "kysely";
 
 import { firstIdsOfEach } from "#server/platform/database/dialects.js";
-import { readPage, toPage } from "#server/platform/paging.js";
+import { mapPage, readPage, toPage } from "#server/platform/paging.js";
 
 import {
   centresAround,
@@ -21,24 +21,31 @@ const STEPS_KM = [2, 15, 100];
 
 const nearerFirst = (a, b) => a.squaredDistance - b.squaredDistance || (a.id < b.id ? -1 : 1);
 
+// Equally near rows are ordered by the text columns `thenBy`, of which the last is the row's id. Until
+// the page is made, a found row's `id` is all of them, joined by spaces.
+const tieBreakers = ({ table, thenBy }) => thenBy.map((column) => sql.ref(`${table}.${column}`));
+const joined = (columns) => sql`${sql.join(columns, sql` || ' ' || `)}`.as("id");
+
 /** Sorts all the rows within reach. */
-function findWithin(rows, { table, near, after, limit }, reach) {
-  const [squaredDistance, id] = [squaredDistanceOf(table, near), sql.ref(`${table}.id`)];
+function findWithin(rows, wanted, reach) {
+  const { table, near, after, limit } = wanted;
+  const [squaredDistance, ties] = [squaredDistanceOf(table, near), tieBreakers(wanted)];
   return rows
-    .select([id.as("id"), squaredDistance.as("squaredDistance")])
+    .select([joined(ties), squaredDistance.as("squaredDistance")])
     .where(isWithin(table, near, reach))
     .$if(Boolean(after), (rest) =>
-      rest.where(sql`(${squaredDistance}, ${id})`, ">", sql`(${sql.join(after)})`),
+      rest.where(sql`(${squaredDistance}, ${sql.join(ties)})`, ">", sql`(${sql.join(after)})`),
     )
     .orderBy("squaredDistance")
-    .orderBy(id)
+    .orderBy(sql.join(ties))
     .limit(sql.lit(limit))
     .execute();
 }
 
 /** Goes from centre to centre, and reads no more of each one's rows than it still lacks. */
-async function findAtCentres(db, rows, { table, near, after, limit, isCandidate }, reach) {
-  const [lastSquaredDistance, lastId] = after ?? [-1, ""];
+async function findAtCentres(db, rows, wanted, reach) {
+  const { near, after, limit, thenBy, isCandidate } = wanted;
+  const [lastSquaredDistance, ...lastTies] = after ?? [-1, ...thenBy.map(() => "")];
   const centres = centresAround(near)
     .filter(
       ({ id, squaredDistance }) =>
@@ -47,14 +54,16 @@ async function findAtCentres(db, rows, { table, near, after, limit, isCandidate 
     .sort(nearerFirst);
   const resumedId = centres[0]?.squaredDistance === lastSquaredDistance ? centres[0].id : 0;
 
-  const id = `${table}.id`;
+  const ties = tieBreakers(wanted);
+  const startAt = (centreId) =>
+    lastTies.map((last) => sql`case when ${centreId} = ${resumedId} then ${last} else '' end`);
   const idsAt = (centreId) =>
     rows
-      .select(id)
+      .select(joined(ties))
       .where(isAtCentre)
       .where("centreId", "=", centreId)
-      .where(id, ">", sql`case when ${centreId} = ${resumedId} then ${lastId} else '' end`)
-      .orderBy(id);
+      .where(sql`(${sql.join(ties)})`, ">", sql`(${sql.join(startAt(centreId))})`)
+      .orderBy(sql.join(ties));
   const found = await firstIdsOfEach(
     db,
     centres.map(({ id }) => id),
@@ -91,11 +100,16 @@ async function findAmongMany(db, rows, wanted, reach) {
  * to `near` first. Say so if the rows `areFew`, or come from a search: they are then simply sorted.
  * It also helps to say for which district ids `isCandidate`.
  */
-export async function fetchNearest(db, rows, { radius, areFew, isCandidate = () => true, ...where }, page) {
-  const { offset, after } = readPage(page, ["number", "text"]);
-  const wanted = { ...where, isCandidate, after, limit: offset + PAGE_SIZE + 1 };
+export async function fetchNearest(db, rows, options, page) {
+  const { radius, areFew, isCandidate = () => true, thenBy = ["id"], ...where } = options;
+  const { offset, after } = readPage(page, ["number", ...thenBy.map(() => "text")]);
+  const wanted = { ...where, isCandidate, thenBy, after, limit: offset + PAGE_SIZE + 1 };
   const reach = radius ? squaredDistanceAt(radius) : Infinity;
 
   const found = await (areFew ? findWithin(rows, wanted, reach) : findAmongMany(db, rows, wanted, reach));
-  return toPage(found.slice(offset), ({ squaredDistance, id }) => [squaredDistance, id]);
+  const positions = found.slice(offset).map(({ squaredDistance, id }) => [squaredDistance, ...id.split(" ")]);
+  return mapPage(
+    toPage(positions, (position) => position),
+    (position) => ({ id: position.at(-1) }),
+  );
 }

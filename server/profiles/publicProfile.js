@@ -10,6 +10,9 @@ function badgeOf({ verification, verifiedProfession, verifiedAt, verifiedName })
   return { profession: verifiedProfession, verifiedAt: toIso(verifiedAt), name: verifiedName };
 }
 
+/** The weekly hours and urgent calls of a row with those columns of a profile. */
+export const hoursOf = ({ hours, onCall }) => ({ hours: JSON.parse(hours ?? null), onCall: Boolean(onCall) });
+
 /** A person, and what else their page tells. It never holds the phone: see `contactFor`. */
 export function toPublicProfile(profile) {
   return {
@@ -17,6 +20,7 @@ export function toPublicProfile(profile) {
     description: profile.description,
     website: profile.website,
     profession: profile.profession,
+    ...hoursOf(profile),
     showExactLocation: profile.lat !== null,
     badge: badgeOf(profile),
     hiddenCauses: causesOf(profile.hiddenBy),

@@ -32,10 +32,17 @@ export const contactShape = extended(personShape, {
   callerSuspended: boolean,
 });
 
+/** What a profile's page, and the owner of a service, add to a person. */
+export const expertFields = {
+  profession: orNull(text),
+  hours: orNull(arrayOf(record({ days: arrayOf(integer), opens: text, closes: text }))),
+  onCall: boolean,
+};
+
 export const publicProfileShape = extended(personShape, {
   description: orNull(text),
   website: orNull(text),
-  profession: orNull(text),
+  ...expertFields,
   showExactLocation: boolean,
   badge: orNull(record({ profession: text, verifiedAt: time, name: orNull(text) })),
   hiddenCauses: arrayOf(text),

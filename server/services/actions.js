@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
+import { districtsWithin } from "@tarim-agi/rules/serviceArea";
 
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
@@ -29,7 +30,7 @@ async function requireFreePlace(db, ownerId) {
   }
 }
 
-/** Publishes a service. Sent again under the same id, it answers the first one and `isNew` is false. */
+/** Publishes a service. Sent again under the same id, it returns the first one and `isNew` is false. */
 export function publishService(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
     const { db } = context;
@@ -70,7 +71,10 @@ export function editService(context, caller, id, { base, ...changes }) {
   return withOwnService(context, caller, id, async (context, service) => {
     const current = toService(service);
     requireNoConflict(current, changes, base);
-    const content = validated(serviceSchema, { ...current, ...changes });
+    const { areaProvinceIds = current.areaProvinceIds } = changes;
+    // A province that is taken out of the area takes its districts along.
+    const areaDistrictIds = districtsWithin(areaProvinceIds, current.areaDistrictIds);
+    const content = validated(serviceSchema, { ...current, areaDistrictIds, ...changes });
     return saveService(context, caller, id, toServiceColumns(content));
   });
 }

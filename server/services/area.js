@@ -1,6 +1,7 @@
-import { PROVINCES } from "@tarim-agi/rules/places";
+import { districtOf, PROVINCES } from "@tarim-agi/rules/places";
 
 // An area is one bit for each province. A JavaScript number holds fewer than 81, so it takes two.
+// The districts that narrow it are a JSON list of "province:district".
 
 const LOW_BITS = 41;
 const PLATE_CODES = PROVINCES.map((_province, index) => index + 1);
@@ -9,8 +10,11 @@ function flagOf(provinceId) {
   return { column: provinceId <= LOW_BITS ? "areaLow" : "areaHigh", bit: 2 ** ((provinceId - 1) % LOW_BITS) };
 }
 
-export function areaColumns(provinceIds) {
-  const columns = { areaLow: 0, areaHigh: 0 };
+const entryOf = (districtId) => `${districtOf(districtId).provinceId}:${districtId}`;
+
+export function areaColumns(provinceIds, districtIds = []) {
+  const entries = districtIds.toSorted((a, b) => a - b).map(entryOf);
+  const columns = { areaLow: 0, areaHigh: 0, areaDistricts: JSON.stringify(entries) };
   for (const { column, bit } of [...new Set(provinceIds)].map(flagOf)) columns[column] += bit;
   return columns;
 }
@@ -22,8 +26,22 @@ export function provincesIn(row) {
   });
 }
 
+export const districtsIn = (row) => JSON.parse(row.areaDistricts).map((entry) => Number(entry.split(":")[1]));
+
 /** A condition for `where`: the service's area has this province. */
 export const coversProvince = (provinceId) => (row) => {
   const { column, bit } = flagOf(provinceId);
   return row(row.parens(`services.${column}`, "&", bit), "!=", 0);
+};
+
+/** A condition for `where`: `comesTo` of the rules, in SQL. */
+export const coversDistrict = (districtId) => (row) => {
+  const { provinceId } = districtOf(districtId);
+  return row.and([
+    coversProvince(provinceId)(row),
+    row.or([
+      row("services.areaDistricts", "not like", `%"${provinceId}:%`),
+      row("services.areaDistricts", "like", `%"${entryOf(districtId)}"%`),
+    ]),
+  ]);
 };

@@ -2,11 +2,13 @@ import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
 
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { hoursOf } from "#server/profiles/publicProfile.js";
 import { indexWhere } from "#server/search/entryQueries.js";
 
+import { toAvailability } from "./availability.js";
 import { SERVICE_INDEX } from "./searchIndex.js";
 
-export const NEWEST_FIRST = {
+const NEWEST_FIRST = {
   by: { "services.createdAt": "integer", "services.id": "text" },
   direction: "desc",
 };
@@ -15,7 +17,7 @@ export const withOwner = (services) =>
   services
     .innerJoin("profiles", "profiles.id", "services.ownerId")
     .selectAll("services")
-    .select(PERSON_COLUMNS);
+    .select([...PERSON_COLUMNS, "profiles.profession", "profiles.hours", "profiles.onCall"]);
 
 /** A condition for `where`: others may see the service. */
 export const isListed = (row) => row.and({ "services.state": "active", "services.hiddenBy": 0 });
@@ -43,21 +45,26 @@ export function countServicesOf(db, ownerId) {
     .executeTakeFirst();
 }
 
-/** What a service copies from its owner. The database keeps the copies up to date from then on. */
-export const ownerColumns = ({ id, centreId, x, y, z, verification }) => ({
-  ownerId: id,
-  centreId,
-  x,
-  y,
-  z,
-  verification,
-});
+/** What a service copies from its owner. A foreign key keeps all but `availability` up to date. */
+export function ownerColumns(owner) {
+  const { id, centreId, x, y, z, verification } = owner;
+  return { ownerId: id, centreId, x, y, z, verification, availability: toAvailability(hoursOf(owner)) };
+}
+
+async function updateServicesOf(db, ownerId, changes) {
+  await db.updateTable("services").set(changes).where("ownerId", "=", ownerId).execute();
+}
+
+/** Gives an expert's services their new `hours` and `onCall`. It needs the profile's lock. */
+export const copyAvailability = (db, expert) =>
+  updateServicesOf(db, expert.id, { availability: toAvailability(expert) });
 
 export async function insertService(db, owner, service) {
   await db
     .insertInto("services")
     .values({ ...service, ...ownerColumns(owner) })
     .execute();
+  await updateServicesOf(db, owner.id, { ownerLatestAt: service.createdAt });
   await indexWhere(db, SERVICE_INDEX, "services.id", service.id);
 }
 

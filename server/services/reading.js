@@ -15,16 +15,17 @@ import { serviceStatus, toOwnService, toService } from "./records.js";
 export const serviceNotFound = () => notFound("Bu hizmet yayında değil.");
 
 /** Where a viewer is taken to be who sent no point. One owner's services are all equally far. */
-async function assumedPoint(db, caller, { province, owner }) {
+async function assumedPoint(db, caller, { province, district, owner }) {
   if (owner) return undefined;
   const profile = caller && (await findProfile(db, caller.id));
-  return districtOf(profile?.districtId) ?? provinceOf(province);
+  return districtOf(profile?.districtId) ?? districtOf(district) ?? provinceOf(province);
 }
 
-export async function listServices({ db }, caller, { near, ...filters }) {
+export async function listServices({ db, now }, caller, { near, availableNow, ...filters }) {
   const point = near ?? (await assumedPoint(db, caller, filters));
   const blockerId = filters.owner ? undefined : await blockerIdOf(db, caller);
-  return mapPage(await findListedServices(db, { ...filters, near: point, blockerId }), toService);
+  const availableAt = availableNow && now();
+  return mapPage(await findListedServices(db, { ...filters, near: point, blockerId, availableAt }), toService);
 }
 
 export async function listOwnServices({ db }, caller, { page }) {

@@ -2,18 +2,25 @@ import { causesOf } from "@tarim-agi/rules/hiding";
 
 import { toIso } from "#server/platform/http/shapes.js";
 import { personOf } from "#server/profiles/person.js";
+import { hoursOf } from "#server/profiles/publicProfile.js";
 
-import { areaColumns, provincesIn } from "./area.js";
+import { areaColumns, districtsIn, provincesIn } from "./area.js";
 
 // Between a service as the API has it and its row.
 
-export function toServiceColumns({ title, categoryId, description, priceNote = null, areaProvinceIds }) {
-  return { title, categoryId, description, priceNote, ...areaColumns(areaProvinceIds) };
+export function toServiceColumns({ title, categoryId, description, priceNote = null, areaProvinceIds, areaDistrictIds }) {
+  return { title, categoryId, description, priceNote, ...areaColumns(areaProvinceIds, areaDistrictIds) };
 }
 
 /** "active", "paused" by its owner, "hidden" by any cause, or "deleted". */
 export const serviceStatus = ({ state, hiddenBy }) =>
   state !== "deleted" && hiddenBy !== 0 ? "hidden" : state;
+
+function expertOf(row) {
+  const person = personOf(row);
+  // The profession is the owner's own text, which may be what their profile was hidden for.
+  return { ...person, profession: person.isHidden ? null : row.profession, ...hoursOf(row) };
+}
 
 export function toService(row) {
   return {
@@ -24,10 +31,11 @@ export function toService(row) {
     description: row.description,
     priceNote: row.priceNote,
     areaProvinceIds: provincesIn(row),
+    areaDistrictIds: districtsIn(row),
     status: serviceStatus(row),
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),
-    owner: personOf(row),
+    owner: expertOf(row),
   };
 }
 

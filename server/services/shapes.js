@@ -1,5 +1,5 @@
 import { arrayOf, extended, integer, orNull, record, text, time } from "#server/platform/http/shapes.js";
-import { contactShape, personShape } from "#server/profiles/shapes.js";
+import { contactShape, expertFields, personShape } from "#server/profiles/shapes.js";
 
 export const serviceShape = record({
   id: text,
@@ -9,13 +9,14 @@ export const serviceShape = record({
   description: text,
   priceNote: orNull(text),
   areaProvinceIds: arrayOf(integer),
+  areaDistrictIds: arrayOf(integer),
   status: text,
   createdAt: time,
   updatedAt: time,
-  owner: personShape,
+  owner: extended(personShape, expertFields),
 });
 
 /** What only its owner, or a moderator, learns about a service. */
 export const ownServiceShape = extended(serviceShape, { hiddenCauses: arrayOf(text) });
 
-export const serviceDetailShape = extended(ownServiceShape, { owner: contactShape });
+export const serviceDetailShape = extended(ownServiceShape, { owner: extended(contactShape, expertFields) });

@@ -1,4 +1,4 @@
-import { hasBusinessPage, seesHidden } from "@tarim-agi/rules/permissions";
+import { canOfferServices, hasBusinessPage, seesHidden } from "@tarim-agi/rules/permissions";
 
 import { countListedAds } from "#server/ads/queries.js";
 import { countPostsOf } from "#server/forums/ownerQueries.js";
@@ -13,12 +13,17 @@ import { countFollows, findFollow, FOLLOWERS, FOLLOWING } from "./followQueries.
 
 // A Member has no business page, so what is left from an earlier type is for its owner alone.
 const NO_BUSINESS = { description: null, website: null, profession: null, phone: null };
+const NO_HOURS = { hours: null, onCall: false };
 
 export const profileNotFound = () => notFound("Bu profil bulunamadı.");
 
 const isVisible = (profile) => Boolean(profile?.type) && profile.hiddenBy === 0;
 
-const shownPart = (profile) => (hasBusinessPage(profile) ? profile : { ...profile, ...NO_BUSINESS });
+const shownPart = (profile) => ({
+  ...profile,
+  ...(!hasBusinessPage(profile) && NO_BUSINESS),
+  ...(!canOfferServices(profile) && NO_HOURS),
+});
 
 /** A finished profile that is visible, or a hidden one for its owner and moderators. */
 export async function findProfileFor(db, caller, id) {
@@ -28,11 +33,12 @@ export async function findProfileFor(db, caller, id) {
 }
 
 async function countsOf({ db, now }, id, blockerId) {
-  const { topicCount, replyCount } = await countPostsOf(db, id);
+  const { topicCount, replyCount, solutionCount } = await countPostsOf(db, id);
   return {
     postCount: topicCount + replyCount,
     topicCount,
     replyCount,
+    solutionCount,
     followerCount: await countFollows(db, FOLLOWERS, id, blockerId),
     followingCount: await countFollows(db, FOLLOWING, id, blockerId),
     adCount: await countListedAds(db, id, now()),

@@ -12,6 +12,7 @@ export const profilePageShape = extended(contactShape, {
   postCount: integer,
   topicCount: integer,
   replyCount: integer,
+  solutionCount: integer,
 });
 
 export const followShape = record({ followerId: text, followeeId: text, createdAt: time });

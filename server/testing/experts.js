@@ -35,8 +35,9 @@ export function referenceKm(from, to) {
   return 12_742 * Math.atan2(Math.sqrt(h), Math.sqrt(1 - h));
 }
 
-/** The ids of `items`, nearest first and by id where they are equally near. */
+/** The ids of `items`, nearest first and by owner and id where they are equally near. */
 export function nearestIds(items, point, pointOf = (item) => item) {
   const km = (item) => referenceKm(point, pointOf(item));
-  return items.toSorted((a, b) => km(a) - km(b) || (a.id < b.id ? -1 : 1)).map(({ id }) => id);
+  const key = ({ ownerId = "", id }) => ownerId + id;
+  return items.toSorted((a, b) => km(a) - km(b) || (key(a) < key(b) ? -1 : 1)).map(({ id }) => id);
 }

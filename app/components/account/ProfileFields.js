@@ -3,6 +3,7 @@ import { PROFILE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
 import { View } from "react-native";
 
+import HoursFields from "#/components/experts/HoursFields";
 import PlaceFields from "#/components/places/PlaceFields";
 import ActionRow from "#/components/ui/ActionRow";
 import ChipsField from "#/components/ui/ChipsField";
@@ -91,6 +92,7 @@ export default function ProfileFields({ form, photo }) {
           {...field("description")}
         />
       )}
+      {(canOfferServices(values) || field("hours").error) && <HoursFields form={form} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { placeName } from "@tarim-agi/rules/places";
+import { professionOf } from "@tarim-agi/rules/serviceWording";
 
 import Avatar from "#/components/people/Avatar";
 import BadgeButton from "#/components/people/BadgeButton";
@@ -10,7 +11,9 @@ import Text from "#/components/ui/Text";
 import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
-/** Who offers a service: a link to their page, and their badge, which explains itself. */
+import AvailabilityTags from "./AvailabilityTags";
+
+/** Who offers a service: a link to their page, their badge, and whether they take calls now. */
 export default function ExpertCard({ expert, from }) {
   const distance = from && distanceText(from, expert);
   return (
@@ -20,6 +23,7 @@ export default function ExpertCard({ expert, from }) {
           <Avatar person={expert} />
           <VStack gap={2} fills>
             <Text weight="semibold">{expert.displayName}</Text>
+            {!expert.verified && <Text variant="small" tone="muted">{professionOf(expert)}</Text>}
             <Text variant="small" tone="muted">
               {[placeName(expert), distance].filter(Boolean).join(" · ")}
             </Text>
@@ -27,7 +31,12 @@ export default function ExpertCard({ expert, from }) {
           {!expert.isHidden && <Icon name="chevron-forward" size={18} tone="muted" />}
         </HStack>
       </PersonLink>
-      <BadgeButton person={expert} showsProfession />
+      {(expert.verified || expert.onCall || expert.hours) && (
+        <HStack wraps gap={6}>
+          <BadgeButton person={expert} showsProfession />
+          <AvailabilityTags expert={expert} />
+        </HStack>
+      )}
     </Panel>
   );
 }

@@ -8,13 +8,14 @@ import Text from "#/components/ui/Text";
 
 
 /** A service where its expert is known: its category, or `tag` instead, its title, area and price. */
-export function ServiceSummary({ service: { title, categoryId, areaProvinceIds, priceNote }, tag }) {
+export function ServiceSummary({ service, tag }) {
+  const { title, categoryId } = service;
   return (
     <VStack gap={6}>
       {tag ?? <Tag icon={CATEGORY_ICONS[categoryId]} label={categoryOf(categoryId).name} />}
       <Text weight="semibold">{title}</Text>
       <Text variant="small" tone="muted">
-        {areaAndPrice({ areaProvinceIds, priceNote })}
+        {areaAndPrice(service)}
       </Text>
     </VStack>
   );

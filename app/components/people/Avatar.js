@@ -1,4 +1,4 @@
-import { initialsOf } from "@tarim-agi/rules/wording";
+import { initialsOf } from "@tarim-agi/rules/initials";
 import { View } from "react-native";
 
 import Photo from "#/components/photos/Photo";

@@ -20,45 +20,52 @@ export function whyNoPhone(person) {
 }
 
 /**
- * WhatsApp and Call, as children of a row; nothing for a person without a phone. The number comes
- * only to signed-in users, so `reload` must fetch the record again and return its person.
- * `categoryId` is that of the listing, if they are on one, and `onContact` is called when a tap leads to the number.
+ * WhatsApp and Call, or with `isCompact` a small Call alone, as children of a row; nothing for a person
+ * without a phone. The number comes only to signed-in users, and never in a list, so `reload` must fetch
+ * the record and return its person. `categoryId` is that of the listing, if they are on one, and
+ * `onContact` is called when a tap leads to the number.
  */
-export default function ContactButtons({ person, message, reload, categoryId, onContact }) {
+export default function ContactButtons({ isCompact, ...contact }) {
+  const { person, message, reload, onContact } = contact;
   const withAccount = useWithAccount("numara");
   const [revealed, setRevealed] = useState(null);
+  const [isFetching, setIsFetching] = useState(false);
   if (!person.hasPhone) return null;
 
-  // Opening another app needs the tap itself, so a number that arrives later is shown instead.
-  async function reveal() {
+  // A browser may refuse to open another app so long after the tap, so the number is shown as well.
+  async function reveal(dials) {
     if (!isOnline()) return toast(COMMON.offline.cannotWrite, { isProblem: true });
+    setIsFetching(true);
     const fresh = await reload();
+    setIsFetching(false);
     if (!fresh?.phone) return toast(whyNoPhone(fresh), { isProblem: true });
     onContact?.();
+    if (dials) dial(fresh.phone).catch(() => {});
     return setRevealed(fresh);
   }
 
-  const reach = (open) => () => {
-    if (!person.phone || !useSession.getState().token)
-      return withAccount(reveal, { person, message, reload, categoryId, onContact });
+  function reach(open, { isCall } = {}) {
+    const isSignedIn = Boolean(useSession.getState().token);
+    if (!person.phone || !isSignedIn) return withAccount(() => reveal(isCall && isSignedIn && canDial()), contact);
     onContact?.();
     return open().catch(() => setRevealed(person));
-  };
+  }
   const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
   const write = () => openLink(whatsAppLink(person.phone, message));
+  const look = isCompact ? { isSmall: true, "aria-label": PEOPLE.callTo(person.displayName) } : { style: FLEX.share };
 
   return (
     <>
-      {(!person.phone || isMobile(person.phone)) && (
+      {!isCompact && (!person.phone || isMobile(person.phone)) && (
         <Button
           kind="soft"
           icon="logo-whatsapp"
           label={PEOPLE.whatsApp}
-          onPress={reach(write)}
+          onPress={() => reach(write)}
           style={FLEX.share}
         />
       )}
-      <Button icon="call" label={PEOPLE.call} onPress={reach(call)} style={FLEX.share} />
+      <Button icon="call" label={PEOPLE.call} isBusy={isFetching} onPress={() => reach(call, { isCall: true })} {...look} />
       {revealed && <PhoneSheet person={revealed} message={message} onClose={() => setRevealed(null)} />}
     </>
   );

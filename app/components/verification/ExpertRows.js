@@ -17,6 +17,7 @@ export default function ExpertRows() {
       {(isExpert || hasServices) && (
         <ActionRow icon="briefcase-outline" label={EXPERT_TITLES.ownServices} to={["OwnServices"]} />
       )}
+      {isExpert && <ActionRow icon="time-outline" label={EXPERT_TITLES.hours} to={["Hours"]} />}
       {isExpert && (
         <ActionRow
           icon="shield-checkmark-outline"

@@ -1,56 +1,60 @@
-import { categoriesOfKind, categoryOf } from "@tarim-agi/rules/categories";
+import { categoryOf } from "@tarim-agi/rules/categories";
+import { HOURS_WORDING } from "@tarim-agi/rules/hoursWording";
+import { placeName } from "@tarim-agi/rules/places";
 import { CATEGORY_ICONS } from "@tarim-agi/rules/serviceWording";
-import { useState } from "react";
 
-import FilterChip from "#/components/experts/FilterChip";
-import ProvinceFilter from "#/components/experts/ProvinceFilter";
 import Chip from "#/components/ui/Chip";
-import MenuSheet from "#/components/ui/MenuSheet";
 import { HStack } from "#/components/ui/Stacks";
+import Strip from "#/components/ui/Strip";
+import { COMMON } from "#/text/common";
 import { SERVICES } from "#/text/services";
 
-const CATEGORIES = [{ id: undefined, name: SERVICES.everyCategory }, ...categoriesOfKind("service")];
-
-function CategoryChoice({ value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const rows = CATEGORIES.map(({ id, name }) => ({
-    icon: CATEGORY_ICONS[id] ?? "grid-outline",
-    label: name,
-    isSelected: id === value,
-    onPress: () => onChange(id),
-  }));
-
+/** Who takes calls now, and the main kinds of help: one tap each. */
+export function QuickChips({ filters: { availableNow, category }, onChange }) {
   return (
-    <>
-      <FilterChip
-        name={SERVICES.category}
-        chosen={categoryOf(value)?.name}
-        unset={SERVICES.everyCategory}
-        onPress={() => setIsOpen(true)}
+    <Strip gap={6}>
+      <Chip
+        role="checkbox"
+        icon="time-outline"
+        label={HOURS_WORDING.open}
+        isSelected={availableNow}
+        onPress={() => onChange({ availableNow: !availableNow })}
       />
-      {isOpen && <MenuSheet title={SERVICES.category} rows={rows} onClose={() => setIsOpen(false)} />}
-    </>
+      {[...SERVICES.mainKinds].map(([id, label]) => (
+        <Chip
+          key={id}
+          role="checkbox"
+          icon={CATEGORY_ICONS[id]}
+          label={label}
+          isSelected={id === category}
+          onPress={() => onChange({ category: id === category ? null : id })}
+        />
+      ))}
+    </Strip>
   );
 }
 
-/** The directory's three filters. They wrap, so that none that is set is out of sight. */
-export default function DirectoryChips({ filters: { verified, province, category }, onChange }) {
+/** What was set in the filter sheet, each with a way to take it off. */
+export function SetFilterChips({ filters: { verified, province, district, category }, onChange }) {
+  const chips = [
+    province && [placeName({ provinceId: province, districtId: district }), { province: null, district: null }],
+    category && !SERVICES.mainKinds.has(category) && [categoryOf(category).name, { category: null }],
+    verified && [SERVICES.verified, { verified: null }],
+  ].filter(Boolean);
+  if (chips.length === 0) return null;
+
   return (
     <HStack wraps gap={6} style={{ rowGap: 0 }}>
-      <Chip
-        role="checkbox"
-        icon="shield-checkmark"
-        label={SERVICES.verified}
-        aria-label={SERVICES.verifiedOnly}
-        isSelected={verified}
-        onPress={() => onChange({ verified: !verified })}
-      />
-      <ProvinceFilter
-        title={SERVICES.servedProvince}
-        value={province}
-        onChange={(id) => onChange({ province: id })}
-      />
-      <CategoryChoice value={category} onChange={(id) => onChange({ category: id })} />
+      {chips.map(([label, cleared]) => (
+        <Chip
+          key={label}
+          isTinted
+          label={label}
+          aria-label={COMMON.removeChoice(label)}
+          endIcon="close"
+          onPress={() => onChange(cleared)}
+        />
+      ))}
     </HStack>
   );
 }

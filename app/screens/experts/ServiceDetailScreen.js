@@ -1,11 +1,12 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { CATEGORY_ICONS, OTHER_SERVICES_SHOWN } from "@tarim-agi/rules/serviceWording";
+import { CATEGORY_ICONS, OTHER_SERVICES_SHOWN, SERVICE_WORDING as TEXT, serviceFacts } from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
 import ExpertCard from "#/components/experts/ExpertCard";
 import ServiceCauses from "#/components/experts/ServiceCauses";
 import ServiceControls from "#/components/experts/ServiceControls";
 import { ServiceSummaryCard } from "#/components/experts/ServiceSummary";
+import Unreachable from "#/components/experts/Unreachable";
 import ContactButtons from "#/components/people/ContactButtons";
 import ReportButton from "#/components/trust/ReportButton";
 import SafetyNote from "#/components/trust/SafetyNote";
@@ -23,17 +24,15 @@ import TopBar from "#/components/ui/TopBar";
 import InvitationToApply from "#/components/verification/InvitationToApply";
 import { useLayout } from "#/hooks/useLayout";
 import { useGoBack, usePageTitle } from "#/hooks/useNavigationActions";
-import { useService, useServiceList } from "#/hooks/useServices";
+import { useService, useServiceContact, useServiceList } from "#/hooks/useServices";
 import { useShare } from "#/hooks/useShare";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { EXPERT_TITLES } from "#/text/expertTitles";
-import { areaName, OWN_SERVICES, SERVICES } from "#/text/services";
-import { FIRST_STEPS } from "#/text/verification";
+import { OWN_SERVICES, SERVICES } from "#/text/services";
 import { GAP, GUTTER } from "#/theme/metrics";
 
-const TEXT = SERVICES.detail;
 
 function Heading({ service }) {
   return (
@@ -61,8 +60,7 @@ function Terms({ service }) {
   return (
     <>
       <Panel>
-        <Fact icon="map-outline" label={TEXT.area} value={areaName(service.areaProvinceIds)} />
-        <Fact icon="wallet-outline" label={TEXT.price} value={service.priceNote ?? TEXT.askForPrice} />
+        {serviceFacts(service).map((fact) => <Fact key={fact.label} {...fact} />)}
       </Panel>
       <Passage title={TEXT.description} text={service.description} />
     </>
@@ -87,13 +85,10 @@ function OtherServices({ service }) {
 /** For a reader, what to know before calling; for the owner, what would bring more calls. */
 function Advice({ isOwn, hasPhone }) {
   if (hasPhone) return isOwn ? <InvitationToApply /> : <SafetyNote />;
-  if (!isOwn) return <Notice tone="muted" message={TEXT.noPhone} />;
-
-  const addPhone = { label: FIRST_STEPS.phone.label, to: ["ProfileEditor"] };
-  return <Notice tone="warning" icon="call-outline" message={OWN_SERVICES.noPhone} actions={[addPhone]} />;
+  return isOwn ? <Unreachable /> : <Notice tone="muted" message={TEXT.noPhone} />;
 }
 
-function ServicePage({ service, reload }) {
+function ServicePage({ service }) {
   const { id, owner, status } = service;
   const { isWide } = useLayout();
   const { point } = useViewerPoint();
@@ -101,6 +96,7 @@ function ServicePage({ service, reload }) {
   const goBack = useGoBack();
   const viewer = useOwnProfile();
   const isOwn = viewer?.id === owner.id;
+  const contact = useServiceContact(service);
 
   const expert = <ExpertCard expert={owner} from={isOwn ? null : point} />;
   const note = <Advice isOwn={isOwn} hasPhone={isOwn ? Boolean(viewer.phone) : owner.hasPhone} />;
@@ -109,12 +105,7 @@ function ServicePage({ service, reload }) {
   ) : (
     owner.hasPhone && (
       <HStack gap={GAP}>
-        <ContactButtons
-          person={owner}
-          categoryId={service.categoryId}
-          message={TEXT.whatsAppMessage(service)}
-          reload={async () => (await reload()).data?.owner}
-        />
+        <ContactButtons {...contact} />
       </HStack>
     )
   );
@@ -162,7 +153,7 @@ export default function ServiceDetailScreen({ route }) {
   return (
     <Screen>
       {service ? (
-        <ServicePage service={service} reload={query.refetch} />
+        <ServicePage service={service} />
       ) : (
         <>
           <TopBar title={EXPERT_TITLES.service} />

@@ -16,15 +16,17 @@ const blankIn = (provinceId) => ({
   categoryId: null,
   description: "",
   areaProvinceIds: [provinceId],
+  areaDistrictIds: [],
   priceNote: "",
   phone: "",
 });
 
-const toTyped = ({ title, categoryId, description, areaProvinceIds, priceNote }) => ({
+const toTyped = ({ title, categoryId, description, areaProvinceIds, areaDistrictIds, priceNote }) => ({
   title,
   categoryId,
   description,
   areaProvinceIds,
+  areaDistrictIds,
   priceNote: priceNote ?? "",
 });
 

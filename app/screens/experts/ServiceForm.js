@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { SERVICE_LIMITS } from "@tarim-agi/rules/limits";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
+import { SERVICE_WORDING } from "@tarim-agi/rules/serviceWording";
 
 import DraftNote from "#/components/drafts/DraftNote";
 import DraftNotices from "#/components/drafts/DraftNotices";
@@ -31,13 +32,13 @@ function ServiceFields({ form: { field }, asksForPhone }) {
       />
       <SelectField label={SERVICES.category} options={categoriesOfKind("service")} {...field("categoryId")} />
       <TextField
-        label={SERVICES.detail.description}
+        label={SERVICE_WORDING.description}
         placeholder={TEXT.descriptionExample}
         multiline
         limit={SERVICE_LIMITS.description.max}
         {...field("description")}
       />
-      <AreaField {...field("areaProvinceIds")} />
+      <AreaField provinces={field("areaProvinceIds")} districts={field("areaDistrictIds")} />
       <TextField
         label={TEXT.priceNote}
         isOptional

@@ -1,7 +1,7 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
-import { View } from "react-native";
+import { useState } from "react";
 
-import ServiceCard from "#/components/experts/ServiceCard";
+import DirectoryCard from "#/components/experts/DirectoryCard";
 import InboxBell from "#/components/inbox/InboxBell";
 import LocationBanner from "#/components/places/LocationBanner";
 import Button from "#/components/ui/Button";
@@ -10,24 +10,25 @@ import IconButton from "#/components/ui/IconButton";
 import PagedList from "#/components/ui/PagedList";
 import Screen from "#/components/ui/Screen";
 import SearchField from "#/components/ui/SearchField";
-import { VStack } from "#/components/ui/Stacks";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import StateMessage from "#/components/ui/StateMessage";
 import TopBar from "#/components/ui/TopBar";
 import { useLayout } from "#/hooks/useLayout";
-import { useServiceList } from "#/hooks/useServices";
+import { useDirectory } from "#/hooks/useServices";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { useOwnProfile } from "#/stores/session";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { SERVICES } from "#/text/services";
 
-import DirectoryChips from "./DirectoryChips";
+import { QuickChips, SetFilterChips } from "./DirectoryChips";
 import { filtersFrom, NO_FILTERS, paramsFor } from "./directoryFilters";
+import DirectorySheet from "./DirectorySheet";
 
 const NARROWEST_CARD = 340;
 
 /** An empty result, with a way to loosen each filter that narrows it. */
 function NoServices({ filters, onChange }) {
-  const narrowing = ["province", "verified", "category"].filter((name) => filters[name]);
+  const narrowing = ["availableNow", filters.district ? "district" : "province", "verified", "category"].filter((name) => filters[name]);
   const ask = { label: SERVICES.askInForum, to: ["TopicEditor"] };
   if (narrowing.length === 0 && !filters.q)
     return <StateMessage icon="ribbon-outline" {...SERVICES.none} action={ask} />;
@@ -54,11 +55,13 @@ function NoServices({ filters, onChange }) {
 
 export default function ServiceListScreen({ navigation, route }) {
   const { column, contentWidth, fontScale } = useLayout("wide");
-  const isExpert = canOfferServices(useOwnProfile());
+  const viewer = useOwnProfile();
+  const isExpert = canOfferServices(viewer);
+  const [isFiltering, setIsFiltering] = useState(false);
   const { point, near } = useViewerPoint();
   const filters = filtersFrom(route.params);
   const change = (changes) => navigation.setParams(paramsFor({ ...filters, ...changes }));
-  const list = useServiceList({ ...filters, near });
+  const list = useDirectory({ ...filters, near });
 
   return (
     <Screen>
@@ -66,17 +69,19 @@ export default function ServiceListScreen({ navigation, route }) {
         <IconButton icon="people-outline" label={EXPERT_TITLES.peopleSearch} to={["PeopleSearch"]} />
         <InboxBell />
       </TopBar>
-      <View style={[column, { paddingBottom: 8 }]}>
-        <SearchField label={SERVICES.search} value={filters.q} onChange={(q) => change({ q })} />
-      </View>
+      <HStack style={[column, { paddingBottom: 6 }]}>
+        <SearchField label={SERVICES.search} value={filters.q} onChange={(q) => change({ q })} style={FLEX.share} />
+        <IconButton kind="filled" icon="options-outline" label={SERVICES.filters.title} onPress={() => setIsFiltering(true)} />
+      </HStack>
       <PagedList
         size="wide"
         list={list}
         columns={Math.max(1, Math.floor(contentWidth / (NARROWEST_CARD * fontScale)))}
-        renderItem={(service) => <ServiceCard service={service} from={point} />}
+        renderItem={({ services }) => <DirectoryCard services={services} from={point} districtId={filters.district ?? viewer?.districtId} />}
         header={
-          <VStack gap={8} style={{ paddingBottom: 8 }}>
-            <DirectoryChips filters={filters} onChange={change} />
+          <VStack gap={2} style={{ paddingBottom: 6 }}>
+            <QuickChips filters={filters} onChange={change} />
+            <SetFilterChips filters={filters} onChange={change} />
             <LocationBanner />
           </VStack>
         }
@@ -85,6 +90,7 @@ export default function ServiceListScreen({ navigation, route }) {
         clearance={isExpert ? FLOATING_CLEARANCE : 0}
       />
       {isExpert && <FloatingButton label={EXPERT_TITLES.newService} to={["ServiceEditor"]} />}
+      {isFiltering && <DirectorySheet filters={filters} onApply={change} onClose={() => setIsFiltering(false)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+export { default as Hours } from "./HoursScreen";
 export { default as OwnServices } from "./OwnServicesScreen";
 export { default as ServiceDetail } from "./ServiceDetailScreen";
 export { default as ServiceEditor } from "./ServiceEditorScreen";

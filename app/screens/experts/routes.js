@@ -7,5 +7,6 @@ export default [
   { name: "ServiceDetail", path: "hizmet/:id", title: TITLES.service },
   { name: "ServiceEditor", path: "hizmet-ekle", title: TITLES.newService, needsAccount: true },
   { name: "OwnServices", path: "hesap/hizmetlerim", title: TITLES.ownServices, needsAccount: true },
+  { name: "Hours", path: "hesap/saatlerim", title: TITLES.hours, needsAccount: true },
   { name: "VerificationRequest", path: "hesap/dogrulama", title: TITLES.verification, needsAccount: true },
 ];

@@ -2,6 +2,7 @@ import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { placeName } from "@tarim-agi/rules/places";
 import { useState } from "react";
 
+import HoursPanel from "#/components/experts/HoursPanel";
 import ContactButtons from "#/components/people/ContactButtons";
 import FollowButton from "#/components/people/FollowButton";
 import PinSheet from "#/components/people/PinSheet";
@@ -88,6 +89,7 @@ export default function BusinessDetails({ profile, reload }) {
           {description}
         </Text>
       )}
+      <HoursPanel expert={profile} />
       <RowGroup>
         <PlaceRow profile={profile} isOwn={isOwn} />
         {website && (

@@ -1,3 +1,4 @@
+import { professionOf } from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -16,7 +17,7 @@ export default function BusinessHeader({ profile }) {
   const { id, displayName, type, profession, verifiedProfession, hiddenCauses } = profile;
   const share = useShare();
   // What the owner calls themselves stays apart from what a moderator approved.
-  const ownWords = profession !== verifiedProfession && profession;
+  const ownWords = profession && profession !== verifiedProfession && professionOf({ profession });
 
   const bar = (
     <TopBar>

@@ -56,6 +56,7 @@ function Page({ profile, reload, showsPosts, onSection }) {
     { label: ACCOUNT.figures.followers, value: followerCount, to: ["Followers", { id }] },
     { label: ACCOUNT.figures.following, value: followingCount, to: ["Following", { id }] },
     { label: ACCOUNT.figures[sections[0]], value: profile[COUNTS[sections[0]]] },
+    ...(type === "expert" ? [{ label: BUSINESS_PAGE.solutions, value: profile.solutionCount }] : []),
   ];
   const header = (
     <VStack gap={GUTTER} style={{ paddingBottom: GAP }}>

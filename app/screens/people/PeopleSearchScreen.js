@@ -1,7 +1,7 @@
 import { provinceOf } from "@tarim-agi/rules/places";
 import { View } from "react-native";
 
-import ProvinceFilter from "#/components/experts/ProvinceFilter";
+import ProvinceFilter from "#/components/people/ProvinceFilter";
 import PersonRow from "#/components/people/PersonRow";
 import Chip from "#/components/ui/Chip";
 import PagedList from "#/components/ui/PagedList";

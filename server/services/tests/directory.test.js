@@ -75,6 +75,20 @@ test("the order agrees with an independent haversine across page borders", async
   });
 });
 
+test("an expert's services stand together across pages, among neighbours at the same point", async (t) => {
+  const world = await startWorld(t);
+  const experts = [await world.expert({ profession: "Zooteknist" }), await world.expert(), await world.expert()];
+  for (let round = 0; round < 8; round += 1)
+    for (const expert of experts) await expert.ok.post("/services", sampleService());
+
+  for (const query of ["", "near=38,32", "near=38,32&q=toprak", "category=103"]) {
+    const listed = await world.visitor.all(`/services?${query}`);
+    const headings = listed.filter(({ ownerId }, index) => ownerId !== listed[index - 1]?.ownerId);
+    assert.deepEqual([new Set(idsOf(listed)).size, headings.length], [24, 3], query);
+    assert.equal(headings.find(({ ownerId }) => ownerId === experts[0].id).owner.profession, "Zooteknist");
+  }
+});
+
 test("services follow their expert's place, and forget an exact point that is taken back", async (t) => {
   const world = await startWorld(t);
   const [mover, stayer] = [await world.expert(KUMLUCA), await world.expert(KARATAY)];

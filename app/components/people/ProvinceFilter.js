@@ -3,13 +3,13 @@ import { useState } from "react";
 
 import ProvinceSheet from "#/components/places/ProvinceSheet";
 import Button from "#/components/ui/Button";
+import Chip from "#/components/ui/Chip";
 import { PLACES } from "#/text/places";
 
-import FilterChip from "./FilterChip";
-
-/** A chip that narrows a list to one province. `onChange` hears its id, or null for the whole country. */
+/** A chip that narrows a list to one province. `onChange` gets its id, or null for the whole country. */
 export default function ProvinceFilter({ title, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const chosen = provinceOf(value)?.name;
 
   function choose(id) {
     setIsOpen(false);
@@ -18,10 +18,11 @@ export default function ProvinceFilter({ title, value, onChange }) {
 
   return (
     <>
-      <FilterChip
-        name={PLACES.province}
-        chosen={provinceOf(value)?.name}
-        unset={PLACES.everywhere}
+      <Chip
+        label={chosen ?? PLACES.province}
+        aria-label={`${PLACES.province}: ${chosen ?? PLACES.everywhere}`}
+        endIcon="chevron-down"
+        isSelected={Boolean(chosen)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
