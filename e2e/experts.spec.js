@@ -5,7 +5,8 @@ import { button, dialog, field, fillIn, heading, link, tab, text } from "./suppo
 import { expect, test } from "./support/fixtures.js";
 import { signIn } from "./support/journeys.js";
 
-const serviceCards = (page) => page.getByRole("main").locator('a[href^="/hizmet/"]');
+const serviceCards = (page) => page.locator('a[href^="/hizmet/"]:visible');
+const expertCards = (page) => page.getByRole("main").getByRole("article");
 
 const FROM_KARATAY = [/Çumra Veteriner/, /Polatlı Proje/, /Kumluca Koruma/];
 const FROM_ANTALYA = [/Kumluca Koruma/, /Çumra Veteriner/, /Polatlı Proje/];
@@ -44,15 +45,15 @@ test("with location denied, experts are ordered from the profile's district and 
   const deny = (page) => page.context().grantPermissions([]);
   const page = await open("/uzmanlar", { as: await world.member(), geolocation: IN_ANTALYA, prepare: deny });
 
-  await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
-  await expect(serviceCards(page).first()).toContainText("39 km");
+  await expect(expertCards(page)).toHaveText(FROM_KARATAY);
+  await expect(expertCards(page).first()).toContainText("39 km");
   await allowLocation(page, "Konum izni yok. Yeriniz: Karatay");
   await expect(heading(page, "Konum izni kapalı")).toBeVisible();
 
   await page.reload();
   await button(page, "Uyarıyı gizle").click();
   await page.reload();
-  await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
+  await expect(expertCards(page)).toHaveText(FROM_KARATAY);
   await expect(text(page, "Konum izni yok")).toBeHidden();
 });
 
@@ -67,13 +68,13 @@ test("a visitor picks a province, then shares a point that stays out of the addr
 
   await button(page, "Yakındakiler için yerinizi seçin").click();
   await dialog(page).getByRole("radio", { name: "Ankara" }).click();
-  await expect(serviceCards(page)).toHaveText([/Polatlı/, /Çumra/, /Kumluca/]);
+  await expect(expertCards(page)).toHaveText([/Polatlı/, /Çumra/, /Kumluca/]);
 
   await page.context().grantPermissions(["geolocation"]);
   const request = page.waitForRequest(/\/services\?.*near=36/);
   await allowLocation(page, "Uzaklıklar Ankara merkezinden");
   expect(new URL((await request).url()).searchParams.get("near")).toBe("36.9,30.71");
-  await expect(serviceCards(page)).toHaveText(FROM_ANTALYA);
+  await expect(expertCards(page)).toHaveText(FROM_ANTALYA);
   await expect(text(page, "merkezinden")).toHaveCount(0);
   await expect(page).toHaveURL("/uzmanlar");
 });
@@ -90,7 +91,7 @@ test("a device that stays silent for 8 seconds is given up on, and a late fix st
     });
   }
   const page = await open("/uzmanlar", { as: await world.member(), prepare });
-  await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
+  await expect(expertCards(page)).toHaveText(FROM_KARATAY);
 
   await button(page, "Uzaklıklar Karatay merkezinden").click();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
@@ -100,11 +101,11 @@ test("a device that stays silent for 8 seconds is given up on, and a late fix st
   await expect(text(page, "Konumunuz aranıyor")).toBeVisible();
   await page.clock.runFor(100);
   await expect(text(page, "Konum alınamadı. Yeriniz: Karatay")).toBeVisible();
-  await expect(serviceCards(page)).toHaveText(FROM_KARATAY);
+  await expect(expertCards(page)).toHaveText(FROM_KARATAY);
 
   await page.clock.resume();
   await page.evaluate((coords) => window.answerPosition({ coords }), IN_ANTALYA);
-  await expect(serviceCards(page)).toHaveText(FROM_ANTALYA);
+  await expect(expertCards(page)).toHaveText(FROM_ANTALYA);
 });
 
 test("filters live in the address, an empty result widens, and a service leads to its expert @wide", async ({
@@ -115,19 +116,19 @@ test("filters live in the address, an empty result widens, and a service leads t
   await grantBadge(await world.moderator(), vet.expert);
   const page = await open("/uzmanlar");
 
-  await field(page, "Hizmet, meslek veya yer ara").fill("POLATLI toprak");
-  await expect(serviceCards(page)).toHaveText([/Polatlı Proje/]);
-  await field(page, "Hizmet, meslek veya yer ara").fill("konya ziraat mühendisi");
-  await expect(serviceCards(page)).toHaveText([/Çumra Veteriner/]);
+  await field(page, "Hizmet veya uzman ara").fill("POLATLI toprak");
+  await expect(expertCards(page)).toHaveText([/Polatlı Proje/]);
+  await field(page, "Hizmet veya uzman ara").fill("konya ziraat mühendisi");
+  await expect(expertCards(page)).toHaveText([/Çumra Veteriner/]);
   await button(page, "Aramayı temizle").click();
-  await page.getByRole("checkbox", { name: "Yalnız doğrulanmış" }).click();
-  await expect(serviceCards(page)).toHaveText([/Çumra Veteriner.*Doğrulanmış.*Ziraat Mühendisi/]);
-  await button(page, /^Kategori/).click();
-  await page.getByRole("radio", { name: "Veterinerlik" }).click();
-  await button(page, /^İl:/).click();
-  await field(page, "İl adı veya plaka").fill("urfa");
-  await expect(page.getByRole("radio")).toHaveCount(1);
-  await page.getByRole("radio", { name: "Şanlıurfa" }).click();
+  await page.getByRole("checkbox", { name: "Veteriner" }).click();
+  await expect(expertCards(page)).toHaveText([
+    /Çumra Veteriner.*Doğrulanmış.*Ziraat Mühendisi.*Veterinerlik/,
+  ]);
+  await button(page, "Filtreler").click();
+  await page.getByRole("switch", { name: "Yalnız doğrulanmış" }).click();
+  await fillIn(page, { "Hizmet verilen il": "Şanlıurfa" });
+  await button(page, "Uzmanları göster").click();
   await expect(page).toHaveURL("/uzmanlar?il=63&kategori=107&dogrulanmis=1");
 
   await page.reload();
@@ -144,17 +145,23 @@ test("filters live in the address, an empty result widens, and a service leads t
   await button(page, "Kapat").click();
   await link(page, /Çumra Veteriner/).click();
   await expect(page).toHaveURL(`/profil/${vet.expert.id}`);
+  await page.reload();
+  if (page.viewportSize().width > 900)
+    await expect(tab(page, "Uzmanlar")).toHaveAttribute("aria-current", "page");
 });
 
-test("the order holds across pages, and a listed service opens offline", async ({ open, world }) => {
+test("an expert keeps one heading across pages, and a listed service opens offline", async ({
+  open,
+  world,
+}) => {
   const { expert } = await fillDirectory(world);
-  for (let count = 1; count < 20; count += 1) await expert.ok.post("/services", sampleService());
+  const neighbour = await world.expert({ displayName: "Karatay Ziraat", profession: "Zooteknist" });
+  for (let count = 0; count < 12; count += 1)
+    for (const owner of [expert, neighbour]) await owner.ok.post("/services", sampleService());
   const page = await open("/uzmanlar", { as: await world.member() });
-  await expect(async () => {
-    await serviceCards(page).last().scrollIntoViewIfNeeded();
-    await expect(serviceCards(page)).toHaveCount(22, { timeout: 500 });
-  }).toPass();
-  await expect(serviceCards(page)).toHaveText([...Array(19).fill(FROM_KARATAY[0]), ...FROM_KARATAY]);
+  await expect(expertCards(page)).toHaveText([/Zooteknist \(kendi beyanı\)/, ...FROM_KARATAY]);
+  await button(page, "10 hizmet daha göster").click();
+  await expect(serviceCards(expertCards(page).nth(1))).toHaveCount(13);
 
   await page.context().setOffline(true);
   await serviceCards(page).last().click();
@@ -230,7 +237,7 @@ test("leaving Expert warns and hides the services, until the type is back", asyn
   const expert = await world.expert();
   const service = await expert.ok.post("/services", sampleService());
   const page = await open("/uzmanlar", { as: expert });
-  await expect(serviceCards(page)).toHaveText([/Örnek DanışmanlıkSiz/]);
+  await expect(expertCards(page)).toHaveText([/Örnek DanışmanlıkSiz/]);
   await serviceCards(page).click();
   await expect(link(page, "Telefonunuzu ekleyin")).toHaveAttribute("href", "/hesap/duzenle");
   await button(page, "Geri").click();

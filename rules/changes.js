@@ -5,7 +5,9 @@ const comparable = (value) =>
   Array.isArray(value) && value.every(Number.isFinite) ? [...value].sort((a, b) => a - b) : (value ?? null);
 
 const withSortedKeys = (_key, value) =>
-  value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+  value?.constructor === Object
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
 
 const serialize = (value) => JSON.stringify(comparable(value), withSortedKeys);
 

@@ -43,7 +43,9 @@ export function availabilityTags({ hours, onCall }, moment) {
   return [
     isOpen && { label: HOURS_WORDING.open, icon: "time" },
     onCall && { label: HOURS_WORDING.onCall, icon: "medkit", tone: "warning" },
-    hours && !isOpen && !onCall && { label: describeClosure(nextOpening(hours, slot)), icon: "time-outline", tone: "muted" },
+    hours &&
+      !isOpen &&
+      !onCall && { label: describeClosure(nextOpening(hours, slot)), icon: "time-outline", tone: "muted" },
   ].filter(Boolean);
 }
 

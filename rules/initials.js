@@ -7,7 +7,8 @@ const SPELT_TITLES = /^(doktor|hekimi?|muhendisi?|teknikeri?|uzman|veteriner|yuk
 /** The first letters of a name's first two words, after any titles. */
 export function initialsOf(name) {
   const words = name.match(/\p{L}+/gu) ?? [];
-  const startAfter = (...titles) => words.findIndex((word) => !titles.some((title) => title.test(fold(word))));
+  const startAfter = (...titles) =>
+    words.findIndex((word) => !titles.some((title) => title.test(fold(word))));
   // In "Veteriner Kliniği" and "Ziraat Odası" the word is part of the name.
   const afterAll = startAfter(ABBREVIATED_TITLES, SPELT_TITLES);
   const start = afterAll >= 0 && afterAll < words.length - 1 ? afterAll : startAfter(ABBREVIATED_TITLES);

@@ -57,6 +57,10 @@ export const areaAndPrice = (service) =>
 /** A service's terms, each as `{ icon, label, value }`. */
 export const serviceFacts = (service) => [
   { icon: "map-outline", label: SERVICE_WORDING.area, value: areaName(service) },
-  { icon: "wallet-outline", label: SERVICE_WORDING.price, value: service.priceNote ?? SERVICE_WORDING.askForPrice },
+  {
+    icon: "wallet-outline",
+    label: SERVICE_WORDING.price,
+    value: service.priceNote ?? SERVICE_WORDING.askForPrice,
+  },
   ...hoursFacts(service.owner),
 ];

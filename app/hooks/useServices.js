@@ -1,5 +1,5 @@
 import { isAvailableIn, slotAt } from "@tarim-agi/rules/hours";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import { adoptRecord, dropListed, queryClient } from "#/api/cache";
 import { KEYS } from "#/api/keys";
@@ -14,6 +14,7 @@ import { usePagedList, usePlaceholder } from "./usePagedList";
 import { useRecord } from "./useScreenQuery";
 
 const OWN = KEYS.services.named("own");
+const EXPERTS_TO_SCROLL = 10;
 const isActive = ({ status }) => status === "active";
 
 export const useServiceList = (query, options) =>
@@ -35,9 +36,24 @@ export function useDirectory(query) {
   const slot = slotAt(useNow());
   const { availableNow } = query;
   const items = useMemo(
-    () => list.items && groupByExpert(list.items.filter(({ owner }) => !availableNow || isAvailableIn(owner, slot))),
+    () =>
+      list.items &&
+      groupByExpert(list.items.filter(({ owner }) => !availableNow || isAvailableIn(owner, slot))),
     [list.items, availableNow, slot],
   );
+
+  // A page may hold so few experts that there is nothing to scroll, which is what fetches the next.
+  const { hasNextPage, fetchStatus, isError, isPlaceholderData, fetchNextPage } = list;
+  const needsMore =
+    items?.length < EXPERTS_TO_SCROLL &&
+    hasNextPage &&
+    fetchStatus === "idle" &&
+    !isError &&
+    !isPlaceholderData;
+  useEffect(() => {
+    if (needsMore) fetchNextPage();
+  }, [needsMore, fetchNextPage, items]);
+
   return { ...list, items };
 }
 
@@ -58,6 +74,8 @@ export function useServiceContact(service) {
     person: { ...lastFetched, ...owner },
     categoryId,
     message: SERVICES.whatsAppMessage(service),
+    // The user is on their way to a call, so a failure to count it is not worth telling.
+    onContact: () => servicesApi.countContact(id).catch(() => {}),
     reload: () =>
       queryClient.fetchQuery({ queryKey, queryFn: () => servicesApi.read(id) }).then(
         (fresh) => fresh.owner,

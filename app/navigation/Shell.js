@@ -69,9 +69,7 @@ export default function Shell({ state, navigation, children }) {
           )}
           <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
             <View style={styles.columns}>
-              {isWide && !isWelcoming && (
-                <SideRail routes={state.routes} />
-              )}
+              {isWide && !isWelcoming && <SideRail routes={state.routes} />}
               <View style={FLEX.share}>{children}</View>
             </View>
           </SafeAreaInsetsContext>

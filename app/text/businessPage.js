@@ -13,7 +13,7 @@ export const BUSINESS_PAGE = {
   whatsAppMessage: "Merhaba, size Tarım Ağı’ndaki sayfanızdan ulaşıyorum.",
   hidden: "Bu profil şu anda başkalarına gösterilmiyor.",
   blocked: "Bu kişiyi engellediniz.",
-  solutions: "Forumda çözüm",
+  solutions: "Çözüm",
   sections: { ads: "İlanlar", services: "Hizmetler", posts: "Forum yazıları" },
   empty: {
     ads: { title: "Yayında ilan yok", message: "Yeni ilanlar burada görünür." },

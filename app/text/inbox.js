@@ -42,6 +42,7 @@ export const PUSH = {
     },
     new_reply: { label: "Yanıtlar", about: "Açtığınız veya yanıtladığınız konularda" },
     new_ad_from_followed: { label: "Yeni ilanlar", about: "Takip ettiğiniz çiftçilerden" },
+    new_service_from_followed: { label: "Yeni hizmetler", about: "Takip ettiğiniz uzmanlardan" },
     new_ad_for_search: {
       label: "Kayıtlı aramalar",
       about: `Uyan ilan çıkınca, ${NOTIFICATION_LIMITS.buyerPushMinutes} dakikada en çok bir kez`,

@@ -4,7 +4,7 @@ import { districtOf } from "@tarim-agi/rules/places";
 import { shortPlaceName } from "./places";
 
 export const SERVICES = {
-  search: "Hizmet, meslek veya yer ara",
+  search: "Hizmet veya uzman ara",
   verified: "Doğrulanmış",
   category: "Kategori",
   // By category, the most urgent first.

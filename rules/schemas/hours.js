@@ -9,7 +9,11 @@ const CHOOSE_TIME = "Açılış ve kapanışı tam veya buçuklu saat olarak se�
 
 /** "8.30" is "08:30", and "24:00" is "00:00". */
 const tidyTime = (typed) =>
-  typed.trim().replace(".", ":").replace(/^24:00$/, "00:00").padStart(5, "0");
+  typed
+    .trim()
+    .replace(".", ":")
+    .replace(/^24:00$/, "00:00")
+    .padStart(5, "0");
 
 const timeField = () =>
   string()

@@ -24,7 +24,8 @@ export const serviceSchema = object({
     "in-area",
     "Seçtiğiniz ilçeler, hizmet verdiğiniz illere bağlı olmalı.",
     (ids, { parent: { areaProvinceIds } }) =>
-      ![ids, areaProvinceIds].every(Array.isArray) || districtsWithin(areaProvinceIds, ids).length === ids.length,
+      ![ids, areaProvinceIds].every(Array.isArray) ||
+      districtsWithin(areaProvinceIds, ids).length === ids.length,
   ),
   priceNote: lineField(SERVICE_LIMITS.priceNote),
 });

@@ -22,7 +22,11 @@ test("what a card says follows Türkiye's clock, across midnight and the end of 
     [{ hours: null, onCall: false }, "04T12:00", []],
   ]) {
     const tags = availabilityTags(expert, Date.parse(`2027-01-${time}+03:00`));
-    assert.deepEqual(tags.map(({ label }) => label), expected, time);
+    assert.deepEqual(
+      tags.map(({ label }) => label),
+      expected,
+      time,
+    );
   }
 });
 

@@ -13,7 +13,11 @@ export async function countPostsOf(db, profileId) {
   const solutions = replies
     .whereRef("topics.solutionReplyId", "=", "replies.id")
     .where("topics.authorId", "is distinct from", profileId);
-  return { topicCount: await countRows(db, publicPosts("topics")), replyCount: await countRows(db, replies), solutionCount: await countRows(db, solutions) };
+  return {
+    topicCount: await countRows(db, publicPosts("topics")),
+    replyCount: await countRows(db, replies),
+    solutionCount: await countRows(db, solutions),
+  };
 }
 
 export async function deleteTopicRows(db, id) {

@@ -5,10 +5,13 @@ import { isDiskFull } from "#server/platform/outages.js";
 
 import { findPushPause, findRecipients, startPushPauses } from "./queries.js";
 
+const perPublisher = ({ actorId }) => ({ source: actorId, minutes: NOTIFICATION_LIMITS.adPushMinutes });
+
 // After a push of one of these kinds, its source stays silent for that user for a while.
 const PAUSES = {
   new_topic: () => ({ source: "new_topic", minutes: NOTIFICATION_LIMITS.topicPushMinutes }),
-  new_ad_from_followed: ({ actorId }) => ({ source: actorId, minutes: NOTIFICATION_LIMITS.adPushMinutes }),
+  new_ad_from_followed: perPublisher,
+  new_service_from_followed: perPublisher,
   new_ad_for_search: ({ kind }) => ({ source: kind, minutes: NOTIFICATION_LIMITS.buyerPushMinutes }),
   price_drop: ({ kind }) => ({ source: kind, minutes: NOTIFICATION_LIMITS.buyerPushMinutes }),
 };

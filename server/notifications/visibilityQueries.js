@@ -25,7 +25,14 @@ const actorIsVisible = (row) =>
   );
 
 // Notices of other kinds come from the service. They always show, since they may explain a hiding.
-const POST_KINDS = ["new_topic", "new_reply", "new_ad_from_followed", "new_ad_for_search", "price_drop"];
+const POST_KINDS = [
+  "new_topic",
+  "new_reply",
+  "new_ad_from_followed",
+  "new_service_from_followed",
+  "new_ad_for_search",
+  "price_drop",
+];
 
 /** A condition for `where` on `notices`. */
 export const isShown = (row) =>

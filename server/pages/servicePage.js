@@ -61,7 +61,10 @@ const summaryCard = (service) =>
 
 function expertCard(expert, moment) {
   const about = html`${!expert.verified && html`${professionOf(expert)}<br />`}${placeName(expert)}`;
-  const tags = [badge(expert), ...availabilityTags(expert, moment).map(({ label, icon, tone }) => tag(label, { start: icon, tone }))];
+  const tags = [
+    badge(expert),
+    ...availabilityTags(expert, moment).map(({ label, icon, tone }) => tag(label, { start: icon, tone })),
+  ];
   return html`<div class="panel expert">
     ${personLink(expert, about, icon("chevron-forward"))}
     ${tags.some(Boolean) && html`<div class="tags">${tags}</div>`}

@@ -57,7 +57,15 @@ const toFlag = (isSet) => (isSet === undefined ? undefined : Number(isSet));
 
 /** Applies validated changes to a profile, and returns its row from before them. */
 export function changeProfile(context, id, changes) {
-  const { interests, mutedPushes, hours, onCall, declinesPhone, showExactLocation: _isShown, ...columns } = changes;
+  const {
+    interests,
+    mutedPushes,
+    hours,
+    onCall,
+    declinesPhone,
+    showExactLocation: _isShown,
+    ...columns
+  } = changes;
 
   return atomically(context, async (context) => {
     const { db } = context;
@@ -69,7 +77,12 @@ export function changeProfile(context, id, changes) {
 
     // Set-up must be whole, and a later change must leave it so: a new province needs a new district.
     if (touchesPage)
-      validated(profileSchema, { ...before, ...hoursOf(before), interests: await findInterests(db, id), ...changes });
+      validated(profileSchema, {
+        ...before,
+        ...hoursOf(before),
+        interests: await findInterests(db, id),
+        ...changes,
+      });
 
     const point = exactPoint(before, changes);
     await updateProfile(db, id, {

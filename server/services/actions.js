@@ -5,13 +5,15 @@ import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { serviceSchema } from "@tarim-agi/rules/schemas/service";
 import { districtsWithin } from "@tarim-agi/rules/serviceArea";
 
+import { announce } from "#server/notifications/announce.js";
+import { rewordNotifications, withdrawNotifications } from "#server/notifications/notify.js";
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
-import { countServicesOf, findService, insertService, updateService } from "./queries.js";
+import { countServicesOf, findService, insertService, refreshOwnerLatest, updateService } from "./queries.js";
 import { readService, serviceNotFound } from "./reading.js";
 import { serviceStatus, toService, toServiceColumns } from "./records.js";
 
@@ -30,6 +32,17 @@ async function requireFreePlace(db, ownerId) {
   }
 }
 
+const tellFollowers = (context, owner, { id, title }) =>
+  announce(context, {
+    audience: { followersOf: owner.id },
+    actorId: owner.id,
+    kind: "new_service_from_followed",
+    targetType: "service",
+    targetId: id,
+    title: `${owner.displayName} yeni bir hizmet ekledi`,
+    body: title,
+  });
+
 /** Publishes a service. Sent again under the same id, it returns the first one and `isNew` is false. */
 export function publishService(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
@@ -42,6 +55,7 @@ export function publishService(context, caller, { id = randomUUID(), ...content 
       const now = context.now();
       const service = { id, state: "active", hiddenBy: 0, createdAt: now, updatedAt: now };
       await insertService(db, owner, { ...service, ...toServiceColumns(content) });
+      await tellFollowers(context, owner, { id, title: content.title });
     }
     return { record: await readService(context, caller, id), isNew };
   });
@@ -75,6 +89,7 @@ export function editService(context, caller, id, { base, ...changes }) {
     // A province that is taken out of the area takes its districts along.
     const areaDistrictIds = districtsWithin(areaProvinceIds, current.areaDistrictIds);
     const content = validated(serviceSchema, { ...current, areaDistrictIds, ...changes });
+    if (content.title !== current.title) await rewordNotifications(context, id, { body: content.title });
     return saveService(context, caller, id, toServiceColumns(content));
   });
 }
@@ -99,8 +114,10 @@ export function resumeService(context, caller, id) {
 }
 
 export function deleteService(context, caller, id) {
-  return withOwnService(context, caller, id, async ({ db }) => {
+  return withOwnService(context, caller, id, async (context) => {
     // The row stays to mark its id as used; what the owner wrote does not.
-    await updateService(db, id, { state: "deleted", title: "", description: "", priceNote: null });
+    await updateService(context.db, id, { state: "deleted", title: "", description: "", priceNote: null });
+    await refreshOwnerLatest(context.db, caller.id);
+    await withdrawNotifications(context, id);
   });
 }

@@ -10,7 +10,9 @@ const DIGITS = Array.from({ length: 16 }, (_digit, value) => value);
 /** The column's value for an expert's `{ hours, onCall }`. It is empty for one who gave neither. */
 export function toAvailability(expert) {
   const digitAt = (_digit, place) =>
-    BITS.reduce((sum, bit) => sum + (isAvailableIn(expert, place * BITS.length + bit) << bit), 0).toString(16);
+    BITS.reduce((sum, bit) => sum + (isAvailableIn(expert, place * BITS.length + bit) << bit), 0).toString(
+      16,
+    );
   return Array.from({ length: SLOTS_PER_WEEK / BITS.length }, digitAt)
     .join("")
     .replace(/0+$/, "");

@@ -1,4 +1,5 @@
 import { findService, findServicesOf, isListed, setCause } from "./queries.js";
+import { addStats } from "./reading.js";
 import { toOwnService } from "./records.js";
 import { SERVICE_INDEX } from "./searchIndex.js";
 
@@ -21,8 +22,10 @@ export default {
     return { title, text: description, photos: [], categoryId, priceNote };
   },
 
-  async export({ db }, profileId) {
-    const services = await findServicesOf(db, profileId);
-    return { services: services.map((row) => ({ ...toOwnService(row), owner: undefined })) };
+  async export(context, profileId) {
+    const rows = await findServicesOf(context.db, profileId);
+    const services = rows.map((row) => ({ ...toOwnService(row), owner: undefined }));
+    await addStats(context, services);
+    return { services };
   },
 };

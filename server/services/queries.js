@@ -1,4 +1,5 @@
 import { HIDDEN_BY } from "@tarim-agi/rules/hiding";
+import { sql } from "kysely";
 
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
@@ -59,12 +60,18 @@ async function updateServicesOf(db, ownerId, changes) {
 export const copyAvailability = (db, expert) =>
   updateServicesOf(db, expert.id, { availability: toAvailability(expert) });
 
+/** Call it when an owner gains or loses a service. */
+export function refreshOwnerLatest(db, ownerId) {
+  const latest = undeletedServicesOf(db, ownerId).select(sql`coalesce(max("createdAt"), 0)`.as("latest"));
+  return updateServicesOf(db, ownerId, { ownerLatestAt: latest });
+}
+
 export async function insertService(db, owner, service) {
   await db
     .insertInto("services")
     .values({ ...service, ...ownerColumns(owner) })
     .execute();
-  await updateServicesOf(db, owner.id, { ownerLatestAt: service.createdAt });
+  await refreshOwnerLatest(db, owner.id);
   await indexWhere(db, SERVICE_INDEX, "services.id", service.id);
 }
 

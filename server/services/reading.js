@@ -25,11 +25,25 @@ export async function listServices({ db, now }, caller, { near, availableNow, ..
   const point = near ?? (await assumedPoint(db, caller, filters));
   const blockerId = filters.owner ? undefined : await blockerIdOf(db, caller);
   const availableAt = availableNow && now();
-  return mapPage(await findListedServices(db, { ...filters, near: point, blockerId, availableAt }), toService);
+  return mapPage(
+    await findListedServices(db, { ...filters, near: point, blockerId, availableAt }),
+    toService,
+  );
 }
 
-export async function listOwnServices({ db }, caller, { page }) {
-  return mapPage(await findPageOfServicesOf(db, caller.id, page), toOwnService);
+/** Gives each of these services its `stats`, which are for its owner alone. */
+export async function addStats({ db, visits }, services) {
+  const totals = await visits.totalsOf(
+    db,
+    services.map(({ id }) => id),
+  );
+  for (const [index, service] of services.entries()) service.stats = totals[index];
+}
+
+export async function listOwnServices(context, caller, query) {
+  const page = mapPage(await findPageOfServicesOf(context.db, caller.id, query.page), toOwnService);
+  await addStats(context, page.items);
+  return page;
 }
 
 /** One service. Others see it only while it is active. */
@@ -41,5 +55,6 @@ export async function readService(context, caller, id) {
 
   const service = seesAll ? toOwnService(row) : toService(row);
   const contact = status === "active" ? await contactFor(context, caller, joinedProfile(row)) : {};
+  if (caller?.id === row.ownerId) await addStats(context, [service]);
   return { ...service, owner: { ...service.owner, ...contact } };
 }

@@ -8,7 +8,14 @@ import { areaColumns, districtsIn, provincesIn } from "./area.js";
 
 // Between a service as the API has it and its row.
 
-export function toServiceColumns({ title, categoryId, description, priceNote = null, areaProvinceIds, areaDistrictIds }) {
+export function toServiceColumns({
+  title,
+  categoryId,
+  description,
+  priceNote = null,
+  areaProvinceIds,
+  areaDistrictIds,
+}) {
   return { title, categoryId, description, priceNote, ...areaColumns(areaProvinceIds, areaDistrictIds) };
 }
 

@@ -36,7 +36,24 @@ export default async function serviceRoutes(app) {
   app.get("/services/:id", {
     config: { access: "visitor" },
     schema: { summary: "Read a service", ...oneService },
-    handler: ({ caller, params }) => readService(context, caller, params.id),
+    async handler(request) {
+      const service = await readService(context, request.caller, request.params.id);
+      if (service.status === "active") context.visits.countView(request, service);
+      return service;
+    },
+  });
+
+  app.post("/services/:id/contacts", {
+    config: { access: "account" },
+    schema: {
+      summary: "Count that the caller asked to call or write to a service's expert",
+      params: idParams,
+      response: noContent,
+    },
+    async handler(request, reply) {
+      context.visits.countContact(request, await readService(context, null, request.params.id));
+      return reply.code(204).send();
+    },
   });
 
   app.post(

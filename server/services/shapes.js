@@ -17,6 +17,9 @@ export const serviceShape = record({
 });
 
 /** What only its owner, or a moderator, learns about a service. */
-export const ownServiceShape = extended(serviceShape, { hiddenCauses: arrayOf(text) });
+export const ownServiceShape = extended(serviceShape, {
+  hiddenCauses: arrayOf(text),
+  stats: record({ views: integer, contacts: integer }),
+});
 
 export const serviceDetailShape = extended(ownServiceShape, { owner: extended(contactShape, expertFields) });

@@ -50,12 +50,17 @@ function DirectoryCard({ services, from, districtId }) {
   const contact = useServiceContact(services[0]);
   const { owner } = services[0];
   const isOwn = viewer?.id === owner.id;
-  const shown = showsAll || services.length <= SHOWN_AT_FIRST + 1 ? services : services.slice(0, SHOWN_AT_FIRST);
+  const shown =
+    showsAll || services.length <= SHOWN_AT_FIRST + 1 ? services : services.slice(0, SHOWN_AT_FIRST);
 
   const comes = (service) => Boolean(districtId) && !isOwn && comesTo(service, districtId);
   const allCome = services.every(comes);
   const comesTag = districtId && (
-    <Tag icon="car" tone="muted" label={districtId === viewer?.districtId ? SERVICES.comesHome : SERVICES.comesTo(districtId)} />
+    <Tag
+      icon="car"
+      tone="muted"
+      label={districtId === viewer?.districtId ? SERVICES.comesHome : SERVICES.comesTo(districtId)}
+    />
   );
 
   return (

@@ -39,14 +39,23 @@ export default function DistrictsField({ provinceIds, value, onChange, error, po
             key={province.id}
             opens
             label={province.name}
-            about={chosenIn(province).map(({ name }) => name).join(", ") || PLACES.everyDistrict}
+            about={
+              chosenIn(province)
+                .map(({ name }) => name)
+                .join(", ") || PLACES.everyDistrict
+            }
             onPress={() => setOpen(province)}
           />
         ))}
         {!provinces.every(isShown) && <ActionRow opens {...TEXT.narrow} onPress={() => setShowsAll(true)} />}
       </RowGroup>
       {open && (
-        <DistrictSheet province={open} chosen={chosenIn(open)} {...{ value, onChange }} onClose={() => setOpen(null)} />
+        <DistrictSheet
+          province={open}
+          chosen={chosenIn(open)}
+          {...{ value, onChange }}
+          onClose={() => setOpen(null)}
+        />
       )}
     </Field>
   );

@@ -23,7 +23,11 @@ export default function ExpertCard({ expert, from }) {
           <Avatar person={expert} />
           <VStack gap={2} fills>
             <Text weight="semibold">{expert.displayName}</Text>
-            {!expert.verified && <Text variant="small" tone="muted">{professionOf(expert)}</Text>}
+            {!expert.verified && (
+              <Text variant="small" tone="muted">
+                {professionOf(expert)}
+              </Text>
+            )}
             <Text variant="small" tone="muted">
               {[placeName(expert), distance].filter(Boolean).join(" · ")}
             </Text>

@@ -73,7 +73,9 @@ function Period({ period, number, onChange, onRemove }) {
           {TEXT.overnight(period)}
         </Text>
       )}
-      {onRemove && <Button isSmall kind="neutral" icon="trash-outline" label={TEXT.remove} onPress={onRemove} />}
+      {onRemove && (
+        <Button isSmall kind="neutral" icon="trash-outline" label={TEXT.remove} onPress={onRemove} />
+      )}
     </Panel>
   );
 }
@@ -81,7 +83,8 @@ function Period({ period, number, onChange, onRemove }) {
 function WeeklyHours({ value, onChange, error, pointedOut }) {
   // What the switch put away, so that a slip of the finger loses nothing.
   const [putAway, setPutAway] = useState([WORKING_WEEK]);
-  const replace = (index, periods) => onChange(value.flatMap((other, at) => (at === index ? periods : other)));
+  const replace = (index, periods) =>
+    onChange(value.flatMap((other, at) => (at === index ? periods : other)));
 
   function toggle() {
     if (value) setPutAway(value);
@@ -103,7 +106,13 @@ function WeeklyHours({ value, onChange, error, pointedOut }) {
             />
           ))}
           {value.length < MOST_PERIODS && (
-            <Button isSmall kind="soft" icon="add" label={TEXT.add} onPress={() => onChange([...value, nextPeriod(value)])} />
+            <Button
+              isSmall
+              kind="soft"
+              icon="add"
+              label={TEXT.add}
+              onPress={() => onChange([...value, nextPeriod(value)])}
+            />
           )}
         </VStack>
       )}

@@ -14,7 +14,9 @@ export default function HoursPanel({ expert }) {
       <HStack wraps gap={6}>
         <AvailabilityTags expert={expert} />
       </HStack>
-      {hoursFacts(expert).map((fact) => <Fact key={fact.label} {...fact} />)}
+      {hoursFacts(expert).map((fact) => (
+        <Fact key={fact.label} {...fact} />
+      ))}
     </Panel>
   );
 }

@@ -1,6 +1,7 @@
 import Panel from "#/components/ui/Panel";
 import Tag from "#/components/ui/Tag";
 import Touchable from "#/components/ui/Touchable";
+import VisitStats from "#/components/ui/VisitStats";
 import { OWN_SERVICES } from "#/text/services";
 
 import ServiceCauses from "./ServiceCauses";
@@ -23,6 +24,7 @@ export default function OwnServiceCard({ service }) {
           tag={<Tag label={OWN_SERVICES.status[status]} {...STATUS_LOOKS[status]} />}
         />
       </Touchable>
+      {service.stats && <VisitStats stats={service.stats} />}
       <ServiceCauses service={service} />
       <ServiceControls isSmall service={service} />
     </Panel>

@@ -6,7 +6,6 @@ import { VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 
-
 /** A service where its expert is known: its category, or `tag` instead, its title, area and price. */
 export function ServiceSummary({ service, tag }) {
   const { title, categoryId } = service;

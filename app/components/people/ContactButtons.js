@@ -46,13 +46,16 @@ export default function ContactButtons({ isCompact, ...contact }) {
 
   function reach(open, { isCall } = {}) {
     const isSignedIn = Boolean(useSession.getState().token);
-    if (!person.phone || !isSignedIn) return withAccount(() => reveal(isCall && isSignedIn && canDial()), contact);
+    if (!person.phone || !isSignedIn)
+      return withAccount(() => reveal(isCall && isSignedIn && canDial()), contact);
     onContact?.();
     return open().catch(() => setRevealed(person));
   }
   const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
   const write = () => openLink(whatsAppLink(person.phone, message));
-  const look = isCompact ? { isSmall: true, "aria-label": PEOPLE.callTo(person.displayName) } : { style: FLEX.share };
+  const look = isCompact
+    ? { isSmall: true, "aria-label": PEOPLE.callTo(person.displayName) }
+    : { style: FLEX.share };
 
   return (
     <>
@@ -65,7 +68,13 @@ export default function ContactButtons({ isCompact, ...contact }) {
           style={FLEX.share}
         />
       )}
-      <Button icon="call" label={PEOPLE.call} isBusy={isFetching} onPress={() => reach(call, { isCall: true })} {...look} />
+      <Button
+        icon="call"
+        label={PEOPLE.call}
+        isBusy={isFetching}
+        onPress={() => reach(call, { isCall: true })}
+        {...look}
+      />
       {revealed && <PhoneSheet person={revealed} message={message} onClose={() => setRevealed(null)} />}
     </>
   );

@@ -37,7 +37,10 @@ export function QuickChips({ filters: { availableNow, category }, onChange }) {
 /** What was set in the filter sheet, each with a way to take it off. */
 export function SetFilterChips({ filters: { verified, province, district, category }, onChange }) {
   const chips = [
-    province && [placeName({ provinceId: province, districtId: district }), { province: null, district: null }],
+    province && [
+      placeName({ provinceId: province, districtId: district }),
+      { province: null, district: null },
+    ],
     category && !SERVICES.mainKinds.has(category) && [categoryOf(category).name, { category: null }],
     verified && [SERVICES.verified, { verified: null }],
   ].filter(Boolean);

@@ -46,7 +46,11 @@ export default function DirectorySheet({ filters, onApply, onClose }) {
             about={placeName(home)}
             isOn={isAtHome}
             onPress={() =>
-              change(isAtHome ? { province: null, district: null } : { province: home.provinceId, district: home.districtId })
+              change(
+                isAtHome
+                  ? { province: null, district: null }
+                  : { province: home.provinceId, district: home.districtId },
+              )
             }
           />
         )}

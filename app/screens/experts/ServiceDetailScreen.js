@@ -1,5 +1,10 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { CATEGORY_ICONS, OTHER_SERVICES_SHOWN, SERVICE_WORDING as TEXT, serviceFacts } from "@tarim-agi/rules/serviceWording";
+import {
+  CATEGORY_ICONS,
+  OTHER_SERVICES_SHOWN,
+  SERVICE_WORDING as TEXT,
+  serviceFacts,
+} from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
 import ExpertCard from "#/components/experts/ExpertCard";
@@ -21,6 +26,7 @@ import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
+import VisitStats from "#/components/ui/VisitStats";
 import InvitationToApply from "#/components/verification/InvitationToApply";
 import { useLayout } from "#/hooks/useLayout";
 import { useGoBack, usePageTitle } from "#/hooks/useNavigationActions";
@@ -32,7 +38,6 @@ import { COMMON } from "#/text/common";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { OWN_SERVICES, SERVICES } from "#/text/services";
 import { GAP, GUTTER } from "#/theme/metrics";
-
 
 function Heading({ service }) {
   return (
@@ -48,6 +53,7 @@ function Heading({ service }) {
           </Text>
         </VStack>
       </HStack>
+      {service.stats && <VisitStats stats={service.stats} />}
       {service.status === "paused" && (
         <Notice tone="warning" icon="pause-circle" message={OWN_SERVICES.paused} />
       )}
@@ -60,7 +66,9 @@ function Terms({ service }) {
   return (
     <>
       <Panel>
-        {serviceFacts(service).map((fact) => <Fact key={fact.label} {...fact} />)}
+        {serviceFacts(service).map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
       </Panel>
       <Passage title={TEXT.description} text={service.description} />
     </>

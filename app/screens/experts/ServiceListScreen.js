@@ -28,7 +28,12 @@ const NARROWEST_CARD = 340;
 
 /** An empty result, with a way to loosen each filter that narrows it. */
 function NoServices({ filters, onChange }) {
-  const narrowing = ["availableNow", filters.district ? "district" : "province", "verified", "category"].filter((name) => filters[name]);
+  const narrowing = [
+    "availableNow",
+    filters.district ? "district" : "province",
+    "verified",
+    "category",
+  ].filter((name) => filters[name]);
   const ask = { label: SERVICES.askInForum, to: ["TopicEditor"] };
   if (narrowing.length === 0 && !filters.q)
     return <StateMessage icon="ribbon-outline" {...SERVICES.none} action={ask} />;
@@ -70,14 +75,30 @@ export default function ServiceListScreen({ navigation, route }) {
         <InboxBell />
       </TopBar>
       <HStack style={[column, { paddingBottom: 6 }]}>
-        <SearchField label={SERVICES.search} value={filters.q} onChange={(q) => change({ q })} style={FLEX.share} />
-        <IconButton kind="filled" icon="options-outline" label={SERVICES.filters.title} onPress={() => setIsFiltering(true)} />
+        <SearchField
+          label={SERVICES.search}
+          value={filters.q}
+          onChange={(q) => change({ q })}
+          style={FLEX.share}
+        />
+        <IconButton
+          kind="filled"
+          icon="options-outline"
+          label={SERVICES.filters.title}
+          onPress={() => setIsFiltering(true)}
+        />
       </HStack>
       <PagedList
         size="wide"
         list={list}
         columns={Math.max(1, Math.floor(contentWidth / (NARROWEST_CARD * fontScale)))}
-        renderItem={({ services }) => <DirectoryCard services={services} from={point} districtId={filters.district ?? viewer?.districtId} />}
+        renderItem={({ services }) => (
+          <DirectoryCard
+            services={services}
+            from={point}
+            districtId={filters.district ?? viewer?.districtId}
+          />
+        )}
         header={
           <VStack gap={2} style={{ paddingBottom: 6 }}>
             <QuickChips filters={filters} onChange={change} />
@@ -90,7 +111,9 @@ export default function ServiceListScreen({ navigation, route }) {
         clearance={isExpert ? FLOATING_CLEARANCE : 0}
       />
       {isExpert && <FloatingButton label={EXPERT_TITLES.newService} to={["ServiceEditor"]} />}
-      {isFiltering && <DirectorySheet filters={filters} onApply={change} onClose={() => setIsFiltering(false)} />}
+      {isFiltering && (
+        <DirectorySheet filters={filters} onApply={change} onClose={() => setIsFiltering(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
-export const NO_FILTERS = { q: null, province: null, district: null, category: null, verified: null, availableNow: null };
+export const NO_FILTERS = {
+  q: null,
+  province: null,
+  district: null,
+  category: null,
+  verified: null,
+  availableNow: null,
+};
 
 /** The filters in a web address. Whatever in it names nothing is left out. */
 export function filtersFrom({ ara, il, ilce, kategori, dogrulanmis, acik } = {}) {

@@ -1,8 +1,8 @@
 import { provinceOf } from "@tarim-agi/rules/places";
 import { View } from "react-native";
 
-import ProvinceFilter from "#/components/people/ProvinceFilter";
 import PersonRow from "#/components/people/PersonRow";
+import ProvinceFilter from "#/components/people/ProvinceFilter";
 import Chip from "#/components/ui/Chip";
 import PagedList from "#/components/ui/PagedList";
 import Screen from "#/components/ui/Screen";

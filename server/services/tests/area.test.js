@@ -29,7 +29,9 @@ test("the district filter agrees with the rule, for any area", async (t) => {
   const provinces = [2, 4, 42, 81];
   const areas = fc
     .subarray(provinces, { minLength: 1 })
-    .chain((ids) => fc.record({ areaProvinceIds: fc.constant(ids), areaDistrictIds: fc.subarray(districtIdsIn(ids)) }));
+    .chain((ids) =>
+      fc.record({ areaProvinceIds: fc.constant(ids), areaDistrictIds: fc.subarray(districtIdsIn(ids)) }),
+    );
   const sent = [];
   for (const area of fc.sample(areas, { seed: 42, numRuns: 20 }))
     sent.push({ ...area, id: (await expert.ok.post("/services", sampleService(area))).id });
@@ -43,14 +45,21 @@ test("the district filter agrees with the rule, for any area", async (t) => {
 test("districts narrow their own province only, and leave with it", async (t) => {
   const world = await startWorld(t);
   const expert = await world.expert();
-  const [cumra, meram, ermenek] = [place(42, "Çumra"), place(42, "Meram"), place(70, "Ermenek")].map(({ districtId }) => districtId);
+  const [cumra, meram, ermenek] = [place(42, "Çumra"), place(42, "Meram"), place(70, "Ermenek")].map(
+    ({ districtId }) => districtId,
+  );
   const comes = async (district) => (await world.visitor.all(`/services?district=${district}`)).length === 1;
 
   const stray = await expert.post("/services", sampleService({ areaDistrictIds: [ermenek] }));
   assert.match(stray.body.fields.areaDistrictIds, /illere bağlı olmalı/);
-  const { id } = await expert.ok.post("/services", sampleService({ areaProvinceIds: [42, 70], areaDistrictIds: [cumra] }));
+  const { id } = await expert.ok.post(
+    "/services",
+    sampleService({ areaProvinceIds: [42, 70], areaDistrictIds: [cumra] }),
+  );
   assert.deepEqual(await Promise.all([cumra, meram, ermenek].map(comes)), [true, false, true]);
-  assert.deepEqual((await expert.ok.put(`/services/${id}`, { priceNote: "Ücretsiz" })).areaDistrictIds, [cumra]);
+  assert.deepEqual((await expert.ok.put(`/services/${id}`, { priceNote: "Ücretsiz" })).areaDistrictIds, [
+    cumra,
+  ]);
   assert.deepEqual((await expert.ok.put(`/services/${id}`, { areaProvinceIds: [70] })).areaDistrictIds, []);
 });
 
@@ -73,7 +82,10 @@ test("the rule of who takes calls agrees with its SQL, in every half hour of the
         .selectFrom("services")
         .select(moments.map((moment, step) => isAvailableAt(moment).as(`at${step}`)))
         .executeTakeFirst();
-      assert.deepEqual(Object.values(row).map(Boolean), moments.map((moment) => isAvailableIn(given, slotAt(moment))));
+      assert.deepEqual(
+        Object.values(row).map(Boolean),
+        moments.map((moment) => isAvailableIn(given, slotAt(moment))),
+      );
     }),
     { seed: 724, numRuns: 25 },
   );
@@ -82,21 +94,34 @@ test("the rule of who takes calls agrees with its SQL, in every half hour of the
 test("availableNow follows Türkiye's clock across midnight, and an expert's changes", async (t) => {
   const world = await startWorld(t);
   const hours = [{ days: [7], opens: "22:00", closes: "02:00" }];
-  const experts = { night: await world.expert({ hours }), urgent: await world.expert({ onCall: true }), silent: await world.expert() };
-  for (const [title, expert] of Object.entries(experts)) await expert.ok.post("/services", sampleService({ title }));
-  const available = async () => (await world.visitor.all("/services?availableNow=true")).map(({ title }) => title).sort();
+  const experts = {
+    night: await world.expert({ hours }),
+    urgent: await world.expert({ onCall: true }),
+    silent: await world.expert(),
+  };
+  for (const [title, expert] of Object.entries(experts))
+    await expert.ok.post("/services", sampleService({ title }));
+  const available = async () =>
+    (await world.visitor.all("/services?availableNow=true")).map(({ title }) => title).sort();
 
   // The next Sunday at 21:30 in Türkiye.
   const week = 7 * 24 * HOUR;
   world.travel(week - ((world.context.now() - Date.parse("2023-01-01T21:30+03:00")) % week));
-  for (const [wait, expected] of [[0, ["urgent"]], [0.5, ["night", "urgent"]], [3.9, ["night", "urgent"]], [0.1, ["urgent"]]]) {
+  for (const [wait, expected] of [
+    [0, ["urgent"]],
+    [0.5, ["night", "urgent"]],
+    [3.9, ["night", "urgent"]],
+    [0.1, ["urgent"]],
+  ]) {
     world.travel(wait * HOUR);
     assert.deepEqual(await available(), expected);
   }
 
   await experts.urgent.ok.put("/me", { onCall: false });
   const edit = { hours: [{ days: [1], opens: "2.00", closes: "24:00" }], base: { hours } };
-  assert.deepEqual((await experts.night.ok.put("/me", edit)).hours, [{ days: [1], opens: "02:00", closes: "00:00" }]);
+  assert.deepEqual((await experts.night.ok.put("/me", edit)).hours, [
+    { days: [1], opens: "02:00", closes: "00:00" },
+  ]);
   assert.deepEqual(await available(), ["night"]);
 
   for (const wrong of [{ days: [] }, { days: [8] }, { opens: "08:10" }, { closes: null }])

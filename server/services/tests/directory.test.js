@@ -77,7 +77,11 @@ test("the order agrees with an independent haversine across page borders", async
 
 test("an expert's services stand together across pages, among neighbours at the same point", async (t) => {
   const world = await startWorld(t);
-  const experts = [await world.expert({ profession: "Zooteknist" }), await world.expert(), await world.expert()];
+  const experts = [
+    await world.expert({ profession: "Zooteknist" }),
+    await world.expert(),
+    await world.expert(),
+  ];
   for (let round = 0; round < 8; round += 1)
     for (const expert of experts) await expert.ok.post("/services", sampleService());
 
@@ -87,6 +91,12 @@ test("an expert's services stand together across pages, among neighbours at the 
     assert.deepEqual([new Set(idsOf(listed)).size, headings.length], [24, 3], query);
     assert.equal(headings.find(({ ownerId }) => ownerId === experts[0].id).owner.profession, "Zooteknist");
   }
+
+  const newestOwner = async () => (await world.visitor.ok.get("/services")).items[0].ownerId;
+  const { id } = await experts[0].ok.post("/services", sampleService());
+  assert.equal(await newestOwner(), experts[0].id);
+  await experts[0].ok.delete(`/services/${id}`);
+  assert.equal(await newestOwner(), experts[2].id);
 });
 
 test("services follow their expert's place, and forget an exact point that is taken back", async (t) => {

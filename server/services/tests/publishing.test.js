@@ -7,6 +7,7 @@ import { PROVINCES } from "@tarim-agi/rules/places";
 import serviceKind from "#server/services/kind.js";
 import { idsOf } from "#server/testing/client.js";
 import { sampleService } from "#server/testing/experts.js";
+import { settledInbox } from "#server/testing/forums.js";
 import { startWorld } from "#server/testing/world.js";
 
 async function startWithService(t) {
@@ -142,4 +143,41 @@ test("an owner's services can be exported, and erased down to their search terms
   await db.deleteFrom("profiles").where("id", "=", expert.id).execute();
   assert.deepEqual(await db.selectFrom("services").select("id").execute(), []);
   assert.deepEqual(await db.selectFrom("serviceSearch").select("id").execute(), []);
+});
+
+test("followers hear of a new service once, and only while it is public", async (t) => {
+  const world = await startWorld(t);
+  const [expert, follower] = [await world.expert(), await world.member()];
+  await follower.ok.post("/follows", { followeeId: expert.id });
+  const inbox = async () =>
+    (await settledInbox(world, follower)).items.map(({ kind, targetId, body }) => [kind, targetId, body]);
+
+  const service = sampleService({ id: randomUUID() });
+  for (let sent = 0; sent < 2; sent += 1) await expert.ok.post("/services", service);
+  const path = `/services/${service.id}`;
+  await expert.ok.put(path, { title: "Yaprak analizi" });
+  assert.deepEqual(await inbox(), [["new_service_from_followed", service.id, "Yaprak analizi"]]);
+
+  await expert.ok.put("/me", { type: "member" });
+  assert.deepEqual(await inbox(), []);
+  await expert.ok.put("/me", { type: "expert" });
+  await expert.ok.delete(path);
+  assert.deepEqual(await inbox(), []);
+});
+
+test("only the owner sees a service's totals, which count each other person once", async (t) => {
+  const { world, expert, path } = await startWithService(t);
+  const moderator = await world.moderator();
+  for (const user of [expert, moderator, moderator]) {
+    await user.ok.get(path);
+    await user.ok.post(`${path}/contacts`);
+  }
+  assert.equal((await moderator.ok.get(path)).stats, undefined);
+  await world.visitor.ok.get(path);
+
+  const stats = { views: 2, contacts: 1 };
+  assert.deepEqual((await expert.ok.get(path)).stats, stats);
+  assert.deepEqual((await expert.ok.get("/me/export")).services[0].stats, stats);
+  await expert.ok.post(`${path}/pause`);
+  assert.equal((await moderator.post(`${path}/contacts`)).status, 404);
 });

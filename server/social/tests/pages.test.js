@@ -48,6 +48,22 @@ test("a page counts its owner's topics and replies", async (t) => {
   assert.deepEqual([postCount, topicCount, replyCount], [3, 1, 2]);
 });
 
+test("a page counts the replies that solved other people's topics", async (t) => {
+  const world = await startWorld(t);
+  const [expert, asker] = [await world.expert(), await world.member()];
+  async function solve(author) {
+    const topic = await postTopic(author);
+    await postReply(expert, topic, "Önce bir fotoğraf ekleyin.");
+    const reply = await postReply(expert, topic);
+    await author.ok.put(`/topics/${topic.id}/solution`, { replyId: reply.id });
+    return reply;
+  }
+  const [, , deleted] = [await solve(expert), await solve(asker), await solve(asker)];
+  assert.equal((await pageOf(world.visitor, expert)).solutionCount, 2);
+  await expert.ok.delete(`/replies/${deleted.id}`);
+  assert.equal((await pageOf(world.visitor, expert)).solutionCount, 1);
+});
+
 test("a Member's page drops the contact details of an earlier type", async (t) => {
   const world = await startWorld(t);
   const user = await world.farmer(BUSINESS);

@@ -83,6 +83,7 @@ GET    /services/:id                                   200 200 200 200 200 200 2
 GET    /services/:id                                   404 404 404 200 404 404 404 404 200 hiddenService
 POST   /services                                       401 403 403 201 403 201 403 403 403 service
 PUT    /services/:id                                   401 403 403 200 403 403 403 403 403 service
+POST   /services/:id/contacts                          401 204 204 204 204 204 204 403 204 service
 POST   /services/:id/pause                             401 403 403 200 403 403 403 403 403 service
 POST   /services/:id/resume                            401 403 403 200 403 403 403 403 403 service
 DELETE /services/:id                                   401 403 403 204 403 403 403 403 403 service

@@ -14,10 +14,12 @@ async function addColumns(db) {
   // See services/area.js and services/availability.js.
   await add("services", "areaDistricts", "text", startsAt("[]"));
   await add("services", "availability", "text", startsAt(""));
-  // When the owner last published a service. It keeps their services together among the newest.
+  // When the owner published their newest service. It keeps their services together among the newest.
   await add("services", "ownerLatestAt", "bigint", startsAt(0));
-  await sql`update services set "ownerLatestAt" =
-    (select max(own."createdAt") from services as own where own."ownerId" = services."ownerId")`.execute(db);
+  await sql`update services set "ownerLatestAt" = (select max(own."createdAt") from services as own
+    where own."ownerId" = services."ownerId" and own.state != 'deleted') where state != 'deleted'`.execute(
+    db,
+  );
 }
 
 /** The directory's indexes, now with each expert's services side by side. */
