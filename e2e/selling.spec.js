@@ -192,6 +192,10 @@ test("an owner reprices in place, edits, copies and deletes @wide", async ({ ope
   await expect(text(page, "90 gün kaldı")).toBeVisible();
 
   await button(page, "Fiyatı değiştir").click();
+  await fillIn(dialog(page), { "Yeni fiyat": "14,25" });
+  await button(page, "Kaydet").click();
+  await expect(dialog(page)).toContainText("Önceki fiyatınız: 13.500 ₺ / ton");
+  await button(page, "Düzelt").click();
   await fillIn(dialog(page), { "Yeni fiyat": "14.250" });
   await button(page, "Kaydet").click();
   await expect(adCards(page)).toContainText("14.250 ₺/ ton(14,25 ₺/kg)");

@@ -1,5 +1,6 @@
+import { fromTermBits } from "../adTerms.js";
 import { GROUPS, OTHER_CATEGORY, productOf } from "../catalogue/products.js";
-import { LAND_CATEGORY , categoryOf } from "../categories.js";
+import { LAND_CATEGORY, categoryOf } from "../categories.js";
 import { hasVariety } from "./lexicon.js";
 import { tokenOfLot } from "./lots.js";
 import { findPhrases } from "./phrases.js";
@@ -82,7 +83,7 @@ function addSold(tokens, goods) {
   if (goods.plantId) tokens.add(mentionToken(goods.plantId));
 }
 
-function addAd(tokens, title, { productId, categoryId, lotKg }) {
+function addAd(tokens, title, { productId, categoryId, lotKg, terms = 0 }) {
   const read = subjectsOf(title, categoryId).map(({ goods }) => goods);
   const chosen = productOf(productId);
   const sold = chosen && !read.includes(chosen) ? [chosen] : read;
@@ -95,6 +96,7 @@ function addAd(tokens, title, { productId, categoryId, lotKg }) {
   }
   for (const group of GROUPS)
     if (categoryId && group.coversCategoryId === categoryId) tokens.add(soldInGroupToken(group.id));
+  if (fromTermBits(terms).includes("forRent")) tokens.add(TO_LET_TOKEN);
   if (sold[0]?.categoryId === LAND_CATEGORY && !tokens.has(TO_LET_TOKEN)) tokens.add(FOR_SALE_TOKEN);
   tokens.add(tokenOfLot(lotKg));
 
@@ -110,8 +112,8 @@ function addAd(tokens, title, { productId, categoryId, lotKg }) {
 
 /**
  * The distinct tokens under which a record is indexed. `kind` is "ad", "service", "profile" or
- * "topic", and any other field may be absent. `name` is a person's, and `lotKg` is the weight of all
- * that an ad offers.
+ * "topic", and any other field may be absent. `name` is a person's, `lotKg` is the weight of all
+ * that an ad offers, and `terms` are its terms as stored.
  */
 export function documentTokens(record) {
   const { kind, title, description, name, profession, categoryId, provinceId, districtId } = record;

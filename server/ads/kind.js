@@ -29,8 +29,8 @@ export default {
   async findContent({ db, now }, id) {
     const row = await findAd(db, id);
     if (!row || row.state === "deleted") return null;
-    const { title, description, photos, categoryId, price, unit } = toAd(row, now());
-    return { title, text: description, photos, categoryId, price, unit };
+    const { title, description, photos, categoryId, price, unit, pack, terms } = toAd(row, now());
+    return { title, text: description, photos, categoryId, price, unit, pack, terms };
   },
 
   async erase(context, profileId) {

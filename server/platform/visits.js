@@ -10,7 +10,7 @@ import { addTotals, findTotals } from "./visitQueries.js";
 
 const WRITE_EVERY_MS = 30_000;
 const ROWS_PER_WRITE = 500;
-const MOST_REMEMBERED = 200_000;
+const MOST_REMEMBERED = 100_000;
 
 // Libraries for this take the phone app's own HTTP client for a robot. Cubot makes phones.
 const CRAWLER = /(?<!cu)bot|crawl|spider|slurp|preview|externalhit|whatsapp|google|lighthouse|https?:/i;

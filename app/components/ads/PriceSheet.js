@@ -8,6 +8,8 @@ import Sheet from "#/components/ui/Sheet";
 import SubmitButton from "#/components/ui/SubmitButton";
 import { useForm } from "#/hooks/useForm";
 import { changePrices } from "#/hooks/useOwnAds";
+import { usePriceCheck } from "#/hooks/usePriceCheck";
+import { useGoingPrice } from "#/hooks/useProducts";
 import { toast } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 import { OWN_ADS } from "#/text/ownAds";
@@ -16,10 +18,13 @@ import PriceField from "./PriceField";
 
 export default function PriceSheet({ ad, onClose }) {
   const [seen] = useState(ad);
+  const perKg = useGoingPrice(ad.productId);
+  const confirmPrice = usePriceCheck({ perKg, earlier: seen });
   const form = useForm({
     schema: object({ price: priceField(() => ad.unit) }),
     initialValues: { price: formatLiraAmount(ad.price) },
     async save({ price }) {
+      if (!(await confirmPrice({ ...seen, price }))) return;
       await changePrices([seen], cellsOf([{ id: ad.id, price }]));
       onClose();
       toast(OWN_ADS.done.saved);
@@ -32,6 +37,7 @@ export default function PriceSheet({ ad, onClose }) {
         label={OWN_ADS.newPrice}
         unit={ad.unit}
         goods={ad}
+        perKg={perKg}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={form.submit}

@@ -14,9 +14,7 @@ import { PackField, UnitField } from "#/components/ads/UnitFields";
 import PlaceFields from "#/components/places/PlaceFields";
 import Button from "#/components/ui/Button";
 import ChipsField from "#/components/ui/ChipsField";
-import Notice from "#/components/ui/Notice";
 import Panel from "#/components/ui/Panel";
-import { VStack } from "#/components/ui/Stacks";
 import TextField from "#/components/ui/TextField";
 import { AD_EDITOR } from "#/text/adEditor";
 
@@ -92,10 +90,7 @@ export default function AdPriceStep({ form, advice: { field, product, perKg }, a
       )}
       <UnitField product={product} {...field("unit")} />
       {isPacked && <PackField unit={unit} product={product} {...field("pack")} />}
-      <VStack gap={8}>
-        <PriceField label={priceLabel(ad)} unit={unit} goods={goods} {...field("price")} />
-        {perKg && <Notice tone="muted" icon="scale-outline" message={AD_EDITOR.goingPrice(perKg)} />}
-      </VStack>
+      <PriceField label={priceLabel(ad)} {...{ unit, goods, perKg }} {...field("price")} />
       <AmountField name="quantity" unit={unit} {...field("quantity")} />
       <PlaceFields province={field("provinceId")} district={field("districtId")} />
       <Extras ad={ad} field={field} terms={TERMS.filter((term) => !isLand || term !== "forRent")} />

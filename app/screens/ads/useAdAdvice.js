@@ -1,12 +1,10 @@
-import { doubtAbout } from "@tarim-agi/rules/adDoubts";
 import { AD_FIELDS } from "@tarim-agi/rules/adFields";
 import { withRent } from "@tarim-agi/rules/adTerms";
 import { isSameValue } from "@tarim-agi/rules/changes";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { usePriceCheck } from "#/hooks/usePriceCheck";
 import { useGoingPrice, useProposal } from "#/hooks/useProducts";
-import { confirm } from "#/stores/messages";
-import { questionAbout } from "#/text/adEditor";
 
 const valuesOf = ({ product, unit, pack, isForRent }) => ({
   categoryId: product.categoryId,
@@ -67,18 +65,7 @@ export function useAdAdvice(form, { isEdit }) {
     form.set(name, value);
   }
 
-  const confirmed = useRef(null);
-
-  /** Asks about a price or a unit that looks like a slip, once. Resolves to whether the ad may be saved. */
-  async function confirmPrice(ad) {
-    const known = { product, perKg, earlier: form.values.base };
-    const doubt = doubtAbout(ad, known);
-    const question = doubt && questionAbout(doubt, ad, known);
-    if (!question || isSameValue(question, confirmed.current)) return true;
-    if ((await confirm(question)) === false) confirmed.current = question;
-    return confirmed.current === question;
-  }
-
+  const confirmPrice = usePriceCheck({ product, perKg, earlier: form.values.base });
   const field = (name) => ({ ...form.field(name), onChange: (value) => change(name, value) });
   return { product, perKg, isLoading, field, confirmPrice };
 }

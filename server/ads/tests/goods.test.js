@@ -5,6 +5,7 @@ import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { DAY, HOUR } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
+import { idsOf } from "#server/testing/client.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { startWorld } from "#server/testing/world.js";
 
@@ -56,6 +57,16 @@ test("a pack, terms, a minimum order and a ready date are read as typed, or refu
     assert.deepEqual(Object.keys(body.fields), [field]);
     assert.match(body.fields[field], message);
   }
+});
+
+test("a field that is marked as to let is found as such, whatever its title says", async (t) => {
+  const world = await startWorld(t);
+  const farmer = await world.farmer();
+  const field = { title: "Sulu tarla", categoryId: 17, unit: "decare" };
+  const toLet = await farmer.ok.post("/ads", sampleAd({ ...field, terms: ["forRent"] }));
+  const forSale = await farmer.ok.post("/ads", sampleAd(field));
+  assert.deepEqual(idsOf(await world.visitor.all("/ads?q=kiralık tarla")), [toLet.id]);
+  assert.deepEqual(idsOf(await world.visitor.all("/ads?q=satılık tarla")), [forSale.id]);
 });
 
 test("an ad says when its price last changed, which no other edit moves", async (t) => {
