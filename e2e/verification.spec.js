@@ -2,6 +2,7 @@ import { DAY } from "@tarim-agi/rules/time";
 import sharp from "sharp";
 
 import { applyForBadge, grantBadge } from "#server/testing/experts.js";
+import { samplePdf } from "#server/testing/pdfs.js";
 
 import {
   button,
@@ -19,7 +20,7 @@ import { expect, test } from "./support/fixtures.js";
 const BADGE = /rozetin anlamı/;
 
 async function addDocument(page, size) {
-  await chooseFiles(page, button(page, /Belge fotoğrafı ekle/), [await photoFile(size)]);
+  await chooseFiles(page, button(page, /Fotoğraf ekle/), [await photoFile(size)]);
   await expect(text(page, "Yakınlaştırıp")).toBeVisible();
 }
 
@@ -44,7 +45,7 @@ test("an expert applies, a moderator approves, and the badge and a notification 
   await field(page, "Meslek veya unvan").fill("veter");
   await button(page, "Veteriner Hekim").click();
   await button(page, "Başvuruyu gönder").click();
-  await expect(text(page, "belgenizin fotoğrafını ekleyin")).toBeVisible();
+  await expect(text(page, "belgenizi ekleyin")).toBeVisible();
   await addDocument(page, { width: 3600, height: 2400 });
   await button(page, "Yakınlaştır").click();
   await fillIn(page, { Not: "Oda sicil no 1234" });
@@ -114,7 +115,7 @@ test("a rejection gives its reason and a way to apply again, also after a failed
   await link(page, "Yeniden başvur").click();
   await expect(field(page, "Not")).toHaveValue("2015 mezunuyum");
   await page.route("**/uploads?*", (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await chooseFiles(page, button(page, /Belge fotoğrafı ekle/), [await photoFile()]);
+  await chooseFiles(page, button(page, /Fotoğraf ekle/), [await photoFile()]);
   await expect(text(page, "Yüklenemeyen fotoğraf var")).toBeVisible();
   await expect(button(page, "Başvuruyu gönder")).toBeDisabled();
   await button(page, "Yeniden dene").click();
@@ -148,4 +149,42 @@ test("the badge keeps what was approved through edits, until it is revoked", asy
   await expect(button(page, BADGE)).toHaveCount(0);
   await link(page, "Yeniden başvur").click();
   await expect(button(page, "Başvuruyu gönder")).toBeEnabled();
+});
+
+test("a verified expert applies for another profession with a PDF, whose pages a moderator turns", async ({
+  open,
+  world,
+}) => {
+  const [expert, moderator] = [await world.expert(), await world.moderator()];
+  await grantBadge(moderator, expert);
+  const page = await open("/hesap/dogrulama", { as: expert });
+  const addPdf = (pages) =>
+    chooseFiles(page, button(page, /PDF ekle/), [
+      { name: "belge.pdf", mimeType: "application/pdf", buffer: samplePdf({ pages }) },
+    ]);
+
+  await button(page, "Başka bir meslek için başvur").click();
+  await fillIn(page, {
+    "Meslek veya unvan": "Veteriner Hekim",
+    "Barkod veya oda sicil numarası": "YOK1A2B3C",
+  });
+  await addPdf(6);
+  await expect(text(page, "Bu PDF 6 sayfa.")).toBeVisible();
+  await addPdf(2);
+  await expect(text(page, "Sayfa 1 / 2")).toBeVisible();
+  await button(page, "Başvuruyu gönder").click();
+  await expect(heading(page, "Başvurunuz bize ulaştı")).toBeVisible();
+
+  const desk = await open("/moderasyon", { as: moderator });
+  await link(desk, /Örnek Danışmanlık/).click();
+  await expect(text(desk, "YOK1A2B3C")).toBeVisible();
+  await expect(text(desk, "Şimdiki rozeti: Ziraat Mühendisi.")).toBeVisible();
+  await Promise.all([desk.waitForResponse("**/documents/*/2.jpg"), button(desk, "Sonraki sayfa").click()]);
+  await button(desk, "Döndür").click();
+  await expect(
+    desk.locator("[style*='rotate(90deg)']").getByRole("img", { name: "Başvuru belgesi" }),
+  ).toBeVisible();
+  await button(desk, "Onayla").click();
+  await button(dialog(desk), "Onayla").click();
+  await expect(button(page, BADGE)).toContainText("Veteriner Hekim");
 });

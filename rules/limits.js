@@ -43,7 +43,10 @@ export const SERVICE_LIMITS = {
   perExpert: 20,
 };
 
-export const VERIFICATION_LIMITS = { note: { max: 500 } };
+export const VERIFICATION_LIMITS = { note: { max: 500 }, registryNumber: { max: 60 } };
+
+/** A verification document's. Its size is limited as a photo's is. */
+export const PDF_LIMITS = { pages: 5, seconds: 12, memory: 256 * 1024 * 1024 };
 
 export const FORUM_LIMITS = {
   title: { min: 5, max: 120 },
@@ -52,7 +55,13 @@ export const FORUM_LIMITS = {
   photos: 4,
 };
 
-export const REPORT_LIMITS = { reason: { min: 1, max: 500 }, amendedNote: 5000, perDay: 10, toHide: 3 };
+export const REPORT_LIMITS = {
+  reason: { min: 1, max: 500 },
+  amendedNote: 5000,
+  perDay: 10,
+  toHide: 3,
+  decidedAtOnce: 100,
+};
 
 export const PHOTO_LIMITS = {
   longSide: 1600,

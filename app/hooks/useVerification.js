@@ -15,12 +15,19 @@ async function readRequests() {
   return requests;
 }
 
-/** `data.latest` is the newest own request, which tells where an expert stands; there may be none. */
+// A badge may be revoked after a later request has ended.
+const changedAt = ({ revokedAt, reviewedAt, createdAt }) => Date.parse(revokedAt ?? reviewedAt ?? createdAt);
+
+const latestOf = (requests) =>
+  requests.find(({ status }) => status === "pending") ??
+  [...requests].sort((a, b) => changedAt(b) - changedAt(a))[0];
+
+/** `data.latest` is the own request that tells where an expert stands; there may be none. */
 export const useOwnVerification = () =>
   useQuery({
     queryKey: KEYS.verification.named("own"),
     queryFn: readRequests,
-    select: ({ items }) => ({ latest: items[0] }),
+    select: ({ items }) => ({ latest: latestOf(items) }),
   });
 
 /** A refusal may mean that another device has applied meanwhile, so the standing is read again either way. */

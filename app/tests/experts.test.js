@@ -39,8 +39,12 @@ test("an expert applies for verification, and a moderator sees the document from
   const expert = await server.person("expert");
   const app = await launchAs(expert, { page: "/hesap/dogrulama" });
   await app.fillIn({ "Meslek veya unvan": "Ziraat Mühendisi" });
+  phone.document = Buffer.from(await server.pdf(2));
+  await app.tap(/PDF ekle/);
+  await app.see("Sayfa 1 / 2");
+  await app.tap("Belgeyi kaldır");
   phone.picker = async () => [await picture()];
-  await app.tap(/Belge fotoğrafı ekle/, "Fotoğraf çek");
+  await app.tap(/Fotoğraf ekle/, "Fotoğraf çek");
   await app.control("Değiştir");
   await app.tap("Başvuruyu gönder");
   await app.see("Başvurunuz inceleniyor");

@@ -67,9 +67,12 @@ export const MODERATION = {
     title: "Başvuru",
     applied: (date) => `${timeAgo(date)} başvurdu`,
     again: (count) => `${count} eski başvuru`,
-    document: "Başvuru belgesi",
-    check: "Belgedeki adı ve mesleği başvuruyla karşılaştırın.",
+    check: "Belgeyle karşılaştırın",
+    name: "Ad",
     profession: "Doğrulanacak meslek",
+    noNumber: "Yazılmamış",
+    replaces: (profession) =>
+      `Şimdiki rozeti: ${profession}. Onaylarsanız yenisiyle değişir, reddederseniz kalır.`,
     note: "Notu",
     description: "Tanıtımı",
     renamed: (name) => `Başvurudaki adı “${name}” idi. Rozet, şimdiki adına verilir.`,
@@ -81,6 +84,7 @@ export const MODERATION = {
     statuses: {
       approved: "Onaylandı",
       rejected: "Reddedildi",
+      replaced: "Yeni rozetle değişti",
       revoked: "Rozeti geri alındı",
       cancelled: "İptal edildi",
     },

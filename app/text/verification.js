@@ -1,3 +1,5 @@
+import { PDF_LIMITS, PHOTO_LIMITS } from "@tarim-agi/rules/limits";
+
 import { longDate } from "./dates";
 
 export const VERIFICATION = {
@@ -10,14 +12,56 @@ export const VERIFICATION = {
   intro: "Belgenizi bir moderatör inceler. Onaylanırsa adınızın yanında rozetiniz ve mesleğiniz görünür.",
   profession: "Meslek veya unvan",
   suggestions: "Önerilen meslekler",
-  document: "Belge fotoğrafı",
-  addDocument: "Belge fotoğrafı ekle",
-  documentKinds: "Diploma veya oda kayıt belgesi",
-  documentHint: "Belgenin tamamı görünsün, yazılar okunsun. Kimlik numaranızı kapatabilirsiniz.",
+  anotherProfession: {
+    apply: "Başka bir meslek için başvur",
+    intro: (profession) =>
+      `Karar verilene kadar ${profession} rozetiniz kalır. Onaylanırsa rozetinizde yeni mesleğiniz yazar.`,
+  },
+  document: "Diploma veya oda kayıt belgesi",
+  addPhoto: { label: "Fotoğraf ekle", about: "Belgenin tamamı görünsün" },
+  pdf: {
+    add: { label: "PDF ekle", about: `En çok ${PDF_LIMITS.pages} sayfa` },
+    progress: (part) => (part < 1 ? `Yükleniyor: %${Math.round(part * 100)}` : "Sayfalar açılıyor"),
+    waiting: "Belgeniz yükleniyor.",
+    tooLarge: `Dosya en çok ${PHOTO_LIMITS.bytes / 1024 ** 2} MB olabilir. Belgenin fotoğrafını da yükleyebilirsiniz.`,
+    unreadable: "Bu dosya açılamadı. Cihazınıza indirip yeniden seçin.",
+    remove: "Belgeyi kaldır",
+  },
+  help: {
+    title: "Belgemi nereden alırım?",
+    ways: [
+      {
+        icon: "school-outline",
+        label: "e-Devlet’ten",
+        value:
+          "turkiye.gov.tr’de “Yükseköğretim Mezun Belgesi Sorgulama” diye arayın. Barkodlu belgeyi oluşturup PDF olarak indirin.",
+      },
+      {
+        icon: "business-outline",
+        label: "Odanızdan",
+        value: "Kayıtlı olduğunuz meslek odasından üyelik veya oda kayıt belgesi isteyin.",
+      },
+      {
+        icon: "camera-outline",
+        label: "Elinizdeki diplomadan",
+        value: "Aydınlık bir yerde, tam karşıdan fotoğrafını çekin.",
+      },
+    ],
+  },
+  viewer: {
+    document: "Başvuru belgesi",
+    rotate: "Döndür",
+    previous: "Önceki sayfa",
+    next: "Sonraki sayfa",
+    page: (number, count) => `Sayfa ${number} / ${count}`,
+  },
+  registryNumber: "Barkod veya oda sicil numarası",
+  registryNumberHint: "Yalnızca moderatörler görür ve belgeyle birlikte silinir.",
+  documentHint: "Yazılar okunsun. Kimlik numaranızı kapatabilirsiniz.",
   legibilityHint: "Yakınlaştırıp adınızın ve mesleğinizin okunduğuna bakın.",
   replaceDocument: "Değiştir",
   note: "Not",
-  noteExample: "Örnek: Oda sicil numaranız",
+  noteExample: "Örnek: Belgede önceki soyadım yazıyor",
   privacy: {
     title: "Belgeniz gizli kalır.",
     message:

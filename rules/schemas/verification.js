@@ -1,12 +1,13 @@
 import { REPORT_LIMITS, VERIFICATION_LIMITS } from "../limits.js";
-import { idField, textField, uploadField } from "./fields.js";
+import { idField, lineField, textField, uploadField } from "./fields.js";
 import { profileSchema } from "./profile.js";
 import { pageField, searchField } from "./query.js";
 import { object, string } from "./yup.js";
 
 export const verificationRequestSchema = object({
   profession: profileSchema.fields.profession.required("Mesleğinizi veya unvanınızı yazın."),
-  documentUrl: uploadField().required("Diplomanızın veya oda kayıt belgenizin fotoğrafını ekleyin."),
+  documentUrl: uploadField().required("Diplomanızın veya oda kayıt belgenizi ekleyin."),
+  registryNumber: lineField(VERIFICATION_LIMITS.registryNumber),
   note: textField(VERIFICATION_LIMITS.note),
 });
 

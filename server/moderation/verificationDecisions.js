@@ -3,8 +3,13 @@ import { breaksRule, forbidden, notFound } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { toPublicProfile } from "#server/profiles/publicProfile.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
-import { alreadyDecided, closeRequest, requestNotFound } from "#server/verification/actions.js";
-import { findRequest, revokeApproval } from "#server/verification/queries.js";
+import {
+  alreadyDecided,
+  closeRequest,
+  requestNotFound,
+  unlessVerified,
+} from "#server/verification/actions.js";
+import { endApproval, findPendingRequestOf, findRequest } from "#server/verification/queries.js";
 
 import { logDecision } from "./log.js";
 
@@ -14,7 +19,11 @@ const NOTICES = {
   revoke_verification: "Doğrulama rozetiniz kaldırıldı",
 };
 
-const NO_BADGE = { verification: "none", verifiedProfession: null, verifiedName: null, verifiedAt: null };
+const NO_BADGE = { verifiedProfession: null, verifiedName: null, verifiedAt: null };
+
+/** The profession that a profile keeps when an `approval` ends: not one that came with that badge. */
+const ownProfession = ({ profession }, approval) =>
+  approval?.filledProfession && approval.profession === profession ? null : profession;
 
 function lockSubject(db, moderator, profileId) {
   if (profileId === moderator.id)
@@ -57,6 +66,10 @@ export function approveRequest(context, moderator, id, { displayName }) {
       );
 
     const now = context.now();
+    const profession = ownProfession(
+      applicant,
+      await endApproval(context.db, applicant.id, { status: "replaced" }),
+    );
     await logAndTell(context, moderator, applicant.id, {
       action: "approve_verification",
       body: `Profilinizde artık doğrulama rozeti görünüyor: ${request.profession}`,
@@ -65,14 +78,14 @@ export function approveRequest(context, moderator, id, { displayName }) {
       outcome: {
         status: "approved",
         reviewedAt: now,
-        filledProfession: Number(applicant.profession === null),
+        filledProfession: Number(profession === null),
       },
       profile: {
         verification: "verified",
         verifiedProfession: request.profession,
         verifiedName: applicant.displayName,
         verifiedAt: now,
-        profession: applicant.profession ?? request.profession,
+        profession: profession ?? request.profession,
       },
     });
   });
@@ -83,7 +96,7 @@ export function rejectRequest(context, moderator, id, reason) {
     await logAndTell(context, moderator, applicant.id, { action: "reject_verification", reason });
     return closeRequest(context, request, {
       outcome: { status: "rejected", reason, reviewedAt: context.now() },
-      profile: { verification: "rejected" },
+      profile: unlessVerified(applicant, "rejected"),
     });
   });
 }
@@ -96,9 +109,16 @@ export function revokeVerification(context, moderator, profileId, reason) {
     if (profile.verification !== "verified")
       throw breaksRule("not_verified", "Bu profilde doğrulama rozeti yok.");
 
-    const approval = await revokeApproval(db, profileId, { reason, revokedAt: context.now() });
-    const cameWithBadge = approval?.filledProfession && approval.profession === profile.profession;
-    const changes = { ...NO_BADGE, profession: cameWithBadge ? null : profile.profession };
+    const approval = await endApproval(db, profileId, {
+      status: "revoked",
+      reason,
+      revokedAt: context.now(),
+    });
+    const changes = {
+      ...NO_BADGE,
+      verification: (await findPendingRequestOf(db, profileId)) ? "pending" : "none",
+      profession: ownProfession(profile, approval),
+    };
     await updateProfile(db, profileId, changes);
     await logAndTell(context, moderator, profileId, { action: "revoke_verification", reason });
     return toPublicProfile({ ...profile, ...changes });

@@ -5,7 +5,7 @@ import {
   verifiedProfilesQuery,
 } from "@tarim-agi/rules/schemas/verification";
 
-import { arrayOf, extended, integer, listOf } from "#server/platform/http/shapes.js";
+import { arrayOf, extended, integer, listOf, orNull, text } from "#server/platform/http/shapes.js";
 import { publicProfileShape } from "#server/profiles/shapes.js";
 import { requestShape } from "#server/verification/shapes.js";
 
@@ -13,6 +13,7 @@ import { approveRequest, rejectRequest, revokeVerification } from "./verificatio
 import { listPendingRequests, listVerifiedProfiles, readRequest } from "./verificationQueue.js";
 
 const caseShape = extended(requestShape, {
+  registryNumber: orNull(text),
   profile: publicProfileShape,
   earlierRequests: arrayOf(requestShape),
 });

@@ -2,7 +2,7 @@ import { once } from "node:events";
 
 import { ZipFile } from "yazl";
 
-import { addressOf, fileNamesOf } from "#server/uploads/addresses.js";
+import { fileNamesOf, pageAddressesOf } from "#server/uploads/addresses.js";
 import { findUploadsOf } from "#server/uploads/queries.js";
 
 import { EXPORT_NAME, streamOwnData } from "./export.js";
@@ -10,10 +10,13 @@ import { EXPORT_NAME, streamOwnData } from "./export.js";
 async function fill(zip, context, id) {
   const { outputStream } = zip;
   // Each file lies at the address by which the records name it.
-  for (const upload of await findUploadsOf(context.db, id)) {
-    const bytes = await context.files.read(fileNamesOf(upload)[0]);
+  const files = (await findUploadsOf(context.db, id)).flatMap((upload) =>
+    pageAddressesOf(upload).map((address, index) => ({ address, name: fileNamesOf(upload)[index] })),
+  );
+  for (const { address, name } of files) {
+    const bytes = await context.files.read(name);
     if (outputStream.destroyed) return;
-    if (bytes) zip.addBuffer(bytes, addressOf(upload).slice(1), { compress: false });
+    if (bytes) zip.addBuffer(bytes, address.slice(1), { compress: false });
     if (outputStream.writableNeedDrain) await once(outputStream, "drain");
   }
   zip.addReadStream(await streamOwnData(context, id, "."), `${EXPORT_NAME}.json`);

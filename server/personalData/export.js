@@ -11,7 +11,7 @@ import { jsonPieces } from "#server/platform/batches.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { allKinds } from "#server/platform/kinds.js";
 import { exportSocial } from "#server/social/ownerData.js";
-import { addressOf } from "#server/uploads/addresses.js";
+import { pageAddressesOf } from "#server/uploads/addresses.js";
 import { findUploadsOf } from "#server/uploads/queries.js";
 import { exportVerificationRequests } from "#server/verification/ownerData.js";
 
@@ -46,7 +46,9 @@ async function exportOwnData(context, id, origin) {
     exportedAt: toIso(context.now()),
     account: await exportAccount(context, id),
     ...(await exportContent(context, id)),
-    files: uploads.map((upload) => ({ url: origin + addressOf(upload), purpose: upload.purpose })),
+    files: uploads.flatMap((upload) =>
+      pageAddressesOf(upload).map((address) => ({ url: origin + address, purpose: upload.purpose })),
+    ),
     verificationRequests: await exportVerificationRequests(context, id),
     drafts: await exportDrafts(context, id),
     ...(await exportSocial(context, id)),

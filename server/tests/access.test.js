@@ -41,8 +41,8 @@ async function signInAll(cast) {
 }
 
 async function answersTo({ method, url, expected, request }, cast) {
-  const { id, query = "", body, tidyUp } = request ? await REQUESTS[request](cast) : {};
-  const path = url.replace(/:\w+|\*/, id) + query;
+  const { id, params, query = "", body, tidyUp } = request ? await REQUESTS[request](cast) : {};
+  const path = url.replace(/:\w+|\*/g, (name) => params?.[name.slice(1)] ?? id) + query;
   const answers = {};
 
   // The refused go first: they must leave the record as it was for those who may act on it.

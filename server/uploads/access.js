@@ -39,10 +39,10 @@ export function createPhotoAccess({ db, now }) {
   };
 }
 
-/** The file of a verification document, for its owner and for moderators. */
-export async function documentFileFor({ db }, caller, id) {
+/** The file of a page of a verification document, for its owner and for moderators. */
+export async function documentFileFor({ db }, caller, { id, page = 1 }) {
   const upload = await findUpload(db, id);
-  if (upload?.purpose !== "document" || !seesHidden(caller, upload.ownerId))
-    throw notFound("Belge bulunamadı.");
-  return fileNamesOf(upload)[0];
+  const maySee = upload?.purpose === "document" && seesHidden(caller, upload.ownerId);
+  if (!maySee || page > upload.pageCount) throw notFound("Belge bulunamadı.");
+  return fileNamesOf(upload)[page - 1];
 }

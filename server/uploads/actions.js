@@ -8,7 +8,8 @@ import { HOUR } from "@tarim-agi/rules/time";
 import { breaksRule } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 
-import { fileNamesOf, addressOf } from "./addresses.js";
+import { addressOf, fileNamesOf, pageAddressesOf } from "./addresses.js";
+import { isPdf, renderPdf } from "./pdf.js";
 import { renderUpload } from "./pictures.js";
 import { countUsedUploads, insertUpload } from "./queries.js";
 import { eraseSurplus } from "./removal.js";
@@ -27,12 +28,13 @@ async function requireRoom(db, ownerId) {
 /** The pictures to store of a file that a user sent. */
 export async function prepareUpload({ db }, ownerId, bytes, purpose) {
   await requireRoom(db, ownerId);
-  return renderUpload(bytes, purpose);
+  return purpose === "document" && isPdf(bytes) ? renderPdf(bytes) : renderUpload(bytes, purpose);
 }
 
 export async function saveUpload(context, ownerId, pictures, purpose) {
   const { db, files, now } = context;
-  const upload = { id: randomUUID(), ownerId, purpose, isFresh: 1, unusedSince: now() };
+  const pageCount = purpose === "document" ? pictures.length : 1;
+  const upload = { id: randomUUID(), ownerId, purpose, pageCount, isFresh: 1, unusedSince: now() };
   const names = fileNamesOf(upload);
 
   // The files of an upload that is cut short are removed in an hour, and never get a record.
@@ -45,7 +47,9 @@ export async function saveUpload(context, ownerId, pictures, purpose) {
   await eraseSurplus(context, ownerId);
 
   const url = addressOf(upload);
-  return { url, thumbUrl: purpose === "photo" ? thumbUrlOf(url) : undefined };
+  return purpose === "photo"
+    ? { url, thumbUrl: thumbUrlOf(url) }
+    : { url, pageUrls: pageAddressesOf(upload) };
 }
 
 export async function storeUpload(context, ownerId, bytes, purpose = "photo") {

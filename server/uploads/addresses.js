@@ -9,7 +9,16 @@ export function uploadAt(url) {
   return id ? { id, purpose: folder === FOLDERS.photo ? "photo" : "document" } : null;
 }
 
-/** An upload's files. A document's name is one that the public route cannot spell. */
-export function fileNamesOf({ id, purpose }) {
-  return purpose === "photo" ? [`${id}.jpg`, `${id}.thumb.jpg`] : [`${id}.document.jpg`];
+const pagesAfterFirst = (pageCount = 1) => Array.from({ length: pageCount - 1 }, (_, index) => index + 2);
+
+/** The address of each of an upload's pages. Only a document from a PDF has more than one. */
+export const pageAddressesOf = (upload) => [
+  addressOf(upload),
+  ...pagesAfterFirst(upload.pageCount).map((page) => `/documents/${upload.id}/${page}.jpg`),
+];
+
+/** An upload's files, starting with its pages in order. The public route cannot spell a document's names. */
+export function fileNamesOf({ id, purpose, pageCount }) {
+  if (purpose === "photo") return [`${id}.jpg`, `${id}.thumb.jpg`];
+  return [`${id}.document.jpg`, ...pagesAfterFirst(pageCount).map((page) => `${id}.document-${page}.jpg`)];
 }

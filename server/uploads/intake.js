@@ -8,10 +8,11 @@ import { invalid, tooLarge } from "#server/platform/errors.js";
 import { failAsStorage } from "#server/platform/files/store.js";
 
 import { busy, createPool } from "./bufferPool.js";
+import { isPdf, PDF_HEAD_BYTES } from "./pdf.js";
 
 // Memory stays flat however many upload at once: a file waits on disk, and then passes through
-// one of two buffers.
-const BUFFERS = 2;
+// one of these buffers. PDFs have their own, so that a slow one holds up no photo.
+const BUFFERS = { photo: 2, pdf: 1 };
 const MOST_PER_ACCOUNT = 20;
 
 /** A file without a name, which not even a crash leaves behind. */
@@ -31,9 +32,9 @@ async function receiveInto(scratch, request) {
     // The rest must be read, or the connection stalls before the client hears why.
     request.raw.unpipe().resume();
     if (error.syscall === "write") throw error;
-    throw invalid({ file: "Fotoğraf alınamadı. Yeniden deneyin." });
+    throw invalid({ file: "Dosya alınamadı. Yeniden deneyin." });
   }
-  if (part.file.truncated) throw tooLarge(`Fotoğraf en çok ${PHOTO_LIMITS.bytes / 1024 ** 2} MB olabilir.`);
+  if (part.file.truncated) throw tooLarge(`Dosya en çok ${PHOTO_LIMITS.bytes / 1024 ** 2} MB olabilir.`);
 }
 
 async function readInto(buffer, scratch) {
@@ -43,7 +44,8 @@ async function readInto(buffer, scratch) {
 
 /** Returns `take(request, use)`, which receives a request's file and, in its turn, calls `use(bytes)`. */
 export function createIntake({ folder, settings }) {
-  const withBuffer = createPool(Array.from({ length: BUFFERS }, () => Buffer.alloc(PHOTO_LIMITS.bytes)));
+  const poolOf = (length) => createPool(Array.from({ length }, () => Buffer.alloc(PHOTO_LIMITS.bytes)));
+  const pools = { photo: poolOf(BUFFERS.photo), pdf: poolOf(BUFFERS.pdf) };
   const arriving = new Map();
 
   return async function take(request, use) {
@@ -57,6 +59,9 @@ export function createIntake({ folder, settings }) {
     try {
       scratch = await openScratch(folder).catch(failAsStorage(folder));
       await receiveInto(scratch, request);
+      const withBuffer = isPdf(await readInto(Buffer.alloc(PDF_HEAD_BYTES), scratch))
+        ? pools.pdf
+        : pools.photo;
       return await withBuffer(async (buffer) => use(await readInto(buffer, scratch)));
     } finally {
       if (arriving.get(id) === 1) arriving.delete(id);

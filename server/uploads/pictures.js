@@ -61,6 +61,17 @@ function requireModestSize(picture) {
     throw tooLarge(`Fotoğrafın bir kenarı en çok ${formatDecimal(PHOTO_LIMITS.side)} piksel olabilir.`);
 }
 
+/** The JPEG of a page that was drawn as RGBA pixels. */
+export const renderPage = ({ pixels, width, height }) =>
+  sharp(pixels, { raw: { width, height, channels: 4 } })
+    .jpeg({ quality: RENDITIONS.document[0].quality })
+    .toBuffer();
+
+const UNREADABLE = {
+  photo: "Bu dosya fotoğraf olarak açılamadı. JPEG, PNG veya WebP bir fotoğraf seçin.",
+  document: "Bu dosya açılamadı. Bir PDF ya da JPEG, PNG veya WebP bir fotoğraf seçin.",
+};
+
 /** Upright JPEGs without metadata, one for each of the upload's files. */
 export async function renderUpload(bytes, purpose) {
   const [largest, ...smaller] = RENDITIONS[purpose];
@@ -72,6 +83,6 @@ export async function renderUpload(bytes, purpose) {
     return [picture, ...(await Promise.all(smaller.map((rendition) => render(picture, rendition))))];
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw invalid({ file: "Bu dosya fotoğraf olarak açılamadı. JPEG, PNG veya WebP bir fotoğraf seçin." });
+    throw invalid({ file: UNREADABLE[purpose] });
   }
 }

@@ -1,11 +1,11 @@
 import multipart from "@fastify/multipart";
 import { PHOTO_LIMITS } from "@tarim-agi/rules/limits";
 import { idParams } from "@tarim-agi/rules/schemas/query";
-import { object, string } from "@tarim-agi/rules/schemas/yup";
+import { number, object, string } from "@tarim-agi/rules/schemas/yup";
 import { HOUR } from "@tarim-agi/rules/time";
 
 import { fileMissing, notFound } from "#server/platform/errors.js";
-import { record, text } from "#server/platform/http/shapes.js";
+import { arrayOf, record, text } from "#server/platform/http/shapes.js";
 
 import { createPhotoAccess, documentFileFor } from "./access.js";
 import { prepareUpload, saveUpload } from "./actions.js";
@@ -41,9 +41,10 @@ export default async function uploadRoutes(app) {
     // Profile Setup uploads a photo before the profile is finished.
     config: { access: "unsuspended", rateLimit: UPLOADS },
     schema: {
-      summary: "Upload a photo, or a verification document, as the multipart field `file`",
+      summary:
+        "Upload a photo, or a verification document as a photo or a PDF, in the multipart field `file`",
       querystring: object({ purpose: string().oneOf(["photo", "document"]) }),
-      response: { 201: record({ url: text, thumbUrl: text }) },
+      response: { 201: record({ url: text, thumbUrl: text, pageUrls: arrayOf(text) }) },
     },
     async handler(request, reply) {
       const {
@@ -65,10 +66,21 @@ export default async function uploadRoutes(app) {
     },
   });
 
-  app.get("/documents/:id.jpg", {
+  const documentRoute = (summary, params) => ({
     config: { access: "account" },
-    schema: { summary: "A verification document, for its owner and moderators", params: idParams },
+    schema: { summary, params },
     handler: async ({ caller, params }, reply) =>
-      sendStored(reply, await documentFileFor(context, caller, params.id)),
+      sendStored(reply, await documentFileFor(context, caller, params)),
   });
+  app.get(
+    "/documents/:id.jpg",
+    documentRoute("A verification document, for its owner and moderators", idParams),
+  );
+  app.get(
+    "/documents/:id/:page.jpg",
+    documentRoute(
+      "A further page of a document",
+      idParams.shape({ page: number().required().integer().min(1) }),
+    ),
+  );
 }

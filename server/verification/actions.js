@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { fold } from "@tarim-agi/rules/text";
 
 import { breaksRule, forbidden, invalid, notFound } from "#server/platform/errors.js";
 import { idTaken } from "#server/platform/idempotency.js";
@@ -10,6 +11,7 @@ import { lockAuthor } from "#server/profiles/posting.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 import { uploadAt } from "#server/uploads/addresses.js";
 import { holdUploads } from "#server/uploads/holding.js";
+import { findUpload } from "#server/uploads/queries.js";
 import { eraseUpload } from "#server/uploads/removal.js";
 
 import {
@@ -24,14 +26,21 @@ import { toRequest } from "./records.js";
 export const requestNotFound = () => notFound("Başvuru bulunamadı.");
 export const alreadyDecided = () => breaksRule("already_decided", "Bu başvuru artık beklemede değil.");
 
-function requireApplicant(profile) {
+/** The change of a profile's `verification`. A badge stays while its holder applies for another profession. */
+export const unlessVerified = (profile, verification) => ({
+  verification: profile.verification === "verified" ? "verified" : verification,
+});
+
+async function requireApplicant(db, profile, { profession }) {
   if (!canOfferServices(profile))
     throw forbidden("experts_only", "Doğrulamaya yalnızca uzmanlar başvurabilir.");
-  if (profile.verification === "pending") throw breaksRule("request_pending", "Başvurunuz inceleniyor.");
-  if (profile.verification === "verified")
-    throw breaksRule("already_verified", "Profiliniz zaten doğrulanmış.");
+  if (await findPendingRequestOf(db, profile.id))
+    throw breaksRule("request_pending", "Başvurunuz inceleniyor.");
+  if (profile.verification === "verified" && fold(profile.verifiedProfession) === fold(profession))
+    throw breaksRule("already_verified", "Bu meslek için rozetiniz zaten var.");
 }
 
+/** Returns the document's upload. */
 async function holdDocument(context, { id, profileId, documentUrl }) {
   const missing = await holdUploads(context, {
     holderId: `verification:${id}`,
@@ -39,7 +48,8 @@ async function holdDocument(context, { id, profileId, documentUrl }) {
     urls: [documentUrl],
     purpose: "document",
   });
-  if (missing.length > 0) throw invalid({ documentUrl: "Belge bulunamadı. Fotoğrafını yeniden yükleyin." });
+  if (missing.length > 0) throw invalid({ documentUrl: "Belge bulunamadı. Yeniden yükleyin." });
+  return findUpload(context.db, uploadAt(documentUrl).id);
 }
 
 /** Files a request. Sent again under the same id, it returns the first one and `isNew` is false. */
@@ -51,7 +61,7 @@ export function requestVerification(context, caller, { id = randomUUID(), ...con
     if (earlier && earlier.profileId !== applicant.id) throw idTaken();
     const isNew = !earlier;
     if (isNew) {
-      requireApplicant(applicant);
+      await requireApplicant(db, applicant, content);
       const request = {
         id,
         profileId: applicant.id,
@@ -60,9 +70,9 @@ export function requestVerification(context, caller, { id = randomUUID(), ...con
         createdAt: context.now(),
         ...content,
       };
-      await holdDocument(context, request);
-      await insertRequest(db, request);
-      await updateProfile(db, applicant.id, { verification: "pending" });
+      const { pageCount } = await holdDocument(context, request);
+      await insertRequest(db, { ...request, pageCount });
+      await updateProfile(db, applicant.id, unlessVerified(applicant, "pending"));
     }
     return { record: toRequest(await findRequest(db, id)), isNew };
   });
@@ -70,32 +80,37 @@ export function requestVerification(context, caller, { id = randomUUID(), ...con
 
 /**
  * Ends a pending request with an `outcome`, brings the `profile` changes that go with it, and
- * erases the document. Call it under the applicant's lock.
+ * erases the document and its number. Call it under the applicant's lock.
  */
 export async function closeRequest(context, request, { outcome, profile }) {
   await eraseUpload(context, uploadAt(request.documentUrl).id);
   await updateProfile(context.db, request.profileId, profile);
-  return toRequest(await updateRequest(context.db, request.id, { ...outcome, documentUrl: null }));
+  return toRequest(
+    await updateRequest(context.db, request.id, { ...outcome, documentUrl: null, registryNumber: null }),
+  );
 }
 
-const cancel = (context, request) =>
-  closeRequest(context, request, { outcome: { status: "cancelled" }, profile: { verification: "none" } });
+const cancel = (context, request, applicant) =>
+  closeRequest(context, request, {
+    outcome: { status: "cancelled" },
+    profile: unlessVerified(applicant, "none"),
+  });
 
 /** Cancels a profile's pending request, if it has one. */
 export function cancelPendingRequest(context, profileId) {
   return atomically(context, async (context) => {
-    await lockProfile(context.db, profileId);
+    const applicant = await lockProfile(context.db, profileId);
     const request = await findPendingRequestOf(context.db, profileId);
-    if (request) await cancel(context, request);
+    if (request) await cancel(context, request, applicant);
   });
 }
 
 export function cancelOwnRequest(context, caller, id) {
   return atomically(context, async (context) => {
-    await lockProfile(context.db, caller.id);
+    const applicant = await lockProfile(context.db, caller.id);
     const request = await findRequest(context.db, id);
     if (request?.profileId !== caller.id) throw requestNotFound();
-    if (request.status === "pending") await cancel(context, request);
+    if (request.status === "pending") await cancel(context, request, applicant);
     else if (request.status !== "cancelled") throw alreadyDecided();
   });
 }

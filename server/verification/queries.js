@@ -35,11 +35,11 @@ export function updateRequest(db, id, changes) {
     .executeTakeFirst();
 }
 
-/** Returns the request whose approval it revoked. */
-export function revokeApproval(db, profileId, { reason, revokedAt }) {
+/** Applies `changes` to the request that a profile's badge rests on, and returns it. */
+export function endApproval(db, profileId, changes) {
   return db
     .updateTable("verificationRequests")
-    .set({ status: "revoked", reason, revokedAt })
+    .set(changes)
     .where("profileId", "=", profileId)
     .where("status", "=", "approved")
     .returningAll()

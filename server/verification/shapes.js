@@ -1,4 +1,4 @@
-import { orNull, record, text, time } from "#server/platform/http/shapes.js";
+import { arrayOf, orNull, record, text, time } from "#server/platform/http/shapes.js";
 
 export const requestShape = record({
   id: text,
@@ -6,6 +6,7 @@ export const requestShape = record({
   displayName: orNull(text),
   profession: text,
   documentUrl: orNull(text),
+  pageUrls: arrayOf(text),
   note: orNull(text),
   status: text,
   reason: orNull(text),

@@ -6,16 +6,20 @@ import PhotoButtons from "#/components/photos/PhotoButtons";
 import UploadOverlay from "#/components/photos/UploadOverlay";
 import { usePhotoSource } from "#/components/photos/usePhotoSource";
 import Zoomable from "#/components/photos/Zoomable";
+import Button from "#/components/ui/Button";
 import Field from "#/components/ui/Field";
 import Icon from "#/components/ui/Icon";
+import IconButton from "#/components/ui/IconButton";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { PHOTOS } from "#/text/photos";
 import { VERIFICATION as TEXT } from "#/text/verification";
-import { GUTTER, RADIUS } from "#/theme/metrics";
+import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
-function Preview({ photo, onReplace }) {
+import DocumentView from "./DocumentView";
+
+function PhotoPreview({ photo, onReplace }) {
   const styles = useStyles();
   const [tile] = photo.tiles;
 
@@ -45,36 +49,88 @@ function Preview({ photo, onReplace }) {
   );
 }
 
-/** The one photo of a `usePhotos`, whole and zoomable, so that its sender can see whether it can be read. */
-export default function DocumentField({ photo, error, pointedOut }) {
+function FilePreview({ file }) {
+  return (
+    <>
+      <DocumentView key={file.pageUrls[0]} pageUrls={file.pageUrls} height={360} />
+      <HStack>
+        <Button
+          isSmall
+          kind="soft"
+          icon="document-text-outline"
+          label={TEXT.replaceDocument}
+          onPress={file.choose}
+          style={FLEX.share}
+        />
+        <IconButton
+          kind="bare"
+          tone="danger"
+          icon="trash-outline"
+          label={TEXT.pdf.remove}
+          onPress={file.remove}
+        />
+      </HStack>
+    </>
+  );
+}
+
+function Well({ icon, label, about, busyLabel, ...props }) {
   const styles = useStyles();
   const colors = useColors();
+  return (
+    <DashedWell style={styles.well} {...props}>
+      {busyLabel ? (
+        <ActivityIndicator color={colors.primary} aria-hidden />
+      ) : (
+        <Icon name={icon} size={32} tone="primary" />
+      )}
+      <Text weight="semibold" tone="primary" isCentred>
+        {label}
+      </Text>
+      <Text variant="small" tone="muted" isCentred>
+        {busyLabel || about}
+      </Text>
+    </DashedWell>
+  );
+}
+
+/**
+ * A document as the `file` of a `useDocumentFile` or the one `photo` of a `usePhotos`, whole and
+ * zoomable, so that its sender can see whether it can be read.
+ */
+export default function DocumentField({ file, photo, error, pointedOut }) {
+  const styles = useStyles();
   const source = usePhotoSource(photo);
-  const hasPhoto = photo.tiles.length > 0;
+  const isBusy = file.isSending || photo.preparing > 0;
+  const preview =
+    (photo.tiles.length > 0 && <PhotoPreview photo={photo} onReplace={source.choose} />) ||
+    (file.pageUrls && <FilePreview file={file} />);
+  const problem = photo.tiles.length > 0 ? photo.problem : file.problem;
 
   return (
     <Field
       label={TEXT.document}
-      hint={hasPhoto ? TEXT.legibilityHint : TEXT.documentHint}
-      error={hasPhoto ? (photo.problem ?? (photo.isSettled ? error : undefined)) : error}
+      hint={preview ? TEXT.legibilityHint : TEXT.documentHint}
+      error={problem ?? (photo.isSettled && !isBusy ? error : undefined)}
       pointedOut={pointedOut}
     >
-      {hasPhoto ? (
-        <Preview photo={photo} onReplace={source.choose} />
-      ) : (
-        <DashedWell onPress={source.choose} style={styles.well}>
-          {photo.preparing > 0 ? (
-            <ActivityIndicator color={colors.primary} aria-label={PHOTOS.preparing} />
-          ) : (
-            <Icon name="document-attach-outline" size={32} tone="primary" />
-          )}
-          <Text weight="semibold" tone="primary" isCentred>
-            {TEXT.addDocument}
-          </Text>
-          <Text variant="small" tone="muted" isCentred>
-            {TEXT.documentKinds}
-          </Text>
-        </DashedWell>
+      {preview || (
+        <HStack style={styles.wells}>
+          <Well
+            icon="document-text-outline"
+            {...TEXT.pdf.add}
+            busyLabel={file.isSending && TEXT.pdf.progress(file.progress)}
+            disabled={isBusy}
+            onPress={file.choose}
+          />
+          <Well
+            icon="camera-outline"
+            {...TEXT.addPhoto}
+            busyLabel={photo.preparing > 0 && PHOTOS.preparing}
+            disabled={isBusy}
+            onPress={source.choose}
+          />
+        </HStack>
       )}
       {source.sheet}
     </Field>
@@ -82,7 +138,8 @@ export default function DocumentField({ photo, error, pointedOut }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  well: { minHeight: 132, gap: 4, padding: GUTTER },
+  wells: { alignItems: "stretch" },
+  well: { flex: 1, minHeight: 132, gap: 4, padding: GAP },
   preview: {
     aspectRatio: 4 / 3,
     overflow: "hidden",

@@ -13,8 +13,8 @@ import { FIRST_STEPS, VERIFICATION } from "#/text/verification";
 import RequestOutcome, { isRefused } from "./RequestOutcome";
 
 // After that the badge beside the name says it.
-const isOldNews = (request) =>
-  request?.status === "approved" && Date.now() - Date.parse(request.reviewedAt) > 7 * DAY;
+const isOldNews = (request, profile) =>
+  profile.verified && request?.reviewedAt && Date.now() - Date.parse(request.reviewedAt) > 7 * DAY;
 
 function FirstSteps({ steps }) {
   const doneCount = steps.filter(({ isDone }) => isDone).length;
@@ -53,14 +53,14 @@ function Standing({ profile }) {
       ...FIRST_STEPS.verification,
       icon: "shield-checkmark-outline",
       to: ["VerificationRequest"],
-      isDone: ["pending", "approved"].includes(latest?.status),
+      isDone: profile.verified || latest?.status === "pending",
     },
   ];
   const applyAgain = { label: VERIFICATION.applyAgain, to: ["VerificationRequest"] };
 
   return (
     <>
-      {!isOldNews(latest) && (
+      {!isOldNews(latest, profile) && (
         <RequestOutcome request={latest} actions={isRefused(latest) ? [applyAgain] : []} />
       )}
       <FirstSteps steps={steps.filter(Boolean)} />

@@ -11,10 +11,12 @@ import SubmitButton from "#/components/ui/SubmitButton";
 import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
 import DocumentField from "#/components/verification/DocumentField";
+import DocumentHelp from "#/components/verification/DocumentHelp";
 import ProfessionField from "#/components/verification/ProfessionField";
 import RequestOutcome, { isRefused } from "#/components/verification/RequestOutcome";
 import { feelSuccess } from "#/device/haptics";
 import { forgetPhoto } from "#/device/photoFiles";
+import { useDocumentFile } from "#/hooks/useDocumentFile";
 import { useForm } from "#/hooks/useForm";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { usePhotos } from "#/hooks/usePhotos";
@@ -29,9 +31,11 @@ export default function VerificationForm({ earlier }) {
   const start = useRoute().params?.typed ?? earlier;
   const [id] = useState(() => uuid());
   const photo = usePhotos({ max: 1, purpose: "document" });
+  const file = useDocumentFile();
   const [initialValues] = useState({
-    profession: start?.profession ?? profile.profession ?? "",
+    profession: start?.profession ?? (profile.verified ? "" : (profile.profession ?? "")),
     documentUrl: null,
+    registryNumber: start?.registryNumber ?? "",
     note: start?.note ?? "",
   });
 
@@ -43,9 +47,9 @@ export default function VerificationForm({ earlier }) {
       feelSuccess();
     },
   });
-  useLeaveGuard(form.isDirty || photo.tiles.length > 0);
+  useLeaveGuard(form.isDirty || photo.tiles.length > 0 || file.isSending);
 
-  const documentUrl = photo.urls[0] ?? null;
+  const documentUrl = photo.urls[0] ?? file.pageUrls?.[0] ?? null;
   const takeDocument = useEffectEvent((url) => form.set("documentUrl", url));
   useEffect(() => {
     takeDocument(documentUrl);
@@ -55,14 +59,26 @@ export default function VerificationForm({ earlier }) {
   const photoKey = photo.tiles[0]?.key;
   useEffect(() => () => photoKey && forgetPhoto(photoKey), [photoKey]);
 
+  const intro = profile.verified ? TEXT.anotherProfession.intro(profile.badge.profession) : TEXT.intro;
+
   return (
     <>
       <ScrollBody size="form">
-        {isRefused(earlier) ? <RequestOutcome request={earlier} /> : <Text tone="muted">{TEXT.intro}</Text>}
+        {isRefused(earlier) ? <RequestOutcome request={earlier} /> : <Text tone="muted">{intro}</Text>}
         <ProfessionField {...form.field("profession")} />
         <DocumentField
+          file={file}
           photo={{ ...photo, add: (source) => photo.add(source, { typed: form.values }) }}
           {...form.field("documentUrl")}
+        />
+        <DocumentHelp />
+        <TextField
+          label={TEXT.registryNumber}
+          isOptional
+          hint={TEXT.registryNumberHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.field("registryNumber")}
         />
         <Notice icon="lock-closed-outline" {...TEXT.privacy} />
         <TextField
@@ -75,7 +91,11 @@ export default function VerificationForm({ earlier }) {
         />
       </ScrollBody>
       <Footer>
-        <SubmitButton form={form} label={TEXT.submit} blockedBy={photosBlocker(photo)} />
+        <SubmitButton
+          form={form}
+          label={TEXT.submit}
+          blockedBy={file.isSending ? TEXT.pdf.waiting : photosBlocker(photo)}
+        />
         <Text variant="caption" tone="muted" isCentred>
           {TEXT.free}
         </Text>

@@ -1,4 +1,5 @@
 import { canOfferServices } from "@tarim-agi/rules/permissions";
+import { useState } from "react";
 
 import ExpertsOnly from "#/components/experts/ExpertsOnly";
 import PermissionNotice from "#/components/inbox/PermissionNotice";
@@ -12,6 +13,7 @@ import Screen, { Footer, ScrollBody } from "#/components/ui/Screen";
 import StateMessage from "#/components/ui/StateMessage";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
+import RequestOutcome, { isRefused } from "#/components/verification/RequestOutcome";
 import { useCancelRequest, useOwnVerification } from "#/hooks/useVerification";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
@@ -46,7 +48,7 @@ function UnderReview({ request: { id, profession, note, createdAt } }) {
   );
 }
 
-function Approved({ profile }) {
+function Approved({ profile, onApply }) {
   return (
     <StateMessage icon="shield-checkmark" {...TEXT.approved}>
       <BadgeButton person={profile} showsProfession style={{ alignSelf: "center", marginTop: 0 }} />
@@ -56,6 +58,9 @@ function Approved({ profile }) {
         to={["BusinessPage", { id: profile.id }]}
         style={{ marginTop: 16 }}
       />
+      {canOfferServices(profile) && (
+        <Button kind="plain" label={TEXT.anotherProfession.apply} onPress={onApply} />
+      )}
     </StateMessage>
   );
 }
@@ -64,17 +69,23 @@ function Stage() {
   const profile = useOwnProfile();
   const query = useOwnVerification();
   const latest = query.data?.latest;
-  const message =
-    (profile.verified && <Approved profile={profile} />) ||
-    (!canOfferServices(profile) && <ExpertsOnly />) ||
-    (!query.data && <QueryState query={query} />);
+  // The request after which a verified expert chose to apply again.
+  const [appliesAfter, setAppliesAfter] = useState(null);
+  const isApplying = canOfferServices(profile) && latest && appliesAfter === latest.id;
 
+  if (latest?.status === "pending") return <UnderReview request={latest} />;
+  if (profile.verified && !isApplying) {
+    return (
+      <ScrollBody size="form">
+        {isRefused(latest) && <RequestOutcome request={latest} />}
+        <Approved profile={profile} onApply={() => setAppliesAfter(latest?.id)} />
+      </ScrollBody>
+    );
+  }
+  const message =
+    (!canOfferServices(profile) && <ExpertsOnly />) || (!query.data && <QueryState query={query} />);
   if (message) return <ScrollBody size="form">{message}</ScrollBody>;
-  return latest?.status === "pending" ? (
-    <UnderReview request={latest} />
-  ) : (
-    <VerificationForm earlier={latest} />
-  );
+  return <VerificationForm earlier={latest?.status === "approved" ? undefined : latest} />;
 }
 
 export default function VerificationRequestScreen() {

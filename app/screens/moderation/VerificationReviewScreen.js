@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import DocumentView from "#/components/moderation/DocumentView";
 import Party from "#/components/moderation/Party";
 import PlaceLine from "#/components/places/PlaceLine";
 import Detail from "#/components/trust/Detail";
@@ -11,11 +10,13 @@ import { Footer, ScrollBody } from "#/components/ui/Screen";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
+import DocumentView from "#/components/verification/DocumentView";
 import { useLayout } from "#/hooks/useLayout";
 import { useQueueSizes, useVerificationCase } from "#/hooks/useModeration";
 import { longDate } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
+import { VERIFICATION } from "#/text/verification";
 import { GUTTER } from "#/theme/metrics";
 
 import ModeratorsOnly from "./ModeratorsOnly";
@@ -23,21 +24,42 @@ import Verdict from "./Verdict";
 
 const WORDS = MODERATION.verification;
 
-function Applicant({ request: { profile, displayName, profession, note } }) {
+/** What the badge would vouch for. */
+function Claims({ request: { profile, displayName, profession, registryNumber } }) {
+  const claims = {
+    [WORDS.name]: profile.displayName,
+    [WORDS.profession]: profession,
+    [VERIFICATION.registryNumber]: registryNumber,
+  };
+  return (
+    <Panel>
+      <Text weight="bold" heading={2}>
+        {WORDS.check}
+      </Text>
+      {Object.entries(claims).map(([label, value]) => (
+        <VStack key={label} gap={0}>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+          <Text selectable {...(value ? { variant: "heading" } : { tone: "muted" })}>
+            {value ?? WORDS.noNumber}
+          </Text>
+        </VStack>
+      ))}
+      {displayName && displayName !== profile.displayName && (
+        <Notice tone="warning" message={WORDS.renamed(displayName)} />
+      )}
+      {profile.badge && <Notice tone="muted" message={WORDS.replaces(profile.badge.profession)} />}
+    </Panel>
+  );
+}
+
+function Applicant({ request: { profile, note } }) {
   return (
     <Panel>
       <Party party={profile}>
         <PlaceLine place={profile} />
       </Party>
-      {displayName && displayName !== profile.displayName && (
-        <Notice tone="warning" message={WORDS.renamed(displayName)} />
-      )}
-      <VStack gap={0}>
-        <Text variant="small" tone="muted">
-          {WORDS.profession}
-        </Text>
-        <Text variant="heading">{profession}</Text>
-      </VStack>
       <Detail label={WORDS.note} value={note} />
       <Detail label={WORDS.description} value={profile.description} />
       <Detail label={MODERATION.item.facts.website} value={profile.website} />
@@ -78,17 +100,13 @@ function Review({ id }) {
 
   const isPending = request.status === "pending";
   const evidence = isPending ? (
-    <VStack gap={8}>
-      <DocumentView url={request.documentUrl} height={Math.max(240, height * (isWide ? 0.75 : 0.42))} />
-      <Text variant="small" tone="muted">
-        {WORDS.check}
-      </Text>
-    </VStack>
+    <DocumentView pageUrls={request.pageUrls} height={Math.max(240, height * (isWide ? 0.75 : 0.42))} />
   ) : (
     <Notice tone="muted" title={`${WORDS.statuses[request.status]}.`} message={WORDS.decided} />
   );
   const about = (
     <>
+      {isPending && <Claims request={request} />}
       <Applicant request={request} />
       <EarlierRequests requests={request.earlierRequests} />
     </>

@@ -13,6 +13,7 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { useDeletionRequest } from "#/hooks/useLeaving";
+import { useOwnVerification } from "#/hooks/useVerification";
 import { confirm } from "#/stores/messages";
 import { useOwnProfile, useSession } from "#/stores/session";
 import { COMMON } from "#/text/common";
@@ -50,6 +51,9 @@ function ForVisitor() {
 function RequestForm({ profile }) {
   const [early, setEarly] = useState(false);
   const request = useDeletionRequest();
+  // A verified expert may be applying for another profession.
+  const latest = useOwnVerification().data?.latest;
+  const isApplying = profile.verification === "pending" || latest?.status === "pending";
 
   async function ask() {
     const question = DELETION.question({ date: dateIfAskedNow(), early });
@@ -70,7 +74,7 @@ function RequestForm({ profile }) {
             </VStack>
           </HStack>
         )}
-        {profile.verification === "pending" && <Notice tone="warning" message={DELETION.losesApplication} />}
+        {isApplying && <Notice tone="warning" message={DELETION.losesApplication} />}
         <Steps />
         <RowGroup>
           <DownloadRow />

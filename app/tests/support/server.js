@@ -30,6 +30,6 @@ export const server = {
     await ended;
   },
   ...Object.fromEntries(
-    ["person", "call", "status", "publishAd", "photo"].map((name) => [name, command(name)]),
+    ["person", "call", "status", "publishAd", "photo", "pdf"].map((name) => [name, command(name)]),
   ),
 };

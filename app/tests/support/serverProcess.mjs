@@ -1,5 +1,6 @@
 // The real server on an empty in-memory database. Its native modules and ES modules need a process of their own.
 import { createClient } from "../../../server/testing/client.js";
+import { samplePdf } from "../../../server/testing/pdfs.js";
 import { PASSWORD, sampleAd, samplePhoto } from "../../../server/testing/samples.js";
 import { openWorld } from "../../../server/testing/world.js";
 
@@ -17,6 +18,7 @@ const COMMANDS = {
     const { url } = await clientOf(user).ok.upload();
     return clientOf(user).ok.post("/ads", sampleAd({ photos: [url], ...changes }));
   },
+  pdf: (pages) => [...samplePdf({ pages })],
   photo: async () => [...(await samplePhoto())],
 };
 

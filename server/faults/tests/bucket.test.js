@@ -12,6 +12,7 @@ import { readSettings } from "#server/platform/settings.js";
 import { sizeOfTable } from "#server/testing/audiences.js";
 import { startInstallation } from "#server/testing/command.js";
 import { assertPhotosServed, joinAs, publishWithPhoto, until } from "#server/testing/hosted.js";
+import { samplePdf } from "#server/testing/pdfs.js";
 import { startProxy } from "#server/testing/proxy.js";
 import { contentsOf } from "#server/testing/samplesOnDisk.js";
 import { startWorld } from "#server/testing/world.js";
@@ -88,6 +89,18 @@ async function tryBucket(t) {
     const names = Array.from({ length: 1001 }, (_, index) => `${index}.jpg`).sort();
     await forEachFile(names, (name) => store.write(name, Buffer.alloc(0)));
     assert.deepEqual(await namesIn(store), names);
+  });
+
+  await t.test("every page of a document stays private, and goes with its request", async (t) => {
+    const world = await startWorld(t, { settings: { S3_URL: urlOf("tarim/belge") } });
+    const expert = await world.expert();
+    const { url: documentUrl, pageUrls } = await expert.ok.upload(samplePdf({ pages: 3 }), "document");
+    const { id } = await expert.ok.post("/verification-requests", { profession: "Zooteknist", documentUrl });
+    const names = await namesIn(world.context.files);
+    assert.deepEqual([names.length, (await expert.get(pageUrls[2])).status], [3, 200]);
+    for (const name of names) assert.equal((await fetch(`${endpoint}/tarim/belge/${name}`)).status, 403);
+    await expert.ok.delete(`/verification-requests/${id}`);
+    assert.deepEqual(await namesIn(world.context.files), []);
   });
 
   await t.test("photos stay private, and an outage refuses only what needs the store", async (t) => {

@@ -10,7 +10,7 @@ import { uploadAt } from "#server/uploads/addresses.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
 // Each sets the stage for one row of the access table, and answers `{ id, query, body, tidyUp }`.
-// `id` fills the route's parameter, and `body` may be a function of the caller.
+// `id` fills the route's parameters that `params` lacks, and `body` may be a function of the caller.
 
 const posted = async (owner, path, body) => ({ id: (await owner.ok.post(path, body)).id, body });
 
@@ -58,7 +58,10 @@ export const REQUESTS = {
   thread: async (cast) => ({ query: `?topic=${(await topic(cast)).id}` }),
   solution: async (cast) => ({ ...(await topic(cast)), body: { replyId: null } }),
   photo: async ({ farmer }) => ({ id: (await farmer.ok.upload()).url.split("/").at(-1) }),
-  document: async ({ expert }) => uploadAt((await expert.ok.upload(undefined, "document")).url),
+  document: async ({ expert }) => ({
+    ...uploadAt((await expert.ok.upload(undefined, "document")).url),
+    params: { page: 1 },
+  }),
   report: async (cast) => posted(cast.member, "/reports", await complaint(cast).body()),
 
   signUp: () => ({

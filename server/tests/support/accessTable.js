@@ -51,6 +51,7 @@ DELETE /me/deletion-request                            401 200 200 200 200 200 2
 POST   /uploads                                        401 201 201 201 201 201 403 403 201 upload
 GET    /uploads/:name                                  200 200 200 200 200 200 200 200 200 photo
 GET    /documents/:id.jpg                              401 404 404 200 404 404 404 403 200 document
+GET    /documents/:id/:page.jpg                        401 404 404 200 404 404 404 403 200 document
 GET    /me/drafts                                      401 200 200 200 200 200 200 403 200
 PUT    /me/drafts/:id                                  401 200 200 200 200 200 200 403 200 draft
 DELETE /me/drafts/:id                                  401 204 204 204 204 204 204 403 204 draft

@@ -13,8 +13,11 @@ import { applyForBadge } from "#server/testing/experts.js";
 import { sampleTopic } from "#server/testing/forums.js";
 import { publishWithPhoto } from "#server/testing/hosted.js";
 import { signInAgain } from "#server/testing/moderation.js";
+import { samplePdf } from "#server/testing/pdfs.js";
 import { sampleAd, samplePhoto } from "#server/testing/samples.js";
+import { unzip } from "#server/testing/unzip.js";
 import { startWorld } from "#server/testing/world.js";
+import { renderPdf } from "#server/uploads/pdf.js";
 import { cancelOwnRequest } from "#server/verification/actions.js";
 
 const blank = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
@@ -195,4 +198,60 @@ test("a document whose erasure was cut short cannot be opened, and goes with the
   assert.deepEqual([stored().length, (await expert.get(documentUrl)).status], [1, 404]);
   await world.runJob("remove-files");
   assert.deepEqual([stored(), (await expert.get(documentUrl)).status], [[], 404]);
+});
+
+test("a PDF becomes upright pictures of its pages, with its Turkish letters, and is not kept", async (t) => {
+  const world = await startWorld(t);
+  const expert = await world.expert();
+  // The client names every file photo.jpg, and a download may begin with stray lines.
+  const pdf = Buffer.concat([
+    Buffer.from("\r\n"),
+    samplePdf({ pages: 2, rotate: 90, content: "BT /F 200 Tf 50 400 Td (\xf0\xfe\xdd) Tj ET" }),
+  ]);
+  const { url, pageUrls } = await expert.ok.upload(pdf, "document");
+
+  assert.deepEqual([pageUrls.length, pageUrls[0]], [2, url]);
+  const { body, headers } = await expert.get(pageUrls[1]);
+  const { width, height } = await sharp(body).metadata();
+  assert.deepEqual([width, height, headers.get("cache-control")], [2400, 1696, "no-store"]);
+  assert.equal((await sharp(body).stats()).channels[0].min, 0, "ğ, ş and İ leave ink");
+  assert.equal((await expert.get(pageUrls[1].replace("/2.jpg", "/3.jpg"))).status, 404);
+
+  const stored = readdirSync(world.context.files.place, { recursive: true }).filter((name) =>
+    name.includes("."),
+  );
+  assert.deepEqual(stored.map((name) => name.replace(/^[^.]+/, "")).sort(), [
+    ".document-2.jpg",
+    ".document.jpg",
+  ]);
+  const archive = await unzip(await expert.ok.get("/me/export.zip"));
+  assert.deepEqual(archive[pageUrls[1].slice(1)], body);
+  assert.equal((await expert.upload(pdf)).status, 422);
+});
+
+test("a locked, broken, long, heavy or endless PDF is refused with its cause, and the next one is read", async (t) => {
+  const expert = await (await startWorld(t)).expert();
+  const noise = "ab".repeat(32);
+  const refused = [
+    [
+      samplePdf({
+        trailer: `/ID[<${noise}><${noise}>]/Encrypt<</Filter/Standard/V 2/R 3/Length 128/P -4/O<${noise}>/U<${noise}>>>`,
+      }),
+      422,
+      /şifreli/,
+    ],
+    [samplePdf().subarray(0, 60), 422, /bozuk/],
+    [samplePdf({ pages: 0 }), 422, /bozuk/],
+    [samplePdf({ pages: 6 }), 413, /6 sayfa/],
+    [samplePdf({ content: "q ".repeat(20_000_000) }), 413, /ağır/],
+  ];
+  for (const [pdf, status, cause] of refused) {
+    const answer = await expert.upload(pdf, "document");
+    assert.match(answer.body.message ?? "", cause);
+    assert.equal(answer.status, status);
+  }
+
+  const slow = samplePdf({ content: "0 0 595 842 re f ".repeat(200_000) });
+  await assert.rejects(renderPdf(slow, AbortSignal.timeout(300)), /ağır/);
+  await expert.ok.upload(samplePdf(), "document");
 });

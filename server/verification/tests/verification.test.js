@@ -5,6 +5,7 @@ import { test } from "node:test";
 
 import { idsOf } from "#server/testing/client.js";
 import { applyForBadge, grantBadge, sampleRequest, sampleService } from "#server/testing/experts.js";
+import { samplePdf } from "#server/testing/pdfs.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 import { startWorld } from "#server/testing/world.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
@@ -96,7 +97,7 @@ test("a simultaneous approve and reject give one result and one notification", a
   }
 });
 
-test("only its owner and moderators fetch a document, and nobody once the request ends", async (t) => {
+test("only its owner and moderators fetch a document's pages, and nobody once the request ends", async (t) => {
   const { world, expert, moderator } = await start(t);
   const readers = [world.visitor, await world.expert(), expert, moderator];
   const statuses = (url) => Promise.all(readers.map(async (reader) => (await reader.get(url)).status));
@@ -108,10 +109,18 @@ test("only its owner and moderators fetch a document, and nobody once the reques
   ];
 
   for (const end of endings) {
-    const { id, documentUrl } = await applyForBadge(expert);
-    assert.deepEqual(await statuses(documentUrl), [401, 404, 200, 200]);
+    const { url: documentUrl } = await expert.ok.upload(samplePdf({ pages: 2 }), "document");
+    const { id, pageUrls, registryNumber } = await expert.ok.post("/verification-requests", {
+      profession: "Zooteknist",
+      documentUrl,
+      registryNumber: " 42/1234 ",
+    });
+    const numberSeen = async () => (await moderator.ok.get(`${QUEUE}/${id}`)).registryNumber;
+    assert.deepEqual([pageUrls.length, registryNumber, await numberSeen()], [2, undefined, "42/1234"]);
+    for (const url of pageUrls) assert.deepEqual(await statuses(url), [401, 404, 200, 200]);
     await end(id);
-    assert.deepEqual(await statuses(documentUrl), [401, 404, 404, 404]);
+    for (const url of pageUrls) assert.deepEqual(await statuses(url), [401, 404, 404, 404]);
+    assert.equal(await numberSeen(), null);
   }
   const files = await readdir(world.context.files.place, { recursive: true });
   assert.deepEqual(
@@ -197,4 +206,36 @@ test("a profession that the approval filled in goes with the badge, and the expe
     await moderator.ok.post(revocationOf(expert), REASON);
     assert.equal((await moderator.ok.get(`/profiles/${expert.id}`)).profession, profession);
   }
+});
+
+test("a verified expert keeps the badge while applying for another profession, until that is approved", async (t) => {
+  const { expert, moderator } = await start(t);
+  await grantBadge(moderator, expert);
+  const apply = (profession = "Veteriner Hekim") => applyForBadge(expert, { profession });
+  async function standing() {
+    const { verification, badge, profession } = await expert.ok.get("/me");
+    return [verification, badge?.profession, profession];
+  }
+  const asBefore = ["verified", "Ziraat Mühendisi", "Ziraat Mühendisi"];
+
+  const first = await apply();
+  assert.deepEqual(await standing(), asBefore);
+  const second = await expert.post(
+    "/verification-requests",
+    await sampleRequest(expert, { profession: "Zooteknist" }),
+  );
+  assert.equal(second.body.code, "request_pending");
+  await expert.ok.delete(`/verification-requests/${first.id}`);
+  await moderator.ok.post(`${QUEUE}/${(await apply()).id}/reject`, REASON);
+  assert.deepEqual(await standing(), asBefore);
+
+  await moderator.ok.post(`${QUEUE}/${(await apply()).id}/approve`);
+  assert.deepEqual(await standing(), ["verified", "Veteriner Hekim", "Veteriner Hekim"]);
+  await apply("Zooteknist");
+  await moderator.ok.post(revocationOf(expert), REASON);
+  assert.deepEqual(await standing(), ["pending", undefined, null]);
+  assert.deepEqual(
+    (await expert.all("/me/verification-requests")).map(({ status }) => status),
+    ["pending", "revoked", "rejected", "cancelled", "replaced"],
+  );
 });
