@@ -1,8 +1,8 @@
 import { KUMLUCA, place } from "#server/testing/samples.js";
 
-import { button, dialog, field, fillIn, heading, tab, text } from "./support/controls.js";
+import { button, dialog, field, fillIn, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { adCards, publish } from "./support/journeys.js";
+import { adCards, publish, signIn } from "./support/journeys.js";
 
 async function search(page, words) {
   await field(page, "Ürün ara").fill(words);
@@ -144,7 +144,7 @@ test("the box suggests, shows what it understood, and remembers searches until s
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("domatez");
 });
 
-test("a wholesaler gets 20 tons of potatoes within 300 km, cheapest first, in under ten taps", async ({
+test("a wholesaler gets 20 tons of potatoes within 300 km, cheapest first, in under ten taps, and is told of the next", async ({
   open,
   world,
 }) => {
@@ -179,6 +179,27 @@ test("a wholesaler gets 20 tons of potatoes within 300 km, cheapest first, in un
   ]);
   await expect(button(page, "İstanbul + 300 km seçimini kaldır")).toBeVisible();
   expect(taps).toBeLessThan(10);
+
+  await button(page, "Bu aramayı kaydet").tap();
+  await signIn(page, await world.member());
+  await expect(link(page, "Bu arama kayıtlı")).toBeVisible();
+  await publish(
+    await world.farmer(),
+    lot("Yeni mahsul patates", 8, "kg", 500, bolu),
+    lot("Agria patates", 8500, "ton", 30, bolu),
+  );
+  await world.runJob("match-saved-searches");
+  await link(page, "Bildirimler, 1 okunmamış").tap();
+  await button(page.getByRole("main"), /Aramanıza uyan yeni bir ilan var.*önce/).tap();
+  await expect(heading(page, "Agria patates")).toBeVisible();
+
+  await page.goto("/hesap");
+  await link(page, "Kayıtlı aramalarım").tap();
+  await link(page, /patates.* 300 km · En az 20 ton/i).tap();
+  await expect(adCards(page)).toHaveText([/Agria/, /Bolu patatesi/, /Kızartmalık/]);
+  await link(page, "Bu arama kayıtlı").tap();
+  await button(page, /^Kayıtlı aramayı sil/).tap();
+  await expect(heading(page, "Henüz kayıtlı aramanız yok")).toBeVisible();
 });
 
 test("on a small phone the first card starts in the top 40%, whatever is chosen", async ({ open, world }) => {

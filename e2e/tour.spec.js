@@ -39,6 +39,7 @@ const TOURS = {
     "/hesap/fiyatlarim>Sütun yapıştır",
     "/hesap/excel>Hücreleri yapıştır",
     "/hesap/favorilerim",
+    "/hesap/aramalarim",
     "/hesap/engellediklerim",
     "/hesap/sikayet/:targetType/:targetId",
 

@@ -15,7 +15,8 @@ import { answerError } from "./platform/http/refusals.js";
 import { useYupValidation } from "./platform/http/validation.js";
 import { loggerOptions } from "./platform/log.js";
 import { createScheduler } from "./platform/scheduler.js";
-import { rebuildStaleIndexes } from "./search/rebuild.js";
+import { REVERSE_INDEX } from "./savedSearches/reverseIndex.js";
+import { rebuildIfStale, rebuildStaleIndexes } from "./search/rebuild.js";
 
 const BODY_BYTES = 128 * 1024;
 
@@ -39,6 +40,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   const { settings, realtime } = context;
 
   await rebuildStaleIndexes(context);
+  await rebuildIfStale(context, REVERSE_INDEX);
 
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),

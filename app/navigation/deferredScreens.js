@@ -9,5 +9,6 @@ export * from "#/screens/inbox/deferred";
 export * from "#/screens/moderation/deferred";
 export * from "#/screens/people/deferred";
 export * from "#/screens/prices/deferred";
+export * from "#/screens/savedSearches/deferred";
 export * from "#/screens/trust/deferred";
 export * from "#/screens/welcome/deferred";

@@ -8,6 +8,7 @@ import MissingScreen from "#/screens/MissingScreen";
 import moderationRoutes from "#/screens/moderation/routes";
 import peopleRoutes from "#/screens/people/routes";
 import priceRoutes from "#/screens/prices/routes";
+import savedSearchRoutes from "#/screens/savedSearches/routes";
 import trustRoutes from "#/screens/trust/routes";
 import welcomeRoutes from "#/screens/welcome/routes";
 import { COMMON } from "#/text/common";
@@ -21,6 +22,7 @@ import { COMMON } from "#/text/common";
 export const ROUTES = [
   ...adRoutes,
   ...priceRoutes,
+  ...savedSearchRoutes,
   ...expertRoutes,
   ...forumRoutes,
   ...exploreRoutes,

@@ -52,3 +52,16 @@ test("a first start opens the welcome, and a visitor goes on to the market", asy
   await app.tap("Ziyaretçi olarak devam et");
   await app.see(ad.title);
 });
+
+test("a product's price leads to its ads, and that search is saved", async () => {
+  for (const price of [8, 10, 12]) {
+    const farmer = await server.person("farmer");
+    for (const title of ["Agria patates", "Taze patates"])
+      await server.publishAd(farmer, { title, price, unit: "kg" });
+  }
+  const app = await launchAs(buyer);
+  await app.tap("Fiyatlar", /^Patates/);
+  await app.screen.findByLabelText(/^Kilosu .* günü 10 ₺/);
+  await app.tap("İlanları gör", "Bu aramayı kaydet", "Bu arama kayıtlı");
+  await app.control("Kayıtlı aramayı sil: Patates");
+});

@@ -43,7 +43,7 @@ const STORED = [
   {
     icon: "options-outline",
     name: "Tercihleriniz ve taslaklarınız",
-    why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, engelledikleriniz, ayarlarınız ve taslaklarınız.",
+    why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, kayıtlı aramalarınız, engelledikleriniz, ayarlarınız ve taslaklarınız.",
     seenBy: "Yalnızca siz. Satıcı, ilanını kimlerin favorilediğini değil, yalnızca sayısını görür.",
     kept: UNTIL_CHANGED,
   },

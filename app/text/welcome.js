@@ -7,6 +7,7 @@ export const WELCOME = {
     devam: "Devam etmek için giriş yapın veya ücretsiz kayıt olun.",
     ilan: "İlan vermek için giriş yapın veya ücretsiz kayıt olun.",
     favori: "Favorilerinizi saklamak için giriş yapın veya ücretsiz kayıt olun.",
+    arama: "Yeni ilanlardan haberdar olmak için giriş yapın veya ücretsiz kayıt olun.",
     silme: "Hesabınızı silmek için giriş yapın.",
     numara: "Numarayı görmek için giriş yapın veya ücretsiz kayıt olun.",
   },

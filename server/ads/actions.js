@@ -26,6 +26,7 @@ import { lockProfile } from "#server/profiles/queries.js";
 import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
 
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
+import { enqueueNewAd } from "./newAdQueries.js";
 import { notePriceDrop } from "./priceDrops.js";
 import { productColumns } from "./product.js";
 import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
@@ -89,6 +90,7 @@ async function createAd(context, owner, id, content) {
     ...productColumns(content, true),
   };
   await insertAd(context.db, ad);
+  await enqueueNewAd(context.db, ad);
   await attachPhotos(context, ad, content);
   return ad;
 }

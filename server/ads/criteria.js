@@ -15,8 +15,12 @@ import { isSoldByWeight } from "./soldByWeight.js";
 const NO_WORDS = { terms: [], primary: null, understood: [] };
 
 /** What was typed, as the reader understands it. Its `terms` are null if nothing can match. */
-export async function readAdQuery(db, { q, exact }) {
-  const { terms, primary, understood } = q ? readQuery(q, { kind: "ad", exact }) : NO_WORDS;
+export const readWords = ({ q, exact }, options) =>
+  q ? readQuery(q, { kind: "ad", exact, ...options }) : NO_WORDS;
+
+/** The same for a list, whose last word may be half typed. */
+export async function readAdQuery(db, filters) {
+  const { terms, primary, understood } = readWords(filters);
   return {
     terms: await expandPrefixes(db, AD_INDEX, terms),
     primary: await expandPrefixes(db, AD_INDEX, primary),

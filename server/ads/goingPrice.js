@@ -3,6 +3,8 @@ import { GOING_PRICE_LIMITS, MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { toLira } from "@tarim-agi/rules/money";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
+import { groupBy } from "#server/platform/groups.js";
+
 import { findInOrder } from "./listQueries.js";
 
 // An offer is an ad that is sold by weight, as `{ ownerId, tonKurus }`.
@@ -14,13 +16,6 @@ export function findOffers(db, criteria, also = []) {
   return findInOrder(db, byWeight, { limit: MOST_COUNTED, also: ["ownerId", "tonKurus", ...also] });
 }
 
-/** Offers by the value of a column, as `[value, offers]`. */
-export function groupOffers(offers, column) {
-  const groups = new Map(offers.map((offer) => [offer[column], []]));
-  for (const offer of offers) groups.get(offer[column]).push(offer);
-  return [...groups];
-}
-
 function quantile(values, share) {
   if (values.length === 1) return values[0];
   const sorted = Float64Array.from(values).sort();
@@ -30,7 +25,7 @@ function quantile(values, share) {
 }
 
 const mediansBySeller = (offers, valueOf) =>
-  groupOffers(offers, "ownerId").map(([, own]) => quantile(own.map(valueOf), 0.5));
+  groupBy(offers, "ownerId").map(([, own]) => quantile(own.map(valueOf), 0.5));
 
 /** Leaves out prices so far from the others that their unit must be wrong, such as a ton's entered by the kilogram. */
 export function withoutUnitSlips(offers) {
@@ -57,13 +52,12 @@ export function priceOfOffers(offers) {
 
 export const nameProduct = (productId) => ({ productId, productName: productOf(productId).name });
 
-/** The going price of one product, from its offers, or null. */
+/** The going price of one product, from its offers without slips, or null. */
 export function goingPriceOf(productId, offers) {
-  const price = priceOfOffers(withoutUnitSlips(offers));
+  const price = priceOfOffers(offers);
   return price && { ...nameProduct(productId), ...price };
 }
 
 export async function findGoingPrice(db, criteria, productId) {
-  const price = priceOfOffers(await findOffers(db, { ...criteria, productId }));
-  return price && { ...nameProduct(productId), ...price };
+  return goingPriceOf(productId, withoutUnitSlips(await findOffers(db, { ...criteria, productId })));
 }

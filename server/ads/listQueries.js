@@ -20,6 +20,7 @@ const asInteger = (value) => sql`cast(${value} as bigint)`;
 
 /** The condition of each filter in a list's criteria, the cheapest first. It applies if the filter has a value. */
 const FILTERS = {
+  publishedAt: (key) => sql`"publishedAt" = ${asInteger(key)}`,
   provinceId: (id) => sql`"provinceId" = ${id}`,
   districtId: (id) => sql`"districtId" = ${id}`,
   categoryId: (id) => sql`"categoryId" = ${id}`,
@@ -53,7 +54,7 @@ const FEW_DISTRICTS = 128;
 
 /** The index that serves a list without words. Null is the table itself, which is in the order of its key. */
 function indexFor(filters, { by, hasFewDistricts }) {
-  if (filters.ownerId) return null;
+  if (filters.ownerId || filters.publishedAt) return null;
   const first = hasFewDistricts ? "districtId" : Object.keys(INDEXES).find((column) => filters[column]);
   if (!first) return by === "publishedAt" ? null : `adSearch_${by}`;
   return `adSearch_${first}_${INDEXES[first].includes(by) ? by : "publishedAt"}`;

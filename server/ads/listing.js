@@ -26,7 +26,7 @@ function orderOf(db, criteria, { sort, near }) {
 }
 
 /** The criteria of a list's sections: the ads that are the thing sought, then those that only mention it. */
-function sectionsOf(criteria, { terms, primary }) {
+export function sectionsOf(criteria, { terms, primary }) {
   if (!terms) return [];
   if (!primary || terms.length === 0) return [criteria];
   return [

@@ -54,15 +54,15 @@ const understoodShape = record({
   ),
 });
 
-const goingPriceShape = record({
-  productId: text,
-  productName: text,
+export const priceFiguresShape = record({
   median: number,
   low: number,
   high: number,
   count: integer,
   sellers: integer,
 });
+
+export const goingPriceShape = extended(priceFiguresShape, { productId: text, productName: text });
 
 export const marketSummaryShape = record({
   ...COUNT,

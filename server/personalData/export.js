@@ -10,6 +10,7 @@ import { exportNotifications } from "#server/notifications/ownerData.js";
 import { jsonPieces } from "#server/platform/batches.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { allKinds } from "#server/platform/kinds.js";
+import { listSavedSearches } from "#server/savedSearches/actions.js";
 import { exportSocial } from "#server/social/ownerData.js";
 import { pageAddressesOf } from "#server/uploads/addresses.js";
 import { findUploadsOf } from "#server/uploads/queries.js";
@@ -51,6 +52,7 @@ async function exportOwnData(context, id, origin) {
     ),
     verificationRequests: await exportVerificationRequests(context, id),
     drafts: await exportDrafts(context, id),
+    savedSearches: await listSavedSearches(context, id),
     ...(await exportSocial(context, id)),
     notifications: await exportNotifications(context, id),
     ...(await exportModeration(context, id)),

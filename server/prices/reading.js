@@ -1,4 +1,4 @@
-import { productOf } from "@tarim-agi/rules/catalogue/products";
+import { productOf, PRODUCTS } from "@tarim-agi/rules/catalogue/products";
 import { dayAt } from "@tarim-agi/rules/days";
 import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { compareTurkish } from "@tarim-agi/rules/text";
@@ -7,13 +7,13 @@ import { DAY } from "@tarim-agi/rules/time";
 import {
   findOffers,
   goingPriceOf,
-  groupOffers,
   nameProduct,
   priceOfOffers,
   withoutUnitSlips,
 } from "#server/ads/goingPrice.js";
 import { countMatches } from "#server/ads/listQueries.js";
 import { notFound } from "#server/platform/errors.js";
+import { groupBy } from "#server/platform/groups.js";
 
 import { firstDayOfHistory, wholeMarket } from "./history.js";
 import { findHistory, findPricesOn } from "./queries.js";
@@ -23,8 +23,8 @@ async function findCurrentPrices(context) {
   const { db, now } = context;
   const market = await wholeMarket(context);
   if ((await countMatches(db, { ...market, byWeight: true }, MOST_COUNTED + 1)) <= MOST_COUNTED) {
-    return groupOffers(await findOffers(db, market, ["productId"]), "productId")
-      .map(([productId, offers]) => productId && goingPriceOf(productId, offers))
+    return groupBy(await findOffers(db, market, ["productId"]), "productId")
+      .map(([productId, offers]) => productId && goingPriceOf(productId, withoutUnitSlips(offers)))
       .filter(Boolean);
   }
   const today = await findPricesOn(db, dayAt(now()));
@@ -32,24 +32,26 @@ async function findCurrentPrices(context) {
   return today.length > 0 ? today : findPricesOn(db, dayAt(now() - DAY));
 }
 
+const PRODUCTS_BY_NAME = [...PRODUCTS].sort((a, b) => compareTurkish(a.name, b.name));
+
+const byProduct = (prices) => new Map(prices.map((price) => [price.productId, price]));
+
 /** The products that have a going price, by name, each with its median of a week ago. */
 export async function listPrices(context) {
-  const earlier = await findPricesOn(context.db, dayAt(context.now() - 7 * DAY));
-  const weekAgo = new Map(earlier.map(({ productId, median }) => [productId, median]));
-  const items = (await findCurrentPrices(context))
-    .filter(({ productId }) => productOf(productId))
-    .map((price) => ({
-      ...price,
-      ...nameProduct(price.productId),
-      categoryId: productOf(price.productId).categoryId,
-      weekAgo: weekAgo.get(price.productId) ?? null,
-    }))
-    .sort((a, b) => compareTurkish(a.productName, b.productName));
+  const current = byProduct(await findCurrentPrices(context));
+  const earlier = byProduct(await findPricesOn(context.db, dayAt(context.now() - 7 * DAY)));
+  const items = PRODUCTS_BY_NAME.filter(({ id }) => current.has(id)).map(({ id, name, categoryId }) =>
+    Object.assign(current.get(id), {
+      productName: name,
+      categoryId,
+      weekAgo: earlier.get(id)?.median ?? null,
+    }),
+  );
   return { items, nextPage: null };
 }
 
 function pricesByProvince(offers) {
-  return groupOffers(withoutUnitSlips(offers), "provinceId")
+  return groupBy(offers, "provinceId")
     .map(([provinceId, own]) => ({ provinceId, ...priceOfOffers(own) }))
     .filter(({ sellers }) => sellers)
     .sort((a, b) => a.median - b.median || a.provinceId - b.provinceId);
@@ -63,7 +65,8 @@ export async function readPrice(context, productId) {
   const { db } = context;
   const now = context.now();
   const today = dayAt(now);
-  const offers = await findOffers(db, { ...(await wholeMarket(context)), productId }, ["provinceId"]);
+  const criteria = { ...(await wholeMarket(context)), productId };
+  const offers = withoutUnitSlips(await findOffers(db, criteria, ["provinceId"]));
   const perKg = goingPriceOf(productId, offers);
   const history = await findHistory(db, { productId, from: firstDayOfHistory(now), before: today });
   return {

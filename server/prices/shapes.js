@@ -1,4 +1,4 @@
-import { marketSummaryShape } from "#server/ads/shapes.js";
+import { goingPriceShape, priceFiguresShape } from "#server/ads/shapes.js";
 import {
   arrayOf,
   extended,
@@ -9,15 +9,6 @@ import {
   record,
   text,
 } from "#server/platform/http/shapes.js";
-
-const goingPriceShape = record(marketSummaryShape.properties.perKg.properties);
-const priceFiguresShape = record({
-  median: number,
-  low: number,
-  high: number,
-  count: integer,
-  sellers: integer,
-});
 
 export const priceListShape = listOf(
   extended(goingPriceShape, { categoryId: integer, weekAgo: orNull(number) }),

@@ -8,13 +8,13 @@ import { isAmong } from "#server/platform/database/dialects.js";
  * and a foreign key deletes the entry with the record.
  *
  * @typedef {object} SearchIndex
- * @property {string} kind The name of the kind.
+ * @property {string} [kind] The name of the kind, if the records are content.
  * @property {string} table
  * @property {string} source The table of the records.
  * @property {string} key The column that a record and its entry share.
  * @property {string[]} [columns] What an entry also copies, for a list that reads nothing else.
  *   Its `key` must then be a number.
- * @property {number} revision Raise it when `tokensOf` or `columns` change, and the index is rebuilt.
+ * @property {number|string} revision Raise it when `tokensOf` or `columns` change, and the index is rebuilt.
  * @property {(db) => *} records A query for what `tokensOf` reads.
  * @property {(record) => ?string[]} tokensOf Null for a record that is not to be found.
  * @property {boolean} [readsProfile] Whether `records` includes `profiles`, whose changes it must follow.

@@ -35,15 +35,18 @@ async function rebuild(context, index, report) {
 }
 
 /**
- * Rebuilds each index that was not built with this release's reader and catalogue. Entries are
+ * Rebuilds an index unless it was built with this release's reader and catalogue. Entries are
  * replaced in place, so other servers go on searching, and a rebuild that is cut short runs again.
  */
-export async function rebuildStaleIndexes(context, report = console.error) {
+export async function rebuildIfStale(context, index, report = console.error) {
   const { db } = context;
-  const versions = await findVersions(db);
-  for (const index of allSearchIndexes().filter((index) => versions[index.table] !== versionOf(index))) {
-    await saveVersion(db, index, "unfinished");
-    await inBulk(db, index, () => rebuild(context, index, report));
-    await saveVersion(db, index, versionOf(index));
-  }
+  if ((await findVersions(db))[index.table] === versionOf(index)) return;
+  await saveVersion(db, index, "unfinished");
+  await inBulk(db, index, () => rebuild(context, index, report));
+  await saveVersion(db, index, versionOf(index));
+}
+
+/** The same for the index of each kind of content. */
+export async function rebuildStaleIndexes(context, report) {
+  for (const index of allSearchIndexes()) await rebuildIfStale(context, index, report);
 }

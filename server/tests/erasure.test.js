@@ -55,7 +55,7 @@ test("a user can take all their data along, and erasure then leaves none of it",
     // prettier-ignore
     const written = [
       "giris", "ad", "tanitim", "site", "meslek", "acik", "satilan", "gizlenen", "taslak", "hizmet", "ucret",
-      "unvan", "not", "soru", "yanitsiz", "yanit", "tesekkur", "neden", "aciklama", "gerekce", "ret",
+      "unvan", "not", "soru", "yanitsiz", "yanit", "tesekkur", "neden", "aciklama", "gerekce", "ret", "arama",
     ];
     assert.deepEqual(
       written.filter((word) => !new RegExp(`${MARK}${word}\\b`).test(json)),

@@ -19,6 +19,7 @@ import { isLeaving } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { ADS } from "#/text/ads";
 import { OWN_ADS } from "#/text/ownAds";
+import { SAVED_SEARCHES } from "#/text/savedSearches";
 import { WELCOME } from "#/text/welcome";
 
 import AccountHeader from "./AccountHeader";
@@ -65,6 +66,7 @@ function OwnThings({ profile }) {
       />
       <ExactLocationRow />
       <ActionRow icon="heart-outline" label={ADS.favourites.title} to={["Favourites"]} />
+      <ActionRow icon="bookmark-outline" label={SAVED_SEARCHES.title} to={["SavedSearches"]} />
       <ActionRow
         icon="leaf-outline"
         label={ACCOUNT.interests}

@@ -6,6 +6,7 @@ import AdGrid from "#/components/ads/AdGrid";
 import GoingPrice from "#/components/ads/GoingPrice";
 import InboxBell from "#/components/inbox/InboxBell";
 import LocationBanner, { restoreLocationBanner } from "#/components/places/LocationBanner";
+import SaveSearchButton from "#/components/savedSearches/SaveSearchButton";
 import Button from "#/components/ui/Button";
 import FloatingButton, { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
 import IconButton from "#/components/ui/IconButton";
@@ -19,6 +20,7 @@ import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { usePreferences } from "#/stores/preferences";
 import { ADS } from "#/text/ads";
 import { MARKET } from "#/text/market";
+import { PRICES } from "#/text/prices";
 
 import CategoryTiles from "./CategoryTiles";
 import FilterChips from "./FilterChips";
@@ -32,7 +34,7 @@ const needsViewerPoint = (filters) =>
   !centreOf(filters) && (filters.order === "yakin" || Boolean(filters.radius));
 
 export default function AdListScreen({ navigation, route }) {
-  const { isWide } = useLayout();
+  const { isWide, fontScale } = useLayout();
   const asRows = usePreferences((preferences) => preferences.adLayout === "list");
   const showsPublish = useIsOfferedPublishing() && !isWide;
   const [sheet, setSheet] = useState(null);
@@ -51,12 +53,15 @@ export default function AdListScreen({ navigation, route }) {
   const origin = centre ?? viewer.point;
 
   const query = toQuery(filters, viewer.point);
-  const list = useAdList({ ...query, ...toOrdering(filters.order, origin) });
+  const listQuery = { ...query, ...toOrdering(filters.order, origin) };
+  const list = useAdList(listQuery);
   const summary = useAdSummary(query);
   const totals = summary.isPlaceholderData ? undefined : summary.data;
   const perKg = isPerKg(filters, summary.data);
   const order = sortName(filters.order, perKg);
   const isBrowsing = !filters.q && !hasFilters({ ...filters, category: null });
+  // A radius that still waits for its centre would be saved as no radius.
+  const canSave = (Boolean(filters.q) || hasFilters(filters)) && query.radius === filters.radius;
 
   const header = (
     <View>
@@ -73,10 +78,13 @@ export default function AdListScreen({ navigation, route }) {
       )}
       {needsViewerPoint(filters) && <LocationBanner />}
       {totals?.perKg && <GoingPrice perKg={totals.perKg} />}
-      <HStack style={styles.totals}>
+      <HStack wraps={fontScale > 1} style={styles.totals}>
         <Text variant="small" tone="muted" role="status" style={FLEX.share}>
           {totals && MARKET.count(totals, isBrowsing && categoryOf(filters.category)?.name)}
         </Text>
+        {canSave && list.items?.length !== 0 && (
+          <SaveSearchButton isSmall kind="plain" isBrief={!isWide} query={listQuery} />
+        )}
         <Button
           isSmall
           kind="plain"
@@ -92,6 +100,11 @@ export default function AdListScreen({ navigation, route }) {
   return (
     <Screen>
       <TopBar isTab size="wide" title={ADS.title} style={!isWide && styles.slimBar}>
+        {fontScale > 1 && !isWide ? (
+          <IconButton icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
+        ) : (
+          <Button isSmall kind="plain" icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
+        )}
         <IconButton
           icon={asRows ? "grid-outline" : "list-outline"}
           label={asRows ? MARKET.showAsGrid : MARKET.showAsList}
@@ -117,7 +130,11 @@ export default function AdListScreen({ navigation, route }) {
           asRows={asRows}
           from={showsDistance ? origin : undefined}
           header={header}
-          empty={<NoAds filters={filters} wider={totals?.wider} isPerKg={perKg} onChange={change} />}
+          empty={
+            <NoAds filters={filters} wider={totals?.wider} isPerKg={perKg} onChange={change}>
+              {canSave && <SaveSearchButton kind="soft" query={listQuery} />}
+            </NoAds>
+          }
           resetKey={JSON.stringify(filters)}
           clearance={showsPublish ? FLOATING_CLEARANCE : 0}
           onRefresh={summary.refetch}

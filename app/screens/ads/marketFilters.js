@@ -114,3 +114,6 @@ export function widened(filters, wider) {
     per: !per && SORTS[filters.order]?.startsWith("price") ? PER.listed : filters.per,
   };
 }
+
+/** The `to` of a link to the market with these filters. Back returns to where it was followed. */
+export const marketLink = (filters) => ["Home", { screen: "AdList", params: paramsFor(filters) }];

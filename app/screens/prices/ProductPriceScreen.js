@@ -15,7 +15,7 @@ import TopBar from "#/components/ui/TopBar";
 import { usePageTitle } from "#/hooks/useNavigationActions";
 import { useProductPrice } from "#/hooks/usePrices";
 import { useShare } from "#/hooks/useShare";
-import { marketLink } from "#/screens/ads/marketLink";
+import { marketLink } from "#/screens/ads/marketFilters";
 import { COMMON } from "#/text/common";
 import { PRICES } from "#/text/prices";
 

@@ -86,8 +86,8 @@ test("the going price is of one product, from five ads by weight, and counts eac
   ]);
   assert.equal(await priceFor("q=bugday"), null);
 
-  await publishEach(third, [{ price: 900, unit: "kg" }]);
-  const wheat = { productId: "bugday", productName: "Buğday", low: 15.63, median: 19.25, high: 459.63 };
+  await publishEach(third, [{ price: 90, unit: "kg" }]);
+  const wheat = { productId: "bugday", productName: "Buğday", low: 15.63, median: 19.25, high: 54.63 };
   for (const query of ["q=bugday", "product=bugday", "q=buğday fiyatları&max=15"])
     assert.deepEqual(await priceFor(query), { ...wheat, count: 6, sellers: 3 }, query);
   for (const query of ["", "q=konya", "q=tahıl"]) assert.equal(await priceFor(query), null, query);

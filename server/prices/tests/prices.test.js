@@ -34,6 +34,7 @@ test("a price counts each seller once, leaves out slips of unit, and is the mark
 
   const { perKg, byProvince } = await read();
   assert.deepEqual(perKg, { ...NAMED, ...FIGURES });
+  assert.deepEqual((await world.visitor.ok.get("/ads/summary?q=patates")).perKg, perKg);
   assert.deepEqual(byProvince, [{ provinceId: KARATAY.provinceId, ...FIGURES }]);
   assert.deepEqual(await world.visitor.all("/prices"), [{ ...perKg, categoryId: 3, weekAgo: null }]);
 

@@ -47,6 +47,7 @@ export const REQUESTS = {
   hiddenTopic: hidden("topic", topic),
   hiddenReply: hidden("reply", reply),
 
+  search: () => ({ body: { filters: { q: "patates" } } }),
   product: () => ({ id: "patates" }),
   webPage: () => ({ id: "hesap" }),
   forum: () => ({ id: 201 }),

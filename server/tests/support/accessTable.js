@@ -76,6 +76,9 @@ GET    /me/favourites                                  401 200 200 200 200 200 2
 PUT    /me/ads/prices                                  401 422 200 422 422 422 403 403 422 prices
 PUT    /me/favourites/:adId                            401 204 204 204 204 204 204 403 204 ad
 DELETE /me/favourites/:adId                            401 204 204 204 204 204 204 403 204 ad
+GET    /me/saved-searches                              401 200 200 200 200 200 200 403 200
+POST   /me/saved-searches                              401 201 201 201 201 201 403 403 201 search
+DELETE /me/saved-searches/:id                          401 204 204 204 204 204 204 403 204 stranger
 GET    /prices                                         200 200 200 200 200 200 200 200 200
 GET    /prices/:productId                              200 200 200 200 200 200 200 200 200 product
 

@@ -96,6 +96,7 @@ export async function leaveFootprint(user, others) {
   await neighbour.ok.post("/follows", { followeeId: user.id });
   await user.ok.post("/follows", { followeeId: neighbour.id });
   await user.ok.put(`/me/favourites/${(await neighbour.ok.post("/ads", sampleAd())).id}`);
+  await user.ok.post("/me/saved-searches", { filters: { q: `${MARK}arama` } });
   await user.ok.put(`/me/blocks/${moderator.id}`);
   await neighbour.ok.get(`/profiles/${user.id}`);
   await user.ok.get(`/profiles/${neighbour.id}`);

@@ -5,7 +5,7 @@ import { belongsTo, isPostgres, keyType, primary, required, startsAt } from "../
 // These tables start empty, and the server fills them when it starts: see search/rebuild.js.
 
 /** Creates a table of entries with a text index: a column on PostgreSQL, an FTS5 table on SQLite. */
-async function createSearchTable(db, name, addColumns) {
+export async function createSearchTable(db, name, addColumns) {
   const run = (statement) => sql.raw(statement).execute(db);
   const table = db.schema.createTable(name).$call(addColumns);
 
@@ -26,7 +26,7 @@ async function createSearchTable(db, name, addColumns) {
 }
 
 // FTS5 needs a number for each entry, which `vacuum` keeps only if it is a declared key.
-const referTo = (db, source) => (table) =>
+export const referTo = (db, source) => (table) =>
   isPostgres(db)
     ? table.addColumn("id", keyType(db), (id) => belongsTo(`${source}.id`)(id).primaryKey())
     : table

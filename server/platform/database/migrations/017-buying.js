@@ -1,4 +1,5 @@
-import { keyType, required } from "../columns.js";
+import { belongsTo, keyType, primary, required } from "../columns.js";
+import { createSearchTable, referTo } from "./014-search.js";
 
 // Each product's going price by the kilogram, as it last stood on each day.
 function createPriceHistory(db) {
@@ -15,7 +16,30 @@ function createPriceHistory(db) {
     .execute();
 }
 
+async function createSavedSearches(db) {
+  const key = keyType(db);
+  await db.schema
+    .createTable("savedSearches")
+    .addColumn("id", key, primary)
+    .addColumn("ownerId", key, belongsTo("profiles.id"))
+    .addColumn("filters", "text", required)
+    .addColumn("createdAt", "bigint", required)
+    .execute();
+  await db.schema.createIndex("savedSearchesByOwner").on("savedSearches").column("ownerId").execute();
+  await createSearchTable(db, "reverseSearch", referTo(db, "savedSearches"));
+
+  // The ads that have yet to be matched against them.
+  await db.schema
+    .createTable("newAds")
+    .addColumn("adId", key, (column) => belongsTo("ads.id")(column).primaryKey())
+    .addColumn("queuedAt", "bigint", required)
+    .execute();
+  await db.schema.createIndex("newAdsInTurn").on("newAds").column("queuedAt").execute();
+}
+
 export async function up(db) {
+  await createSavedSearches(db);
+
   await createPriceHistory(db);
   await db.schema.createIndex("priceHistoryByDay").on("priceHistory").column("day").execute();
 

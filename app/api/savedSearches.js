@@ -1,0 +1,7 @@
+import { api, path } from "./client";
+
+export const savedSearchesApi = {
+  list: () => api.get("/me/saved-searches"),
+  save: (filters) => api.post("/me/saved-searches", { filters }),
+  remove: (id) => api.delete(path`/me/saved-searches/${id}`),
+};

@@ -1,0 +1,19 @@
+import { adFilterSchema, adListQuery } from "./ad.js";
+import { districtField, idField } from "./fields.js";
+import { mixed, object } from "./yup.js";
+
+const filtersSchema = adFilterSchema.omit(["near"]).shape({
+  sort: adListQuery.fields.sort,
+  nearDistrict: districtField()
+    .meta({ description: "The district from which `radius` is measured" })
+    .when("radius", {
+      is: Boolean,
+      then: (district) => district.required("Uzaklığın hangi ilçeden ölçüleceğini seçin."),
+    }),
+  owner: mixed().test("absent", "Bir satıcının yeni ilanlarını duymak için onu takip edin.", (id) => !id),
+});
+
+export const savedSearchSchema = object({
+  id: idField(),
+  filters: filtersSchema.default(undefined).required(),
+});
