@@ -1,9 +1,11 @@
 import { isForRent } from "./adTerms.js";
 import { categoryOf, LAND_CATEGORY, MACHINE_CATEGORY } from "./categories.js";
+import { longDate } from "./dates.js";
 import { dayAt, formatDay } from "./days.js";
 import { formatLira } from "./money.js";
-import { formatDecimal } from "./numbers.js";
+import { formatCount, formatDecimal } from "./numbers.js";
 import { contentOf } from "./packs.js";
+import { placeName } from "./places.js";
 import { UNIT_NAMES } from "./units.js";
 
 // How an ad reads, in the app and on the pages that the server renders.
@@ -79,7 +81,7 @@ export const priceChangeNote = (when) => `Fiyat ${when} güncellendi.`;
 
 /**
  * Each field's `label`, and a `format(value, ad)` where it does not read as it is stored. The editor
- * and the question about conflicting edits use them. An ad's page lists the field if `isFact(value, now)`.
+ * and the question about conflicting edits use them. An ad's page lists the field beside its `icon` if `isFact(value, now)`.
  */
 export const AD_WORDING = {
   title: { label: "Başlık" },
@@ -90,18 +92,49 @@ export const AD_WORDING = {
   unit: { label: "Birim", format: (unit) => UNIT_NAMES[unit] },
   pack: { label: "İçindeki miktar", format: amountWithUnit },
   terms: { label: "Koşullar", format: (terms) => termLabels({ terms }).join(", ") },
-  quantity: { label: "Miktar", format: inUnitOfAd, isFact: () => true },
-  minOrder: { label: "En az sipariş", format: inUnitOfAd, isFact: () => true },
-  readyOn: { label: "Hazır olacağı gün", format: formatDay, isFact: (day, now) => day > dayAt(now) },
+  quantity: { label: "Miktar", icon: "cube-outline", format: inUnitOfAd, isFact: () => true },
+  minOrder: { label: "En az sipariş", icon: "basket-outline", format: inUnitOfAd, isFact: () => true },
+  readyOn: {
+    label: "Hazır olacağı gün",
+    icon: "hourglass-outline",
+    format: formatDay,
+    isFact: (day, now) => day > dayAt(now),
+  },
 };
 
 function inUnitOfAd(amount, ad) {
   return ad ? amountWithUnit({ amount, unit: ad.unit }) : formatDecimal(amount);
 }
 
-/** What an ad's page lists, as `{ name, label, value }`. */
+/** What an ad's page lists, as `{ icon, label, value }`. */
 export function factsOf(ad, now) {
-  return Object.entries(AD_WORDING)
+  const stated = Object.entries(AD_WORDING)
     .filter(([name, { isFact }]) => ad[name] && isFact?.(ad[name], now))
-    .map(([name, { label, format = String }]) => ({ name, label, value: format(ad[name], ad) }));
+    .map(([name, { icon = "information-circle-outline", label, format = String }]) => ({
+      icon,
+      label,
+      value: format(ad[name], ad),
+    }));
+  return [
+    ...stated,
+    { icon: "calendar-outline", label: "İlan tarihi", value: longDate(ad.publishedAt) },
+    { icon: "location-outline", label: "Konum", value: placeName(ad) },
+  ];
 }
+
+export const OTHER_ADS_SHOWN = 8;
+
+export const AD_PAGE_WORDING = {
+  title: "İlan",
+  sold: "Satıldı",
+  distance: "Uzaklık",
+  description: "Açıklama",
+  otherAds: "Satıcının diğer ilanları",
+  soldNotice: "Bu ürün satıldı.",
+  noPhone: "Satıcı telefon numarası paylaşmamış.",
+  sellerFigures: ({ adCount, followerCount }) => [
+    `${formatDecimal(adCount)} ilan`,
+    `${formatCount(followerCount)} takipçi`,
+  ],
+  whatsAppMessage: (ad) => `Merhaba, Tarım Ağı’ndaki “${ad.title}” ilanınız için yazıyorum.`,
+};

@@ -35,8 +35,9 @@ function matchScrolling() {
   const scroller = findAll("#root [role=main] div").find(
     (view) => getComputedStyle(view).overflowY === "auto",
   );
-  scroller?.scrollTo({ top: scrollTop });
-  return Math.abs(scroller?.scrollTop - scrollTop) < 1;
+  if (!scroller) return true;
+  scroller.scrollTop = scrollTop;
+  return Math.abs(scroller.scrollTop - scrollTop) < 1;
 }
 
 const nameOf = (control) => control.getAttribute("aria-label") ?? control.textContent.trim();

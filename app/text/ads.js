@@ -1,6 +1,6 @@
-import { priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
-import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
+import { AD_PAGE_WORDING, priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
 import { districtOf, placeName } from "@tarim-agi/rules/places";
+import { TABS, WORDING } from "@tarim-agi/rules/wording";
 
 import { distanceText } from "./places";
 
@@ -15,25 +15,11 @@ export const sharingOf = (ad) => ({
 });
 
 export const ADS = {
-  title: "Pazar",
-  publish: "İlan ver",
-  sold: "Satıldı",
-  favourite: (title) => `Favori: ${title}`,
-  detail: {
-    title: "İlan",
-    place: "Konum",
-    published: "İlan tarihi",
-    distance: "Uzaklık",
-    description: "Açıklama",
-    otherAds: "Satıcının diğer ilanları",
-    soldNotice: "Bu ürün satıldı.",
-    noPhone: "Satıcı telefon numarası paylaşmamış.",
-    sellerFigures: ({ adCount, followerCount }) => [
-      `${formatDecimal(adCount)} ilan`,
-      `${formatCount(followerCount)} takipçi`,
-    ],
-    whatsAppMessage: (ad) => `Merhaba, Tarım Ağı’ndaki “${ad.title}” ilanınız için yazıyorum.`,
-  },
+  title: TABS.market.title,
+  publish: WORDING.publish,
+  sold: AD_PAGE_WORDING.sold,
+  favourite: WORDING.favourite,
+  detail: AD_PAGE_WORDING,
   favourites: {
     title: "Favorilerim",
     empty: {

@@ -1,54 +1,39 @@
+import { counted, MARKET_WORDING as SHARED } from "@tarim-agi/rules/marketWording";
 import { formatLira, formatLiraRange } from "@tarim-agi/rules/money";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { PLACES } from "./places";
 
-const counted = ({ count, countIsCapped }) => `${formatDecimal(count)}${countIsCapped ? "+" : ""}`;
-
 const weight = (kg) =>
   kg < KILOGRAMS_IN.ton ? `${formatDecimal(kg)} kg` : `${formatDecimal(kg / KILOGRAMS_IN.ton)} ton`;
 
 export const MARKET = {
-  showAsList: "Liste görünümü",
-  showAsGrid: "Kutu görünümü",
-  count: (summary, category) => [`${counted(summary)} ilan`, category].filter(Boolean).join(" · "),
+  showAsList: SHARED.showAsList,
+  showAsGrid: SHARED.showAsGrid,
+  count: SHARED.count,
   mentions: "Aradığınızdan yalnızca söz eden ilanlar",
   search: {
-    label: "Ürün ara",
+    label: SHARED.search,
     suggestions: "Öneriler",
     recent: "Son aramalarınız",
     forget: "Son aramaları sil",
     asTyped: (typed) => `Hayır, “${typed}” ara`,
     corrected: "Yazımı düzelterek ara",
   },
-  // By category id. A tile has room for one word.
-  shortCategories: {
-    5: "Kuruyemiş",
-    6: "Zeytin",
-    7: "Endüstri",
-    8: "Süt",
-    9: "Kümes",
-    10: "Arıcılık",
-    11: "Hayvan",
-    12: "Yem",
-    13: "Tohum",
-    14: "Gübre",
-    15: "Makine",
-    17: "Arazi",
-  },
+  shortCategories: SHARED.shortCategories,
   sort: {
     title: "Sıralama",
-    label: (name) => `Sıralama: ${name}`,
-    names: { yeni: "En yeni", ucuz: "En ucuz", pahali: "En pahalı", yakin: "En yakın" },
+    label: SHARED.sortedBy,
+    names: { yeni: SHARED.newest, ucuz: "En ucuz", pahali: "En pahalı", yakin: "En yakın" },
     perKgNames: { ucuz: "Kilosu en ucuz", pahali: "Kilosu en pahalı" },
   },
   perKg: { label: "Kilo fiyatına göre", about: "Kilosu belli olmayan ilanlar gösterilmez." },
   filters: {
-    title: "Filtreler",
+    title: SHARED.filters,
     category: "Kategori",
     everyCategory: "Tüm kategoriler",
-    all: "Tümü",
+    all: SHARED.allCategories,
     any: "Fark etmez",
     radius: "Uzaklık",
     km: (km) => `${km} km`,
@@ -85,8 +70,5 @@ export const MARKET = {
       `Şu aramada ilan var: ${[q && `“${q}”`, !province && !radius && PLACES.everywhere, ...labels].filter(Boolean).join(" · ")}`,
     clear: "Filtreleri temizle",
   },
-  none: {
-    title: "Henüz ilan yok",
-    message: "Çiftçilerin verdiği ilanlar burada görünecek. İlan vermek ücretsizdir.",
-  },
+  none: SHARED.none,
 };

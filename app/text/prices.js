@@ -1,5 +1,7 @@
+import { MARKET_WORDING } from "@tarim-agi/rules/marketWording";
+
 export const PRICES = {
-  title: "Fiyatlar",
+  title: MARKET_WORDING.prices,
   search: "Ürün adı",
   change: (percent) =>
     percent === 0

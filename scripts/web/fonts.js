@@ -23,16 +23,14 @@ const LETTERS = `${ASCII}çÇğĞıİöÖşŞüÜâÂîÎûÛêÊé₺€©°²�
 const FONT_FOLDER = path.join(APP, "public/fonts");
 const GENERATED = path.join(APP, "generated");
 
-/** The icons whose names appear as strings in the app's code and shared wording, each with its character. */
-async function iconsInUse() {
+const sharedWording = () =>
+  sourceFiles(path.join(ROOT, "rules")).filter((file) => /[wW]ording\.js$/.test(file));
+
+/** The icons whose names appear as strings in these files, each with its character. */
+async function iconsIn(files) {
   const codePoints = JSON.parse(await readFile(path.join(ICONS, "glyphmaps/Ionicons.json")));
   const sources = await Promise.all(
-    [
-      ...sourceFiles(APP),
-      ...sourceFiles(path.join(ROOT, "rules")).filter((file) => /wording/i.test(path.basename(file))),
-    ]
-      .filter((file) => file.endsWith(".js"))
-      .map((file) => readFile(file, "utf8")),
+    files.filter((file) => file.endsWith(".js")).map((file) => readFile(file, "utf8")),
   );
   const names = new Set(
     sources
@@ -43,14 +41,15 @@ async function iconsInUse() {
   return Object.fromEntries([...names].sort().map((name) => [name, String.fromCodePoint(codePoints[name])]));
 }
 
-async function fontFace({ family, weight = 400, display, file, characters }) {
+async function fontFace({ family, weight = 400, display, file, characters, isPartial }) {
   const font = await subsetFont(await readFile(file), characters, {
     targetFormat: "woff2",
     noLayoutClosure: true,
   });
   const name = `${family}-${weight}-${createHash("md5").update(font).digest("hex")}.woff2`;
   await writeFile(path.join(FONT_FOLDER, name), font);
-  return `@font-face{font-family:${family};font-weight:${weight};font-display:${display};src:url(/fonts/${name})}`;
+  const range = [...characters].map((character) => `U+${character.codePointAt(0).toString(16)}`);
+  return `@font-face{${isPartial ? `unicode-range:${range};` : ""}font-family:${family};font-weight:${weight};font-display:${display};src:url(/fonts/${name})}`;
 }
 
 /** Cuts Inter and Ionicons down to what the app uses. Whole, they outweigh its code. */
@@ -58,7 +57,9 @@ export async function buildFonts() {
   await rm(FONT_FOLDER, { recursive: true, force: true });
   await Promise.all([FONT_FOLDER, GENERATED].map((folder) => mkdir(folder, { recursive: true })));
 
-  const glyphs = await iconsInUse();
+  const glyphs = await iconsIn([...sourceFiles(APP), ...sharedWording()]);
+  // The server's pages share the line with the app's script, so they get a small file of their own icons.
+  const firstGlyphs = await iconsIn([...sourceFiles(path.join(ROOT, "server/pages")), ...sharedWording()]);
   const faces = await Promise.all([
     ...Object.entries(WEIGHTS).map(([weight, name]) =>
       fontFace({
@@ -69,12 +70,16 @@ export async function buildFonts() {
         characters: LETTERS,
       }),
     ),
-    fontFace({
-      family: "Ionicons",
-      display: "block",
-      file: path.join(ICONS, "Fonts/Ionicons.ttf"),
-      characters: Object.values(glyphs).join(""),
-    }),
+    // Of two faces that have a character, the later one is used.
+    ...[glyphs, firstGlyphs].map((icons) =>
+      fontFace({
+        family: "Ionicons",
+        display: "block",
+        file: path.join(ICONS, "Fonts/Ionicons.ttf"),
+        characters: Object.values(icons).join(""),
+        isPartial: icons === firstGlyphs,
+      }),
+    ),
   ]);
 
   const iconRules = Object.entries(glyphs).map(

@@ -40,8 +40,8 @@ export default async function pageRoutes(app) {
     });
 
   page("/pazar", ({ query }) => marketPage(context, query));
-  page("/ilan/:id", (request) => adPage(context, idOf(request)));
-  page("/hizmet/:id", (request) => servicePage(context, idOf(request)));
+  page("/ilan/:id", (request) => adPage(context, idOf(request), request));
+  page("/hizmet/:id", (request) => servicePage(context, idOf(request), request));
   page("/fiyatlar/:productId", ({ params }) => pricePage(context, params.productId));
   page("/profil/:id", (request) => profilePage(context, idOf(request)));
   page("/konu/:id", (request) => topicPage(context, idOf(request)));

@@ -60,7 +60,7 @@ const summaryCard = (service) =>
   </a>`;
 
 function expertCard(expert, moment) {
-  const about = html`${!expert.verified && html`${professionOf(expert)}<br />`}${placeName(expert)}`;
+  const about = html`${!expert.verified && html`<span>${professionOf(expert)}</span>`}${placeName(expert)}`;
   const tags = [
     badge(expert),
     ...availabilityTags(expert, moment).map(({ label, icon, tone }) => tag(label, { start: icon, tone })),
@@ -99,9 +99,10 @@ async function readData(context, id) {
   return { service, services: await listServices(context, null, { owner: service.ownerId }) };
 }
 
-export async function servicePage(context, id) {
+export async function servicePage(context, id, request) {
   const data = redact(await readData(context, id));
   const { service } = data;
+  context.visits.countView(request, service, { isPage: true });
   return {
     path: `/hizmet/${id}`,
     title: service.title,

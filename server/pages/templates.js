@@ -51,6 +51,13 @@ export function detailTemplate({ name, tab = TABS.market, title, tools, blocks }
   );
 }
 
+const emptyList = ({ tab }, { title, message }) =>
+  html`<div class="empty">
+    <span class="symbol">${icon(tab.icon)}</span>
+    <h2>${title}</h2>
+    <p>${message}</p>
+  </div>`;
+
 /** A tab's list, under its `search` form and `header`. */
 export function listTemplate({ tab, tools, search, header, items, empty }, site) {
   return frame(
@@ -69,7 +76,7 @@ export function listTemplate({ tab, tools, search, header, items, empty }, site)
               ? html`<ul class="grid">
                   ${items}
                 </ul>`
-              : empty
+              : emptyList(tab, empty)
           }
         </div>
       </div>

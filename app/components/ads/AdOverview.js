@@ -1,6 +1,5 @@
 import { factsOf, priceChangeNote, termLabels } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { placeName } from "@tarim-agi/rules/places";
 import { StyleSheet } from "react-native";
 
 import Fact from "#/components/ui/Fact";
@@ -10,13 +9,11 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import { ADS, distanceToAd } from "#/text/ads";
-import { longDate, timeAgo } from "#/text/dates";
+import { timeAgo } from "#/text/dates";
 
 import PriceLine from "./PriceLine";
 
 const TEXT = ADS.detail;
-
-const ICONS = { quantity: "cube-outline", minOrder: "basket-outline", readyOn: "hourglass-outline" };
 
 const AdFact = (fact) => <Fact style={styles.fact} {...fact} />;
 
@@ -45,11 +42,9 @@ export function AdOverview({ ad, from, heading = 1 }) {
         )}
       </VStack>
       <Panel style={styles.facts}>
-        {factsOf(ad, Date.now()).map(({ name, ...fact }) => (
-          <AdFact key={name} icon={ICONS[name] ?? "information-circle-outline"} {...fact} />
+        {factsOf(ad, Date.now()).map((fact) => (
+          <AdFact key={fact.label} {...fact} />
         ))}
-        <AdFact icon="calendar-outline" label={TEXT.published} value={longDate(ad.publishedAt)} />
-        <AdFact icon="location-outline" label={TEXT.place} value={placeName(ad)} />
         {from && <AdFact icon="navigate-outline" label={TEXT.distance} value={distanceToAd(from, ad)} />}
       </Panel>
     </VStack>

@@ -1,3 +1,4 @@
+import { OTHER_ADS_SHOWN } from "@tarim-agi/rules/adWording";
 import { StyleSheet, View } from "react-native";
 
 import { VStack } from "#/components/ui/Stacks";
@@ -10,14 +11,12 @@ import { GAP } from "#/theme/metrics";
 
 import AdCard from "./AdCard";
 
-const SHOWN = 8;
-
 /** The seller's newest other ads, in a strip. Their page has the rest. */
 export default function OtherAds({ ad }) {
   const { isWide } = useLayout();
   const others = useAdList({ owner: ad.ownerId })
     .items?.filter(({ id }) => id !== ad.id)
-    .slice(0, SHOWN);
+    .slice(0, OTHER_ADS_SHOWN);
   if (!others?.length) return null;
 
   return (

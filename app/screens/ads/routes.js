@@ -1,3 +1,5 @@
+import { TABS } from "@tarim-agi/rules/wording";
+
 import { AD_EDITOR } from "#/text/adEditor";
 import { ADS } from "#/text/ads";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
@@ -7,13 +9,7 @@ import AdDetailScreen from "./AdDetailScreen";
 import AdListScreen from "./AdListScreen";
 
 export default [
-  {
-    name: "AdList",
-    path: "pazar",
-    title: ADS.title,
-    component: AdListScreen,
-    tab: { icon: "storefront-outline", activeIcon: "storefront" },
-  },
+  { name: "AdList", ...TABS.market, component: AdListScreen },
   { name: "AdDetail", path: "ilan/:id", title: ADS.detail.title, component: AdDetailScreen },
   { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true, signInReason: "ilan" },
   { name: "AdPublished", path: "ilan-ver/:id", title: AD_EDITOR.published.title, needsAccount: true },

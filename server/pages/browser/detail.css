@@ -13,7 +13,7 @@ article.column {
 article h1 {
   font: var(--font-headline);
 }
-header h1 {
+.detail header h1 {
   margin-left: 4px;
   font: var(--font-heading);
 }
@@ -42,6 +42,10 @@ main:has(.actions) {
   z-index: 1;
   pointer-events: none;
 }
+.ad .scrolled header {
+  background: var(--page);
+  box-shadow: var(--shadow);
+}
 .ad header .round {
   pointer-events: auto;
 }
@@ -51,7 +55,7 @@ main:has(.actions) {
 }
 /* The text lies on a sheet, whose rounded top overlaps the picture. */
 .hero {
-  height: 220px;
+  height: 208px;
   margin: 0 calc(50% - 50vw) calc(-1 * var(--radius-sheet));
 }
 .hero.photos {
@@ -80,11 +84,12 @@ main:has(.actions) {
   right: 16px;
 }
 .hero .tag {
-  position: absolute;
   right: var(--gutter);
   bottom: calc(var(--gutter) + var(--radius-sheet));
-  background: var(--scrim);
-  color: var(--onScrim);
+}
+.hero .drawing {
+  top: 64px;
+  height: 104px;
 }
 .seller {
   flex-flow: row wrap;
@@ -98,6 +103,7 @@ main:has(.actions) {
   min-width: 170px;
 }
 .seller .avatar {
+  font-size: 16.1px;
   width: 46px;
   height: 46px;
 }
@@ -137,4 +143,8 @@ main:has(.actions) {
 .person > i {
   color: var(--muted);
   font-size: 18px;
+}
+.expert small span {
+  display: block;
+  margin-bottom: 2px;
 }

@@ -72,7 +72,7 @@ input::placeholder {
   gap: 8px;
   margin: -2px 0 -6px;
 }
-.totals .button.small {
+.button.small.plain {
   padding-inline: 4px;
 }
 .grid {
@@ -101,4 +101,28 @@ input::placeholder {
   right: 0;
   background: none;
   box-shadow: none;
+}
+.empty {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  max-width: 400px;
+  margin: 4px auto;
+  padding: 40px 16px;
+  text-align: center;
+}
+.empty .symbol {
+  width: 72px;
+  height: 72px;
+  margin-bottom: 8px;
+}
+.empty .symbol i {
+  font-size: 36px;
+}
+.empty h2 {
+  font: var(--font-heading);
+}
+.empty p {
+  color: var(--muted);
 }

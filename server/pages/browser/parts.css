@@ -243,6 +243,7 @@ dt {
   font: var(--font-caption);
 }
 dd {
+  white-space: pre-line;
   font: var(--font-small);
   font-weight: 600;
 }
@@ -362,6 +363,7 @@ strong {
   font: var(--font-caption);
 }
 .details h3 {
+  white-space: pre-wrap;
   display: -webkit-box;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
@@ -373,9 +375,14 @@ strong {
 .details strong {
   font: var(--font-heading);
 }
-.details .tags {
-  gap: 4px;
-  margin: 3px 0;
+.cover .tag {
+  position: absolute;
+  background: var(--scrim);
+  color: var(--onScrim);
+}
+.card .tag {
+  left: 6px;
+  bottom: 6px;
 }
 .place {
   display: flex;

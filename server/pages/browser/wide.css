@@ -6,6 +6,7 @@
   --edge: calc(2 * var(--gutter));
 }
 .frame header.column {
+  box-shadow: none;
   position: static;
   padding-block: 24px var(--gap);
 }
@@ -124,4 +125,8 @@ main:has(.actions) {
   flex: none;
   width: 38%;
   min-width: 300px;
+}
+.hero .drawing {
+  top: 20%;
+  height: 60%;
 }

@@ -95,6 +95,15 @@ test("a page carries what the API gives a visitor, whoever asks", async (t) => {
   assert.equal((await open("/pazar?il=42")).data, null);
 });
 
+test("an ad's page counts as a view, unless a crawler asks", async (t) => {
+  const { world } = await startSite(t);
+  const farmer = await world.farmer();
+  const { id } = await farmer.ok.post("/ads", sampleAd());
+  for (const agent of ["Mozilla/5.0 (Android)", "Googlebot/2.1", "WhatsApp/2.24"])
+    await world.visitor.get(`/ilan/${id}`, undefined, { "user-agent": agent });
+  assert.equal((await farmer.ok.get(`/ads/${id}`)).stats.views, 1);
+});
+
 test("no page holds a phone number or an exact point, even a typed one", async (t) => {
   const { world, open } = await startSite(t);
   const typed = "Arayın 0532 987 65 43";
