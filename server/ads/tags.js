@@ -1,4 +1,5 @@
 import { fromTermBits } from "@tarim-agi/rules/adTerms";
+import { districtOf } from "@tarim-agi/rules/places";
 
 // Tags are tokens for an ad's columns. With them the text index passes over the ads that a filter
 // rules out, which would otherwise be read one by one.
@@ -15,6 +16,7 @@ const LETTERS = {
   categoryId: "c",
   priceKurus: "k",
   tonKurus: "t",
+  lotKg: "w",
   terms: "s",
   ownerId: "o",
 };
@@ -29,25 +31,37 @@ const ownerTag = (ownerId) => tagOf("ownerId", ownerId.slice(0, 3));
 
 const termTags = (bits) => fromTermBits(bits).map((term) => tagOf("terms", term.toLowerCase()));
 
+// A lot has a tag for each of these that it weighs at least, so a least quantity needs only one.
+const LOT_STEPS_KG = [100, 1000, 5000, 20_000, 100_000, 1_000_000];
+
+const lotTags = (kilograms) => LOT_STEPS_KG.filter((step) => step <= kilograms).map((step) => tagOf("lotKg", step));
+
 export const tagsOf = (ad) => [
   ...TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column])),
   ...PRICE_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, bandOf(ad[column]))),
+  ...lotTags(ad.lotKg),
   ...termTags(ad.terms),
   ownerTag(ad.ownerId),
 ];
 
 // With more alternatives than these, a term costs the text index more than it saves.
-const MOST = { districts: 16, bands: 3 };
+const MOST = { districts: 16, provinces: 8, bands: 3 };
+
+/** The tags of these districts, or else of their provinces, unless they are too many. */
+function placeTags(districtIds) {
+  if (districtIds.length <= MOST.districts) return districtIds.map((id) => tagOf("districtId", id));
+  const provinceIds = [...new Set(districtIds.map((id) => districtOf(id).provinceId))];
+  return provinceIds.length <= MOST.provinces ? provinceIds.map((id) => tagOf("provinceId", id)) : [];
+}
 
 /** Terms that every ad within these filters meets, and few others. `price` is the column of `min` and `max`. */
-export function narrowingTerms({ districtIds, min, max, termBits, ownerId }, price) {
+export function narrowingTerms({ districtIds, min, max, minKg, termBits, ownerId }, price) {
   const bands = min && max ? bandOf(max) - bandOf(min) + 1 : Infinity;
   return [
-    districtIds?.length > 0 &&
-      districtIds.length <= MOST.districts &&
-      districtIds.map((id) => tagOf("districtId", id)),
+    placeTags(districtIds ?? []),
+    lotTags(minKg).slice(-1),
     bands <= MOST.bands && Array.from({ length: bands }, (_, index) => tagOf(price, bandOf(min) + index)),
     ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
-  ].filter(Boolean);
+  ].filter((alternatives) => alternatives?.length > 0);
 }
