@@ -34,7 +34,8 @@ const termTags = (bits) => fromTermBits(bits).map((term) => tagOf("terms", term.
 // A lot has a tag for each of these that it weighs at least, so a least quantity needs only one.
 const LOT_STEPS_KG = [100, 1000, 5000, 20_000, 100_000, 1_000_000];
 
-const lotTags = (kilograms) => LOT_STEPS_KG.filter((step) => step <= kilograms).map((step) => tagOf("lotKg", step));
+const lotTags = (kilograms) =>
+  LOT_STEPS_KG.filter((step) => step <= kilograms).map((step) => tagOf("lotKg", step));
 
 export const tagsOf = (ad) => [
   ...TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column])),
