@@ -8,7 +8,7 @@ import { COMMON } from "#/text/common";
 
 export const TIMEOUT_MS = 15_000;
 
-/** A failed call. `message` is Turkish and fit to show; `status` is missing if no answer came. */
+/** A failed call. `message` is Turkish and fit to show; `status` is missing if no response came. */
 class ApiError extends Error {
   constructor({ code, message, fields, current, status }) {
     super(message);
@@ -44,7 +44,7 @@ function toApiError({ code, config, response }) {
   // Only a stalled upload is ever cancelled.
   if (["ECONNABORTED", "ETIMEDOUT", "ERR_CANCELED"].includes(code)) return timeoutError();
 
-  // An answer without our shape is a proxy's.
+  // A response without our shape is a proxy's.
   const refusal = response?.data?.code ? response.data : null;
   if (!response || (!refusal && response.status >= 502)) {
     useConnection.setState({ reachesServer: false });
@@ -64,7 +64,7 @@ http.interceptors.response.use(
 
 const bodyOf = ({ data }) => data;
 
-/** Calls that answer the body. */
+/** Calls that return the body. */
 export const api = {
   get: (path, params) => http.get(path, { params }).then(bodyOf),
   post: (path, body = {}) => http.post(path, body).then(bodyOf),

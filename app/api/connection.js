@@ -8,10 +8,10 @@ import { api } from "./client";
 
 const PROBE_WAITS_MS = [1000, 2000, 4000, 8000, 15_000];
 
-/** Any answer marks the server as reachable again. */
+/** Any response marks the server as reachable again. */
 export const probeServer = () => api.get("/health").catch(() => {});
 
-/** Keeps the connection store true, and fetching in step with it. Answers a function that stops. */
+/** Keeps the connection store true, and fetching in step with it. Returns a function that stops. */
 export function watchConnection() {
   let timer;
   function probeUntilReached(attempt = 0) {

@@ -10,7 +10,7 @@ function announce(event, payload) {
   for (const listener of listeners) if (listener.event === event) listener.handler(payload);
 }
 
-/** Hears an event of the server, or "connect", whichever socket brings it. Answers a function that stops. */
+/** Listens for an event of the server, or "connect", whichever socket brings it. Returns a function that stops. */
 export function onLive(event, handler) {
   const listener = { event, handler };
   listeners.add(listener);
@@ -19,7 +19,7 @@ export function onLive(event, handler) {
 
 const tellServer = (message, id) => socket?.connected && socket.emit(message, id);
 
-/** Asks for the events of a topic or a forum, now and after every reconnect. Answers a function that stops. */
+/** Asks for the events of a topic or a forum, now and after every reconnect. Returns a function that stops. */
 export function watchLive(kind, id) {
   const watch = { kind, id };
   watches.add(watch);
@@ -33,7 +33,7 @@ export function watchLive(kind, id) {
 }
 
 /**
- * Keeps a socket open for this token, until the function that it answers is called. The library
+ * Keeps a socket open for this token, until the function that it returns is called. The library
  * gives up after a refusal or a disconnect by the server, so one backoff here serves every cause.
  */
 export function connectLive(token, { onSignedOut }) {

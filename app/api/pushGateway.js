@@ -26,7 +26,7 @@ function inTurn(work) {
   return queue;
 }
 
-/** Answers whether the user could be told. */
+/** Returns whether the user could be told. */
 async function present(pushes) {
   if (AppState.currentState === "active") {
     receivers.forEach((receive) => receive(pushes));
@@ -37,7 +37,7 @@ async function present(pushes) {
   return true;
 }
 
-/** Answers false if something is left to show. */
+/** Returns false if something is left to show. */
 async function showOnce(notifications) {
   const shown = JSON.parse(await AsyncStorage.getItem(KEYS.shown)) ?? [];
   const ownId = useSession.getState().profile?.id;
@@ -63,7 +63,7 @@ async function readSince(checkedUntil, firstPage) {
 
 /** Push without a vendor: what the socket or a look at the inbox brings is shown on this device, once. */
 export const pushGateway = {
-  /** Starts showing pushes, and answers this device's token. It never asks for permission. */
+  /** Starts showing pushes, and returns this device's token. It never asks for permission. */
   async register() {
     stopListening ??= onLive("notification", (notification) => inTurn(() => showOnce([notification])));
     await backgroundTask.start();
@@ -74,14 +74,14 @@ export const pushGateway = {
 
   /**
    * While the app is in front, new pushes go to `receive`, newest first, and not to the system's
-   * tray. Answers a function that stops.
+   * tray. Returns a function that stops.
    */
   onReceive(receive) {
     receivers.add(receive);
     return () => receivers.delete(receive);
   },
 
-  /** Shows what came while no socket was open, and answers the inbox's first page. */
+  /** Shows what came while no socket was open, and returns the inbox's first page. */
   async catchUp() {
     const page = await notificationsApi.list();
     await inTurn(async () => {

@@ -4,7 +4,7 @@ import { writeToDevice } from "#/stores/storage";
 
 import { accountApi } from "./account";
 
-// Sign-outs that the server has not heard of yet. Each is kept as its token's hash, which can end
+// Sign-outs that the server has not received yet. Each is kept as its token's hash, which can end
 // the sign-in but not use it.
 const PREFIX = "revocation:";
 

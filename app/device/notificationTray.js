@@ -46,15 +46,15 @@ export const notificationTray = {
     });
   },
 
-  /** Hears of each tapped notification, also of the one that started the app. Answers a function that stops. */
+  /** Listens for tapped notifications, including the one that started the app. Returns a function that stops. */
   onTap(listener) {
-    function hear(response) {
+    function handleTap(response) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
       listener(JSON.parse(response.notification.request.content.data.json));
     }
-    hear(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+    handleTap(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
     return () => subscription.remove();
   },
 

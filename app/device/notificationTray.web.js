@@ -32,7 +32,7 @@ export const notificationTray = {
     const registration = await workerRegistration();
     if (!registration?.active) return showFromPage(notification, options);
 
-    // Chrome on Android shows only a worker's. It hears the tap too: see public/notification-taps.js.
+    // Chrome on Android shows only a worker's. The worker gets the tap too: see public/notification-taps.js.
     return registration.showNotification(title, { ...options, data: notification });
   },
 

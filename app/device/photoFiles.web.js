@@ -1,6 +1,6 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
 
-const shelf = createStore("photos", "photos");
+const photoStore = createStore("photos", "photos");
 // What was picked in this tab, so that a full device store does not stop an upload.
 const opened = new Map();
 
@@ -22,22 +22,22 @@ export async function keepPhoto(key, { file }, longSide) {
 
   const blob = await new Promise((resolve) => canvas.toBlob(resolve, "image/jpeg", 0.8));
   remember(key, blob);
-  await set(key, blob, shelf).catch(() => {});
+  await set(key, blob, photoStore).catch(() => {});
 }
 
 export async function openPhoto(key) {
   if (opened.has(key)) return opened.get(key);
-  const blob = await get(key, shelf);
+  const blob = await get(key, photoStore);
   return blob ? remember(key, blob) : null;
 }
 
 export async function forgetPhoto(key) {
   if (opened.has(key)) URL.revokeObjectURL(opened.get(key).uri);
   opened.delete(key);
-  await del(key, shelf);
+  await del(key, photoStore);
 }
 
 export async function forgetPhotosExcept(keptKeys) {
-  const held = [...opened.keys(), ...(await keys(shelf))];
+  const held = [...opened.keys(), ...(await keys(photoStore))];
   await Promise.all(held.filter((key) => !keptKeys.includes(key)).map(forgetPhoto));
 }

@@ -8,7 +8,7 @@ import { COMMON } from "#/text/common";
 import { useGoBack } from "./useNavigationActions";
 
 /**
- * For a form without a draft: asks before its unsaved changes are left behind. Answers a function
+ * For a form without a draft: asks before its unsaved changes are left behind. Returns a function
  * that goes back without asking, for when they have been saved.
  */
 export function useLeaveGuard(isDirty) {

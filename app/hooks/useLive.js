@@ -7,10 +7,10 @@ import { useSession } from "#/stores/session";
 export const useListeningToken = () =>
   useSession(({ token, profile }) => (profile?.type && !profile.deletionRequestedAt ? token : null));
 
-/** Calls `handler` with each such event of the server. A visitor has no socket, and hears none. */
+/** Calls `handler` with each such event of the server. A visitor has no socket, and gets none. */
 export function useLiveEvent(event, handler) {
-  const hear = useEffectEvent(handler);
-  useEffect(() => onLive(event, (payload) => hear(payload)), [event]);
+  const onEvent = useEffectEvent(handler);
+  useEffect(() => onLive(event, (payload) => onEvent(payload)), [event]);
 }
 
 /**

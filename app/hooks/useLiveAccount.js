@@ -19,7 +19,7 @@ const checkProfile = () => refreshProfile().catch(() => {});
 // A farmer's twenty ads in a row need not cost twenty fetches.
 const refetchInbox = debounce(
   async () => {
-    // An answer that is already on its way may be older than the event.
+    // A response that is already on its way may be older than the event.
     await queryClient.cancelQueries({ queryKey: KEYS.notifications.all });
     refetch(KEYS.notifications.all);
   },

@@ -12,7 +12,7 @@ async function registerDevice() {
   if (!useSession.getState().profile.pushToken) await accountApi.change({ pushToken });
 }
 
-/** Registers this device for the account's pushes, until sign-out. `onTap` hears of a tap in the system's tray. */
+/** Registers this device for the account's pushes, until sign-out. `onTap` is called for a tap in the system's tray. */
 export function usePushes({ onReceive, onTap }) {
   const token = useListeningToken();
   const receive = useEffectEvent(onReceive);

@@ -2,7 +2,7 @@ import { CommonActions, useLinkProps } from "@react-navigation/native";
 
 import { SpringPressable } from "#/components/ui/motion";
 
-/** A link to a tab, which keeps the filters that it had. `onReselect` hears a tap on the open one. */
+/** A link to a tab, which keeps the filters that it had. `onReselect` is called for a tap on the open one. */
 export default function TabLink({ name, isActive, onReselect, ...props }) {
   const action = CommonActions.navigate("Home", { screen: name, merge: true }, { pop: true });
   const { onPress, ...link } = useLinkProps({ screen: "Home", params: { screen: name }, action });

@@ -1,4 +1,4 @@
-// Part of the service worker, which alone hears a tap on a notification that it showed.
+// Part of the service worker, which alone receives a tap on a notification that it showed.
 
 async function openTapped(notification) {
   const [page] = await self.clients.matchAll({ type: "window" });

@@ -3,7 +3,7 @@ import { createJSONStorage } from "zustand/middleware";
 
 export const CACHE_KEY = "cache";
 
-/** Writes a value, giving up the cached pages for it if the device is full. Answers whether it fitted. */
+/** Writes a value, giving up the cached pages for it if the device is full. Returns whether it fitted. */
 export async function writeToDevice(key, value) {
   const write = () => AsyncStorage.setItem(key, value);
   return write()

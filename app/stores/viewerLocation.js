@@ -15,7 +15,7 @@ export const useViewerLocation = create(() => ({
 }));
 
 /**
- * Answers `{ point }` or `{ problem }`. `onAllowed` hears that the wait for a point begins, and
+ * Returns `{ point }` or `{ problem }`. `onAllowed` is called when the wait for a point begins, and
  * `onLateFix` of one that comes after the time limit.
  */
 export async function findPosition({ mayAsk = true, isExact = false, onAllowed, onLateFix } = {}) {

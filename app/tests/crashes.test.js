@@ -12,7 +12,7 @@ beforeAll(async () => {
   user = await server.person("member");
 });
 
-/** Opens a screen that throws until the answered `fault.isFixed` is set. */
+/** Opens a screen that throws until the returned `fault.isFixed` is set. */
 async function openCrashingScreen() {
   const fault = { isFixed: false };
   function prepare() {

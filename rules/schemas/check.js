@@ -17,7 +17,7 @@ const misshapenFields = ({ fields }, input) =>
     (name) => name in Object.prototype || (name in fields && isMisshapen(fields[name], input[name])),
   );
 
-/** Validates input. Answers `{ value }` with the cleaned input, or `{ fields }` with a message per field. */
+/** Validates input. Returns `{ value }` with the cleaned input, or `{ fields }` with a message per field. */
 export function check(schema, input) {
   const misshapen = misshapenFields(schema, input);
   if (misshapen.length > 0) return { fields: Object.fromEntries(misshapen.map((name) => [name, INVALID])) };

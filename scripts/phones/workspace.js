@@ -16,7 +16,7 @@ export function temporaryFolder() {
   return folder;
 }
 
-/** Runs one of Expo's commands, offline and deaf to the host's own app/.env. Answers its output. */
+/** Runs one of Expo's commands, offline and ignoring the host's own app/.env. Returns its output. */
 export async function expo(words, { cwd, program = "cli", address = SERVER.origin }) {
   const { stdout } = await promisify(execFile)(
     process.execPath,

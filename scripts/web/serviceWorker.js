@@ -4,7 +4,7 @@ import { WEB_SECTIONS } from "@tarim-agi/rules/webAddresses";
 import { generateSW } from "workbox-build";
 
 /**
- * Writes a service worker that keeps the app's own files, and nothing that the API answers. The
+ * Writes a service worker that keeps the app's own files, and no response of the API. The
  * map and the editor are left to the browser's cache, so that only those who use them pay for them.
  */
 export async function buildServiceWorker(folder) {

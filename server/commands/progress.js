@@ -5,7 +5,7 @@ const count = (number) => number.toLocaleString("en");
 export const describeTally = ({ records, files }) => `${count(records)} records and ${count(files)} files`;
 
 /**
- * Runs long work, prints the tally that it keeps, and answers that. Ctrl-C aborts its `signal`,
+ * Runs long work, prints the tally that it keeps, and returns that. Ctrl-C aborts its `signal`,
  * so that it tidies up as after any failure.
  */
 export async function withProgress(label, work) {

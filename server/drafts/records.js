@@ -2,6 +2,19 @@ import { slotsOf } from "@tarim-agi/rules/photos";
 
 import { toIso } from "#server/platform/http/shapes.js";
 
+/**
+ * An unfinished post, as the account keeps it.
+ *
+ * @typedef {object} Draft
+ * @property {string} id Becomes the post's id
+ * @property {"ad" | "service" | "topic" | "reply"} kind
+ * @property {object} content The form's values as typed, unchecked
+ * @property {{ key: string, url: string | null }[]} photoSlots In order. No `url` while one waits on a device
+ * @property {string[]} missingPhotos URLs that must be uploaded again
+ * @property {number} revision Rises with each save
+ * @property {"phone" | "computer" | null} device Where it was last changed
+ */
+
 export function toDraft(row) {
   const [urls, keys] = [JSON.parse(row.photos), JSON.parse(row.photoKeys)];
   return {

@@ -6,6 +6,22 @@ import { personOf } from "#server/profiles/person.js";
 
 import { blocksToHtml } from "./blocks.js";
 
+/**
+ * What topics and replies share, as the API returns them.
+ *
+ * @typedef {object} Post
+ * @property {string} id
+ * @property {string | null} authorId Null if the author is erased, or hidden from the viewer
+ * @property {object | null} author A Person, or null with `authorId`
+ * @property {boolean} authorBlocked The app collapses such a post
+ * @property {boolean} erased An empty placeholder, left so that the thread still reads
+ * @property {"visible" | "hidden"} status
+ * @property {string | null} editedAt
+ */
+
+/** @typedef {Post & { forumId, categoryId, title, body, blocks, photos, replyCount, solutionReplyId }} Topic */
+/** @typedef {Post & { topicId, topicTitle, body }} Reply */
+
 // A viewer is a caller's profile with `blockedIds`, or nothing for a visitor.
 
 function toPost(row, viewer) {

@@ -53,7 +53,7 @@ async function addReply(context, author, { id, topicId, body }) {
   await emitReply(context, id, await notifyParticipants(context, topic, id, author));
 }
 
-/** Posts a reply. Sent again under the same id, it answers the first one and `isNew` is false. */
+/** Posts a reply. Sent again under the same id, it returns the first one and `isNew` is false. */
 export function postReply(context, caller, { id = randomUUID(), topicId, body }) {
   return atomically(context, async (context) => {
     const author = await lockAuthor(context.db, caller.id);
@@ -66,7 +66,7 @@ export function postReply(context, caller, { id = randomUUID(), topicId, body })
   });
 }
 
-/** Takes the lock of a reply's topic, and answers the reply as it is under that lock. */
+/** Takes the lock of a reply's topic, and returns the reply as it is under that lock. */
 export async function lockReply(db, id) {
   const reply = await findReply(db, id);
   if (!reply) return undefined;

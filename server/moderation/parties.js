@@ -9,7 +9,7 @@ export const toParty = (profile) => ({
   suspendedAt: toIso(profile.suspendedAt),
 });
 
-/** Reads these profiles at once, and answers a lookup that gives null for an erased one. */
+/** Reads these profiles at once, and returns a lookup that gives null for an erased one. */
 export async function loadParties(db, ids) {
   const known = [...new Set(ids.filter(Boolean))];
   const profiles = known.length > 0 ? await findProfiles(db, known) : [];

@@ -44,7 +44,7 @@ const selectRecipients = compiledQuery((db, { ids, actorId }) =>
 );
 
 /**
- * Those of these profiles that may hear from the actor: not the actor, not leaving, not blocking
+ * Those of these profiles that may be notified by the actor: not the actor, not leaving, not blocking
  * them. They come in the order of their ids, so that parallel deliveries lock rows in one order.
  */
 export const findRecipients = (db, ids, actorId) => selectRecipients(db, { ids, actorId });

@@ -7,7 +7,7 @@ import { sql } from "kysely";
 
 const storedKey = (key) => createHash("sha256").update(key).digest("base64url");
 
-/** Counts one more. Answers how long to wait, in milliseconds, if that passes `max`; else 0. */
+/** Counts one more. Returns how long to wait, in milliseconds, if that passes `max`; else 0. */
 export async function countTowardLimit({ db, now }, key, { max, windowMs }) {
   const moment = now();
   // A window that ends too far ahead was opened on a wrong clock.

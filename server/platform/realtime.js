@@ -12,7 +12,7 @@ const sessionRoom = (id) => `session:${id}`;
 
 /**
  * Live events, which with a `databaseUrl` reach the sockets of every server on that database. Until
- * `attach` gives it a server, as in a command, nobody is there to hear them.
+ * `attach` gives it a server, as in a command, there is no socket to receive them.
  */
 export function createRealtime({ databaseUrl, rateLimits }) {
   const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });

@@ -1,7 +1,22 @@
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
-// A person is the short form of a profile that ads, services, topics and replies carry.
+/**
+ * The short form of a profile that ads, services, topics and replies carry.
+ *
+ * @typedef {object} Person
+ * @property {string} id
+ * @property {"member" | "farmer" | "expert" | null} type Null until set-up
+ * @property {string | null} displayName
+ * @property {string | null} photoUrl
+ * @property {boolean} verified
+ * @property {string | null} verifiedProfession The one that a moderator approved
+ * @property {number | null} provinceId
+ * @property {number | null} districtId
+ * @property {number | null} lat With `lng`: see `publicPoint`
+ * @property {boolean} hasPhone The number itself is sent only with a single record
+ * @property {boolean} isHidden Then others get no page, photo or exact point
+ */
 
 const FIELDS = [
   "id",

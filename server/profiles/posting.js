@@ -20,7 +20,7 @@ const PACES = {
 };
 
 /**
- * Locks the profile of someone about to publish, and answers it. Their standing is checked again
+ * Locks the profile of someone about to publish, and returns it. Their standing is checked again
  * under the lock: a suspension or a deletion request may have landed since the request began.
  */
 export async function lockAuthor(db, id) {

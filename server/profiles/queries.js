@@ -22,7 +22,7 @@ export const findProfiles = (db, ids) =>
   db.selectFrom("profiles").selectAll().where("id", "in", ids).execute();
 
 /**
- * Locks a profile's row until the transaction ends, and answers it. Whatever counts or changes
+ * Locks a profile's row until the transaction ends, and returns it. Whatever counts or changes
  * what a user owns takes this lock first, so that parallel requests take turns on both databases.
  */
 export const lockProfile = (db, id) =>

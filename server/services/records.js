@@ -6,6 +6,22 @@ import { hoursOf } from "#server/profiles/publicProfile.js";
 
 import { areaColumns, districtsIn, provincesIn } from "./area.js";
 
+/**
+ * A service as the API returns it.
+ *
+ * @typedef {object} Service
+ * @property {string} id
+ * @property {string} ownerId
+ * @property {object} owner The expert: a Person with their profession and hours
+ * @property {string} title
+ * @property {string} description
+ * @property {number} categoryId
+ * @property {string | null} priceNote Free text, never compared or sorted
+ * @property {number[]} areaProvinceIds
+ * @property {number[]} areaDistrictIds Narrows those of the provinces that it names districts of
+ * @property {"active" | "paused" | "hidden" | "deleted"} status
+ */
+
 // Between a service as the API has it and its row.
 
 export function toServiceColumns({

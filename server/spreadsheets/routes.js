@@ -22,7 +22,7 @@ async function receiveFile(request) {
     part = (await request.parts().next()).value;
     bytes = part.file ? await buffer(part.file) : Buffer.from(part.value);
   } catch {
-    // The rest must be read, or the connection stalls before the client hears why.
+    // The rest must be read, or the connection stalls before the client gets the reason.
     request.raw.unpipe().resume();
     throw badFile("Dosya alınamadı. Yeniden deneyin.");
   }

@@ -28,7 +28,7 @@ export async function recountHeads(db) {
   await addToHeadcounts(db, visibleProfiles(db));
 }
 
-/** Writes finished profiles straight into the database, without a password hash each. Answers their rows. */
+/** Writes finished profiles straight into the database, without a password hash each. Returns their rows. */
 export async function insertProfiles(db, profiles) {
   const rows = profiles.map((fields) => {
     const id = randomUUID();

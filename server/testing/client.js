@@ -5,8 +5,8 @@ import { samplePhoto } from "./samples.js";
 const METHODS = ["get", "post", "put", "delete"];
 
 /**
- * Calls the API over HTTP as one user. `client.get(path)` answers `{ status, headers, body }`;
- * `client.ok.get(path)` fails the test on a refusal, and answers the body.
+ * Calls the API over HTTP as one user. `client.get(path)` returns `{ status, headers, body }`;
+ * `client.ok.get(path)` fails the test on a refusal, and returns the body.
  */
 export function createClient(origin, token) {
   async function call(method, path, body, headers) {
@@ -21,11 +21,11 @@ export function createClient(origin, token) {
       body: isJson ? JSON.stringify(body) : body,
     });
     const bytes = Buffer.from(await response.arrayBuffer());
-    const answersJson = response.headers.get("content-type")?.startsWith("application/json");
+    const receivesJson = response.headers.get("content-type")?.startsWith("application/json");
     return {
       status: response.status,
       headers: response.headers,
-      body: answersJson ? JSON.parse(bytes) : bytes,
+      body: receivesJson ? JSON.parse(bytes) : bytes,
     };
   }
 

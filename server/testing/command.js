@@ -42,7 +42,7 @@ export async function startInstallation(t, settings = {}, { command = THIS_CHECK
       );
     });
 
-  /** Starts `serve` or `demo`, perhaps through a `wrapper` program, and answers once it is ready. */
+  /** Starts `serve` or `demo`, perhaps through a `wrapper` program, and resolves once it is ready. */
   function start(name = "serve", { wrapper = [] } = {}) {
     const [launcher, ...words] = [...wrapper, ...command, name];
     const child = spawn(launcher, words, { env, cwd: folder });
@@ -58,13 +58,13 @@ export async function startInstallation(t, settings = {}, { command = THIS_CHECK
     servers.push(server);
 
     return new Promise((resolve, reject) => {
-      const hear = (chunk) => {
+      const collect = (chunk) => {
         server.output += chunk;
         server.url ??= /ready at (\S+)\n/.exec(server.output)?.[1];
         if (server.url) resolve(server);
       };
-      child.stdout.on("data", hear);
-      child.stderr.on("data", hear);
+      child.stdout.on("data", collect);
+      child.stderr.on("data", collect);
       closed.then(() => reject(new Error(server.output)));
     });
   }

@@ -22,7 +22,7 @@ export async function createTestDatabase(template = "template1") {
   return { url, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-/** Makes a database with all the tables, which is quicker to copy than to migrate. Answers its name. */
+/** Makes a database with all the tables, which is quicker to copy than to migrate. Returns its name. */
 export async function createTemplate() {
   const { url } = await createTestDatabase();
   await (await openDatabase({ url })).destroy();

@@ -16,7 +16,7 @@ export const sampleReport = (targetType, { id }, changes) => ({
 export const newMembers = (world, count = REPORT_LIMITS.toHide) =>
   Promise.all(Array.from({ length: count }, () => world.member()));
 
-/** Reports an item as each of the users at once, and answers the reports. */
+/** Reports an item as each of the users at once, and returns the reports. */
 export const reportAs = (users, targetType, item) =>
   Promise.all(users.map((user) => user.ok.post("/reports", sampleReport(targetType, item))));
 

@@ -223,7 +223,7 @@ test("nothing hidden reaches a socket", async (t) => {
   await farmer.ok.post("/ads", sampleAd());
   await expert.ok.post("/replies", { topicId: question.id, body: "Son yanıt" });
   await world.runJob("deliver-announcements");
-  // Events keep their order, so this answer comes after all of them.
+  // Events keep their order, so this acknowledgement comes after all of them.
   await socket.emitWithAck("topic:unwatch", topic.id);
 
   const heard = JSON.stringify(socket.received);

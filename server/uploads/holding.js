@@ -3,8 +3,8 @@ import { invalid } from "#server/platform/errors.js";
 import { uploadAt, addressOf } from "./addresses.js";
 import { deleteUses, insertUses, markShown, markUnusedIfFree, markUsed } from "./queries.js";
 
-// A holder is whatever refers to uploads: an ad, a profile, a draft, a report. An upload that
-// nothing holds is swept away after a week. Call these within the holder's transaction.
+// References to uploads, from an ad, a profile, a draft or a report. An upload with no
+// reference is deleted after a week. Call these within the referring record's transaction.
 
 export async function releaseUploads({ db, now }, holderId) {
   const released = await deleteUses(db, holderId);

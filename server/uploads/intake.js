@@ -29,7 +29,7 @@ async function receiveInto(scratch, request) {
     part = await request.file();
     await scratch.writeFile(part.file);
   } catch (error) {
-    // The rest must be read, or the connection stalls before the client hears why.
+    // The rest must be read, or the connection stalls before the client gets the reason.
     request.raw.unpipe().resume();
     if (error.syscall === "write") throw error;
     throw invalid({ file: "Dosya alınamadı. Yeniden deneyin." });

@@ -48,7 +48,7 @@ export async function insertUses(db, holderId, uploadIds) {
     .execute();
 }
 
-/** Returns the ids of the uploads that the holder let go. */
+/** Returns the ids of the uploads that the record no longer refers to. */
 export async function deleteUses(db, holderId) {
   const deleted = await db
     .deleteFrom("uploadUses")

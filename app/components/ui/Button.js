@@ -11,7 +11,7 @@ const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "
 
 /**
  * `kind` is primary, soft, neutral, plain or danger. Takes `onPress`, or `to` for a link.
- * With `isGreyed` it looks disabled but still hears a tap, to tell why.
+ * With `isGreyed` it looks disabled but still takes a tap, to tell why.
  */
 export default function Button({
   label,

@@ -13,7 +13,7 @@ function Link({ to: [screen, params], ...props }) {
 export default function Touchable({ to, role = "button", ...props }) {
   if (to) return <Link to={to} {...props} />;
 
-  // React Native for Web answers the space bar only on buttons.
+  // React Native for Web handles the space bar only on buttons.
   function onKeyDown(event) {
     if (event.key !== " " || props.disabled) return;
     event.preventDefault();

@@ -4,7 +4,7 @@ import { server } from "./server";
 
 const TAPPABLE = /^(button|link|tab|radio|checkbox|switch|option)$/;
 
-/** Starts the app from its entry file, cold, and answers ways to use it. `prepare` runs just before. */
+/** Starts the app from its entry file, cold, and returns ways to use it. `prepare` runs just before. */
 export async function launch({ link = null, prepare } = {}) {
   Object.assign(phone, { openingLink: link, showsSplash: true });
   const { testing, emit } = startProcess();

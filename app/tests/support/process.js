@@ -35,7 +35,7 @@ function installExpoModules() {
   return modules;
 }
 
-/** Loads the app's every module afresh over the phone's native modules. Answers the tools to drive it. */
+/** Loads the app's every module afresh over the phone's native modules. Returns the tools to drive it. */
 export function startProcess() {
   killApp();
   jest.resetModules();

@@ -16,7 +16,7 @@ jest.mock(
 
 jest.mock("react-native-webview", () => require("./WebView"));
 
-// Answers come from a real server whenever they come, so React renders by itself, as on a phone.
+// Responses come from a real server whenever they come, so React renders by itself, as on a phone.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 // The topic editor's library leaves a timer running that warns, and does nothing, once the editor has gone.

@@ -24,7 +24,7 @@ for (const format of readdirSync(FORMATS)) {
   const read = (file) => gunzipSync(readFileSync(path.join(FORMATS, format, `${file}.gz`)));
   const { madeAt, answers } = JSON.parse(read("answers.json"));
 
-  /** Answers a running server, once the installation has shown all that it did and taken a new ad. */
+  /** Returns a running server, once the installation has shown all that it did and taken a new ad. */
   async function assertIntact(installation) {
     assert.deepEqual(asOf(answers, await answersOf(installation, madeAt, Object.keys(answers))), answers);
     const server = await installation.start();

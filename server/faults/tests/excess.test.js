@@ -22,7 +22,7 @@ const statusesOf = (answers) => [...new Set(answers.map(({ status }) => status))
 const blank = (width, height = width) =>
   sharp({ create: { width, height, channels: 3, background: "white" }, limitInputPixels: false });
 
-/** Sends these bytes and no more, and answers all that comes back until the server hangs up. */
+/** Sends these bytes and no more, and returns all that comes back until the server hangs up. */
 function sendRaw(url, ...parts) {
   const { hostname, port } = new URL(url);
   const socket = connect(port, hostname);

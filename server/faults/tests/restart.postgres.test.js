@@ -65,7 +65,7 @@ test(
       await hasReconnected;
       await until(() => latecomer.connected);
 
-      // The servers hear each other again: a sign-out on one ends the socket on the other.
+      // The servers reach each other again: a sign-out on one ends the socket on the other.
       const ended = nextEvent(socket, "disconnect");
       await createClient(first.url, token).ok.post("/auth/sign-out");
       assert.equal(await ended, "io server disconnect");

@@ -14,7 +14,7 @@ function compile(db, build, names, shape) {
 }
 
 /**
- * For the busiest queries, which take longer to build than to run. Answers a function
+ * For the busiest queries, which take longer to build than to run. Returns a function
  * `(db, values, shape) => rows` that calls `build(db, params, shape)` once and reuses its SQL.
  * `params` has a stand-in for each value that is set: use it as a value, or ask whether it is there.
  * Whatever else changes the SQL belongs in `shape`.

@@ -17,7 +17,7 @@ export const idTable = (db, ids) =>
 
 /**
  * Runs the ordered query `idsOf(number)` for one number after another, until it has `limit` ids.
- * Answers them as `{ id, index }`, where `index` is that of their number.
+ * Returns them as `{ id, index }`, where `index` is that of their number.
  */
 export async function firstIdsOfEach(db, numbers, idsOf, limit) {
   const most = sql.lit(limit);

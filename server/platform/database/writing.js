@@ -8,7 +8,7 @@ export const lockRow = (db, table, id, column) =>
     .set((row) => ({ [column]: row.ref(column) }))
     .where("id", "=", id);
 
-/** Inserts a row unless one has its key, or another of its unique values. Answers whether it did. */
+/** Inserts a row unless one has its key, or another of its unique values. Returns whether it did. */
 export async function insertIfNew(db, table, row) {
   const { numInsertedOrUpdatedRows } = await db
     .insertInto(table)

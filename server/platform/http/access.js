@@ -35,7 +35,7 @@ function moderating(caller) {
 const ACCESS = {
   /** Everyone. A token is not even looked at. */
   open: null,
-  /** Everyone, but the answer may depend on who asks. */
+  /** Everyone, but the response may depend on who asks. */
   visitor: () => {},
   /** Anyone signed in, even while their account waits for erasure. */
   session: signedIn,

@@ -1,5 +1,5 @@
 /**
- * The options of a POST that may be sent twice. `create(context, caller, body)` answers `{ record, isNew }`,
+ * The options of a POST that may be sent twice. `create(context, caller, body)` returns `{ record, isNew }`,
  * and the record goes out with 201 the first time and 200 after that.
  */
 export function creationRoute(create, { summary, body, shape }) {

@@ -34,7 +34,7 @@ function toRefusal(error) {
   return new Refusal(500, "server_error", "Sunucuda bir sorun oluştu. Biraz sonra yeniden deneyin.");
 }
 
-/** Answers every error in the one shape `{ code, message, fields?, current? }`, and in Turkish. */
+/** Sends every error in the one shape `{ code, message, fields?, current? }`, and in Turkish. */
 export function answerError(error, request, reply) {
   // A chat app may cut a link in the middle of a letter. The app has a page for what is not there.
   if (error.code === "FST_ERR_BAD_URL" && request.headers.accept?.includes("text/html"))

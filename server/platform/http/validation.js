@@ -14,7 +14,7 @@ function isDeeperThan(depth, value) {
 
 const mayBeLeftOut = ({ deps, spec }) => deps.length === 0 && spec.optional && spec.default === undefined;
 
-/** Answers the part of a schema that bears on some input: yup takes as long over an absent field. */
+/** Returns the part of a schema that bears on some input: yup takes as long over an absent field. */
 function narrowing(schema) {
   const names = Object.keys(schema.fields);
   const always = new Set(names.filter((name) => !mayBeLeftOut(schema.fields[name])));

@@ -6,7 +6,7 @@ import { Piscina } from "piscina";
 // One core stays with this thread, which cannot feed more than two others.
 const THREADS = Math.min(2, availableParallelism() - 1);
 
-// Enough to keep the threads busy while this one takes requests in and sends answers out.
+// Enough to keep the threads busy while this one takes requests in and sends responses out.
 const READS_IN_HAND = 28;
 
 /**

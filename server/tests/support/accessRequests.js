@@ -9,7 +9,7 @@ import { fileBody } from "#server/testing/spreadsheets.js";
 import { uploadAt } from "#server/uploads/addresses.js";
 import { cancelPendingRequest } from "#server/verification/actions.js";
 
-// Each sets the stage for one row of the access table, and answers `{ id, query, body, tidyUp }`.
+// Each sets the stage for one row of the access table, and returns `{ id, query, body, tidyUp }`.
 // `id` fills the route's parameters that `params` lacks, and `body` may be a function of the caller.
 
 const posted = async (owner, path, body) => ({ id: (await owner.ok.post(path, body)).id, body });

@@ -1,4 +1,4 @@
-// Who gets which answer from every route. The ad belongs to the farmer, the service, document and
+// Who gets which response from every route. The ad belongs to the farmer, the service, document and
 // verification request to the expert, and the topic and reply to the member. The other farmer and
 // the other expert own listings of their own; the suspended and the leaving user are farmers.
 

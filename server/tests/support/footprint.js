@@ -71,7 +71,7 @@ async function discuss(user, { neighbour, moderator }, photo) {
   return { answered, unanswered, answer, theirs, reply };
 }
 
-/** Has a new account do all that a user can, with others reacting. Answers its posts and photos. */
+/** Has a new account do all that a user can, with others reacting. Returns its posts and photos. */
 export async function leaveFootprint(user, others) {
   const { neighbour, moderator } = others;
   const photos = [];

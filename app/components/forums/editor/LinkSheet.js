@@ -7,7 +7,7 @@ import TextField from "#/components/ui/TextField";
 import { COMMON } from "#/text/common";
 import { FORMATTING } from "#/text/forums";
 
-/** Asks where the selected words lead. `onChange` hears the address, or null to remove the link. */
+/** Asks where the selected words lead. `onChange` gets the address, or null to remove the link. */
 export default function LinkSheet({ href, onChange, onClose }) {
   const [typed, setTyped] = useState(href ?? "");
   const [isChecked, setIsChecked] = useState(false);
