@@ -16,16 +16,19 @@ export function findOffers(db, criteria, also = []) {
   return findInOrder(db, byWeight, { limit: MOST_COUNTED, also: ["ownerId", "tonKurus", ...also] });
 }
 
-function quantile(values, share) {
-  if (values.length === 1) return values[0];
-  const sorted = Float64Array.from(values).sort();
+const ascending = (values) => values.sort((a, b) => a - b);
+
+function quantile(sorted, share) {
   const position = (sorted.length - 1) * share;
   const [below, above] = [sorted[Math.floor(position)], sorted[Math.ceil(position)]];
   return below + (above - below) * (position % 1);
 }
 
-const mediansBySeller = (offers, valueOf) =>
-  groupBy(offers, "ownerId").map(([, own]) => quantile(own.map(valueOf), 0.5));
+/** Each seller's median value, in ascending order. */
+function mediansBySeller(offers, valueOf) {
+  const medians = groupBy(offers, "ownerId").map(([, own]) => quantile(ascending(own.map(valueOf)), 0.5));
+  return new Float64Array(medians).sort();
+}
 
 /** Leaves out prices so far from the others that their unit must be wrong, such as a ton's entered by the kilogram. */
 export function withoutUnitSlips(offers) {

@@ -13,7 +13,8 @@ import { readSavedFilters } from "./criteria.js";
 import { findCandidates } from "./queries.js";
 import { reverseTermsOf } from "./reverseIndex.js";
 
-const CHECKED_AT_ONCE = 40;
+// Each takes up to a millisecond, during which SQLite serves no request.
+const CHECKED_AT_ONCE = 5;
 
 // One import's ads tend to meet the same searches.
 const criteriaByFilters = new LRUCache({
