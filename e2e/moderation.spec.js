@@ -4,12 +4,11 @@ import { applyForBadge } from "#server/testing/experts.js";
 import { hideAs, newMembers, REASON, reportAs } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 
-import { button, dialog, field, heading, link, text } from "./support/controls.js";
+import { button, card, dialog, field, fillIn, heading, link, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 
 const choose = (page, name) => page.getByRole("radio", { name }).click();
 const segment = (page, name) => page.getByRole("tab", { name }).click();
-const card = (page, words) => page.getByRole("article").filter({ hasText: words });
 
 const expectPhoto = (scope) =>
   expect(scope.locator("img[src^='data:']").first()).toHaveJSProperty("naturalWidth", 320);
@@ -87,7 +86,7 @@ test("reports hide an ad until a moderator dismisses them, or hides it and undoe
   ]);
 });
 
-test("a moderator hides without a report, suspends, lifts it, and erases an account early", async ({
+test("a moderator corrects and hides without a report, suspends, lifts it, and erases an account early", async ({
   open,
   world,
 }) => {
@@ -101,11 +100,20 @@ test("a moderator hides without a report, suspends, lifts it, and erases an acco
     await (await world.member({ displayName })).ok.post("/me/deletion-request", { early });
 
   const page = await open(`/ilan/${ad.id}`, { as: await world.moderator() });
-  await link(page, "Şikâyet et").click();
-  await decide(page, page, "Moderatör olarak gizle", "Yanıltıcı fiyat");
+  await link(page, "Moderatör işlemleri").click();
+  await button(page, "Düzelt").click();
+  await fillIn(dialog(page), { Kategori: "Yem ve Saman" });
+  await button(dialog(page), "Değiştir").click();
+  await dialog(page).getByRole("searchbox").fill("arpa");
+  await choose(dialog(page), "Arpa Tahıl");
+  await button(dialog(page), "Düzelt").click();
+  await expect(card(page, "Düzeltildi")).toContainText("→ Arpa");
+  await decide(page, page, "Gizle", "Yanıltıcı fiyat");
+  await expect(button(page, "Gizlemeyi kaldır")).toBeVisible();
+  await button(page, "Geri").click();
   await expect(text(page, "Moderatör tarafından kaldırıldı.")).toBeVisible();
 
-  await page.goto("/moderasyon?bolum=sikayetler");
+  await page.goto("/moderasyon?bolum=gizlenenler");
   await button(page, "Askıya al").click();
   await button(dialog(page), "Askıya al").click();
   await expect(text(page, "Kullanıcıya iletilecek gerekçeyi yazın.")).toBeVisible();
@@ -115,8 +123,12 @@ test("a moderator hides without a report, suspends, lifts it, and erases an acco
   await expect(text(await open("/hesap", { as: farmer }), "Gerekçe: “Sahte hesap”")).toBeVisible();
 
   await link(page, "Geçmişi").click();
-  await expect(page.getByRole("article")).toHaveText([/^Askıya alındı.*Sahte hesap/, /Yanıltıcı fiyat/]);
-  await segment(page, "Kararlar");
+  await expect(page.getByRole("article")).toHaveText([
+    /^Askıya alındı.*Sahte hesap/,
+    /Yanıltıcı fiyat/,
+    /^Düzeltildi/,
+  ]);
+  await button(page, "Geri").click();
   await choose(page, "Askıdakiler");
   await decide(page, card(page, "Sahte hesap"), "Askıyı kaldır");
   await expect(heading(page, "Askıda hesap yok")).toBeVisible();
@@ -161,7 +173,7 @@ test("a removed ad keeps its reason after its days are up, and offers no way bac
   world.travel(100 * DAY);
 
   const page = await open(`/ilan/${ad.id}`, { as: farmer });
-  await expect(text(page, REASON.reason)).toBeVisible();
+  await expect(text(page, `“${REASON.reason}”`)).toBeVisible();
   await expect(page.getByText(/yeniden yayınla/i)).toBeHidden();
 });
 

@@ -38,6 +38,12 @@ program
   .action(from("accounts", "setModerator"));
 
 program
+  .command("find-account")
+  .description("print the logins of the profiles with a name or a public phone number")
+  .argument("<name-or-number...>", "as the profile shows it")
+  .action(from("accounts", "findLogins"));
+
+program
   .command("reset-password")
   .description("print a new recovery code, with which its owner sets a new password")
   .argument("<login>", "the account's e-mail address or mobile number")

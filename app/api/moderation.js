@@ -15,7 +15,7 @@ export const MODERATION_LISTS = {
   log: list("log"),
 };
 
-/** Each takes what it decides on and, where the owner is told why, `{ reason }`. */
+/** Each takes what it decides on and what its form asked for, such as `{ reason }`. */
 export const DECISION_CALLS = {
   approve: ({ id, profile }) =>
     api.post(path`/moderation/verification-requests/${id}/approve`, { displayName: profile.displayName }),
@@ -23,7 +23,11 @@ export const DECISION_CALLS = {
   revoke: ({ id }, why) => api.post(path`/moderation/profiles/${id}/revoke-verification`, why),
   uphold: ({ id }, why) => api.post(path`/moderation/reports/${id}/hide`, why),
   dismiss: ({ id }) => api.post(path`/moderation/reports/${id}/dismiss`),
-  hide: (target, why) => api.post("/moderation/hidings", { ...target, ...why }),
+  upholdAll: ({ ids }, why) => api.post("/moderation/reports/decisions", { decision: "hide", ids, ...why }),
+  dismissAll: ({ ids }) => api.post("/moderation/reports/decisions", { decision: "dismiss", ids }),
+  hide: ({ targetType, targetId }, why) => api.post("/moderation/hidings", { targetType, targetId, ...why }),
+  correct: ({ targetType, targetId }, filing) =>
+    api.post("/moderation/corrections", { targetType, targetId, ...filing }),
   undo: ({ id }) => api.post(path`/moderation/hidings/${id}/undo`),
   suspend: ({ id }, why) => api.post(path`/moderation/profiles/${id}/suspend`, why),
   lift: ({ id }) => api.post(path`/moderation/profiles/${id}/lift-suspension`),
@@ -31,6 +35,7 @@ export const DECISION_CALLS = {
 };
 
 export const moderationApi = {
-  summarise: () => api.get("/moderation/summary"),
+  readOverview: () => api.get("/moderation/overview"),
+  readItem: ({ targetType, targetId }) => api.get(path`/moderation/items/${targetType}/${targetId}`),
   readVerificationRequest: (id) => api.get(path`/moderation/verification-requests/${id}`),
 };

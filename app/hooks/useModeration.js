@@ -5,20 +5,30 @@ import { ALL_CONTENT, KEYS } from "#/api/keys";
 import { DECISION_CALLS, MODERATION_LISTS, moderationApi } from "#/api/moderation";
 import { toast } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
-import { DECISIONS } from "#/text/decisions";
+import { describeOutcome } from "#/text/decisions";
 
 import { showFailure } from "./useAction";
 import { usePagedList } from "./usePagedList";
 import { useScreenQuery } from "./useScreenQuery";
+import { QUEUE_SIZES } from "./useWaitingWork";
 
 // Nothing that a moderator reads is kept on the device.
 const PRIVATE = { meta: { isPrivate: true } };
 
 /** The size of each queue, under its list's name. */
-export const useQueueSizes = () =>
+export const useQueueSizes = () => useScreenQuery(QUEUE_SIZES);
+
+export const useOverview = () =>
   useScreenQuery({
-    queryKey: KEYS.moderation.named("summary"),
-    queryFn: moderationApi.summarise,
+    queryKey: KEYS.moderation.named("overview"),
+    queryFn: moderationApi.readOverview,
+    ...PRIVATE,
+  });
+
+export const useModeratedItem = (target) =>
+  useScreenQuery({
+    queryKey: KEYS.moderation.named("item", target),
+    queryFn: () => moderationApi.readItem(target),
     ...PRIVATE,
   });
 
@@ -41,18 +51,18 @@ export function useNextApplication({ id, createdAt }) {
 }
 
 // After these the case is gone from its list. It leaves at once, since a long queue is slow to fetch again.
-const CLOSING = ["approve", "reject", "uphold", "dismiss", "undo", "erase"];
+const CLOSING = ["approve", "reject", "uphold", "dismiss", "upholdAll", "dismissAll", "undo", "erase"];
 
 /** Carries out one of `DECISIONS`. If someone else was first, it says so and the case leaves the screen. */
 export async function decide(name, subject, why) {
   try {
-    await DECISION_CALLS[name](subject, why);
-    toast(DECISIONS[name].done);
+    toast(describeOutcome(name, await DECISION_CALLS[name](subject, why)));
   } catch (error) {
     if (error.code === "name_changed") refetch(KEYS.moderation.all);
     if (error.status !== 404 && !["already_decided", "not_verified"].includes(error.code)) throw error;
     showFailure(error);
   }
-  if (CLOSING.includes(name)) dropListed(KEYS.moderation.all, subject.id);
+  if (CLOSING.includes(name))
+    for (const id of subject.ids ?? [subject.id]) dropListed(KEYS.moderation.all, id);
   refetch(KEYS.moderation.all, ...ALL_CONTENT);
 }

@@ -1,15 +1,21 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { isModerator } from "@tarim-agi/rules/permissions";
 import { ScrollView } from "react-native";
 
 import Button from "#/components/ui/Button";
+import CountBadge from "#/components/ui/CountBadge";
 import Icon from "#/components/ui/Icon";
 import LeafDisc from "#/components/ui/LeafDisc";
 import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
+import Touchable from "#/components/ui/Touchable";
 import { useIsOfferedPublishing } from "#/hooks/useAds";
 import { useCachedProfile } from "#/hooks/useProfile";
+import { useWaitingCount } from "#/hooks/useWaitingWork";
+import { useOwnProfile } from "#/stores/session";
 import { ADS } from "#/text/ads";
 import { APP_NAME, COMMON } from "#/text/common";
+import { TRUST_TITLES } from "#/text/trustTitles";
 import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
@@ -22,6 +28,21 @@ function useActiveTab(routes) {
   const { name, params } = routes.at(-1);
   const profile = useCachedProfile(name === "BusinessPage" ? params.id : undefined);
   return beneath === TAB_ROUTES[0].name && profile?.type === "expert" ? "ServiceList" : beneath;
+}
+
+function ModerationLink() {
+  const styles = useStyles();
+  const waiting = useWaitingCount();
+  if (!isModerator(useOwnProfile())) return null;
+  return (
+    <Touchable to={["Moderation"]} style={styles.tab}>
+      <Icon name="shield-half-outline" tone="muted" />
+      <Text weight="semibold" tone="muted" style={FLEX.share}>
+        {TRUST_TITLES.moderation}
+      </Text>
+      <CountBadge count={waiting} style={styles.waiting} />
+    </Touchable>
+  );
 }
 
 /** The tabs of a wide screen. Unlike the bar, it stays beside whatever is opened from them. */
@@ -58,6 +79,7 @@ export default function SideRail({ routes }) {
           </TabLink>
         );
       })}
+      <ModerationLink />
       {useIsOfferedPublishing() && (
         <Button icon="add" label={ADS.publish} to={["AdEditor"]} style={styles.publish} />
       )}
@@ -84,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.card,
   },
+  waiting: { position: "relative", top: 0, right: 0 },
   activeTab: { backgroundColor: colors.tint },
   publish: { marginTop: 20 },
 }));

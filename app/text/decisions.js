@@ -1,14 +1,20 @@
-import { REPORT_REASONS } from "@tarim-agi/rules/reports";
-
-// Without "Diğer", which tells an owner nothing.
-const HIDING_REASONS = REPORT_REASONS.slice(0, -1);
+import { NAMED_REASONS } from "@tarim-agi/rules/reports";
 
 const hiding = {
   label: "Gizle",
   title: "İçerik gizlensin mi?",
   message: "Sahibine gerekçesiyle bildirilir. Kararlar bölümünden geri alabilirsiniz.",
-  reasons: HIDING_REASONS,
+  reasons: NAMED_REASONS,
   done: "İçerik gizlendi.",
+};
+
+const upholding = { ...hiding, hint: "Boş bırakırsanız şikâyet nedeni iletilir." };
+
+const dismissal = {
+  label: "Şikâyeti reddet",
+  title: "Şikâyet reddedilsin mi?",
+  message: "İçerik şikâyetlerle gizlendiyse geri gelir. Aynı hesaplar onu bir daha gizleyemez.",
+  done: "Şikâyet reddedildi.",
 };
 
 /** Each decision's button, question and outcome. `reasons` are offered for what the owner is told. */
@@ -33,13 +39,27 @@ export const DECISIONS = {
     reasons: ["Belgenin geçersiz olduğu anlaşıldı", "Hesabı başkası kullanıyor"],
     done: "Rozet geri alındı.",
   },
-  uphold: { ...hiding, hint: "Boş bırakırsanız şikâyet nedeni iletilir." },
-  hide: { ...hiding, label: "Moderatör olarak gizle" },
-  dismiss: {
-    label: "Şikâyeti reddet",
-    title: "Şikâyet reddedilsin mi?",
-    message: "İçerik şikâyetlerle gizlendiyse geri gelir. Aynı hesaplar onu bir daha gizleyemez.",
-    done: "Şikâyet reddedildi.",
+  uphold: upholding,
+  upholdAll: {
+    ...upholding,
+    label: "Seçilenleri gizle",
+    title: "Seçilenler gizlensin mi?",
+    done: "içerik gizlendi.",
+  },
+  hide: hiding,
+  dismiss: dismissal,
+  dismissAll: {
+    ...dismissal,
+    label: "Şikâyetleri reddet",
+    title: "Seçilen şikâyetler reddedilsin mi?",
+    done: "içeriğin şikâyeti reddedildi.",
+  },
+  correct: {
+    label: "Düzelt",
+    title: "Kategoriyi düzelt",
+    message: "İçerik gizlenmez ve sahibine bildirilir. “Yanlış kategori” şikâyetleri kapanır.",
+    category: "Kategori",
+    done: "İçerik düzeltildi.",
   },
   undo: {
     label: "Gizlemeyi kaldır",
@@ -52,6 +72,7 @@ export const DECISIONS = {
     title: "Hesap askıya alınsın mı?",
     message: "Profili, ilanları ve hizmetleri gizlenir. Paylaşım yapamaz, telefon numaralarını göremez.",
     reasons: ["Dolandırıcılık", "Tekrarlanan kural ihlali", "Sahte hesap"],
+    settle: (count) => `Şikâyet edilen ${count} içeriğini de gizle ve şikâyetleri kapat`,
     done: "Hesap askıya alındı.",
   },
   lift: {
@@ -69,3 +90,16 @@ export const DECISIONS = {
 };
 
 export const REASON_FIELD = { label: "Gerekçe", suggestions: "Hazır gerekçeler" };
+
+/** What was done. A decision on several items returns which of them it `decided` and `skipped`. */
+export function describeOutcome(name, outcome) {
+  const { done } = DECISIONS[name];
+  if (!outcome?.decided) return done;
+  const { decided, skipped } = outcome;
+  return [
+    decided.length > 0 && `${decided.length} ${done}`,
+    skipped.length > 0 && `${skipped.length} içerik için zaten karar verilmişti.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}

@@ -1,11 +1,11 @@
-import { formatCount } from "@tarim-agi/rules/numbers";
+import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
 
 import { longDate, timeAgo } from "./dates";
 
 export const MODERATION = {
   refusal: { title: "Bu bölüm moderatörler içindir", message: "Hesabınızın bu sayfayı açma yetkisi yok." },
   waiting: (count) => `${formatCount(count)} bekliyor`,
-  groups: { waiting: "Bekleyenler", inForce: "Kararlar", log: "Günlük" },
+  groups: { waiting: "Bekleyenler", inForce: "Kararlar", log: "Günlük", overview: "Özet" },
   lists: {
     verificationRequests: "Doğrulama",
     reports: "Şikâyet",
@@ -40,15 +40,21 @@ export const MODERATION = {
     joined: (date) => `Katılım: ${longDate(date)}`,
     suspended: "Askıda",
     history: "Geçmişi",
+    noHistory: "Bu hesap hakkında daha önce karar verilmemiş.",
+    waiting: (count) => `Şikâyet edilen ${formatCount(count)} içeriği karar bekliyor.`,
   },
   item: {
     statuses: { visible: "Yayında", hidden: "Gizli", deleted: "Sahibi sildi" },
     hiddenByReports: "Şikâyetlerle gizlendi",
     open: "Sayfasını aç",
+    history: "Hesabın geçmişi",
+    review: "İçeriği incele",
+    own: "Kendi içeriğinize başka bir moderatör karar verir.",
     readAll: "Tümünü oku",
     facts: {
       links: "Bağlantılar",
       category: "Kategori",
+      productName: "Ürün",
       priceNote: "Ücret",
       profession: "Meslek",
       website: "Site",
@@ -62,6 +68,16 @@ export const MODERATION = {
     asSeen: "Bu kişinin gördüğü hâli",
     by: (name, date) => `${name} · ${timeAgo(date)}`,
     more: (count) => `ve ${count} şikâyet daha`,
+    filters: { reason: "Neden", targetType: "Tür", all: "Tümü", clear: "Filtreleri temizle" },
+    noMatch: { title: "Bu filtreyle bekleyen yok", message: "Diğer şikâyetler için filtreleri temizleyin." },
+    ofOwner: (count) => `Bekleyen ${formatCount(count)} içeriği`,
+    shown: (count) => `${formatCount(count)} içerik`,
+    selectAll: (count) => `Listedeki ${count} içeriği seç`,
+    select: (title) => `Seç: ${title}`,
+    selected: (count) => `${count} içerik seçildi`,
+    unselect: "Seçimi kaldır",
+    columns: { item: "İçerik", reason: "Neden", waiting: "Bekleme" },
+    keys: "↑ ↓ gez · X seç · G gizle · R reddet · D düzelt · A askıya al · Ctrl+Enter onayla",
   },
   verification: {
     title: "Başvuru",
@@ -102,6 +118,7 @@ export const MODERATION = {
     actions: {
       hide: "Gizlendi",
       dismiss: "Şikâyet reddedildi",
+      correct: "Düzeltildi",
       undo_hiding: "Gizleme kaldırıldı",
       suspend: "Askıya alındı",
       lift_suspension: "Askı kaldırıldı",
@@ -111,11 +128,29 @@ export const MODERATION = {
       revoke_verification: "Rozet geri alındı",
     },
     moderator: "Karar veren",
-    oneAccount: "Yalnızca bir hesabın geçmişi gösteriliyor.",
-    showAll: "Tümünü göster",
+    change: "Değişiklik",
+  },
+  overview: {
+    totals: {
+      accounts: "Hesaplar",
+      ads: "Yayındaki ilanlar",
+      services: "Hizmetler",
+      topics: "Forum konuları",
+    },
+    today: (count) => `Bugün ${formatDecimal(count)} yeni`,
+    byDay: (count, days) => `Son ${days} günde ${formatDecimal(count)} yeni`,
+    byType: "Hesap türleri",
+    byProvince: "İllere göre ilanlar",
+    allProvinces: (count) => `${count} ilin hepsini göster`,
+    noAds: "Yayında ilan yok.",
+    oldest: (date) => `Karar bekleyen en eski iş: ${timeAgo(date)}.`,
+    nothingWaits: "Karar bekleyen iş yok.",
   },
   decidedOn: "Karar tarihi",
 };
 
 export const nameOf = (party) =>
   party ? (party.displayName ?? MODERATION.party.unnamed) : MODERATION.party.erased;
+
+/** What names an item in a list. A reply has no title. */
+export const titleOf = ({ content }) => content.title ?? content.text;

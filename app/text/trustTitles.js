@@ -8,6 +8,8 @@ export const TRUST_TITLES = {
   privacy: "Gizlilik ve verilerim",
   deletion: "Hesabımı sil",
   moderation: "Moderasyon",
+  moderatedItem: "Moderatör işlemleri",
+  waiting: (count) => `${count} iş karar bekliyor`,
   review: "Doğrulama başvurusu",
   terms: "Kullanım koşulları",
   about: "Hakkında ve lisanslar",

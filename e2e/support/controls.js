@@ -8,6 +8,7 @@ export const heading = (scope, name) => scope.getByRole("heading", { name });
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
 export const dialog = (page) => page.getByRole("dialog").last();
+export const card = (page, words) => page.getByRole("article").filter({ hasText: words });
 export const tab = (page, name) => link(page.getByRole("navigation"), name);
 
 /** Types into fields, and chooses in pickers, by their labels. */

@@ -7,7 +7,8 @@ import { toIso } from "#server/platform/http/shapes.js";
 
 import { findAllFavourites } from "./favouriteQueries.js";
 import { hideAds, restoreAds } from "./hiding.js";
-import { deleteSomeAdsOf, findAd, findAllAdsOf, isPublicSince } from "./queries.js";
+import { refiledColumns } from "./product.js";
+import { deleteSomeAdsOf, findAd, findAllAdsOf, isPublicSince, updateAd } from "./queries.js";
 import { toAd, toOwnAd } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
 import { addStats } from "./stats.js";
@@ -29,8 +30,12 @@ export default {
   async findContent({ db, now }, id) {
     const row = await findAd(db, id);
     if (!row || row.state === "deleted") return null;
-    const { title, description, photos, categoryId, price, unit, pack, terms } = toAd(row, now());
-    return { title, text: description, photos, categoryId, price, unit, pack, terms };
+    const { title, description, photos, categoryId, productId, price, unit, pack, terms } = toAd(row, now());
+    return { title, text: description, photos, categoryId, productId, price, unit, pack, terms };
+  },
+
+  async refile({ db }, id, filing) {
+    await updateAd(db, id, refiledColumns(await findAd(db, id), filing));
   },
 
   async erase(context, profileId) {

@@ -4,7 +4,7 @@ import { namesOtherProduct, readProduct } from "@tarim-agi/rules/search/document
 import { isAmong } from "#server/platform/database/dialects.js";
 import { invalid } from "#server/platform/errors.js";
 
-// An ad's product is read from its title, unless its seller chose one.
+// An ad's product is read from its title, unless its seller or a moderator chose one.
 
 const fromTitle = ({ title, categoryId }) => ({
   productId: readProduct(title, { categoryId }),
@@ -22,9 +22,18 @@ export function productColumns(content, sent, before = {}) {
   if (!productId || (productId === before.productId && !before.isProductChosen)) return fromTitle(content);
 
   requireKnownProduct("productId", productId);
-  if (!namesOtherProduct(title, productId)) return { productId, isProductChosen: 1 };
+  // A moderator's choice may contradict the title, and stands until one of the two changes.
+  const isUnchanged = productId === before.productId && title === before.title;
+  if (isUnchanged || !namesOtherProduct(title, productId)) return { productId, isProductChosen: 1 };
   if (!sent) return fromTitle(content);
   throw invalid({ productId: "Başlıkta başka bir ürün yazıyor. Başlığı veya seçtiğiniz ürünü değiştirin." });
+}
+
+/** The columns for a moderator's correction of an ad's row. */
+export function refiledColumns(ad, { categoryId, productId }) {
+  requireKnownProduct("productId", productId);
+  if (productId) return { categoryId, productId, isProductChosen: 1 };
+  return { categoryId, ...(!ad.isProductChosen && fromTitle({ ...ad, categoryId })) };
 }
 
 /** Reads the products of these rows again, with today's catalogue, and returns the rows as they then are. */

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { categoryOf } from "@tarim-agi/rules/categories";
-import { forumOf } from "@tarim-agi/rules/forums";
 
 import { notifyInterested } from "#server/notifications/categoryNotices.js";
 import { rewordNotifications } from "#server/notifications/notify.js";
@@ -17,7 +16,14 @@ import { insertPost, updatePost } from "./postQueries.js";
 import { canSee, readTopic, requireAuthor, requireTopic } from "./reading.js";
 import { toTopic } from "./records.js";
 import { deleteRepliesTo, findReply, isAnsweredByOthers } from "./replyQueries.js";
-import { emptyTopic, leavePlaceholder, linkContent, readBody, toContentColumns } from "./topicContent.js";
+import {
+  emptyTopic,
+  leavePlaceholder,
+  linkContent,
+  readBody,
+  toCategoryColumns,
+  toContentColumns,
+} from "./topicContent.js";
 import { lockTopic } from "./topicQueries.js";
 
 function announceTopic(context, { id, authorId, categoryId, title }) {
@@ -84,13 +90,10 @@ export function editTopic(context, caller, id, { base, ...changes }) {
     requireNoConflict(toTopic(topic, caller), asStored, base);
     const { title = topic.title, categoryId = topic.categoryId, photos = JSON.parse(topic.photos) } = changes;
     const content = { title, photos, blocks: newBlocks ?? JSON.parse(topic.blocks) };
-    // A general forum is its category, so a new category moves the topic.
-    const forumId = forumOf(topic.forumId).scope === "general" ? categoryId : topic.forumId;
 
     await updatePost(context.db, "topics", id, {
       ...toContentColumns(content),
-      categoryId,
-      forumId,
+      ...toCategoryColumns(topic, categoryId),
       editedAt: context.now(),
     });
     await linkContent(context, topic, content);

@@ -1,3 +1,4 @@
+import { forumOf } from "@tarim-agi/rules/forums";
 import { withoutCause } from "@tarim-agi/rules/hiding";
 import { tidyLine } from "@tarim-agi/rules/text";
 import { bodyProblem } from "@tarim-agi/rules/topicBody";
@@ -36,6 +37,12 @@ export function toContentColumns({ title, blocks, photos }) {
     photos: JSON.stringify(photos),
   };
 }
+
+/** A general forum is its category, so a new category moves the topic. */
+export const toCategoryColumns = ({ forumId }, categoryId) => ({
+  categoryId,
+  forumId: forumOf(forumId).scope === "general" ? categoryId : forumId,
+});
 
 /** Call it once the topic is stored. */
 export async function linkContent(context, { id, authorId }, { photos }) {

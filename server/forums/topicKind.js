@@ -1,12 +1,14 @@
 import { withCause, withoutCause } from "@tarim-agi/rules/hiding";
 
+import { indexWhere } from "#server/search/entryQueries.js";
+
 import { blocksToText } from "./blocks.js";
 import { deleteTopicRows, findSomeTopicsOf } from "./ownerQueries.js";
 import { isPublicIn, updatePost } from "./postQueries.js";
 import { toExported, toTopic } from "./records.js";
 import { isAnsweredByOthers } from "./replyQueries.js";
 import { TOPIC_INDEX } from "./searchIndex.js";
-import { leavePlaceholder } from "./topicContent.js";
+import { leavePlaceholder, toCategoryColumns } from "./topicContent.js";
 import { findAllTopicsOf, findTopic, lockTopic } from "./topicQueries.js";
 
 const ERASED_AT_ONCE = 20;
@@ -36,6 +38,12 @@ export default {
     if (row?.state !== "posted") return null;
     const { title, blocks, photos, categoryId } = toTopic(row);
     return { title, text: blocksToText(blocks), photos, categoryId, blocks };
+  },
+
+  async refile({ db }, id, { categoryId }) {
+    await lockTopic(db, id);
+    await updatePost(db, "topics", id, toCategoryColumns(await findTopic(db, id), categoryId));
+    await indexWhere(db, TOPIC_INDEX, "id", id);
   },
 
   // A topic that others answered stays as an empty placeholder.

@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { hasCause } from "@tarim-agi/rules/hiding";
 import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { defaultHidingReason } from "@tarim-agi/rules/reports";
 
-import { breaksRule, forbidden, notFound } from "#server/platform/errors.js";
+import { breaksRule, forbidden, notFound, Refusal } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 
 import { logDecision } from "./log.js";
 import { tellOwner } from "./notices.js";
 import { settleReports, targetNotFound } from "./reporting.js";
-import { findOpenReports, findReport } from "./reportQueries.js";
+import { findOpenReports, findQueueAbout, findReport } from "./reportQueries.js";
 import { deleteSanction, findSanction, insertSanction } from "./sanctionQueries.js";
 import { findTarget, hideTarget, restoreTarget } from "./targets.js";
 
@@ -23,7 +24,7 @@ const alreadyDecided = () =>
  * Runs a decision on an item `{ ownerId, targetType, targetId }` and logs it with the reason that
  * `carryOut` returns. The owner's lock makes decisions, reports and the owner's own edits take turns.
  */
-function decide(context, moderator, { ownerId, targetType, targetId }, action, carryOut) {
+export function decide(context, moderator, { ownerId, targetType, targetId }, action, carryOut) {
   if (ownerId === moderator.id)
     throw forbidden("own_case", "Kendinizle ilgili bir konuda karar veremezsiniz.");
 
@@ -51,7 +52,7 @@ async function lift({ db }, kind, item) {
   if (!(await deleteSanction(db, kind, item))) throw alreadyDecided();
 }
 
-async function hide(context, item, { title, reason }) {
+async function hide(context, item, reason) {
   await settleReports(context, item, "actioned");
   // An owner who deleted the item is still told, and the decision stays on their record.
   if (await findTarget(context, item)) {
@@ -59,6 +60,11 @@ async function hide(context, item, { title, reason }) {
     await hideTarget(context, item, "moderator");
     await restoreTarget(context, item, "reports");
   }
+  return reason;
+}
+
+async function hideAndTell(context, item, { title, reason }) {
+  await hide(context, item, reason);
   await tellOwner(context, item, "hidden", { title, reason });
   return reason;
 }
@@ -75,7 +81,7 @@ async function decideReport(context, moderator, id, action, carryOut) {
 export function upholdReport(context, moderator, id, { reason }) {
   return decideReport(context, moderator, id, "hide", async (context, report) => {
     const reports = await findOpenReports(context.db, report, REPORT_LIMITS.toHide);
-    return hide(context, report, {
+    return hideAndTell(context, report, {
       title: JSON.parse(report.snapshot).title,
       reason: reason ?? defaultHidingReason(reports.map((open) => open.reason)),
     });
@@ -85,7 +91,7 @@ export function upholdReport(context, moderator, id, { reason }) {
 const SANCTIONED_BY = ["reports", "moderator", "owner_moderated", "suspension"];
 
 /** Lifts a cause from an item that has it, and tells its owner unless moderation still hides the item. */
-async function restore(context, item, cause) {
+export async function restore(context, item, cause) {
   const target = await findTarget(context, item);
   if (!target || !hasCause(target.hiddenBy, cause)) return;
   await restoreTarget(context, item, cause);
@@ -100,13 +106,31 @@ export function dismissReport(context, moderator, id) {
   });
 }
 
+/** Decides each item by itself, so one that someone else decided first stops no other. */
+export async function decideReports(context, moderator, { decision, ids, reason }) {
+  const decideOne = { hide: upholdReport, dismiss: dismissReport }[decision];
+  const outcome = { decided: [], skipped: [] };
+  for (const id of ids) {
+    try {
+      await decideOne(context, moderator, id, { reason });
+      outcome.decided.push(id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcome.skipped.push(id);
+    }
+    // SQLite works on this thread, where other requests wait.
+    await nextTurn();
+  }
+  return outcome;
+}
+
 /** Hides an item that a moderator came across, whether or not anyone has reported it. */
 export async function hideItem(context, moderator, { reason, ...named }) {
   const target = await findTarget(context, named);
   if (!target) throw targetNotFound();
   const item = { ...named, ownerId: target.ownerId };
   return decide(context, moderator, item, "hide", (context) =>
-    hide(context, item, { title: target.content.title, reason }),
+    hideAndTell(context, item, { title: target.content.title, reason }),
   );
 }
 
@@ -121,7 +145,19 @@ export async function undoHiding(context, moderator, id) {
 
 const accountOf = (id) => ({ ownerId: id, targetType: "profile", targetId: id });
 
-export function suspend(context, moderator, profileId, { reason }) {
+/** Hides each reported post of a suspended account, as a decision of its own. Returns how many. */
+async function upholdReportsAbout(context, moderator, account, reason) {
+  // The suspension hides the profile, so lifting it is enough to bring that back.
+  await settleReports(context, account, "actioned");
+  await restoreTarget(context, account, "reports");
+
+  const posts = await findQueueAbout(context.db, moderator.id, account.ownerId);
+  for (const post of posts)
+    await decide(context, moderator, post, "hide", (context) => hide(context, post, reason));
+  return posts.length;
+}
+
+export function suspend(context, moderator, profileId, { reason, settleReports: settles }) {
   const account = accountOf(profileId);
   return decide(context, moderator, account, "suspend", async (context, owner) => {
     // Else one stolen moderator's account could shut all the others out.
@@ -133,7 +169,9 @@ export function suspend(context, moderator, profileId, { reason }) {
     await impose(context, "suspension", account, reason);
     await updateProfile(context.db, profileId, { suspendedAt: context.now() });
     await hideTarget(context, account, "suspension");
-    await tellOwner(context, account, "suspended", { reason });
+    const hidden = settles ? await upholdReportsAbout(context, moderator, account, reason) : 0;
+    const detail = hidden > 0 && `Şikâyet edilen ${hidden} içeriğiniz de gizlendi.`;
+    await tellOwner(context, account, "suspended", { reason, detail });
     return reason;
   });
 }

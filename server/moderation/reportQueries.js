@@ -1,3 +1,4 @@
+import { NAMED_REASONS, OTHER_REASON } from "@tarim-agi/rules/reports";
 import { sql } from "kysely";
 
 import { countRows } from "#server/platform/database/counting.js";
@@ -83,31 +84,49 @@ export function countFirstReports(db, target) {
   );
 }
 
-/** The open reports, except those on the moderator's own items. */
-const openReportsFor = (db, moderatorId) =>
-  db.selectFrom("reports").where("reports.status", "=", "open").where("reports.ownerId", "!=", moderatorId);
+const givesReason = (reason) => (row) =>
+  reason === OTHER_REASON
+    ? row.or([row("other.reason", "is", null), row("other.reason", "not in", NAMED_REASONS)])
+    : row("other.reason", "=", reason);
+
+const openOnItem = (row) => othersOnItem(row).where("other.status", "=", "open");
+
+/** The open reports on the items that pass the filters, except the moderator's own items. */
+const openReportsFor = (db, moderatorId, { reason, targetType, owner } = {}) =>
+  db
+    .selectFrom("reports")
+    .where("reports.status", "=", "open")
+    .where("reports.ownerId", "!=", moderatorId)
+    .$if(Boolean(owner), (all) => all.where("reports.ownerId", "=", owner))
+    .$if(Boolean(targetType), (all) => all.where("reports.targetType", "=", targetType))
+    .$if(Boolean(reason), (all) =>
+      all.where((row) => row.exists(openOnItem(row).where(givesReason(reason)))),
+    );
 
 /** The oldest of them on each item. */
-function queueFor(db, moderatorId) {
+function queueFor(db, moderatorId, filters) {
   const older = (row) =>
-    othersOnItem(row)
-      .where("other.status", "=", "open")
-      .where(sql`(other."createdAt", other.id)`, "<", sql`(reports."createdAt", reports.id)`);
-  return openReportsFor(db, moderatorId).where((row) => row.not(row.exists(older(row))));
+    openOnItem(row).where(sql`(other."createdAt", other.id)`, "<", sql`(reports."createdAt", reports.id)`);
+  return openReportsFor(db, moderatorId, filters)
+    .selectAll()
+    .where((row) => row.not(row.exists(older(row))));
 }
 
-export const findQueuePage = (db, moderatorId, page) =>
-  fetchPage(queueFor(db, moderatorId).selectAll(), OLDEST_FIRST, page);
+export const findQueuePage = (db, moderatorId, { page, ...filters }) =>
+  fetchPage(queueFor(db, moderatorId, filters), OLDEST_FIRST, page);
 
-export const countQueue = (db, moderatorId) =>
-  countRows(db, openReportsFor(db, moderatorId).select("targetId").distinct().orderBy("targetId"));
+export const findQueueAbout = (db, moderatorId, owner) => queueFor(db, moderatorId, { owner }).execute();
 
-/** Closes every open report on an item, dropping their copies of it. Returns their ids. */
-export async function closeReports(db, target, status) {
+export const countQueue = (db, moderatorId, filters) =>
+  countRows(db, openReportsFor(db, moderatorId, filters).select("targetId").distinct().orderBy("targetId"));
+
+/** Closes the open reports on an item, or those with this `reason`, dropping their copies of it. Returns their ids. */
+export async function closeReports(db, target, status, reason) {
   const closed = await db
     .updateTable("reports")
     .set({ status, snapshot: null })
     .where(isOpenOn(target))
+    .$if(Boolean(reason), (all) => all.where("reason", "=", reason))
     .returning("id")
     .execute();
   return closed.map(({ id }) => id);

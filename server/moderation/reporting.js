@@ -92,8 +92,8 @@ export function fileReport(context, caller, filed) {
   });
 }
 
-/** Settles every open report on an item, and releases the photos that they kept. */
-export async function settleReports(context, target, status) {
-  for (const id of await closeReports(context.db, target, status))
+/** Settles the open reports on an item, or those with this `reason`, and releases the photos that they kept. */
+export async function settleReports(context, target, status, reason) {
+  for (const id of await closeReports(context.db, target, status, reason))
     await releaseUploads(context, holderOf(id));
 }

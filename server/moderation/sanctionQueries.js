@@ -14,6 +14,14 @@ export function findSanction(db, kind, id) {
     .executeTakeFirst();
 }
 
+export function findSanctionOn(db, kind, { ownerId, targetType, targetId }) {
+  return db
+    .selectFrom("sanctions")
+    .selectAll()
+    .where((row) => row.and({ ownerId, targetId, targetType, kind }))
+    .executeTakeFirst();
+}
+
 /** Returns whether it was still in force. */
 export async function deleteSanction(db, kind, { ownerId, targetType, targetId }) {
   const deleted = await db

@@ -3,6 +3,8 @@ import { personShape } from "#server/profiles/shapes.js";
 
 export const partyShape = extended(personShape, { createdAt: time, suspendedAt: orNull(time) });
 
+const ownerShape = extended(partyShape, { waitingCount: integer });
+
 export const reportShape = record({
   id: text,
   reporterId: orNull(text),
@@ -21,7 +23,7 @@ const contentShape = {
 };
 
 const item = {
-  owner: orNull(partyShape),
+  owner: orNull(ownerShape),
   content: orNull(contentShape),
   itemStatus: text,
   hiddenCauses: arrayOf(text),
@@ -45,11 +47,30 @@ export const ownSanctionShape = record({
 
 export const sanctionShape = extended(ownSanctionShape, item);
 
+export const itemShape = record({
+  targetType: text,
+  targetId: text,
+  ...item,
+  hiding: orNull(ownSanctionShape),
+});
+
+export const batchShape = record({ decided: arrayOf(text), skipped: arrayOf(text) });
+
+export const overviewShape = record({
+  accounts: record({ member: integer, farmer: integer, expert: integer }),
+  ads: integer,
+  adsByProvince: arrayOf(record({ provinceId: integer, count: integer })),
+  services: integer,
+  topics: integer,
+  days: arrayOf(record({ day: text, accounts: integer, ads: integer, services: integer, topics: integer })),
+  oldestWaitingAt: orNull(time),
+});
+
 export const logEntryShape = record({
   id: text,
   action: text,
   moderator: orNull(partyShape),
-  subject: orNull(partyShape),
+  subject: orNull(ownerShape),
   targetType: text,
   targetId: orNull(text),
   reason: orNull(text),

@@ -16,6 +16,8 @@ import { readdir } from "node:fs/promises";
  *   `photos` and any fields of its own. Null once the item is deleted.
  * @property {(context, { ownerId, id }, cause) => Promise} hide For a listing, no `id` means all of the owner's.
  * @property {(context, { ownerId, id }, cause) => Promise} restore
+ * @property {(context, id, { categoryId, productId }) => Promise} [refile] If its content has a `categoryId`:
+ *   moves it to that category and, if one is given, that product. Nothing else of it changes.
  * @property {object} [searchIndex] If it can be searched: see search/entryQueries.js.
  * @property {(context, profileId) => Promise} [erase] Clears a batch of what would outlast the profile's row, and returns whether there may be more.
  * @property {(context, profileId) => Promise<object>} export Its lists in the owner's data, by name.

@@ -1,4 +1,4 @@
-import { findService, findServicesOf, isListed, setCause } from "./queries.js";
+import { findService, findServicesOf, isListed, setCause, updateService } from "./queries.js";
 import { addStats } from "./reading.js";
 import { toOwnService } from "./records.js";
 import { SERVICE_INDEX } from "./searchIndex.js";
@@ -14,6 +14,7 @@ export default {
   searchIndex: SERVICE_INDEX,
   hide: ({ db }, which, cause) => setCause(db, which, cause, true),
   restore: ({ db }, which, cause) => setCause(db, which, cause, false),
+  refile: ({ db }, id, { categoryId }) => updateService(db, id, { categoryId }),
 
   async findContent({ db }, id) {
     const row = await findService(db, id);

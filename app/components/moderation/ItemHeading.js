@@ -8,11 +8,15 @@ import { MODERATION } from "#/text/moderation";
 const TONES = { visible: "primary", hidden: "warning", deleted: "muted" };
 
 /** What kind of item a case is about and whether others see it, with a link to its page. */
-export default function ItemHeading({ item: { targetType, targetId, content, itemStatus, hiddenCauses } }) {
+export default function ItemHeading({
+  item: { targetType, targetId, content, itemStatus, hiddenCauses },
+  start,
+}) {
   const { statuses, hiddenByReports, open } = MODERATION.item;
   const kind = CONTENT_KINDS[targetType];
   return (
     <HStack>
+      {start}
       <HStack wraps fills>
         <Text variant="heading" heading={2}>
           {kind.name}

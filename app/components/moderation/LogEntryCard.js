@@ -1,4 +1,5 @@
 import Detail from "#/components/trust/Detail";
+import Button from "#/components/ui/Button";
 import IconTile from "#/components/ui/IconTile";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
@@ -9,9 +10,12 @@ import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION, nameOf } from "#/text/moderation";
 import { GAP } from "#/theme/metrics";
 
+import PartyButtons from "./PartyButtons";
+
 const LOOKS = {
   hide: { icon: "eye-off-outline", tone: "danger" },
   dismiss: { icon: "flag-outline", tone: "muted" },
+  correct: { icon: "create-outline" },
   undo_hiding: { icon: "eye-outline" },
   suspend: { icon: "pause-circle-outline", tone: "danger" },
   lift_suspension: { icon: "play-circle-outline" },
@@ -21,9 +25,21 @@ const LOOKS = {
   revoke_verification: { icon: "shield-outline", tone: "danger" },
 };
 
+/** A decision, with the way to its item and, unless it `isInHistory` of its account, to that account. */
 export default function LogEntryCard({
-  item: { action, moderator, subject, targetType, reason, createdAt },
+  item: { action, moderator, subject, targetType, targetId, reason, createdAt },
+  isInHistory,
 }) {
+  const review = targetId && targetType !== "profile" && (
+    <Button
+      isSmall
+      kind="plain"
+      icon="eye-outline"
+      label={MODERATION.item.review}
+      to={["ModeratedItem", { targetType, targetId }]}
+      style={{ alignSelf: "flex-start" }}
+    />
+  );
   return (
     <Panel role="article">
       <HStack gap={GAP} style={{ alignItems: "flex-start" }}>
@@ -31,13 +47,14 @@ export default function LogEntryCard({
         <VStack gap={2} fills>
           <Text weight="semibold">{MODERATION.log.actions[action]}</Text>
           <Detail label={CONTENT_KINDS[targetType]?.ownerName} value={nameOf(subject)} />
-          <Detail label={REASON_FIELD.label} value={reason} />
+          <Detail label={action === "correct" ? MODERATION.log.change : REASON_FIELD.label} value={reason} />
           <Detail label={MODERATION.log.moderator} value={nameOf(moderator)} />
           <Text variant="caption" tone="muted">
             {`${longDate(createdAt)} · ${timeAgo(createdAt)}`}
           </Text>
         </VStack>
       </HStack>
+      {isInHistory ? review : <PartyButtons party={subject}>{review}</PartyButtons>}
     </Panel>
   );
 }

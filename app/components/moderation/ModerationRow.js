@@ -1,12 +1,11 @@
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
-import { useQueueSizes } from "#/hooks/useModeration";
+import { useWaitingCount } from "#/hooks/useWaitingWork";
 import { MODERATION } from "#/text/moderation";
 import { TRUST_TITLES } from "#/text/trustTitles";
 
-/** A moderator's way in, with how much waits for a decision. Other deletions run by themselves. */
+/** A moderator's way in, with how much waits for a decision. */
 export default function ModerationRow() {
-  const sizes = useQueueSizes().data;
-  const waiting = sizes && sizes.verificationRequests + sizes.reports + sizes.earlyDeletions;
+  const waiting = useWaitingCount();
   return (
     <RowGroup>
       <ActionRow

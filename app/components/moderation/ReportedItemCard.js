@@ -1,16 +1,16 @@
-import { View } from "react-native";
-
+import Button from "#/components/ui/Button";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { MODERATION, nameOf } from "#/text/moderation";
 import { themedStyles } from "#/theme/ThemeProvider";
 
+import CorrectionButton from "./CorrectionButton";
 import DecisionButton from "./DecisionButton";
 import ItemCopy from "./ItemCopy";
 import ItemHeading from "./ItemHeading";
 import Party from "./Party";
-import { HistoryButton, SuspensionButton } from "./PartyButtons";
+import PartyButtons from "./PartyButtons";
 
 const WORDS = MODERATION.reports;
 
@@ -31,14 +31,14 @@ function Report({ report: { reason, note, reporter, createdAt, content } }) {
   );
 }
 
-/** An item with all its open reports, and the decisions on it and on its owner. */
-export default function ReportedItemCard({ item }) {
+/** An item with all its open reports, and the decisions on it and on its owner. `checkbox` selects it. */
+export default function ReportedItemCard({ item, checkbox, shortcuts = {}, onShowOwner }) {
   const styles = useStyles();
   const { owner, content, currentContent, reports, reportCount } = item;
 
   return (
     <Panel role="article">
-      <ItemHeading item={item} />
+      <ItemHeading item={item} start={checkbox} />
       <ItemCopy content={content} caption={WORDS.asReported} />
       {currentContent && <ItemCopy content={currentContent} caption={WORDS.asItIs} />}
       <Text weight="bold" tone="danger">
@@ -53,33 +53,35 @@ export default function ReportedItemCard({ item }) {
         </Text>
       )}
       <HStack wraps>
-        <DecisionButton decision="dismiss" subject={item} style={styles.decision} />
-        <DecisionButton decision="uphold" subject={item} style={styles.decision} />
+        <DecisionButton
+          decision="dismiss"
+          subject={item}
+          shortcut={shortcuts.dismiss}
+          style={styles.decision}
+        />
+        <CorrectionButton item={item} shortcut={shortcuts.correct} style={styles.decision} />
+        <DecisionButton decision="uphold" subject={item} shortcut={shortcuts.hide} style={styles.decision} />
       </HStack>
-      <View style={styles.owner}>
-        <View style={styles.person}>
-          <Party party={owner} />
-        </View>
-        <HStack wraps style={styles.ownerActions}>
-          <HistoryButton party={owner} />
-          <SuspensionButton party={owner} kind="plain" icon="pause-circle-outline" />
-        </HStack>
-      </View>
+      <VStack gap={4} style={styles.owner}>
+        <Party party={owner} />
+        <PartyButtons party={owner} shortcut={shortcuts.suspend}>
+          {onShowOwner && owner.waitingCount > 1 && (
+            <Button
+              isSmall
+              kind="plain"
+              icon="flag-outline"
+              label={WORDS.ofOwner(owner.waitingCount)}
+              onPress={() => onShowOwner(owner)}
+            />
+          )}
+        </PartyButtons>
+      </VStack>
     </Panel>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   report: { paddingLeft: 10, borderLeftWidth: 3, borderColor: colors.line },
-  decision: { flexGrow: 1, flexBasis: 126 },
-  owner: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    paddingTop: 12,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-  ownerActions: { maxWidth: "100%", columnGap: 16, rowGap: 0 },
-  person: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  decision: { flexGrow: 1 },
+  owner: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.line },
 }));

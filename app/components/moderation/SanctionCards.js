@@ -1,6 +1,6 @@
 import Detail from "#/components/trust/Detail";
 import Panel from "#/components/ui/Panel";
-import { HStack, VStack } from "#/components/ui/Stacks";
+import { VStack } from "#/components/ui/Stacks";
 import { longDate } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
@@ -9,7 +9,7 @@ import DecisionButton from "./DecisionButton";
 import ItemCopy from "./ItemCopy";
 import ItemHeading from "./ItemHeading";
 import Party from "./Party";
-import { HistoryButton, SuspensionButton } from "./PartyButtons";
+import PartyButtons from "./PartyButtons";
 
 function Grounds({ sanction: { owner, reason, createdAt }, children }) {
   return (
@@ -19,10 +19,8 @@ function Grounds({ sanction: { owner, reason, createdAt }, children }) {
         <Detail label={REASON_FIELD.label} value={reason} />
         <Detail label={MODERATION.decidedOn} value={longDate(createdAt)} />
       </VStack>
-      <HStack wraps isSpread>
-        <HistoryButton party={owner} />
-        {children}
-      </HStack>
+      {children}
+      <PartyButtons party={owner} />
     </>
   );
 }
@@ -42,9 +40,7 @@ export function HidingCard({ item }) {
 export function SuspensionCard({ item }) {
   return (
     <Panel role="article">
-      <Grounds sanction={item}>
-        <SuspensionButton party={item.owner} />
-      </Grounds>
+      <Grounds sanction={item} />
     </Panel>
   );
 }

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import QueueTiles from "#/components/moderation/QueueTiles";
 import Chip from "#/components/ui/Chip";
-import Notice from "#/components/ui/Notice";
 import PagedList from "#/components/ui/PagedList";
 import SearchField from "#/components/ui/SearchField";
 import Segments from "#/components/ui/Segments";
-import { HStack, VStack } from "#/components/ui/Stacks";
+import { HStack } from "#/components/ui/Stacks";
 import StateMessage from "#/components/ui/StateMessage";
 import Strip from "#/components/ui/Strip";
 import { useLayout } from "#/hooks/useLayout";
@@ -37,33 +36,18 @@ function ListChips({ value, onChange }) {
   );
 }
 
-function Desk({ navigation, route: { params = {} } }) {
-  const { column } = useLayout();
+function CardList({ shown: { name, icon, Item }, switcher, onRefresh }) {
   const [search, setSearch] = useState("");
   const [isEarlyOnly, setIsEarlyOnly] = useState(false);
-  const sizes = useQueueSizes();
-  // It opens where there is work, and stays there when that is done.
-  const [opening] = useState(() => LISTS.find(({ name }) => sizes.data?.[name] > 0) ?? LISTS[0]);
-  const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? opening;
-  const { name, group, icon, Item } = shown;
   const filters = {
     deletionRequests: { early: isEarlyOnly || undefined },
     verifiedProfiles: { q: search || undefined },
-    log: { subject: params.kisi },
   }[name];
   const list = useModerationList(name, filters);
 
-  function show({ slug }) {
-    navigation.setParams({ bolum: slug, kisi: undefined });
-    sizes.refetch();
-  }
-
   const header = (
-    <VStack gap={8} style={styles.header}>
-      {group === "waiting" && (
-        <QueueTiles queues={listsIn(group)} sizes={sizes.data} value={shown} onChange={show} />
-      )}
-      {group === "inForce" && <ListChips value={shown} onChange={show} />}
+    <>
+      {switcher}
       {name === "deletionRequests" && (
         <HStack>
           <Chip
@@ -76,16 +60,49 @@ function Desk({ navigation, route: { params = {} } }) {
         </HStack>
       )}
       {name === "verifiedProfiles" && (
-        <SearchField label={MODERATION.searchBadges} value={search} onChange={setSearch} />
+        <View style={styles.search}>
+          <SearchField label={MODERATION.searchBadges} value={search} onChange={setSearch} />
+        </View>
       )}
-      {filters?.subject && (
-        <Notice
-          tone="muted"
-          message={MODERATION.log.oneAccount}
-          actions={[{ label: MODERATION.log.showAll, onPress: () => show(shown) }]}
-        />
+    </>
+  );
+
+  return (
+    <PagedList
+      list={list}
+      size="wide"
+      columns={useLayout().isWide && name !== "log" ? 2 : 1}
+      resetKey={name}
+      header={header}
+      renderItem={(item) => <Item item={item} />}
+      empty={
+        <StateMessage icon={icon} {...MODERATION.empty[filters?.early ? "earlyDeletionRequests" : name]} />
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+function Desk({ navigation, route: { params = {} } }) {
+  const { column } = useLayout("wide");
+  const sizes = useQueueSizes();
+  // It opens where there is work, and stays there when that is done.
+  const [opening] = useState(() => LISTS.find(({ name }) => sizes.data?.[name] > 0) ?? LISTS[0]);
+  const shown = LISTS.find(({ slug }) => slug === params.bolum) ?? opening;
+  const { group, Body = CardList } = shown;
+
+  function show({ slug }) {
+    navigation.setParams({ bolum: slug });
+    sizes.refetch();
+  }
+
+  const switcher = (
+    <View style={styles.switcher}>
+      {group === "waiting" && (
+        <QueueTiles queues={listsIn(group)} sizes={sizes.data} value={shown} onChange={show} />
       )}
-    </VStack>
+      {group === "inForce" && <ListChips value={shown} onChange={show} />}
+    </View>
   );
 
   return (
@@ -98,26 +115,20 @@ function Desk({ navigation, route: { params = {} } }) {
           onChange={(chosen) => show(listsIn(chosen)[0])}
         />
       </View>
-      <PagedList
-        list={list}
-        resetKey={name}
-        header={header}
-        renderItem={(item) => <Item item={item} />}
-        empty={
-          <StateMessage icon={icon} {...MODERATION.empty[filters?.early ? "earlyDeletionRequests" : name]} />
-        }
-        onRefresh={sizes.refetch}
-      />
+      <Body shown={shown} switcher={switcher} onRefresh={sizes.refetch} />
     </>
   );
 }
 
 export default function ModerationScreen(props) {
   return (
-    <ModeratorsOnly title={TRUST_TITLES.moderation}>
+    <ModeratorsOnly size="wide" title={TRUST_TITLES.moderation}>
       <Desk {...props} />
     </ModeratorsOnly>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: GAP, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  search: { paddingBottom: 8 },
+  switcher: { paddingTop: GAP, paddingBottom: 4 },
+});

@@ -1,2 +1,3 @@
 export { default as Moderation } from "./ModerationScreen";
 export { default as VerificationReview } from "./VerificationReviewScreen";
+export { default as ModeratedItem } from "./ModeratedItemScreen";

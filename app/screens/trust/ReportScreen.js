@@ -1,10 +1,8 @@
 import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
-import { isModerator } from "@tarim-agi/rules/permissions";
 import { REPORT_REASONS, REPORT_TARGETS } from "@tarim-agi/rules/reports";
 import { reportFormSchema } from "@tarim-agi/rules/schemas/moderation";
 import { useState } from "react";
 
-import DecisionButton from "#/components/moderation/DecisionButton";
 import BlockButton from "#/components/trust/BlockButton";
 import Receipt from "#/components/trust/Receipt";
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
@@ -17,10 +15,8 @@ import TextField from "#/components/ui/TextField";
 import TopBar from "#/components/ui/TopBar";
 import { useForm } from "#/hooks/useForm";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
-import { useGoBack } from "#/hooks/useNavigationActions";
 import { useProfile } from "#/hooks/useProfile";
 import { fileReport } from "#/hooks/useReporting";
-import { useOwnProfile } from "#/stores/session";
 import { CONTENT_KINDS } from "#/text/contentKinds";
 import { REPORTING } from "#/text/reporting";
 import { TRUST_TITLES } from "#/text/trustTitles";
@@ -48,16 +44,11 @@ function ReportForm({ target, onSent }) {
     initialValues: { reason: "", note: "" },
     save: (report) => fileReport({ ...report, ...target }).then(onSent),
   });
-  const goBack = useGoBack();
-  const mayHide = isModerator(useOwnProfile());
   useLeaveGuard(form.values.note !== "");
 
   return (
     <>
       <ScrollBody size="form">
-        {mayHide && (
-          <DecisionButton decision="hide" subject={target} icon="eye-off-outline" onDecided={goBack} />
-        )}
         <ReasonField label={CONTENT_KINDS[target.targetType].reportQuestion} {...form.field("reason")} />
         <TextField
           label={REPORTING.note}

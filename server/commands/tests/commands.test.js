@@ -45,6 +45,17 @@ test("the host gives the role and a recovery code while the server runs", async 
   );
   assert.match((await installation.run("moderator", "yok@ornek.example")).stderr, /^No account/);
 
+  await farmer.ok.put("/me", { displayName: "Işıl Çiftliği", phone: "05321234567" });
+  for (const words of [
+    ["isil", "ÇİFTLİĞİ"],
+    ["0532", "123", "45", "67"],
+  ])
+    assert.match(
+      (await installation.run("find-account", ...words)).stdout,
+      /^ciftci@ornek.example\tIşıl Çiftliği.*proves nothing/s,
+    );
+  assert.match((await installation.run("find-account", "05320000000")).stderr, /^No profile/);
+
   const { stdout: recoveryCode } = await installation.run("reset-password", LOGIN);
   await farmer.ok.post("/auth/recover", { login: LOGIN, recoveryCode, password: "yeni-harman-7" });
 });

@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { dayAt } from "@tarim-agi/rules/days";
+import { WRONG_CATEGORY } from "@tarim-agi/rules/reports";
 import { DAY } from "@tarim-agi/rules/time";
 
-import { sampleService } from "#server/testing/experts.js";
-import { hideAs, newMembers, REASON, reportAs } from "#server/testing/moderation.js";
+import { idsOf } from "#server/testing/client.js";
+import { applyForBadge, sampleService } from "#server/testing/experts.js";
+import { sampleTopic } from "#server/testing/forums.js";
+import { hideAs, newMembers, REASON, reportAs, sampleReport } from "#server/testing/moderation.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { startWorld } from "#server/testing/world.js";
 
@@ -115,4 +119,143 @@ test("an owner is not told of a restoring while another decision hides the item"
 
   assert.deepEqual(await causesOf(farmer, "/me"), ["suspension"]);
   assert.equal((await farmer.all("/notifications"))[0].title, "Hesabınız askıya alındı");
+});
+
+test("a suspension can uphold the account's open reports, each as a decision that can be undone", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, other, moderator] = await Promise.all([world.farmer(), world.farmer(), world.moderator()]);
+  const [ad, unreported, othersAd] = await Promise.all(
+    [farmer, farmer, other].map((owner) => owner.ok.post("/ads", sampleAd())),
+  );
+  const topic = await farmer.ok.post("/topics", sampleTopic());
+  const reporters = await newMembers(world);
+  for (const [type, item] of [
+    ["ad", ad],
+    ["topic", topic],
+    ["profile", farmer],
+    ["ad", othersAd],
+  ])
+    await reportAs(reporters, type, item);
+  const readAd = () => moderator.ok.get(`/moderation/items/ad/${ad.id}`);
+  assert.equal((await readAd()).owner.waitingCount, 3);
+
+  await moderator.ok.post(`/moderation/profiles/${farmer.id}/suspend`, { ...REASON, settleReports: true });
+  assert.deepEqual(
+    (await moderator.all("/moderation/reports")).map(({ targetId }) => targetId),
+    [othersAd.id],
+  );
+  assert.deepEqual(
+    (await moderator.all(`/moderation/log?subject=${farmer.id}`)).map(({ action }) => action),
+    ["suspend", "hide", "hide"],
+  );
+  assert.match((await farmer.all("/notifications"))[0].body, /2 içeriğiniz de gizlendi/);
+
+  await moderator.ok.post(`/moderation/profiles/${farmer.id}/lift-suspension`);
+  const paths = [`/profiles/${farmer.id}`, `/ads/${unreported.id}`, `/ads/${ad.id}`, `/topics/${topic.id}`];
+  const statuses = () => Promise.all(paths.map(async (path) => (await world.visitor.get(path)).status));
+  assert.deepEqual(await statuses(), [200, 200, 404, 404]);
+  await moderator.ok.post(`/moderation/hidings/${(await readAd()).hiding.id}/undo`);
+  assert.deepEqual(await statuses(), [200, 200, 200, 404]);
+});
+
+test("the queue is filtered by any report's reason, by kind and by owner, and decided several at a time", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, moderator] = await Promise.all([world.farmer(), world.moderator()]);
+  const [first, second] = await newMembers(world, 2);
+  const ad = await farmer.ok.post("/ads", sampleAd());
+  const report = async (user, ...what) => (await user.ok.post("/reports", sampleReport(...what))).id;
+  const onAd = await report(first, "ad", ad);
+  await report(second, "ad", ad, { reason: WRONG_CATEGORY });
+  const onProfile = await report(first, "profile", second, { reason: "Kendi sözlerim" });
+  const onModerator = await report(first, "profile", moderator);
+
+  for (const [query, ids] of [
+    [`reason=${WRONG_CATEGORY}`, [onAd]],
+    ["reason=Diğer", [onProfile]],
+    ["targetType=profile", [onProfile]],
+    [`owner=${farmer.id}`, [onAd]],
+    [`targetType=profile&reason=${WRONG_CATEGORY}`, []],
+  ]) {
+    const { items, count } = await moderator.ok.get(`/moderation/reports?${query}`);
+    assert.deepEqual([idsOf(items), count], [ids, ids.length], query);
+  }
+
+  const hideAll = () =>
+    moderator.ok.post("/moderation/reports/decisions", {
+      decision: "hide",
+      ids: [onModerator, onAd, onProfile],
+    });
+  assert.deepEqual(await hideAll(), { decided: [onAd, onProfile], skipped: [onModerator] });
+  assert.deepEqual((await hideAll()).decided, []);
+  assert.deepEqual(
+    [(await moderator.all("/moderation/log")).length, (await moderator.all("/moderation/hidings")).length],
+    [2, 2],
+  );
+});
+
+test("a correction refiles an item, tells its owner, settles only what it mends, and outlasts an edit", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, expert, moderator] = await Promise.all([world.farmer(), world.expert(), world.moderator()]);
+  const correct = (targetType, { id }, filing) =>
+    moderator.post("/moderation/corrections", { targetType, targetId: id, ...filing });
+  const ad = await farmer.ok.post("/ads", sampleAd({ title: "Ekmeklik buğday" }));
+  const [suspicious, ...others] = await newMembers(world);
+  await reportAs([suspicious], "ad", ad);
+  for (const user of others)
+    await user.ok.post("/reports", sampleReport("ad", ad, { reason: WRONG_CATEGORY }));
+
+  const filing = { categoryId: 3, productId: "domates" };
+  assert.equal((await correct("ad", ad, filing)).status, 204);
+  assert.equal((await correct("ad", ad, filing)).body.code, "unchanged");
+  const [entry] = await moderator.all("/moderation/log");
+  assert.match(`${entry.action} ${entry.reason}`, /^correct Kategori: .+ → .+\nÜrün: .+ → Domates$/);
+  assert.ok((await farmer.all("/notifications")).some(({ body }) => body.includes(entry.reason)));
+  assert.equal((await moderator.all("/moderation/reports"))[0].reportCount, 1);
+  await farmer.ok.put(`/ads/${ad.id}`, { price: 11 });
+  assert.deepEqual(idsOf(await world.visitor.all("/ads?category=3&product=domates")), [ad.id]);
+
+  const service = await expert.ok.post("/services", sampleService());
+  const topic = await farmer.ok.post("/topics", sampleTopic());
+  await correct("service", service, { categoryId: 101 });
+  await correct("topic", topic, { categoryId: 212 });
+  assert.equal((await world.visitor.ok.get(`/services/${service.id}`)).categoryId, 101);
+  assert.equal((await world.visitor.ok.get(`/topics/${topic.id}`)).forumId, 212);
+  for (const wrong of [
+    ["service", service, { categoryId: 3 }],
+    ["ad", ad, { productId: "yok" }],
+    ["profile", farmer, filing],
+  ])
+    assert.equal((await correct(...wrong)).body.code, "invalid");
+});
+
+test("the overview counts what is public, what was new on each day, and the longest wait", async (t) => {
+  const world = await startWorld(t);
+  const [farmer, expert, moderator] = await Promise.all([world.farmer(), world.expert(), world.moderator()]);
+  const read = () => moderator.ok.get("/moderation/overview");
+  assert.equal((await read()).oldestWaitingAt, null);
+  const old = await farmer.ok.post("/ads", sampleAd());
+  const { createdAt } = await applyForBadge(expert);
+  world.travel(2 * DAY);
+  await reportAs([expert], "ad", old);
+  await hideAs(moderator, "ad", await farmer.ok.post("/ads", sampleAd()));
+  await expert.ok.post("/services", sampleService());
+  await farmer.ok.post("/topics", sampleTopic());
+
+  const { days, ...totals } = await read();
+  assert.deepEqual(totals, {
+    accounts: { member: 1, farmer: 1, expert: 1 },
+    ads: 1,
+    adsByProvince: [{ provinceId: old.provinceId, count: 1 }],
+    services: 1,
+    topics: 1,
+    oldestWaitingAt: createdAt,
+  });
+  assert.deepEqual(days.at(-1), {
+    day: dayAt(world.context.now()),
+    accounts: 0,
+    ads: 1,
+    services: 1,
+    topics: 1,
+  });
+  assert.deepEqual([days.length, days.at(-3).accounts, days.at(-3).ads], [30, 3, 1]);
 });

@@ -107,6 +107,10 @@ export const REQUESTS = {
     return { id: expert.id, body: REASON };
   },
 
+  reports: async (cast) => ({ body: { decision: "dismiss", ids: [(await REQUESTS.report(cast)).id] } }),
+  moderatedAd: async (cast) => ({ ...(await ad(cast)), params: { targetType: "ad" } }),
+  correction: async (cast) => ({ body: { targetType: "ad", targetId: (await ad(cast)).id, categoryId: 12 } }),
+
   async hiding(cast) {
     await hidden("ad", ad)(cast);
     return (await cast.moderator.ok.get("/moderation/hidings")).items[0];

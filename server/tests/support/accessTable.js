@@ -131,6 +131,10 @@ GET    /moderation/log                                 401 403 403 403 403 403 4
 GET    /moderation/reports                             401 403 403 403 403 403 403 403 200
 POST   /moderation/reports/:id/hide                    401 403 403 403 403 403 403 403 204 report
 POST   /moderation/reports/:id/dismiss                 401 403 403 403 403 403 403 403 204 report
+POST   /moderation/reports/decisions                   401 403 403 403 403 403 403 403 200 reports
+GET    /moderation/items/:targetType/:targetId         401 403 403 403 403 403 403 403 200 moderatedAd
+POST   /moderation/corrections                         401 403 403 403 403 403 403 403 204 correction
+GET    /moderation/overview                            401 403 403 403 403 403 403 403 200
 GET    /moderation/hidings                             401 403 403 403 403 403 403 403 200
 POST   /moderation/hidings                             401 403 403 403 403 403 403 403 204 complaint
 POST   /moderation/hidings/:id/undo                    401 403 403 403 403 403 403 403 204 hiding
