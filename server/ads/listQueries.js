@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { isPostgres } from "#server/platform/database/columns.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { countUpTo } from "#server/platform/database/counting.js";
 import { asBytes, isAmong, throughIndex } from "#server/platform/database/dialects.js";
@@ -52,62 +53,109 @@ const INDEXES = {
 // More districts than these hold so many ads that a list fills sooner from an index in its own order.
 const FEW_DISTRICTS = 128;
 
+const hasFewDistricts = ({ districtIds }) => districtIds?.length <= FEW_DISTRICTS;
+
+/** The column by which an index narrows a list without words, if any. */
+const indexedColumnOf = (criteria) =>
+  hasFewDistricts(criteria) ? "districtId" : Object.keys(INDEXES).find((column) => criteria[column]);
+
 /** The index that serves a list without words. Null is the table itself, which is in the order of its key. */
-function indexFor(filters, { by, hasFewDistricts }) {
-  if (filters.ownerId || filters.publishedAt) return null;
-  const first = hasFewDistricts ? "districtId" : Object.keys(INDEXES).find((column) => filters[column]);
+function indexFor(criteria, by) {
+  if (criteria.ownerId || criteria.publishedAt) return null;
+  const first = indexedColumnOf(criteria);
   if (!first) return by === "publishedAt" ? null : `adSearch_${by}`;
   return `adSearch_${first}_${INDEXES[first].includes(by) ? by : "publishedAt"}`;
 }
 
-function entries(db, params, { price, by = "publishedAt", hasFewDistricts }) {
+/** Words need the text index. On SQLite its tags also serve the filters that would otherwise scan all ads. */
+function usesTextIndex(db, criteria, by) {
+  const { terms, min, max, minKg, termBits, ownerId, price } = criteria;
+  if (terms.length > 0) return true;
+  if (isPostgres(db) || ownerId || indexedColumnOf(criteria)) return false;
+  return Boolean(minKg || termBits || (by !== price && (min || max)));
+}
+
+function entries(db, params, { price, index }) {
   const isSearch = Boolean(params.expression);
   const source = isSearch
     ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
-    : throughIndex(db, AD_INDEX.table, indexFor(params, { by, hasFewDistricts }), "listed");
+    : throughIndex(db, AD_INDEX.table, index, "listed");
   return Object.entries(FILTERS)
     .filter(([name]) => params[name])
     .map(([name, filter]) => filter(params[name], { db, price, isSearch }))
     .reduce((query, condition) => query.where(condition), db.selectFrom(source));
 }
 
-/** Runs a query. Where there are words, the text index takes over the filters for which it has tags. */
-function run(query, db, { terms, except, price, ...values }, shape) {
-  if (terms.length > 0) {
-    const tags = narrowingTerms(values, price);
-    for (const column of TAGGED_COLUMNS.filter((column) => values[column])) {
-      tags.push([tagOf(column, values[column])]);
-      values[column] = null;
-    }
-    values.expression = toExpression(db, [...terms, ...tags], except);
+// GIN reads all entries of each tag, so PostgreSQL finds a wide range sooner in its index of prices.
+const MOST_GIN_BANDS = 3;
+
+/** Runs a query. Where it uses the text index, that takes over the filters for which it has tags. */
+function run(query, db, criteria, shape) {
+  const { terms, except, price, ...values } = criteria;
+  const { by = "publishedAt" } = shape;
+  const tags = usesTextIndex(db, criteria, by)
+    ? narrowingTerms(criteria, { mostBands: isPostgres(db) ? MOST_GIN_BANDS : Infinity })
+    : [];
+  if (terms.length + tags.length === 0)
+    return query(db, values, { price, index: indexFor(criteria, by), ...shape });
+
+  for (const column of TAGGED_COLUMNS.filter((column) => values[column])) {
+    tags.push([tagOf(column, values[column])]);
+    values[column] = null;
   }
-  return query(db, values, { price, hasFewDistricts: values.districtIds?.length <= FEW_DISTRICTS, ...shape });
+  values.expression = toExpression(db, [...terms, ...tags], except);
+  return query(db, values, { price, ...shape });
 }
 
 /** The columns that order a list, and that a token for its next page holds. */
 export const keyColumns = (by) => [...new Set([by, "publishedAt"])];
 
 const selectInOrder = compiledQuery((db, params, shape) => {
-  const { by, direction, limit, also = [] } = shape;
+  const { by, direction, limit, sampleSize, also = [] } = shape;
   const keys = keyColumns(by);
   const after = keys.map((_, index) => asInteger(params[`after${index}`]));
   // `+ 0` keeps PostgreSQL from walking the prices in search of words, whose ads may all be dear ones.
   const sorted = keys.map((key) =>
     params.expression && key !== "publishedAt" ? sql`${sql.ref(key)} + 0` : sql.ref(key),
   );
-  return sorted
-    .reduce((query, key) => query.orderBy(key, direction), entries(db, params, shape))
+  const matches = entries(db, params, shape)
     .select([...keys, ...also])
     .$if(Boolean(params.after0), (rest) =>
       rest.where(sql`(${sql.join(sorted)})`, direction === "desc" ? "<" : ">", sql`(${sql.join(after)})`),
-    )
-    .limit(sql.lit(limit));
+    );
+  const toSort = sampleSize
+    ? db
+        .selectFrom(matches.limit(sql.lit(sampleSize)).as("sample"))
+        .selectAll()
+        .select(db.fn.countAll().over().as("sampled"))
+    : matches;
+  return sorted.reduce((query, key) => query.orderBy(key, direction), toSort).limit(sql.lit(limit));
 });
 
+const SAMPLED_PER_RESULT = 40;
+
+/**
+ * The text index has no order by price, so this sorts a sample of the matches first. The last price
+ * of the sample's page is a bound for the true page, and few of the other matches are within it.
+ */
+async function searchByPrice(db, criteria, shape) {
+  const sampleSize = SAMPLED_PER_RESULT * shape.limit;
+  const page = await run(selectInOrder, db, criteria, { ...shape, sampleSize });
+  if (page[0]?.sampled !== sampleSize) return page;
+  const bound = shape.direction === "desc" ? "min" : "max";
+  return run(selectInOrder, db, { ...criteria, [bound]: page.at(-1)[shape.by] }, shape);
+}
+
 /** The keys of up to `limit` matches that follow `after`, and `also` some more columns. */
-export function findInOrder(db, criteria, { by = "publishedAt", direction = "desc", after = [], ...shape }) {
+export function findInOrder(db, criteria, { by = "publishedAt", direction = "desc", after = [], ...rest }) {
   const [after0, after1] = after;
-  return run(selectInOrder, db, { ...criteria, after0, after1 }, { by, direction, ...shape });
+  const [following, shape] = [
+    { ...criteria, after0, after1 },
+    { by, direction, ...rest },
+  ];
+  return by === criteria.price && usesTextIndex(db, criteria, by)
+    ? searchByPrice(db, following, shape)
+    : run(selectInOrder, db, following, shape);
 }
 
 const selectByDistrict = compiledQuery((db, params, shape) =>
@@ -137,12 +185,14 @@ export async function countMatches(db, criteria, limit) {
 // Handing a value to JavaScript costs more than finding it, so this leaves out what lists do not show.
 const SHOWN_COLUMNS = AD_COLUMNS.map((column) => `ads.${column}`);
 
-const selectRows = compiledQuery((db, { keys, cutoff }) =>
-  adsWithOwner(db)
-    .clearSelect()
-    .select([...SHOWN_COLUMNS, ...PERSON_COLUMNS])
-    .where(isAmong(db, "ads.publishedAt", keys))
-    .where(isListedSince(cutoff)),
+const selectRows = compiledQuery(
+  (db, { keys, cutoff }) =>
+    adsWithOwner(db)
+      .clearSelect()
+      .select([...SHOWN_COLUMNS, ...PERSON_COLUMNS])
+      .where(isAmong(db, "ads.publishedAt", keys))
+      .where(isListedSince(cutoff)),
+  { hasOnePlan: true },
 );
 
 /** The rows of these keys, by key, but for any ad that has just been taken off the list. */

@@ -1,4 +1,5 @@
 import { MOST_COUNTED, PAGE_SIZE } from "@tarim-agi/rules/limits";
+import { mentionToken, soldToken } from "@tarim-agi/rules/search/tokens";
 
 import { badPage, readPage, toPage } from "#server/platform/paging.js";
 
@@ -25,12 +26,21 @@ function orderOf(db, criteria, { sort, near }) {
   };
 }
 
+/** Leaves out the terms that `primary` implies. They would cost time, and make PostgreSQL expect too few matches. */
+function withPrimary(terms, primary) {
+  // An ad that sells a product also mentions it.
+  const isImplied = (term, token) =>
+    term.includes(token) || (token.startsWith(soldToken("")) && term.includes(mentionToken(token.slice(1))));
+  const isNeeded = (term) => !primary.some((tokens) => tokens.every((token) => isImplied(term, token)));
+  return [...terms.filter(isNeeded), ...primary];
+}
+
 /** The criteria of a list's sections: the ads that are the thing sought, then those that only mention it. */
 export function sectionsOf(criteria, { terms, primary }) {
   if (!terms) return [];
   if (!primary || terms.length === 0) return [criteria];
   return [
-    { ...criteria, terms: [...terms, ...primary] },
+    { ...criteria, terms: withPrimary(terms, primary) },
     { ...criteria, except: primary },
   ];
 }

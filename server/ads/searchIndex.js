@@ -21,7 +21,7 @@ export const AD_INDEX = {
   source: "ads",
   key: "publishedAt",
   columns: [...TAGGED_COLUMNS, ...PRICE_COLUMNS, "lotKg", "terms", "ownerId", "updatedAt"],
-  revision: 3,
+  revision: 4,
   records: (db) => db.selectFrom("ads").selectAll(),
   tokensOf: (ad) => (hasEntry(ad) ? [...documentTokens({ ...ad, kind: "ad" }), ...tagsOf(ad)] : null),
   reread: rereadProducts,

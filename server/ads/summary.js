@@ -2,6 +2,7 @@ import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 
 import { readAdQuery, scopeOf, toCriteria } from "./criteria.js";
 import { findGoingPrice } from "./goingPrice.js";
+import { sectionsOf } from "./listing.js";
 import { countMatches } from "./listQueries.js";
 import { isSoldByWeight } from "./soldByWeight.js";
 import { toParameters, widerSearches, withoutPart } from "./widening.js";
@@ -50,7 +51,6 @@ export async function summariseMarket(context, caller, filters) {
     return { ...summary, perKg: null, wider: await findWider(db, scope, filters, reading.understood) };
 
   const productId = filters.product ?? understood.productId;
-  const terms = [...reading.terms, ...(reading.primary ?? [])];
-  const things = toCriteria(scope, filters, { ...reading, terms });
+  const [things] = sectionsOf(toCriteria(scope, filters, reading), reading);
   return { ...summary, perKg: productId && (await findGoingPrice(db, things, productId)), wider: null };
 }

@@ -24,8 +24,9 @@ const LETTERS = {
 /** No token of a text begins with "_". */
 export const tagOf = (column, value) => `_${LETTERS[column]}${value}`;
 
-// Each band of prices reaches twice as high as the one before.
-const bandOf = (kurus) => Math.floor(Math.log2(kurus));
+// Each band of prices reaches twice as high as the one before. The first and the last are open.
+const BANDS = { first: 6, last: 30 };
+const bandOf = (kurus) => Math.min(BANDS.last, Math.max(BANDS.first, Math.floor(Math.log2(kurus))));
 
 const ownerTag = (ownerId) => tagOf("ownerId", ownerId.slice(0, 3));
 
@@ -46,7 +47,7 @@ export const tagsOf = (ad) => [
 ];
 
 // With more alternatives than these, a term costs the text index more than it saves.
-const MOST = { districts: 16, provinces: 8, bands: 3 };
+const MOST = { districts: 16, provinces: 8 };
 
 /** The tags of these districts, or else of their provinces, unless they are too many. */
 function placeTags(districtIds) {
@@ -55,13 +56,19 @@ function placeTags(districtIds) {
   return provinceIds.length <= MOST.provinces ? provinceIds.map((id) => tagOf("provinceId", id)) : [];
 }
 
-/** Terms that every ad within these filters meets, and few others. `price` is the column of `min` and `max`. */
-export function narrowingTerms({ districtIds, min, max, minKg, termBits, ownerId }, price) {
-  const bands = min && max ? bandOf(max) - bandOf(min) + 1 : Infinity;
+function priceTags({ min, max, price }, mostBands) {
+  const [first, last] = [bandOf(min || 1), bandOf(max || Infinity)];
+  const length = (min || max) && last - first < mostBands ? last - first + 1 : 0;
+  return Array.from({ length }, (_, index) => tagOf(price, first + index));
+}
+
+/** Terms that every ad within these criteria meets, and few others. */
+export function narrowingTerms(criteria, { mostBands }) {
+  const { districtIds, minKg, termBits, ownerId } = criteria;
   return [
     placeTags(districtIds ?? []),
     lotTags(minKg).slice(-1),
-    bands <= MOST.bands && Array.from({ length: bands }, (_, index) => tagOf(price, bandOf(min) + index)),
+    priceTags(criteria, mostBands),
     ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
   ].filter((alternatives) => alternatives?.length > 0);

@@ -31,13 +31,15 @@ export async function insertSession(db, session) {
   await db.insertInto("sessions").values(session).execute();
 }
 
-const selectCaller = compiledQuery((db, { sessionId }) =>
-  db
-    .selectFrom("sessions")
-    .innerJoin("profiles", "profiles.id", "sessions.profileId")
-    .select(["profiles.id", "type", "role", "suspendedAt", "deletionRequestedAt"])
-    .select(["sessions.id as sessionId", "expiresAt"])
-    .where("sessions.id", "=", sessionId),
+const selectCaller = compiledQuery(
+  (db, { sessionId }) =>
+    db
+      .selectFrom("sessions")
+      .innerJoin("profiles", "profiles.id", "sessions.profileId")
+      .select(["profiles.id", "type", "role", "suspendedAt", "deletionRequestedAt"])
+      .select(["sessions.id as sessionId", "expiresAt"])
+      .where("sessions.id", "=", sessionId),
+  { hasOnePlan: true },
 );
 
 export const findCaller = async (db, sessionId) => (await selectCaller(db, { sessionId }))[0];

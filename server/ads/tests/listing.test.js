@@ -24,6 +24,7 @@ const SEARCHES = {
   "sertifikalı elma": ["elma", "sertifikalı"],
   ambalajlı: ["ambalajlı"],
   lavanta: ["lavanta"],
+  teslim: ["teslim"],
   satılık: [],
 };
 
@@ -102,7 +103,7 @@ async function stock(world, sellers, count) {
     ...ad,
     id: randomUUID(),
     ownerId: sellers[ad.seller],
-    words: index % 20 === 0 ? [...ad.words, "lavanta"] : ad.words,
+    words: [...ad.words, index % 20 === 0 ? "lavanta" : "teslim"],
   }));
   await atomically(world.context, async ({ db, now }) => {
     for (const { id, ownerId, words, place, fate, ...content } of ads) {
@@ -142,6 +143,12 @@ test("every filter, sort and page agrees with a plain reading of the rules", asy
   };
   const property = fc.asyncProperty(anyQuery(sellers), fc.integer({ min: 1, max: 8 }), agrees);
   await fc.assert(property, { seed: 1, numRuns: 80, endOnFailure: true });
+  // More matches than a search by price samples, many of them at the same price.
+  const unfiltered = Object.fromEntries(
+    Object.keys(fc.sample(anyQuery(sellers), 1)[0]).map((name) => [name, ""]),
+  );
+  for (const sort of ["price_asc", "price_desc"])
+    await agrees({ ...unfiltered, q: "teslim", near: "0,0", sort }, 1);
   await world.runJob("warn-of-expiry");
   await fc.assert(property, { seed: 2, numRuns: 30, endOnFailure: true });
 });

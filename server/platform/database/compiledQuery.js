@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { LRUCache } from "lru-cache";
 
 import { isPostgres } from "./columns.js";
@@ -8,9 +10,11 @@ class Param {
   }
 }
 
-function compile(db, build, names, shape) {
+function compile(db, build, { names, shape, hasOnePlan }) {
   const params = Object.fromEntries(names.map((name) => [name, new Param(name)]));
-  return build(db, params, shape).compile();
+  const query = build(db, params, shape).compile();
+  // Kysely passes `sql` on to the pg package, which prepares a named statement once for each connection.
+  return hasOnePlan && isPostgres(db) ? { ...query, sql: { name: randomUUID(), text: query.sql } } : query;
 }
 
 /**
@@ -18,15 +22,18 @@ function compile(db, build, names, shape) {
  * `(db, values, shape) => rows` that calls `build(db, params, shape)` once and reuses its SQL.
  * `params` has a stand-in for each value that is set: use it as a value, or ask whether it is there.
  * Whatever else changes the SQL belongs in `shape`.
+ *
+ * `hasOnePlan` spares PostgreSQL the planning too. It is for a query that names its columns, has few
+ * shapes, and is best run in the same way for all values.
  */
-export function compiledQuery(build) {
+export function compiledQuery(build, { hasOnePlan = false } = {}) {
   const compiled = new LRUCache({ max: 500 });
 
   return async (db, values, shape) => {
     const names = Object.keys(values).filter((name) => values[name] !== undefined && values[name] !== null);
     const key = JSON.stringify([isPostgres(db), names, shape]);
     let query = compiled.get(key);
-    if (!query) compiled.set(key, (query = compile(db, build, names, shape)));
+    if (!query) compiled.set(key, (query = compile(db, build, { names, shape, hasOnePlan })));
 
     const parameters = query.parameters.map((each) => (each instanceof Param ? values[each.name] : each));
     return (await db.executeQuery({ ...query, parameters })).rows;
