@@ -8,6 +8,7 @@ import { hideSplash } from "./device/splash";
 import { useColorSchemeChoice } from "./hooks/useColorSchemeChoice";
 import { useStartUp } from "./hooks/useStartUp";
 import RootStack from "./navigation/RootStack";
+import { usePreferences } from "./stores/preferences";
 import { useAppFonts } from "./theme/fonts";
 import { ThemeProvider } from "./theme/ThemeProvider";
 
@@ -22,12 +23,13 @@ export default function App() {
   const hasFonts = useAppFonts();
   const hasStarted = useStartUp();
   const scheme = useColorSchemeChoice();
+  const textScale = usePreferences((preferences) => preferences.textScale);
   if (!hasFonts || !hasStarted) return null;
 
   return (
     <SafeAreaProvider>
       <PersistQueryClientProvider client={queryClient} persistOptions={cachePersistence}>
-        <ThemeProvider scheme={scheme}>
+        <ThemeProvider scheme={scheme} textScale={textScale}>
           <Screens />
         </ThemeProvider>
       </PersistQueryClientProvider>

@@ -70,7 +70,7 @@ test("a formatted topic survives its draft, publishing and an edit, and can be d
   }
   await page.keyboard.type("bakanlık");
   await format(page, "Bağlantı");
-  await expect(text(page, "Önce bağlantıya dönüşecek sözcükleri seçin.")).toBeVisible();
+  await expect(text(page, "Önce bağlantıya dönüşecek kelimeleri seçin.")).toBeVisible();
   await page.keyboard.press("Control+Shift+ArrowLeft");
   await format(page, "Bağlantı");
   await fillIn(dialog(page), { "İnternet adresi": "javascript:alert(1)" });

@@ -195,7 +195,7 @@ test("a toast opens its target, the inbox marks read, and a target that is gone 
   await expect(heading(page, "Yeşil mercimek")).toBeVisible();
   await button(page, "Geri").click();
   await expect(text(page, "1 okunmamış")).toBeVisible();
-  await button(page, "Tümünü okundu say").click();
+  await button(page, "Tümünü okundu işaretle").click();
   await expect(text(page, "Okunmadı")).toHaveCount(0);
   expect((await buyer.ok.get("/notifications")).unreadCount).toBe(0);
 });

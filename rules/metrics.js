@@ -10,6 +10,9 @@ export const CONTROL_HEIGHT = 52;
 export const WIDE_FROM = 900;
 export const RAIL_WIDTH = 232;
 
+/** Below this width, divided by the scale of text, what stands side by side is stacked. */
+export const CRAMPED_BELOW = 300;
+
 /** How wide a screen's content may grow. */
 export const MAX_WIDTH = { form: 560, reading: 760, wide: 1280 };
 

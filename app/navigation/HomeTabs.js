@@ -1,4 +1,4 @@
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "#/components/ui/Icon";
@@ -7,8 +7,8 @@ import { useLayout } from "#/hooks/useLayout";
 import { useToastClearance } from "#/hooks/useToastClearance";
 import { useIsKeyboardOpen } from "#/hooks/useWindowInsets";
 import { COMMON } from "#/text/common";
-import { RADIUS } from "#/theme/metrics";
-import { themedStyles } from "#/theme/ThemeProvider";
+import { RADIUS, TYPE_SCALE } from "#/theme/metrics";
+import { themedStyles, useFontScale } from "#/theme/ThemeProvider";
 
 import { createTabs } from "./navigators";
 import { TAB_ROUTES } from "./routes";
@@ -26,7 +26,14 @@ const SCREENS = TAB_ROUTES.map((route) => (
   />
 ));
 
+/** Five labels must share a line, so they grow with other text only while the longest fits its fifth. */
+function useLabelSize() {
+  const fontSize = Math.min(TYPE_SCALE.caption[0] * useFontScale(), useWindowDimensions().width * 0.04);
+  return { fontSize, lineHeight: fontSize * 1.25 };
+}
+
 function TabBar({ state, navigation, bottom }) {
+  const labelSize = useLabelSize();
   const styles = useStyles();
   return (
     <View
@@ -49,13 +56,7 @@ function TabBar({ state, navigation, bottom }) {
               tone={tone}
               style={isActive && styles.lifted}
             />
-            <Text
-              variant="caption"
-              weight="semibold"
-              tone={tone}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
+            <Text weight="semibold" tone={tone} allowFontScaling={false} style={labelSize}>
               {title}
             </Text>
             <View style={[styles.marker, isActive && styles.activeMarker]} />
@@ -95,8 +96,6 @@ const useStyles = themedStyles((colors) => ({
   },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 10, paddingBottom: 6 },
   lifted: { transform: [{ translateY: -2 }] },
-  // Five labels must share a line, so they grow less than other text.
-  label: { fontSize: 12, lineHeight: 16 },
   marker: { width: 20, height: 3, borderRadius: 2 },
   activeMarker: { backgroundColor: colors.primary },
 }));

@@ -10,6 +10,8 @@ export const usePreferences = create(
       theme: "system",
       // True while a choice of theme has not reached the account.
       isThemeUnsent: false,
+      // Multiplies the system's text size. It suits a screen, so the account does not carry it.
+      textScale: 1,
       adLayout: "grid",
       hasBeenWelcomed: false,
       // "phone" or "email": what the last account here signed in with. Null until one has.

@@ -14,6 +14,7 @@ export const ACCOUNT = {
   },
   publicPage: "Herkese açık sayfam",
   interests: "İlgi alanlarım",
+  textSize: { title: "Yazı boyutu", normal: "Normal", large: "Büyük", largest: "Çok büyük" },
   theme: { title: "Tema", system: "Sistem", light: "Açık", dark: "Koyu" },
   crashReports: { label: "Çökme raporu gönder", about: "Adınız ve yazdıklarınız raporda yer almaz." },
   signOut: {
@@ -53,7 +54,7 @@ export const ACCOUNT = {
   leavingType: {
     farmer: {
       title: "İlanlarınız yayından kalkacak",
-      message: "Yalnızca çiftçiler ilan verebilir. Yeniden Çiftçi olursanız ilanlarınızı yenileyebilirsiniz.",
+      message: "Yalnızca çiftçiler ilan verebilir. Yeniden Çiftçi olursanız ilanlarınızı tekrar yayınlayabilirsiniz.",
       confirmLabel: "Türü değiştir",
     },
     expert: {

@@ -10,7 +10,7 @@ export const FORUMS = {
   searchIn: "Bu forumda ara",
   name: ({ name }) => `${name} forumu`,
   none: { title: "Henüz konu yok", message: "İlk soruyu siz sorun. Üreticiler ve uzmanlar yanıtlasın." },
-  noMatch: { title: "Konu bulunamadı", message: "Başka bir sözcükle arayın veya sorunuzu kendiniz sorun." },
+  noMatch: { title: "Konu bulunamadı", message: "Başka bir kelimeyle arayın veya sorunuzu kendiniz sorun." },
 };
 
 export const POSTS = {
@@ -104,6 +104,6 @@ export const FORMATTING = {
   orderedListMark: "1.",
   address: "İnternet adresi",
   addressExample: "Örnek: tarimorman.gov.tr",
-  selectFirst: "Önce bağlantıya dönüşecek sözcükleri seçin.",
+  selectFirst: "Önce bağlantıya dönüşecek kelimeleri seçin.",
   removeLink: "Bağlantıyı kaldır",
 };

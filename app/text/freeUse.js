@@ -63,7 +63,7 @@ export const FREE_USE = {
     sections: [
       [
         "Pazar",
-        `En yeni ilan üsttedir; sıralamayı siz değiştirebilirsiniz. Aramada önce aradığınız ürünün ilanları, sonra ondan yalnızca söz edenler gelir; seçtiğiniz sıra ikisinde de geçerlidir. Düzenlemek veya yenilemek ilanı yukarı taşımaz. Satılan veya süresi dolan bir ilan, ancak son yayınının üzerinden ${AD_LIMITS.relistDays} gün geçtiyse yeniden başa gelir.`,
+        `En yeni ilan üsttedir; sıralamayı siz değiştirebilirsiniz. Aramada önce aradığınız ürünün ilanları, sonra ondan yalnızca söz edenler gelir; seçtiğiniz sıra ikisinde de geçerlidir. Düzenlemek veya süreyi uzatmak ilanı yukarı taşımaz. Satılan veya süresi dolan bir ilan, ancak son yayınının üzerinden ${AD_LIMITS.relistDays} gün geçtiyse yeniden başa gelir.`,
       ],
       ["Uzmanlar ve Keşfet", "Size en yakın olan üsttedir. Rozet sırayı değiştirmez."],
       [

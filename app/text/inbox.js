@@ -4,7 +4,7 @@ import { formatCount } from "@tarim-agi/rules/numbers";
 export const INBOX = {
   unread: "Okunmadı",
   unreadCount: (count) => `${formatCount(count)} okunmamış`,
-  markAll: "Tümünü okundu say",
+  markAll: "Tümünü okundu işaretle",
   open: "Aç",
   several: (count) => `${count} yeni bildiriminiz var.`,
   empty: {

@@ -29,7 +29,7 @@ export const TERMS = {
       "Profiliniz, ilanlarınız, hizmetleriniz ve forum yazılarınız herkese açıktır. Telefon numaranızı yalnızca giriş yapmış kullanıcılar görür.",
     ],
     ["Dilediğiniz zaman ayrılın", "Verilerinizi indirebilir ve hesabınızın silinmesini isteyebilirsiniz."],
-    ["Bize ulaşın", operatorContact ?? "Sorularınız için bu sunucuyu işleten kişi veya kuruma başvurun."],
+    operatorContact && ["Bize ulaşın", operatorContact],
   ],
 };
 

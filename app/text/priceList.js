@@ -1,6 +1,6 @@
 export const PRICE_LIST = {
   search: "Listede ara",
-  noMatch: { title: "Bu adla ilanınız yok", message: "Başka bir sözcük deneyin." },
+  noMatch: { title: "Bu adla ilanınız yok", message: "Başka bir kelime deneyin." },
   columns: { ad: "İlan", saved: "Şu anki fiyat", price: "Fiyat", quantity: "Miktar" },
   cell: (title, column) => `${title}: ${column}`,
   save: (count) => (count > 0 ? `${count} değişikliği kaydet` : "Kaydet"),

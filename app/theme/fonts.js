@@ -11,10 +11,13 @@ export const FONTS = {
   bold: { fontFamily: "Inter_800ExtraBold" },
 };
 
-/** Phones scale text by the system's font size themselves. */
-export const textSize = (points) => points;
+/** Phones multiply this by the system's font size themselves. */
+export const textSize = (points, textScale) => points * textScale;
 
-export const useFontScale = () => useWindowDimensions().fontScale;
+/** Phones have no root size to set: each style carries the scale. */
+export function applyTextScale() {}
+
+export const useDrawnScale = (textScale) => useWindowDimensions().fontScale * textScale;
 
 /** True once text can be drawn: in the system's font, should ours fail to load. */
 export function useAppFonts() {

@@ -1,9 +1,11 @@
 import { FONTS, textSize } from "./fonts";
 import { TYPE_SCALE } from "./metrics";
 
-export const TYPE = Object.fromEntries(
-  Object.entries(TYPE_SCALE).map(([name, [size, lineHeight, weight]]) => [
-    name,
-    { fontSize: textSize(size), lineHeight: textSize(lineHeight), ...FONTS[weight] },
-  ]),
-);
+/** The style of each size of text, at a text size chosen in the settings. */
+export const typeAt = (textScale) =>
+  Object.fromEntries(
+    Object.entries(TYPE_SCALE).map(([name, [size, lineHeight, weight]]) => [
+      name,
+      { fontSize: textSize(size, textScale), lineHeight: textSize(lineHeight, textScale), ...FONTS[weight] },
+    ]),
+  );

@@ -105,6 +105,31 @@ export function cutOffTexts() {
   return cut;
 }
 
+/** Runs in the page: the words that break in the middle, or reach out of their link or button. */
+export function brokenWords() {
+  // No line holds a longer word, such as those of `furnish`.
+  const LONGEST_WORD = 20;
+  const broken = [];
+  const range = document.createRange();
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { currentNode: node } = walker;
+    if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
+    const isShortened = getComputedStyle(node.parentElement).textOverflow === "ellipsis";
+    const control = node.parentElement.closest("a, button, [role=tab]")?.getBoundingClientRect();
+
+    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+([.,’@][\p{L}\d]+)*/gu)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const { left, right } = range.getBoundingClientRect();
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top)).size;
+      const reachesOut = lines > 0 && !isShortened && (left < control?.left - 1 || right > control?.right + 1);
+      if (word.length <= LONGEST_WORD && (lines > 1 || reachesOut)) broken.push(word);
+    }
+  }
+  return broken;
+}
+
 /** Runs in the page: the links and buttons that fill a clipping box, where no focus ring would show. */
 export function hiddenFocusRings() {
   function isHidden(control) {

@@ -13,7 +13,7 @@ export const pageField = () =>
 export const searchField = () =>
   lineField({ max: SEARCH_LIMITS.length }).test(
     "words",
-    `En çok ${SEARCH_LIMITS.words} sözcükle arayabilirsiniz.`,
+    `En çok ${SEARCH_LIMITS.words} kelimeyle arayabilirsiniz.`,
     (query) => !query || wordsOf(query).length <= SEARCH_LIMITS.words,
   );
 

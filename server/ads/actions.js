@@ -167,7 +167,7 @@ export function renewAd(context, caller, id) {
     if (!isRenewable(hiddenCauses(ad, now))) {
       throw breaksRule(
         "ad_moderated",
-        "Bu ilan şikâyet veya moderatör kararıyla gizlendiği için yenilenemez.",
+        "Bu ilan şikâyet veya moderatör kararıyla gizlendiği için yeniden yayınlanamaz.",
       );
     }
     if (!isListed(ad, now)) await requireFreePlace(context, owner.id);

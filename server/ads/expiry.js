@@ -30,7 +30,7 @@ const warnOwner = (context, { id, ownerId, title }) =>
     targetType: "ad",
     targetId: id,
     title: "İlanınızın süresi dolmak üzere",
-    body: `“${title}” ilanınızın yayında kalması için süresini yenileyin.`,
+    body: `“${title}” ilanınızın yayında kalması için süresini uzatın.`,
   });
 
 async function warnOwners(context, ads) {

@@ -2,6 +2,7 @@ import { forumOf } from "@tarim-agi/rules/forums";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
+import VerifiedTag from "#/components/people/VerifiedTag";
 import Photo from "#/components/photos/Photo";
 import Icon from "#/components/ui/Icon";
 import Panel from "#/components/ui/Panel";
@@ -40,14 +41,15 @@ export default function TopicCard({ topic, namesForum }) {
           </VStack>
           {photos.length > 0 && <Photo url={photos[0]} style={styles.photo} />}
         </HStack>
-        <HStack wraps isSpread style={styles.facts}>
+        <HStack wraps style={styles.facts}>
           <HStack gap={6} style={FLEX.shrink}>
             <Avatar person={author} size={26} />
             <Text variant="caption" weight="semibold" style={FLEX.shrink}>
               {POSTS.author(topic)}
             </Text>
           </HStack>
-          <HStack gap={4} style={FLEX.shrink}>
+          {author && <VerifiedTag person={author} />}
+          <HStack gap={4} style={[FLEX.shrink, styles.activity]}>
             <Icon name="chatbubble-outline" size={14} tone="muted" />
             <Text variant="caption" tone="muted" style={FLEX.shrink}>
               {POSTS.activity(topic)}
@@ -64,4 +66,5 @@ const styles = StyleSheet.create({
   summary: { alignItems: "flex-start" },
   photo: { width: 64, height: 64, borderRadius: 12 },
   facts: { rowGap: 4 },
+  activity: { marginLeft: "auto" },
 });

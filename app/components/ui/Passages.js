@@ -15,11 +15,11 @@ export function Passage({ title, text }) {
   );
 }
 
-/** Running text in a card, from `[heading, paragraph]` pairs. */
+/** Running text in a card, from `[heading, paragraph]` pairs. Falsy ones are left out. */
 export default function Passages({ passages }) {
   return (
     <Panel style={{ gap: 20, padding: 20 }}>
-      {passages.map(([heading, paragraph]) => (
+      {passages.filter(Boolean).map(([heading, paragraph]) => (
         <Passage key={heading} title={heading} text={paragraph} />
       ))}
     </Panel>

@@ -7,10 +7,19 @@ import { useToastClearance } from "#/hooks/useToastClearance";
 import { GAP, GUTTER } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
-/** The ground of every screen: a `TopBar`, then a `ScrollBody` or a `PagedList`, then maybe a `Footer`. */
-export default function Screen({ children }) {
+/**
+ * The ground of every screen: a `TopBar`, then a `ScrollBody` or a `PagedList`, then maybe a `Footer`.
+ * With `hasGreenHeader` the status bar keeps its green when the header has scrolled away.
+ */
+export default function Screen({ hasGreenHeader, children }) {
   const styles = useStyles();
-  return <View style={styles.screen}>{children}</View>;
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      {children}
+      {hasGreenHeader && <View style={[styles.statusBar, { height: top }]} />}
+    </View>
+  );
 }
 
 /** Scrolls a view of the surrounding `ScrollBody` into sight. */
@@ -61,6 +70,7 @@ export function Footer({ size = "form", children }) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  statusBar: { position: "absolute", top: 0, width: "100%", backgroundColor: colors.headerGradient[0] },
   body: { gap: GUTTER, paddingTop: 4 },
   footer: { paddingTop: GAP, borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   footerContent: { gap: 8 },

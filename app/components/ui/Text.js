@@ -2,7 +2,6 @@ import { Text as NativeText } from "react-native";
 
 import { FONTS } from "#/theme/fonts";
 import { themedStyles } from "#/theme/ThemeProvider";
-import { TYPE } from "#/theme/type";
 
 const TONES = [
   "text",
@@ -37,8 +36,8 @@ export default function Text({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  ...TYPE,
+const useStyles = themedStyles((colors, type) => ({
+  ...type,
   ...FONTS,
   ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
   centred: { textAlign: "center" },

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { TextInput, View } from "react-native";
 
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
-import { TYPE } from "#/theme/type";
 
 import { useFieldStyles } from "./Field";
 
@@ -49,10 +48,10 @@ export default function TextBox({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, type) => ({
   // No line height: it pushes a phone's input off centre. The box shows the focus.
   input: {
-    ...TYPE.body,
+    ...type.body,
     lineHeight: undefined,
     flex: 1,
     minWidth: 0,

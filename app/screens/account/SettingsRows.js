@@ -11,27 +11,32 @@ import { INBOX_TITLES } from "#/text/inboxTitles";
 import { TRUST_TITLES } from "#/text/trustTitles";
 
 const THEME_ICONS = { system: "phone-portrait-outline", light: "sunny-outline", dark: "moon-outline" };
+const THEMES = Object.entries(THEME_ICONS).map(([value, icon]) => ({ value, icon, label: ACCOUNT.theme[value] }));
 
-function ThemeRow() {
-  const theme = usePreferences((preferences) => preferences.theme);
+const TEXT_SCALES = { normal: 1, large: 1.25, largest: 1.5 };
+const TEXT_SIZES = Object.entries(TEXT_SCALES).map(([name, value]) => ({ value, label: ACCOUNT.textSize[name] }));
+const chooseTextScale = (textScale) => usePreferences.setState({ textScale });
+
+/** Shows one of the device's preferences, and opens a sheet of its `choices`. */
+function PreferenceRow({ name, icon, title, choices, onChoose }) {
+  const chosen = usePreferences((preferences) => preferences[name]);
   const [isOpen, setIsOpen] = useState(false);
-  const rows = Object.entries(THEME_ICONS).map(([name, icon]) => ({
-    icon,
-    label: ACCOUNT.theme[name],
-    isSelected: name === theme,
-    onPress: () => chooseTheme(name),
+  const rows = choices.map(({ value, ...row }) => ({
+    ...row,
+    isSelected: value === chosen,
+    onPress: () => onChoose(value),
   }));
 
   return (
     <>
       <ActionRow
-        icon="moon-outline"
-        label={ACCOUNT.theme.title}
-        value={ACCOUNT.theme[theme]}
+        icon={icon}
+        label={title}
+        value={rows.find((row) => row.isSelected)?.label}
         opens
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <MenuSheet title={ACCOUNT.theme.title} rows={rows} onClose={() => setIsOpen(false)} />}
+      {isOpen && <MenuSheet title={title} rows={rows} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
@@ -49,12 +54,14 @@ export default function SettingsRows({ profile }) {
             to={["NotificationSettings"]}
           />
         )}
-        <ThemeRow />
+        <PreferenceRow name="textScale" icon="text-outline" title={ACCOUNT.textSize.title} choices={TEXT_SIZES} onChoose={chooseTextScale} />
+        <PreferenceRow name="theme" icon="moon-outline" title={ACCOUNT.theme.title} choices={THEMES} onChoose={chooseTheme} />
         {profile && <ActionRow icon="key-outline" label={ACCOUNT.security.title} to={["Security"]} />}
         <ActionRow icon="lock-closed-outline" label={TRUST_TITLES.privacy} to={["Privacy"]} />
         <CrashReportsRow />
       </RowGroup>
       <RowGroup>
+        <ActionRow icon="help-circle-outline" label={TRUST_TITLES.help} to={["Help"]} />
         <ActionRow icon="gift-outline" label={TRUST_TITLES.freeUse} to={["FreeUse"]} />
         <ActionRow icon="document-text-outline" label={TRUST_TITLES.terms} to={["Terms"]} />
         <ActionRow icon="information-circle-outline" label={TRUST_TITLES.about} to={["About"]} />

@@ -88,7 +88,7 @@ export default function Thread({ topic, replies, linkedId, onRefresh }) {
         list={replies}
         renderItem={card}
         header={header}
-        empty={takesReplies && <NoReplies isOwn={isOwn} />}
+        empty={takesReplies && !farReply && <NoReplies isOwn={isOwn} />}
         skeleton={<RowsSkeleton count={2} />}
         onRefresh={onRefresh}
         onSeen={onSeen}

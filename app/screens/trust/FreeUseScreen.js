@@ -21,7 +21,7 @@ export default function FreeUseScreen() {
   const header = <BrandHeader title={TRUST_TITLES.freeUse} about={lead} bar={<TopBar />} />;
 
   return (
-    <Screen>
+    <Screen hasGreenHeader>
       <ScrollBody header={header}>
         <RowGroup>
           {promises.map((promise) => (

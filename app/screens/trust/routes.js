@@ -1,6 +1,7 @@
 import { TRUST_TITLES } from "#/text/trustTitles";
 
 export default [
+  { name: "Help", path: "yardim", title: TRUST_TITLES.help },
   { name: "FreeUse", path: "ucretsiz", title: TRUST_TITLES.freeUse },
   { name: "Privacy", path: "gizlilik", title: TRUST_TITLES.privacy },
   { name: "AccountDeletion", path: "hesap-silme", title: TRUST_TITLES.deletion },

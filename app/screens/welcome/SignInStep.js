@@ -135,6 +135,7 @@ export default function SignInStep() {
     <>
       <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
       <Promises />
+      <Button isSmall kind="plain" icon="help-circle-outline" label={TRUST_TITLES.help} to={["Help"]} />
     </>
   );
 

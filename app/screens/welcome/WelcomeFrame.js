@@ -9,7 +9,7 @@ import { GUTTER, RADIUS } from "#/theme/metrics";
 export default function WelcomeFrame({ title, about, bar, above, below, footer, children }) {
   const header = <BrandHeader size="form" title={title} about={about} bar={bar} />;
   return (
-    <Screen>
+    <Screen hasGreenHeader>
       <ScrollBody size="form" header={header}>
         {above && <Panel style={styles.card}>{above}</Panel>}
         <Panel style={styles.card}>{children}</Panel>

@@ -20,7 +20,7 @@ import { View } from "react-native";
 import { onKeyboardDismissal } from "#/device/keyboard";
 import { useLayout } from "#/hooks/useLayout";
 import { useColors } from "#/theme/ThemeProvider";
-import { TYPE } from "#/theme/type";
+import { typeAt } from "#/theme/type";
 
 import { editorCss, LINK_OPTIONS, MANUAL_NUMBERING } from "./editorSettings";
 import { PASTE_SCRIPT, PasteBridge } from "./pasteBridge";
@@ -112,7 +112,7 @@ export default function RichInput(props) {
   const { fontScale } = useLayout();
   const css = editorCss(useColors(), {
     fontFamily: "system-ui, sans-serif",
-    fontSize: `${TYPE.body.fontSize * fontScale}px`,
+    fontSize: `${typeAt(fontScale).body.fontSize}px`,
   });
   // Styles are injected as the page loads, so new ones load it again, with the text as it is by then.
   return <LoadedInput key={css} css={css} {...props} />;

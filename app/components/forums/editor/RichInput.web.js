@@ -8,7 +8,7 @@ import { COMMON } from "#/text/common";
 import { TOPIC_EDITOR } from "#/text/forums";
 import { GAP } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
-import { TYPE } from "#/theme/type";
+import { typeAt } from "#/theme/type";
 
 import { editorCss, LINK_OPTIONS, MANUAL_NUMBERING } from "./editorSettings";
 
@@ -92,7 +92,7 @@ export default function RichInput({ label, placeholder, value, onChange, childre
 
   const input = (
     <>
-      <style>{editorCss(colors, TYPE.body)}</style>
+      <style>{editorCss(colors, typeAt(1).body)}</style>
       <div ref={host} />
       {!controls && (
         <View style={styles.standIn}>

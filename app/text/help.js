@@ -1,0 +1,48 @@
+import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { SAFETY_NOTE } from "@tarim-agi/rules/wording";
+
+import { BADGE } from "./people";
+
+export const HELP = {
+  topics: (contact) => [
+    {
+      icon: "pricetags-outline",
+      title: "Ürünümü nasıl satarım?",
+      points: [
+        "Kayıt olurken “Çiftçi”yi seçin ve telefonunuzu yazın.",
+        "Pazar’da “İlan ver”e dokunun. Ürünü ve fiyatı yazın, fotoğraf ekleyin. Alıcılar sizi doğrudan arar.",
+        `İlanınız ${AD_LIMITS.lifeDays} gün yayında kalır. Profil’deki “İlanlarım”dan süreyi uzatabilir, fiyatı değiştirebilir veya “Sattım” diyebilirsiniz.`,
+      ],
+    },
+    {
+      icon: "hand-left-outline",
+      title: "Alırken nelere dikkat edeyim?",
+      points: [
+        `${SAFETY_NOTE.title} ${SAFETY_NOTE.message}`,
+        "Piyasanın çok altındaki fiyattan şüphelenin. Şifrenizi, kart bilginizi veya telefonunuza gelen kodu kimseye söylemeyin.",
+        "Şüpheli bir ilanı bayrak simgesinden şikâyet edin. Adınız karşı tarafa bildirilmez.",
+      ],
+    },
+    {
+      icon: "shield-checkmark-outline",
+      title: "“Doğrulanmış” rozeti ne demek?",
+      points: [
+        "Bir moderatör, o uzmanın diplomasını veya oda kayıt belgesini inceleyip onaylamıştır.",
+        BADGE.limits,
+        "Uzmansanız Profil’deki “Doğrulama”dan başvurabilirsiniz.",
+      ],
+    },
+    {
+      icon: "key-outline",
+      title: "Şifremi unuttum, ne yapayım?",
+      points: [
+        "“Giriş yap” ekranında “Şifremi unuttum”a dokunun. Kayıt olurken verilen kurtarma kodunu ve yeni şifrenizi yazın. SMS veya e-posta göndermiyoruz.",
+        contact
+          ? `Kodu da kaybettiyseniz yenisini bizden isteyin: ${contact}`
+          : "Kodu da kaybettiyseniz başka bir telefon numarası veya e-postayla yeni hesap açabilirsiniz.",
+        "Şifrenizi biliyor ama kodu bulamıyorsanız Profil’deki “Şifre ve güvenlik”ten yenisini alın.",
+      ],
+    },
+  ],
+  contact: "Bize ulaşın",
+};
