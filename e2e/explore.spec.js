@@ -113,15 +113,17 @@ test("near me keeps to its radius, on the map and in the list, and search finds 
   const far = await world.farmer({ displayName: "İncir Bahçesi", ...KUMLUCA });
 
   const page = await open("/kesfet", { geolocation: IN_KONYA, permissions: ["geolocation"] });
-  await choice(page, "checkbox", "Yakınımda").click();
-  await expect(choice(page, "radio", "25 km")).toBeChecked();
+  await button(page, "Yakınımda").click();
+  await expect(button(page, "25 km")).toBeVisible();
   await expect(button(page, "Orta Danışman, Uzman")).toBeVisible();
   await expect(pins(page)).toHaveCount(2);
+  await button(page, "25 km").click();
   await choice(page, "radio", "10 km").click();
   await expect(choice(page, "checkbox", "Uzman")).toBeInViewport({ ratio: 1 });
   await expect(pins(page)).toHaveCount(1);
 
   await button(page, "Liste").click();
+  await button(page, "10 km").click();
   await choice(page, "radio", "50 km").click();
   await expect(people(page)).toContainText([/Yakın Bahçe6 km/, /Orta Danışman20 km/, /Uzak Tarla45 km/]);
   expect(page.url()).not.toContain("37.87");

@@ -5,7 +5,7 @@ import { sampleAd } from "#server/testing/samples.js";
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, PRODUCT } from "./support/journeys.js";
-import { cutOffTexts, furnish, hiddenFocusRings, screenPatterns, wording } from "./support/tour.js";
+import { brokenWords, cutOffTexts, furnish, hiddenFocusRings, screenPatterns, setFontSize, wording } from "./support/tour.js";
 
 // Who looks at which screens. After each ">" comes a control to tap, and what it opens is looked at
 // too. ":id" stands for a fitting record.
@@ -14,7 +14,8 @@ const TOURS = {
     "/giris>Giriş yap>Şifremi unuttum",
     "/giris>Hesap oluştur",
     "/kosullar",
-    "/hesap",
+    "/hesap>Yazı boyutu",
+    "/yardim",
     "/hakkinda",
     "/ucretsiz",
     "/gizlilik",
@@ -28,7 +29,7 @@ const TOURS = {
     "/uzmanlar>Kategori",
     "/forum>Bölgesel",
     "/forum/:id",
-    "/kesfet>Liste>Yakınımda",
+    "/kesfet>Liste>Yakınımda>25 km",
     "/boyle-bir-sayfa-yok",
   ],
   farmer: [
@@ -72,6 +73,14 @@ const NARROWEST = { width: 320, height: 2400 };
 // Low enough for every long page to scroll, which keys must be able to do.
 const WIDE_AND_LOW = { width: 1360, height: 480 };
 
+const ENLARGEMENTS = [
+  // The app's largest text on top of a larger system font.
+  { width: 320, fontSize: "200%", mayBreakWords: true },
+  { width: 360, fontSize: "150%" },
+  // What a browser's zoom of 150% leaves of 360 px.
+  { width: 240, fontSize: "100%" },
+];
+
 const ENGLISH =
   /\b(the|and|error|loading|undefined|null|NaN|invalid|failed|close|search|select|submit|cancel|back|next|page|object)\b/i;
 
@@ -114,9 +123,12 @@ async function expectFitForEveryone(page, stop) {
   expect.soft(ENGLISH.exec(await page.evaluate(wording))?.[0], `English on ${stop}`).toBeUndefined();
   expect.soft(await page.evaluate(hiddenFocusRings), `focus rings on ${stop}`).toEqual([]);
 
-  for (const fontSize of ["200%", "100%"]) {
-    await page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
-    expect.soft(await page.evaluate(cutOffTexts), `cut off on ${stop} at ${fontSize}`).toEqual([]);
+  for (const { width, fontSize, mayBreakWords } of ENLARGEMENTS) {
+    await page.setViewportSize({ ...NARROWEST, width });
+    await page.evaluate(setFontSize, fontSize);
+    const where = `${stop}, ${width} px at ${fontSize}`;
+    expect.soft(await page.evaluate(cutOffTexts), `cut off on ${where}`).toEqual([]);
+    if (!mayBreakWords) expect.soft(await page.evaluate(brokenWords), `broken on ${where}`).toEqual([]);
   }
 }
 
@@ -128,6 +140,13 @@ test("the check for cut-off text sees each way of cutting it", async ({ page }) 
     <p style="overflow: hidden; height: 8px">low</p>
     <p style="overflow: hidden auto; height: 8px">scrolls</p>`);
   expect(await page.evaluate(cutOffTexts)).toEqual(["past the edge", "narrow", "low"]);
+});
+
+test("the check for broken words sees a split word and one that leaves its tab", async ({ page }) => {
+  await page.setContent(`<p style="width: 60px">two short words</p>
+    <p style="width: 30px; overflow-wrap: break-word">split</p>
+    <a style="display: block; width: 30px">colliding</a>`);
+  expect(await page.evaluate(brokenWords)).toEqual(["split", "colliding"]);
 });
 
 test("the tour leaves out no screen", () => {

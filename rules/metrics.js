@@ -18,7 +18,7 @@ export const MAX_WIDTH = { form: 560, reading: 760, wide: 1280 };
 
 /** Each size of text, as `[font size, line height, weight]`. */
 export const TYPE_SCALE = {
-  caption: [12, 16, "regular"],
+  caption: [13, 18, "regular"],
   small: [14, 20, "regular"],
   body: [16, 22, "regular"],
   heading: [18, 24, "bold"],

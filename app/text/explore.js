@@ -1,11 +1,12 @@
 import { formatDecimal } from "@tarim-agi/rules/numbers";
+import { WORDING } from "@tarim-agi/rules/wording";
 
 export const EXPLORE = {
   search: "Ad, meslek veya yer ara",
   showList: "Liste",
   showMap: "Harita",
   nearMe: "Yakınımda",
-  radius: (km) => `${km} km`,
+  radius: (km) => (km ? `${km} km` : WORDING.everywhere),
   openPage: "Profili gör",
   more: "Daha fazla göster",
   noMatch: { title: "Kimse bulunamadı", message: "Daha geniş bir alanda veya başka bir adla arayın." },

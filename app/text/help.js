@@ -2,6 +2,7 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { SAFETY_NOTE } from "@tarim-agi/rules/wording";
 
 import { BADGE } from "./people";
+import { WELCOME } from "./welcome";
 
 export const HELP = {
   topics: (contact) => [
@@ -37,9 +38,7 @@ export const HELP = {
       title: "Şifremi unuttum, ne yapayım?",
       points: [
         "“Giriş yap” ekranında “Şifremi unuttum”a dokunun. Kayıt olurken verilen kurtarma kodunu ve yeni şifrenizi yazın. SMS veya e-posta göndermiyoruz.",
-        contact
-          ? `Kodu da kaybettiyseniz yenisini bizden isteyin: ${contact}`
-          : "Kodu da kaybettiyseniz başka bir telefon numarası veya e-postayla yeni hesap açabilirsiniz.",
+        WELCOME.recovery.lostCode(contact),
         "Şifrenizi biliyor ama kodu bulamıyorsanız Profil’deki “Şifre ve güvenlik”ten yenisini alın.",
       ],
     },

@@ -31,7 +31,9 @@ export const WELCOME = {
     title: "Şifrenizi yenileyin",
     about: "Kayıt olurken verilen kurtarma kodunu yazın ve yeni bir şifre belirleyin.",
     lostCode: (contact) =>
-      `Kodu kaybettiyseniz Tarım Ağı yöneticisinden yenisini isteyin${contact ? `: ${contact}` : "."}`,
+      contact
+        ? `Kodu kaybettiyseniz yenisini bizden isteyin: ${contact}`
+        : "Kodu kaybettiyseniz başka bir telefon numarası veya e-postayla yeni hesap açabilirsiniz.",
     code: "Kurtarma kodu",
     submit: "Şifremi yenile",
     done: "Şifreniz yenilendi.",

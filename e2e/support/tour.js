@@ -72,6 +72,13 @@ export async function furnish(world) {
   };
 }
 
+/** Runs in the page: sets the size of text, and waits until the app has laid itself out for it. */
+export async function setFontSize(size) {
+  document.documentElement.style.fontSize = size;
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
+
 /** Runs in the page: the texts that reach past the screen's edge, or past a box that clips them. */
 export function cutOffTexts() {
   function isCutOff(node) {

@@ -1,11 +1,12 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import IconButton from "#/components/ui/IconButton";
-import { VStack } from "#/components/ui/Stacks";
 import { MAP } from "#/text/explore";
 import { GAP } from "#/theme/metrics";
 
 import { canZoom, confined, COUNTRY, viewAround } from "./viewport";
+
+const LOWEST_FOR_A_COLUMN = 260;
 
 export default function MapControls({ view, frame, onMove }) {
   const zoomBy = (steps) => ({
@@ -15,7 +16,7 @@ export default function MapControls({ view, frame, onMove }) {
   });
 
   return (
-    <VStack gap={8} style={styles.controls}>
+    <View style={[styles.controls, frame.height < LOWEST_FOR_A_COLUMN && styles.inARow]}>
       <IconButton icon="add" label={MAP.zoomIn} {...zoomBy(1)} />
       <IconButton icon="remove" label={MAP.zoomOut} {...zoomBy(-1)} />
       <IconButton
@@ -23,11 +24,12 @@ export default function MapControls({ view, frame, onMove }) {
         label={MAP.wholeCountry}
         onPress={() => onMove(viewAround(COUNTRY, frame))}
       />
-    </VStack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Above the line that credits the map's makers.
-  controls: { position: "absolute", right: GAP, bottom: 40, pointerEvents: "box-none" },
+  controls: { position: "absolute", right: GAP, bottom: 40, gap: 8, pointerEvents: "box-none" },
+  inARow: { flexDirection: "row" },
 });

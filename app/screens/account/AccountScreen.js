@@ -83,7 +83,7 @@ export default function AccountScreen() {
   const profile = useFreshOwnProfile();
 
   return (
-    <Screen>
+    <Screen hasGreenHeader>
       <ScrollBody header={<AccountHeader profile={profile} />}>
         {profile?.type && !isLeaving({ profile }) ? (
           <>

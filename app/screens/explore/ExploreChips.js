@@ -1,21 +1,47 @@
+import { useState } from "react";
+
 import { TYPE_ICONS } from "#/components/explore/Pin";
 import { askForLocation } from "#/components/places/LocationBanner";
 import Chip from "#/components/ui/Chip";
-import { HStack } from "#/components/ui/Stacks";
+import MenuSheet from "#/components/ui/MenuSheet";
+import Strip from "#/components/ui/Strip";
 import { EXPLORE } from "#/text/explore";
 import { TYPE_NAMES } from "#/text/people";
 
 import { RADII_KM, USUAL_RADIUS_KM } from "./exploreChoices";
 
-/** They wrap, so that none that is set is out of sight. */
-export default function ExploreChips({ type, radius, onChange }) {
-  function toggleNearMe() {
-    onChange({ radius: radius ? null : USUAL_RADIUS_KM });
-    if (!radius) askForLocation();
+function RadiusChip({ radius, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const rows = [...RADII_KM, undefined].map((km) => ({
+    label: EXPLORE.radius(km),
+    isSelected: km === radius,
+    onPress: () => onChange(km),
+  }));
+
+  function startNearby() {
+    onChange(USUAL_RADIUS_KM);
+    askForLocation();
   }
 
   return (
-    <HStack wraps gap={6} style={{ rowGap: 0 }}>
+    <>
+      <Chip
+        icon="navigate"
+        label={radius ? EXPLORE.radius(radius) : EXPLORE.nearMe}
+        endIcon={radius && "chevron-down"}
+        isSelected={Boolean(radius)}
+        onPress={radius ? () => setIsOpen(true) : startNearby}
+      />
+      {isOpen && <MenuSheet title={EXPLORE.nearMe} rows={rows} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Always one row, which leaves a small screen to the map. */
+export default function ExploreChips({ type, radius, onChange }) {
+  return (
+    <Strip gap={6}>
+      <RadiusChip radius={radius} onChange={(km) => onChange({ radius: km })} />
       {Object.entries(TYPE_ICONS).map(([name, icon]) => (
         <Chip
           key={name}
@@ -26,24 +52,6 @@ export default function ExploreChips({ type, radius, onChange }) {
           onPress={() => onChange({ type: name === type ? null : name })}
         />
       ))}
-      <Chip
-        role="checkbox"
-        icon="navigate"
-        label={EXPLORE.nearMe}
-        isSelected={Boolean(radius)}
-        onPress={toggleNearMe}
-      />
-      {radius &&
-        RADII_KM.map((km) => (
-          <Chip
-            key={km}
-            role="radio"
-            label={EXPLORE.radius(km)}
-            isTinted
-            isSelected={km === radius}
-            onPress={() => onChange({ radius: km })}
-          />
-        ))}
-    </HStack>
+    </Strip>
   );
 }

@@ -88,7 +88,7 @@ export default function BusinessPageScreen({ navigation, route: { params } }) {
   usePageTitle(profile?.displayName);
 
   return (
-    <Screen>
+    <Screen hasGreenHeader={Boolean(profile)}>
       {profile ? (
         <Page
           profile={profile}
