@@ -26,10 +26,10 @@ const TOURS = {
     "/uzmanlar>Yakındakiler için yerinizi seçin",
     "/hizmet/:id",
     "/kisiler",
-    "/uzmanlar>Kategori",
+    "/uzmanlar>Filtreler",
     "/forum>Bölgesel",
     "/forum/:id",
-    "/kesfet>Liste>Yakınımda>25 km",
+    "/kesfet>Liste>Yakınımda",
     "/boyle-bir-sayfa-yok",
   ],
   farmer: [
@@ -58,6 +58,7 @@ const TOURS = {
   expert: [
     "/hesap",
     "/hesap/hizmetlerim",
+    "/hesap/saatlerim",
     "/hesap/dogrulama",
     "/hizmet-ekle>İl seç",
     "/profil/:id/takipciler",

@@ -10,8 +10,8 @@ export const CONTROL_HEIGHT = 52;
 export const WIDE_FROM = 900;
 export const RAIL_WIDTH = 232;
 
-/** Below this width, divided by the scale of text, what stands side by side is stacked. */
-export const CRAMPED_BELOW = 300;
+/** A screen is cramped below this width: a `fixed` part for margins and icons, and one that grows with `text`. */
+export const CRAMPED_BELOW = { fixed: 100, text: 200 };
 
 /** How wide a screen's content may grow. */
 export const MAX_WIDTH = { form: 560, reading: 760, wide: 1280 };
@@ -25,4 +25,12 @@ export const TYPE_SCALE = {
   headline: [22, 28, "bold"],
   title: [26, 32, "bold"],
   price: [30, 38, "bold"],
+};
+
+/** On a cramped screen the largest sizes step down, so that a word still fits its line. */
+export const CRAMPED_TYPE_SCALE = {
+  ...TYPE_SCALE,
+  headline: [18, 24, "bold"],
+  title: [20, 26, "bold"],
+  price: [22, 28, "bold"],
 };

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { CRAMPED_BELOW, GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "#/theme/metrics";
+import { GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "#/theme/metrics";
 import { useFontScale } from "#/theme/ThemeProvider";
 
 /** How much room a screen has. `column` is the style that centres its content at a named width. */
@@ -13,7 +13,6 @@ export function useLayout(size = "reading") {
 
   return {
     isWide,
-    isCramped: width / fontScale < CRAMPED_BELOW,
     gutter,
     fontScale,
     contentWidth: Math.min(width - (isWide ? RAIL_WIDTH : 0), maxWidth) - 2 * gutter,

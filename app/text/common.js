@@ -15,6 +15,7 @@ export const COMMON = {
   share: WORDING.share,
   copy: "Kopyala",
   choose: "Seçin",
+  help: "Yardım",
   loading: "Yükleniyor",
   searching: "Yeni sonuçlar yükleniyor…",
   optional: "(isteğe bağlı)",

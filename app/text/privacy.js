@@ -15,7 +15,7 @@ const STORED = [
   {
     icon: "person-outline",
     name: "Profiliniz",
-    why: "Tanınmanız için adınız, fotoğrafınız, profil türünüz, ilçeniz, tanıtımınız, mesleğiniz, siteniz ve takipleriniz.",
+    why: "Tanınmanız için adınız, fotoğrafınız, profil türünüz, ilçeniz, tanıtımınız, mesleğiniz, çalışma saatleriniz, siteniz ve takipleriniz.",
     seenBy: "Herkes",
     kept: UNTIL_CHANGED,
   },
@@ -71,7 +71,7 @@ const STORED = [
   {
     icon: "eye-outline",
     name: "Bakılma sayıları",
-    why: "Bir ilana kaç kişinin baktığı, aramak veya yazmak istediği ve onu favorilediği. Kimin baktığı kaydedilmez: aynı kişi iki kez sayılmasın diye, yalnızca sunucunun belleğinde bir gün duran, geri çevrilemeyen bir özet kullanılır.",
+    why: "Bir ilana veya hizmete kaç kişinin baktığı, aramak veya yazmak istediği ve onu favorilediği. Kimin baktığı kaydedilmez: aynı kişi iki kez sayılmasın diye, yalnızca sunucunun belleğinde bir gün duran, geri çevrilemeyen bir özet kullanılır.",
     seenBy: "Toplamları yalnızca ilanın sahibi",
     kept: UNTIL_ERASURE,
   },

@@ -4,7 +4,6 @@ import { WORDING } from "@tarim-agi/rules/wording";
 export const TRUST_TITLES = {
   report: WORDING.report,
   blocked: "Engellediklerim",
-  help: "Yardım",
   freeUse: "Ücretsiz kullanım sözümüz",
   privacy: "Gizlilik ve verilerim",
   deletion: "Hesabımı sil",

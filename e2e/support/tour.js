@@ -125,7 +125,7 @@ export function brokenWords() {
     const isShortened = getComputedStyle(node.parentElement).textOverflow === "ellipsis";
     const control = node.parentElement.closest("a, button, [role=tab]")?.getBoundingClientRect();
 
-    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+([.,’@][\p{L}\d]+)*/gu)) {
+    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]+([.,’@/][\p{L}\d]+)*/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const { left, right } = range.getBoundingClientRect();

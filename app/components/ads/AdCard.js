@@ -16,6 +16,7 @@ import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 import AdCover from "./AdCover";
 import FavouriteButton from "./FavouriteButton";
 import PriceLine from "./PriceLine";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 const NARROWEST = { phoneCard: 150, wideCard: 220, row: 420 };
 const ROW_PHOTO = 112;
@@ -31,7 +32,10 @@ export function useAdColumns({ asRows, size = "wide" } = {}) {
 }
 
 /** An ad in a grid, or with `isRow` in a list. With `from`, a point, it tells how far away it is. */
-function AdCard({ ad, isRow, from }) {
+function AdCard({ ad, isRow: prefersRow, from }) {
+  const isCramped = useIsCramped();
+  const isRow = prefersRow && !isCramped;
+  const gridPhoto = isCramped ? styles.lowPhoto : styles.gridPhoto;
   const { fontScale } = useLayout();
   const distance = from && distanceToAd(from, ad);
   const { quantity, terms } = describeLot(ad);
@@ -39,14 +43,14 @@ function AdCard({ ad, isRow, from }) {
   return (
     <View style={styles.fill}>
       <Panel isFlush to={["AdDetail", { id: ad.id }]} style={[styles.fill, isRow && styles.row]}>
-        <AdCover ad={ad} style={isRow ? styles.rowPhoto : styles.gridPhoto} />
+        <AdCover ad={ad} style={isRow ? styles.rowPhoto : gridPhoto} />
         {ad.status === "sold" && <Tag tone="onScrim" label={ADS.sold} style={styles.sold} />}
         <VStack gap={2} style={[styles.details, isRow && FLEX.share]}>
           <Text
             variant="small"
             weight="semibold"
             numberOfLines={2}
-            style={isRow ? styles.besideHeart : { minHeight: TWO_LINES * fontScale }}
+            style={isRow ? styles.besideHeart : !isCramped && { minHeight: TWO_LINES * fontScale }}
           >
             {ad.title}
           </Text>
@@ -65,7 +69,7 @@ function AdCard({ ad, isRow, from }) {
         </VStack>
         {quantity && (
           // Last, so that a screen reader begins with the title.
-          <View style={[styles.overPhoto, isRow ? styles.overRowPhoto : styles.gridPhoto]}>
+          <View style={[styles.overPhoto, isRow ? styles.overRowPhoto : gridPhoto]}>
             <Tag tone="onScrim" label={quantity} />
           </View>
         )}
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   row: { flexDirection: "row" },
   gridPhoto: { aspectRatio: 1.4 },
+  lowPhoto: { aspectRatio: 2.2 },
   rowPhoto: { width: ROW_PHOTO, minHeight: ROW_PHOTO },
   details: { flexGrow: 1, padding: 10 },
   overPhoto: { position: "absolute", top: 0, width: "100%", justifyContent: "flex-end", padding: 6 },

@@ -12,10 +12,11 @@ import { ADS, distanceToAd } from "#/text/ads";
 import { timeAgo } from "#/text/dates";
 
 import PriceLine from "./PriceLine";
+import { useFontScale } from "#/theme/ThemeProvider";
 
 const TEXT = ADS.detail;
 
-const AdFact = (fact) => <Fact style={styles.fact} {...fact} />;
+const AdFact = (fact) => <Fact style={[styles.fact, { minWidth: 140 * useFontScale() }]} {...fact} />;
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {
@@ -57,5 +58,5 @@ export function AdDescription({ ad }) {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, padding: 12 },
-  fact: { flexGrow: 1, flexBasis: "45%", minWidth: 140 },
+  fact: { flexGrow: 1, flexBasis: "45%" },
 });

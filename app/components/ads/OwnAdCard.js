@@ -21,6 +21,7 @@ import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
 import PriceSheet from "./PriceSheet";
+import Decoration from "#/components/ui/Decoration";
 
 export default function OwnAdCard({ ad, actions }) {
   const [sheet, setSheet] = useState(null);
@@ -31,7 +32,7 @@ export default function OwnAdCard({ ad, actions }) {
   return (
     <Panel style={styles.card}>
       <Touchable to={["AdDetail", { id: ad.id }]} style={styles.summary}>
-        <AdCover ad={ad} style={styles.photo} />
+        <Decoration><AdCover ad={ad} style={styles.photo} /></Decoration>
         <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
             {ad.title}

@@ -16,6 +16,7 @@ import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import AdCover from "./AdCover";
+import Decoration from "#/components/ui/Decoration";
 
 const { columns: COLUMNS } = PRICE_LIST;
 
@@ -61,7 +62,7 @@ const AmountCell = memo(function AmountCell({
 const AdName = memo(function AdName({ ad }) {
   return (
     <HStack gap={GAP}>
-      <AdCover ad={ad} style={useStyles().photo} />
+      <Decoration><AdCover ad={ad} style={useStyles().photo} /></Decoration>
       <VStack gap={0} fills>
         <Text weight="semibold">{ad.title}</Text>
         <Text variant="small" tone="muted">
@@ -116,9 +117,9 @@ function Cards({ ads, cellProps }) {
   return ads.map((ad) => (
     <Panel key={ad.id} style={styles.card}>
       <AdName ad={ad} />
-      <HStack gap={GAP} style={styles.amounts}>
+      <HStack wraps gap={GAP} style={styles.amounts}>
         {PRICE_LIST_FIELDS.map((field) => (
-          <AmountCell key={field} ad={ad} field={field} style={FLEX.share} {...cellProps(ad, field)} />
+          <AmountCell key={field} ad={ad} field={field} style={FLEX.field} {...cellProps(ad, field)} />
         ))}
       </HStack>
     </Panel>

@@ -68,8 +68,8 @@ function DirectoryCard({ services, from, districtId }) {
       <PersonLink person={owner}>
         <PersonSummary person={owner} standing={professionOf(owner)} from={from} />
       </PersonLink>
-      <HStack style={styles.reach}>
-        <VStack gap={6} fills>
+      <HStack wraps style={styles.reach}>
+        <VStack gap={6} style={styles.whereAndWhen}>
           <HStack wraps gap={4}>
             <AvailabilityTags expert={owner} />
             {allCome && comesTag}
@@ -95,9 +95,10 @@ function DirectoryCard({ services, from, districtId }) {
 
 export default memo(DirectoryCard);
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   card: { flexGrow: 1, gap: 0, paddingBottom: 4 },
   reach: { paddingTop: 8, paddingBottom: 12 },
+  whereAndWhen: { flexGrow: 1, flexBasis: isCramped ? "100%" : 0, minWidth: 0 },
   service: {
     flexDirection: "row",
     alignItems: "center",

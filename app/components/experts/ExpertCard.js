@@ -12,6 +12,7 @@ import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
 import AvailabilityTags from "./AvailabilityTags";
+import Decoration from "#/components/ui/Decoration";
 
 /** Who offers a service: a link to their page, their badge, and whether they take calls now. */
 export default function ExpertCard({ expert, from }) {
@@ -20,7 +21,7 @@ export default function ExpertCard({ expert, from }) {
     <Panel>
       <PersonLink person={expert}>
         <HStack gap={GAP}>
-          <Avatar person={expert} />
+          <Decoration><Avatar person={expert} /></Decoration>
           <VStack gap={2} fills>
             <Text weight="semibold">{expert.displayName}</Text>
             {!expert.verified && (

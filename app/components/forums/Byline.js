@@ -9,6 +9,7 @@ import { timeAgo } from "#/text/dates";
 import { POSTS } from "#/text/forums";
 import { standingOf } from "#/text/people";
 import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import Decoration from "#/components/ui/Decoration";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {
@@ -19,7 +20,7 @@ export default function Byline({ post, isByAsker, children }) {
   return (
     <HStack gap={0} style={styles.byline}>
       <Person {...(author && { to: ["BusinessPage", { id: author.id }] })} style={styles.person}>
-        <Avatar person={author} size={40} />
+        <Decoration><Avatar person={author} size={40} /></Decoration>
         <VStack gap={2} fills>
           <HStack wraps gap={6} style={styles.name}>
             <Text variant="small" weight="semibold" tone={author ? "text" : "muted"} style={styles.fits}>

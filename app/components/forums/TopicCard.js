@@ -12,6 +12,7 @@ import Text from "#/components/ui/Text";
 import { POSTS } from "#/text/forums";
 
 import UnlessBlocked from "./UnlessBlocked";
+import Decoration from "#/components/ui/Decoration";
 
 /** A topic in a list. `namesForum` is for lists that span forums. */
 export default function TopicCard({ topic, namesForum }) {
@@ -39,7 +40,7 @@ export default function TopicCard({ topic, namesForum }) {
               {topic.erased ? POSTS.erased : excerpt}
             </Text>
           </VStack>
-          {photos.length > 0 && <Photo url={photos[0]} style={styles.photo} />}
+          {photos.length > 0 && <Decoration><Photo url={photos[0]} style={styles.photo} /></Decoration>}
         </HStack>
         <HStack wraps style={styles.facts}>
           <HStack gap={6} style={FLEX.shrink}>

@@ -11,7 +11,7 @@ import { themedStyles } from "#/theme/ThemeProvider";
 export default function QueueTiles({ queues, sizes, value, onChange }) {
   const styles = useStyles();
   return (
-    <HStack role="radiogroup" aria-label={MODERATION.groups.waiting} style={styles.tiles}>
+    <HStack wraps role="radiogroup" aria-label={MODERATION.groups.waiting} style={styles.tiles}>
       {queues.map((queue) => {
         const isSelected = queue === value;
         const tone = isSelected ? "primary" : "muted";
@@ -39,10 +39,11 @@ export default function QueueTiles({ queues, sizes, value, onChange }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   tiles: { alignItems: "stretch" },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: isCramped ? "auto" : 0,
     gap: 0,
     paddingHorizontal: 2,
     paddingVertical: 10,

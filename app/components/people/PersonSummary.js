@@ -9,6 +9,7 @@ import { GAP } from "#/theme/metrics";
 
 import Avatar from "./Avatar";
 import VerifiedTag from "./VerifiedTag";
+import Decoration from "#/components/ui/Decoration";
 
 /** A person's photo, name and `standing`, above `children`. With `from`, a point, it tells how far away they are. */
 export default function PersonSummary({ person, standing = standingOf(person), from, children }) {
@@ -16,7 +17,7 @@ export default function PersonSummary({ person, standing = standingOf(person), f
 
   return (
     <HStack gap={GAP}>
-      <Avatar person={person} />
+      <Decoration><Avatar person={person} /></Decoration>
       <VStack gap={3} fills>
         <HStack wraps style={styles.nameLine}>
           <Text weight="semibold" style={styles.name}>

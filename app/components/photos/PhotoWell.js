@@ -38,7 +38,7 @@ function PhotoMenu({ photos, index, hasCover, onClose }) {
   return <MenuSheet title={PHOTOS.numbered(index + 1)} rows={rows} onClose={onClose} />;
 }
 
-/** The photos of a `usePhotos`, four to a row. A tap on one offers to retry, move or remove it. */
+/** The photos of a `usePhotos`, in a grid. A tap on one offers to retry, move or remove it. */
 export default function PhotoWell({ photos, hasCover, error, pointedOut }) {
   const styles = useStyles();
   const colors = useColors();
@@ -101,10 +101,10 @@ export default function PhotoWell({ photos, hasCover, error, pointedOut }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
-  cell: { width: "25%", aspectRatio: 1, padding: 4 },
-  wideCell: { width: "100%", aspectRatio: 4, padding: 4 },
+  cell: { width: isCramped ? "33.3%" : "25%", aspectRatio: 1, padding: 4 },
+  wideCell: { width: "100%", aspectRatio: isCramped ? 2.5 : 4, padding: 4 },
   tile: { flex: 1, overflow: "hidden", borderRadius: RADIUS.card },
   preparing: { backgroundColor: colors.well },
   cover: { position: "absolute", bottom: 4, alignSelf: "center" },

@@ -12,7 +12,7 @@ import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 const { pick, paste, download, guide } = SPREADSHEET;
 
-const COLUMN_SHARES = [3, 2, 5];
+const COLUMN_SHARES = [4, 3, 5];
 
 function Example() {
   const styles = useStyles();
@@ -85,12 +85,12 @@ export default function TableSources({ isReading, onPick, onPaste }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   well: { gap: 4, paddingHorizontal: 16, paddingVertical: 24 },
   spinner: { height: 36 },
   table: { borderWidth: 1, borderColor: colors.line, borderRadius: 10, overflow: "hidden" },
   row: { flexDirection: "row" },
   header: { backgroundColor: colors.well },
   ruled: { borderTopWidth: 1, borderColor: colors.line },
-  cell: { minWidth: 0, padding: 8 },
+  cell: { minWidth: 0, paddingVertical: 8, paddingHorizontal: isCramped ? 2 : 8 },
 }));

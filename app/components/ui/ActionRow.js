@@ -8,6 +8,7 @@ import Panel from "./Panel";
 import { VStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 /**
  * A row of a menu or a sheet. A link, or a row that `opens` a sheet, ends in a chevron, a choice (`isSelected` true or false) in a
@@ -25,11 +26,17 @@ export default function ActionRow({
   ...props
 }) {
   const isChoice = isSelected !== undefined;
+  const isCramped = useIsCramped();
   const Surface = props.to || props.onPress ? Touchable : View;
+  const shownValue = value !== undefined && (
+    <Text variant="small" tone="muted">
+      {value}
+    </Text>
+  );
 
   return (
     <Surface {...(isChoice && { role: "radio", "aria-checked": isSelected })} style={styles.row} {...props}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isCramped && <IconTile icon={icon} tone={tone} />}
       <VStack gap={0} fills>
         <Text weight="semibold" tone={tone === "danger" ? "danger" : "text"}>
           {label}
@@ -39,12 +46,9 @@ export default function ActionRow({
             {about}
           </Text>
         )}
+        {isCramped && shownValue}
       </VStack>
-      {value !== undefined && (
-        <Text variant="small" tone="muted">
-          {value}
-        </Text>
-      )}
+      {!isCramped && shownValue}
       {isChoice && (
         <Icon
           name={isSelected ? "checkmark-circle" : "ellipse-outline"}

@@ -6,6 +6,7 @@ import { themedStyles, useColors } from "#/theme/ThemeProvider";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import Decoration from "./Decoration";
 
 const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "primary", danger: "danger" };
 
@@ -44,7 +45,7 @@ export default function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={tone} size={isSmall ? 18 : 20} />
+        icon && <Decoration><Icon name={icon} tone={tone} size={isSmall ? 18 : 20} /></Decoration>
       )}
       <Text variant={isSmall ? "small" : "body"} weight="semibold" tone={tone} isCentred style={styles.label}>
         {label}
@@ -53,14 +54,14 @@ export default function Button({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: isCramped ? 8 : 16,
     paddingVertical: 6,
     borderRadius: RADIUS.field,
   },

@@ -39,6 +39,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: RADIUS.chip,
     borderWidth: 1,
     borderColor: colors.line,

@@ -33,7 +33,7 @@ export default function Segments({ options, value, onChange, kind = "pill" }) {
 const useStyles = themedStyles((colors) => ({
   segment: { minHeight: TOUCH_TARGET, justifyContent: "center" },
   pillTrack: { flexDirection: "row", padding: 4, borderRadius: RADIUS.field, backgroundColor: colors.well },
-  pill: { flex: 1, paddingHorizontal: 8, borderRadius: 12 },
+  pill: { flex: 1, paddingHorizontal: 4, borderRadius: 12 },
   pillSelected: { backgroundColor: colors.card, boxShadow: colors.shadow },
   underlinedTrack: {
     flexDirection: "row",

@@ -37,7 +37,7 @@ export default function Sheet({ title, onClose, footer, isDialog, isAboutLeaving
           onResponderRelease={() => onClose()}
         />
         <Entrance rises style={[styles.panel, floats ? styles.dialog : { paddingBottom: insets.bottom }]}>
-          <HStack style={styles.head}>
+          <HStack gap={0} style={styles.head}>
             <Text variant="heading" heading={2} style={FLEX.share}>
               {title}
             </Text>

@@ -31,8 +31,12 @@ const styles = StyleSheet.create({
   fills: { flex: 1, minWidth: 0 },
 });
 
-/** For a child of a row: take an equal share of it, or give way when it is short of room. */
+/**
+ * For a child of a row: take an equal share of it, give way when it is short of room, or,
+ * as one of two fields in a row that wraps, take a line of its own.
+ */
 export const FLEX = StyleSheet.create({
   share: { flex: 1, minWidth: 0 },
+  field: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -36,7 +36,7 @@ export default function Text({
   );
 }
 
-const useStyles = themedStyles((colors, type) => ({
+const useStyles = themedStyles((colors, { type }) => ({
   ...type,
   ...FONTS,
   ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),

@@ -48,7 +48,7 @@ export default function TextBox({
   );
 }
 
-const useStyles = themedStyles((colors, type) => ({
+const useStyles = themedStyles((colors, { type }) => ({
   // No line height: it pushes a phone's input off centre. The box shows the focus.
   input: {
     ...type.body,

@@ -9,6 +9,7 @@ import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 import IconButton from "./IconButton";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 /** A Back button, the title and, as children, actions. A tab's bar has a large title and no Back. */
 export default function TopBar({ title, isTab, size = "reading", onBack, style, children }) {
@@ -18,6 +19,7 @@ export default function TopBar({ title, isTab, size = "reading", onBack, style, 
 
   return (
     <HStack
+      gap={useIsCramped() ? 2 : undefined}
       style={[
         column,
         {

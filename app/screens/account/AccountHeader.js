@@ -8,12 +8,13 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { ACCOUNT } from "#/text/account";
 import { TYPE_NAMES } from "#/text/people";
+import Decoration from "#/components/ui/Decoration";
 
 export default function AccountHeader({ profile }) {
   return (
     <GreenHeader>
       <HStack gap={14}>
-        <Avatar person={profile} size={72} isOnHeader />
+        <Decoration><Avatar person={profile} size={72} isOnHeader /></Decoration>
         <VStack gap={2} fills>
           <Text variant="headline" tone="onHeader" heading={1}>
             {profile?.displayName ?? ACCOUNT.visitor.name}

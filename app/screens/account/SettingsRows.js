@@ -9,6 +9,7 @@ import { usePreferences } from "#/stores/preferences";
 import { ACCOUNT } from "#/text/account";
 import { INBOX_TITLES } from "#/text/inboxTitles";
 import { TRUST_TITLES } from "#/text/trustTitles";
+import { COMMON } from "#/text/common";
 
 const THEME_ICONS = { system: "phone-portrait-outline", light: "sunny-outline", dark: "moon-outline" };
 const THEMES = Object.entries(THEME_ICONS).map(([value, icon]) => ({ value, icon, label: ACCOUNT.theme[value] }));
@@ -61,7 +62,7 @@ export default function SettingsRows({ profile }) {
         <CrashReportsRow />
       </RowGroup>
       <RowGroup>
-        <ActionRow icon="help-circle-outline" label={TRUST_TITLES.help} to={["Help"]} />
+        <ActionRow icon="help-circle-outline" label={COMMON.help} to={["Help"]} />
         <ActionRow icon="gift-outline" label={TRUST_TITLES.freeUse} to={["FreeUse"]} />
         <ActionRow icon="document-text-outline" label={TRUST_TITLES.terms} to={["Terms"]} />
         <ActionRow icon="information-circle-outline" label={TRUST_TITLES.about} to={["About"]} />

@@ -35,14 +35,14 @@ export function OwnerActions({ ad }) {
   const isTapPaused = useTapPause([ad.status]);
 
   return (
-    <HStack>
+    <HStack wraps>
       <Button
         kind="soft"
         label={COMMON.edit}
         to={["AdEditor", { duzenle: ad.id }]}
         style={!nextStep && FLEX.share}
       />
-      {nextStep && <Button {...nextStep} isBusy={actions.isPending || isTapPaused} style={FLEX.share} />}
+      {nextStep && <Button {...nextStep} isBusy={actions.isPending || isTapPaused} style={{ flexGrow: 1 }} />}
       <IconButton
         kind="bare"
         icon="ellipsis-horizontal"

@@ -29,6 +29,7 @@ import { centreOf, filtersFrom, hasFilters, isPerKg, paramsFor, toOrdering, toQu
 import MarketSearch from "./MarketSearch";
 import NoAds from "./NoAds";
 import SortSheet, { sortName } from "./SortSheet";
+import BarButton from "#/components/ui/BarButton";
 
 const needsViewerPoint = (filters) =>
   !centreOf(filters) && (filters.order === "yakin" || Boolean(filters.radius));
@@ -100,11 +101,7 @@ export default function AdListScreen({ navigation, route }) {
   return (
     <Screen>
       <TopBar isTab size="wide" title={ADS.title} style={!isWide && styles.slimBar}>
-        {fontScale > 1 && !isWide ? (
-          <IconButton icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
-        ) : (
-          <Button isSmall kind="plain" icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
-        )}
+        <BarButton kind="plain" icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
         <IconButton
           icon={asRows ? "grid-outline" : "list-outline"}
           label={asRows ? MARKET.showAsGrid : MARKET.showAsList}

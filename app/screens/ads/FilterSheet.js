@@ -73,7 +73,7 @@ export default function FilterSheet({ filters, onApply, onClose }) {
       inputMode="decimal"
       hint={chosen[name] === undefined ? undefined : formatLira(chosen[name])}
       error={bounds[name].problem ?? refused?.[name]}
-      style={FLEX.share}
+      style={FLEX.field}
       {...field(name)}
     />
   );
@@ -102,10 +102,10 @@ export default function FilterSheet({ filters, onApply, onClose }) {
 
   return (
     <Sheet title={TEXT.title} footer={footer} onClose={onClose}>
-      <HStack gap={12} style={styles.pair}>
+      <HStack wraps gap={12} style={styles.pair}>
         <PlaceFields
-          province={{ ...field("province"), placeholder: PLACES.everywhere, style: FLEX.share }}
-          district={{ ...field("district"), placeholder: PLACES.everyDistrict, style: FLEX.share }}
+          province={{ ...field("province"), placeholder: PLACES.everywhere, style: FLEX.field }}
+          district={{ ...field("district"), placeholder: PLACES.everyDistrict, style: FLEX.field }}
         />
       </HStack>
       <ChipsField
@@ -120,7 +120,7 @@ export default function FilterSheet({ filters, onApply, onClose }) {
         options={categoriesOfKind("product")}
         {...field("category")}
       />
-      <HStack gap={12} style={styles.pair}>
+      <HStack wraps gap={12} style={styles.pair}>
         {priceField("min")}
         {priceField("max")}
       </HStack>

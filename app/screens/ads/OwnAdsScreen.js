@@ -5,7 +5,6 @@ import NoPhoneNotice from "#/components/ads/NoPhoneNotice";
 import OwnAdCard from "#/components/ads/OwnAdCard";
 import OwnAdsSummary from "#/components/ads/OwnAdsSummary";
 import DraftCard from "#/components/drafts/DraftCard";
-import Button from "#/components/ui/Button";
 import Chip from "#/components/ui/Chip";
 import PagedList from "#/components/ui/PagedList";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
@@ -20,6 +19,7 @@ import { ADS } from "#/text/ads";
 import { DRAFTS } from "#/text/drafts";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
+import BarButton from "#/components/ui/BarButton";
 
 /** Each tab by its name in the web address. */
 const AD_GROUPS = {
@@ -64,7 +64,7 @@ export default function OwnAdsScreen({ navigation, route }) {
   return (
     <Screen>
       <TopBar size="wide" title={OWN_ADS.title}>
-        {isFarmer && <Button isSmall kind="soft" icon="add" label={ADS.publish} to={["AdEditor"]} />}
+        {isFarmer && <BarButton icon="add" label={ADS.publish} to={["AdEditor"]} />}
       </TopBar>
       {tabs.length > 1 && (
         <HStack

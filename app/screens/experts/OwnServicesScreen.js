@@ -2,7 +2,6 @@ import { canOfferServices } from "@tarim-agi/rules/permissions";
 
 import DraftCard from "#/components/drafts/DraftCard";
 import OwnServiceCard from "#/components/experts/OwnServiceCard";
-import Button from "#/components/ui/Button";
 import PagedList from "#/components/ui/PagedList";
 import Screen from "#/components/ui/Screen";
 import { VStack } from "#/components/ui/Stacks";
@@ -15,6 +14,7 @@ import { useOwnProfile } from "#/stores/session";
 import { DRAFTS } from "#/text/drafts";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { OWN_SERVICES } from "#/text/services";
+import BarButton from "#/components/ui/BarButton";
 
 const ADD = { icon: "add", label: EXPERT_TITLES.newService, to: ["ServiceEditor"] };
 
@@ -44,7 +44,7 @@ export default function OwnServicesScreen() {
   return (
     <Screen>
       <TopBar title={EXPERT_TITLES.ownServices}>
-        {isExpert && <Button isSmall kind="soft" {...ADD} label={OWN_SERVICES.add} aria-label={ADD.label} />}
+        {isExpert && <BarButton {...ADD} label={OWN_SERVICES.add} aria-label={ADD.label} />}
       </TopBar>
       <PagedList
         list={list}

@@ -8,7 +8,6 @@ import PersonSheet from "#/components/explore/PersonSheet";
 import InboxBell from "#/components/inbox/InboxBell";
 import { cornersAround, COUNTRY } from "#/components/map/viewport";
 import LocationBanner from "#/components/places/LocationBanner";
-import Button from "#/components/ui/Button";
 import Screen from "#/components/ui/Screen";
 import SearchField from "#/components/ui/SearchField";
 import { FLEX, VStack } from "#/components/ui/Stacks";
@@ -21,6 +20,7 @@ import { GAP, RADIUS } from "#/theme/metrics";
 import ExploreChips from "./ExploreChips";
 import { choicesFrom, paramsFor } from "./exploreChoices";
 import NearbyList from "./NearbyList";
+import BarButton from "#/components/ui/BarButton";
 
 const REGION_KM = 150;
 
@@ -58,9 +58,7 @@ export default function ExploreScreen({ navigation, route }) {
     <Screen>
       <TopBar isTab size="wide" title={TABS.explore.title}>
         {!isWide && (
-          <Button
-            isSmall
-            kind="soft"
+          <BarButton
             icon={asList ? "map-outline" : "list-outline"}
             label={asList ? EXPLORE.showMap : EXPLORE.showList}
             onPress={() => change({ asList: !asList })}

@@ -12,6 +12,7 @@ import TopBar from "#/components/ui/TopBar";
 import { useShare } from "#/hooks/useShare";
 import { COMMON } from "#/text/common";
 import { TYPE_NAMES } from "#/text/people";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 export default function BusinessHeader({ profile }) {
   const { id, displayName, type, profession, verifiedProfession, hiddenCauses } = profile;
@@ -34,7 +35,7 @@ export default function BusinessHeader({ profile }) {
 
   return (
     <GreenHeader bar={bar}>
-      <VStack gap={8} style={styles.identity}>
+      <VStack gap={8} style={[styles.identity, useIsCramped() && styles.belowBar]}>
         <Avatar person={profile} size={88} isOnHeader />
         <VStack gap={0} style={styles.names}>
           <Text variant="headline" tone="onHeader" heading={1} isCentred>
@@ -52,6 +53,7 @@ export default function BusinessHeader({ profile }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center" },
+  belowBar: { marginTop: 32 },
   names: { alignSelf: "stretch" },
   badge: { alignSelf: "center" },
 });

@@ -10,6 +10,7 @@ import { useSite } from "#/hooks/useSite";
 import { HELP } from "#/text/help";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { GAP } from "#/theme/metrics";
+import { COMMON } from "#/text/common";
 
 function Topic({ icon, title, points }) {
   return (
@@ -33,7 +34,7 @@ export default function HelpScreen() {
   const contact = useSite().data?.operatorContact;
   return (
     <Screen>
-      <TopBar title={TRUST_TITLES.help} />
+      <TopBar title={COMMON.help} />
       <ScrollBody>
         {HELP.topics(contact).map((topic) => (
           <Topic key={topic.title} {...topic} />

@@ -1,7 +1,8 @@
 import { TRUST_TITLES } from "#/text/trustTitles";
+import { COMMON } from "#/text/common";
 
 export default [
-  { name: "Help", path: "yardim", title: TRUST_TITLES.help },
+  { name: "Help", path: "yardim", title: COMMON.help },
   { name: "FreeUse", path: "ucretsiz", title: TRUST_TITLES.freeUse },
   { name: "Privacy", path: "gizlilik", title: TRUST_TITLES.privacy },
   { name: "AccountDeletion", path: "hesap-silme", title: TRUST_TITLES.deletion },

@@ -22,7 +22,7 @@ import { useGoBack } from "#/hooks/useNavigationActions";
 import { useSite } from "#/hooks/useSite";
 import { usePreferences } from "#/stores/preferences";
 import { useOwnProfile } from "#/stores/session";
-import { APP_NAME } from "#/text/common";
+import { APP_NAME, COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { WELCOME } from "#/text/welcome";
 import { TOUCH_TARGET } from "#/theme/metrics";
@@ -135,7 +135,7 @@ export default function SignInStep() {
     <>
       <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
       <Promises />
-      <Button isSmall kind="plain" icon="help-circle-outline" label={TRUST_TITLES.help} to={["Help"]} />
+      <Button isSmall kind="plain" icon="help-circle-outline" label={COMMON.help} to={["Help"]} />
     </>
   );
 
