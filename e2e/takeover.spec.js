@@ -56,6 +56,9 @@ const missingFrom = (others, words) =>
       !others.some((other) => other.name === name && Math.hypot(other.left - left, other.top - top) < 2),
   );
 
+const preferring = (state) => (page) =>
+  page.addInitScript((value) => (localStorage.preferences = value), JSON.stringify({ state, version: 0 }));
+
 async function fillMarket(world, count) {
   const farmers = [await world.farmer(PHONE), await world.farmer(), await world.farmer()];
   const ads = [];
@@ -75,23 +78,25 @@ test("the app draws each page where the server did, and fetches nothing @wide", 
   });
   const service = await (await world.expert(PHONE)).ok.post("/services", sampleService());
 
-  for (const [address, colorScheme] of [
+  for (const [address, colorScheme, textScale = 1] of [
     ["/pazar", "light"],
+    ["/pazar", "dark", 1.25],
+    ["/pazar", "dark", 1.5],
     [`/ilan/${ads[0].id}`, "dark"],
+    [`/ilan/${ads[0].id}`, "light", 1.5],
     [`/hizmet/${service.id}`, "light"],
+    [`/hizmet/${service.id}`, "light", 1.5],
     [`/fiyatlar/${ads[0].productId}`, "dark"],
+    [`/fiyatlar/${ads[0].productId}`, "dark", 1.5],
   ]) {
-    const { page, calls, start } = await openEarly(open, address, { colorScheme });
+    const prepare = preferring({ textScale });
+    const { page, calls, start } = await openEarly(open, address, { colorScheme, prepare });
     const before = await page.evaluate(whatIsInView);
     await start();
     const after = await page.evaluate(whatIsInView);
 
     expect(before.length).toBeGreaterThan(20);
-    expect({ address, moved: missingFrom(after, before), added: missingFrom(before, after) }).toEqual({
-      address,
-      moved: [],
-      added: [],
-    });
+    expect.soft({ moved: missingFrom(after, before), added: missingFrom(before, after) }, `${address} at ${textScale}`).toEqual({ moved: [], added: [] });
     expect(calls).toEqual([]);
   }
 });
@@ -142,8 +147,7 @@ test("an owner gets their theme at once, and then their own view", async ({ open
   const farmer = await world.farmer(PHONE);
   await farmer.ok.put("/me", { theme: "dark" });
   const ad = await farmer.ok.post("/ads", sampleAd({ description: "Depoda hazır. Tel: 0532 123 45 67" }));
-  const preferences = JSON.stringify({ state: { theme: "dark" }, version: 0 });
-  const prepare = (page) => page.addInitScript((value) => (localStorage.preferences = value), preferences);
+  const prepare = preferring({ theme: "dark" });
 
   const { page, start } = await openEarly(open, `/ilan/${ad.id}`, { as: farmer, prepare });
   await expect(page.locator("#page")).toHaveCSS("color-scheme", "dark");

@@ -26,6 +26,18 @@ async function requestDeletion(page) {
   await expect(heading(page, "Silme isteğiniz alındı")).toBeFocused();
 }
 
+test("help opens from the sign-in, and sends people to the host only if it can be reached", async ({ open, world }) => {
+  const page = await open("/");
+  await link(page, "Yardım").click();
+  await expect(text(page, "yeni hesap açabilirsiniz")).toBeVisible();
+  await link(page, "Gizlilik ve verilerim").click();
+  await expect(heading(page, "Haklarınız")).toBeVisible();
+  await expect(text(page, /veri sorumlusuna|Bize ulaşın/)).toHaveCount(0);
+
+  world.context.settings.operatorContact = "bilgi@ornek.example";
+  await expect(text(await open("/yardim"), "bizden isteyin: bilgi@ornek.example")).toBeVisible();
+});
+
 test("a visitor reads the promise and the privacy page, from the sign-in", async ({ open, world }) => {
   Object.assign(world.context.settings, {
     operatorName: "Örnek Kooperatif",

@@ -48,3 +48,12 @@ test("an owner sees the photo of a hidden ad from memory, and saves their data a
   await privacy.waitFor(() => expect(phone.sharedFiles).toEqual([expect.stringMatching(/verilerim\.zip$/)]));
   expect(String(readFile(phone.sharedFiles[0]))).toBe(`mock:${server.url}/me/export.zip`);
 });
+
+test("the chosen text size applies at once, and survives a restart", async () => {
+  const app = await launch({ link: "tarimagi://hesap" });
+  await app.tap(/Yazı boyutu/, "Büyük");
+  expect(await app.see("Yardım")).toHaveStyle({ fontSize: 20 });
+
+  const again = await launch({ link: "tarimagi://yardim" });
+  expect(await again.see("Ürünümü nasıl satarım?")).toHaveStyle({ fontSize: 20 });
+});

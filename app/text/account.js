@@ -15,7 +15,7 @@ export const ACCOUNT = {
   publicPage: "Herkese açık sayfam",
   interests: "İlgi alanlarım",
   textSize: { title: "Yazı boyutu", normal: "Normal", large: "Büyük", largest: "Çok büyük" },
-  theme: { title: "Tema", system: "Sistem", light: "Açık", dark: "Koyu" },
+  theme: { title: "Tema", system: "Cihaza göre", light: "Açık", dark: "Koyu" },
   crashReports: { label: "Çökme raporu gönder", about: "Adınız ve yazdıklarınız raporda yer almaz." },
   signOut: {
     label: "Çıkış yap",

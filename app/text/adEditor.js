@@ -73,7 +73,7 @@ export const AD_EDITOR = {
     message: "Ürün satıyorsanız profil türünüzü Çiftçi yapın. Ücretsizdir.",
     action: "Profilimi düzenle",
   },
-  full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birini satıldı olarak işaretleyin veya silin.`,
+  full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birine “Sattım” deyin veya birini silin.`,
   published: {
     title: "İlanınız yayında",
     message: `${AD_LIMITS.lifeDays} gün boyunca pazarda görünecek. Paylaşırsanız daha çok alıcıya ulaşır.`,

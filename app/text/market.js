@@ -12,7 +12,7 @@ export const MARKET = {
   showAsList: SHARED.showAsList,
   showAsGrid: SHARED.showAsGrid,
   count: SHARED.count,
-  mentions: "Aradığınızdan yalnızca söz eden ilanlar",
+  mentions: "Aradığınız kelimenin geçtiği diğer ilanlar",
   search: {
     label: SHARED.search,
     suggestions: "Öneriler",
@@ -40,7 +40,7 @@ export const MARKET = {
     within: (km, place) => (place ? `${place} + ${km} km` : `${km} km yakınımda`),
     around: (place) => `${place} merkezinden ölçülür.`,
     aroundDevice: "Konumunuzdan ölçülür.",
-    aroundNothing: "Nereden ölçüleceğini bilmek için bir il seçin.",
+    aroundNothing: "Uzaklığı ölçebilmemiz için bir il seçin.",
     minKg: "En az miktar",
     weight,
     atLeast: (kg) => `En az ${weight(kg)}`,

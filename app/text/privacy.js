@@ -8,7 +8,7 @@ const STORED = [
   {
     icon: "key-outline",
     name: "Giriş bilgileriniz",
-    why: "Giriş yapabilmeniz için telefonunuz veya e-postanız. Şifreniz, kurtarma kodunuz ve oturumlarınız geri çevrilemeyen özetler olarak tutulur.",
+    why: "Giriş yapabilmeniz için telefonunuz veya e-postanız. Şifreniz, kurtarma kodunuz ve oturumlarınız kimsenin okuyamayacağı biçimde (geri çevrilemeyen özet olarak) tutulur.",
     seenBy: "Başka hiçbir kullanıcı",
     kept: `${UNTIL_ERASURE}. Oturumlar, çıkış yapınca veya bir yıl kullanılmayınca silinir. Hesabınız silinirse, cihazlarınızdaki kayıtlar da silinebilsin diye oturum özetleri en çok bir yıl daha, size bağlanmadan tutulur.`,
   },
@@ -72,7 +72,7 @@ const STORED = [
     icon: "eye-outline",
     name: "Bakılma sayıları",
     why: "Bir ilana veya hizmete kaç kişinin baktığı, aramak veya yazmak istediği ve onu favorilediği. Kimin baktığı kaydedilmez: aynı kişi iki kez sayılmasın diye, yalnızca sunucunun belleğinde bir gün duran, geri çevrilemeyen bir özet kullanılır.",
-    seenBy: "Toplamları yalnızca ilanın sahibi",
+    seenBy: "Toplamları yalnızca ilanın veya hizmetin sahibi",
     kept: UNTIL_ERASURE,
   },
   {

@@ -25,11 +25,19 @@ const { GUTTER, GAP, TOUCH_TARGET, CONTROL_HEIGHT, RAIL_WIDTH, RADIUS, MAX_WIDTH
   metrics;
 const LENGTHS = { gutter: GUTTER, gap: GAP, target: TOUCH_TARGET, control: CONTROL_HEIGHT, rail: RAIL_WIDTH };
 
+// A container's rem follows the chosen text size, which a media query's does not.
+const CRAMPED_WIDTH = `calc(${metrics.CRAMPED_BELOW.fixed}px + ${metrics.CRAMPED_BELOW.text / 16}rem)`;
+const TWO_CARDS_WIDTH = `calc(2*max(150px,7.97rem) + ${2 * GUTTER + GAP}px)`;
+const ROWS = read("rows.css");
+
 export const STYLES = [
   `#page{${colours("light")}${variables(LENGTHS, "", px)}${variables(RADIUS, "radius-", px)}`,
   `${variables(MAX_WIDTH, "width-", px)}${variables(TYPE_SCALE, "font-", font)}}`,
   `[data-scheme=dark] #page{${colours("dark")}}`,
   ...["parts.css", "list.css", "detail.css", "prices.css"].map(read),
+  `@container (width<${CRAMPED_WIDTH}){.frame{${variables(metrics.CRAMPED_TYPE_SCALE, "font-", font)}}${read("cramped.css")}}`,
+  `@container (width>=${CRAMPED_WIDTH}){${ROWS.replaceAll(".grid", "[data-ad-layout=list] .grid")}`,
+  `@container (width<${TWO_CARDS_WIDTH}){${ROWS}}}`,
   `@media(min-width:${WIDE_FROM}px){${read("wide.css")}}`,
 ]
   .join("")

@@ -16,7 +16,7 @@ import { useFontScale } from "#/theme/ThemeProvider";
 
 const TEXT = ADS.detail;
 
-const AdFact = (fact) => <Fact style={[styles.fact, { minWidth: 140 * useFontScale() }]} {...fact} />;
+const AdFact = (fact) => <Fact style={[styles.fact, { minWidth: 140 * Math.min(useFontScale(), 1.5) }]} {...fact} />;
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {

@@ -13,7 +13,7 @@ import AdCard from "./AdCard";
 
 /** The seller's newest other ads, in a strip. Their page has the rest. */
 export default function OtherAds({ ad }) {
-  const { isWide } = useLayout();
+  const { isWide, fontScale } = useLayout();
   const others = useAdList({ owner: ad.ownerId })
     .items?.filter(({ id }) => id !== ad.id)
     .slice(0, OTHER_ADS_SHOWN);
@@ -26,7 +26,7 @@ export default function OtherAds({ ad }) {
       </Text>
       <Strip gap={GAP} style={styles.strip}>
         {others.map((other) => (
-          <View key={other.id} style={{ width: isWide ? 220 : 164 }}>
+          <View key={other.id} style={{ width: (isWide ? 220 : 164) * fontScale }}>
             <AdCard ad={other} />
           </View>
         ))}

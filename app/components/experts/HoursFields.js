@@ -57,14 +57,14 @@ function Period({ period, number, onChange, onRemove }) {
       options={TIME_OPTIONS}
       value={period[name]}
       onChange={(time) => time && onChange({ ...period, [name]: time })}
-      style={FLEX.share}
+      style={FLEX.field}
     />
   );
 
   return (
     <Panel role="group" aria-label={TEXT.period(number)}>
       <DayToggles value={period.days} onChange={(days) => onChange({ ...period, days })} />
-      <HStack gap={GAP} style={{ alignItems: "flex-start" }}>
+      <HStack wraps gap={GAP} style={{ alignItems: "flex-start" }}>
         {timeField("opens")}
         {timeField("closes")}
       </HStack>

@@ -7,8 +7,9 @@ import { useColors } from "#/theme/ThemeProvider";
 
 import { HStack, VStack } from "./Stacks";
 import Text from "./Text";
+import { TYPE_SCALE } from "#/theme/metrics";
 
-const CAPTION_HEIGHT = 16;
+const CAPTION_HEIGHT = TYPE_SCALE.caption[1];
 
 const STROKE = {
   fill: "none",

@@ -115,7 +115,7 @@ main:has(.actions) {
   padding-block: 8px var(--gap);
 }
 .others .card {
-  width: 164px;
+  width: 10.25rem;
 }
 
 .heading {

@@ -26,7 +26,8 @@
 input {
   flex: 1;
   align-self: stretch;
-  padding: 0 14px 0 8px;
+  padding: 12px 14px 12px 8px;
+  line-height: normal;
   outline: 0;
   color: var(--text);
 }
@@ -69,6 +70,7 @@ input::placeholder {
 .totals {
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   gap: 8px;
   margin: -2px 0 -6px;
 }
@@ -77,30 +79,12 @@ input::placeholder {
 }
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(var(--narrowest, 150px), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, var(--narrowest, max(150px, 7.97rem))), 1fr));
   gap: var(--gap);
   padding: 4px 0 88px;
 }
 [data-ad-layout="list"] .grid {
-  --narrowest: min(420px, 100%);
-}
-[data-ad-layout="list"] .grid .panel {
-  flex-direction: row;
-}
-[data-ad-layout="list"] .grid .cover {
-  width: 112px;
-  min-height: 112px;
-  aspect-ratio: auto;
-}
-[data-ad-layout="list"] .grid h3 {
-  min-height: 0;
-  margin-right: 34px;
-}
-[data-ad-layout="list"] .grid .round {
-  top: 0;
-  right: 0;
-  background: none;
-  box-shadow: none;
+  --narrowest: max(420px, 22.31rem);
 }
 .empty {
   display: flex;

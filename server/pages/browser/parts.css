@@ -3,6 +3,7 @@
   position: fixed;
   inset: 0;
   z-index: 1;
+  container-type: inline-size;
   display: flex;
   flex-direction: column;
   background: var(--page);
@@ -254,7 +255,7 @@ dd {
 }
 .paired div {
   flex: 1 0 45%;
-  min-width: 140px;
+  min-width: min(210px, 8.75rem);
 }
 .passage p {
   margin-top: 4px;
@@ -420,9 +421,9 @@ nav a:not(.button) {
   gap: 2px;
   padding: 10px 0 6px;
   color: var(--muted);
-  font-size: 12px;
+  font-size: min(0.8125rem, 4vw);
   font-weight: 600;
-  line-height: 16px;
+  line-height: 1.25;
 }
 nav a:not(.button) i {
   font-size: 24px;

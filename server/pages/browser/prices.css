@@ -45,8 +45,8 @@
   flex-direction: column;
   align-items: flex-end;
   justify-content: space-between;
-  height: 9.93rem;
-  margin-top: 0.57px;
+  height: 10.05rem;
+  margin-top: -0.027rem;
 }
 path {
   fill: none;

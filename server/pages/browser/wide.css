@@ -64,7 +64,7 @@ nav .button {
   align-items: center;
 }
 .grid {
-  --narrowest: 220px;
+  --narrowest: max(220px, 11.69rem);
 }
 
 .sides {
@@ -119,7 +119,7 @@ main:has(.actions) {
   bottom: var(--gutter);
 }
 .others .card {
-  width: 220px;
+  width: 13.75rem;
 }
 .service .aside {
   flex: none;
