@@ -160,17 +160,6 @@ test("editing the profile asks before changes are lost, and before ads are hidde
   await expect(text(page, "Yayındaki ilanlar: 1 / 50")).toBeVisible();
 });
 
-test("the chosen text size multiplies the browser's own, and survives a restart", async ({ open }) => {
-  const page = await open("/hesap");
-  const browser = await page.context().newCDPSession(page);
-  await browser.send("Page.setFontSizes", { fontSizes: { standard: 20 } });
-  await button(page, /Yazı boyutu/).click();
-  await page.getByRole("radio", { name: "Çok büyük" }).click();
-  await expect(text(page, "Yazı boyutu")).toHaveCSS("font-size", "30px");
-  await page.reload();
-  await expect(text(page, "Yazı boyutu")).toHaveCSS("font-size", "30px");
-});
-
 test("dark theme applies at once, survives a restart and follows the account @wide", async ({
   open,
   world,

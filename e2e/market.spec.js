@@ -119,9 +119,7 @@ test("the box suggests, shows what it understood, and remembers searches until s
   await box.press("Enter");
   await expect(box).toHaveValue("Domates");
   await expect(page.getByRole("listbox")).toBeHidden();
-  await expect(page.getByRole("main")).toContainText(
-    /Pembe.*Salkım.*yalnızca söz eden ilanlar.*Plastik kasa/,
-  );
+  await expect(page.getByRole("main")).toContainText(/Pembe.*Salkım.*geçtiği diğer ilanlar.*Plastik kasa/);
 
   await box.fill("domates kuml");
   await options(page).filter({ hasText: "domates Kumluca1 ilan" }).click();

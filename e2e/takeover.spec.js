@@ -96,7 +96,12 @@ test("the app draws each page where the server did, and fetches nothing @wide", 
     const after = await page.evaluate(whatIsInView);
 
     expect(before.length).toBeGreaterThan(20);
-    expect.soft({ moved: missingFrom(after, before), added: missingFrom(before, after) }, `${address} at ${textScale}`).toEqual({ moved: [], added: [] });
+    expect
+      .soft(
+        { moved: missingFrom(after, before), added: missingFrom(before, after) },
+        `${address} at ${textScale}`,
+      )
+      .toEqual({ moved: [], added: [] });
     expect(calls).toEqual([]);
   }
 });

@@ -5,7 +5,15 @@ import { sampleAd } from "#server/testing/samples.js";
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, PRODUCT } from "./support/journeys.js";
-import { brokenWords, cutOffTexts, furnish, hiddenFocusRings, screenPatterns, setFontSize, wording } from "./support/tour.js";
+import {
+  brokenWords,
+  cutOffTexts,
+  furnish,
+  hiddenFocusRings,
+  screenPatterns,
+  setFontSize,
+  wording,
+} from "./support/tour.js";
 
 // Who looks at which screens. After each ">" comes a control to tap, and what it opens is looked at
 // too. ":id" stands for a fitting record.

@@ -26,7 +26,10 @@ async function requestDeletion(page) {
   await expect(heading(page, "Silme isteğiniz alındı")).toBeFocused();
 }
 
-test("help opens from the sign-in, and sends people to the host only if it can be reached", async ({ open, world }) => {
+test("help opens from the sign-in, and sends people to the host only if it can be reached", async ({
+  open,
+  world,
+}) => {
   const page = await open("/");
   await link(page, "Yardım").click();
   await expect(text(page, "yeni hesap açabilirsiniz")).toBeVisible();
@@ -36,6 +39,17 @@ test("help opens from the sign-in, and sends people to the host only if it can b
 
   world.context.settings.operatorContact = "bilgi@ornek.example";
   await expect(text(await open("/yardim"), "bizden isteyin: bilgi@ornek.example")).toBeVisible();
+});
+
+test("the chosen text size multiplies the browser's own, and survives a restart", async ({ open }) => {
+  const page = await open("/hesap");
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Page.setFontSizes", { fontSizes: { standard: 20 } });
+  await button(page, /Yazı boyutu/).click();
+  await page.getByRole("radio", { name: "Çok büyük" }).click();
+  await expect(text(page, "Yazı boyutu")).toHaveCSS("font-size", "30px");
+  await page.reload();
+  await expect(text(page, "Yazı boyutu")).toHaveCSS("font-size", "30px");
 });
 
 test("a visitor reads the promise and the privacy page, from the sign-in", async ({ open, world }) => {

@@ -54,7 +54,8 @@ export const ACCOUNT = {
   leavingType: {
     farmer: {
       title: "İlanlarınız yayından kalkacak",
-      message: "Yalnızca çiftçiler ilan verebilir. Yeniden Çiftçi olursanız ilanlarınızı tekrar yayınlayabilirsiniz.",
+      message:
+        "Yalnızca çiftçiler ilan verebilir. Yeniden Çiftçi olursanız ilanlarınızı tekrar yayınlayabilirsiniz.",
       confirmLabel: "Türü değiştir",
     },
     expert: {

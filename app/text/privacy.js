@@ -107,7 +107,8 @@ export const PRIVACY = {
       ],
       [
         "Haklarınız",
-        "6698 sayılı Kişisel Verilerin Korunması Kanunu uyarınca verilerinizi öğrenmeyi, düzeltmeyi ve sildirmeyi isteyebilirsiniz. Bunları uygulamadan kendiniz yapabilirsiniz." + (operatorContact ? " Diğer istekleriniz için veri sorumlusuna başvurun." : ""),
+        "6698 sayılı Kişisel Verilerin Korunması Kanunu uyarınca verilerinizi öğrenmeyi, düzeltmeyi ve sildirmeyi isteyebilirsiniz. Bunları uygulamadan kendiniz yapabilirsiniz." +
+          (operatorContact ? " Diğer istekleriniz için veri sorumlusuna başvurun." : ""),
       ],
       [
         "Cihazınızda kalanlar",
@@ -123,7 +124,8 @@ export const PRIVACY = {
       ],
       [
         "Silmenin ulaşamadıkları",
-        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez." + (operatorContact ? " Yedeklerin ne kadar tutulduğunu veri sorumlusuna sorabilirsiniz." : ""),
+        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez." +
+          (operatorContact ? " Yedeklerin ne kadar tutulduğunu veri sorumlusuna sorabilirsiniz." : ""),
       ],
     ].filter(Boolean),
 };

@@ -37,7 +37,9 @@ export function themedStyles(define) {
   return function useStyles() {
     const { scheme, textScale, isCramped } = use(ThemeContext);
     const key = scheme + textScale + isCramped;
-    sheets[key] ??= StyleSheet.create(define(PALETTES[scheme], { type: typeAt(textScale, isCramped), isCramped }));
+    sheets[key] ??= StyleSheet.create(
+      define(PALETTES[scheme], { type: typeAt(textScale, isCramped), isCramped }),
+    );
     return sheets[key];
   };
 }

@@ -23,7 +23,9 @@ export function applyTextScale(textScale) {
 
 const measureRoot = () => parseFloat(getComputedStyle(root).fontSize) / 16;
 const useRootScale = create(measureRoot);
-new MutationObserver(() => useRootScale.setState(measureRoot())).observe(root, { attributeFilter: ["style"] });
+new MutationObserver(() => useRootScale.setState(measureRoot())).observe(root, {
+  attributeFilter: ["style"],
+});
 
 export const useDrawnScale = () => useRootScale();
 

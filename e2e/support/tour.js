@@ -130,7 +130,8 @@ export function brokenWords() {
       range.setEnd(node, index + word.length);
       const { left, right } = range.getBoundingClientRect();
       const lines = new Set([...range.getClientRects()].map(({ top }) => top)).size;
-      const reachesOut = lines > 0 && !isShortened && (left < control?.left - 1 || right > control?.right + 1);
+      const reachesOut =
+        lines > 0 && !isShortened && (left < control?.left - 1 || right > control?.right + 1);
       if (word.length <= LONGEST_WORD && (lines > 1 || reachesOut)) broken.push(word);
     }
   }

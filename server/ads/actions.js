@@ -43,7 +43,7 @@ async function requireFreePlace({ db, now }, ownerId) {
   if ((await countListedAds(db, ownerId, now())) >= AD_LIMITS.active) {
     throw breaksRule(
       "ad_limit",
-      `En çok ${AD_LIMITS.active} ilanınız yayında olabilir. Önce birini satıldı olarak işaretleyin veya silin.`,
+      `En çok ${AD_LIMITS.active} ilanınız yayında olabilir. Önce birine “Sattım” deyin veya birini silin.`,
     );
   }
 }

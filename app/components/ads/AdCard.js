@@ -12,11 +12,11 @@ import { useLayout } from "#/hooks/useLayout";
 import { ADS, distanceToAd } from "#/text/ads";
 import { timeAgo } from "#/text/dates";
 import { GAP, TOUCH_TARGET } from "#/theme/metrics";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 import AdCover from "./AdCover";
 import FavouriteButton from "./FavouriteButton";
 import PriceLine from "./PriceLine";
-import { useIsCramped } from "#/theme/ThemeProvider";
 
 const NARROWEST = { phoneCard: 150, wideCard: 220, row: 420 };
 const ROW_PHOTO = 112;

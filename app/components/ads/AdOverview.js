@@ -10,13 +10,15 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import { ADS, distanceToAd } from "#/text/ads";
 import { timeAgo } from "#/text/dates";
+import { useFontScale } from "#/theme/ThemeProvider";
 
 import PriceLine from "./PriceLine";
-import { useFontScale } from "#/theme/ThemeProvider";
 
 const TEXT = ADS.detail;
 
-const AdFact = (fact) => <Fact style={[styles.fact, { minWidth: 140 * Math.min(useFontScale(), 1.5) }]} {...fact} />;
+const AdFact = (fact) => (
+  <Fact style={[styles.fact, { minWidth: 140 * Math.min(useFontScale(), 1.5) }]} {...fact} />
+);
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
 export function AdOverview({ ad, from, heading = 1 }) {

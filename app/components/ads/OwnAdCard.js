@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import HiddenCauses from "#/components/trust/HiddenCauses";
 import Button from "#/components/ui/Button";
+import Decoration from "#/components/ui/Decoration";
 import IconButton from "#/components/ui/IconButton";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
@@ -21,7 +22,6 @@ import { nextStepFor } from "./nextStepFor";
 import OwnAdMenu from "./OwnAdMenu";
 import PriceLine from "./PriceLine";
 import PriceSheet from "./PriceSheet";
-import Decoration from "#/components/ui/Decoration";
 
 export default function OwnAdCard({ ad, actions }) {
   const [sheet, setSheet] = useState(null);
@@ -32,7 +32,9 @@ export default function OwnAdCard({ ad, actions }) {
   return (
     <Panel style={styles.card}>
       <Touchable to={["AdDetail", { id: ad.id }]} style={styles.summary}>
-        <Decoration><AdCover ad={ad} style={styles.photo} /></Decoration>
+        <Decoration>
+          <AdCover ad={ad} style={styles.photo} />
+        </Decoration>
         <VStack gap={3} fills>
           <Text weight="semibold" numberOfLines={2}>
             {ad.title}

@@ -5,6 +5,7 @@ import { UNIT_NAMES } from "@tarim-agi/rules/units";
 import { memo } from "react";
 import { View } from "react-native";
 
+import Decoration from "#/components/ui/Decoration";
 import Panel from "#/components/ui/Panel";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
@@ -16,7 +17,6 @@ import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import AdCover from "./AdCover";
-import Decoration from "#/components/ui/Decoration";
 
 const { columns: COLUMNS } = PRICE_LIST;
 
@@ -62,7 +62,9 @@ const AmountCell = memo(function AmountCell({
 const AdName = memo(function AdName({ ad }) {
   return (
     <HStack gap={GAP}>
-      <Decoration><AdCover ad={ad} style={useStyles().photo} /></Decoration>
+      <Decoration>
+        <AdCover ad={ad} style={useStyles().photo} />
+      </Decoration>
       <VStack gap={0} fills>
         <Text weight="semibold">{ad.title}</Text>
         <Text variant="small" tone="muted">

@@ -4,6 +4,7 @@ import { professionOf } from "@tarim-agi/rules/serviceWording";
 import Avatar from "#/components/people/Avatar";
 import BadgeButton from "#/components/people/BadgeButton";
 import PersonLink from "#/components/people/PersonLink";
+import Decoration from "#/components/ui/Decoration";
 import Icon from "#/components/ui/Icon";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
@@ -12,7 +13,6 @@ import { distanceText } from "#/text/places";
 import { GAP } from "#/theme/metrics";
 
 import AvailabilityTags from "./AvailabilityTags";
-import Decoration from "#/components/ui/Decoration";
 
 /** Who offers a service: a link to their page, their badge, and whether they take calls now. */
 export default function ExpertCard({ expert, from }) {
@@ -21,7 +21,9 @@ export default function ExpertCard({ expert, from }) {
     <Panel>
       <PersonLink person={expert}>
         <HStack gap={GAP}>
-          <Decoration><Avatar person={expert} /></Decoration>
+          <Decoration>
+            <Avatar person={expert} />
+          </Decoration>
           <VStack gap={2} fills>
             <Text weight="semibold">{expert.displayName}</Text>
             {!expert.verified && (

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
 import VerifiedTag from "#/components/people/VerifiedTag";
+import Decoration from "#/components/ui/Decoration";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
@@ -9,7 +10,6 @@ import { timeAgo } from "#/text/dates";
 import { POSTS } from "#/text/forums";
 import { standingOf } from "#/text/people";
 import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
-import Decoration from "#/components/ui/Decoration";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {
@@ -20,7 +20,9 @@ export default function Byline({ post, isByAsker, children }) {
   return (
     <HStack gap={0} style={styles.byline}>
       <Person {...(author && { to: ["BusinessPage", { id: author.id }] })} style={styles.person}>
-        <Decoration><Avatar person={author} size={40} /></Decoration>
+        <Decoration>
+          <Avatar person={author} size={40} />
+        </Decoration>
         <VStack gap={2} fills>
           <HStack wraps gap={6} style={styles.name}>
             <Text variant="small" weight="semibold" tone={author ? "text" : "muted"} style={styles.fits}>

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import Avatar from "#/components/people/Avatar";
 import VerifiedTag from "#/components/people/VerifiedTag";
 import Photo from "#/components/photos/Photo";
+import Decoration from "#/components/ui/Decoration";
 import Icon from "#/components/ui/Icon";
 import Panel from "#/components/ui/Panel";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
@@ -12,7 +13,6 @@ import Text from "#/components/ui/Text";
 import { POSTS } from "#/text/forums";
 
 import UnlessBlocked from "./UnlessBlocked";
-import Decoration from "#/components/ui/Decoration";
 
 /** A topic in a list. `namesForum` is for lists that span forums. */
 export default function TopicCard({ topic, namesForum }) {
@@ -40,7 +40,11 @@ export default function TopicCard({ topic, namesForum }) {
               {topic.erased ? POSTS.erased : excerpt}
             </Text>
           </VStack>
-          {photos.length > 0 && <Decoration><Photo url={photos[0]} style={styles.photo} /></Decoration>}
+          {photos.length > 0 && (
+            <Decoration>
+              <Photo url={photos[0]} style={styles.photo} />
+            </Decoration>
+          )}
         </HStack>
         <HStack wraps style={styles.facts}>
           <HStack gap={6} style={FLEX.shrink}>

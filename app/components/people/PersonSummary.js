@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import Decoration from "#/components/ui/Decoration";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useOwnProfile } from "#/stores/session";
@@ -9,7 +10,6 @@ import { GAP } from "#/theme/metrics";
 
 import Avatar from "./Avatar";
 import VerifiedTag from "./VerifiedTag";
-import Decoration from "#/components/ui/Decoration";
 
 /** A person's photo, name and `standing`, above `children`. With `from`, a point, it tells how far away they are. */
 export default function PersonSummary({ person, standing = standingOf(person), from, children }) {
@@ -17,7 +17,9 @@ export default function PersonSummary({ person, standing = standingOf(person), f
 
   return (
     <HStack gap={GAP}>
-      <Decoration><Avatar person={person} /></Decoration>
+      <Decoration>
+        <Avatar person={person} />
+      </Decoration>
       <VStack gap={3} fills>
         <HStack wraps style={styles.nameLine}>
           <Text weight="semibold" style={styles.name}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS } from "#/theme/metrics";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";
 import IconTile from "./IconTile";
@@ -8,7 +9,6 @@ import Panel from "./Panel";
 import { VStack } from "./Stacks";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import { useIsCramped } from "#/theme/ThemeProvider";
 
 /**
  * A row of a menu or a sheet. A link, or a row that `opens` a sheet, ends in a chevron, a choice (`isSelected` true or false) in a

@@ -3,10 +3,10 @@ import { ActivityIndicator } from "react-native";
 import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
+import Decoration from "./Decoration";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
-import Decoration from "./Decoration";
 
 const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "primary", danger: "danger" };
 
@@ -45,7 +45,11 @@ export default function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && <Decoration><Icon name={icon} tone={tone} size={isSmall ? 18 : 20} /></Decoration>
+        icon && (
+          <Decoration>
+            <Icon name={icon} tone={tone} size={isSmall ? 18 : 20} />
+          </Decoration>
+        )
       )}
       <Text variant={isSmall ? "small" : "body"} weight="semibold" tone={tone} isCentred style={styles.label}>
         {label}

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
 import { useLayout } from "#/hooks/useLayout";
+import { TYPE_SCALE } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 
 import { HStack, VStack } from "./Stacks";
 import Text from "./Text";
-import { TYPE_SCALE } from "#/theme/metrics";
 
 const CAPTION_HEIGHT = TYPE_SCALE.caption[1];
 

@@ -31,7 +31,14 @@ export default function StepBar({ steps, current, onChange }) {
 
 const useStyles = themedStyles((colors, { isCramped }) => ({
   bar: { alignItems: "flex-start" },
-  step: { flexGrow: 1, flexShrink: 1, flexBasis: isCramped ? "auto" : 0, minHeight: TOUCH_TARGET, gap: 6, paddingTop: 6 },
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isCramped ? "auto" : 0,
+    minHeight: TOUCH_TARGET,
+    gap: 6,
+    paddingTop: 6,
+  },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.line },
   reached: { backgroundColor: colors.primary },
 }));

@@ -5,11 +5,11 @@ import { useLayout } from "#/hooks/useLayout";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { COMMON } from "#/text/common";
 import { GAP, TOUCH_TARGET } from "#/theme/metrics";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 import IconButton from "./IconButton";
 import { FLEX, HStack } from "./Stacks";
 import Text from "./Text";
-import { useIsCramped } from "#/theme/ThemeProvider";
 
 /** A Back button, the title and, as children, actions. A tab's bar has a large title and no Back. */
 export default function TopBar({ title, isTab, size = "reading", onBack, style, children }) {

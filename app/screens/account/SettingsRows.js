@@ -7,15 +7,22 @@ import { chooseTheme } from "#/hooks/useColorSchemeChoice";
 import { useSignOut } from "#/hooks/useSignOut";
 import { usePreferences } from "#/stores/preferences";
 import { ACCOUNT } from "#/text/account";
+import { COMMON } from "#/text/common";
 import { INBOX_TITLES } from "#/text/inboxTitles";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { COMMON } from "#/text/common";
 
 const THEME_ICONS = { system: "phone-portrait-outline", light: "sunny-outline", dark: "moon-outline" };
-const THEMES = Object.entries(THEME_ICONS).map(([value, icon]) => ({ value, icon, label: ACCOUNT.theme[value] }));
+const THEMES = Object.entries(THEME_ICONS).map(([value, icon]) => ({
+  value,
+  icon,
+  label: ACCOUNT.theme[value],
+}));
 
 const TEXT_SCALES = { normal: 1, large: 1.25, largest: 1.5 };
-const TEXT_SIZES = Object.entries(TEXT_SCALES).map(([name, value]) => ({ value, label: ACCOUNT.textSize[name] }));
+const TEXT_SIZES = Object.entries(TEXT_SCALES).map(([name, value]) => ({
+  value,
+  label: ACCOUNT.textSize[name],
+}));
 const chooseTextScale = (textScale) => usePreferences.setState({ textScale });
 
 /** Shows one of the device's preferences, and opens a sheet of its `choices`. */
@@ -55,8 +62,20 @@ export default function SettingsRows({ profile }) {
             to={["NotificationSettings"]}
           />
         )}
-        <PreferenceRow name="textScale" icon="text-outline" title={ACCOUNT.textSize.title} choices={TEXT_SIZES} onChoose={chooseTextScale} />
-        <PreferenceRow name="theme" icon="moon-outline" title={ACCOUNT.theme.title} choices={THEMES} onChoose={chooseTheme} />
+        <PreferenceRow
+          name="textScale"
+          icon="text-outline"
+          title={ACCOUNT.textSize.title}
+          choices={TEXT_SIZES}
+          onChoose={chooseTextScale}
+        />
+        <PreferenceRow
+          name="theme"
+          icon="moon-outline"
+          title={ACCOUNT.theme.title}
+          choices={THEMES}
+          onChoose={chooseTheme}
+        />
         {profile && <ActionRow icon="key-outline" label={ACCOUNT.security.title} to={["Security"]} />}
         <ActionRow icon="lock-closed-outline" label={TRUST_TITLES.privacy} to={["Privacy"]} />
         <CrashReportsRow />

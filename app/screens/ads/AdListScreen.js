@@ -7,6 +7,7 @@ import GoingPrice from "#/components/ads/GoingPrice";
 import InboxBell from "#/components/inbox/InboxBell";
 import LocationBanner, { restoreLocationBanner } from "#/components/places/LocationBanner";
 import SaveSearchButton from "#/components/savedSearches/SaveSearchButton";
+import BarButton from "#/components/ui/BarButton";
 import Button from "#/components/ui/Button";
 import FloatingButton, { FLOATING_CLEARANCE } from "#/components/ui/FloatingButton";
 import IconButton from "#/components/ui/IconButton";
@@ -29,7 +30,6 @@ import { centreOf, filtersFrom, hasFilters, isPerKg, paramsFor, toOrdering, toQu
 import MarketSearch from "./MarketSearch";
 import NoAds from "./NoAds";
 import SortSheet, { sortName } from "./SortSheet";
-import BarButton from "#/components/ui/BarButton";
 
 const needsViewerPoint = (filters) =>
   !centreOf(filters) && (filters.order === "yakin" || Boolean(filters.radius));

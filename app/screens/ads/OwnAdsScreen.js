@@ -5,6 +5,7 @@ import NoPhoneNotice from "#/components/ads/NoPhoneNotice";
 import OwnAdCard from "#/components/ads/OwnAdCard";
 import OwnAdsSummary from "#/components/ads/OwnAdsSummary";
 import DraftCard from "#/components/drafts/DraftCard";
+import BarButton from "#/components/ui/BarButton";
 import Chip from "#/components/ui/Chip";
 import PagedList from "#/components/ui/PagedList";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
@@ -19,7 +20,6 @@ import { ADS } from "#/text/ads";
 import { DRAFTS } from "#/text/drafts";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
-import BarButton from "#/components/ui/BarButton";
 
 /** Each tab by its name in the web address. */
 const AD_GROUPS = {

@@ -2,6 +2,7 @@ import { canOfferServices } from "@tarim-agi/rules/permissions";
 
 import DraftCard from "#/components/drafts/DraftCard";
 import OwnServiceCard from "#/components/experts/OwnServiceCard";
+import BarButton from "#/components/ui/BarButton";
 import PagedList from "#/components/ui/PagedList";
 import Screen from "#/components/ui/Screen";
 import { VStack } from "#/components/ui/Stacks";
@@ -14,7 +15,6 @@ import { useOwnProfile } from "#/stores/session";
 import { DRAFTS } from "#/text/drafts";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { OWN_SERVICES } from "#/text/services";
-import BarButton from "#/components/ui/BarButton";
 
 const ADD = { icon: "add", label: EXPERT_TITLES.newService, to: ["ServiceEditor"] };
 

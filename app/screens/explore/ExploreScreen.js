@@ -8,6 +8,7 @@ import PersonSheet from "#/components/explore/PersonSheet";
 import InboxBell from "#/components/inbox/InboxBell";
 import { cornersAround, COUNTRY } from "#/components/map/viewport";
 import LocationBanner from "#/components/places/LocationBanner";
+import BarButton from "#/components/ui/BarButton";
 import Screen from "#/components/ui/Screen";
 import SearchField from "#/components/ui/SearchField";
 import { FLEX, VStack } from "#/components/ui/Stacks";
@@ -20,7 +21,6 @@ import { GAP, RADIUS } from "#/theme/metrics";
 import ExploreChips from "./ExploreChips";
 import { choicesFrom, paramsFor } from "./exploreChoices";
 import NearbyList from "./NearbyList";
-import BarButton from "#/components/ui/BarButton";
 
 const REGION_KM = 150;
 

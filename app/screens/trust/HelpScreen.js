@@ -7,10 +7,10 @@ import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { useSite } from "#/hooks/useSite";
+import { COMMON } from "#/text/common";
 import { HELP } from "#/text/help";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { GAP } from "#/theme/metrics";
-import { COMMON } from "#/text/common";
 
 function Topic({ icon, title, points }) {
   return (

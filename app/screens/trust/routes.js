@@ -1,5 +1,5 @@
-import { TRUST_TITLES } from "#/text/trustTitles";
 import { COMMON } from "#/text/common";
+import { TRUST_TITLES } from "#/text/trustTitles";
 
 export default [
   { name: "Help", path: "yardim", title: COMMON.help },

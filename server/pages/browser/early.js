@@ -14,7 +14,11 @@
     target.parentNode.classList.toggle("scrolled", target.scrollTop > 64);
   addEventListener("scroll", markScrolling, true);
 
-  const { theme = "system", adLayout, textScale = 1 } = JSON.parse(localStorage.preferences ?? "{}").state ?? {};
+  const {
+    theme = "system",
+    adLayout,
+    textScale = 1,
+  } = JSON.parse(localStorage.preferences ?? "{}").state ?? {};
   const system = matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light";
   Object.assign(document.documentElement.dataset, { scheme: theme === "system" ? system : theme, adLayout });
   document.documentElement.style.fontSize = `${textScale * 100}%`;
