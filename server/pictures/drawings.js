@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { initWasm, Resvg } from "@resvg/resvg-wasm";
 import { productOf, PRODUCTS } from "@tarim-agi/rules/catalogue/products";
 
-// Drawings from Microsoft's Fluent Emoji (MIT). They go out as PNG, which phones and chat apps all
+// Drawings from Microsoft's Fluent Emoji (MIT). Phones and chat apps get them as PNG, which they all
 // show. sharp does not render them, since its SVG decoder stays closed to keep uploads away from it.
 
 const CATEGORY_DRAWINGS = {
@@ -60,14 +60,18 @@ async function load() {
 let loading;
 const rendered = new Map();
 
-/** A drawing as a PNG, in the layout "plain" or "preview". Each is rendered once. */
-export async function renderDrawing(name, layout) {
+/** A drawing as SVG, in the layout "plain" or "preview". */
+export async function svgOf(name, layout) {
   const bodies = await (loading ??= load());
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${LAYOUTS[layout](bodies.get(name))}</svg>`;
+}
+
+/** The same as a PNG. Each is rendered once. */
+export async function renderDrawing(name, layout) {
+  const source = await svgOf(name, layout);
   const key = `${layout}/${name}`;
   if (!rendered.has(key)) {
-    const svg = new Resvg(
-      `<svg xmlns="http://www.w3.org/2000/svg" ${LAYOUTS[layout](bodies.get(name))}</svg>`,
-    );
+    const svg = new Resvg(source);
     const image = svg.render();
     rendered.set(key, Buffer.from(image.asPng()));
     image.free();

@@ -93,6 +93,8 @@ test("every category has a drawing, and a product has its own or its category's"
   assert.deepEqual(await fetchPicture("/pictures/bamya.png"), await fetchPicture("/pictures/3.png"));
   for (const id of ["101", "constructor"])
     assert.equal((await fetch(`${world.url}/pictures/${id}.png`)).status, 404);
+  const forBrowser = await fetch(`${world.url}/pictures/3.png`, { headers: { accept: "image/svg+xml,*/*" } });
+  assert.match(await forBrowser.text(), /^<svg /);
   assert.equal((await sharp(await fetchPicture("/pictures/domates.png?preview")).metadata()).width, 1260);
 });
 
