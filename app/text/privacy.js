@@ -111,6 +111,10 @@ export const PRIVACY = {
           (operatorContact ? " Diğer istekleriniz için veri sorumlusuna başvurun." : ""),
       ],
       [
+        "Arama motorları",
+        "Yayındaki ilanlar, hizmetler, forum konuları ile çiftçi ve uzman sayfaları Google gibi arama motorlarında çıkabilir. Üye sayfaları, satılmış ilanlar ve hesabınızın sayfaları aramaya kapalıdır. İletişim numaranız ve tam konumunuz bu sayfalara konmaz; ilana veya hizmete yazdığınız numaralar da gizlenir. Foruma veya tanıtımınıza yazdığınız bir numarayı ise herkes gibi arama motorları da okuyabilir. Sildiğiniz bir sayfanın sonuçlardan çıkması zaman alabilir.",
+      ],
+      [
         "Cihazınızda kalanlar",
         "Bağlantı yokken de çalışması için oturumunuz, taslaklarınız ve son baktığınız sayfalar cihazınızda tutulur. Son aramalarınız da yalnızca orada durur. Hepsi çıkış yapınca silinir.",
       ],
