@@ -35,6 +35,25 @@ test("a position that is read unasked raises no dialog, and a recent fix saves t
   expect(phone.settingsDialogs).toBe(0);
 });
 
+test("Ara in the directory fetches the number and dials it", async () => {
+  const vet = await server.person("expert");
+  await server.call(vet, "put", "/me", {
+    displayName: "Nöbetçi Veteriner",
+    phone: "05321112233",
+    onCall: true,
+  });
+  await server.call(vet, "post", "/services", {
+    title: "Acil doğum yardımı",
+    categoryId: 107,
+    description: "Gece gündüz ahırınıza gelirim.",
+    areaProvinceIds: [42],
+  });
+  const app = await launchAs(await server.person("farmer"), { page: "/uzmanlar?acik=1" });
+  await app.see("7/24 acil");
+  await app.tap("Ara: Nöbetçi Veteriner");
+  await app.waitFor(() => expect(phone.openedLinks).toEqual(["tel:+905321112233"]));
+});
+
 test("an expert applies for verification, and a moderator sees the document from memory", async () => {
   const expert = await server.person("expert");
   const app = await launchAs(expert, { page: "/hesap/dogrulama" });

@@ -78,7 +78,8 @@ async function findAtExactPoints(rows, wanted, reach) {
   const start = Math.sqrt(Math.abs(wanted.after?.[0] ?? 0));
   // Four times the rows take four times the area, which is twice as far.
   const tries = STEPS_KM.map((km) => (start + km * Math.sqrt(wanted.limit / PAGE_SIZE)) ** 2);
-  for (const closer of tries.filter((closer) => closer < reach)) {
+  // A try that covers much of the area within reach would save less than it costs.
+  for (const closer of tries.filter((closer) => 8 * closer < reach)) {
     const found = await findWithin(exact, wanted, closer);
     if (found.length === wanted.limit) return found;
   }

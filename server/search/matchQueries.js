@@ -1,3 +1,4 @@
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { readQuery } from "@tarim-agi/rules/search/query";
 import { sql } from "kysely";
 
@@ -43,10 +44,7 @@ export function entriesMatching(db, index, expression) {
     cross join ${sql.id(table)} as entry on entry.rowid = matched.rowid)`;
 }
 
-/** For `$call` on a query of the index's `source`: keeps the records that match what was typed, if anything. */
-export const matching = (db, index, typed) => (query) => {
-  if (!typed) return query;
-  const { terms } = readQuery(typed, { kind: index.kind });
+const keepingMatches = (db, index, terms) => (query) => {
   if (!terms) return query.where(sql`false`);
   if (terms.length === 0) return query;
   return query.where(
@@ -55,3 +53,44 @@ export const matching = (db, index, typed) => (query) => {
     entriesMatching(db, index, toExpression(db, terms)),
   );
 };
+
+const termsOf = ({ kind }, typed) => (typed ? readQuery(typed, { kind }).terms : []);
+
+/** For `$call` on a query of the index's `source`: keeps the records that match what was typed, if anything. */
+export const matching = (db, index, typed) => keepingMatches(db, index, termsOf(index, typed));
+
+// Each of the two returns a condition for `where` that tests one row of the source, if the matches are many.
+
+async function rowTestOnPostgres(db, index, expression, ownEntry) {
+  // With a limit, the planner would scan the table in the hope of reaching it early.
+  const { rows } =
+    await sql`select count(*) from ${entriesMatching(db, index, expression)} as entries`.execute(db);
+  return rows[0].count >= MOST_COUNTED && sql`(select tokens @@ ${expression}::tsquery ${ownEntry})`;
+}
+
+// FTS5 is slow to test one row, so its matches are read once, into a byte for each row id.
+async function rowTestOnSqlite(db, index, expression, ownEntry) {
+  const { rows } =
+    await sql`select json_group_array(rowid) as ids from ${tokenIndexOf(index)}(${expression})`.execute(db);
+  const rowIds = JSON.parse(rows[0].ids);
+  if (rowIds.length < MOST_COUNTED) return false;
+  const flags = Buffer.alloc(rowIds.reduce((most, rowId) => Math.max(most, rowId)));
+  for (const rowId of rowIds) flags[rowId - 1] = 1;
+  return sql`substr(${flags}, (select rowid ${ownEntry}), 1) = x'01'`;
+}
+
+/**
+ * Like `matching`, for a list that has an index in its own order. Where the matches `areFew`, `keep`
+ * reads them all, to be sorted. Otherwise it tests the list's rows in turn, and a page is soon full.
+ */
+export async function planSearch(db, index, typed) {
+  const terms = termsOf(index, typed);
+  const keep = keepingMatches(db, index, terms);
+  if (!terms?.length) return { keep, areFew: !terms };
+
+  const { table, source, key } = index;
+  const ownEntry = sql`from ${sql.id(table)} where ${sql.id(table, key)} = ${sql.id(source, key)}`;
+  const findRowTest = isPostgres(db) ? rowTestOnPostgres : rowTestOnSqlite;
+  const rowTest = await findRowTest(db, index, toExpression(db, terms), ownEntry);
+  return rowTest ? { keep: (query) => query.where(rowTest), areFew: false } : { keep, areFew: true };
+}

@@ -1,4 +1,5 @@
 import { districtOf, PROVINCES } from "@tarim-agi/rules/places";
+import { sql } from "kysely";
 
 // An area is one bit for each province. A JavaScript number holds fewer than 81, so it takes two.
 // The districts that narrow it are a JSON list of "province:district".
@@ -37,11 +38,9 @@ export const coversProvince = (provinceId) => (row) => {
 /** A condition for `where`: `comesTo` of the rules, in SQL. */
 export const coversDistrict = (districtId) => (row) => {
   const { provinceId } = districtOf(districtId);
-  return row.and([
-    coversProvince(provinceId)(row),
-    row.or([
-      row("services.areaDistricts", "not like", `%"${provinceId}:%`),
-      row("services.areaDistricts", "like", `%"${entryOf(districtId)}"%`),
-    ]),
-  ]);
+  // A subquery, so that only a row which passes the index's own filters is read from the table.
+  const admitsDistrict = sql`(
+    select own."areaDistricts" not like ${`%"${provinceId}:%`} or own."areaDistricts" like ${`%"${entryOf(districtId)}"%`}
+    from services as own where own.id = services.id)`;
+  return row.and([coversProvince(provinceId)(row), admitsDistrict]);
 };

@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { provinceOf } from "@tarim-agi/rules/places";
 
+import { SERVICE_INDEX } from "#server/services/searchIndex.js";
+import { indexAll, insertRows } from "#server/testing/bulkProfiles.js";
 import { idsOf } from "#server/testing/client.js";
 import { grantBadge, nearestIds, nthPlace, sampleService } from "#server/testing/experts.js";
 import { KARATAY, KUMLUCA } from "#server/testing/samples.js";
@@ -72,6 +76,22 @@ test("the order agrees with an independent haversine across page borders", async
     await (await world.expert({ showExactLocation: true, ...KONYA })).ok.post("/services", sampleService());
     const rest = await world.visitor.all("/services?near=37.87,32.49", first.nextPage);
     assert.deepEqual(idsOf([...first.items, ...rest]), nearestIds(services, KONYA, byOwner));
+  });
+
+  await t.test("a word with too many matches to sort gives the same order", async () => {
+    const { db } = world.context;
+    const wanted = services.filter(({ title, categoryId }) => title.includes("sulama") && categoryId === 102);
+    const row = await db.selectFrom("services").selectAll().where("id", "=", wanted[0].id).executeTakeFirst();
+    const copies = Array.from({ length: MOST_COUNTED }, () => ({
+      ...row,
+      id: randomUUID(),
+      categoryId: 103,
+    }));
+    await insertRows(db, "services", copies);
+    await indexAll(db, SERVICE_INDEX);
+
+    const listed = await world.visitor.all("/services?near=37.87,32.49&q=damla&category=102");
+    assert.deepEqual(idsOf(listed), nearestIds(wanted, KONYA, byOwner));
   });
 });
 
