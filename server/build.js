@@ -50,6 +50,8 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
     frameworkErrors: answerError,
     // Requests that are on their way in are answered, not met with an English 503.
     return503OnClosing: false,
+    // Loading the routes can take a busy machine longer than the 10 s after which a start would fail.
+    pluginTimeout: 0,
   });
   app.decorate("context", context);
   app.decorate("jobs", createScheduler(context, app.log));
