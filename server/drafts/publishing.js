@@ -18,6 +18,6 @@ export function publishingRoute(publish, { body, queueKey, ...options }) {
       return outcome;
     });
   const publishInTurn = (context, caller, post) =>
-    oneAtATime(context, queueKey?.(post) ?? caller.id, () => publishDraft(context, caller, post));
+    oneAtATime(queueKey?.(post) ?? caller.id, () => publishDraft(context, caller, post));
   return creationRoute(publishInTurn, { ...options, body: body.shape({ draftRevision: revisionField() }) });
 }

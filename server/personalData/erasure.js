@@ -54,7 +54,7 @@ async function eraseAccount(context, id, mayBegin) {
       await updateProfile(context.db, id, { deletionRequestedAt: LONG_AGO });
       return true;
     });
-  if (await oneAtATime(context, id, begin))
+  if (await oneAtATime(id, begin))
     await inSteps(context, () =>
       withLockedProfile(context, id, (context, profile) => profile && eraseSome(context, profile)),
     );

@@ -1,8 +1,7 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 import { sql } from "kysely";
 
 import { inPageOrder, pageToken } from "./paging.js";
+import { ownTurn } from "./steps.js";
 
 // SQLite works on the server's one thread, so a long list is read in batches with other requests in between.
 const BATCH = 100;
@@ -10,7 +9,7 @@ const BATCH = 100;
 /** Every row of `find({ page, limit })`, as `present` returns it. `positionOf(row)` continues the list. */
 export async function collectBatches(find, positionOf, present = (row) => row) {
   const items = [];
-  for (let page; ; await nextTurn()) {
+  for (let page; ; await ownTurn()) {
     const rows = await find({ page, limit: BATCH });
     items.push(...rows.map((row) => present(row)));
     if (rows.length < BATCH) return items;
@@ -40,7 +39,7 @@ export async function* jsonPieces(record, present) {
     for (let start = 0; start < value.length; start += BATCH) {
       const items = value.slice(start, start + BATCH).map((item) => `\n  ${JSON.stringify(present(item))}`);
       yield (start > 0 ? "," : "") + items.join();
-      await nextTurn();
+      await ownTurn();
     }
     yield "]";
   }

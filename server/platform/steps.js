@@ -1,29 +1,19 @@
-import { setTimeout as pause } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
 
-import { isPostgres } from "./database/columns.js";
+// SQLite works on the server's one thread, so whatever runs there holds up every request.
 
-// SQLite works on the server's one thread, and waiting requests are served between steps. All long
-// work keeps the same gaps, or one job would fill another's.
-const GAP_MS = { least: 3, most: 25 };
-const LONG_MS = 15;
-let gapEndsAt = 0;
+// Lets a command in another process take the write lock between two steps.
+const GAP_MS = 3;
 
-async function betweenGaps({ db }, work) {
-  if (isPostgres(db)) return work();
-  while (performance.now() < gapEndsAt) await pause(gapEndsAt - performance.now());
-  const startedAt = performance.now();
-  try {
-    return await work();
-  } finally {
-    const ms = performance.now() - startedAt;
-    if (ms > LONG_MS) gapEndsAt = performance.now() + Math.min(GAP_MS.most, ms / 2);
-  }
-}
+let lastTurn = Promise.resolve();
+
+/** Waits for a turn of the event loop that no other caller gets. Requests are served between any two. */
+export const ownTurn = () => (lastTurn = lastTurn.then(() => nextTurn()));
 
 /** Does long work a little at a time: `step` returns whether there is more. A job's `signal` ends it. */
-export async function inSteps(context, step) {
-  do await pause(GAP_MS.least, undefined, { signal: context.signal });
-  while (await betweenGaps(context, step));
+export async function inSteps({ signal }, step) {
+  do await pause(GAP_MS, undefined, { signal }).then(ownTurn);
+  while (await step());
 }
 
 const queues = new Map();
@@ -32,9 +22,9 @@ const queues = new Map();
  * Runs `work` after this server's earlier work with the same key. Transactions that want one lock wait
  * here, since at the lock each would hold a connection that other requests need.
  */
-export function oneAtATime(context, key, work) {
-  const result = Promise.resolve(queues.get(key)).then(() => betweenGaps(context, work));
-  const leave = () => (queues.get(key) === turn ? queues.delete(key) : pause(GAP_MS.least));
+export function oneAtATime(key, work) {
+  const result = Promise.resolve(queues.get(key)).then(ownTurn).then(work);
+  const leave = () => queues.get(key) === turn && queues.delete(key);
   const turn = result.then(leave, leave);
   queues.set(key, turn);
   return result;

@@ -3,6 +3,7 @@ import { createHmac, randomBytes } from "node:crypto";
 import { DAY, MINUTE } from "@tarim-agi/rules/time";
 import { LRUCache } from "lru-cache";
 
+import { ownTurn } from "./steps.js";
 import { addTotals, findTotals } from "./visitQueries.js";
 
 // How many people viewed a listing, or asked to contact its owner. Only totals reach the database,
@@ -60,6 +61,7 @@ export function createVisitCounter({ db, now }) {
     // In one order, so that two servers never wait for each other's rows.
     const ids = [...unwritten.keys()].sort();
     while (ids.length > 0) {
+      await ownTurn();
       const rows = ids.splice(0, ROWS_PER_WRITE).map((id) => ({ ...unwritten.get(id) }));
       await addTotals(db, rows);
       for (const row of rows) {
