@@ -3,6 +3,10 @@ import closeWithGrace from "close-with-grace";
 import { guardConnections } from "./platform/connections.js";
 import { HostError } from "./platform/errors.js";
 
+// The system drops a connection that finds this queue full, and its client tries again only after
+// 1, 3 and 7 s. Linux caps it at `net.core.somaxconn`.
+const BACKLOG = 16_384;
+
 const LISTEN_PROBLEMS = {
   EADDRINUSE: ({ port }) => `PORT ${port} is in use. Stop what uses it, or set another PORT.`,
   EACCES: ({ port }) => `PORT ${port} needs privileges. Set one above 1023.`,
@@ -16,7 +20,7 @@ export async function listen(app) {
   const { settings } = app.context;
   guardConnections(app.server);
   try {
-    await app.listen({ host: settings.host, port: settings.port });
+    await app.listen({ host: settings.host, port: settings.port, backlog: BACKLOG });
   } catch (error) {
     await app.close();
     throw error.code in LISTEN_PROBLEMS ? new HostError(LISTEN_PROBLEMS[error.code](settings)) : error;

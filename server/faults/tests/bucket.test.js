@@ -136,6 +136,21 @@ async function tryBucket(t) {
     }
   });
 
+  if (process.env.TEST_DATABASE_URL) {
+    await t.test("two servers share their photos without a common folder", async (t) => {
+      const installation = await startInstallation(t, { S3_URL: urlOf("tarim/ortak") });
+      const first = await installation.start();
+      installation.env.DATA_DIR += "-second";
+      const second = await installation.start();
+      const { photos } = await publishWithPhoto(await joinAs("farmer", first.url));
+      await assertPhotosServed(installation, second);
+
+      await installation.run("erase-photo", photos[0]);
+      assert.equal((await fetch(second.url + photos[0])).status, 404);
+      assert.ok(await isEmpty(await storeAt(installation.env.S3_URL)));
+    });
+  }
+
   await t.test("a backup moves from a folder to a bucket and back, or leaves the bucket empty", async (t) => {
     const S3_URL = urlOf("tarim/tasinan");
     const [first, second, third] = await Promise.all(

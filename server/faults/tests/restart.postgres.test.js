@@ -3,11 +3,13 @@ import { execFileSync } from "node:child_process";
 import { chownSync, statSync } from "node:fs";
 import { test } from "node:test";
 
+import { sql } from "kysely";
 import { io } from "socket.io-client";
 
 import { startPostgres } from "#scripts/lib/postgres.js";
 import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
 import { joinAs, until } from "#server/testing/hosted.js";
 import { startProxy } from "#server/testing/proxy.js";
 import { PASSWORD, sampleAd } from "#server/testing/samples.js";
@@ -77,6 +79,30 @@ test(
 );
 
 if (IS_FULL) {
+  test("two servers erase users who follow and answer each other, 20 times, without a deadlock", async (t) => {
+    const installation = await startInstallation(t, { RATE_LIMITS: "off" });
+    const servers = await Promise.all([installation.start(), installation.start()]);
+    const { login, token } = await joinAs("member", servers[0].url);
+    await installation.run("moderator", login);
+
+    for (let round = 0; round < 20; round += 1) {
+      const pair = await Promise.all(servers.map(({ url }) => joinAs("farmer", url)));
+      for (const [user, other] of [pair, pair.toReversed()]) {
+        await user.ok.post("/follows", { followeeId: other.id });
+        await postReply(other, await postTopic(user));
+      }
+      await Promise.all(pair.map((user) => user.ok.post("/me/deletion-request", { early: true })));
+      const erase = ({ id, origin }) =>
+        createClient(origin, token).ok.post(`/moderation/deletion-requests/${id}/complete`);
+      await Promise.all(pair.map(erase));
+    }
+
+    // A connection reports its figures when it ends.
+    await Promise.all(servers.map((server) => server.stop()));
+    const figures = sql`select deadlocks from pg_stat_database where datname = current_database()`;
+    assert.deepEqual((await installation.withDatabase((db) => figures.execute(db))).rows, [{ deadlocks: 0 }]);
+  });
+
   test("connections that go silent, as in a failover, are replaced within 15 s", async (t) => {
     const installation = await startInstallation(t);
     const url = new URL(installation.env.DATABASE_URL);

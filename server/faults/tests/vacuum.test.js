@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { readFileSync, statSync, truncateSync } from "node:fs";
 import { test } from "node:test";
 
 import { sql } from "kysely";
@@ -7,6 +7,7 @@ import { sql } from "kysely";
 import { inSnapshot } from "#server/backup/queries.js";
 import { emptyWriteAheadLog } from "#server/personalData/vacuum.js";
 import { openContext } from "#server/platform/context.js";
+import { freeBytesIn } from "#server/platform/health.js";
 import { readSettings } from "#server/platform/settings.js";
 import { startInstallation } from "#server/testing/command.js";
 
@@ -35,6 +36,15 @@ test("the log is emptied once no backup reads it, and the host's rewrite removes
     "empty-write-ahead-log is done.\n",
   );
   assert.deepEqual([logHoldsCopy(), holdsCopy()], [false, true]);
+
+  // A sparse end makes the file as large as the disk's free space, and takes none of it.
+  const { size } = statSync(databaseFile);
+  truncateSync(databaseFile, await freeBytesIn(context.folder));
+  const { code, stderr } = await installation.run("vacuum");
+  truncateSync(databaseFile, size);
+  assert.match(stderr, /^The rewrite needs \d+ MB free in DATA_DIR/);
+  assert.deepEqual([code, holdsCopy()], [1, true]);
+
   assert.equal((await installation.run("vacuum")).code, 0);
   assert.ok(!holdsCopy());
 });
