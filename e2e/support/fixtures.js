@@ -18,6 +18,18 @@ function plantSession({ token, profile }) {
 /** Waits until the app has replaced the page that the server sent, if it sent one. */
 export const takenOver = (page) => page.locator("#page").waitFor({ state: "detached" });
 
+/** Makes `goto` and `reload` wait for that too, unless they are given a `waitUntil`. */
+function waitForAppOnLoads(page) {
+  for (const method of ["goto", "reload"]) {
+    const load = page[method].bind(page);
+    page[method] = async (...given) => {
+      const response = await load(...given);
+      if (!given.at(-1)?.waitUntil) await takenOver(page);
+      return response;
+    };
+  }
+}
+
 export const test = base.extend({
   /** Options for `openWorld`, such as `settings`. Set them with `test.use`. */
   worldOptions: [{}, { option: true }],
@@ -50,8 +62,8 @@ export const test = base.extend({
         (line) => line.type() === "error" && !NETWORK_NOISE.test(line.text()) && errors.push(line.text()),
       );
       await prepare?.(page);
+      waitForAppOnLoads(page);
       await page.goto(path);
-      await takenOver(page);
       return page;
     });
 

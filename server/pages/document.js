@@ -54,13 +54,16 @@ function head({ path, isUnlisted, title, description = ABOUT_THE_APP, imageUrl, 
 
 const ASSETS = trusted(`<style id="page-styles">${STYLES}</style><script>${INLINE_SCRIPT}</script>`);
 
+// Half a page would jump when the rest arrives, so it shows only once it is whole.
+const REVEAL = trusted("<style>#page{display:flex}</style>");
+
 /** Writes a `Page` into the app's HTML file. */
 export function renderDocument(shell, page, request) {
   const site = readSite(request);
   const { body, data } = page;
   const top = html`${head(page, site.publicUrl)}${body && ASSETS}`;
   const content = html`
-    ${body && html`<div id="page">${body(site)}</div>`}
+    ${body && html`<div id="page">${body(site)}${REVEAL}</div>`}
     ${data && jsonScript("application/json", serialiseData({ ...data, site }))}
   `;
   // By functions, since a replacement string would expand the "$&" of a user's title.

@@ -10,7 +10,7 @@ import { estimateCount, findIndexed, INDEXED } from "./sitemapQueries.js";
 
 // A section is split by the first characters of its ids. So a file is one range of an index, keeps
 // its address as records come and go, and needs nothing stored.
-const RECORDS_PER_FILE = 5000;
+const RECORDS_PER_FILE = 3000;
 const FIXED_PAGES = "sayfalar";
 
 async function prefixesOf(db, section) {

@@ -4,7 +4,7 @@
   inset: 0;
   z-index: 1;
   container-type: inline-size;
-  display: flex;
+  display: none;
   flex-direction: column;
   background: var(--page);
   color: var(--text);
