@@ -102,6 +102,20 @@ test("health, the log and the metrics name a failed job and lost files, while th
   assert.equal((await visitor.get("/metrics")).status, 404);
 });
 
+test("lists that arrive at once are the same on every thread, and follow a change", async (t) => {
+  const { visitor, log, ...world } = await startLogged(t);
+  const farmer = await world.farmer();
+  const { id } = await farmer.ok.post("/ads", sampleAd());
+  for (const price of [100, 200]) {
+    await farmer.ok.put(`/ads/${id}`, { price });
+    const alone = await visitor.ok.get("/ads");
+    assert.equal(alone.items[0].price, price);
+    for (const page of await Promise.all(Array.from({ length: 40 }, () => visitor.ok.get("/ads"))))
+      assert.deepEqual(page, alone);
+  }
+  assert.deepEqual(log, []);
+});
+
 test("a reading thread's failure is logged", async (t) => {
   const errors = [];
   const installation = await startInstallation(t, { DATABASE_URL: "" });

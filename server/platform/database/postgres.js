@@ -24,9 +24,18 @@ export const connectionOptions = (connectionString) => ({
   },
 });
 
+function dropOwnConnectionsTo(connectionString) {
+  for (const [socket, target] of openSockets) if (target === connectionString) socket.destroy();
+}
+
+const otherThreads = new BroadcastChannel("drop-connections");
+otherThreads.onmessage = ({ data }) => dropOwnConnectionsTo(data);
+otherThreads.unref();
+
 /** Fails the queries that wait on this process's connections to a database. New ones replace them. */
 export function dropConnectionsTo(connectionString) {
-  for (const [socket, target] of openSockets) if (target === connectionString) socket.destroy();
+  dropOwnConnectionsTo(connectionString);
+  otherThreads.postMessage(connectionString);
 }
 
 export function createPool(connectionString, options) {
@@ -37,7 +46,7 @@ export function createPool(connectionString, options) {
     .on("connect", (client) => client.on("error", ignore));
 }
 
-export function postgresDialect(connectionString) {
+export function postgresDialect(connectionString, poolOptions) {
   const onCreateConnection = (connection) => connection.executeQuery(CompiledQuery.raw(SESSION));
-  return new PostgresDialect({ pool: createPool(connectionString), onCreateConnection });
+  return new PostgresDialect({ pool: createPool(connectionString, poolOptions), onCreateConnection });
 }

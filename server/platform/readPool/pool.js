@@ -9,47 +9,59 @@ const THREADS = Math.min(2, availableParallelism() - 1);
 // Enough to keep the threads busy while this one takes requests in and sends responses out.
 const READS_IN_HAND = 28;
 
+// PostgreSQL does not block this thread, so others start only when it has this many reads in hand.
+const OWN_READS_ON_POSTGRES = 4;
+
+function startThreads({ context, log }, moduleUrl) {
+  const { databaseFile: file, settings } = context;
+  const url = settings.databaseUrl;
+  if (THREADS === 0 || !(file || url)) return null;
+  return new Piscina({
+    filename: import.meta.resolve("./worker.js"),
+    workerData: { moduleUrl, file, url },
+    minThreads: url ? 0 : 1,
+    maxThreads: THREADS,
+    idleTimeout: MINUTE,
+    // So a second thread starts only when the first has its hands full.
+    concurrentTasksPerWorker: READS_IN_HAND / THREADS,
+    // A thread that blocks while it is idle would not notice that a connection has closed.
+    atomics: url ? "disabled" : "sync",
+    recordTiming: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  }).on("error", (error) => log.error({ err: error }, "a reading thread failed"));
+}
+
 /**
- * SQLite works on the thread that calls it, so the busiest reads share their load with other
- * threads, each with a connection of its own. `reads` maps names to `{ read, shape }`, and is what
- * the module at `moduleUrl` exports. Returns `handlerFor(name)`.
+ * The busiest reads share their load with other threads, each with connections of its own. `reads`
+ * maps names to `{ read, shape }`, and is what the module at `moduleUrl` exports. Returns
+ * `handlerFor(name)`.
  */
 export function useReadPool(app, moduleUrl, reads) {
   const { context } = app;
-  const pool =
-    context.databaseFile && THREADS > 0
-      ? new Piscina({
-          filename: import.meta.resolve("./worker.js"),
-          workerData: { moduleUrl, file: context.databaseFile },
-          minThreads: 1,
-          maxThreads: THREADS,
-          idleTimeout: MINUTE,
-          // So a second thread starts only when the first has its hands full.
-          concurrentTasksPerWorker: READS_IN_HAND / THREADS,
-          recordTiming: false,
-          resourceLimits: { maxYoungGenerationSizeMb: 8 },
-        }).on("error", (error) => app.log.error({ err: error }, "a reading thread failed"))
-      : null;
-  app.addHook("onClose", async () => pool?.destroy());
+  const pool = startThreads(app, moduleUrl);
+  app.addHook("onClose", async () => pool?.close());
 
-  let inHand = 0;
-  async function askThread(task) {
-    if (!pool || inHand >= READS_IN_HAND) return null;
-    inHand += 1;
+  const ownShare = context.settings.databaseUrl ? OWN_READS_ON_POSTGRES : 0;
+  const inHand = { own: 0, threads: 0 };
+  async function counting(reader, reading) {
+    inHand[reader] += 1;
     try {
-      return await pool.run(task);
-    } catch (error) {
-      app.log.error({ err: error, read: task.name }, "a reading thread failed");
-      return null;
+      return await reading;
     } finally {
-      inHand -= 1;
+      inHand[reader] -= 1;
     }
   }
 
+  const askThread = (task) =>
+    counting("threads", pool.run(task)).catch((error) => {
+      app.log.error({ err: error, read: task.name }, "a reading thread failed");
+    });
+
   return (name) =>
     async ({ caller, query }, reply) => {
-      const json = await askThread({ name, caller, query, now: context.now() });
-      if (!json) return reads[name].read(context, caller, query);
+      const isForThread = pool && inHand.own >= ownShare && inHand.threads < READS_IN_HAND;
+      const json = isForThread && (await askThread({ name, caller, query, now: context.now() }));
+      if (!json) return counting("own", reads[name].read(context, caller, query));
       return reply.type("application/json; charset=utf-8").send(Buffer.from(json.buffer, 0, json.length));
     };
 }
