@@ -74,8 +74,12 @@ const TOURS = {
     "/kesfet>kişi",
     "/hesap-silme>Hesabımın silinmesini iste",
   ],
-  applicant: ["/hesap", "/hesap/dogrulama>Başvuruyu gönder"],
-  moderator: ["/moderasyon>Şikâyet>Kararlar>Rozetliler>Günlük", "/moderasyon/basvuru/:id>Yakınlaştır>Reddet"],
+  applicant: ["/hesap", "/hesap/dogrulama>Başvuruyu gönder>Belgemi nereden alırım?"],
+  moderator: [
+    "/moderasyon>Şikâyet>Kararlar>Rozetliler>Günlük>Özet",
+    "/moderasyon/icerik/:targetType/:targetId>Düzelt",
+    "/moderasyon/basvuru/:id>Yakınlaştır>Reddet",
+  ],
 };
 
 const NARROWEST = { width: 320, height: 2400 };

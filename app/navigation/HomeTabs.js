@@ -1,12 +1,15 @@
 import { Platform, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import CountBadge from "#/components/ui/CountBadge";
 import Icon from "#/components/ui/Icon";
 import Text from "#/components/ui/Text";
 import { useLayout } from "#/hooks/useLayout";
 import { useToastClearance } from "#/hooks/useToastClearance";
+import { useWaitingCount } from "#/hooks/useWaitingWork";
 import { useIsKeyboardOpen } from "#/hooks/useWindowInsets";
 import { COMMON } from "#/text/common";
+import { TRUST_TITLES } from "#/text/trustTitles";
 import { RADIUS, TYPE_SCALE } from "#/theme/metrics";
 import { themedStyles, useFontScale } from "#/theme/ThemeProvider";
 
@@ -35,6 +38,7 @@ function useLabelSize() {
 function TabBar({ state, navigation, bottom }) {
   const labelSize = useLabelSize();
   const styles = useStyles();
+  const waitingCount = useWaitingCount();
   return (
     <View
       role="navigation"
@@ -45,11 +49,19 @@ function TabBar({ state, navigation, bottom }) {
       {TAB_ROUTES.map(({ name, title, tab }, index) => {
         const isActive = state.index === index;
         const tone = isActive ? "primary" : "muted";
+        const waiting = name === "Account" ? waitingCount : 0;
         // The lists listen for this event to scroll to their top.
         const onReselect = () =>
           navigation.emit({ type: "tabPress", target: state.routes[index].key, canPreventDefault: true });
         return (
-          <TabLink key={name} name={name} isActive={isActive} onReselect={onReselect} style={styles.tab}>
+          <TabLink
+            key={name}
+            name={name}
+            isActive={isActive}
+            onReselect={onReselect}
+            aria-label={waiting ? `${title}, ${TRUST_TITLES.waiting(waiting)}` : undefined}
+            style={styles.tab}
+          >
             <Icon
               name={isActive ? tab.activeIcon : tab.icon}
               size={24}
@@ -60,6 +72,7 @@ function TabBar({ state, navigation, bottom }) {
               {title}
             </Text>
             <View style={[styles.marker, isActive && styles.activeMarker]} />
+            <CountBadge count={waiting} style={styles.waiting} />
           </TabLink>
         );
       })}
@@ -95,6 +108,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: colors.liftedShadow,
   },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 10, paddingBottom: 6 },
+  waiting: { top: 4, right: "14%" },
   lifted: { transform: [{ translateY: -2 }] },
   marker: { width: 20, height: 3, borderRadius: 2 },
   activeMarker: { backgroundColor: colors.primary },

@@ -17,7 +17,7 @@ const OPTIONS = {
 export default function QueueFilters({ value, onChange }) {
   return (
     <>
-      <HStack style={{ alignItems: "flex-start" }}>
+      <HStack wraps style={{ alignItems: "flex-start" }}>
         {Object.entries(OPTIONS).map(([name, options]) => (
           <SelectField
             key={name}
@@ -26,7 +26,7 @@ export default function QueueFilters({ value, onChange }) {
             options={options}
             value={value[name]}
             onChange={(chosen) => onChange({ ...value, [name]: chosen ?? undefined })}
-            style={FLEX.share}
+            style={FLEX.field}
           />
         ))}
       </HStack>

@@ -115,7 +115,7 @@ export default function DocumentField({ file, photo, error, pointedOut }) {
       pointedOut={pointedOut}
     >
       {preview || (
-        <HStack style={styles.wells}>
+        <HStack wraps style={styles.wells}>
           <Well
             icon="document-text-outline"
             {...TEXT.pdf.add}
@@ -139,7 +139,7 @@ export default function DocumentField({ file, photo, error, pointedOut }) {
 
 const useStyles = themedStyles((colors) => ({
   wells: { alignItems: "stretch" },
-  well: { flex: 1, minHeight: 132, gap: 4, padding: GAP },
+  well: { flexGrow: 1, flexBasis: 140, minHeight: 132, gap: 4, padding: GAP },
   preview: {
     aspectRatio: 4 / 3,
     overflow: "hidden",

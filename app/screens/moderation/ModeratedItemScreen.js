@@ -28,9 +28,9 @@ function Decisions({ item }) {
   if (useOwnProfile().id === owner.id) return <Notice tone="muted" message={MODERATION.item.own} />;
   const decision = hiding ? "undo" : "hide";
   return (
-    <HStack>
-      <CorrectionButton item={item} style={FLEX.share} />
-      <DecisionButton key={decision} decision={decision} subject={hiding ?? item} style={FLEX.share} />
+    <HStack wraps>
+      <CorrectionButton item={item} style={FLEX.field} />
+      <DecisionButton key={decision} decision={decision} subject={hiding ?? item} style={FLEX.field} />
     </HStack>
   );
 }
