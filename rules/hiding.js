@@ -24,3 +24,6 @@ export const causesOf = (hiddenBy) => Object.keys(HIDDEN_BY).filter((cause) => h
 /** Whether a moderator hid or suspended this profile, which takes its listings along. */
 export const isModerated = ({ hiddenBy }) =>
   hasCause(hiddenBy, "moderator") || hasCause(hiddenBy, "suspension");
+
+/** The causes that close every photo of an account, also those in its topics, whose words can still be read. */
+export const CLOSES_PHOTOS = HIDDEN_BY.suspension | HIDDEN_BY.deletion_request;

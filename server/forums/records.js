@@ -1,4 +1,4 @@
-import { causesOf } from "@tarim-agi/rules/hiding";
+import { causesOf, CLOSES_PHOTOS } from "@tarim-agi/rules/hiding";
 import { seesHidden } from "@tarim-agi/rules/permissions";
 
 import { toIso } from "#server/platform/http/shapes.js";
@@ -41,6 +41,7 @@ function toPost(row, viewer) {
 }
 
 export function toTopicSummary(row, viewer) {
+  const showsPhotos = !(row.authorHiddenBy & CLOSES_PHOTOS) || seesHidden(viewer, row.authorId);
   return {
     ...toPost(row, viewer),
     withdrawn: row.state === "withdrawn",
@@ -48,7 +49,7 @@ export function toTopicSummary(row, viewer) {
     categoryId: row.categoryId,
     title: row.title,
     excerpt: row.excerpt,
-    photos: JSON.parse(row.photos),
+    photos: showsPhotos ? JSON.parse(row.photos) : [],
     replyCount: row.replyCount,
     solutionReplyId: row.solutionReplyId,
     lastActivityAt: toIso(row.lastActivityAt),

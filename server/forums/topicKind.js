@@ -36,7 +36,7 @@ export default {
   async findContent({ db }, id) {
     const row = await findTopic(db, id);
     if (row?.state !== "posted") return null;
-    const { title, blocks, photos, categoryId } = toTopic(row);
+    const { title, blocks, photos, categoryId } = toTopic(row, { id: row.authorId });
     return { title, text: blocksToText(blocks), photos, categoryId, blocks };
   },
 

@@ -114,7 +114,7 @@ const AT_START = {
   adsOnPage: 1,
   servicesOnPage: 1,
   replies: 1,
-  unread: 3,
+  unread: 4,
   followerCount: 2,
   followingCount: 2,
 };
@@ -159,10 +159,10 @@ const byDeletionRequest = (name) => async (scene) => {
 };
 
 const ITEMS = {
-  ad: { words: ["Sakliilan"], photos: ["ad"], counts: { ads: 0, adsOnPage: 0, unread: 2 } },
-  service: { words: ["Saklihizmet"], counts: { servicesOnPage: 0 } },
-  topic: { words: ["Saklikonu"], photos: ["topic"], counts: { unread: 2 } },
-  reply: { words: ["Sakliyanit"], counts: { replies: 0, unread: 2 } },
+  ad: { words: ["Sakliilan"], photos: ["ad"], counts: { ads: 0, adsOnPage: 0, unread: 3 } },
+  service: { words: ["Saklihizmet"], counts: { servicesOnPage: 0, unread: 3 } },
+  topic: { words: ["Saklikonu"], photos: ["topic"], counts: { unread: 3 } },
+  reply: { words: ["Sakliyanit"], counts: { replies: 0, unread: 3 } },
 };
 
 const ONE_TIE_LESS = { followerCount: 1, followingCount: 1 };
@@ -170,9 +170,12 @@ const OWNERS = {
   farmer: {
     words: ["Sakliciftlik", "Sakliilan"],
     photos: ["profile", "ad"],
-    counts: { ...ONE_TIE_LESS, ads: 0, adsOnPage: undefined, unread: 0 },
+    counts: { ...ONE_TIE_LESS, ads: 0, adsOnPage: undefined, unread: 1 },
   },
-  expert: { words: ["Sakliuzman", "Saklihizmet"], counts: { ...ONE_TIE_LESS, servicesOnPage: undefined } },
+  expert: {
+    words: ["Sakliuzman", "Saklihizmet"],
+    counts: { ...ONE_TIE_LESS, servicesOnPage: undefined, unread: 3 },
+  },
 };
 
 for (const [type, expected] of Object.entries(ITEMS)) {
@@ -185,8 +188,15 @@ for (const [type, expected] of Object.entries(ITEMS)) {
 for (const [name, expected] of Object.entries(OWNERS)) {
   test(`a hidden, suspended or leaving ${name} shows nowhere, and neither do their listings`, async (t) => {
     const scene = await startScene(t);
-    for (const hide of [byModerator("profile", name), bySuspension(name), byDeletionRequest(name)])
-      await assertHides(scene, expected, hide);
+    await assertHides(scene, expected, byModerator("profile", name));
+
+    // Their topics can still be read, without a name or a photo.
+    const withTopics = expected.photos && {
+      words: [...expected.words, scene.photos.topic.url],
+      photos: [...expected.photos, "topic"],
+    };
+    for (const hide of [bySuspension(name), byDeletionRequest(name)])
+      await assertHides(scene, { ...expected, ...withTopics }, hide);
   });
 }
 

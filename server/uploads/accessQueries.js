@@ -1,3 +1,4 @@
+import { CLOSES_PHOTOS } from "@tarim-agi/rules/hiding";
 import { sql } from "kysely";
 
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
@@ -31,8 +32,10 @@ const isShownInPublic = (row, now) =>
 const selectPublic = compiledQuery((db, { ids, now }) =>
   db
     .selectFrom("uploads")
-    .select("id")
+    .innerJoin("profiles as owners", "owners.id", "uploads.ownerId")
+    .select("uploads.id")
     .where(isAmong(db, "uploads.id", ids))
+    .where(sql`(owners."hiddenBy" & ${sql.lit(CLOSES_PHOTOS)}) = 0`)
     .where((row) => isShownInPublic(row, now)),
 );
 
