@@ -128,7 +128,7 @@ export const PRIVACY = {
       ],
       [
         "Silmenin ulaşamadıkları",
-        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez." +
+        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez. Silinen kayıtların parçaları, sunucuya bakım yapılana kadar diskinde kalabilir; bunlar uygulamada görünmez." +
           (operatorContact ? " Yedeklerin ne kadar tutulduğunu veri sorumlusuna sorabilirsiniz." : ""),
       ],
     ].filter(Boolean),
