@@ -1,28 +1,27 @@
-import { setImmediate } from "node:timers/promises";
-
 import { expiryCutoff } from "@tarim-agi/rules/adLife";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { notify } from "#server/notifications/notify.js";
+import { inSteps } from "#server/platform/steps.js";
 import { atomically } from "#server/platform/transactions.js";
 import { indexRecords } from "#server/search/entryQueries.js";
 
 import { advanceExpiry, undoExpiry } from "./expiryQueries.js";
 import { AD_INDEX, EXPIRY_STEPS } from "./searchIndex.js";
 
-const BATCH = 50;
+// SQLite takes up to 10 ms to erase a long ad's words from the index.
+const BATCH = 10;
 
 /** Calls `change` until it finds no more ads, and `handle` with each batch, in the batch's transaction. */
-async function inBatches(context, change, handle) {
-  const runBatch = async (context) => {
-    const ads = await change(context.db);
-    await handle(context, ads);
-    return ads.length;
-  };
-  // SQLite returns without yielding, so requests get their turn between batches.
-  while ((await atomically(context, runBatch)) === BATCH) await setImmediate();
-}
+const inBatches = (context, change, handle) =>
+  inSteps(context, () =>
+    atomically(context, async (context) => {
+      const ads = await change(context.db);
+      await handle(context, ads);
+      return ads.length === BATCH;
+    }),
+  );
 
 const warnOwner = (context, { id, ownerId, title }) =>
   notify(context, [ownerId], {

@@ -13,7 +13,7 @@ import { toAd, toOwnAd } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
 import { addStats } from "./stats.js";
 
-const ERASED_AT_ONCE = 25;
+const ERASED_AT_ONCE = 5;
 
 export default {
   name: "ad",
