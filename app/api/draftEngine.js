@@ -1,5 +1,6 @@
 import { DRAFT_LIMITS } from "@tarim-agi/rules/limits";
 
+import { createRetries, isTemporary } from "./retries.js";
 import { createUploadQueue } from "./uploadQueue.js";
 
 const workIn = ({ content, photos }) => JSON.stringify([content, photos.map(({ key }) => key)]);
@@ -13,10 +14,11 @@ const interruption = (code) => Object.assign(new Error(code), { code });
  * - `account`: `{ list, save, discard }`, the routes of `/me/drafts`
  * - `upload`: as `createUploadQueue` takes it
  * - `session()`: `{ ownerId, canSync }`
+ * - `wait(milliseconds)`: resolves after that time
  * - `writer`: a name that no other device, tab or run of the app has
  * - `device`: "phone" or "computer"
  */
-export function createDraftEngine({ drafts, account, upload, session, writer, device }) {
+export function createDraftEngine({ drafts, account, upload, session, wait, writer, device }) {
   const openEditors = new Set();
   const isOpen = (id) => [...openEditors].some((editor) => editor.id === id);
   const ownDrafts = () => drafts.allOf(session().ownerId);
@@ -30,8 +32,15 @@ export function createDraftEngine({ drafts, account, upload, session, writer, de
     return outcome;
   }
 
+  const retryLater = createRetries(() => sync().then(uploads.run), wait);
+  function noteFailure(error) {
+    // A device that has gone offline syncs when it is back.
+    if (isTemporary(error) && session().canSync) retryLater();
+  }
+
   const uploads = createUploadQueue({
     upload,
+    onFailed: noteFailure,
     waitingKeys: () =>
       ownDrafts()
         .flatMap(({ photos, isDiscarded }) => (isDiscarded ? [] : photos))
@@ -124,7 +133,7 @@ export function createDraftEngine({ drafts, account, upload, session, writer, de
       if (!isDiscarded && isSynced) continue;
       await (isDiscarded ? pushDiscard : push)(id).catch((error) => {
         // One refused draft holds up no other. Without a response, the account may hold a copy that a pull would double.
-        if (!(error.status < 500)) throw error;
+        if (isTemporary(error) || error.status >= 500) throw error;
       });
     }
   }
@@ -145,7 +154,7 @@ export function createDraftEngine({ drafts, account, upload, session, writer, de
   }
 
   /** A run that fails leaves its drafts unsynced for the next, and never rejects. */
-  const whenPossible = (work) => inTurn(() => session().canSync && work()).catch(() => {});
+  const whenPossible = (work) => inTurn(() => session().canSync && work()).catch(noteFailure);
 
   /** Sends this device's changes to the account. */
   const send = () => whenPossible(pushAll);

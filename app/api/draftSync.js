@@ -21,6 +21,7 @@ export const draftEngine = createDraftEngine({
     const { token, profile } = useSession.getState();
     return { ownerId: profile?.id, canSync: Boolean(token) && !isLeaving() && isOnline() };
   },
+  wait: (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds)),
   writer: uuid(),
   device: DEVICE_KIND,
 });

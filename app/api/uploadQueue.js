@@ -5,7 +5,7 @@ import { createStore } from "zustand/vanilla";
  * other. `upload(key, onProgress)` returns the URL, or null if this device lacks the file. The store
  * holds `{ progress, problem, isElsewhere }` by key.
  */
-export function createUploadQueue({ waitingKeys, upload, onUploaded }) {
+export function createUploadQueue({ waitingKeys, upload, onUploaded, onFailed }) {
   const store = createStore(() => ({}));
   const note = (key, state) => store.setState({ [key]: state });
   const nextKey = () =>
@@ -19,6 +19,7 @@ export function createUploadQueue({ waitingKeys, upload, onUploaded }) {
         else note(key, { isElsewhere: true });
       } catch (error) {
         note(key, { problem: error.message });
+        onFailed?.(error);
       }
     }
   }

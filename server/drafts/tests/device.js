@@ -14,10 +14,12 @@ function storageOn(disk) {
 
 /**
  * The app's draft code on a line that a test controls. `line` is "up", "down", "losesResponses" or "delays",
- * which holds requests back until `deliverLate`. `files` maps a photo's key to its bytes.
+ * which holds requests back until `deliverLate`. `files` maps a photo's key to its bytes. The app's
+ * timers run out at `passTime`, and `waits` lists their lengths.
  */
 export async function startDevice(user, disk = new Map()) {
-  const device = { line: "up", disk, files: new Map(), uploadedKeys: new Map() };
+  const device = { line: "up", disk, files: new Map(), uploadedKeys: new Map(), waits: [] };
+  const timers = [];
   const late = [];
   const pending = new Set();
 
@@ -73,6 +75,10 @@ export async function startDevice(user, disk = new Map()) {
         return url;
       },
       session: () => ({ ownerId: user.id, canSync: true }),
+      wait(milliseconds) {
+        device.waits.push(milliseconds);
+        return new Promise((resolve) => timers.push(whileRunning(resolve)));
+      },
       writer: randomUUID(),
       device: "phone",
     });
@@ -85,6 +91,7 @@ export async function startDevice(user, disk = new Map()) {
     settle,
     list: () => device.drafts.allOf(user.id).filter(({ isDiscarded }) => !isDiscarded),
     shown: () => device.drafts.find(device.editor?.id),
+    passTime: () => timers.splice(0).forEach((runOut) => runOut()),
     async deliverLate() {
       for (const request of late.splice(0).reverse()) await request();
     },

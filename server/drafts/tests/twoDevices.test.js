@@ -97,6 +97,7 @@ async function startFarmer() {
     sync: (device) => device.engine.sync(),
     restart: (device) => device.restart(),
     deliverLate: (device) => device.deliverLate(),
+    wait: (device) => device.passTime(),
     typeWhileSaving: (device) => Promise.all([device.engine.send(), setImmediate().then(() => type(device))]),
     typeWhilePublishing: (device) => Promise.all([publish(device), setImmediate().then(() => type(device))]),
     restartWhileSaving(device) {
@@ -174,7 +175,7 @@ const step = (devices, moves) =>
     fc.nat(3),
   );
 
-const WRITING = { type: 6, addPhoto: 2, save: 4, typeWhileSaving: 2, sync: 4, deliverLate: 1 };
+const WRITING = { type: 6, addPhoto: 2, save: 4, typeWhileSaving: 2, sync: 4, deliverLate: 1, wait: 1 };
 const ANYTHING = {
   ...WRITING,
   open: 2,
@@ -278,6 +279,23 @@ test("photos added offline upload with no editor open, in order, and reach the d
     posted: [["w3", "w4", "p0", "p1", "p2"]],
     drafted: [],
   });
+});
+
+test("a save or an upload that gets no response is tried again by itself, ever less often", async () => {
+  const { farmer, devices, act } = await startFarmer();
+  const [device] = devices;
+  const stored = async () =>
+    (await farmer.all("/me/drafts")).map(({ content, photos }) => [content.words, photos.length]);
+
+  await act(device, "type");
+  await act(device, "save", "down");
+  await act(device, "wait");
+  assert.deepEqual(await stored(), [[["w0"], 0]]);
+
+  await act(device, "addPhoto", "down");
+  for (const line of ["down", "down", "up", "up"]) await act(device, "wait", line);
+  assert.deepEqual(await stored(), [[["w0"], 1]]);
+  assert.deepEqual(device.waits, [10_000, 10_000, 20_000, 40_000]);
 });
 
 test("drafts that release 0.1.0 left on a device reach the account whole", async () => {
