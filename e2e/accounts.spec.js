@@ -270,12 +270,18 @@ test("after an expired sign-in, a visitor or another account sees nothing of the
 }) => {
   const [first, second] = [await world.farmer(), await world.farmer()];
   const ad = await first.ok.post("/ads", sampleAd());
-  const page = await open(`/ilan-ver?duzenle=${ad.id}`, { as: first });
+  const page = await open("/pazar", { as: first });
+  await field(page, "Ürün ara").fill("dolu vurmuş elma");
+  await page.keyboard.press("Enter");
+  const kept = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(kept).toContain("dolu vurmuş elma");
+  await page.goto(`/ilan-ver?duzenle=${ad.id}`);
   await expect(field(page, "Başlık")).toHaveValue(ad.title);
   await first.post("/auth/sign-out");
   await expect(text(page, "Oturumunuz sona erdi. Giriş yapınca")).toBeVisible();
   await signIn(page, second);
   await expect(text(page, "Bu ilan sizin değil")).toBeVisible();
+  await expect.poll(kept).not.toContain("dolu vurmuş elma");
 
   const token = await page.evaluate(() => localStorage.token);
   await page.request.post("/auth/sign-out", { headers: { authorization: `Bearer ${token}` } });

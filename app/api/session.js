@@ -17,14 +17,19 @@ export async function restoreSession() {
   if (useSession.getState().profile) useSession.setState({ token: await tokenStore.read() });
 }
 
+/** Forgets what an account searched for and looked at. */
+function forgetBrowsing() {
+  forgetSearches();
+  return wipeCache();
+}
+
 /** Follows a sign-in or sign-out in another tab, or this one would put the old account back on the device. */
 export const followOtherTabs = () =>
   watchOtherTabs(SESSION_KEY, async () => {
     const [profile, token] = await Promise.all([readKeptProfile(), tokenStore.read()]);
     if (profile?.id === useSession.getState().profile?.id) return;
     useSession.setState(profile ? { ...NO_SESSION, token, profile, deletionNotice: null } : NO_SESSION);
-    if (!profile) forgetSearches();
-    await Promise.all([loadDrafts(), wipeCache()]);
+    await Promise.all([loadDrafts(), profile ? wipeCache() : forgetBrowsing()]);
   });
 
 // Orders the profile's copies, so that a slow read cannot undo a save that overtook it.
@@ -60,21 +65,20 @@ export async function beginSession({ token, profile, newCode = null }) {
   useSession.setState({ ...NO_SESSION, token, profile, newCode, deletionNotice: null });
   usePreferences.setState({ hasBeenWelcomed: true });
   adoptProfile(profile);
-  if (before && before.id !== profile.id) await wipeCache();
+  if (before && before.id !== profile.id) await forgetBrowsing();
   else queryClient.invalidateQueries();
 }
 
 /** Goes on as a visitor after an expired sign-in. Drafts wait for their owner to come back. */
 export async function abandonSession() {
   useSession.setState(NO_SESSION);
-  await wipeCache();
+  await forgetBrowsing();
 }
 
 /** Leaves nothing of the account on the device. */
 export async function wipeSession() {
   useSession.setState(NO_SESSION);
-  forgetSearches();
   await Promise.allSettled([tokenStore.erase(), wipeDrafts(), forgetPhotosExcept([]), forgetSavedFiles()]);
   // Last: by now the account's screens have gone, and do not fetch their pages into the empty cache.
-  await wipeCache();
+  await forgetBrowsing();
 }
