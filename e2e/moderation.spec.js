@@ -183,7 +183,7 @@ test("a suspended user is told why Ara gives no number, and removes what an earl
 }) => {
   const phone = "05321234567";
   const ad = await (await world.farmer({ phone })).ok.post("/ads", sampleAd());
-  const user = await world.farmer({ phone });
+  const user = await world.expert({ phone, onCall: true });
   await user.ok.put("/me", { type: "member" });
   await (await world.moderator()).ok.post(`/moderation/profiles/${user.id}/suspend`, REASON);
 
@@ -193,8 +193,9 @@ test("a suspended user is told why Ara gives no number, and removes what an earl
 
   await page.goto("/hesap/duzenle");
   await field(page, /telefon/i).fill("");
+  await page.getByRole("switch", { checked: true }).click();
   await button(page, "Kaydet").click();
-  await expect.poll(async () => (await user.ok.get("/me")).phone).toBeNull();
+  await expect.poll(() => user.ok.get("/me")).toMatchObject({ phone: null, onCall: false });
 });
 
 test("a reported topic shows where its links lead, and a reported reply opens in its topic", async ({

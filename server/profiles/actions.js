@@ -69,9 +69,9 @@ export function changeProfile(context, id, changes) {
 
   return atomically(context, async (context) => {
     const { db } = context;
-    // Emptying a field publishes nothing, so a suspended account may do it too.
+    // Emptying a field or switching it off publishes nothing, so a suspended account may do it too.
     const touchesPage = Object.keys(profileSchema.fields).some(
-      (field) => field !== "interests" && field in changes && changes[field] !== null,
+      (field) => field !== "interests" && field in changes && ![null, false].includes(changes[field]),
     );
     const before = await (touchesPage ? lockAuthor(db, id) : lockProfile(db, id));
 

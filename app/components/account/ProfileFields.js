@@ -92,7 +92,7 @@ export default function ProfileFields({ form, photo }) {
           {...field("description")}
         />
       )}
-      {(canOfferServices(values) || field("hours").error) && <HoursFields form={form} />}
+      {shows("hours", canOfferServices(values) || profile.onCall) && <HoursFields form={form} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ test("a new Member's exact point is gone, and what is left can be removed even w
     profession: "Arıcı",
     description: "Bal",
   };
-  const farmer = await world.farmer({ ...point, ...left, photoUrl: null });
+  const farmer = await world.farmer({ ...point, ...left, photoUrl: null, onCall: true });
 
   const member = await farmer.ok.put("/me", { type: "member" });
   assert.deepEqual([member.lat, member.showExactLocation, member.phone], [null, false, left.phone]);
@@ -54,4 +54,5 @@ test("a new Member's exact point is gone, and what is left can be removed even w
     assert.equal((await farmer.put("/me", { [field]: null })).status, 422);
   for (const field of [...Object.keys(left), "photoUrl"])
     assert.equal((await farmer.ok.put("/me", { [field]: null }))[field], null);
+  assert.equal((await farmer.ok.put("/me", { onCall: false })).onCall, false);
 });
