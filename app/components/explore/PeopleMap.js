@@ -37,8 +37,9 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
 
   function open(cluster) {
     if (cluster.person) return onPerson(cluster.person);
-    const closer = viewInto(cluster, view, frame);
-    return closer ? onMove(closer) : onCluster({ ...cluster, level: pins.data.level });
+    const group = { ...cluster, level: pins.data.level };
+    const closer = viewInto(group, view, frame);
+    return closer ? onMove(closer) : onCluster(group);
   }
 
   const markers = clusters.map((cluster) => ({

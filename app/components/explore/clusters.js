@@ -5,6 +5,7 @@ import { MAP } from "#/text/explore";
 import { TOUCH_TARGET } from "#/theme/metrics";
 
 const PROVINCE_RADIUS_KM = 70;
+const DISTRICT_RADIUS_KM = 15;
 // Keeps pins that have just come apart clear of the map's buttons.
 const MARGIN = 72;
 
@@ -36,9 +37,14 @@ export function clustersOf(pins, zoom) {
 }
 
 /** The view in which a cluster comes apart, or null where its people are better listed. */
-export function viewInto({ pins, districtId }, view, frame) {
-  if (districtId || !canZoom(view, 1)) return null;
-  const points = pins.flatMap((pin) => (pin.districtId ? pin : cornersAround(pin, PROVINCE_RADIUS_KM)));
+export function viewInto({ pins, districtId, level }, view, frame) {
+  // Such a pin counts only those of its district who are in view, and its list would hold them all.
+  const isCrowd = (pin) => level === "district" && !pin.profile;
+  if ((districtId && !pins.some(isCrowd)) || !canZoom(view, 1)) return null;
+  const points = pins.flatMap((pin) => {
+    if (!pin.districtId) return cornersAround(pin, PROVINCE_RADIUS_KM);
+    return isCrowd(pin) ? cornersAround(pin, DISTRICT_RADIUS_KM) : pin;
+  });
   const closer = viewAround(points, frame, MARGIN);
   return confined({ ...closer, zoom: Math.max(closer.zoom, view.zoom + 1) });
 }
