@@ -45,6 +45,7 @@ export function changeOwnProfile(context, { id }, { base, ...sent }) {
     await followChangeOfType(context, before, { ...before, ...changes });
     const profile = await readOwnProfile(context, id);
     if ("hours" in changes || "onCall" in changes) await copyAvailability(context.db, profile);
+    if (sent.mutedPushes) context.afterCommit(() => context.realtime.emitToEach([id], "pushes:changed", {}));
     return profile;
   });
 }

@@ -2,6 +2,7 @@ import { NOTIFICATION_KINDS } from "@tarim-agi/rules/notifications";
 import { canOfferServices, canPublishAds } from "@tarim-agi/rules/permissions";
 import { Platform } from "react-native";
 
+import { refreshProfile } from "#/api/session";
 import PermissionNotice from "#/components/inbox/PermissionNotice";
 import PushToggle from "#/components/inbox/PushToggle";
 import { RowGroup } from "#/components/ui/ActionRow";
@@ -9,6 +10,7 @@ import Chapter from "#/components/ui/Chapter";
 import Notice from "#/components/ui/Notice";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
 import TopBar from "#/components/ui/TopBar";
+import { useLiveEvent } from "#/hooks/useLive";
 import { useFreshOwnProfile } from "#/hooks/useProfile";
 import { PUSH } from "#/text/inbox";
 import { INBOX_TITLES } from "#/text/inboxTitles";
@@ -17,6 +19,7 @@ const ONLY_FOR = { verification_result: canOfferServices, ad_expiring: canPublis
 
 export default function PushSettingsScreen() {
   const profile = useFreshOwnProfile();
+  useLiveEvent("pushes:changed", () => refreshProfile().catch(() => {}));
   const kinds = NOTIFICATION_KINDS.filter((kind) => ONLY_FOR[kind]?.(profile) ?? true);
   const { title, phone, web } = PUSH.whenClosed;
 

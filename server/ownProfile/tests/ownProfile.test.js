@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { KARATAY, place, sampleAd } from "#server/testing/samples.js";
+import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 import { startWorld } from "#server/testing/world.js";
 
 test("set-up must be whole, and nothing is published before it", async (t) => {
@@ -85,10 +86,12 @@ test("a field that changed since its base is refused, unless to the same value",
   assert.equal((await user.put("/me", { theme: "dark", base: "light" })).status, 422);
 });
 
-test("switches that two devices turn at once add up", async (t) => {
+test("switches that two devices turn at once add up, and the account's devices hear of it", async (t) => {
   const user = await (await startWorld(t)).member();
   const turn = (mutedPushes, seen) => user.ok.put("/me", { mutedPushes, base: { mutedPushes: seen } });
   await Promise.all([turn(["new_topic"], []), turn(["new_reply"], [])]);
   assert.deepEqual((await user.ok.get("/me")).mutedPushes.sort(), ["new_reply", "new_topic"]);
+  const heard = nextEvent(await connectSocket(t, user), "pushes:changed");
   assert.deepEqual((await turn([], ["new_topic"])).mutedPushes, ["new_reply"]);
+  assert.deepEqual(await heard, { recipientId: user.id });
 });
