@@ -61,6 +61,9 @@ test("the profile and the switches save only what was changed here, and a confli
   await route.fulfill({ response });
   expect((await me()).mutedPushes).toHaveLength(2);
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(2);
+
+  await farmer.ok.put("/me", { mutedPushes: [] });
+  await expect(page.getByRole("switch", { checked: false })).toHaveCount(0);
 });
 
 test("prices are saved all or none, and the last typed one wins after a lost response", async ({
@@ -98,6 +101,14 @@ test("prices are saved all or none, and the last typed one wins after a lost res
   await expect(version(page, "Kayıtlı olan")).toContainText("16 ₺");
   await button(page, "Buradakini kaydet").click();
   await expect(adCards(page)).toHaveText([/15 ₺/, /10 ₺/]);
+
+  await link(page, "Fiyatları güncelle").click();
+  await fillIn(page, { [priceOf(barley)]: "9", [priceOf(wheat)]: "17" });
+  await farmer.ok.put(`/ads/${wheat.id}`, { unit: "sack", price: 400 });
+  await button(page, "2 değişikliği kaydet").click();
+  await expect(text(page, "birimi başka bir yerde değiştirilmiş")).toBeVisible();
+  await button(page, "1 değişikliği kaydet").click();
+  await expect(adCards(page)).toHaveText([/400 ₺/, /9 ₺/]);
 });
 
 test("lists refresh when they come back into view", async ({ open, world }) => {

@@ -28,3 +28,13 @@ export function mergeSet(current, changed, base) {
   const added = changed.filter((item) => !base.includes(item));
   return [...new Set([...current.filter((item) => !isRemoved(item)), ...added])];
 }
+
+/** An ad's amounts mean something only with the fields that say what they count. */
+export const UNIT_FIELDS = ["unit", "pack"];
+export const PRICING_FIELDS = ["price", ...UNIT_FIELDS, "quantity", "minOrder"];
+
+export const hasSameUnit = (ad, other) => UNIT_FIELDS.every((name) => isSameValue(ad[name], other[name]));
+
+/** The minimum order of an ad whose quantity changes: a buyer may always take all that is left. */
+export const minOrderWithin = (quantity, { minOrder }) =>
+  quantity && minOrder > quantity ? quantity : minOrder;

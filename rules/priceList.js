@@ -1,3 +1,4 @@
+import { UNIT_FIELDS } from "./changes.js";
 import { accept, reject } from "./reading.js";
 
 // A price list is edited as cells, each named by its ad and its field, as in "<ad id>:price".
@@ -22,6 +23,10 @@ export function cellsOf(ads, valueOf = (ad, field) => ad[field]) {
   );
   return Object.fromEntries(cells);
 }
+
+/** What an ad's amounts count, as cells that are never edited: the server only checks that they still hold. */
+export const unitCellsOf = (ad) =>
+  Object.fromEntries(UNIT_FIELDS.map((field) => [cellName(ad.id, field), ad[field]]));
 
 /** The reverse of `cellsOf`. */
 export function changesIn(cells) {

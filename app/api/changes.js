@@ -1,4 +1,4 @@
-import { isSameValue } from "@tarim-agi/rules/changes";
+import { isSameValue, PRICING_FIELDS, UNIT_FIELDS } from "@tarim-agi/rules/changes";
 
 import { confirm } from "#/stores/messages";
 import { CONFLICT, describeField } from "#/text/conflicts";
@@ -9,16 +9,20 @@ const unconfirmed = new Map();
 // A district is only valid with its province, so the two are sent, or left out, together.
 const withProvince = (names) => (names.includes("districtId") ? [...names, "provinceId"] : names);
 
+// So are an ad's amounts and its unit, or a price for a kilogram could be saved as that of a ton.
+const isPricing = (name) => PRICING_FIELDS.includes(name);
+const withPricing = (names) => (names.some(isPricing) ? [...new Set([...names, ...PRICING_FIELDS])] : names);
+
 const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
 
 async function askWhichToKeep(names, { values, current, describe }) {
   const comparisons = names
     .filter((name) => name !== "provinceId")
-    .map((name) => {
+    .map(async (name) => {
       const { label, format } = describe(name);
-      return { label, mine: format(values[name] ?? null), theirs: format(current[name]) };
+      return { label, mine: await format(values[name] ?? null), theirs: await format(current[name]) };
     });
-  return confirm({ ...CONFLICT.question, comparisons });
+  return confirm({ ...CONFLICT.question, comparisons: await Promise.all(comparisons) });
 }
 
 /**
@@ -54,17 +58,20 @@ export function saveChanges({ id, base, values, send, describe = describeField }
     const isOwnValue = (name) =>
       earlier.some((sent) => name in sent && isSameValue(sent[name], current[name]));
     const foreign = Object.keys(current).filter((name) => !isOwnValue(name));
-    const contested = foreign.filter(isChanged);
+    const hasOtherUnit = UNIT_FIELDS.some(
+      (name) => foreign.includes(name) || (name in base && isChanged(name)),
+    );
+    const contested = foreign.filter((name) => isChanged(name) || (hasOtherUnit && isPricing(name)));
     if (contested.length === 0) return foreign;
 
     const keepsMine = await askWhichToKeep(contested, { values, current, describe });
     if (keepsMine === null) throw error;
-    const kept = keepsMine ? withProvince(contested) : [];
-    return foreign.filter((name) => !kept.includes(name));
+    if (keepsMine) return foreign.filter((name) => !withProvince(contested).includes(name));
+    return hasOtherUnit ? [...foreign, ...withPricing(contested)] : foreign;
   }
 
   // A field that was set back after a lost response must be sent again.
   const wasSent = (name) => earlier.some((sent) => name in sent);
   const names = Object.keys(values).filter((name) => isChanged(name) || wasSent(name));
-  return attempt(withProvince(names), base);
+  return attempt(withProvince(withPricing(names).filter((name) => name in values)), base);
 }

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { cellsOf, readCellName } from "@tarim-agi/rules/priceList";
+import { cellsOf, readCellName, unitCellsOf } from "@tarim-agi/rules/priceList";
 import { useCallback } from "react";
 
 import { adsApi } from "#/api/ads";
@@ -53,13 +53,17 @@ export async function changePrices(ads, cells) {
       format: (value) => (value === null ? CONFLICT.empty : withUnit({ ...ad, [field]: value })),
     };
   }
+  function send({ base, ...changes }) {
+    const changed = ads.filter(({ id }) => Object.keys(changes).some((name) => readCellName(name).id === id));
+    return adsApi.changePrices({ ...changes, base: Object.assign(base, ...changed.map(unitCellsOf)) });
+  }
   try {
     const { items } = await saveChanges({
       id: "prices",
       base: cellsOf(ads),
       values: cells,
       describe,
-      send: adsApi.changePrices,
+      send,
     });
     updateCopies(items);
     return items;

@@ -1,4 +1,4 @@
-import { isSameValue } from "@tarim-agi/rules/changes";
+import { hasSameUnit, isSameValue, PRICING_FIELDS } from "@tarim-agi/rules/changes";
 import { slotsOf } from "@tarim-agi/rules/photos";
 import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 import { useEffect, useEffectEvent, useMemo } from "react";
@@ -23,9 +23,12 @@ function caughtUp({ content, photos }, post, toTyped) {
     { ...toTyped(base), photos: base.photos },
     { ...toTyped(post), photos: post.photos },
   ];
-  const outdated = Object.keys(now).filter(
-    (name) => isSameValue(typed[name], was[name]) && !isSameValue(was[name], now[name]),
-  );
+  const isTouched = (name) => !isSameValue(typed[name], was[name]);
+  // Amounts never pass into another unit unseen: saving asks about them.
+  const isUnitInDoubt = !hasSameUnit(typed, now) && PRICING_FIELDS.some(isTouched);
+  const outdated = Object.keys(now)
+    .filter((name) => !isTouched(name) && !isSameValue(was[name], now[name]))
+    .filter((name) => !(isUnitInDoubt && PRICING_FIELDS.includes(name)));
   if (outdated.length === 0) return null;
 
   const take = (values) => Object.fromEntries(outdated.map((name) => [name, values[name]]));
@@ -39,7 +42,7 @@ function caughtUp({ content, photos }, post, toTyped) {
 /**
  * The form of an ad, service, topic or reply, with its draft. It calls `publish` for a new post, and
  * `change` for the one with `postId`; `source` is that post's query. `isReady` may ask a last question about the
- * values, and `onDone` gets the saved post.
+ * values, `describe` is as `saveChanges` takes it, and `onDone` gets the saved post.
  */
 export function usePostForm({
   kind,
@@ -50,6 +53,7 @@ export function usePostForm({
   schema,
   publish,
   change,
+  describe,
   isReady,
   onDone,
   onProblem,
@@ -91,7 +95,7 @@ export function usePostForm({
     // Release 0.1.0 kept no base, so its user is asked about every field that differs from the post.
     const { base = {} } = form.values;
     const send = (changes) => change({ ...changes, id: postId });
-    const post = await saveChanges({ id: postId, base, values, send }).catch((error) => {
+    const post = await saveChanges({ id: postId, base, values, send, describe }).catch((error) => {
       // The editor then offers to publish it anew.
       if (error.status === 404) source?.refetch();
       throw error;

@@ -5,6 +5,7 @@ import { useEffect, useState } from "react";
 import { adsApi } from "#/api/ads";
 import { KEYS } from "#/api/keys";
 import { productsApi } from "#/api/products";
+import { CONFLICT, describeField } from "#/text/conflicts";
 
 const TYPING_PAUSE_MS = 250;
 
@@ -56,3 +57,10 @@ export const useGoingPrice = (product) =>
     enabled: Boolean(product),
     ...FLEETING,
   }).data?.perKg;
+
+/** As `describeField`, with a product's name from the server, which alone has the catalogue. */
+export function describeAdField(name) {
+  const nameOf = async (product) =>
+    (product && (await productsApi.propose({ product })).product?.name) ?? CONFLICT.productOfTitle;
+  return { ...describeField(name), ...(name === "productId" && { format: nameOf }) };
+}

@@ -72,7 +72,11 @@ test("gathering loses nobody, and leaves no pin on another", () => {
 test("a pin that counts part of a district zooms in, and one at the district's centre is listed", () => {
   const pin = { lat: 37.9, lng: 32.6, districtId: 1827, count: 2, profile: null };
   const tap = (level) =>
-    viewInto({ pins: [pin], districtId: pin.districtId, level }, { ...pin, zoom: 8 }, { width: 360, height: 480 });
+    viewInto(
+      { pins: [pin], districtId: pin.districtId, level },
+      { ...pin, zoom: 8 },
+      { width: 360, height: 480 },
+    );
   expect(tap("district").zoom).toBeGreaterThanOrEqual(9);
   expect(tap("point")).toBeNull();
 });

@@ -17,6 +17,7 @@ export const CONFLICT = {
   mine: "Buradaki",
   theirs: "Kayıtlı olan",
   empty: "Boş",
+  productOfTitle: "Başlıkta yazan",
 };
 
 const categoryName = (id) => categoryOf(id).name;

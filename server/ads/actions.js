@@ -11,6 +11,7 @@ import {
   renewed,
   sold,
 } from "@tarim-agi/rules/adLife";
+import { minOrderWithin } from "@tarim-agi/rules/changes";
 import { hasCause } from "@tarim-agi/rules/hiding";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
@@ -140,7 +141,8 @@ export function editAd(context, caller, id, { base, ...changes }) {
   return withOwnAd(context, caller, id, async (context, ad) => {
     const current = toAd(ad, context.now());
     requireNoConflict(current, changes, base);
-    const content = validated(adSchema, { ...current, ...changes });
+    const minOrder = minOrderWithin(changes.quantity, current);
+    const content = validated(adSchema, { ...current, minOrder, ...changes });
     await attachPhotos(context, ad, content);
     if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
     return saveAd(context, caller, id, {

@@ -1,6 +1,7 @@
-import { cellName, cellsOf } from "@tarim-agi/rules/priceList";
+import { isSameValue } from "@tarim-agi/rules/changes";
+import { cellsOf, unitCellsOf } from "@tarim-agi/rules/priceList";
 
-import { breaksRule, invalid, requireNoConflict } from "#server/platform/errors.js";
+import { breaksRule, requireNoConflict } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
@@ -8,13 +9,13 @@ import { editAd } from "./actions.js";
 import { findAdsOf } from "./queries.js";
 import { toAd } from "./records.js";
 
-/** A refusal names the cell that caused it, such as a quantity below the ad's minimum order. */
-function editRow(context, caller, { id, ...changes }) {
-  return editAd(context, caller, id, changes).catch((error) => {
-    throw error.fields
-      ? invalid({ [cellName(id, "quantity" in changes ? "quantity" : "price")]: error.message })
-      : error;
-  });
+function requireSeenUnit(ad, base = {}) {
+  const isSeen = ([name, value]) => !Object.hasOwn(base, name) || isSameValue(base[name], value);
+  if (Object.entries(unitCellsOf(ad)).every(isSeen)) return;
+  throw breaksRule(
+    "unit_changed",
+    `“${ad.title}” ilanının birimi başka bir yerde değiştirilmiş. Son hâline bakıp yeniden kaydedin.`,
+  );
 }
 
 /** Changes the prices and quantities of several of the caller's ads, all or none. */
@@ -24,10 +25,11 @@ export function changePrices(context, caller, { prices, base }) {
     const ads = (await findAdsOf(context.db, caller.id)).map((row) => toAd(row, context.now()));
     if (prices.some(({ id }) => !ads.some((ad) => ad.id === id)))
       throw breaksRule("ad_missing", "İlanlardan biri silindiği için liste kaydedilmedi. Yeniden kaydedin.");
+    for (const ad of ads) requireSeenUnit(ad, base);
     requireNoConflict(cellsOf(ads), cellsOf(prices), base);
 
     const items = [];
-    for (const change of prices) items.push(await editRow(context, caller, change));
+    for (const { id, ...changes } of prices) items.push(await editAd(context, caller, id, changes));
     return { items };
   });
 }

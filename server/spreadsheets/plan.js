@@ -1,7 +1,7 @@
 import { doubtAbout } from "@tarim-agi/rules/adDoubts";
-import { readAdPrice } from "@tarim-agi/rules/adFields";
+import { readAdPrice, readAdQuantity } from "@tarim-agi/rules/adFields";
 import { OTHER_CATEGORY, productOf } from "@tarim-agi/rules/catalogue/products";
-import { isSameValue } from "@tarim-agi/rules/changes";
+import { isSameValue, minOrderWithin, PRICING_FIELDS, UNIT_FIELDS } from "@tarim-agi/rules/changes";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { check } from "@tarim-agi/rules/schemas/check";
@@ -14,9 +14,6 @@ import { COLUMNS } from "./columns.js";
 import { fieldsChangedSince } from "./versions.js";
 
 const FIELDS = Object.values(COLUMNS).flatMap(({ fields = [] }) => fields);
-
-// The values of each group mean something only together, so one is never kept without the others.
-const COUPLED = { unit: ["price", "quantity"], districtId: ["provinceId"] };
 
 const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
 const plainKey = (cell) => fold(plainLine(String(cell ?? "")));
@@ -55,19 +52,29 @@ function planNew(typed, problems, home) {
   };
 }
 
+/** The `changed` fields that would undo a later change, with those that mean something only beside them. */
+function conflictsAmong(changed, outdated) {
+  const hasOtherUnit = [...changed, ...outdated].some((name) => UNIT_FIELDS.includes(name));
+  const coupled = { quantity: ["minOrder"], districtId: ["provinceId"] };
+  const affected = outdated.flatMap((name) =>
+    hasOtherUnit && PRICING_FIELDS.includes(name) ? PRICING_FIELDS : [name, ...(coupled[name] ?? [])],
+  );
+  return changed.filter((name) => affected.includes(name));
+}
+
 function planEdit(saved, typed, problems, version) {
-  // What a sack held says nothing about a crate.
-  const pack = (typed.unit ?? saved.unit) === saved.unit ? saved.pack : null;
-  const { ad, fields } = validate({ ...saved, pack, ...typed }, problems);
+  // What a sack held, or how many there were, says nothing about crates.
+  const implied =
+    (typed.unit ?? saved.unit) === saved.unit
+      ? { minOrder: minOrderWithin(readAdQuantity(typed.quantity ?? "").value, saved) }
+      : { pack: null, quantity: null, minOrder: null };
+  const { ad, fields } = validate({ ...saved, ...implied, ...typed }, problems);
   if (fields) return { action: "error", ad: { ...ad, id: saved.id }, fields };
 
-  const changed = FIELDS.filter((name) => !isSameValue(ad[name], saved[name]));
+  const changed = [...FIELDS, "minOrder"].filter((name) => !isSameValue(ad[name], saved[name]));
   if (changed.length === 0) return { action: "unchanged", ad: { ...ad, id: saved.id } };
 
-  const outdated = version
-    ? fieldsChangedSince(version, saved).flatMap((name) => [name, ...(COUPLED[name] ?? [])])
-    : [];
-  const conflicts = changed.filter((name) => outdated.includes(name));
+  const conflicts = conflictsAmong(changed, version ? fieldsChangedSince(version, saved) : []);
   return {
     action: "update",
     ad: { ...ad, id: saved.id },

@@ -1,4 +1,5 @@
 import { priceField } from "@tarim-agi/rules/adFields";
+import { hasSameUnit } from "@tarim-agi/rules/changes";
 import { formatLiraAmount } from "@tarim-agi/rules/money";
 import { cellsOf } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
@@ -17,7 +18,8 @@ import { OWN_ADS } from "#/text/ownAds";
 import PriceField from "./PriceField";
 
 export default function PriceSheet({ ad, onClose }) {
-  const [seen] = useState(ad);
+  const [seen, setSeen] = useState(ad);
+  if (!hasSameUnit(seen, ad)) setSeen(ad);
   const perKg = useGoingPrice(ad.productId);
   const confirmPrice = usePriceCheck({ perKg, earlier: seen });
   const form = useForm({

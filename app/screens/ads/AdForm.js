@@ -19,6 +19,7 @@ import { useGoBack } from "#/hooks/useNavigationActions";
 import { changeAd, publishAd, useOwnAdCounts } from "#/hooks/useOwnAds";
 import { useDraftPhotos } from "#/hooks/usePhotos";
 import { usePostForm } from "#/hooks/usePostForm";
+import { describeAdField } from "#/hooks/useProducts";
 import { useTapPause } from "#/hooks/useTapPause";
 import { toast } from "#/stores/messages";
 import { AD_EDITOR } from "#/text/adEditor";
@@ -46,6 +47,7 @@ export default function AdForm({ title, editor }) {
     schema: adSchema,
     publish: publishAd,
     change: changeAd,
+    describe: describeAdField,
     async isReady(ad) {
       if (await advice.confirmPrice(ad)) return true;
       showStep(PRICE_STEP);

@@ -1,9 +1,10 @@
 import { amountField, priceField, readAdQuantity, toTypedAd } from "@tarim-agi/rules/adFields";
+import { hasSameUnit } from "@tarim-agi/rules/changes";
 import { placeName } from "@tarim-agi/rules/places";
 import { cellName, cellsOf, readCellName, readPastedColumn } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
 import { fold, wordsOf } from "@tarim-agi/rules/text";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 
 import ColumnSheet from "#/components/ads/ColumnSheet";
 import PriceListRows from "#/components/ads/PriceListRows";
@@ -30,18 +31,20 @@ import { GAP } from "#/theme/metrics";
 const schemaOf = ({ unit }, field) =>
   field === "price" ? priceField(() => unit) : amountField(readAdQuantity, () => unit);
 
+const typedCellsOf = (ads) => cellsOf(ads, (ad, field) => toTypedAd(ad)[field]);
+
 const matches = (ad, query) =>
   wordsOf(query).every((word) => fold(`${ad.title} ${placeName(ad)}`).includes(word));
 
 function PriceListForm({ onSale }) {
   // Prices that arrive later must not count as the seller's changes.
-  const [seen] = useState(onSale);
+  const [seen, setSeen] = useState(onSale);
   const { ads, schema, initialValues } = useMemo(() => {
     const ads = seen.filter(({ id }) => onSale.some((ad) => ad.id === id));
     return {
       ads,
       schema: object(cellsOf(ads, schemaOf)),
-      initialValues: cellsOf(ads, (ad, field) => toTypedAd(ad)[field]),
+      initialValues: typedCellsOf(ads),
     };
   }, [seen, onSale]);
   const [query, setQuery] = useState("");
@@ -60,6 +63,16 @@ function PriceListForm({ onSale }) {
       leave();
     },
   });
+
+  // What was typed for a kilogram says nothing about a ton, so a row whose unit has changed starts again.
+  const restartOutdatedRows = useEffectEvent(() => {
+    const fresh = onSale.filter((ad) => seen.some((old) => old.id === ad.id && !hasSameUnit(old, ad)));
+    if (fresh.length === 0) return;
+    setSeen(seen.map((old) => fresh.find(({ id }) => id === old.id) ?? old));
+    for (const [name, value] of Object.entries(typedCellsOf(fresh))) form.set(name, value);
+  });
+  useEffect(() => restartOutdatedRows(), [onSale]);
+
   const changed = Object.entries(cellsOf(ads))
     .filter(
       ([name, saved]) =>

@@ -162,8 +162,14 @@ test("a price list is saved whole or not at all, and not over a newer price", as
   assert.deepEqual(await stored(), [11.5, 13]);
 
   await farmer.ok.put(`/ads/${first}`, { minOrder: 100 });
-  const tooFew = await farmer.put("/me/ads/prices", { prices: [{ id: first, quantity: 50 }] });
-  assert.match(tooFew.body.fields[`${first}:quantity`], /En az sipariş/);
+  const restock = async (quantity) =>
+    (await farmer.ok.put("/me/ads/prices", { prices: [{ id: first, quantity }] })).items[0].minOrder;
+  assert.deepEqual([await restock(100), await restock(50), await restock(1200)], [100, 50, 50]);
+
+  for (const seen of [{ [`${first}:unit`]: "kg" }, { [`${first}:pack`]: { amount: 25, unit: "kg" } }]) {
+    const stale = await farmer.put("/me/ads/prices", { prices: [{ id: first, price: 1 }], base: seen });
+    assert.equal(stale.body.code, "unit_changed");
+  }
 
   const clear = (seen) =>
     farmer.put("/me/ads/prices", {

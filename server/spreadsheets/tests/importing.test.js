@@ -190,6 +190,38 @@ test("a pack goes out and comes back in the Birim cell, and ends with its unit",
   assert.deepEqual(await valuesOf(farmer, "pack"), [{ amount: 17, unit: "litre" }]);
 });
 
+test("a minimum order follows a smaller quantity, and no amount passes into another unit", async () => {
+  const farmer = await world.farmer();
+  const { id } = await publish(farmer, { unit: "kg", price: 14, quantity: 5000, minOrder: 500 });
+  async function amountsAfter(cells) {
+    const { body } = await apply(farmer, [
+      ["İlan no", ...Object.keys(cells)],
+      [id, ...Object.values(cells)],
+    ]);
+    const [{ quantity, minOrder }] = await farmer.all("/me/ads");
+    return [body.rows[0].saved, { quantity, minOrder }];
+  }
+
+  const few = { quantity: 300, minOrder: 300 };
+  assert.deepEqual(await amountsAfter({ Miktar: 300 }), [{ quantity: 5000, minOrder: 500 }, few]);
+
+  const old = await download(farmer);
+  await farmer.ok.put(`/ads/${id}`, { quantity: 900, minOrder: 800 });
+  assert.deepEqual((await send(farmer, old)).body.rows[0].conflicts, ["quantity", "minOrder"]);
+  const inTons = [old[0], old[1].with(UNIT, "ton").with(PRICE, 14000).with(QUANTITY, 0.3)];
+  assert.deepEqual((await send(farmer, inTons)).body.rows[0].conflicts, [
+    "price",
+    "unit",
+    "quantity",
+    "minOrder",
+  ]);
+
+  assert.deepEqual(await amountsAfter({ Birim: "ton", Fiyat: 14000 }), [
+    { price: 14, unit: "kg", quantity: 900, minOrder: 800 },
+    { quantity: null, minOrder: null },
+  ]);
+});
+
 test("an old export asks before it undoes a later change, and revives no ad", async () => {
   const farmer = await world.farmer();
   const ads = [];
