@@ -58,6 +58,10 @@ test("a downloaded file comes back without undoing a newer price, once, also whe
   const table = await fromXlsx(await readFile(await download.path()));
   table[2][2] = 14000;
   table.push([null, "Beyaz yulaf", "dokuz bin", "ton", null, null, DESCRIPTION]);
+  await page.route(/\/import/, (route) => route.abort(), { times: 1 });
+  await chooseFiles(page, button(page, "Dosya seç"), await fileOf(table));
+  await expect(text(page, "Bağlantı koptuğu için")).toBeVisible();
+  await expect(text(page, "Çevrimdışısınız")).toHaveCount(0);
   await chooseFiles(page, button(page, "Dosya seç"), await fileOf(table));
   await expect(page.getByRole("listitem").first()).toContainText(
     /4\. satır.*Hatalı.*Fiyat: Sayı anlaşılamadı/,

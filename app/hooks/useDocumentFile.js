@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { sendFile } from "#/api/uploads";
 import { pickFile } from "#/device/filePicker";
+import { lastingMessage } from "#/text/common";
 import { VERIFICATION } from "#/text/verification";
 
 import { showFailure } from "./useAction";
@@ -29,7 +30,7 @@ export function useDocumentFile() {
 
   return {
     pageUrls: upload.data?.pageUrls,
-    problem: upload.error?.message,
+    problem: upload.error ? lastingMessage(upload.error) : undefined,
     isSending: upload.isPending,
     progress,
     choose: () =>

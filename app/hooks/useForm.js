@@ -3,10 +3,7 @@ import { useFormik } from "formik";
 import { useEffect, useState } from "react";
 
 import { feelError } from "#/device/haptics";
-import { COMMON } from "#/text/common";
-
-// "You are offline" would stay on screen after the connection has returned.
-const messageOf = (error) => (error.code === "offline" ? COMMON.offline.interrupted : error.message);
+import { lastingMessage } from "#/text/common";
 
 /**
  * A Formik form, validated by a schema of the rules. `save` gets the cleaned values; if it is refused,
@@ -27,7 +24,7 @@ export function useForm({ schema, initialValues, save, onProblem }) {
         await save(check(schema, typed).value);
       } catch (error) {
         if (!review(Object.keys(typed), error.fields ?? {})) return setStatus({ refused: error.fields });
-        setStatus({ failure: messageOf(error) });
+        setStatus({ failure: lastingMessage(error) });
         feelError();
       }
     },

@@ -7,6 +7,7 @@ import { KEYS } from "#/api/keys";
 import { spreadsheetsApi } from "#/api/spreadsheets";
 import { pickFile } from "#/device/filePicker";
 import { feelError, feelSuccess } from "#/device/haptics";
+import { lastingMessage } from "#/text/common";
 import { SPREADSHEET } from "#/text/spreadsheet";
 
 import { useAction } from "./useAction";
@@ -48,7 +49,7 @@ export function useImport() {
       if (source) setState({ source, plan: await spreadsheetsApi.preview(source.part) });
     } catch (error) {
       feelError();
-      setState({ source, failure: error.message });
+      setState({ source, failure: lastingMessage(error) });
     }
     setIsReading(false);
   }

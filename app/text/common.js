@@ -55,3 +55,6 @@ export const COMMON = {
     confirmLabel: "Kaydetmeden çık",
   },
 };
+
+/** An error's message for a place where it stays: "you are offline" would outlast the connection's return. */
+export const lastingMessage = (error) => (error.code === "offline" ? COMMON.offline.interrupted : error.message);
