@@ -17,7 +17,7 @@ export const useProfile = (id) => useRecord(KEYS.profiles, profilesApi.read, id)
 export const useCachedProfile = (id) =>
   useQuery({ queryKey: KEYS.profiles.one(id), queryFn: () => profilesApi.read(id), enabled: false }).data;
 
-function refreshOwnProfile() {
+export function refreshOwnProfile() {
   // The device's copy serves until the next try.
   if (useSession.getState().token) refreshProfile().catch(() => {});
 }

@@ -57,4 +57,5 @@ export const COMMON = {
 };
 
 /** An error's message for a place where it stays: "you are offline" would outlast the connection's return. */
-export const lastingMessage = (error) => (error.code === "offline" ? COMMON.offline.interrupted : error.message);
+export const lastingMessage = (error) =>
+  error.code === "offline" ? COMMON.offline.interrupted : error.message;

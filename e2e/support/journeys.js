@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { PASSWORD, sampleAd } from "#server/testing/samples.js";
 
 import { button, fillIn } from "./controls.js";
@@ -34,3 +36,6 @@ export async function publish(farmer, ...ads) {
   for (const ad of ads) published.push(await farmer.ok.post("/ads", sampleAd(ad)));
   return published;
 }
+
+export const saveDraft = (user, kind, content, id = randomUUID()) =>
+  user.ok.put(`/me/drafts/${id}`, { kind, content });

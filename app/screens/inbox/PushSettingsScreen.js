@@ -2,7 +2,6 @@ import { NOTIFICATION_KINDS } from "@tarim-agi/rules/notifications";
 import { canOfferServices, canPublishAds } from "@tarim-agi/rules/permissions";
 import { Platform } from "react-native";
 
-import { refreshProfile } from "#/api/session";
 import PermissionNotice from "#/components/inbox/PermissionNotice";
 import PushToggle from "#/components/inbox/PushToggle";
 import { RowGroup } from "#/components/ui/ActionRow";
@@ -11,7 +10,7 @@ import Notice from "#/components/ui/Notice";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
 import TopBar from "#/components/ui/TopBar";
 import { useLiveEvent } from "#/hooks/useLive";
-import { useFreshOwnProfile } from "#/hooks/useProfile";
+import { refreshOwnProfile, useFreshOwnProfile } from "#/hooks/useProfile";
 import { PUSH } from "#/text/inbox";
 import { INBOX_TITLES } from "#/text/inboxTitles";
 
@@ -19,7 +18,7 @@ const ONLY_FOR = { verification_result: canOfferServices, ad_expiring: canPublis
 
 export default function PushSettingsScreen() {
   const profile = useFreshOwnProfile();
-  useLiveEvent("pushes:changed", () => refreshProfile().catch(() => {}));
+  useLiveEvent("pushes:changed", refreshOwnProfile);
   const kinds = NOTIFICATION_KINDS.filter((kind) => ONLY_FOR[kind]?.(profile) ?? true);
   const { title, phone, web } = PUSH.whenClosed;
 
