@@ -50,9 +50,9 @@ const STORED = [
   {
     icon: "shield-checkmark-outline",
     name: "Doğrulama başvurunuz",
-    why: "Mesleğinizi doğrulamak için belgeniz, o günkü adınız, notunuz ve başvurunun sonucu.",
+    why: "Mesleğinizi doğrulamak için belgeniz, barkod veya sicil numaranız, o günkü adınız, notunuz ve başvurunun sonucu.",
     seenBy: "Siz ve moderatörler; onaylanan mesleği, adı ve tarihi herkes",
-    kept: "Belge, başvuru sonuçlanınca veya iptal edilince silinir. Sonuç, hesabınız silinene kadar kalır.",
+    kept: "Belge ve numara, başvuru sonuçlanınca veya iptal edilince silinir. Sonuç, hesabınız silinene kadar kalır.",
   },
   {
     icon: "notifications-outline",
