@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { isPostgres } from "#server/platform/database/columns.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
 import { countUpTo } from "#server/platform/database/counting.js";
-import { asBytes, isAmong, throughIndex } from "#server/platform/database/dialects.js";
+import { asBytes, isAmong, plannedWhole, throughIndex } from "#server/platform/database/dialects.js";
 import { blockedBy } from "#server/profiles/blockQueries.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
 import { entriesMatching, toExpression } from "#server/search/matchQueries.js";
@@ -11,7 +11,7 @@ import { entriesMatching, toExpression } from "#server/search/matchQueries.js";
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { AD_COLUMNS } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
-import { narrowingTerms, TAGGED_COLUMNS, tagOf } from "./tags.js";
+import { narrowingTerms } from "./tags.js";
 
 // A list is read in two steps. The first finds the ads' keys (`publishedAt`) among the entries of
 // AD_INDEX. The second reads the rows of the few that the page holds.
@@ -75,36 +75,31 @@ function usesTextIndex(db, criteria, by) {
   return Boolean(minKg || termBits || (by !== price && (min || max)));
 }
 
-function entries(db, params, { price, index }) {
+function entries(db, params, { price, index, mayScan }) {
   const isSearch = Boolean(params.expression);
   const source = isSearch
     ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
     : throughIndex(db, AD_INDEX.table, index, "listed");
-  return Object.entries(FILTERS)
+  const filtered = Object.entries(FILTERS)
     .filter(([name]) => params[name])
     .map(([name, filter]) => filter(params[name], { db, price, isSearch }))
     .reduce((query, condition) => query.where(condition), db.selectFrom(source));
+  return isSearch && !mayScan ? plannedWhole(db, filtered) : filtered;
 }
 
-// GIN reads all entries of each tag, so PostgreSQL finds a wide range sooner in its index of prices.
-const MOST_GIN_BANDS = 3;
-
-/** Runs a query. Where it uses the text index, that takes over the filters for which it has tags. */
+/** Runs a query. Where it uses the text index, tags let that pass over what the filters rule out. */
 function run(query, db, criteria, shape) {
   const { terms, except, price, ...values } = criteria;
   const { by = "publishedAt" } = shape;
-  const tags = usesTextIndex(db, criteria, by)
-    ? narrowingTerms(criteria, { mostBands: isPostgres(db) ? MOST_GIN_BANDS : Infinity })
-    : [];
-  if (terms.length + tags.length === 0)
-    return query(db, values, { price, index: indexFor(criteria, by), ...shape });
+  const sought = usesTextIndex(db, criteria, by) ? [...terms, ...narrowingTerms(db, criteria)] : [];
+  if (sought.length === 0) return query(db, values, { price, index: indexFor(criteria, by), ...shape });
 
-  for (const column of TAGGED_COLUMNS.filter((column) => values[column])) {
-    tags.push([tagOf(column, values[column])]);
-    values[column] = null;
-  }
-  values.expression = toExpression(db, [...terms, ...tags], except);
-  return query(db, values, { price, ...shape });
+  // PostgreSQL tests a row's terms in turn, so the cheapest come first.
+  sought.sort((a, b) => a.length - b.length);
+  const expression = toExpression(db, sought, except);
+  // PostgreSQL knows how common one term is, but not whether two ever meet, nor at what prices.
+  const mayScan = shape.by === "publishedAt" && sought.length === 1 && !except;
+  return query(db, { ...values, expression }, { price, mayScan, ...shape });
 }
 
 /** The columns that order a list, and that a token for its next page holds. */
@@ -114,10 +109,7 @@ const selectInOrder = compiledQuery((db, params, shape) => {
   const { by, direction, limit, sampleSize, also = [] } = shape;
   const keys = keyColumns(by);
   const after = keys.map((_, index) => asInteger(params[`after${index}`]));
-  // `+ 0` keeps PostgreSQL from walking the prices in search of words, whose ads may all be dear ones.
-  const sorted = keys.map((key) =>
-    params.expression && key !== "publishedAt" ? sql`${sql.ref(key)} + 0` : sql.ref(key),
-  );
+  const sorted = keys.map((key) => sql.ref(key));
   const matches = entries(db, params, shape)
     .select([...keys, ...also])
     .$if(Boolean(params.after0), (rest) =>

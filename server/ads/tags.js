@@ -1,6 +1,8 @@
 import { fromTermBits } from "@tarim-agi/rules/adTerms";
 import { districtOf } from "@tarim-agi/rules/places";
 
+import { isPostgres } from "#server/platform/database/columns.js";
+
 // Tags are tokens for an ad's columns. With them the text index passes over the ads that a filter
 // rules out, which would otherwise be read one by one.
 
@@ -38,8 +40,11 @@ const LOT_STEPS_KG = [100, 1000, 5000, 20_000, 100_000, 1_000_000];
 const lotTags = (kilograms) =>
   LOT_STEPS_KG.filter((step) => step <= kilograms).map((step) => tagOf("lotKg", step));
 
+const exactTags = (values) =>
+  TAGGED_COLUMNS.filter((column) => values[column]).map((column) => tagOf(column, values[column]));
+
 export const tagsOf = (ad) => [
-  ...TAGGED_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, ad[column])),
+  ...exactTags(ad),
   ...PRICE_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, bandOf(ad[column]))),
   ...lotTags(ad.lotKg),
   ...termTags(ad.terms),
@@ -47,7 +52,7 @@ export const tagsOf = (ad) => [
 ];
 
 // With more alternatives than these, a term costs the text index more than it saves.
-const MOST = { districts: 16, provinces: 8 };
+const MOST = { districts: 16, provinces: 8, fts5Bands: 8, ginBands: 3 };
 
 /** The tags of these districts, or else of their provinces, unless they are too many. */
 function placeTags(districtIds) {
@@ -63,12 +68,13 @@ function priceTags({ min, max, price }, mostBands) {
 }
 
 /** Terms that every ad within these criteria meets, and few others. */
-export function narrowingTerms(criteria, { mostBands }) {
+export function narrowingTerms(db, criteria) {
   const { districtIds, minKg, termBits, ownerId } = criteria;
   return [
+    ...exactTags(criteria).map((tag) => [tag]),
     placeTags(districtIds ?? []),
     lotTags(minKg).slice(-1),
-    priceTags(criteria, mostBands),
+    priceTags(criteria, isPostgres(db) ? MOST.ginBands : MOST.fts5Bands),
     ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
   ].filter((alternatives) => alternatives?.length > 0);

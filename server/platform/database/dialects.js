@@ -42,6 +42,15 @@ export function throughIndex(db, table, index, alias = table) {
   return index ? sql`${name} indexed by ${sql.id(index)}` : sql`${name} not indexed`;
 }
 
+/**
+ * All columns of `rows`, to select from. PostgreSQL plans it as if every row were wanted, so a limit
+ * does not tempt it to scan the table in the hope of stopping early.
+ */
+export const plannedWhole = (db, rows) =>
+  isPostgres(db)
+    ? db.selectFrom(sql`(with whole as materialized ${rows.selectAll()} select * from whole)`.as("whole"))
+    : rows;
+
 /** A Buffer as a value. */
 export const asBytes = (db, bytes) => (isPostgres(db) ? sql`${bytes}::bytea` : bytes);
 
