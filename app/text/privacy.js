@@ -43,7 +43,7 @@ const STORED = [
   {
     icon: "options-outline",
     name: "Tercihleriniz ve taslaklarınız",
-    why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, kayıtlı aramalarınız, engelledikleriniz, ayarlarınız ve taslaklarınız.",
+    why: "Her cihazda kaldığınız yerden devam edebilmeniz için ilgi alanlarınız, favorileriniz, kayıtlı aramalarınız, engelledikleriniz, ayarlarınız ve taslaklarınız. Yayınladığınız veya sildiğiniz bir taslaktan yalnızca tarihi kalır.",
     seenBy: "Yalnızca siz. Satıcı, ilanını kimlerin favorilediğini değil, yalnızca sayısını görür.",
     kept: UNTIL_CHANGED,
   },
@@ -128,7 +128,7 @@ export const PRIVACY = {
       ],
       [
         "Silmenin ulaşamadıkları",
-        "Daha önce alınmış sunucu yedekleri, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez. Silinen kayıtların parçaları, sunucuya bakım yapılana kadar diskinde kalabilir; bunlar uygulamada görünmez." +
+        "Daha önce alınmış sunucu yedekleri, kimsenin adını taşımayan geçmiş piyasa fiyatları, başkalarının cihazına inmiş fotoğraflar ve başkalarının sizden söz eden yazıları hesabınızla birlikte silinmez. Silinen kayıtların parçaları, sunucuya bakım yapılana kadar diskinde kalabilir; bunlar uygulamada görünmez." +
           (operatorContact ? " Yedeklerin ne kadar tutulduğunu veri sorumlusuna sorabilirsiniz." : ""),
       ],
     ].filter(Boolean),
