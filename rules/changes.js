@@ -13,6 +13,10 @@ const serialize = (value) => JSON.stringify(comparable(value), withSortedKeys);
 
 export const isSameValue = (a, b) => serialize(a) === serialize(b);
 
+/** The named fields, with null for those that are missing. */
+export const pickFields = (values, names) =>
+  Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
+
 /** The fields that someone else has changed since `base`, to another value than this edit's. */
 export const conflictingFields = (current, changes, base = {}) =>
   Object.keys(changes).filter(

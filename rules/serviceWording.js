@@ -32,7 +32,7 @@ export const SERVICE_WORDING = {
 };
 
 /** "Tüm Türkiye", "Karaman, Konya (Çumra, Meram)", or past `most` provinces "Adana, Ankara ve 9 il daha". */
-export function areaName({ areaProvinceIds, areaDistrictIds }, most = Infinity) {
+function areaName({ areaProvinceIds, areaDistrictIds }, most = Infinity) {
   if (coversCountry(areaProvinceIds) && areaDistrictIds.length === 0) return WORDING.everywhere;
   const names = provincesIn(areaProvinceIds).map(({ id, name }) => {
     const districts = districtsIn(id).filter((district) => areaDistrictIds.includes(district.id));

@@ -11,7 +11,7 @@ import { useAccessControl } from "./platform/http/access.js";
 import { useLoadShedding, useStreamCleanUp } from "./platform/http/inFlight.js";
 import { useOpenApi } from "./platform/http/openapi.js";
 import { useRateLimits, useSecurityHeaders } from "./platform/http/protection.js";
-import { answerError } from "./platform/http/refusals.js";
+import { sendError } from "./platform/http/refusals.js";
 import { useYupValidation } from "./platform/http/validation.js";
 import { loggerOptions } from "./platform/log.js";
 import { createScheduler } from "./platform/scheduler.js";
@@ -47,7 +47,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
     logController: new LogController({ disableRequestLogging: settings.logLevel !== "debug" }),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_BYTES,
-    frameworkErrors: answerError,
+    frameworkErrors: sendError,
     // Requests that are on their way in are answered, not met with an English 503.
     return503OnClosing: false,
     // Loading the routes can take a busy machine longer than the 10 s after which a start would fail.
@@ -56,7 +56,7 @@ export async function buildServer(context, { webApp = BUILT_WEB_APP, logStream }
   app.decorate("context", context);
   app.decorate("jobs", createScheduler(context, app.log));
   app.decorate("health", createHealth(app));
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(sendError);
   app.setSerializerCompiler(compileOnFirstUse);
 
   useLoadShedding(app);

@@ -1,4 +1,4 @@
-import { isSameValue, PRICING_FIELDS, UNIT_FIELDS } from "@tarim-agi/rules/changes";
+import { isSameValue, pickFields, PRICING_FIELDS, UNIT_FIELDS } from "@tarim-agi/rules/changes";
 
 import { confirm } from "#/stores/messages";
 import { CONFLICT, describeField } from "#/text/conflicts";
@@ -12,8 +12,6 @@ const withProvince = (names) => (names.includes("districtId") ? [...names, "prov
 // So are an ad's amounts and its unit, or a price for a kilogram could be saved as that of a ton.
 const isPricing = (name) => PRICING_FIELDS.includes(name);
 const withPricing = (names) => (names.some(isPricing) ? [...new Set([...names, ...PRICING_FIELDS])] : names);
-
-const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
 
 async function askWhichToKeep(names, { values, current, describe }) {
   const comparisons = names
@@ -36,10 +34,10 @@ export function saveChanges({ id, base, values, send, describe = describeField }
   const isChanged = (name) => !isSameValue(values[name], base[name]);
 
   async function attempt(names, seen) {
-    const changes = pick(values, names);
+    const changes = pickFields(values, names);
     unconfirmed.set(id, [...earlier, changes]);
     try {
-      const saved = await send({ ...changes, base: pick(seen, names) });
+      const saved = await send({ ...changes, base: pickFields(seen, names) });
       unconfirmed.delete(id);
       return saved;
     } catch (error) {

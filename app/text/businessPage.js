@@ -1,7 +1,6 @@
+import { longDate } from "@tarim-agi/rules/dates";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { placeName } from "@tarim-agi/rules/places";
-
-import { longDate } from "./dates";
 
 export const BUSINESS_PAGE = {
   website: "İnternet sitesi",

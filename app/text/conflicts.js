@@ -3,9 +3,9 @@ import { categoryOf } from "@tarim-agi/rules/categories";
 import { describeHours, HOURS_WORDING } from "@tarim-agi/rules/hoursWording";
 import { formatPhone } from "@tarim-agi/rules/phone";
 import { districtOf, placeName, provinceOf } from "@tarim-agi/rules/places";
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 
 import { ACCOUNT } from "./account";
-import { TYPE_NAMES } from "./people";
 
 export const CONFLICT = {
   question: {

@@ -1,4 +1,4 @@
-import { longDate } from "./dates";
+import { longDate } from "@tarim-agi/rules/dates";
 
 export const DELETION = {
   steps: (date) => [

@@ -1,6 +1,5 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
-
-import { timeAgo } from "./dates";
 
 export const FORUMS = {
   latest: "Son konular",

@@ -1,6 +1,5 @@
+import { longDate, timeAgo } from "@tarim-agi/rules/dates";
 import { formatCount, formatDecimal } from "@tarim-agi/rules/numbers";
-
-import { longDate, timeAgo } from "./dates";
 
 export const MODERATION = {
   refusal: { title: "Bu bölüm moderatörler içindir", message: "Hesabınızın bu sayfayı açma yetkisi yok." },

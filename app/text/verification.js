@@ -1,6 +1,5 @@
+import { longDate } from "@tarim-agi/rules/dates";
 import { PDF_LIMITS, PHOTO_LIMITS } from "@tarim-agi/rules/limits";
-
-import { longDate } from "./dates";
 
 export const VERIFICATION = {
   row: "Doğrulama",

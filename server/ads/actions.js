@@ -24,7 +24,7 @@ import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
-import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
+import { attachUploads, removeUploadReferences } from "#server/uploads/references.js";
 
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
 import { enqueueNewAd } from "./newAdQueries.js";
@@ -205,7 +205,7 @@ export function deleteAd(context, caller, id) {
       productId: null,
     });
     await deleteFavouritesOfAd(context.db, id);
-    await releaseUploads(context, id);
+    await removeUploadReferences(context, id);
     await withdrawNotifications(context, id);
   });
 }

@@ -8,7 +8,7 @@ import { breaksRule, Refusal } from "#server/platform/errors.js";
 import { mapPage } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
-import { holdUploads, releaseUploads } from "#server/uploads/holding.js";
+import { removeUploadReferences, setUploadReferences } from "#server/uploads/references.js";
 
 import { continues, isAlreadySaved, mergeChanges } from "./history.js";
 import {
@@ -21,8 +21,8 @@ import {
 } from "./queries.js";
 import { toDraft, toDraftColumns } from "./records.js";
 
-// A post takes over its draft's id, so the draft holds its photos under another name.
-const holderOf = (ownerId, id) => `draft:${ownerId}:${id}`;
+// A post takes over its draft's id, so the draft refers to its photos under another id.
+const holderIdOf = (ownerId, id) => `draft:${ownerId}:${id}`;
 
 const workIn = ({ kind, content, photoSlots }) => ({ kind, content, keys: photoSlots.map(({ key }) => key) });
 
@@ -52,7 +52,11 @@ function withUrls(slots, ...sources) {
 
 async function writeDraft(context, ownerId, draft) {
   const urls = draft.photoSlots.map(({ url }) => url).filter(Boolean);
-  const missingPhotos = await holdUploads(context, { holderId: holderOf(ownerId, draft.id), ownerId, urls });
+  const missingPhotos = await setUploadReferences(context, {
+    holderId: holderIdOf(ownerId, draft.id),
+    ownerId,
+    urls,
+  });
   const row = { ownerId, ...toDraftColumns({ ...draft, missingPhotos }) };
   await upsertDraft(context.db, row);
   return toDraft(row);
@@ -118,7 +122,7 @@ export async function closeDraft(context, ownerId, id, revision) {
     ownerId,
     ...toDraftColumns({ ...toDraft(row), ...emptied, isClosed: true }),
   });
-  await releaseUploads(context, holderOf(ownerId, id));
+  await removeUploadReferences(context, holderIdOf(ownerId, id));
   await pruneClosedDrafts(context.db, ownerId, DRAFT_LIMITS.perAccount);
 }
 

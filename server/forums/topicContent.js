@@ -6,7 +6,7 @@ import { bodyProblem } from "@tarim-agi/rules/topicBody";
 import { withdrawNotifications } from "#server/notifications/notify.js";
 import { invalid } from "#server/platform/errors.js";
 import { indexWhere } from "#server/search/entryQueries.js";
-import { attachUploads, releaseUploads } from "#server/uploads/holding.js";
+import { attachUploads, removeUploadReferences } from "#server/uploads/references.js";
 
 import { blocksToHtml, blocksToText } from "./blocks.js";
 import { htmlToBlocks } from "./htmlToBlocks.js";
@@ -54,7 +54,7 @@ export async function linkContent(context, { id, authorId }, { photos }) {
 export async function emptyTopic(context, id, changes) {
   const nothing = toContentColumns({ title: "", blocks: [], photos: [] });
   await updatePost(context.db, "topics", id, { ...nothing, editedAt: null, ...changes });
-  await releaseUploads(context, id);
+  await removeUploadReferences(context, id);
   await indexWhere(context.db, TOPIC_INDEX, "id", id);
   await withdrawNotifications(context, id);
 }

@@ -9,7 +9,7 @@ import { toIso } from "#server/platform/http/shapes.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor } from "#server/profiles/posting.js";
 import { findProfile, lockProfiles } from "#server/profiles/queries.js";
-import { holdUploads, releaseUploads } from "#server/uploads/holding.js";
+import { removeUploadReferences, setUploadReferences } from "#server/uploads/references.js";
 
 import { tellOwner } from "./notices.js";
 import {
@@ -22,7 +22,7 @@ import {
 } from "./reportQueries.js";
 import { findTarget, hideTarget } from "./targets.js";
 
-const holderOf = (reportId) => `report:${reportId}`;
+const holderIdOf = (reportId) => `report:${reportId}`;
 
 export const targetNotFound = () => notFound("Bu içerik artık yayında değil.");
 
@@ -86,7 +86,11 @@ export function fileReport(context, caller, filed) {
       createdAt: context.now(),
     };
     await insertReport(db, report);
-    await holdUploads(context, { holderId: holderOf(report.id), ownerId, urls: target.content.photos });
+    await setUploadReferences(context, {
+      holderId: holderIdOf(report.id),
+      ownerId,
+      urls: target.content.photos,
+    });
     await hideIfReportedEnough(context, report, target.content);
     return { record: toReport(report), isNew: true };
   });
@@ -95,5 +99,5 @@ export function fileReport(context, caller, filed) {
 /** Settles the open reports on an item, or those with this `reason`, and releases the photos that they kept. */
 export async function settleReports(context, target, status, reason) {
   for (const id of await closeReports(context.db, target, status, reason))
-    await releaseUploads(context, holderOf(id));
+    await removeUploadReferences(context, holderIdOf(id));
 }

@@ -4,7 +4,7 @@ import { profileSchema } from "@tarim-agi/rules/schemas/profile";
 import { invalid, validated } from "#server/platform/errors.js";
 import { toIso } from "#server/platform/http/shapes.js";
 import { atomically } from "#server/platform/transactions.js";
-import { attachUploads } from "#server/uploads/holding.js";
+import { attachUploads } from "#server/uploads/references.js";
 
 import { listingColumns } from "./listing.js";
 import { lockAuthor } from "./posting.js";

@@ -1,7 +1,13 @@
 import { doubtAbout } from "@tarim-agi/rules/adDoubts";
 import { readAdPrice, readAdQuantity } from "@tarim-agi/rules/adFields";
 import { OTHER_CATEGORY, productOf } from "@tarim-agi/rules/catalogue/products";
-import { isSameValue, minOrderWithin, PRICING_FIELDS, UNIT_FIELDS } from "@tarim-agi/rules/changes";
+import {
+  isSameValue,
+  minOrderWithin,
+  pickFields,
+  PRICING_FIELDS,
+  UNIT_FIELDS,
+} from "@tarim-agi/rules/changes";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
 import { check } from "@tarim-agi/rules/schemas/check";
@@ -15,7 +21,6 @@ import { fieldsChangedSince } from "./versions.js";
 
 const FIELDS = Object.values(COLUMNS).flatMap(({ fields = [] }) => fields);
 
-const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
 const plainKey = (cell) => fold(plainLine(String(cell ?? "")));
 const titleKey = ({ title, districtId }) => `${districtId} ${plainKey(title)}`;
 
@@ -78,7 +83,7 @@ function planEdit(saved, typed, problems, version) {
   return {
     action: "update",
     ad: { ...ad, id: saved.id },
-    saved: pick(saved, changed),
+    saved: pickFields(saved, changed),
     doubt: doubtAbout(ad, { product: productOf(saved.productId), earlier: saved }),
     ...(conflicts.length > 0 && { conflicts }),
   };
@@ -98,7 +103,7 @@ function planRow({ cells, overflows }, table, { seller, ads }) {
   const id = plainKey(cells.id);
   const version = plainKey(cells.version);
   const numbered = ads.find((ad) => ad.id === id);
-  const home = pick(numbered ?? seller, ["provinceId", "districtId"]);
+  const home = pickFields(numbered ?? seller, ["provinceId", "districtId"]);
   const { typed, problems } = readCells(cells, table, home);
 
   if (overflows) {

@@ -18,8 +18,8 @@ export async function settledInbox(world, user) {
   return user.ok.get("/notifications");
 }
 
-/** The payloads of an event that a socket has had. The server's acknowledgement follows all that it sent before. */
-export async function heard(socket, event) {
+/** The payloads of an event that a socket has received. The server's acknowledgement follows all that it sent before. */
+export async function receivedEvents(socket, event) {
   await socket.emitWithAck("forum:unwatch", 0);
   return socket.received.filter(([name]) => name === event).map(([, payload]) => payload);
 }

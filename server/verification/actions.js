@@ -10,8 +10,8 @@ import { atomically } from "#server/platform/transactions.js";
 import { lockAuthor } from "#server/profiles/posting.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 import { uploadAt } from "#server/uploads/addresses.js";
-import { holdUploads } from "#server/uploads/holding.js";
 import { findUpload } from "#server/uploads/queries.js";
+import { setUploadReferences } from "#server/uploads/references.js";
 import { eraseUpload } from "#server/uploads/removal.js";
 
 import {
@@ -42,7 +42,7 @@ async function requireApplicant(db, profile, { profession }) {
 
 /** Returns the document's upload. */
 async function holdDocument(context, { id, profileId, documentUrl }) {
-  const missing = await holdUploads(context, {
+  const missing = await setUploadReferences(context, {
     holderId: `verification:${id}`,
     ownerId: profileId,
     urls: [documentUrl],

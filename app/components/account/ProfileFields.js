@@ -1,6 +1,7 @@
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { PROFILE_LIMITS } from "@tarim-agi/rules/limits";
 import { canOfferServices, hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { View } from "react-native";
 
 import HoursFields from "#/components/experts/HoursFields";
@@ -12,7 +13,6 @@ import Notice from "#/components/ui/Notice";
 import TextField from "#/components/ui/TextField";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
-import { TYPE_NAMES } from "#/text/people";
 
 import AvatarField from "./AvatarField";
 import PhoneField from "./PhoneField";

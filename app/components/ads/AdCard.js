@@ -1,4 +1,5 @@
 import { describeLot } from "@tarim-agi/rules/adWording";
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,6 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import { useLayout } from "#/hooks/useLayout";
 import { ADS, distanceToAd } from "#/text/ads";
-import { timeAgo } from "#/text/dates";
 import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 import { useIsCramped } from "#/theme/ThemeProvider";
 

@@ -1,5 +1,6 @@
 import { factsOf, priceChangeNote, termLabels } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { StyleSheet } from "react-native";
 
 import Fact from "#/components/ui/Fact";
@@ -9,7 +10,6 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import { ADS, distanceToAd } from "#/text/ads";
-import { timeAgo } from "#/text/dates";
 import { useFontScale } from "#/theme/ThemeProvider";
 
 import PriceLine from "./PriceLine";

@@ -1,3 +1,4 @@
+import { daysUntil } from "@tarim-agi/rules/dates";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -13,7 +14,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import VisitStats from "#/components/ui/VisitStats";
 import { ADS } from "#/text/ads";
-import { daysUntil } from "#/text/dates";
 import { OWN_ADS } from "#/text/ownAds";
 import { GAP } from "#/theme/metrics";
 

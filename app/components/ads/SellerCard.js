@@ -1,3 +1,4 @@
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { StyleSheet, View } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -9,7 +10,6 @@ import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useProfile } from "#/hooks/useProfile";
 import { ADS } from "#/text/ads";
-import { TYPE_NAMES } from "#/text/people";
 
 export default function SellerCard({ seller }) {
   const page = useProfile(seller.isHidden ? null : seller.id).data;

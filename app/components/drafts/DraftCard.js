@@ -1,3 +1,4 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { StyleSheet } from "react-native";
 
 import Photo from "#/components/photos/Photo";
@@ -11,7 +12,6 @@ import { copyText } from "#/device/links";
 import { askToDiscardDraft } from "#/hooks/useDrafts";
 import { toast } from "#/stores/messages";
 import { COMMON } from "#/text/common";
-import { timeAgo } from "#/text/dates";
 import { DRAFTS } from "#/text/drafts";
 import { GAP } from "#/theme/metrics";
 

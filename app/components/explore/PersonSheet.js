@@ -1,3 +1,5 @@
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
+
 import FollowButton from "#/components/people/FollowButton";
 import PersonSummary from "#/components/people/PersonSummary";
 import PlaceLine from "#/components/places/PlaceLine";
@@ -7,7 +9,6 @@ import Sheet from "#/components/ui/Sheet";
 import Text from "#/components/ui/Text";
 import { useProfile } from "#/hooks/useProfile";
 import { EXPLORE } from "#/text/explore";
-import { TYPE_NAMES } from "#/text/people";
 
 /** A first look at someone on the map. What the pin knows shows at once, and the rest when it comes. */
 export default function PersonSheet({ person, from, onClose }) {

@@ -1,10 +1,10 @@
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { View } from "react-native";
 
 import Icon from "#/components/ui/Icon";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MAP } from "#/text/explore";
-import { TYPE_NAMES } from "#/text/people";
 import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 

@@ -1,3 +1,4 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -6,7 +7,6 @@ import Decoration from "#/components/ui/Decoration";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
-import { timeAgo } from "#/text/dates";
 import { POSTS } from "#/text/forums";
 import { standingOf } from "#/text/people";
 import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";

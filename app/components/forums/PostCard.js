@@ -1,8 +1,9 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
+
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
-import { timeAgo } from "#/text/dates";
 import { POSTS } from "#/text/forums";
 
 import TopicCard from "./TopicCard";

@@ -1,10 +1,10 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
 import { View } from "react-native";
 
 import IconTile from "#/components/ui/IconTile";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
-import { timeAgo } from "#/text/dates";
 import { INBOX } from "#/text/inbox";
 import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";

@@ -1,9 +1,10 @@
+import { longDate } from "@tarim-agi/rules/dates";
+
 import Detail from "#/components/trust/Detail";
 import Notice from "#/components/ui/Notice";
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
-import { longDate } from "#/text/dates";
 import { MODERATION } from "#/text/moderation";
 
 import DecisionButton from "./DecisionButton";

@@ -1,3 +1,5 @@
+import { longDate, timeAgo } from "@tarim-agi/rules/dates";
+
 import Detail from "#/components/trust/Detail";
 import Button from "#/components/ui/Button";
 import IconTile from "#/components/ui/IconTile";
@@ -5,7 +7,6 @@ import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { CONTENT_KINDS } from "#/text/contentKinds";
-import { longDate, timeAgo } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION, nameOf } from "#/text/moderation";
 import { GAP } from "#/theme/metrics";

@@ -1,9 +1,10 @@
+import { timeAgo } from "@tarim-agi/rules/dates";
+
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { CONTENT_KINDS } from "#/text/contentKinds";
-import { timeAgo } from "#/text/dates";
 import { MODERATION, nameOf, titleOf } from "#/text/moderation";
 import { GAP, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";

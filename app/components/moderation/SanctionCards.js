@@ -1,7 +1,8 @@
+import { longDate } from "@tarim-agi/rules/dates";
+
 import Detail from "#/components/trust/Detail";
 import Panel from "#/components/ui/Panel";
 import { VStack } from "#/components/ui/Stacks";
-import { longDate } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
 

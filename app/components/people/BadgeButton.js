@@ -1,3 +1,4 @@
+import { longDate } from "@tarim-agi/rules/dates";
 import { badgeLabel } from "@tarim-agi/rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -12,7 +13,6 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { useProfile } from "#/hooks/useProfile";
-import { longDate } from "#/text/dates";
 import { BADGE, PEOPLE } from "#/text/people";
 import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 

@@ -1,4 +1,5 @@
 import { placeName } from "@tarim-agi/rules/places";
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 
 import Avatar from "#/components/people/Avatar";
 import BadgeButton from "#/components/people/BadgeButton";
@@ -8,7 +9,6 @@ import IconButton from "#/components/ui/IconButton";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { ACCOUNT } from "#/text/account";
-import { TYPE_NAMES } from "#/text/people";
 
 export default function AccountHeader({ profile }) {
   return (

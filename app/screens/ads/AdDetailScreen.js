@@ -1,3 +1,4 @@
+import { daysUntil } from "@tarim-agi/rules/dates";
 import { useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -27,7 +28,6 @@ import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { useOwnProfile } from "#/stores/session";
 import { ADS, sharingOf } from "#/text/ads";
 import { COMMON } from "#/text/common";
-import { daysUntil } from "#/text/dates";
 import { OWN_ADS } from "#/text/ownAds";
 import { GUTTER, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";

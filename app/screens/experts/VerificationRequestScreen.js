@@ -1,3 +1,4 @@
+import { longDate } from "@tarim-agi/rules/dates";
 import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
@@ -17,7 +18,6 @@ import RequestOutcome, { isRefused } from "#/components/verification/RequestOutc
 import { useCancelRequest, useOwnVerification } from "#/hooks/useVerification";
 import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
-import { longDate } from "#/text/dates";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { VERIFICATION as TEXT } from "#/text/verification";
 

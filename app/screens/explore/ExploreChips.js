@@ -1,3 +1,4 @@
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { useState } from "react";
 
 import { TYPE_ICONS } from "#/components/explore/Pin";
@@ -6,7 +7,6 @@ import Chip from "#/components/ui/Chip";
 import MenuSheet from "#/components/ui/MenuSheet";
 import Strip from "#/components/ui/Strip";
 import { EXPLORE } from "#/text/explore";
-import { TYPE_NAMES } from "#/text/people";
 
 import { RADII_KM, USUAL_RADIUS_KM } from "./exploreChoices";
 

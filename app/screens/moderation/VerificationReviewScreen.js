@@ -1,3 +1,4 @@
+import { longDate } from "@tarim-agi/rules/dates";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import Party from "#/components/moderation/Party";
@@ -13,7 +14,6 @@ import Text from "#/components/ui/Text";
 import DocumentView from "#/components/verification/DocumentView";
 import { useLayout } from "#/hooks/useLayout";
 import { useQueueSizes, useVerificationCase } from "#/hooks/useModeration";
-import { longDate } from "#/text/dates";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
 import { VERIFICATION } from "#/text/verification";

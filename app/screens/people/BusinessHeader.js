@@ -1,4 +1,5 @@
 import { professionOf } from "@tarim-agi/rules/serviceWording";
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -11,7 +12,6 @@ import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { useShare } from "#/hooks/useShare";
 import { COMMON } from "#/text/common";
-import { TYPE_NAMES } from "#/text/people";
 import { useIsCramped } from "#/theme/ThemeProvider";
 
 export default function BusinessHeader({ profile }) {

@@ -1,4 +1,5 @@
 import { provinceOf } from "@tarim-agi/rules/places";
+import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { View } from "react-native";
 
 import PersonRow from "#/components/people/PersonRow";
@@ -14,7 +15,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { usePeopleSearch } from "#/hooks/usePeopleLists";
 import { PEOPLE_LISTS } from "#/text/businessPage";
 import { EXPERT_TITLES } from "#/text/expertTitles";
-import { TYPE_NAMES } from "#/text/people";
 import { SERVICES } from "#/text/services";
 
 import { TYPE_SLUGS, typeNamed } from "./typeSlugs";

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { MINUTE } from "@tarim-agi/rules/time";
 
 import { idsOf } from "#server/testing/client.js";
-import { GREENHOUSE, heard, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
+import { GREENHOUSE, receivedEvents, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
 import { connectSocket, nextEvent } from "#server/testing/sockets.js";
 import { startWorld } from "#server/testing/world.js";
 
@@ -26,9 +26,10 @@ test("a topic is pushed to those interested in its category, and not to its auth
     ["new_topic", "topic", topic.id, title, reader.id, true],
   );
   assert.deepEqual(await settledInbox(world, reader), { items: [pushed], nextPage: null, unreadCount: 1 });
-  assert.deepEqual(idsOf(await heard(socket, "topic:new")), [topic.id]);
+  assert.deepEqual(idsOf(await receivedEvents(socket, "topic:new")), [topic.id]);
   for (const user of [author, stranger]) assert.deepEqual(await user.all("/notifications"), []);
-  for (const other of others) assert.deepEqual([await heard(other, "topic:new"), other.received], [[], []]);
+  for (const other of others)
+    assert.deepEqual([await receivedEvents(other, "topic:new"), other.received], [[], []]);
 
   await author.ok.put(`/topics/${topic.id}`, { title: "Yeni başlık" });
   assert.equal((await settledInbox(world, reader)).items[0].title, "Yeni başlık");
@@ -93,11 +94,11 @@ test("live posts reach watchers and the notified once, and nobody else", async (
   assert.equal(listed.id, next.id);
   for (const socket of [both, watcher])
     assert.deepEqual(
-      [await heard(socket, "reply:new"), await heard(socket, "topic:new")],
+      [await receivedEvents(socket, "reply:new"), await receivedEvents(socket, "topic:new")],
       [[reply], [listed]],
     );
   for (const socket of [left, idle])
-    assert.deepEqual([await heard(socket, "reply:new"), socket.received], [[], []]);
+    assert.deepEqual([await receivedEvents(socket, "reply:new"), socket.received], [[], []]);
 });
 
 test("a blocked author's posts are marked for the blocker, and bring no notification or event", async (t) => {
@@ -114,7 +115,7 @@ test("a blocked author's posts are marked for the blocker, and bring no notifica
   await postReply(nuisance, topic);
   await postTopic(nuisance);
   assert.deepEqual(await settledInbox(world, blocker), { items: [], nextPage: null, unreadCount: 0 });
-  assert.deepEqual([await heard(socket, "reply:new"), socket.received], [[], []]);
+  assert.deepEqual([await receivedEvents(socket, "reply:new"), socket.received], [[], []]);
   const marks = async (user, path) => (await user.all(path)).map(({ authorBlocked }) => authorBlocked);
   assert.deepEqual(await marks(blocker, "/topics"), [true, false]);
   assert.deepEqual(await marks(blocker, `/replies?topic=${topic.id}`), [false, true, true]);

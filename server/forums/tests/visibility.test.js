@@ -13,7 +13,7 @@ import { updateProfile } from "#server/profiles/queries.js";
 import { idsOf } from "#server/testing/client.js";
 import {
   GREENHOUSE,
-  heard,
+  receivedEvents,
   postReply,
   postTopic,
   sampleTopic,
@@ -83,7 +83,7 @@ test("a topic hidden before its fan-out causes no event, and is in the inbox onc
     return topic;
   });
   assert.deepEqual((await settledInbox(world, reader)).items, []);
-  assert.deepEqual([await heard(socket, "topic:new"), socket.received], [[], []]);
+  assert.deepEqual([await receivedEvents(socket, "topic:new"), socket.received], [[], []]);
   await topicKind.restore(world.context, { id }, "moderator");
   assert.equal((await settledInbox(world, reader)).unreadCount, 1);
 });

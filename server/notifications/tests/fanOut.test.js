@@ -7,7 +7,7 @@ import { updateProfile } from "#server/profiles/queries.js";
 import { insertFollowers, insertInterested, insertMembers, sizeOfTable } from "#server/testing/audiences.js";
 import { createClient } from "#server/testing/client.js";
 import { startInstallation } from "#server/testing/command.js";
-import { GREENHOUSE, heard, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
+import { GREENHOUSE, receivedEvents, postReply, postTopic, settledInbox } from "#server/testing/forums.js";
 import { joinAs, until } from "#server/testing/hosted.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { connectSocket } from "#server/testing/sockets.js";
@@ -120,5 +120,5 @@ test("a topic stores one row however many it interests, and a busy topic's reply
   const reply = await postReply(replier, topic);
   assert.equal((await settledInbox(world, asker)).items[0].replyId, reply.id);
   assert.equal(await sizeOfTable(db, "notifications"), 1601);
-  assert.deepEqual(await heard(socket, "reply:new"), [reply]);
+  assert.deepEqual(await receivedEvents(socket, "reply:new"), [reply]);
 });

@@ -35,7 +35,7 @@ function toRefusal(error) {
 }
 
 /** Sends every error in the one shape `{ code, message, fields?, current? }`, and in Turkish. */
-export function answerError(error, request, reply) {
+export function sendError(error, request, reply) {
   // A chat app may cut a link in the middle of a letter. The app has a page for what is not there.
   if (error.code === "FST_ERR_BAD_URL" && request.headers.accept?.includes("text/html"))
     return reply.redirect("/bulunamadi");
