@@ -37,7 +37,7 @@ function ModerationLink() {
   return (
     <Touchable to={["Moderation"]} style={styles.tab}>
       <Icon name="shield-half-outline" tone="muted" />
-      <Text weight="semibold" tone="muted" style={FLEX.share}>
+      <Text weight="semibold" tone="muted">
         {TRUST_TITLES.moderation}
       </Text>
       <CountBadge count={waiting} style={styles.waiting} />
@@ -106,7 +106,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.card,
   },
-  waiting: { position: "relative", top: 0, right: 0 },
+  waiting: { top: 2, left: 26, right: "auto" },
   activeTab: { backgroundColor: colors.tint },
   publish: { marginTop: 20 },
 }));

@@ -17,12 +17,12 @@ const CARD = { width: 250, height: 116 };
 
 /** The topics last written in, across all forums, in a strip. */
 export default function LatestTopics() {
-  const { fontScale } = useLayout();
+  const { fontScale, contentWidth } = useLayout();
   const { items, isLoading } = useTopicList({});
   const topics = items?.filter(({ erased, authorBlocked }) => !erased && !authorBlocked).slice(0, SHOWN);
   if (!isLoading && !topics?.length) return null;
 
-  const width = CARD.width * fontScale;
+  const width = Math.min(CARD.width * fontScale, contentWidth - GAP);
   return (
     <VStack gap={4}>
       <Text weight="bold" heading={2}>

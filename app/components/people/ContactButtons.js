@@ -12,6 +12,7 @@ import { COMMON } from "#/text/common";
 import { PEOPLE } from "#/text/people";
 
 import PhoneSheet from "./PhoneSheet";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 /** Why a signed-in user was sent this person without a number. */
 export function whyNoPhone(person) {
@@ -30,6 +31,7 @@ export default function ContactButtons({ isCompact, ...contact }) {
   const withAccount = useWithAccount("numara");
   const [revealed, setRevealed] = useState(null);
   const [isFetching, setIsFetching] = useState(false);
+  const isCramped = useIsCramped();
   if (!person.hasPhone) return null;
 
   // A browser may refuse to open another app so long after the tap, so the number is shown as well.
@@ -54,7 +56,7 @@ export default function ContactButtons({ isCompact, ...contact }) {
   const call = async () => (canDial() ? dial(person.phone) : setRevealed(person));
   const write = () => openLink(whatsAppLink(person.phone, message));
   const look = isCompact
-    ? { isSmall: true, "aria-label": PEOPLE.callTo(person.displayName) }
+    ? { isSmall: true, "aria-label": PEOPLE.callTo(person.displayName), style: isCramped && FLEX.share }
     : { style: FLEX.share };
 
   return (

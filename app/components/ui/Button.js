@@ -61,6 +61,7 @@ export default function Button({
 const useStyles = themedStyles((colors, { isCramped }) => ({
   button: {
     minHeight: CONTROL_HEIGHT,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -14,6 +14,7 @@ export default function CountBadge({ count, style }) {
       tone="page"
       isCentred
       numberOfLines={1}
+      allowFontScaling={false}
       style={[styles.count, style]}
     >
       {count > 9 ? "9+" : count}
@@ -22,7 +23,10 @@ export default function CountBadge({ count, style }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // It keeps its size, since larger it would hide its icon.
   count: {
+    fontSize: 13,
+    lineHeight: 16,
     position: "absolute",
     top: -2,
     right: -2,

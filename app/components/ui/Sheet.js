@@ -59,7 +59,7 @@ export default function Sheet({ title, onClose, footer, isDialog, isAboutLeaving
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   docked: { flex: 1, justifyContent: "flex-end" },
   centred: { flex: 1, justifyContent: "center", alignItems: "center", padding: GUTTER },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
@@ -70,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
   },
   dialog: { width: "100%", maxWidth: 480, borderRadius: RADIUS.sheet },
-  head: { paddingLeft: 20, paddingRight: 8, paddingTop: GAP, paddingBottom: 4 },
+  head: { paddingLeft: 20, paddingRight: isCramped ? 0 : 8, paddingTop: GAP, paddingBottom: 4 },
   content: { gap: GUTTER, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20 },
   footer: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
 }));

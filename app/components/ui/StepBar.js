@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { TOUCH_TARGET } from "#/theme/metrics";
-import { themedStyles } from "#/theme/ThemeProvider";
+import { themedStyles, useIsCramped } from "#/theme/ThemeProvider";
 
 import { HStack } from "./Stacks";
 import Text from "./Text";
@@ -9,19 +9,21 @@ import Touchable from "./Touchable";
 
 export default function StepBar({ steps, current, onChange }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <HStack gap={6} role="tablist" style={styles.bar}>
       {steps.map((name, index) => (
         <Touchable
           key={name}
           role="tab"
+          aria-label={`${index + 1}. ${name}`}
           aria-selected={index === current}
           onPress={() => onChange(index)}
           style={styles.step}
         >
           <View style={[styles.track, index <= current && styles.reached]} />
           <Text variant="caption" weight="semibold" tone={index === current ? "primary" : "muted"}>
-            {`${index + 1}. ${name}`}
+            {isCramped ? name : `${index + 1}. ${name}`}
           </Text>
         </Touchable>
       ))}

@@ -9,16 +9,18 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MARKET } from "#/text/market";
 import { RADIUS } from "#/theme/metrics";
-import { themedStyles } from "#/theme/ThemeProvider";
+import { themedStyles, useFontScale } from "#/theme/ThemeProvider";
 
 const CATEGORIES = [{ name: MARKET.filters.all }, ...categoriesOfKind("product")];
 
 /** The categories with their pictures, in a row. The first tile stands for all of them. */
 export default function CategoryTiles({ value, onChange }) {
   const styles = useStyles();
+  // Enlarged names outgrow their tiles, and need a space between them.
+  const gap = Math.max(2, 16 * useFontScale() - 14);
   return (
     <Strip>
-      <HStack gap={2} role="radiogroup" aria-label={MARKET.filters.category} style={styles.row}>
+      <HStack gap={gap} role="radiogroup" aria-label={MARKET.filters.category} style={styles.row}>
         {CATEGORIES.map(({ id, name }) => (
           <Touchable
             key={name}

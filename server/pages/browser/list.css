@@ -35,7 +35,7 @@ input::placeholder {
   color: var(--muted);
 }
 .tiles {
-  gap: 2px;
+  gap: max(2px, 1rem - 14px);
   padding: 2px calc(var(--edge) - 4px);
 }
 .tiles button {
