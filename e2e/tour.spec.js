@@ -86,12 +86,13 @@ const NARROWEST = { width: 320, height: 2400 };
 // Low enough for every long page to scroll, which keys must be able to do.
 const WIDE_AND_LOW = { width: 1360, height: 480 };
 
-const ENLARGEMENTS = [
+const TEXT_SIZES = [
   // The app's largest text on top of a larger system font.
   { width: 320, fontSize: "200%", mayBreakWords: true },
   { width: 360, fontSize: "150%" },
   // What a browser's zoom of 150% leaves of 360 px.
   { width: 240, fontSize: "100%" },
+  { width: 320, fontSize: "100%", mayBreakWords: true },
 ];
 
 const ENGLISH =
@@ -136,7 +137,7 @@ async function expectFitForEveryone(page, stop) {
   expect.soft(ENGLISH.exec(await page.evaluate(wording))?.[0], `English on ${stop}`).toBeUndefined();
   expect.soft(await page.evaluate(hiddenFocusRings), `focus rings on ${stop}`).toEqual([]);
 
-  for (const { width, fontSize, mayBreakWords } of ENLARGEMENTS) {
+  for (const { width, fontSize, mayBreakWords } of TEXT_SIZES) {
     await page.setViewportSize({ ...NARROWEST, width });
     await page.evaluate(setFontSize, fontSize);
     const where = `${stop}, ${width} px at ${fontSize}`;
@@ -157,7 +158,7 @@ test("the check for cut-off text sees each way of cutting it", async ({ page }) 
 
 test("the check for broken words sees a split word and one that leaves its tab", async ({ page }) => {
   await page.setContent(`<p style="width: 60px">two short words</p>
-    <p style="width: 30px; overflow-wrap: break-word">split</p>
+    <p style="width: 15px; overflow-wrap: break-word">split</p>
     <a style="display: block; width: 30px">colliding</a>`);
   expect(await page.evaluate(brokenWords)).toEqual(["split", "colliding"]);
 });
