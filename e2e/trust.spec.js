@@ -3,13 +3,14 @@ import { readFile } from "node:fs/promises";
 import { erasureAt } from "@tarim-agi/rules/deletion";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
-import { applyForBadge } from "#server/testing/experts.js";
+import { applyForBadge, grantBadge } from "#server/testing/experts.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { unzip } from "#server/testing/unzip.js";
 
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { loseResponse, signIn } from "./support/journeys.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
 
 const inTurkish = (moment) =>
   new Date(moment).toLocaleDateString("tr", { dateStyle: "long", timeZone: "Europe/Istanbul" });
@@ -214,4 +215,18 @@ test("a visitor signs in to report an ad, blocks its seller and lifts the block"
   await button(page, "Engeli kaldır").click();
   await expect(heading(page, "Kimseyi engellemediniz")).toBeVisible();
   await farmer.ok.post("/follows", { followeeId: member.id });
+});
+
+test("a topic's card shows its author's badge, and a hidden reply does not stand above “no replies”", async ({ open, world }) => {
+  const [moderator, expert, writer] = [await world.moderator(), await world.expert(), await world.member()];
+  await grantBadge(moderator, expert);
+  const topic = await postTopic(expert);
+  const { id } = await postReply(writer, topic);
+  await moderator.ok.post("/moderation/hidings", { targetType: "reply", targetId: id, reason: "Reklam içeriyor" });
+
+  const page = await open(`/konu/${topic.id}?yanit=${id}`, { as: writer });
+  await expect(page.getByRole("article").last()).toContainText("Havalandırmayı artırın.");
+  await expect(text(page, "Henüz yanıt yok")).toBeHidden();
+  await page.goto(`/forum/${topic.forumId}`);
+  await expect(link(page, /Doğrulanmış/)).toContainText(topic.title);
 });
