@@ -4,13 +4,13 @@ import { erasureAt } from "@tarim-agi/rules/deletion";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 
 import { applyForBadge, grantBadge } from "#server/testing/experts.js";
+import { postReply, postTopic } from "#server/testing/forums.js";
 import { sampleAd } from "#server/testing/samples.js";
 import { unzip } from "#server/testing/unzip.js";
 
 import { button, dialog, field, heading, link, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { loseResponse, signIn } from "./support/journeys.js";
-import { postReply, postTopic } from "#server/testing/forums.js";
 
 const inTurkish = (moment) =>
   new Date(moment).toLocaleDateString("tr", { dateStyle: "long", timeZone: "Europe/Istanbul" });
@@ -217,12 +217,19 @@ test("a visitor signs in to report an ad, blocks its seller and lifts the block"
   await farmer.ok.post("/follows", { followeeId: member.id });
 });
 
-test("a topic's card shows its author's badge, and a hidden reply does not stand above “no replies”", async ({ open, world }) => {
+test("a topic's card shows its author's badge, and a hidden reply does not stand above “no replies”", async ({
+  open,
+  world,
+}) => {
   const [moderator, expert, writer] = [await world.moderator(), await world.expert(), await world.member()];
   await grantBadge(moderator, expert);
   const topic = await postTopic(expert);
   const { id } = await postReply(writer, topic);
-  await moderator.ok.post("/moderation/hidings", { targetType: "reply", targetId: id, reason: "Reklam içeriyor" });
+  await moderator.ok.post("/moderation/hidings", {
+    targetType: "reply",
+    targetId: id,
+    reason: "Reklam içeriyor",
+  });
 
   const page = await open(`/konu/${topic.id}?yanit=${id}`, { as: writer });
   await expect(page.getByRole("article").last()).toContainText("Havalandırmayı artırın.");

@@ -10,9 +10,9 @@ import { toast } from "#/stores/messages";
 import { useSession } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { PEOPLE } from "#/text/people";
+import { useIsCramped } from "#/theme/ThemeProvider";
 
 import PhoneSheet from "./PhoneSheet";
-import { useIsCramped } from "#/theme/ThemeProvider";
 
 /** Why a signed-in user was sent this person without a number. */
 export function whyNoPhone(person) {

@@ -20,7 +20,12 @@ export default function Banner({ icon, message, onPress, onDismiss, style }) {
       <View style={styles.ground} />
       <Touchable onPress={onPress} style={[FLEX.share, styles.line]}>
         <Icon name={icon} size={16} tone="warning" />
-        <Text variant="small" tone="warning" numberOfLines={isEnlarged ? undefined : 1} style={styles.message}>
+        <Text
+          variant="small"
+          tone="warning"
+          numberOfLines={isEnlarged ? undefined : 1}
+          style={styles.message}
+        >
           {message}
         </Text>
       </Touchable>
@@ -38,6 +43,13 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.warningGround,
   },
-  line: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: 10, paddingVertical: 8 },
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingLeft: 10,
+    paddingVertical: 8,
+  },
   message: { flexShrink: 1, textDecorationLine: "underline" },
 }));
