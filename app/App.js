@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { cachePersistence, queryClient } from "./api/cache";
+import GestureRoot from "./components/ui/GestureRoot";
 import { watchForCrashes } from "./device/crashReports";
 import { hideSplash } from "./device/splash";
 import { useColorSchemeChoice } from "./hooks/useColorSchemeChoice";
@@ -16,7 +17,11 @@ watchForCrashes();
 
 function Screens() {
   useEffect(() => void hideSplash(), []);
-  return <RootStack />;
+  return (
+    <GestureRoot>
+      <RootStack />
+    </GestureRoot>
+  );
 }
 
 export default function App() {

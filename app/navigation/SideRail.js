@@ -53,6 +53,7 @@ export default function SideRail({ routes }) {
     <ScrollView
       role="navigation"
       aria-label={COMMON.mainMenu}
+      keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={styles.content}
     >

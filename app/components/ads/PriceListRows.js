@@ -50,6 +50,7 @@ const AmountCell = memo(function AmountCell({
       hint={isChanged && value ? format({ ...ad, [field]: value }) : undefined}
       ref={inputRef}
       onSubmitEditing={() => below && focus(below)}
+      submitBehavior={below ? "submit" : "blurAndSubmit"}
       inputMode="decimal"
       enterKeyHint="next"
       selectTextOnFocus

@@ -8,7 +8,7 @@ import { themedStyles } from "#/theme/ThemeProvider";
 import RetryingPicture from "./RetryingPicture";
 
 /** An uploaded photo by its `url`, small unless `isFull`; or a local one by its `uri`; or a leaf for none. */
-export default function Photo({ url, uri, isFull, label = "", fit = "cover", style }) {
+export default function Photo({ url, uri, isFull, isZoomable, label = "", fit = "cover", style }) {
   const styles = useStyles();
   const small = url && fileAddress(thumbUrlOf(url));
   const source = uri ?? (isFull && url ? fileAddress(url) : small);
@@ -16,7 +16,7 @@ export default function Photo({ url, uri, isFull, label = "", fit = "cover", sty
   return (
     <View style={[styles.frame, !source && styles.blank, style]}>
       {source ? (
-        <RetryingPicture source={source} placeholder={isFull ? small : undefined} fit={fit} label={label} />
+        <RetryingPicture source={source} placeholder={isFull ? small : undefined} {...{ fit, label, isZoomable }} />
       ) : (
         <Icon name="leaf" size={36} tone="primary" style={styles.leaf} />
       )}

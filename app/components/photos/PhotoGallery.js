@@ -30,6 +30,7 @@ export default function PhotoGallery({ urls, index, onChange, onClose }) {
               <Photo
                 url={url}
                 isFull={place === index}
+                isZoomable
                 fit="contain"
                 label={PHOTOS.numbered(place + 1)}
                 style={styles.photo}

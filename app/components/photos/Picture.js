@@ -1,8 +1,11 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
-/** Fills its parent with the image at `source`, showing `placeholder` until that has loaded. A private one is not stored. */
-export default function Picture({ source, placeholder, fit, label, isPrivate, onError }) {
+/**
+ * Fills its parent with the image at `source`, showing `placeholder` until that has loaded. A private
+ * one is not stored, and a zoomable one keeps the pixels that its frame has no room for.
+ */
+export default function Picture({ source, placeholder, fit, label, isPrivate, isZoomable, onError }) {
   return (
     <Image
       source={source}
@@ -10,6 +13,7 @@ export default function Picture({ source, placeholder, fit, label, isPrivate, on
       placeholderContentFit={fit}
       contentFit={fit}
       cachePolicy={isPrivate ? "none" : "disk"}
+      allowDownscaling={!isZoomable}
       onError={onError}
       recyclingKey={source}
       accessibilityLabel={label}

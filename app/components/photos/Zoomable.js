@@ -1,6 +1,5 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 
 import ZoomButton, { ZOOM } from "./ZoomButton";
@@ -19,9 +18,8 @@ export default function Zoomable({ onZoomChange, children }) {
     onZoomChange?.(zoomed);
   }
 
-  // A root of its own, since one around the app would not reach into an Android dialog.
   return (
-    <GestureHandlerRootView
+    <View
       style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
@@ -41,7 +39,7 @@ export default function Zoomable({ onZoomChange, children }) {
           note(scale > 1);
         }}
       />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { FullWindowOverlay } from "react-native-screens";
 
 import { dismissKeyboard } from "#/device/keyboard";
 
+import GestureRoot from "./GestureRoot";
 import { FLEX } from "./Stacks";
 import ToastArea from "./ToastArea";
 
@@ -32,7 +33,7 @@ export default function Overlay({ label, onClose, children }) {
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      {content}
+      <GestureRoot>{content}</GestureRoot>
     </Modal>
   );
 }

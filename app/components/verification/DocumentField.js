@@ -30,6 +30,7 @@ function PhotoPreview({ photo, onReplace }) {
           <Image
             source={tile.uri}
             cachePolicy="none"
+            allowDownscaling={false}
             contentFit="contain"
             accessibilityLabel={TEXT.document}
             style={FLEX.share}

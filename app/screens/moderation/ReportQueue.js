@@ -151,7 +151,7 @@ export default function ReportQueue({ switcher, onRefresh }) {
           />
         </View>
         {isTable && openItem && (
-          <ScrollView key={openItem.id} tabIndex={0} style={styles.pane}>
+          <ScrollView key={openItem.id} tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.pane}>
             <VStack style={{ paddingVertical: GAP, paddingLeft: 4, paddingRight: gutter }}>
               {HAS_SHORTCUTS && (
                 <Text variant="caption" tone="muted">
