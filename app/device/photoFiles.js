@@ -29,12 +29,14 @@ async function saveShrunk(uri, format, longSide) {
   }
 }
 
+/** The picker hands over a copy of its own, which nothing else would remove. */
+export const discardPicture = ({ uri }) => remove(new File(uri));
+
 /** Shrinks a picked picture to `longSide` and keeps it under `key`. Rejects if it is no picture. */
 export async function keepPhoto(key, { uri, mimeType }, longSide) {
   // JPEG would turn transparency black here. The server lays it on white.
   const format = /png|webp/.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
-  // The picker hands over a copy of its own, which nothing else would remove.
-  const shrunk = await saveShrunk(uri, format, longSide).finally(() => remove(new File(uri)));
+  const shrunk = await saveShrunk(uri, format, longSide).finally(() => discardPicture({ uri }));
 
   folder().create({ idempotent: true });
   await new File(shrunk).move(fileOf(key));

@@ -6,6 +6,9 @@ const opened = new Map();
 
 const remember = (key, blob) => opened.set(key, { uri: URL.createObjectURL(blob), part: blob }).get(key);
 
+// A browser hands over the user's own file, and makes no copy.
+export function discardPicture() {}
+
 // expo-image-manipulator resamples in JavaScript on the web and turns transparency black.
 export async function keepPhoto(key, { file }, longSide) {
   const picture = await createImageBitmap(file);

@@ -7,5 +7,6 @@ export async function saveDownload(url, { headers, name }) {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 
-// A download is the user's own file, out of the page's reach.
+// What is downloaded or picked is the user's own file, out of the page's reach.
+export async function forgetPickedFiles() {}
 export async function forgetSavedFiles() {}

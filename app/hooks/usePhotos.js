@@ -9,7 +9,7 @@ import { createStore, useStore } from "zustand";
 import { draftEngine } from "#/api/draftSync";
 import { createUploadQueue } from "#/api/uploadQueue";
 import { uploadPhoto } from "#/api/uploads";
-import { keepPhoto, openPhoto } from "#/device/photoFiles";
+import { discardPicture, keepPhoto, openPhoto } from "#/device/photoFiles";
 import { pickPictures, recoverPictures } from "#/device/photoPicker";
 import { fileAddress } from "#/device/serverAddress";
 import { useIsOnline } from "#/stores/connection";
@@ -48,6 +48,7 @@ function usePhotoList({ photos, setPhotos, uploads, max, purpose }) {
   async function take(pictures) {
     if (pictures.length > room) toast(PHOTOS.tooMany(max), { isProblem: true });
     const taken = pictures.slice(0, room);
+    pictures.slice(room).forEach(discardPicture);
     setPreparing((count) => count + taken.length);
 
     for (const picture of taken) {

@@ -7,6 +7,7 @@ import { sendRevocations } from "#/api/revocations";
 import { seedCache } from "#/api/seeding";
 import { followOtherTabs, refreshProfile, restoreSession } from "#/api/session";
 import { forgetPhotosExcept } from "#/device/photoFiles";
+import { forgetPickedFiles } from "#/device/savedFile";
 import { useIsOnline } from "#/stores/connection";
 import { draftStore, loadDrafts } from "#/stores/drafts";
 import { usePreferences } from "#/stores/preferences";
@@ -21,7 +22,7 @@ async function restoreDrafts() {
 }
 
 async function restoreDevice() {
-  await Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreDrafts()]);
+  await Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreDrafts(), forgetPickedFiles()]);
   seedCache();
 }
 
