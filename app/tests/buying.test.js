@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { launch, launchAs } from "./support/app";
 import { phone } from "./support/phone";
 import { server } from "./support/server";
@@ -20,6 +22,7 @@ test("a buyer calls and writes to a seller on a phone that denies it can open ei
   const pager = () => app.screen.UNSAFE_getAllByType(require("react-native-pager-view").default).at(-1);
   await app.tap("1. fotoğrafı büyüt", "Yakınlaştır");
   await app.waitFor(() => expect(pager().props.scrollEnabled).toBe(false));
+  if (Platform.OS === "android") expect(app.zoomLosesDrags()).toBe(false);
   await app.tap("Uzaklaştır");
   await app.waitFor(() => expect(pager().props.scrollEnabled).toBe(true));
 });
@@ -35,14 +38,29 @@ test("a visitor who comes by a link gives their login, and is shown the number t
   expect(phone.openedLinks).toEqual(["tel:+905321234567"]);
 });
 
-test("a suggestion searches at once, and is offered again as a recent search", async () => {
+test("a suggestion lies above the keyboard, searches at the first tap, and is offered again as a recent search", async () => {
   const app = await launchAs(buyer);
   const word = ad.title.split(" ").at(-1);
   await app.fillIn({ "Ürün ara": word.slice(0, -1) });
+  const around = app.viewsAround(await app.control(/1 ilan$/));
+  const scrollers = around.filter(({ type }) => type === "RCTScrollView");
+  expect(scrollers.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(["always"]);
+
+  const [shell] = app.screen.UNSAFE_getByType(require("react-native").KeyboardAvoidingView).findAllByType("View");
+  expect(around.includes(shell)).toBe(true);
+  app.fireEvent(shell, "layout", { persist() {}, nativeEvent: { layout: { y: 0, height: 640 } } });
+  for (const event of ["keyboardWillShow", "keyboardDidShow"])
+    app.emit(event, { endCoordinates: { screenY: 380, height: 260 } });
+  await app.waitFor(() => expect(app.styleOf(shell).paddingBottom).toBe(260));
   await app.tap(/1 ilan$/);
   await app.control(/seçimini kaldır$/);
 
   await app.fillIn({ "Ürün ara": "" });
+  await app.control("Son aramaları sil");
+  // As Android's Back does, which leaves the box its focus.
+  app.emit("keyboardDidHide", {});
+  await app.gone("Son aramaları sil");
+  app.fireEvent(await app.labelled("Ürün ara"), "focus");
   await app.tap("Son aramaları sil");
   await app.gone("Son aramaları sil");
 });
@@ -61,7 +79,11 @@ test("a product's price leads to its ads, and that search is saved", async () =>
   }
   const app = await launchAs(buyer);
   await app.tap("Fiyatlar", /^Patates/);
-  await app.screen.findByLabelText(/^Kilosu .* günü 10 ₺/);
+  const chart = await app.labelled(/^Kilosu .* günü 10 ₺/);
+  // Android throws on a path that it cannot parse.
+  expect(chart.findAllByType("RNSVGPath").map(({ props }) => props.d)).toEqual(
+    Array(4).fill(expect.stringMatching(/^M[\d .MLHhZ]+$/)),
+  );
   await app.tap("İlanları gör", "Bu aramayı kaydet", "Bu arama kayıtlı");
   await app.control("Kayıtlı aramayı sil: Patates");
 });

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { launch, launchAs } from "./support/app";
-import { phone, picture } from "./support/phone";
+import { cachedFiles, cacheFile, phone, picture } from "./support/phone";
 import { server } from "./support/server";
 
 const pointsSent = () => phone.requests.flatMap((url) => new URL(url).searchParams.get("near") ?? []);
@@ -54,19 +54,37 @@ test("Ara in the directory fetches the number and dials it", async () => {
   await app.waitFor(() => expect(phone.openedLinks).toEqual(["tel:+905321112233"]));
 });
 
+test("an expert sets working hours in the system's picker", async () => {
+  const expert = await server.person("expert");
+  const app = await launchAs(expert, { page: "/hesap/saatlerim" });
+  await app.tap(/Çalışma saatlerimi göster/, "Cumartesi");
+  await app.choose("Kapanış", "19:30");
+  await app.tap("Kaydet");
+  await app.see("Çalışma saatleriniz kaydedildi.");
+  expect((await server.call(expert, "get", "/me")).hours).toEqual([
+    { days: [1, 2, 3, 4, 5, 6], opens: "08:30", closes: "19:30" },
+  ]);
+});
+
 test("an expert applies for verification, and a moderator sees the document from memory", async () => {
   const expert = await server.person("expert");
+  // Left by a run that ended during an upload.
+  cacheFile("DocumentPicker", [1]);
   const app = await launchAs(expert, { page: "/hesap/dogrulama" });
   await app.fillIn({ "Meslek veya unvan": "Ziraat Mühendisi" });
   phone.document = Buffer.from(await server.pdf(2));
   await app.tap(/PDF ekle/);
   await app.see("Sayfa 1 / 2");
+  await app.control("Yakınlaştır");
+  if (Platform.OS === "android") expect(app.zoomLosesDrags()).toBe(false);
   await app.tap("Belgeyi kaldır");
-  phone.picker = async () => [await picture()];
+  // One more than there is room for: some galleries ignore the limit.
+  phone.picker = async () => [await picture(), await picture()];
   await app.tap(/Fotoğraf ekle/, "Fotoğraf çek");
   await app.control("Değiştir");
   await app.tap("Başvuruyu gönder");
   await app.see("Başvurunuz inceleniyor");
+  expect(cachedFiles()).toEqual([]);
 
   const moderator = await server.person("moderator");
   const [request] = (await server.call(moderator, "get", "/moderation/verification-requests")).items;
@@ -84,7 +102,7 @@ if (Platform.OS === "android") {
     const app = await launchAs(await server.person("expert"), { page: "/hesap/dogrulama" });
     await app.fillIn({ "Meslek veya unvan": "Sera Teknikeri", Not: "Oda sicil no 1234" });
     phone.picker = jest.fn(() => new Promise(() => {}));
-    await app.tap(/Belge fotoğrafı ekle/, "Fotoğraf çek");
+    await app.tap(/Fotoğraf ekle/, "Fotoğraf çek");
     await app.waitFor(() => expect(phone.picker).toHaveBeenCalled());
 
     phone.picturesOfEndedApp = [await picture()];

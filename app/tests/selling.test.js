@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { Platform } from "react-native";
 
 import { launch, launchAs } from "./support/app";
@@ -7,6 +9,8 @@ import { server } from "./support/server";
 
 const PRODUCT = { Başlık: "Salkım domates", Açıklama: "Günlük hasat, kasalı teslim edilir." };
 
+const draftsOf = async (user) => (await server.call(user, "get", "/me/drafts")).items;
+
 async function openEditor() {
   const farmer = await server.person("farmer", { phone: "+905321234567" });
   const app = await launchAs(farmer);
@@ -15,7 +19,7 @@ async function openEditor() {
   return { app, farmer };
 }
 
-test("a farmer publishes an ad with photos from the gallery and the camera", async () => {
+test("a farmer publishes an ad with photos from the gallery and the camera, once though a response is lost", async () => {
   const { app, farmer } = await openEditor();
   await app.choose("Kategori", "Sebze");
   phone.picker = async () => [await picture()];
@@ -26,10 +30,14 @@ test("a farmer publishes an ad with photos from the gallery and the camera", asy
 
   await app.tap("Devam");
   await app.fillIn({ Fiyat: "1.250,5" });
+  phone.losesResponseTo = "POST /ads";
   await app.tap("Devam", "Yayınla");
+  await app.waitFor(() => expect(phone.requests).toContain(`${server.url}/health`));
+  await app.tap("Yayınla");
   await app.see("İlanınız yayında");
 
-  const [{ id }] = (await server.call(null, "get", "/ads")).items;
+  const [{ id }, ...twins] = (await server.call(null, "get", "/ads")).items;
+  expect([...twins, ...(await draftsOf(farmer))]).toEqual([]);
   const ad = await server.call(farmer, "get", `/ads/${id}`);
   expect(ad).toMatchObject({ title: PRODUCT.Başlık, categoryId: 3, price: 1250.5 });
   expect(phone.savedImages).toEqual(Array(2).fill({ width: 1600, height: 1200, format: "jpeg" }));
@@ -43,6 +51,31 @@ test("a farmer publishes an ad with photos from the gallery and the camera", asy
   expect(JSON.stringify(app.screen.toJSON().children, ["children", "props", "source", "uri"])).toContain(
     `"uri":"${server.url}/`,
   );
+});
+
+test("a draft follows another device, and both versions stay when each has changed it", async () => {
+  const { app, farmer } = await openEditor();
+  const saved = async (field) => (await draftsOf(farmer)).map(({ content }) => content[field]).sort();
+  async function retitleOnComputer(title) {
+    const [{ id, kind, content, revision }] = await draftsOf(farmer);
+    const changes = [{ writer: randomUUID(), count: 1 }];
+    const draft = { kind, content: { ...content, title }, photoSlots: [], revision, changes };
+    await server.call(farmer, "put", `/me/drafts/${id}`, { ...draft, device: "computer" });
+  }
+
+  await app.waitFor(async () => expect(await saved("description")).toEqual([PRODUCT.Açıklama]));
+  app.moveTo("background");
+  await retitleOnComputer("Pembe domates");
+  app.moveTo("active");
+  await app.seeTyped("Pembe domates");
+
+  await retitleOnComputer("Köy domatesi");
+  phone.losesResponseTo = `PUT /me/drafts/${(await draftsOf(farmer))[0].id}`;
+  await app.fillIn({ Başlık: "Sırık domates" });
+  await app.waitFor(() => expect(phone.losesResponseTo).toBe(null));
+  await app.see("Taslak kaydedildi");
+  await app.seeTyped("Sırık domates");
+  expect(await saved("title")).toEqual(["Köy domatesi", "Sırık domates"]);
 });
 
 test("ads come from pasted cells, go to the share sheet, and come back as a file", async () => {
@@ -69,6 +102,16 @@ test("ads come from pasted cells, go to the share sheet, and come back as a file
     price: 18.5,
   });
   await app.waitFor(() => expect(cachedFiles()).toEqual(cachedBefore));
+});
+
+test("a pasted column sets the prices of the price list", async () => {
+  const farmer = await server.person("farmer");
+  const { id } = await server.publishAd(farmer);
+  const app = await launchAs(farmer, { page: "/hesap/fiyatlarim" });
+  await app.tap("Sütun yapıştır");
+  await app.fillIn({ "Kopyaladığınız sütun": "Fiyat\r\n21,50\r\n" });
+  await app.tap("Listeye yaz", "1 değişikliği kaydet");
+  await app.waitFor(async () => expect((await server.call(farmer, "get", `/ads/${id}`)).price).toBe(21.5));
 });
 
 test("a camera that is refused for good leads to the settings", async () => {

@@ -8,7 +8,7 @@ const TAPPABLE = /^(button|link|tab|radio|checkbox|switch|option)$/;
 export async function launch({ link = null, prepare } = {}) {
   Object.assign(phone, { openingLink: link, showsSplash: true });
   const { testing, emit } = startProcess();
-  const { AppRegistry, AppState, Platform } = require("react-native");
+  const { AppRegistry, AppState, Platform, StyleSheet } = require("react-native");
   const { createElement } = require("react");
   const scheduler = require("scheduler");
   const { fireEvent, render, waitFor } = testing;
@@ -76,6 +76,20 @@ export async function launch({ link = null, prepare } = {}) {
       const dialog = screen.UNSAFE_queryAllByType(require("react-native").Modal).at(-1);
       if (dialog) fireEvent(dialog, "requestClose");
       else emit("hardwareBackPress");
+    },
+
+    styleOf: ({ props }) => StyleSheet.flatten(props.style),
+
+    /** The native views that hold `element`, from the inside out. */
+    viewsAround: ({ parent }) =>
+      parent ? [...(typeof parent.type === "string" ? [parent] : []), ...app.viewsAround(parent)] : [],
+
+    /** Whether Android would let a scroller or a pager take the drags of the topmost zoom. */
+    zoomLosesDrags() {
+      const zoom = screen.UNSAFE_getAllByType(require("#/components/photos/Zoomable").default).at(-1);
+      const types = app.viewsAround(zoom).map(({ type }) => type);
+      const inWindow = types.includes("Modal") ? types.slice(0, types.indexOf("Modal")) : types;
+      return inWindow.findLast((type) => /Scroll|Pager|GestureHandlerRoot/.test(type)) !== "RNGestureHandlerRootView";
     },
 
     moveTo(state) {

@@ -34,7 +34,7 @@ function manipulate(uri) {
       const [bytes, rendered] = [readFile(uri), size];
       async function saveAsync({ format }) {
         phone.savedImages.push({ ...rendered, format });
-        return { uri: cacheFile(bytes) };
+        return { uri: cacheFile("ImageManipulator", bytes) };
       }
       return withBitmap({ ...rendered, saveAsync });
     },
@@ -59,13 +59,14 @@ const nothing = async () => {};
 export const expoModules = () => ({
   ExpoGo: null,
   FileSystem: { ...phone.fileSystem, downloadFileAsync: downloadFile },
+  ExpoImage: { clearDiskCache: async () => (phone.hasImageCache = false) },
   ExpoImageManipulator: { manipulate },
   ExpoLinking: { getLinkingURL: () => phone.openingLink },
   ExpoDocumentPicker: {
     // Android may know no more of a file than its name.
     getDocumentAsync: async () =>
       phone.document
-        ? { canceled: false, assets: [{ uri: cacheFile(phone.document), name: "liste.xlsx" }] }
+        ? { canceled: false, assets: [{ uri: cacheFile("DocumentPicker", phone.document), name: "liste.xlsx" }] }
         : { canceled: true, assets: null },
   },
   ExpoSharing: { shareAsync: async (uri) => phone.sharedFiles.push(uri) },

@@ -51,6 +51,11 @@ export function networking(platform, emit) {
 
     const call = request(url, { method, headers, agent: false }, async (response) => {
       const bytes = Buffer.concat(await response.toArray().catch(() => []));
+      if (phone.losesResponseTo === `${method} ${new URL(url).pathname}`) {
+        phone.losesResponseTo = null;
+        emit("didCompleteNetworkResponse", [id, "Connection reset", false]);
+        return;
+      }
       emit("didReceiveNetworkResponse", [id, response.statusCode, response.headers, url]);
       emit("didReceiveNetworkData", [
         id,

@@ -28,6 +28,8 @@ export function resetPhone() {
     // The bytes of the file that the user chooses, or null if they choose none.
     document: null,
     sharedFiles: [],
+    // Stands for the photos that expo-image has stored.
+    hasImageCache: true,
     tray: [],
     tappedNotification: null,
     backgroundTasks: new Set(),
@@ -35,13 +37,17 @@ export function resetPhone() {
     // Null in a build without Firebase; else `{ isOn, reports, isBroken }`.
     crashlytics: null,
     requests: [],
+    // The method and path of the next request that the server gets but whose response is lost.
+    losesResponseTo: null,
   });
 }
 
 export const readFile = (uri) => Buffer.from(new fileSystem.FileSystemFile(uri).bytesSync());
 
-export const cachedFiles = () =>
-  new fileSystem.FileSystemDirectory(fileSystem.cacheDirectory).listAsRecords();
+export const cachedFiles = (folder = fileSystem.cacheDirectory) =>
+  new fileSystem.FileSystemDirectory(folder)
+    .listAsRecords()
+    .flatMap(({ uri, isDirectory }) => (isDirectory ? cachedFiles(uri) : uri));
 
 export function writeFile(uri, bytes) {
   const file = new fileSystem.FileSystemFile(uri);
@@ -51,7 +57,11 @@ export function writeFile(uri, bytes) {
 }
 
 let files = 0;
-export const cacheFile = (bytes) => writeFile(`${fileSystem.cacheDirectory}${(files += 1)}.jpg`, bytes);
+/** Each of Expo's packages has a `folder` of its own in the cache. */
+export function cacheFile(folder, bytes) {
+  new fileSystem.FileSystemDirectory(fileSystem.cacheDirectory + folder).create({ idempotent: true });
+  return writeFile(`${fileSystem.cacheDirectory}${folder}/${(files += 1)}`, bytes);
+}
 
 /** A photo as the picker hands it over. */
-export const picture = async () => ({ uri: cacheFile(await server.photo()), mimeType: "image/jpeg" });
+export const picture = async () => ({ uri: cacheFile("ImagePicker", await server.photo()), mimeType: "image/jpeg" });
