@@ -22,7 +22,12 @@ async function restoreDrafts() {
 }
 
 async function restoreDevice() {
-  await Promise.allSettled([usePreferences.persist.rehydrate(), restoreSession(), restoreDrafts(), forgetPickedFiles()]);
+  await Promise.allSettled([
+    usePreferences.persist.rehydrate(),
+    restoreSession(),
+    restoreDrafts(),
+    forgetPickedFiles(),
+  ]);
   seedCache();
 }
 

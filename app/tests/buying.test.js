@@ -46,7 +46,9 @@ test("a suggestion lies above the keyboard, searches at the first tap, and is of
   const scrollers = around.filter(({ type }) => type === "RCTScrollView");
   expect(scrollers.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual(["always"]);
 
-  const [shell] = app.screen.UNSAFE_getByType(require("react-native").KeyboardAvoidingView).findAllByType("View");
+  const [shell] = app.screen
+    .UNSAFE_getByType(require("react-native").KeyboardAvoidingView)
+    .findAllByType("View");
   expect(around.includes(shell)).toBe(true);
   app.fireEvent(shell, "layout", { persist() {}, nativeEvent: { layout: { y: 0, height: 640 } } });
   for (const event of ["keyboardWillShow", "keyboardDidShow"])

@@ -16,7 +16,11 @@ export default function Photo({ url, uri, isFull, isZoomable, label = "", fit = 
   return (
     <View style={[styles.frame, !source && styles.blank, style]}>
       {source ? (
-        <RetryingPicture source={source} placeholder={isFull ? small : undefined} {...{ fit, label, isZoomable }} />
+        <RetryingPicture
+          source={source}
+          placeholder={isFull ? small : undefined}
+          {...{ fit, label, isZoomable }}
+        />
       ) : (
         <Icon name="leaf" size={36} tone="primary" style={styles.leaf} />
       )}

@@ -89,7 +89,10 @@ export async function launch({ link = null, prepare } = {}) {
       const zoom = screen.UNSAFE_getAllByType(require("#/components/photos/Zoomable").default).at(-1);
       const types = app.viewsAround(zoom).map(({ type }) => type);
       const inWindow = types.includes("Modal") ? types.slice(0, types.indexOf("Modal")) : types;
-      return inWindow.findLast((type) => /Scroll|Pager|GestureHandlerRoot/.test(type)) !== "RNGestureHandlerRootView";
+      return (
+        inWindow.findLast((type) => /Scroll|Pager|GestureHandlerRoot/.test(type)) !==
+        "RNGestureHandlerRootView"
+      );
     },
 
     moveTo(state) {

@@ -66,7 +66,10 @@ export const expoModules = () => ({
     // Android may know no more of a file than its name.
     getDocumentAsync: async () =>
       phone.document
-        ? { canceled: false, assets: [{ uri: cacheFile("DocumentPicker", phone.document), name: "liste.xlsx" }] }
+        ? {
+            canceled: false,
+            assets: [{ uri: cacheFile("DocumentPicker", phone.document), name: "liste.xlsx" }],
+          }
         : { canceled: true, assets: null },
   },
   ExpoSharing: { shareAsync: async (uri) => phone.sharedFiles.push(uri) },

@@ -64,4 +64,7 @@ export function cacheFile(folder, bytes) {
 }
 
 /** A photo as the picker hands it over. */
-export const picture = async () => ({ uri: cacheFile("ImagePicker", await server.photo()), mimeType: "image/jpeg" });
+export const picture = async () => ({
+  uri: cacheFile("ImagePicker", await server.photo()),
+  mimeType: "image/jpeg",
+});
