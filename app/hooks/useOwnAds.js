@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
 import { cellsOf, readCellName, unitCellsOf } from "@tarim-agi/rules/priceList";
 import { useCallback } from "react";
 
@@ -7,7 +8,6 @@ import { adoptRecord, dropListed, refetch, updateCopies } from "#/api/cache";
 import { saveChanges } from "#/api/changes";
 import { KEYS } from "#/api/keys";
 import { confirm, toast } from "#/stores/messages";
-import { priceWithUnit, quantityWithUnit } from "#/text/ads";
 import { CONFLICT } from "#/text/conflicts";
 import { OWN_ADS } from "#/text/ownAds";
 

@@ -1,5 +1,6 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { isModerator } from "@tarim-agi/rules/permissions";
+import { APP_NAME } from "@tarim-agi/rules/wording";
 import { ScrollView } from "react-native";
 
 import Button from "#/components/ui/Button";
@@ -14,7 +15,7 @@ import { useCachedProfile } from "#/hooks/useProfile";
 import { useWaitingCount } from "#/hooks/useWaitingWork";
 import { useOwnProfile } from "#/stores/session";
 import { ADS } from "#/text/ads";
-import { APP_NAME, COMMON } from "#/text/common";
+import { COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";

@@ -1,10 +1,8 @@
-import { AD_PAGE_WORDING, priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
+import { AD_PAGE_WORDING, priceWithUnit } from "@tarim-agi/rules/adWording";
 import { districtOf, placeName } from "@tarim-agi/rules/places";
 import { TABS, WORDING } from "@tarim-agi/rules/wording";
 
 import { distanceText } from "./places";
-
-export { priceWithUnit, quantityWithUnit };
 
 export const distanceToAd = (from, { districtId }) =>
   distanceText(from, { ...districtOf(districtId), districtId });

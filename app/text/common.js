@@ -1,7 +1,5 @@
 import { WORDING } from "@tarim-agi/rules/wording";
 
-export { APP_NAME } from "@tarim-agi/rules/wording";
-
 export const COMMON = {
   back: WORDING.back,
   close: "Kapat",

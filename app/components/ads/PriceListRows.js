@@ -1,4 +1,5 @@
 import { readAdPrice, readAdQuantity } from "@tarim-agi/rules/adFields";
+import { priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
 import { placeName } from "@tarim-agi/rules/places";
 import { PRICE_LIST_FIELDS } from "@tarim-agi/rules/priceList";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
@@ -11,7 +12,6 @@ import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
 import { useLayout } from "#/hooks/useLayout";
-import { priceWithUnit, quantityWithUnit } from "#/text/ads";
 import { PRICE_LIST } from "#/text/priceList";
 import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";

@@ -1,3 +1,4 @@
+import { priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { placeName } from "@tarim-agi/rules/places";
 import { StyleSheet } from "react-native";
@@ -7,7 +8,6 @@ import Panel from "#/components/ui/Panel";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
-import { priceWithUnit, quantityWithUnit } from "#/text/ads";
 import { describeField } from "#/text/conflicts";
 import { SPREADSHEET } from "#/text/spreadsheet";
 

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/schemas/account";
+import { APP_NAME } from "@tarim-agi/rules/wording";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -22,7 +23,7 @@ import { useGoBack } from "#/hooks/useNavigationActions";
 import { useSite } from "#/hooks/useSite";
 import { usePreferences } from "#/stores/preferences";
 import { useOwnProfile } from "#/stores/session";
-import { APP_NAME, COMMON } from "#/text/common";
+import { COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { WELCOME } from "#/text/welcome";
 import { TOUCH_TARGET } from "#/theme/metrics";
