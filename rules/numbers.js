@@ -21,6 +21,7 @@ const ZEROS = [6, 3, 0];
 
 function readDigits(typed, decimals) {
   if (/^[-−]/.test(typed)) return reject("Eksi sayı yazılamaz.");
+  if (/\d;\d/.test(typed)) return reject("Birden çok sayı var. Her kutuya tek sayı yazın.");
   if (!/\d/.test(typed) || /[^\d., ]/.test(typed)) return reject("Yalnızca rakam kullanın. Örnek: 1.250,50");
 
   const parts = SPELLINGS.map((spelling) => spelling.exec(typed)).find(Boolean)?.groups;
@@ -46,8 +47,12 @@ function readWithWords(typed, decimals) {
   return accept(Number(total.toFixed(decimals)));
 }
 
-/** Typed text in lower-case ASCII. Powers and fractions become "?", or "10³" would be read as 103. */
-export const foldNumber = (typed) => fold(plainLine(typed).replace(/\p{No}/gu, "?"));
+/**
+ * Typed text in lower-case ASCII. Powers and fractions become "?", or "10³" would be read as 103. A line
+ * break or tab between digits becomes ";", or the cells 120 and 150 would be read as 120 150.
+ */
+export const foldNumber = (typed) =>
+  fold(plainLine(typed.replace(/(\d) *[\t\r\n]\s*(?=\d)/g, "$1;")).replace(/\p{No}/gu, "?"));
 
 /** Reads a number written the Turkish way, or checks one that arrives as a number. */
 export function readNumber(input, decimals) {

@@ -140,3 +140,9 @@ test("whatever is typed gives a message, or whole kuruş made of the typed digit
     SEEDED,
   );
 });
+
+test("two cells pasted into one field are refused, not joined", () => {
+  for (const typed of ["120\n150", "120\r\n150", "120\t150", "12 \n 500 TL"])
+    assert.match(readLira(typed).problem, /tek sayı/, JSON.stringify(typed));
+  assert.equal(readLira("120\n").value, 120);
+});
