@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client
 import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { cachePersistence, queryClient } from "./api/cache";
+import { cachePersistence, queryClient, saveCache } from "./api/cache";
 import GestureRoot from "./components/ui/GestureRoot";
 import { watchForCrashes } from "./device/crashReports";
 import { hideSplash } from "./device/splash";
@@ -33,7 +33,11 @@ export default function App() {
 
   return (
     <SafeAreaProvider>
-      <PersistQueryClientProvider client={queryClient} persistOptions={cachePersistence}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={cachePersistence}
+        onSuccess={saveCache}
+      >
         <ThemeProvider scheme={scheme} textScale={textScale}>
           <Screens />
         </ThemeProvider>

@@ -84,7 +84,7 @@ test("a visitor is welcomed once, and recovers a password through a lost respons
   await expect(text(page, "şifre hatalı")).toBeVisible();
   await button(page, "Şifremi unuttum").click();
   await expect(field(page, "Yeni şifre")).toHaveValue("");
-  await expect(text(page, "yenisini isteyin: bilgi@ornek.example")).toBeVisible();
+  await expect(text(page, "yenisini bizden isteyin: bilgi@ornek.example")).toBeVisible();
   await fillIn(page, { "Kurtarma kodu": user.recoveryCode.toLowerCase(), "Yeni şifre": "yeni-harman-7" });
   await loseResponse(page, "**/auth/recover");
   await button(page, "Şifremi yenile").click();

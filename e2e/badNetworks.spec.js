@@ -1,10 +1,16 @@
 import { sampleAd } from "#server/testing/samples.js";
 
-import { button, chooseFiles, fillIn, photoFile, text } from "./support/controls.js";
+import { button, chooseFiles, fillIn, photoFile, tab, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { adCards, continueToPreview, PRODUCT } from "./support/journeys.js";
 
 const UPLOAD = /\/uploads(\?|$)/;
+
+/** Reaches the market from another tab, since its own address arrives with the ads in it. */
+async function enterMarket(page) {
+  await page.goto("/forum");
+  await tab(page, "Pazar").click();
+}
 
 async function publishAndExpectOnePhotoAd(page, farmer) {
   await button(page, "Yayınla").click();
@@ -16,9 +22,9 @@ async function publishAndExpectOnePhotoAd(page, farmer) {
 
 test("an answer that never comes ends after 15 seconds, with a retry that works", async ({ open, world }) => {
   await (await world.farmer()).ok.post("/ads", sampleAd());
-  const page = await open("/pazar", {
-    prepare: (fresh) => fresh.route(/\/ads(\?|$)/, () => {}, { times: 1 }),
-  });
+  const page = await open("/forum");
+  await page.route(/\/ads(\?|$)/, () => {}, { times: 1 });
+  await tab(page, "Pazar").click();
 
   await expect(page.getByRole("progressbar", { name: "Yükleniyor" })).toBeVisible();
   await expect(text(page, "Sunucu zamanında yanıt vermedi")).toBeVisible({ timeout: 40_000 });
@@ -121,12 +127,12 @@ test("what an ad's page learns reaches the list: a new price, and that the ad is
   await expect(text(page, "Henüz ilan yok")).toBeVisible();
 });
 
-test("pages that another release kept are not shown", async ({ open, world }) => {
+test("the ads that came with a page are kept, but not shown by another release", async ({ open, world }) => {
   await (await world.farmer()).ok.post("/ads", sampleAd());
   const page = await open("/pazar");
   await page.waitForFunction(() => localStorage.cache?.includes("pages"));
   await page.route(/\/ads(\?|$)/, () => {});
-  await page.reload();
+  await enterMarket(page);
   await expect(adCards(page)).toHaveCount(1);
 
   // Earlier releases named themselves otherwise, or not at all.
@@ -134,7 +140,7 @@ test("pages that another release kept are not shown", async ({ open, world }) =>
     localStorage.cache = JSON.stringify({ ...JSON.parse(localStorage.cache), buster: "" });
   });
   const summary = page.waitForResponse(/summary/);
-  await page.reload();
+  await enterMarket(page);
   await summary;
   await expect(page.getByRole("progressbar", { name: "Yükleniyor" })).toBeVisible();
 });

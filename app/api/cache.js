@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryCache, QueryClient, replaceEqualDeep } from "@tanstack/react-query";
+import { persistQueryClientSave } from "@tanstack/react-query-persist-client";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { RELEASE } from "#/device/release";
@@ -71,6 +72,9 @@ export const cachePersistence = {
   buster: RELEASE,
   dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 };
+
+/** Stores the cache now. The persister waits for a change, so it would miss what came with the server's page. */
+export const saveCache = () => void persistQueryClientSave({ queryClient, ...cachePersistence });
 
 /** Forgets every response, in memory and on the device. What is on screen is fetched anew. */
 export async function wipeCache() {
