@@ -123,6 +123,22 @@ test("a tap on Ara before the app has loaded leads to the call", async ({ open, 
   await expect(signedIn.page.getByRole("dialog")).toContainText("0532 123 45 67");
 });
 
+test("a shared link starts without the forms, and signing in waits for them", async ({ open, world }) => {
+  const { ads } = await fillMarket(world, 1);
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const page = await open("/robots.txt");
+  await page.route(/\/__common-/, (route) => released.then(() => route.continue()));
+  await page.goto(`/ilan/${ads[0].id}`, { waitUntil: "commit" });
+  await page.locator("#root").waitFor({ state: "attached" });
+  await takenOver(page);
+  await button(page, "Ara").tap();
+  await expect(page).toHaveURL(/\/giris/);
+
+  release();
+  await expect(field(page, "Şifre")).toBeVisible();
+});
+
 test("what was scrolled, typed or half tapped carries over", async ({ open, world }) => {
   const { ads } = await fillMarket(world, 20);
   const oldest = (page) => page.locator(`a[href="/ilan/${ads[0].id}"]`).filter({ visible: true });

@@ -6,4 +6,6 @@ export const RELEASE = Constants.expoConfig?.version;
 
 export const keepForOffline = () => {};
 
+export const awaitSharedScript = () => {};
+
 export const onDemand = (loading) => loading;

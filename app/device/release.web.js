@@ -9,6 +9,17 @@ export function keepForOffline() {
   if (!__DEV__) navigator.serviceWorker?.register("/service-worker.js").catch(() => {});
 }
 
+/**
+ * Metro expects the script that on-demand files share to be in the page. Where the server has held it
+ * back (server/pages/document.js), it loads before the first of them.
+ */
+export function awaitSharedScript() {
+  const shared = document.querySelector('script[type="text/plain"][src*="/__common-"]');
+  if (!shared) return;
+  const load = globalThis.__loadBundleAsync;
+  globalThis.__loadBundleAsync = (file) => load(shared.src).then(() => load(file));
+}
+
 async function isReplaced() {
   // Neither the service worker nor the browser's cache answers this in the server's place.
   return (await fetch(ownScript, { method: "HEAD", cache: "no-store" })).status === 404;

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from "react";
 
 import { keepForOffline } from "#/device/release";
 import { dropCanonicalOnLeaving } from "#/device/serverPage";
+import { loadSignIn } from "#/screens/welcome/WelcomeScreen";
 import { useColors, useScheme } from "#/theme/ThemeProvider";
 
 import HomeTabs from "./HomeTabs";
@@ -41,6 +42,7 @@ export default function RootStack() {
 
   useEffect(() => {
     // A screen that needs them tries again, and shows the failure.
+    loadSignIn().catch(() => {});
     const timer = setTimeout(() => loadDeferredScreens().then(keepForOffline, () => {}), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);

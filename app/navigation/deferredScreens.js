@@ -1,5 +1,5 @@
 // Every screen that a first visit can do without, under its route's name. They load as one file:
-// Metro moves whatever two on-demand files share, such as the form libraries, into the first load.
+// Metro moves whatever two on-demand files share into one script, which all of them then wait for.
 export * from "#/screens/account/deferred";
 export * from "#/screens/ads/deferred";
 export * from "#/screens/experts/deferred";

@@ -1,21 +1,19 @@
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import Screen, { ScrollBody } from "#/components/ui/Screen";
 import { RowsSkeleton } from "#/components/ui/Skeleton";
 import { FLEX } from "#/components/ui/Stacks";
 import TopBar from "#/components/ui/TopBar";
-import { onDemand } from "#/device/release";
+import { lazyModule } from "#/hooks/lazyModule";
 import { useOwnProfile } from "#/stores/session";
 
 import CrashBoundary from "./CrashBoundary";
 import MainArea from "./MainArea";
 
-let deferredScreens = null;
+const { load, useModule: useDeferredScreens } = lazyModule(() => import("./deferredScreens"));
 
-export async function loadDeferredScreens() {
-  deferredScreens = await onDemand(import("./deferredScreens"));
-}
+export const loadDeferredScreens = load;
 
 function Placeholder({ definition, children }) {
   return (
@@ -26,21 +24,8 @@ function Placeholder({ definition, children }) {
   );
 }
 
-// Not React.lazy, which remembers a failed load for good and so would defeat "try again".
 function Deferred({ definition, ...props }) {
-  const [, setOutcome] = useState();
-  useEffect(() => {
-    if (deferredScreens) return;
-    loadDeferredScreens().then(
-      () => setOutcome("loaded"),
-      (error) =>
-        setOutcome(() => {
-          throw error;
-        }),
-    );
-  }, []);
-
-  const Component = deferredScreens?.[definition.name];
+  const Component = useDeferredScreens()?.[definition.name];
   if (Component) return <Component {...props} />;
   return (
     <Placeholder definition={definition}>

@@ -3,6 +3,8 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { formatLira, formatLiraAmount } from "@tarim-agi/rules/money";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
 
+import { AD_TOOL_TITLES } from "./adToolTitles";
+
 /** "450 ₺ / 25 kg’lık çuval · 18 ₺/kg". */
 export const priceInFull = (ad) =>
   [priceWithUnit(ad), describePrice(ad).comparable?.replace(" ", "\u00a0")].filter(Boolean).join(" · ");
@@ -34,7 +36,7 @@ export function questionAbout(doubt, ad, known) {
 }
 
 export const AD_EDITOR = {
-  newTitle: "İlan ver",
+  newTitle: AD_TOOL_TITLES.newAd,
   editTitle: "İlanı düzenle",
   steps: ["Ürün", "Fiyat ve konum", "Önizleme"],
   titleExample: "Örnek: Salkım domates, günlük hasat",
@@ -75,20 +77,10 @@ export const AD_EDITOR = {
   },
   full: `${AD_LIMITS.active} ilanınız yayında. Yenisini yayınlamak için birine “Sattım” deyin veya birini silin.`,
   published: {
-    title: "İlanınız yayında",
+    title: AD_TOOL_TITLES.published,
     message: `${AD_LIMITS.lifeDays} gün boyunca pazarda görünecek. Paylaşırsanız daha çok alıcıya ulaşır.`,
     share: "İlanı paylaş",
     another: "Bir ilan daha ver",
     market: "Pazara dön",
   },
-};
-
-export const NO_PHONE = {
-  notice: { title: "Alıcılar size ulaşamıyor.", message: "Profilinizde telefon numarası yok." },
-  show: (phone) => `${phone} görünsün`,
-  add: "Numara ekle",
-  addAnother: "Başka numara",
-  decline: "İstemiyorum",
-  added: "Numaranız artık ilanlarınızda görünüyor.",
-  declined: "İsterseniz numaranızı sonradan profilinizden ekleyebilirsiniz.",
 };

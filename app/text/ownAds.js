@@ -66,3 +66,13 @@ export const OWN_ADS = {
       `${renewed} ilanın süresi uzatıldı.${left > 0 ? ` ${left} ilan için yer kalmadı.` : ""}`,
   },
 };
+
+export const NO_PHONE = {
+  notice: { title: "Alıcılar size ulaşamıyor.", message: "Profilinizde telefon numarası yok." },
+  show: (phone) => `${phone} görünsün`,
+  add: "Numara ekle",
+  addAnother: "Başka numara",
+  decline: "İstemiyorum",
+  added: "Numaranız artık ilanlarınızda görünüyor.",
+  declined: "İsterseniz numaranızı sonradan profilinizden ekleyebilirsiniz.",
+};

@@ -15,7 +15,7 @@ export async function buildServiceWorker(folder) {
       "index.html",
       "favicon.svg",
       "fonts/*",
-      "_expo/static/js/web/{index,__*,deferredScreens,BrowserZoom}-*.js",
+      "_expo/static/js/web/{index,__*,SignInStep,deferredScreens,BrowserZoom}-*.js",
     ],
     maximumFileSizeToCacheInBytes: 4 * 1024 * 1024,
     dontCacheBustURLsMatching: /-[0-9a-f]{32}\./,

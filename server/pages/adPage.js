@@ -149,6 +149,7 @@ export async function adPage(context, id, request) {
     imageUrl: ad.photos[0] ?? `${drawingUrlOf(ad)}?preview`,
     structuredData: (origin) => productOf(ad, origin),
     data,
+    isInFirstScript: true,
     body: (site) => body(data, site, context.now()),
   };
 }

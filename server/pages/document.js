@@ -18,6 +18,7 @@ import { html, jsonScript, trusted } from "./html.js";
  * @property {string} imageUrl For the preview of a link.
  * @property {(origin) => object} structuredData A schema.org item.
  * @property {object} data The responses that its screen would fetch, by their names in data.js.
+ * @property {boolean} isInFirstScript Whether the app can draw that screen without its on-demand files.
  * @property {(site) => *} body Markup that is shown until the app has drawn that screen.
  */
 
@@ -57,6 +58,9 @@ const ASSETS = trusted(`<style id="page-styles">${STYLES}</style><script>${INLIN
 // Half a page would jump when the rest arrives, so it shows only once it is whole.
 const REVEAL = trusted("<style>#page{display:flex}</style>");
 
+// A browser does not fetch a script of this type. The app does, once it has drawn its first screen.
+const holdBackForms = (shell) => shell.replaceAll("<script data-forms", '<script type="text/plain"');
+
 /** Writes a `Page` into the app's HTML file. */
 export function renderDocument(shell, page, request) {
   const site = readSite(request);
@@ -66,6 +70,7 @@ export function renderDocument(shell, page, request) {
     ${body && html`<div id="page">${body(site)}${REVEAL}</div>`}
     ${data && jsonScript("application/json", serialiseData({ ...data, site }))}
   `;
+  const frame = page.isInFirstScript ? holdBackForms(shell) : shell;
   // By functions, since a replacement string would expand the "$&" of a user's title.
-  return shell.replace(/<title>.*?<\/title>|(?=<div id="root">)/g, (title) => String(title ? top : content));
+  return frame.replace(/<title>.*?<\/title>|(?=<div id="root">)/g, (title) => String(title ? top : content));
 }

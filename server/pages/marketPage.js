@@ -85,6 +85,7 @@ export async function marketPage(context, query) {
     ...HEAD,
     structuredData: (origin) => itemListOf(data.ads.items, origin),
     data,
+    isInFirstScript: true,
     body: (site) => body(data, site, context.now()),
   };
 }

@@ -5,7 +5,7 @@ import { addPhone, saveProfile, useLoginPhone } from "#/hooks/useAccount";
 import { useAction } from "#/hooks/useAction";
 import { toast } from "#/stores/messages";
 import { useOwnProfile } from "#/stores/session";
-import { NO_PHONE } from "#/text/adEditor";
+import { NO_PHONE } from "#/text/ownAds";
 
 /** Tells a seller that nobody can reach them, until they add a number or say that they want none. */
 export default function NoPhoneNotice({ style }) {

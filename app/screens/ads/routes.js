@@ -1,6 +1,5 @@
 import { TABS } from "@tarim-agi/rules/wording";
 
-import { AD_EDITOR } from "#/text/adEditor";
 import { ADS } from "#/text/ads";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { OWN_ADS } from "#/text/ownAds";
@@ -11,8 +10,14 @@ import AdListScreen from "./AdListScreen";
 export default [
   { name: "AdList", ...TABS.market, component: AdListScreen },
   { name: "AdDetail", path: "ilan/:id", title: ADS.detail.title, component: AdDetailScreen },
-  { name: "AdEditor", path: "ilan-ver", title: AD_EDITOR.newTitle, needsAccount: true, signInReason: "ilan" },
-  { name: "AdPublished", path: "ilan-ver/:id", title: AD_EDITOR.published.title, needsAccount: true },
+  {
+    name: "AdEditor",
+    path: "ilan-ver",
+    title: AD_TOOL_TITLES.newAd,
+    needsAccount: true,
+    signInReason: "ilan",
+  },
+  { name: "AdPublished", path: "ilan-ver/:id", title: AD_TOOL_TITLES.published, needsAccount: true },
   { name: "OwnAds", path: "hesap/ilanlarim", title: OWN_ADS.title, needsAccount: true },
   { name: "PriceList", path: "hesap/fiyatlarim", title: AD_TOOL_TITLES.priceList, needsAccount: true },
   { name: "Spreadsheet", path: "hesap/excel", title: AD_TOOL_TITLES.spreadsheet, needsAccount: true },

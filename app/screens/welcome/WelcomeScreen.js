@@ -1,11 +1,30 @@
+import { APP_NAME } from "@tarim-agi/rules/wording";
 import { useEffect } from "react";
 
+import { RowsSkeleton } from "#/components/ui/Skeleton";
+import { lazyModule } from "#/hooks/lazyModule";
 import { abandonSession } from "#/hooks/useAccount";
 import { takeAwaitingAction, useGoBack } from "#/hooks/useNavigationActions";
 import { usePreferences } from "#/stores/preferences";
 import { useSession, welcomeStep } from "#/stores/session";
+import { WELCOME } from "#/text/welcome";
 
-import SignInStep from "./SignInStep";
+import WelcomeFrame from "./WelcomeFrame";
+
+// It alone would put the form libraries into the first script.
+const { load, useModule: useSignInStep } = lazyModule(() => import("./SignInStep"));
+
+export const loadSignIn = load;
+
+function SignIn() {
+  const SignInStep = useSignInStep()?.default;
+  if (SignInStep) return <SignInStep />;
+  return (
+    <WelcomeFrame title={APP_NAME} about={WELCOME.tagline}>
+      <RowsSkeleton />
+    </WelcomeFrame>
+  );
+}
 
 function onLeaving(event) {
   const session = useSession.getState();
@@ -34,5 +53,5 @@ export default function WelcomeScreen({ navigation, children: accountSteps }) {
     takeAwaitingAction()?.();
   }, [step, goBack]);
 
-  return step === "signIn" ? <SignInStep /> : accountSteps;
+  return step === "signIn" ? <SignIn /> : accountSteps;
 }

@@ -37,6 +37,7 @@ beforeAll(() => {
   startProcess();
   require("#/App");
   require("#/navigation/deferredScreens");
+  require("#/screens/welcome/SignInStep");
   killApp();
 }, 600_000);
 afterAll(() => server.stop());
