@@ -135,7 +135,12 @@ async function searchByPrice(db, criteria, shape) {
   const page = await run(selectInOrder, db, criteria, { ...shape, sampleSize });
   if (page[0]?.sampled !== sampleSize) return page;
   const bound = shape.direction === "desc" ? "min" : "max";
-  return run(selectInOrder, db, { ...criteria, [bound]: page.at(-1)[shape.by] }, shape);
+  return run(
+    selectInOrder,
+    db,
+    { ...criteria, [bound]: page.at(-1)[shape.by], isAtEndOfPrices: true },
+    shape,
+  );
 }
 
 /** The keys of up to `limit` matches that follow `after`, and `also` some more columns. */

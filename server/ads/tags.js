@@ -69,12 +69,14 @@ function priceTags({ min, max, price }, mostBands) {
 
 /** Terms that every ad within these criteria meets, and few others. */
 export function narrowingTerms(db, criteria) {
-  const { districtIds, minKg, termBits, ownerId } = criteria;
+  const { districtIds, minKg, termBits, ownerId, isAtEndOfPrices } = criteria;
+  // Few ads are in the bands at either end, however many bands those are.
+  const fts5Bands = isAtEndOfPrices ? Infinity : MOST.fts5Bands;
   return [
     ...exactTags(criteria).map((tag) => [tag]),
     placeTags(districtIds ?? []),
     lotTags(minKg).slice(-1),
-    priceTags(criteria, isPostgres(db) ? MOST.ginBands : MOST.fts5Bands),
+    priceTags(criteria, isPostgres(db) ? MOST.ginBands : fts5Bands),
     ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
   ].filter((alternatives) => alternatives?.length > 0);

@@ -10,7 +10,7 @@ const THREADS = Math.min(2, availableParallelism() - 1);
 const READS_IN_HAND = 28;
 
 // PostgreSQL does not block this thread, so others start only when it has this many reads in hand.
-const OWN_READS_ON_POSTGRES = 4;
+const OWN_READS_ON_POSTGRES = 14;
 
 function startThreads({ context, log }, moduleUrl) {
   const { databaseFile: file, settings } = context;
