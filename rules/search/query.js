@@ -1,4 +1,4 @@
-import { LAND_CATEGORY , CATEGORIES } from "../categories.js";
+import { LAND_CATEGORY, CATEGORIES } from "../categories.js";
 import { SEARCH_LIMITS } from "../limits.js";
 import { KILOGRAMS_IN } from "../units.js";
 import { alternativesFor } from "./alternatives.js";

@@ -27,7 +27,14 @@ test("a price says what it buys", () => {
 });
 
 test("a ready date is listed until that day begins in Türkiye", () => {
-  const ad = { unit: "crate", minOrder: 10, readyOn: "2027-06-15", publishedAt: "2027-06-01T12:00:00Z", provinceId: 7, districtId: 1492 };
+  const ad = {
+    unit: "crate",
+    minOrder: 10,
+    readyOn: "2027-06-15",
+    publishedAt: "2027-06-01T12:00:00Z",
+    provinceId: 7,
+    districtId: 1492,
+  };
   const always = ["1 Haziran 2027", "Antalya / Kumluca"];
   const valuesAt = (moment) => factsOf(ad, Date.parse(moment)).map(({ value }) => value);
   assert.deepEqual(valuesAt("2027-06-14T20:59:00Z"), ["10 kasa", "15 Haziran 2027", ...always]);

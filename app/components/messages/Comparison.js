@@ -7,7 +7,6 @@ import { CONFLICT } from "#/text/conflicts";
 import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
-
 function Version({ name, value }) {
   const styles = useStyles();
   return (

@@ -1,4 +1,3 @@
-
 import Button from "#/components/ui/Button";
 import Sheet from "#/components/ui/Sheet";
 import Text from "#/components/ui/Text";
