@@ -18,6 +18,7 @@ test("a burst of lists gets one answer whichever thread reads it, with the lates
     const {
       hiddenCauses,
       expiresAt,
+      stats,
       owner: { phone, adCount, ...owner },
       ...ad
     } = await farmer.ok.get(`/ads/${id}`);
