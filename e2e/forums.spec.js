@@ -157,7 +157,8 @@ test("a reply arrives live, is pinned as the solution, and is edited and deleted
 
   // The first reply is pinned where it stands, and outlasts the question.
   await askerPage.reload();
-  await button(askerPage, "Çözüm olarak işaretle").click();
+  // The device's older copy of the thread may show first.
+  await button(replies(askerPage).filter({ hasText: "Bende de" }), "Çözüm olarak işaretle").click();
   await expect(replies(askerPage)).toHaveText([/^Çözüm.*Bende de oldu.*işaretini kaldır/]);
   await asker.ok.delete(`/topics/${topic.id}`);
   await expertPage.reload();

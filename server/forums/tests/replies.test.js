@@ -83,7 +83,7 @@ test("a user's replies carry their topic's title, and are counted for their page
   assert.deepEqual([idsOf(listed), listed[0].topicTitle], [idsOf(replies).reverse(), topic.title]);
   assert.deepEqual(
     { ...(await countPostsOf(world.context.db, expert.id)) },
-    { topicCount: 1, replyCount: 2 },
+    { topicCount: 1, replyCount: 2, solutionCount: 0 },
   );
   assert.equal((await world.visitor.get("/replies")).status, 422);
 });

@@ -48,7 +48,7 @@ async function stock(db, count) {
     const title = textOf(Math.floor(index / 2));
     const post = () => ({ id: randomUUID(), hiddenBy, createdAt: index, title });
     const body = { excerpt: "", photos: "[]", blocks: "[]" };
-    const owner = ownerColumns(person);
+    const owner = { ...ownerColumns(person), ownerLatestAt: index };
     return {
       person,
       topic: { ...post(), ...body, forumId: 201, categoryId: 201, authorId: ownerId, lastActivityAt: index },
