@@ -95,7 +95,7 @@ const STAGES = {
 
 // These leave cores idle, so a whole run has them go on beside the other stages. The browsers use the
 // web app that the package stage has built.
-const SIDE_LANES = [["lint"], ["package", "browser", "engines"]];
+const SIDE_LANES = [["lint"], ["package", "browser", "engines", "phones"]];
 const LANES = [...SIDE_LANES, Object.keys(STAGES).filter((stage) => !SIDE_LANES.flat().includes(stage))];
 
 async function runSideBySide() {
