@@ -79,7 +79,7 @@ export function userOf({ goto, run, element }) {
     type: async (label, text) => (await click("LabelText", label)).type(text),
     /** Types on where the caret is. */
     typeOn: async (label, text) => (await element(finding("LabelText", label))).type(text),
-    search: async (text) => (await click("Role", "searchbox")).type(`${text}\n`),
+    search: async (text) => (await click("Role", "combobox", "Ürün ara")).type(`${text}\n`),
     choose: (label, line) =>
       patiently(() =>
         run(`((select) => {
