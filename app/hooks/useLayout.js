@@ -1,6 +1,6 @@
+import { GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "@tarim-agi/rules/metrics";
 import { useWindowDimensions } from "react-native";
 
-import { GUTTER, MAX_WIDTH, RAIL_WIDTH, WIDE_FROM } from "#/theme/metrics";
 import { useFontScale } from "#/theme/ThemeProvider";
 
 /** How much room a screen has. `column` is the style that centres its content at a named width. */

@@ -1,3 +1,4 @@
+import { RADIUS, TYPE_SCALE } from "@tarim-agi/rules/metrics";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,7 +11,6 @@ import { useWaitingCount } from "#/hooks/useWaitingWork";
 import { useIsKeyboardOpen } from "#/hooks/useWindowInsets";
 import { COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { RADIUS, TYPE_SCALE } from "#/theme/metrics";
 import { themedStyles, useFontScale } from "#/theme/ThemeProvider";
 
 import { createTabs } from "./navigators";

@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "@tarim-agi/rules/metrics";
 import { isModerator } from "@tarim-agi/rules/permissions";
 import { APP_NAME } from "@tarim-agi/rules/wording";
 import { ScrollView } from "react-native";
@@ -17,7 +18,6 @@ import { useOwnProfile } from "#/stores/session";
 import { ADS } from "#/text/ads";
 import { COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP, GUTTER, RADIUS, RAIL_WIDTH } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import { TAB_ROUTES } from "./routes";

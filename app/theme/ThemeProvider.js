@@ -1,9 +1,9 @@
+import { CRAMPED_BELOW } from "@tarim-agi/rules/metrics";
 import { PALETTES } from "@tarim-agi/rules/palettes";
 import { createContext, use, useLayoutEffect, useMemo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { applyTextScale, useDrawnScale } from "./fonts";
-import { CRAMPED_BELOW } from "./metrics";
 import { typeAt } from "./type";
 
 const ThemeContext = createContext({ scheme: "light", textScale: 1, fontScale: 1, isCramped: false });

@@ -1,5 +1,6 @@
+import { CRAMPED_TYPE_SCALE, TYPE_SCALE } from "@tarim-agi/rules/metrics";
+
 import { FONTS, textSize } from "./fonts";
-import { CRAMPED_TYPE_SCALE, TYPE_SCALE } from "./metrics";
 
 /** The style of each size of text, at a text size chosen in the settings. */
 export const typeAt = (textScale, isCramped) =>

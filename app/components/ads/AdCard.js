@@ -1,5 +1,6 @@
 import { describeLot } from "@tarim-agi/rules/adWording";
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { GAP, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +12,6 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import { useLayout } from "#/hooks/useLayout";
 import { ADS, distanceToAd } from "#/text/ads";
-import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 import { useIsCramped } from "#/theme/ThemeProvider";
 
 import AdCover from "./AdCover";

@@ -1,9 +1,10 @@
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
+
 import Icon from "#/components/ui/Icon";
 import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MARKET } from "#/text/market";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const TEXT = MARKET.goingPrice;

@@ -1,4 +1,5 @@
 import { OTHER_ADS_SHOWN } from "@tarim-agi/rules/adWording";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
 
 import { VStack } from "#/components/ui/Stacks";
@@ -7,7 +8,6 @@ import Text from "#/components/ui/Text";
 import { useAdList } from "#/hooks/useAds";
 import { useLayout } from "#/hooks/useLayout";
 import { ADS } from "#/text/ads";
-import { GAP } from "#/theme/metrics";
 
 import AdCard from "./AdCard";
 

@@ -1,5 +1,6 @@
 import { daysUntil } from "@tarim-agi/rules/dates";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -15,7 +16,6 @@ import Touchable from "#/components/ui/Touchable";
 import VisitStats from "#/components/ui/VisitStats";
 import { ADS } from "#/text/ads";
 import { OWN_ADS } from "#/text/ownAds";
-import { GAP } from "#/theme/metrics";
 
 import AdCover from "./AdCover";
 import { nextStepFor } from "./nextStepFor";

@@ -1,4 +1,5 @@
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
 import Button from "#/components/ui/Button";
@@ -8,7 +9,6 @@ import Text from "#/components/ui/Text";
 import { useRenewAllAds } from "#/hooks/useOwnAds";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { OWN_ADS } from "#/text/ownAds";
-import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 /** How many of a seller's places are taken, and what they can do to all of their ads at once. */

@@ -1,5 +1,6 @@
 import { readAdPrice, readAdQuantity } from "@tarim-agi/rules/adFields";
 import { priceWithUnit, quantityWithUnit } from "@tarim-agi/rules/adWording";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
 import { PRICE_LIST_FIELDS } from "@tarim-agi/rules/priceList";
 import { UNIT_NAMES } from "@tarim-agi/rules/units";
@@ -13,7 +14,6 @@ import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
 import { useLayout } from "#/hooks/useLayout";
 import { PRICE_LIST } from "#/text/priceList";
-import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import AdCover from "./AdCover";

@@ -1,4 +1,5 @@
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Photo from "#/components/photos/Photo";
@@ -13,7 +14,6 @@ import { askToDiscardDraft } from "#/hooks/useDrafts";
 import { toast } from "#/stores/messages";
 import { COMMON } from "#/text/common";
 import { DRAFTS } from "#/text/drafts";
-import { GAP } from "#/theme/metrics";
 
 async function copy(text) {
   await copyText(text);

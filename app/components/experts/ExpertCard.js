@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
 import { professionOf } from "@tarim-agi/rules/serviceWording";
 
@@ -10,7 +11,6 @@ import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { distanceText } from "#/text/places";
-import { GAP } from "#/theme/metrics";
 
 import AvailabilityTags from "./AvailabilityTags";
 

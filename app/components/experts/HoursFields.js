@@ -1,5 +1,6 @@
 import { endsNextDay, TIMES, WEEKDAYS } from "@tarim-agi/rules/hours";
 import { dayName } from "@tarim-agi/rules/hoursWording";
+import { GAP, RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { MOST_PERIODS } from "@tarim-agi/rules/schemas/hours";
 import { useState } from "react";
 
@@ -12,7 +13,6 @@ import SwitchRow from "#/components/ui/SwitchRow";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { HOURS as TEXT } from "#/text/services";
-import { GAP, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const TIME_OPTIONS = TIMES.map((time) => ({ id: time, name: time }));

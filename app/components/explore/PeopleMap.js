@@ -1,3 +1,4 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 
@@ -11,7 +12,6 @@ import { usePins } from "#/hooks/useExplore";
 import { useSite } from "#/hooks/useSite";
 import { COMMON } from "#/text/common";
 import { MAP } from "#/text/explore";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import { clustersOf, viewInto } from "./clusters";

@@ -1,3 +1,4 @@
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { View } from "react-native";
 
@@ -5,7 +6,6 @@ import Icon from "#/components/ui/Icon";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MAP } from "#/text/explore";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 export const TYPE_ICONS = { farmer: "leaf", expert: "school" };

@@ -1,8 +1,8 @@
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
 
 import { canZoom, confined, cornersAround, gather, viewAround } from "#/components/map/viewport";
 import { MAP } from "#/text/explore";
-import { TOUCH_TARGET } from "#/theme/metrics";
 
 const PROVINCE_RADIUS_KM = 70;
 const DISTRICT_RADIUS_KM = 15;

@@ -1,4 +1,5 @@
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -9,7 +10,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { POSTS } from "#/text/forums";
 import { standingOf } from "#/text/people";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {

@@ -1,4 +1,5 @@
 import { forumOf } from "@tarim-agi/rules/forums";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Panel from "#/components/ui/Panel";
@@ -10,7 +11,6 @@ import Text from "#/components/ui/Text";
 import { useTopicList } from "#/hooks/useForums";
 import { useLayout } from "#/hooks/useLayout";
 import { FORUMS, POSTS } from "#/text/forums";
-import { GAP } from "#/theme/metrics";
 
 const SHOWN = 8;
 const CARD = { width: 250, height: 116 };

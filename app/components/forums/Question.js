@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import PhotoPager from "#/components/photos/PhotoPager";
@@ -11,7 +12,6 @@ import Text from "#/components/ui/Text";
 import { useRemoveTopic } from "#/hooks/useForums";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { POSTS, TOPIC } from "#/text/forums";
-import { RADIUS } from "#/theme/metrics";
 
 import Byline from "./Byline";
 import PostMenu from "./PostMenu";

@@ -1,3 +1,4 @@
+import { CONTROL_HEIGHT } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Button from "#/components/ui/Button";
@@ -8,7 +9,6 @@ import { useGrowingInput } from "#/device/growingInput";
 import { useIsOnline } from "#/stores/connection";
 import { COMMON } from "#/text/common";
 import { REPLIES } from "#/text/forums";
-import { CONTROL_HEIGHT } from "#/theme/metrics";
 
 /** A reply's text beside its button, under whatever keeps it from being sent. Typing works offline too. */
 export default function ReplyFields({ form, submitLabel, autoFocus }) {

@@ -1,4 +1,5 @@
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
 import IconTile from "#/components/ui/IconTile";
@@ -6,7 +7,6 @@ import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { INBOX } from "#/text/inbox";
-import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import { KIND_ICONS } from "./kindIcons";

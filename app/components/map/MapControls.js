@@ -1,8 +1,8 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
 
 import IconButton from "#/components/ui/IconButton";
 import { MAP } from "#/text/explore";
-import { GAP } from "#/theme/metrics";
 
 import { canZoom, confined, COUNTRY, viewAround } from "./viewport";
 

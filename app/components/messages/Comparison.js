@@ -1,10 +1,10 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
 import Photo from "#/components/photos/Photo";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { CONFLICT } from "#/text/conflicts";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 function Version({ name, value }) {

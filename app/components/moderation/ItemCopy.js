@@ -1,4 +1,5 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 
 import PriceLine from "#/components/ads/PriceLine";
@@ -11,7 +12,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MODERATION } from "#/text/moderation";
 import { PHOTOS } from "#/text/photos";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const EXCERPT_LENGTH = 400;

@@ -1,4 +1,5 @@
 import { longDate, timeAgo } from "@tarim-agi/rules/dates";
+import { GAP } from "@tarim-agi/rules/metrics";
 
 import Detail from "#/components/trust/Detail";
 import Button from "#/components/ui/Button";
@@ -9,7 +10,6 @@ import Text from "#/components/ui/Text";
 import { CONTENT_KINDS } from "#/text/contentKinds";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION, nameOf } from "#/text/moderation";
-import { GAP } from "#/theme/metrics";
 
 import PartyButtons from "./PartyButtons";
 

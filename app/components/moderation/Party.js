@@ -1,3 +1,4 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import PersonSummary from "#/components/people/PersonSummary";
@@ -6,7 +7,6 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MODERATION, nameOf } from "#/text/moderation";
-import { RADIUS } from "#/theme/metrics";
 
 /** Whom a case is about, as a link to their page. An account that was never set up has none. */
 export default function Party({ party, children }) {

@@ -1,4 +1,5 @@
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { GAP, RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 
 import Panel from "#/components/ui/Panel";
 import { HStack, VStack } from "#/components/ui/Stacks";
@@ -6,7 +7,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { CONTENT_KINDS } from "#/text/contentKinds";
 import { MODERATION, nameOf, titleOf } from "#/text/moderation";
-import { GAP, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const WORDS = MODERATION.reports;

@@ -1,4 +1,5 @@
 import { longDate } from "@tarim-agi/rules/dates";
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { badgeLabel } from "@tarim-agi/rules/wording";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -14,7 +15,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { useProfile } from "#/hooks/useProfile";
 import { BADGE, PEOPLE } from "#/text/people";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 
 function Explanation({ profile: { badge, displayName } }) {
   if (!badge) return <Notice tone="warning" message={BADGE.gone} />;

@@ -1,9 +1,9 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import PlaceLine from "#/components/places/PlaceLine";
 import Panel from "#/components/ui/Panel";
 import { HStack } from "#/components/ui/Stacks";
-import { GAP, RADIUS } from "#/theme/metrics";
 
 import PersonLink from "./PersonLink";
 import PersonSummary from "./PersonSummary";

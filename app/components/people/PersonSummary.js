@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Decoration from "#/components/ui/Decoration";
@@ -6,7 +7,6 @@ import Text from "#/components/ui/Text";
 import { useOwnProfile } from "#/stores/session";
 import { PEOPLE, standingOf } from "#/text/people";
 import { distanceText } from "#/text/places";
-import { GAP } from "#/theme/metrics";
 
 import Avatar from "./Avatar";
 import VerifiedTag from "./VerifiedTag";

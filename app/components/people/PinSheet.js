@@ -1,3 +1,4 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
 import { useState } from "react";
 import { View } from "react-native";
@@ -9,7 +10,6 @@ import Fact from "#/components/ui/Fact";
 import Icon from "#/components/ui/Icon";
 import Sheet from "#/components/ui/Sheet";
 import { BUSINESS_PAGE as TEXT } from "#/text/businessPage";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const SHOWN_KM = 70;

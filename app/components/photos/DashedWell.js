@@ -1,5 +1,6 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
+
 import Touchable from "#/components/ui/Touchable";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 /** The empty place that is tapped to add a photo. */

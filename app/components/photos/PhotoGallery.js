@@ -1,3 +1,4 @@
+import { GAP, GUTTER } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -8,7 +9,6 @@ import Text from "#/components/ui/Text";
 import { useWindowInsets } from "#/hooks/useWindowInsets";
 import { COMMON } from "#/text/common";
 import { PHOTOS } from "#/text/photos";
-import { GAP, GUTTER } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Pages from "./Pages";

@@ -1,10 +1,10 @@
+import { GUTTER } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { FLEX } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import { PHOTOS } from "#/text/photos";
-import { GUTTER } from "#/theme/metrics";
 
 import Pages from "./Pages";
 import Photo from "./Photo";

@@ -1,3 +1,4 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
@@ -9,7 +10,6 @@ import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { PHOTOS } from "#/text/photos";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 import DashedWell from "./DashedWell";

@@ -1,3 +1,4 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { provinceOf } from "@tarim-agi/rules/places";
 import { PRICE_WORDING } from "@tarim-agi/rules/priceWording";
 import { View } from "react-native";
@@ -8,7 +9,6 @@ import Icon from "#/components/ui/Icon";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const TEXT = PRICE_WORDING.provinces;

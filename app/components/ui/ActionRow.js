@@ -1,6 +1,6 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
 
-import { GAP, RADIUS } from "#/theme/metrics";
 import { useIsCramped } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

@@ -1,7 +1,7 @@
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
 import { COMMON } from "#/text/common";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles, useFontScale, useIsCramped } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

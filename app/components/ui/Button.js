@@ -1,6 +1,6 @@
+import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { ActivityIndicator } from "react-native";
 
-import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 import Decoration from "./Decoration";

@@ -1,6 +1,5 @@
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
-
-import { TOUCH_TARGET } from "#/theme/metrics";
 
 import Field from "./Field";
 import Icon from "./Icon";

@@ -1,8 +1,8 @@
+import { CONTROL_HEIGHT, RADIUS } from "@tarim-agi/rules/metrics";
 import { use, useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { COMMON } from "#/text/common";
-import { CONTROL_HEIGHT, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import { RevealContext } from "./Screen";

@@ -1,7 +1,7 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { formatCount } from "@tarim-agi/rules/numbers";
 import { View } from "react-native";
 
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Panel from "./Panel";

@@ -1,7 +1,7 @@
+import { GUTTER, RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import { useToastClearance } from "#/hooks/useToastClearance";
-import { GUTTER, RADIUS } from "#/theme/metrics";
 
 import Button from "./Button";
 

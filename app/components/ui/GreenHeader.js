@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "#/hooks/useLayout";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 
 const OVERLAP = 40;

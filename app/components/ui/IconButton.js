@@ -1,4 +1,5 @@
-import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "#/theme/metrics";
+import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
+
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

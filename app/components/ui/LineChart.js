@@ -1,9 +1,9 @@
 import { CHART_MARGIN, CHART_SIZE, CHART_VIEW_BOX, drawChart } from "@tarim-agi/rules/chart";
+import { TYPE_SCALE } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
 import { useLayout } from "#/hooks/useLayout";
-import { TYPE_SCALE } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 
 import { HStack, VStack } from "./Stacks";

@@ -1,7 +1,7 @@
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "#/hooks/useLayout";
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

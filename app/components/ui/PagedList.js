@@ -1,4 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,7 +8,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { useTapPause } from "#/hooks/useTapPause";
 import { relocateViewer } from "#/stores/viewerLocation";
 import { COMMON } from "#/text/common";
-import { GAP } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 
 import Notice from "./Notice";

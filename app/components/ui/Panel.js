@@ -1,6 +1,6 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Touchable from "./Touchable";

@@ -1,8 +1,8 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { COMMON } from "#/text/common";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 const FULL_PULL = 90;

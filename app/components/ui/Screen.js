@@ -1,10 +1,10 @@
+import { GAP, GUTTER } from "@tarim-agi/rules/metrics";
 import { createContext, useCallback, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "#/hooks/useLayout";
 import { useToastClearance } from "#/hooks/useToastClearance";
-import { GAP, GUTTER } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 /**

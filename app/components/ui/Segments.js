@@ -1,6 +1,6 @@
+import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
-import { RADIUS, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Text from "./Text";

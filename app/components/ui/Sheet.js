@@ -1,11 +1,11 @@
 import { NavigationContext } from "@react-navigation/native";
+import { GAP, GUTTER, RADIUS } from "@tarim-agi/rules/metrics";
 import { use, useEffect } from "react";
 import { ScrollView, View } from "react-native";
 
 import { useLayout } from "#/hooks/useLayout";
 import { useWindowInsets } from "#/hooks/useWindowInsets";
 import { COMMON } from "#/text/common";
-import { GAP, GUTTER, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import IconButton from "./IconButton";

@@ -1,6 +1,5 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { StyleSheet, View } from "react-native";
-
-import { GAP } from "#/theme/metrics";
 
 /** Children one below the other. With `fills` it takes the room that its row leaves. */
 export function VStack({ gap = GAP, fills, style, ...props }) {

@@ -1,6 +1,6 @@
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
-import { TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles, useIsCramped } from "#/theme/ThemeProvider";
 
 import { HStack } from "./Stacks";

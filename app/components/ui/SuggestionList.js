@@ -1,6 +1,6 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { Platform, ScrollView, View } from "react-native";
 
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

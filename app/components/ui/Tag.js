@@ -1,4 +1,5 @@
-import { RADIUS } from "#/theme/metrics";
+import { RADIUS } from "@tarim-agi/rules/metrics";
+
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

@@ -1,3 +1,4 @@
+import { GAP, GUTTER, RADIUS, RAIL_WIDTH, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { useEffect, useId } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { create } from "zustand";
@@ -6,7 +7,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { useBottomTaken } from "#/hooks/useToastClearance";
 import { useWindowInsets } from "#/hooks/useWindowInsets";
 import { useMessages } from "#/stores/messages";
-import { GAP, GUTTER, RADIUS, RAIL_WIDTH, TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import Icon from "./Icon";

@@ -1,10 +1,10 @@
+import { GAP, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "#/hooks/useLayout";
 import { useGoBack } from "#/hooks/useNavigationActions";
 import { COMMON } from "#/text/common";
-import { GAP, TOUCH_TARGET } from "#/theme/metrics";
 import { useIsCramped } from "#/theme/ThemeProvider";
 
 import IconButton from "./IconButton";

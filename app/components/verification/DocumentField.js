@@ -1,3 +1,4 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { Image } from "expo-image";
 import { ActivityIndicator, View } from "react-native";
 
@@ -14,7 +15,6 @@ import { FLEX, HStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { PHOTOS } from "#/text/photos";
 import { VERIFICATION as TEXT } from "#/text/verification";
-import { GAP, RADIUS } from "#/theme/metrics";
 import { themedStyles, useColors } from "#/theme/ThemeProvider";
 
 import DocumentView from "./DocumentView";

@@ -1,3 +1,4 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { View } from "react-native";
@@ -10,7 +11,6 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { usePrivateFile } from "#/hooks/usePrivateFile";
 import { VERIFICATION } from "#/text/verification";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 const TEXT = VERIFICATION.viewer;

@@ -1,4 +1,5 @@
 import { daysUntil } from "@tarim-agi/rules/dates";
+import { GUTTER, RADIUS } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -29,7 +30,6 @@ import { useOwnProfile } from "#/stores/session";
 import { ADS, sharingOf } from "#/text/ads";
 import { COMMON } from "#/text/common";
 import { OWN_ADS } from "#/text/ownAds";
-import { GUTTER, RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import { BuyerActions, OwnerActions } from "./AdActions";

@@ -2,6 +2,7 @@ import { BLANK_AD_FORM } from "@tarim-agi/rules/adFields";
 import { AD_WORDING } from "@tarim-agi/rules/adWording";
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
+import { RADIUS } from "@tarim-agi/rules/metrics";
 
 import AdCover from "#/components/ads/AdCover";
 import { AdDescription, AdOverview } from "#/components/ads/AdOverview";
@@ -14,7 +15,6 @@ import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
 import { AD_EDITOR } from "#/text/adEditor";
-import { RADIUS } from "#/theme/metrics";
 
 import AdPriceStep from "./AdPriceStep";
 

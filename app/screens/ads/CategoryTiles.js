@@ -1,4 +1,5 @@
 import { categoriesOfKind } from "@tarim-agi/rules/categories";
+import { RADIUS } from "@tarim-agi/rules/metrics";
 import { View } from "react-native";
 
 import GoodsPicture from "#/components/ads/GoodsPicture";
@@ -8,7 +9,6 @@ import Strip from "#/components/ui/Strip";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { MARKET } from "#/text/market";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles, useFontScale } from "#/theme/ThemeProvider";
 
 const CATEGORIES = [{ name: MARKET.filters.all }, ...categoriesOfKind("product")];

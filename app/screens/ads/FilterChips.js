@@ -1,5 +1,6 @@
 import { TERM_NAMES } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
 
 import Chip from "#/components/ui/Chip";
@@ -7,7 +8,6 @@ import Strip from "#/components/ui/Strip";
 import { COMMON } from "#/text/common";
 import { MARKET } from "#/text/market";
 import { shortPlaceName } from "#/text/places";
-import { TOUCH_TARGET } from "#/theme/metrics";
 
 import { hasFilters, NO_FILTERS } from "./marketFilters";
 

@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 
 import { useAdColumns } from "#/components/ads/AdCard";
@@ -19,7 +20,6 @@ import { useOwnProfile } from "#/stores/session";
 import { ADS } from "#/text/ads";
 import { DRAFTS } from "#/text/drafts";
 import { OWN_ADS } from "#/text/ownAds";
-import { GAP } from "#/theme/metrics";
 
 /** Each tab by its name in the web address. */
 const AD_GROUPS = {

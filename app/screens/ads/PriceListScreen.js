@@ -1,5 +1,6 @@
 import { amountField, priceField, readAdQuantity, toTypedAd } from "@tarim-agi/rules/adFields";
 import { hasSameUnit } from "@tarim-agi/rules/changes";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
 import { cellName, cellsOf, readCellName, readPastedColumn } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
@@ -26,7 +27,6 @@ import { ADS } from "#/text/ads";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { OWN_ADS } from "#/text/ownAds";
 import { PRICE_LIST } from "#/text/priceList";
-import { GAP } from "#/theme/metrics";
 
 const schemaOf = ({ unit }, field) =>
   field === "price" ? priceField(() => unit) : amountField(readAdQuantity, () => unit);

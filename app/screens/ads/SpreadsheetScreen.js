@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 import { useState } from "react";
 
@@ -19,7 +20,6 @@ import { useOwnProfile } from "#/stores/session";
 import { AD_EDITOR } from "#/text/adEditor";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
 import { SPREADSHEET } from "#/text/spreadsheet";
-import { GAP } from "#/theme/metrics";
 
 function whyNotYet({ conflict, create, update }) {
   if (conflict > 0) return SPREADSHEET.conflict.waiting(conflict);

@@ -1,4 +1,5 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
+import { GAP, GUTTER } from "@tarim-agi/rules/metrics";
 import {
   CATEGORY_ICONS,
   OTHER_SERVICES_SHOWN,
@@ -37,7 +38,6 @@ import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { EXPERT_TITLES } from "#/text/expertTitles";
 import { OWN_SERVICES, SERVICES } from "#/text/services";
-import { GAP, GUTTER } from "#/theme/metrics";
 
 function Heading({ service }) {
   return (

@@ -1,3 +1,4 @@
+import { GAP, RADIUS } from "@tarim-agi/rules/metrics";
 import { TABS } from "@tarim-agi/rules/wording";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +17,6 @@ import TopBar from "#/components/ui/TopBar";
 import { useLayout } from "#/hooks/useLayout";
 import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { EXPLORE } from "#/text/explore";
-import { GAP, RADIUS } from "#/theme/metrics";
 
 import ExploreChips from "./ExploreChips";
 import { choicesFrom, paramsFor } from "./exploreChoices";

@@ -1,3 +1,5 @@
+import { GAP } from "@tarim-agi/rules/metrics";
+
 import DraftCard from "#/components/drafts/DraftCard";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
 import StateMessage from "#/components/ui/StateMessage";
@@ -7,7 +9,6 @@ import { CONTENT_KINDS } from "#/text/contentKinds";
 import { DRAFTS } from "#/text/drafts";
 import { FORUM_DRAFTS } from "#/text/forums";
 import { FORUM_TITLES } from "#/text/forumTitles";
-import { GAP } from "#/theme/metrics";
 
 function cardOf({ id, kind, content: { topicId, replyId, body } }) {
   const note = CONTENT_KINDS[kind].name;

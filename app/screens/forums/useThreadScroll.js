@@ -1,6 +1,5 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useRef } from "react";
-
-import { GAP } from "#/theme/metrics";
 
 /**
  * Brings into sight the reply that a link names, once, and each one that the reader sends. `listRef`

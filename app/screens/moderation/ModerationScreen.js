@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +14,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { useModerationList, useQueueSizes } from "#/hooks/useModeration";
 import { MODERATION } from "#/text/moderation";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP } from "#/theme/metrics";
 
 import { LISTS, listsIn } from "./lists";
 import ModeratorsOnly from "./ModeratorsOnly";

@@ -1,4 +1,5 @@
 import { formatDay } from "@tarim-agi/rules/days";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 import { provinceOf } from "@tarim-agi/rules/places";
 import { TYPE_NAMES } from "@tarim-agi/rules/wording";
@@ -18,7 +19,6 @@ import Text from "#/components/ui/Text";
 import { useLayout } from "#/hooks/useLayout";
 import { useOverview } from "#/hooks/useModeration";
 import { MODERATION } from "#/text/moderation";
-import { GAP } from "#/theme/metrics";
 
 const WORDS = MODERATION.overview;
 const PROVINCES_SHOWN = 8;

@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -19,7 +20,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { useModerationList } from "#/hooks/useModeration";
 import { useShortcuts } from "#/hooks/useShortcuts";
 import { MODERATION, titleOf } from "#/text/moderation";
-import { GAP } from "#/theme/metrics";
 
 import { useQueueSelection } from "./useQueueSelection";
 

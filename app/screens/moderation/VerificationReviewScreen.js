@@ -1,4 +1,5 @@
 import { longDate } from "@tarim-agi/rules/dates";
+import { GUTTER } from "@tarim-agi/rules/metrics";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import Party from "#/components/moderation/Party";
@@ -17,7 +18,6 @@ import { useQueueSizes, useVerificationCase } from "#/hooks/useModeration";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
 import { VERIFICATION } from "#/text/verification";
-import { GUTTER } from "#/theme/metrics";
 
 import ModeratorsOnly from "./ModeratorsOnly";
 import Verdict from "./Verdict";

@@ -1,3 +1,4 @@
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { placeName } from "@tarim-agi/rules/places";
 import { useState } from "react";
@@ -20,7 +21,6 @@ import { useOwnProfile } from "#/stores/session";
 import { ACCOUNT } from "#/text/account";
 import { BUSINESS_PAGE as TEXT } from "#/text/businessPage";
 import { distanceText } from "#/text/places";
-import { TOUCH_TARGET } from "#/theme/metrics";
 
 const siteName = (website) => website.replace(/^https?:\/\/(www\.)?|\/$/g, "");
 

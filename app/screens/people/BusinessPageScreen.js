@@ -1,3 +1,5 @@
+import { GAP, GUTTER } from "@tarim-agi/rules/metrics";
+
 import AdCard, { useAdColumns } from "#/components/ads/AdCard";
 import { ServiceSummaryCard } from "#/components/experts/ServiceSummary";
 import PostCard from "#/components/forums/PostCard";
@@ -17,7 +19,6 @@ import { useServiceList } from "#/hooks/useServices";
 import { ACCOUNT } from "#/text/account";
 import { BUSINESS_PAGE } from "#/text/businessPage";
 import { EXPERT_TITLES } from "#/text/expertTitles";
-import { GAP, GUTTER } from "#/theme/metrics";
 
 import BusinessDetails from "./BusinessDetails";
 import BusinessHeader from "./BusinessHeader";

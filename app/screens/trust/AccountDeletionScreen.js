@@ -1,4 +1,5 @@
 import { erasureAt } from "@tarim-agi/rules/deletion";
+import { GAP } from "@tarim-agi/rules/metrics";
 import { useEffect, useState } from "react";
 
 import Avatar from "#/components/people/Avatar";
@@ -19,7 +20,6 @@ import { useOwnProfile, useSession } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { DELETION } from "#/text/deletion";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP } from "#/theme/metrics";
 
 const dateIfAskedNow = () => erasureAt(Date.now());
 

@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { formatDecimal } from "@tarim-agi/rules/numbers";
 
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
@@ -11,7 +12,6 @@ import Text from "#/components/ui/Text";
 import TopBar from "#/components/ui/TopBar";
 import { FREE_USE } from "#/text/freeUse";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 export default function FreeUseScreen() {

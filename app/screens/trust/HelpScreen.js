@@ -1,3 +1,5 @@
+import { GAP } from "@tarim-agi/rules/metrics";
+
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
 import IconTile from "#/components/ui/IconTile";
 import Panel from "#/components/ui/Panel";
@@ -10,7 +12,6 @@ import { useSite } from "#/hooks/useSite";
 import { COMMON } from "#/text/common";
 import { HELP } from "#/text/help";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP } from "#/theme/metrics";
 
 function Topic({ icon, title, points }) {
   return (

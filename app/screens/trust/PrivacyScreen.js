@@ -1,3 +1,5 @@
+import { GAP } from "@tarim-agi/rules/metrics";
+
 import Detail from "#/components/trust/Detail";
 import DownloadRow from "#/components/trust/DownloadRow";
 import ActionRow, { RowGroup } from "#/components/ui/ActionRow";
@@ -15,7 +17,6 @@ import { useSite } from "#/hooks/useSite";
 import { useOwnProfile } from "#/stores/session";
 import { PRIVACY } from "#/text/privacy";
 import { TRUST_TITLES } from "#/text/trustTitles";
-import { GAP } from "#/theme/metrics";
 
 function StoredData({ icon, name, why, seenBy, kept }) {
   return (

@@ -1,3 +1,5 @@
+import { RADIUS } from "@tarim-agi/rules/metrics";
+
 import CodeRenewalForm from "#/components/account/CodeRenewalForm";
 import Button from "#/components/ui/Button";
 import Notice from "#/components/ui/Notice";
@@ -10,7 +12,6 @@ import { toast } from "#/stores/messages";
 import { useSession } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { WELCOME } from "#/text/welcome";
-import { RADIUS } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import WelcomeFrame from "./WelcomeFrame";

@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { recoverySchema, signInSchema, signUpSchema } from "@tarim-agi/rules/schemas/account";
 import { APP_NAME } from "@tarim-agi/rules/wording";
 import { useRef, useState } from "react";
@@ -26,7 +27,6 @@ import { useOwnProfile } from "#/stores/session";
 import { COMMON } from "#/text/common";
 import { TRUST_TITLES } from "#/text/trustTitles";
 import { WELCOME } from "#/text/welcome";
-import { TOUCH_TARGET } from "#/theme/metrics";
 
 import WelcomeFrame from "./WelcomeFrame";
 

@@ -1,9 +1,9 @@
+import { GUTTER, RADIUS } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import BrandHeader from "#/components/ui/BrandHeader";
 import Panel from "#/components/ui/Panel";
 import Screen, { ScrollBody } from "#/components/ui/Screen";
-import { GUTTER, RADIUS } from "#/theme/metrics";
 
 /** The green header with the leaf, a floating card for the children, and what comes `above` and `below` it. */
 export default function WelcomeFrame({ title, about, bar, above, below, footer, children }) {

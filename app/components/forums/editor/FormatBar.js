@@ -1,3 +1,4 @@
+import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { useState } from "react";
 import { Platform } from "react-native";
 
@@ -7,7 +8,6 @@ import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { toast } from "#/stores/messages";
 import { FORMATTING } from "#/text/forums";
-import { TOUCH_TARGET } from "#/theme/metrics";
 import { themedStyles } from "#/theme/ThemeProvider";
 
 import LinkSheet from "./LinkSheet";

@@ -1,3 +1,4 @@
+import { GAP } from "@tarim-agi/rules/metrics";
 import { flattenHtml } from "@tarim-agi/rules/pastedHtml";
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -6,7 +7,6 @@ import Notice from "#/components/ui/Notice";
 import { useIsOnline } from "#/stores/connection";
 import { COMMON } from "#/text/common";
 import { TOPIC_EDITOR } from "#/text/forums";
-import { GAP } from "#/theme/metrics";
 import { useColors } from "#/theme/ThemeProvider";
 import { typeAt } from "#/theme/type";
 
