@@ -97,7 +97,7 @@ test("the going price is shown, slips are asked about, and a copy follows its ne
   await fillIn(page, { Fiyat: "1850", "En az sipariş": "50", "Ayın kaçı": "15" });
   await button(page, "Devam").click();
   await button(page, "Yayınla").click();
-  await expect(dialog(page)).toContainText(/genelde 20 ₺\/kg.*1\.850 ₺ \/ kg/s);
+  await expect(dialog(page)).toContainText(/1\.850 ₺ \/ kg.*genelde 20 ₺\/kg/s);
   await button(page, "Düzelt").click();
 
   await button(page, "Diğer birimler").click();

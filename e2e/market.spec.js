@@ -95,8 +95,8 @@ test("a search tells the going price, and compares by the kilogram until the buy
 
   await button(page, /^Sıralama/).click();
   await page.getByRole("switch", { name: "Kilo fiyatına göre" }).click();
+  await page.getByRole("switch", { name: "Liste görünümü" }).click();
   await button(dialog(page), "Kapat").click();
-  await button(page, "Liste görünümü").click();
   await expect(adCards(page)).toHaveText([/15\.000/, /13\.000/, /400/, /18/, /14/, /12/]);
 });
 
@@ -173,7 +173,7 @@ test("a wholesaler gets 20 tons of potatoes within 300 km, cheapest first, in un
 
   await expect(adCards(page)).toHaveText([
     /Bolu patatesi.*Teslimatlı.*2\d\d km.*25 ton/,
-    /Kızartmalık.*20\.000 kg/,
+    /Kızartmalık.*20 ton/,
   ]);
   await expect(button(page, "İstanbul + 300 km seçimini kaldır")).toBeVisible();
   expect(taps).toBeLessThan(10);
@@ -193,11 +193,16 @@ test("a wholesaler gets 20 tons of potatoes within 300 km, cheapest first, in un
 
   await page.goto("/hesap");
   await link(page, "Kayıtlı aramalarım").tap();
-  await link(page, /patates.* 300 km · En az 20 ton/i).tap();
+  await link(page, /patates.*İstanbul \+ 300 km · En az 20 ton/i).tap();
   await expect(adCards(page)).toHaveText([/Agria/, /Bolu patatesi/, /Kızartmalık/]);
   await link(page, "Bu arama kayıtlı").tap();
   await button(page, /^Kayıtlı aramayı sil/).tap();
   await expect(heading(page, "Henüz kayıtlı aramanız yok")).toBeVisible();
+
+  await page.goto("/pazar?ara=patat");
+  await button(page, "Bu aramayı kaydet").tap();
+  await expect(field(page, "Ürün ara")).toHaveValue("Patates");
+  await expect(link(page, "Bu arama kayıtlı")).toBeVisible();
 });
 
 test("on a small phone the first card starts in the top 40%, whatever is chosen", async ({ open, world }) => {

@@ -5,7 +5,9 @@ const TIMES_OFF = 10;
 // Few things cost this much by the kilogram, but an animal or a machine with the wrong unit does.
 const HIGHEST_USUAL_KILO_PRICE = 10_000;
 
-const isFarFrom = (price, usual) => Math.max(price / usual, usual / price) >= TIMES_OFF;
+const timesApart = (one, other) => Math.max(one / other, other / one);
+
+const isFarFrom = (price, usual) => timesApart(price, usual) >= TIMES_OFF;
 
 const priceOfContent = (ad) => ad.price / contentOf(ad).amount;
 
@@ -22,7 +24,11 @@ export function doubtAbout(ad, { product, perKg, earlier }) {
   if (isComparable && priceOfContent(earlier) === priceOfContent(ad)) return null;
 
   const kiloPrice = pricePerKg(ad);
-  if (kiloPrice && perKg) return isFarFrom(kiloPrice, perKg.median) ? "goingPrice" : null;
-  if (isComparable && isFarFrom(priceOfContent(ad), priceOfContent(earlier))) return "earlierPrice";
-  return kiloPrice > HIGHEST_USUAL_KILO_PRICE ? "kiloPrice" : null;
+  const usual = kiloPrice && perKg?.median;
+  if (usual && isFarFrom(kiloPrice, usual)) return "goingPrice";
+  if (isComparable && isFarFrom(priceOfContent(ad), priceOfContent(earlier))) {
+    const isCorrection = usual && timesApart(kiloPrice, usual) < timesApart(pricePerKg(earlier), usual);
+    return isCorrection ? null : "earlierPrice";
+  }
+  return !usual && kiloPrice > HIGHEST_USUAL_KILO_PRICE ? "kiloPrice" : null;
 }

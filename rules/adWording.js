@@ -6,7 +6,7 @@ import { formatLira } from "./money.js";
 import { formatCount, formatDecimal } from "./numbers.js";
 import { contentOf } from "./packs.js";
 import { placeName } from "./places.js";
-import { UNIT_NAMES } from "./units.js";
+import { KILOGRAMS_IN, UNIT_NAMES } from "./units.js";
 
 // How an ad reads, in the app and on the pages that the server renders.
 
@@ -28,12 +28,18 @@ export const quantityWithUnit = ({ quantity, unit }) => amountWithUnit({ amount:
 // A word each, the weightiest first. The price already says that it is rent.
 const CARD_TERMS = { organic: "Organik", delivers: "Teslimatlı", ships: "Kargolu", negotiable: "Pazarlıklı" };
 
+/** Lots are compared at a glance, so a round 24.000 kg reads as 24 tons. */
+const inTons = ({ quantity, unit }) =>
+  unit === "kg" && quantity >= KILOGRAMS_IN.ton && quantity % 100 === 0
+    ? { quantity: quantity / KILOGRAMS_IN.ton, unit: "ton" }
+    : { quantity, unit };
+
 /** What a card says of the lot: its `quantity`, unless that is one piece or unstated, and up to two `terms`. */
 export function describeLot(ad) {
   const isOnePiece = ad.quantity === 1 && ad.unit === "piece";
   const terms = Object.keys(CARD_TERMS).filter((term) => ad.terms.includes(term));
   return {
-    quantity: ad.quantity && !isOnePiece ? quantityWithUnit(ad) : null,
+    quantity: ad.quantity && !isOnePiece ? quantityWithUnit(inTons(ad)) : null,
     terms: terms.slice(0, 2).map((term) => CARD_TERMS[term]),
   };
 }
@@ -127,7 +133,7 @@ export const OTHER_ADS_SHOWN = 8;
 export const AD_PAGE_WORDING = {
   title: "İlan",
   sold: "Satıldı",
-  distance: "Uzaklık",
+  distance: "Size uzaklığı",
   description: "Açıklama",
   otherAds: "Satıcının diğer ilanları",
   soldNotice: "Bu ürün satıldı.",

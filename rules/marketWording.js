@@ -6,8 +6,6 @@ export const counted = ({ count, countIsCapped }) => `${formatDecimal(count)}${c
 
 export const MARKET_WORDING = {
   count: (summary, category) => [`${counted(summary)} ilan`, category].filter(Boolean).join(" · "),
-  showAsList: "Liste görünümü",
-  showAsGrid: "Kutu görünümü",
   prices: "Fiyatlar",
   search: "Ürün ara",
   filters: "Filtreler",

@@ -56,3 +56,18 @@ export function readPastedColumn(text, { rows, mayBeShorter }) {
     return reject(`${values.length} satır yapıştırdınız, ama yazılacak ${rows} ilan var.`);
   return accept(values.slice(0, rows));
 }
+
+function isOneKeyApart(...texts) {
+  const [shorter, longer] = texts.sort((a, b) => a.length - b.length);
+  return [...longer].some((_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter);
+}
+
+/**
+ * Phones paste a column into a one-line input with spaces for its line ends. Returns that column, or
+ * null if `text` is not several numbers, or is what one key made of the text `before`.
+ */
+export function unfoldColumn(text, before) {
+  const cells = text.trim().split(/\r\n|\s/);
+  const isColumn = cells.length > 1 && cells.every((cell) => /^(₺?\d[\d.,]*)?$/.test(cell));
+  return isColumn && !isOneKeyApart(text, before ?? "") ? cells.join("\n") : null;
+}

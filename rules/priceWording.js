@@ -75,7 +75,7 @@ export const PRICE_WORDING = {
   caveat: "Bunlar ilanlarda istenen fiyatlardır; satış veya hal fiyatı değildir.",
   enough: `Bir fiyat için en az ${sellers} satıcının, kilosu belli ${ads} ilanı gerekir.`,
   method: "Her satıcı bir kez sayılır. Birimi yanlış yazılmış görünen ilanlar hesaba katılmaz.",
-  none: "Bugün yeterli ilan yok",
+  none: "Yeterli ilan yok",
   toAds: "İlanları gör",
   history: {
     title: `Son ${historyDays} gün`,

@@ -1,5 +1,5 @@
-import { distanceKm } from "./distance.js";
-import { DISTRICTS } from "./places.js";
+import { distanceKm, roundPoint } from "./distance.js";
+import { districtOf, DISTRICTS, provinceOf } from "./places.js";
 
 /** A search's filters as they are saved: those that are set, in one order. */
 export function tidyFilters(filters) {
@@ -14,8 +14,7 @@ const identityOf = (filters) =>
 /** Whether two searches find the same ads, in whichever order. */
 export const isSameSearch = (one, other) => identityOf(one) === identityOf(other);
 
-function nearestDistrictId(near) {
-  const [lat, lng] = near.split(",").map(Number);
+function nearestDistrictId([lat, lng]) {
   const distances = DISTRICTS.map((district) => distanceKm({ lat, lng }, district));
   return DISTRICTS[distances.indexOf(Math.min(...distances))].id;
 }
@@ -27,6 +26,13 @@ export function toSavedFilters({ near, per, ...query }) {
   return tidyFilters({
     ...query,
     per: isChosen && per,
-    nearDistrict: query.radius && nearestDistrictId(near),
+    nearDistrict: query.radius && nearestDistrictId(near.split(",").map(Number)),
   });
+}
+
+/** The place that a saved radius is around. "İstanbul" is saved as its central district, and reads as İstanbul again. */
+export function savedCentre(nearDistrict) {
+  const province = districtOf(nearDistrict).provinceId;
+  const { lat, lng } = roundPoint(provinceOf(province));
+  return nearestDistrictId([lat, lng]) === nearDistrict ? { province } : { province, district: nearDistrict };
 }

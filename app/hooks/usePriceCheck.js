@@ -6,18 +6,22 @@ import { confirm } from "#/stores/messages";
 import { questionAbout } from "#/text/adEditor";
 
 /**
- * Returns a function that asks, once, about an ad's price or unit if it looks like a slip, and resolves
- * to whether the ad may be saved. `known` is as `doubtAbout` takes it.
+ * Returns a function that asks, once, about those of some ads whose price or unit looks like a slip. It
+ * resolves to the first that the seller wants to correct, or null. `knownAbout(ad)` is for `doubtAbout`.
  */
-export function usePriceCheck(known) {
+export function usePriceCheck(knownAbout) {
   const accepted = useRef(null);
 
-  return async (ad) => {
-    const doubt = doubtAbout(ad, known);
-    const question = doubt && questionAbout(doubt, ad, known);
-    if (!question || isSameValue(question, accepted.current)) return true;
-    const wantsToCorrect = (await confirm(question)) ?? true;
-    if (!wantsToCorrect) accepted.current = question;
-    return !wantsToCorrect;
+  return async (ads) => {
+    const slips = ads.flatMap((ad) => {
+      const known = knownAbout(ad);
+      const doubt = doubtAbout(ad, known);
+      return doubt ? { doubt, ad, known } : [];
+    });
+    const question = slips.length > 0 && questionAbout(slips);
+    if (!question || isSameValue(question, accepted.current)) return null;
+    if ((await confirm(question)) ?? true) return slips[0].ad;
+    accepted.current = question;
+    return null;
   };
 }

@@ -16,8 +16,8 @@ export function useSavedSearches() {
 /** `mutate(filters)`. It stays pending until the list has the search. */
 export const useSaveSearch = () =>
   useAction(savedSearchesApi.save, {
-    onSuccess() {
-      toast(SAVED_SEARCHES.saved);
+    onSuccess({ filters }) {
+      toast(SAVED_SEARCHES.saved(filters.q));
       return refetch(KEYS.savedSearches.all);
     },
   });

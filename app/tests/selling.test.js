@@ -104,12 +104,17 @@ test("ads come from pasted cells, go to the share sheet, and come back as a file
   await app.waitFor(() => expect(cachedFiles()).toEqual(cachedBefore));
 });
 
-test("a pasted column sets the prices of the price list", async () => {
+test("a pasted column sets the prices of the price list, which asks about a slip", async () => {
   const farmer = await server.person("farmer");
-  const { id } = await server.publishAd(farmer);
+  await server.publishAd(farmer, { title: "Mor soğan", price: 25 });
+  const { id } = await server.publishAd(farmer, { title: "Ak soğan", price: 20 });
   const app = await launchAs(farmer, { page: "/hesap/fiyatlarim" });
-  await app.tap("Sütun yapıştır");
-  await app.fillIn({ "Kopyaladığınız sütun": "Fiyat\r\n21,50\r\n" });
+  // A phone's one-line input turns line ends into spaces.
+  await app.fillIn({ "Ak soğan: Fiyat": "22,50 2750" });
+  await app.tap("2 değişikliği kaydet");
+  await app.see(/^Mor soğan: 2\.750/);
+  await app.tap("Düzelt", "Sütun yapıştır");
+  await app.fillIn({ "Kopyaladığınız sütun": "Fiyat\r\n21,50\r\n25\r\n" });
   await app.tap("Listeye yaz", "1 değişikliği kaydet");
   await app.waitFor(async () => expect((await server.call(farmer, "get", `/ads/${id}`)).price).toBe(21.5));
 });

@@ -12,24 +12,27 @@ export const priceInFull = (ad) =>
 const CHECK_PRICE = "Fiyat doğru mu?";
 
 const DOUBTS = {
-  unit: (_ad, { product }) => [
+  unit: ({ product }) => [
     "Birim doğru mu?",
     `${product.name} genelde ${UNIT_NAMES[product.units[0]]} ile satılır.`,
   ],
-  goingPrice: (_ad, { perKg }) => [
+  goingPrice: ({ perKg }) => [
     CHECK_PRICE,
     `Diğer ilanlarda genelde ${unitPrice(perKg.median, "kg")} isteniyor.`,
   ],
-  earlierPrice: (_ad, { earlier }) => [CHECK_PRICE, `Önceki fiyatınız: ${priceWithUnit(earlier)}.`],
+  earlierPrice: ({ earlier }) => [CHECK_PRICE, `Önceki fiyatınız: ${priceWithUnit(earlier)}.`],
   kiloPrice: () => [CHECK_PRICE, "Bir kilo için bu fiyat çok yüksek görünüyor."],
 };
 
-/** The question for a doubt of `doubtAbout`. Its main button goes back to correct the ad. */
-export function questionAbout(doubt, ad, known) {
-  const [title, reason] = DOUBTS[doubt](ad, known);
+/** One question for some slips, each `{ doubt, ad, known }`. Its main button goes back to correct them. */
+export function questionAbout(slips) {
+  const asked = slips.map(({ doubt, ad, known }) => {
+    const [title, reason] = DOUBTS[doubt](known);
+    return { title, lines: `${ad.title}: ${priceInFull(ad)}\n${reason}` };
+  });
   return {
-    title,
-    message: `${reason}\nSizin yazdığınız: ${priceInFull(ad)}`,
+    title: asked[0].title,
+    message: asked.map(({ lines }) => lines).join("\n\n"),
     confirmLabel: "Düzelt",
     declineLabel: "Evet, doğru",
   };

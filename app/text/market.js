@@ -9,8 +9,7 @@ const weight = (kg) =>
   kg < KILOGRAMS_IN.ton ? `${formatDecimal(kg)} kg` : `${formatDecimal(kg / KILOGRAMS_IN.ton)} ton`;
 
 export const MARKET = {
-  showAsList: SHARED.showAsList,
-  showAsGrid: SHARED.showAsGrid,
+  showAsList: "Liste görünümü",
   count: SHARED.count,
   mentions: "Aradığınız kelimenin geçtiği diğer ilanlar",
   search: {
@@ -24,6 +23,7 @@ export const MARKET = {
   shortCategories: SHARED.shortCategories,
   sort: {
     title: "Sıralama",
+    sheetTitle: "Sıralama ve görünüm",
     label: SHARED.sortedBy,
     names: { yeni: SHARED.newest, ucuz: "En ucuz", pahali: "En pahalı", yakin: "En yakın" },
     perKgNames: { ucuz: "Kilosu en ucuz", pahali: "Kilosu en pahalı" },

@@ -6,13 +6,12 @@ export const SAVED_SEARCHES = {
   saveBriefly: "Kaydet",
   isSaved: "Bu arama kayıtlı",
   isSavedBriefly: "Kayıtlı",
-  saved: "Arama kaydedildi. Uyan yeni ilanları size haber vereceğiz.",
+  saved: (q) => `${q ? `“${q}” araması` : "Arama"} kaydedildi. Yeni ilan çıkınca haber vereceğiz.`,
   remove: (name) => `Kayıtlı aramayı sil: ${name}`,
   removed: "Kayıtlı arama silindi.",
   undo: "Geri al",
   everything: "Tüm ilanlar",
-  about: (count) =>
-    `Bunlara uyan yeni bir ilan çıkınca size haber veririz. ${SAVED_SEARCH_LIMITS.perAccount} aramadan ${count} tanesini kullandınız.`,
+  about: `Bunlara uyan yeni bir ilan çıkınca size haber veririz. En çok ${SAVED_SEARCH_LIMITS.perAccount} arama kaydedebilirsiniz.`,
   empty: {
     title: "Henüz kayıtlı aramanız yok",
     message: "Pazar’da aradığınızı yazıp “Kaydet”e dokunun. Uyan yeni bir ilan çıkınca size haber verelim.",

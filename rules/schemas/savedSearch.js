@@ -1,6 +1,6 @@
 import { adFilterSchema, adListQuery } from "./ad.js";
 import { districtField, idField } from "./fields.js";
-import { mixed, object } from "./yup.js";
+import { boolean, mixed, object } from "./yup.js";
 
 const filtersSchema = adFilterSchema.omit(["near"]).shape({
   sort: adListQuery.fields.sort,
@@ -16,4 +16,7 @@ const filtersSchema = adFilterSchema.omit(["near"]).shape({
 export const savedSearchSchema = object({
   id: idField(),
   filters: filtersSchema.default(undefined).required(),
+  finishLastWord: boolean().meta({
+    description: "Replaces a half-typed last word of `q` by its likeliest suggestion",
+  }),
 });

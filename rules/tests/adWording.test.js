@@ -63,6 +63,7 @@ test("a seller is asked about an odd unit or a price ten times off, but not abou
     [{ price: 20, unit: "head" }, earlier(20, "head"), null],
     [{ price: 500, unit: "kg" }, earlier(500, "kg"), null],
     [{ price: 20, unit: "kg" }, earlier(2000, "kg"), null],
+    [{ price: 185, unit: "kg" }, earlier(18.5, "kg"), "earlierPrice"],
     [{ price: 4000, unit: "crate" }, earlier(400, "crate"), "earlierPrice"],
   ])
     assert.deepEqual([ad, doubtAbout(ad, facts)], [ad, doubt]);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { readPastedColumn } from "../priceList.js";
+import { readPastedColumn, unfoldColumn } from "../priceList.js";
 
 test("a pasted column fits its list row for row, or is refused", () => {
   const read = (text, options) => readPastedColumn(text, { rows: 3, ...options });
@@ -14,4 +14,11 @@ test("a pasted column fits its list row for row, or is refused", () => {
   assert.match(read("1\n2\n3\n4", { mayBeShorter: true }).problem, /^4 satır yapıştırdınız/);
   assert.match(read("Arpa\t1\nYulaf\t2\nNohut\t3").problem, /Birden çok sütun/);
   assert.match(read("Fiyat\n").problem, /sayıları yapıştırın/);
+});
+
+test("numbers that arrive in one cell at once are a column, and typed ones are not", () => {
+  assert.equal(unfoldColumn("18,50  ₺1.250 ", "20"), "18,50\n\n₺1.250");
+  // prettier-ignore
+  for (const [text, before] of [["12 5", "12 "], ["12 50", "12 500"], ["1 25", "125"], ["18 ₺", ""], ["5 bin", null]])
+    assert.equal(unfoldColumn(text, before), null, text);
 });

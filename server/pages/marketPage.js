@@ -33,7 +33,6 @@ const itemListOf = (ads, origin) => ({
 
 const TOOLS = [
   html`<a class="button small plain" href="/fiyatlar">${icon("stats-chart-outline")}${TEXT.prices}</a>`,
-  iconButton("list-outline", TEXT.showAsList),
   iconLink("notifications-outline", WORDING.inbox, "/bildirimler"),
 ];
 

@@ -12,6 +12,7 @@ import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
 import { readSavedFilters } from "./criteria.js";
+import { withLastWordFinished } from "./lastWord.js";
 import { deleteSearch, findSearchesOf, insertSearch } from "./queries.js";
 
 function toSavedSearch(row) {
@@ -34,8 +35,9 @@ const toParameters = ({ terms, nearDistrict, ...filters }) =>
   });
 
 /** Saves a search. If the caller has it already, that one is returned and `isNew` is false. */
-export function saveSearch(context, caller, { id = randomUUID(), ...body }) {
-  const filters = toParameters(body.filters);
+export async function saveSearch(context, caller, { id = randomUUID(), filters: sent, finishLastWord }) {
+  const q = finishLastWord ? await withLastWordFinished(context, caller, sent) : sent.q;
+  const filters = toParameters({ ...sent, q });
   requireKnownProduct("filters", filters.product);
   if (!readSavedFilters(filters).criteria) throw invalid({ filters: "Aramak için bir kelime yazın." });
 

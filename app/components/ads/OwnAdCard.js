@@ -9,7 +9,7 @@ import Button from "#/components/ui/Button";
 import Decoration from "#/components/ui/Decoration";
 import IconButton from "#/components/ui/IconButton";
 import Panel from "#/components/ui/Panel";
-import { HStack, VStack } from "#/components/ui/Stacks";
+import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Tag from "#/components/ui/Tag";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
@@ -52,17 +52,19 @@ export default function OwnAdCard({ ad, actions }) {
       </Touchable>
       {ad.stats && <VisitStats stats={ad.stats} />}
       <HiddenCauses item={ad} wording={OWN_ADS.causes} />
-      <HStack wraps style={styles.buttons}>
-        {ad.status === "active" && (
-          <Button
-            isSmall
-            kind="neutral"
-            label={OWN_ADS.changePrice}
-            onPress={() => setSheet("price")}
-            style={styles.button}
-          />
-        )}
-        {nextStep && <Button isSmall kind="soft" {...nextStep} style={styles.button} />}
+      <HStack>
+        <HStack wraps style={FLEX.share}>
+          {ad.status === "active" && (
+            <Button
+              isSmall
+              kind="neutral"
+              label={OWN_ADS.changePrice}
+              onPress={() => setSheet("price")}
+              style={styles.button}
+            />
+          )}
+          {nextStep && <Button isSmall kind="soft" {...nextStep} style={styles.button} />}
+        </HStack>
         <IconButton
           kind="bare"
           icon="ellipsis-horizontal"
@@ -80,6 +82,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: "space-between", padding: GAP },
   summary: { flexDirection: "row", gap: GAP },
   photo: { width: 76, height: 76, borderRadius: 10 },
-  buttons: { justifyContent: "flex-end" },
   button: { flexGrow: 1 },
 });

@@ -43,7 +43,7 @@ export default function OwnAdsSummary({ counts: { active, expired }, isFarmer })
             to={["Spreadsheet"]}
             style={styles.button}
           />
-          {active + expired > 0 && (
+          {active + expired > 1 && (
             <Button
               isSmall
               kind="soft"

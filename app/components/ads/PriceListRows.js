@@ -25,21 +25,8 @@ const AMOUNTS = {
   quantity: { read: readAdQuantity, format: quantityWithUnit, suffix: (unit) => UNIT_NAMES[unit] },
 };
 
-// A key press would redraw a hundred inputs. A cell's handlers depend only on its other props.
-const hasSameValues = (before, after) =>
-  Object.keys(after).every((name) => typeof after[name] === "function" || after[name] === before[name]);
-
 /** A changed amount is echoed as it was read: "12.500" and "12,50" are one slip apart. */
-const AmountCell = memo(function AmountCell({
-  ad,
-  field,
-  isChanged,
-  isInTable,
-  inputRef,
-  below,
-  focus,
-  ...input
-}) {
+function AmountCell({ ad, field, isChanged, isInTable, inputRef, below, focus, ...input }) {
   const styles = useStyles();
   const { read, format, suffix } = AMOUNTS[field];
   const { value } = read(input.value);
@@ -58,9 +45,9 @@ const AmountCell = memo(function AmountCell({
       {...input}
     />
   );
-}, hasSameValues);
+}
 
-const AdName = memo(function AdName({ ad }) {
+function AdName({ ad }) {
   return (
     <HStack gap={GAP}>
       <Decoration>
@@ -74,9 +61,51 @@ const AdName = memo(function AdName({ ad }) {
       </VStack>
     </HStack>
   );
-});
+}
 
-function Table({ ads, cellProps }) {
+// A key press would redraw fifty rows. A cell's handlers depend only on its other props.
+const isSameCell = (before, after) =>
+  Object.keys(after).every((name) => typeof after[name] === "function" || after[name] === before[name]);
+
+const isSameRow = (before, after) =>
+  after.cells.every((cell, index) => isSameCell(before.cells[index], cell));
+
+const TableRow = memo(function TableRow({ ad, cells }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, styles.ruled]}>
+      <View role="rowheader" style={styles.ad}>
+        <AdName ad={ad} />
+      </View>
+      <View role="cell" style={styles.saved}>
+        <Text tone="muted" style={styles.savedPrice}>
+          {priceWithUnit(ad)}
+        </Text>
+      </View>
+      {cells.map((cell) => (
+        <View key={cell.field} role="cell" style={styles[cell.field]}>
+          <AmountCell isInTable {...cell} />
+        </View>
+      ))}
+    </View>
+  );
+}, isSameRow);
+
+const Card = memo(function Card({ ad, cells }) {
+  const styles = useStyles();
+  return (
+    <Panel style={styles.card}>
+      <AdName ad={ad} />
+      <HStack wraps gap={GAP} style={styles.amounts}>
+        {cells.map((cell) => (
+          <AmountCell key={cell.field} style={FLEX.field} {...cell} />
+        ))}
+      </HStack>
+    </Panel>
+  );
+}, isSameRow);
+
+function Table({ children }) {
   const styles = useStyles();
   return (
     <Panel isFlush role="table">
@@ -94,44 +123,18 @@ function Table({ ads, cellProps }) {
           </Text>
         ))}
       </View>
-      {ads.map((ad) => (
-        <View key={ad.id} role="row" style={[styles.row, styles.ruled]}>
-          <View role="rowheader" style={styles.ad}>
-            <AdName ad={ad} />
-          </View>
-          <View role="cell" style={styles.saved}>
-            <Text tone="muted" style={styles.savedPrice}>
-              {priceWithUnit(ad)}
-            </Text>
-          </View>
-          {PRICE_LIST_FIELDS.map((field) => (
-            <View key={field} role="cell" style={styles[field]}>
-              <AmountCell isInTable ad={ad} field={field} {...cellProps(ad, field)} />
-            </View>
-          ))}
-        </View>
-      ))}
+      {children}
     </Panel>
   );
 }
 
-function Cards({ ads, cellProps }) {
-  const styles = useStyles();
-  return ads.map((ad) => (
-    <Panel key={ad.id} style={styles.card}>
-      <AdName ad={ad} />
-      <HStack wraps gap={GAP} style={styles.amounts}>
-        {PRICE_LIST_FIELDS.map((field) => (
-          <AmountCell key={field} ad={ad} field={field} style={FLEX.field} {...cellProps(ad, field)} />
-        ))}
-      </HStack>
-    </Panel>
-  ));
-}
-
 /** Ads with their price and quantity to edit. `cellProps(ad, field)` gives each input's props. */
-export default function PriceListRows(props) {
-  return useLayout().isWide ? <Table {...props} /> : <Cards {...props} />;
+export default function PriceListRows({ ads, cellProps }) {
+  const { isWide } = useLayout();
+  const Row = isWide ? TableRow : Card;
+  const cellsIn = (ad) => PRICE_LIST_FIELDS.map((field) => ({ ad, field, ...cellProps(ad, field) }));
+  const rows = ads.map((ad) => <Row key={ad.id} ad={ad} cells={cellsIn(ad)} />);
+  return isWide ? <Table>{rows}</Table> : rows;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -21,12 +21,12 @@ export default function PriceSheet({ ad, onClose }) {
   const [seen, setSeen] = useState(ad);
   if (!hasSameUnit(seen, ad)) setSeen(ad);
   const perKg = useGoingPrice(ad.productId);
-  const confirmPrice = usePriceCheck({ perKg, earlier: seen });
+  const findSlip = usePriceCheck(() => ({ perKg, earlier: seen }));
   const form = useForm({
     schema: object({ price: priceField(() => ad.unit) }),
     initialValues: { price: formatLiraAmount(ad.price) },
     async save({ price }) {
-      if (!(await confirmPrice({ ...seen, price }))) return;
+      if (await findSlip([{ ...seen, price }])) return;
       await changePrices([seen], cellsOf([{ id: ad.id, price }]));
       onClose();
       toast(OWN_ADS.done.saved);

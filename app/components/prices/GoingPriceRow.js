@@ -1,4 +1,5 @@
 import { percentChange, PRICE_WORDING } from "@tarim-agi/rules/priceWording";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import GoodsPicture from "#/components/ads/GoodsPicture";
@@ -7,7 +8,7 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { PRICES } from "#/text/prices";
 
-export default function GoingPriceRow({ price }) {
+function GoingPriceRow({ price }) {
   const { productId, categoryId, productName, median, weekAgo } = price;
   return (
     <Panel to={["ProductPrice", { productId }]}>
@@ -35,5 +36,7 @@ export default function GoingPriceRow({ price }) {
     </Panel>
   );
 }
+
+export default memo(GoingPriceRow);
 
 const styles = StyleSheet.create({ picture: { width: 44, height: 44 }, line: { rowGap: 0 } });

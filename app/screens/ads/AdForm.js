@@ -49,7 +49,7 @@ export default function AdForm({ title, editor }) {
     change: changeAd,
     describe: describeAdField,
     async isReady(ad) {
-      if (await advice.confirmPrice(ad)) return true;
+      if (!(await advice.findSlip([ad]))) return true;
       showStep(PRICE_STEP);
       return false;
     },

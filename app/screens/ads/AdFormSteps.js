@@ -36,17 +36,17 @@ function ProductStep({ form, advice: { field, product }, photos }) {
           <ProductField product={product} title={title} {...field("productId")} />
         )}
       </VStack>
-      <SelectField
-        label={AD_WORDING.categoryId.label}
-        options={categoriesOfKind("product")}
-        {...field("categoryId")}
-      />
       <TextField
         label={AD_WORDING.description.label}
         placeholder={AD_EDITOR.descriptionExample}
         multiline
         limit={AD_LIMITS.description.max}
         {...field("description")}
+      />
+      <SelectField
+        label={AD_WORDING.categoryId.label}
+        options={categoriesOfKind("product")}
+        {...field("categoryId")}
       />
       <Notice {...AD_EDITOR.free} />
     </>
@@ -77,7 +77,7 @@ function PreviewStep({ form, advice, photos }) {
   );
 }
 
-const PRODUCT_FIELDS = ["title", "productId", "categoryId", "description"];
+const PRODUCT_FIELDS = ["title", "productId", "description", "categoryId"];
 const OTHER_FIELDS = Object.keys(BLANK_AD_FORM).filter((name) => !PRODUCT_FIELDS.includes(name));
 
 export const STEPS = [

@@ -63,6 +63,8 @@ export default function AdListScreen({ navigation, route }) {
   const isBrowsing = !filters.q && !hasFilters({ ...filters, category: null });
   // A radius that still waits for its centre would be saved as no radius.
   const canSave = (Boolean(filters.q) || hasFilters(filters)) && query.radius === filters.radius;
+  const search = { query: listQuery, onReworded: (q) => change({ q }) };
+  const isEmpty = list.items?.length === 0;
 
   const header = (
     <View>
@@ -83,9 +85,7 @@ export default function AdListScreen({ navigation, route }) {
         <Text variant="small" tone="muted" role="status" style={FLEX.share}>
           {totals && MARKET.count(totals, isBrowsing && categoryOf(filters.category)?.name)}
         </Text>
-        {canSave && list.items?.length !== 0 && (
-          <SaveSearchButton isSmall kind="plain" isBrief={!isWide} query={listQuery} />
-        )}
+        {canSave && !isEmpty && <SaveSearchButton isSmall kind="plain" isBrief={!isWide} {...search} />}
         <Button
           isSmall
           kind="plain"
@@ -102,16 +102,11 @@ export default function AdListScreen({ navigation, route }) {
     <Screen>
       <TopBar isTab size="wide" title={ADS.title} style={!isWide && styles.slimBar}>
         <BarButton kind="plain" icon="stats-chart-outline" label={PRICES.title} to={["GoingPrices"]} />
-        <IconButton
-          icon={asRows ? "grid-outline" : "list-outline"}
-          label={asRows ? MARKET.showAsGrid : MARKET.showAsList}
-          onPress={() => usePreferences.setState({ adLayout: asRows ? "grid" : "list" })}
-        />
         <InboxBell />
       </TopBar>
       <MarketSearch
         query={query}
-        isUnmatched={list.items?.length === 0}
+        isUnmatched={isEmpty}
         onSearch={(q) => change({ q, exact: null })}
         action={
           <IconButton
@@ -129,18 +124,18 @@ export default function AdListScreen({ navigation, route }) {
           header={header}
           empty={
             <NoAds filters={filters} wider={totals?.wider} isPerKg={perKg} onChange={change}>
-              {canSave && <SaveSearchButton kind="soft" query={listQuery} />}
+              {canSave && <SaveSearchButton kind="soft" {...search} />}
             </NoAds>
           }
           resetKey={JSON.stringify(filters)}
           clearance={showsPublish ? FLOATING_CLEARANCE : 0}
           onRefresh={summary.refetch}
         />
-        {showsPublish && <FloatingButton label={ADS.publish} to={["AdEditor"]} />}
+        {showsPublish && !(isEmpty && canSave) && <FloatingButton label={ADS.publish} to={["AdEditor"]} />}
       </MarketSearch>
       {sheet === "filters" && <FilterSheet filters={filters} onApply={change} onClose={closeSheet} />}
       {sheet === "sort" && (
-        <SortSheet order={filters.order} isPerKg={perKg} onChange={change} onClose={closeSheet} />
+        <SortSheet filters={filters} isPerKg={perKg} asRows={asRows} onChange={change} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { TERM_NAMES } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
+import { fold } from "@tarim-agi/rules/text";
 
 import Chip from "#/components/ui/Chip";
 import Strip from "#/components/ui/Strip";
@@ -52,6 +53,8 @@ export default function FilterChips({ filters, understood, isPerKg, homeProvince
   const parts = understood?.parts ?? [];
   const misspelt = parts.filter(({ corrected }) => corrected).map(({ typed }) => typed);
   const isAnywhere = understood && !province && !radius && !parts.some(({ type }) => type === "place");
+  // A lone chip that repeats the box would only push the filters out of sight.
+  const repeatsBox = hasFilters(filters) && parts.length === 1 && fold(parts[0].label) === fold(q ?? "");
 
   const removable = ({ label, removal }, index) => (
     <Chip
@@ -69,7 +72,7 @@ export default function FilterChips({ filters, understood, isPerKg, homeProvince
 
   return (
     <Strip gap={6} style={{ minHeight: TOUCH_TARGET }}>
-      {parts.map(({ label, without }) => ({ label, removal: { q: without } })).map(removable)}
+      {!repeatsBox && parts.map(({ label, without }) => ({ label, removal: { q: without } })).map(removable)}
       {misspelt.length > 0 && offer(MARKET.search.asTyped(misspelt.join(" ")), { exact: true }, "arrow-undo")}
       {exact && offer(MARKET.search.corrected, { exact: null })}
       {describeFilters(filters, isPerKg).map(removable)}

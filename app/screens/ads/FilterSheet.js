@@ -17,7 +17,7 @@ import { useViewerPoint } from "#/hooks/useViewerPoint";
 import { MARKET } from "#/text/market";
 import { PLACES, shortPlaceName } from "#/text/places";
 
-import { hasFilters, isPerKg, NO_FILTERS, SORTS, toQuery } from "./marketFilters";
+import { comparesPrices, hasFilters, isPerKg, NO_FILTERS, SORTS, toQuery } from "./marketFilters";
 import { PerKgSwitch } from "./SortSheet";
 
 const TEXT = MARKET.filters;
@@ -102,36 +102,34 @@ export default function FilterSheet({ filters, onApply, onClose }) {
 
   return (
     <Sheet title={TEXT.title} footer={footer} onClose={onClose}>
-      <HStack wraps gap={12} style={styles.pair}>
-        <PlaceFields
-          province={{ ...field("province"), placeholder: PLACES.everywhere, style: FLEX.field }}
-          district={{ ...field("district"), placeholder: PLACES.everyDistrict, style: FLEX.field }}
-        />
-      </HStack>
+      <PlaceFields
+        province={{ ...field("province"), placeholder: PLACES.everywhere }}
+        district={{ ...field("district"), placeholder: PLACES.everyDistrict }}
+      />
       <ChipsField
         label={TEXT.radius}
         options={amountOptions(RADII_KM, filters.radius, TEXT.km)}
         {...note}
         {...field("radius")}
       />
+      <ChipsField
+        label={TEXT.minKg}
+        options={amountOptions(LOTS_KG, filters.minKg, TEXT.weight)}
+        {...field("minKg")}
+      />
+      <ChipsField label={MARKET.sort.title} options={ORDERS} {...field("order")} />
+      <HStack wraps gap={12} style={styles.pair}>
+        {priceField("min")}
+        {priceField("max")}
+      </HStack>
+      {comparesPrices(chosen) && <PerKgSwitch isPerKg={perKg} onChange={field("per").onChange} />}
+      <ChipsField label={TEXT.terms} options={TERM_OPTIONS} {...field("terms")} value={values.terms ?? []} />
       <SelectField
         label={TEXT.category}
         placeholder={TEXT.everyCategory}
         options={categoriesOfKind("product")}
         {...field("category")}
       />
-      <HStack wraps gap={12} style={styles.pair}>
-        {priceField("min")}
-        {priceField("max")}
-      </HStack>
-      <PerKgSwitch isPerKg={perKg} onChange={field("per").onChange} />
-      <ChipsField
-        label={TEXT.minKg}
-        options={amountOptions(LOTS_KG, filters.minKg, TEXT.weight)}
-        {...field("minKg")}
-      />
-      <ChipsField label={TEXT.terms} options={TERM_OPTIONS} {...field("terms")} value={values.terms ?? []} />
-      <ChipsField label={MARKET.sort.title} options={ORDERS} {...field("order")} />
     </Sheet>
   );
 }

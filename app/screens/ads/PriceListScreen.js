@@ -2,7 +2,7 @@ import { amountField, priceField, readAdQuantity, toTypedAd } from "@tarim-agi/r
 import { hasSameUnit } from "@tarim-agi/rules/changes";
 import { GAP } from "@tarim-agi/rules/metrics";
 import { placeName } from "@tarim-agi/rules/places";
-import { cellName, cellsOf, readCellName, readPastedColumn } from "@tarim-agi/rules/priceList";
+import { cellName, cellsOf, readCellName, readPastedColumn, unfoldColumn } from "@tarim-agi/rules/priceList";
 import { object } from "@tarim-agi/rules/schemas/yup";
 import { fold, wordsOf } from "@tarim-agi/rules/text";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
@@ -22,6 +22,8 @@ import { useForm } from "#/hooks/useForm";
 import { useLayout } from "#/hooks/useLayout";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { changePrices, useAdsOnSale } from "#/hooks/useOwnAds";
+import { usePriceCheck } from "#/hooks/usePriceCheck";
+import { useGoingPrices } from "#/hooks/usePrices";
 import { toast } from "#/stores/messages";
 import { ADS } from "#/text/ads";
 import { AD_TOOL_TITLES } from "#/text/adToolTitles";
@@ -52,17 +54,25 @@ function PriceListForm({ onSale }) {
   const { isWide } = useLayout();
   const inputs = useRef({});
   const shown = ads.filter((ad) => matches(ad, query));
+  const goingPrices = useGoingPrices().items;
+  const findSlip = usePriceCheck(({ id, productId }) => ({
+    earlier: ads.find((ad) => ad.id === id),
+    perKg: goingPrices?.find((price) => price.productId === productId),
+  }));
 
   const form = useForm({
     schema,
     initialValues,
     onProblem: (name) => shown.some(({ id }) => id === readCellName(name).id) || setQuery(""),
     async save(cells) {
+      const slip = await findSlip(ads.map((ad) => ({ ...ad, price: cells[cellName(ad.id, "price")] })));
+      if (slip) return pointOut(cellName(slip.id, "price"));
       const saved = await changePrices(ads, cells);
       if (saved.length > 0) toast(PRICE_LIST.saved(saved.length));
-      leave();
+      return leave();
     },
   });
+  const pointOut = (name) => form.review([name], { [name]: true });
 
   // What was typed for a kilogram says nothing about a ton, so a row whose unit has changed starts again.
   const restartOutdatedRows = useEffectEvent(() => {
@@ -91,22 +101,33 @@ function PriceListForm({ onSale }) {
     return undefined;
   }
 
+  function fillFrom(name, text) {
+    const { id, field } = readCellName(name);
+    const below = shown.slice(shown.findIndex((ad) => ad.id === id));
+    const problem = fillDown(text, field, below, { mayBeShorter: true });
+    if (problem) toast(problem, { isProblem: true });
+  }
+
   usePastedCells((text, input) => {
     const name = Object.keys(inputs.current).find((each) => inputs.current[each] === input);
-    if (!name) return false;
-    const { id, field } = readCellName(name);
-    const problem = fillDown(text, field, shown.slice(shown.findIndex((ad) => ad.id === id)), {
-      mayBeShorter: true,
-    });
-    if (problem) toast(problem, { isProblem: true });
-    return true;
+    if (name) fillFrom(name, text);
+    return Boolean(name);
   });
+
+  // A cell that is not redrawn keeps its first handler, which must still see today's rows.
+  const latest = useRef({});
+  latest.current.type = (name, text) => {
+    // "12 500" is one number.
+    const column = !schema.fields[name].isValidSync(text) && unfoldColumn(text, form.values[name]);
+    return column ? fillFrom(name, column) : form.set(name, text);
+  };
 
   function cellProps(ad, field) {
     const name = cellName(ad.id, field);
     const below = shown[shown.indexOf(ad) + 1];
     return {
       ...form.field(name),
+      onChange: (text) => latest.current.type(name, text),
       isChanged: changed.includes(name),
       inputRef: (input) => void (inputs.current[name] = input),
       below: below && cellName(below.id, field),

@@ -2,9 +2,10 @@ import ActionRow from "#/components/ui/ActionRow";
 import Sheet from "#/components/ui/Sheet";
 import { VStack } from "#/components/ui/Stacks";
 import SwitchRow from "#/components/ui/SwitchRow";
+import { usePreferences } from "#/stores/preferences";
 import { MARKET } from "#/text/market";
 
-import { PER, SORTS } from "./marketFilters";
+import { comparesPrices, PER, SORTS } from "./marketFilters";
 
 const TEXT = MARKET.sort;
 
@@ -17,24 +18,29 @@ export function PerKgSwitch({ isPerKg, onChange }) {
   );
 }
 
-export default function SortSheet({ order, isPerKg, onChange, onClose }) {
+export default function SortSheet({ filters, isPerKg, asRows, onChange, onClose }) {
   function choose(name) {
     onClose();
     onChange({ order: name });
   }
 
   return (
-    <Sheet title={TEXT.title} onClose={onClose}>
+    <Sheet title={TEXT.sheetTitle} onClose={onClose}>
       <VStack gap={0}>
         {Object.keys(SORTS).map((name) => (
           <ActionRow
             key={name}
             label={sortName(name, isPerKg)}
-            isSelected={name === order}
+            isSelected={name === filters.order}
             onPress={() => choose(name)}
           />
         ))}
-        <PerKgSwitch isPerKg={isPerKg} onChange={(per) => onChange({ per })} />
+        {comparesPrices(filters) && <PerKgSwitch isPerKg={isPerKg} onChange={(per) => onChange({ per })} />}
+        <SwitchRow
+          label={MARKET.showAsList}
+          isOn={asRows}
+          onPress={() => usePreferences.setState({ adLayout: asRows ? "grid" : "list" })}
+        />
       </VStack>
     </Sheet>
   );

@@ -65,7 +65,7 @@ export function useAdAdvice(form, { isEdit }) {
     form.set(name, value);
   }
 
-  const confirmPrice = usePriceCheck({ product, perKg, earlier: form.values.base });
+  const findSlip = usePriceCheck(() => ({ product, perKg, earlier: form.values.base }));
   const field = (name) => ({ ...form.field(name), onChange: (value) => change(name, value) });
-  return { product, perKg, isLoading, field, confirmPrice };
+  return { product, perKg, isLoading, field, findSlip };
 }

@@ -1,4 +1,4 @@
-import { districtOf } from "@tarim-agi/rules/places";
+import { savedCentre } from "@tarim-agi/rules/savedSearches";
 import { StyleSheet } from "react-native";
 
 import PermissionNotice from "#/components/inbox/PermissionNotice";
@@ -21,7 +21,7 @@ function toMarketFilters({ q, product, nearDistrict, terms, per, sort, ...filter
   const isByListedPrice = !per && (filters.min ?? filters.max) !== undefined;
   return {
     ...filters,
-    ...(nearDistrict && { province: districtOf(nearDistrict).provinceId, district: nearDistrict }),
+    ...(nearDistrict && savedCentre(nearDistrict)),
     q: [product?.replaceAll("-", " "), q].filter(Boolean).join(" "),
     terms: terms?.split(","),
     per: isByListedPrice ? PER.listed : PER[per],
@@ -75,7 +75,7 @@ export default function SavedSearchesScreen() {
             <VStack style={styles.header}>
               <PermissionNotice onlyToAsk />
               <Text variant="small" tone="muted">
-                {TEXT.about(list.items.length)}
+                {TEXT.about}
               </Text>
             </VStack>
           )

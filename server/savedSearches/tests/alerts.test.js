@@ -62,6 +62,25 @@ test("a search is saved once, as its parameters, for its owner alone", async (t)
   assert.equal((await buyer.post(PATH, { filters })).status, 201);
 });
 
+test("a half-typed last word is finished on request, or refused if nothing finishes it", async (t) => {
+  const world = await startWorld(t);
+  const buyer = await world.member();
+  await publishEach(await world.farmer(), [
+    { title: "Zırtlangoz, taze" },
+    { title: "Kara lahana, Doma marka" },
+  ]);
+  const saveTyped = (filters) => buyer.post(PATH, { filters, finishLastWord: true });
+
+  // prettier-ignore
+  for (const [q, saved = q] of [
+    ["patat", "Patates"], ["20 ton patat", "20 ton Patates"], ["patates niğd", "patates Niğde"], ["elma fiy", "elma"],
+    ["bal"], ["domatez"], ["doma"], ["zırtlangoz"], ["xqzwk"], ["traktör 2015"],
+  ])
+    assert.equal((await saveTyped({ q })).body.filters.q, saved);
+  assert.equal((await saveTyped({ q: "patat", exact: true })).body.filters.q, "patat");
+  assert.equal((await saveTyped({ q: "zırtlan" })).body.code, "unfinished_word");
+});
+
 const LOTS = {
   wanted: potatoes({ terms: ["delivers"] }),
   small: potatoes({ price: 8, unit: "kg", quantity: 300 }),
