@@ -22,6 +22,7 @@ import { rewordNotifications, withdrawNotifications } from "#server/notification
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
+import { deleteTotals } from "#server/platform/visitQueries.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
 import { attachUploads, removeUploadReferences } from "#server/uploads/references.js";
@@ -206,6 +207,7 @@ export function deleteAd(context, caller, id) {
     });
     await deleteFavouritesOfAd(context.db, id);
     await removeUploadReferences(context, id);
+    await deleteTotals(context.db, id);
     await withdrawNotifications(context, id);
   });
 }

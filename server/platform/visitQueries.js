@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { compiledQuery } from "./database/compiledQuery.js";
 import { isAmong } from "./database/dialects.js";
+import { allKinds } from "./kinds.js";
 
 const selectTotals = compiledQuery((db, { ids }) =>
   db
@@ -12,16 +13,29 @@ const selectTotals = compiledQuery((db, { ids }) =>
 
 export const findTotals = (db, ids) => selectTotals(db, { ids });
 
-/** Adds rows of `{ id, ownerId, views, contacts }` to the totals, except those whose owner has been erased. */
-export async function addTotals(db, rows) {
-  const ownerIds = rows.map(({ ownerId }) => ownerId);
-  const owners = await db
-    .selectFrom("profiles")
-    .select("id")
-    .where(isAmong(db, "id", ownerIds))
+export async function deleteTotals(db, id) {
+  await db.deleteFrom("visitTotals").where("id", "=", id).execute();
+}
+
+function findUndeletedListings(db, ids) {
+  return allKinds()
+    .filter(({ isListing }) => isListing)
+    .map(({ table }) =>
+      db
+        .selectFrom(table)
+        .select("id")
+        .where(isAmong(db, "id", ids))
+        .where("state", "!=", "deleted"),
+    )
+    .reduce((all, listings) => all.unionAll(listings))
     .execute();
-  const remaining = new Set(owners.map(({ id }) => id));
-  const kept = rows.filter(({ ownerId }) => remaining.has(ownerId));
+}
+
+/** Adds rows of `{ id, ownerId, views, contacts }` to the totals, except those whose listing is gone. */
+export async function addTotals(db, rows) {
+  const ids = rows.map(({ id }) => id);
+  const remaining = new Set((await findUndeletedListings(db, ids)).map(({ id }) => id));
+  const kept = rows.filter(({ id }) => remaining.has(id));
   if (kept.length === 0) return;
 
   await db

@@ -10,6 +10,7 @@ import { rewordNotifications, withdrawNotifications } from "#server/notification
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { isResent } from "#server/platform/idempotency.js";
 import { atomically } from "#server/platform/transactions.js";
+import { deleteTotals } from "#server/platform/visitQueries.js";
 import { lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
@@ -118,6 +119,7 @@ export function deleteService(context, caller, id) {
     // The row stays to mark its id as used; what the owner wrote does not.
     await updateService(context.db, id, { state: "deleted", title: "", description: "", priceNote: null });
     await refreshOwnerLatest(context.db, caller.id);
+    await deleteTotals(context.db, id);
     await withdrawNotifications(context, id);
   });
 }

@@ -174,4 +174,10 @@ test("an owner sees totals of views, contacts and favourites, in which nobody co
   context.visits.countView(browser, { id: "of-an-erased-owner", ownerId: "erased" });
   await context.visits.write();
   assert.deepEqual(await stored(), [{ id, ownerId: farmer.id, views: 5, contacts: 1 }]);
+
+  // The totals go with the ad, and a view that was still unwritten does not bring them back.
+  await visitor.ok.get(path, undefined, { "user-agent": "Safari" });
+  await farmer.ok.delete(path);
+  await context.visits.write();
+  assert.deepEqual(await stored(), []);
 });
