@@ -2,6 +2,7 @@ import { Readable } from "node:stream";
 
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { districtOf, provinceOf } from "@tarim-agi/rules/places";
+import pLimit from "p-limit";
 
 import { exportAccount } from "#server/auth/ownerData.js";
 import { exportDrafts } from "#server/drafts/ownerData.js";
@@ -19,6 +20,9 @@ import { exportVerificationRequests } from "#server/verification/ownerData.js";
 import { exportShape } from "./shapes.js";
 
 export const EXPORT_NAME = "tarim-agi-verilerim";
+
+// Each export keeps a connection busy until all its records are read, and other requests need theirs.
+const inTurn = pLimit(2);
 
 /** Puts names beside a record's ids, so that the file can be read without the app. */
 const withNames = (record) => ({
@@ -61,7 +65,6 @@ async function exportOwnData(context, id, origin) {
 
 /** Everything held about a profile, as a stream of JSON. `origin` goes before the addresses of its files. */
 export async function streamOwnData(context, id, origin) {
-  return Readable.from(jsonPieces(await exportOwnData(context, id, origin), withNames), {
-    objectMode: false,
-  });
+  const records = await inTurn(() => exportOwnData(context, id, origin));
+  return Readable.from(jsonPieces(records, withNames), { objectMode: false });
 }
