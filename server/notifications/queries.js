@@ -29,11 +29,13 @@ export async function insertNotifications(db, recipientIds, notification) {
   if (recipientIds.length > 0) await insertForEach(db, "notifications", recipientIds, notification).execute();
 }
 
-const selectRecipients = compiledQuery((db, { ids, actorId }) =>
+const selectRecipients = compiledQuery((db, { ids, first, last, actorId }) =>
   db
     .selectFrom("profiles")
     .select(["id", "mutedPushes"])
     .where(isAmong(db, "id", ids))
+    // Without the range, PostgreSQL reads every profile for each chunk of a large audience.
+    .$if(Boolean(first), (query) => query.where((row) => row.between("id", first, last)))
     .where("deletionRequestedAt", "is", null)
     .$if(Boolean(actorId), (query) =>
       query
@@ -47,7 +49,10 @@ const selectRecipients = compiledQuery((db, { ids, actorId }) =>
  * Those of these profiles that may be notified by the actor: not the actor, not leaving, not blocking
  * them. They come in the order of their ids, so that parallel deliveries lock rows in one order.
  */
-export const findRecipients = (db, ids, actorId) => selectRecipients(db, { ids, actorId });
+export function findRecipients(db, profileIds, actorId) {
+  const ids = profileIds.toSorted();
+  return selectRecipients(db, { ids, first: ids[0], last: ids.at(-1), actorId });
+}
 
 /**
  * Pauses a source's pushes for those of these users who have no pause running, and returns their ids.
