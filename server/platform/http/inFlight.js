@@ -4,11 +4,14 @@ import { overloaded } from "#server/platform/errors.js";
 
 import { createPacer } from "./pacer.js";
 
-// About half a second of work. More would only wait, and make everyone else wait.
-const MOST_IN_FLIGHT = 500;
+// A burst may queue about half a second of work.
+const MOST_IN_BURST = 500;
 
-// Beyond this many, requests wait for their turn.
+// Beyond this many, requests wait for their turn. In a flood they are refused, so the rest stay quick.
 const MOST_UNPACED = 64;
+
+// A flood begins with a burst that is too large, and ends after this long without a refusal.
+const CALM_MS = 250;
 
 const cleanUps = new WeakMap();
 
@@ -32,9 +35,22 @@ export function useLoadShedding(app) {
   app.decorate("countInFlight", () => inFlight);
   app.decorateRequest("leave", null);
 
+  let refusedAt = -Infinity;
+  const isFull = () =>
+    inFlight >= MOST_IN_BURST || (inFlight >= MOST_UNPACED && performance.now() - refusedAt < CALM_MS);
+
+  const refusedSockets = new WeakSet();
+  function refuse({ socket }, done) {
+    refusedAt = performance.now();
+    // A client that keeps asking waits behind its like, and holds up nobody who asks for the first time.
+    if (refusedSockets.has(socket)) return later("refused", () => done(overloaded()));
+    refusedSockets.add(socket);
+    return done(overloaded());
+  }
+
   function admit(request, done) {
     if (request.routeOptions.config.isAlwaysServed || request.raw.socket.destroyed) return done();
-    if (inFlight >= MOST_IN_FLIGHT) return later("refused", () => done(overloaded()));
+    if (isFull()) return refuse(request.raw, done);
     inFlight += 1;
     const forget = onHangUp(request, () => request.leave());
     request.leave = () => {

@@ -3,8 +3,8 @@
 
 const PER_TURN = { served: 4, refused: 64 };
 
-// While connections queue up, a turn refuses a little, and serves one request only this often.
-const WHILE_ACCEPTING = { refused: 2, serveEveryMs: 2 };
+// While connections queue up, this many are accepted for each waiting request that gets its turn.
+const ACCEPTED_PER_REQUEST = 16;
 
 const MOST_WAITING = 20_000;
 
@@ -13,7 +13,6 @@ export function createPacer(server) {
   const queues = { served: [], refused: [] };
   let hasAccepted = false;
   let acceptingTurns = 0;
-  let nextServeAt = 0;
   let turn;
 
   const schedule = () => (turn ??= setImmediate(runSome));
@@ -23,9 +22,7 @@ export function createPacer(server) {
 
   function allowance() {
     if (!isAccepting()) return PER_TURN;
-    const isDue = performance.now() >= nextServeAt;
-    if (isDue) nextServeAt = performance.now() + WHILE_ACCEPTING.serveEveryMs;
-    return { served: isDue ? 1 : 0, refused: WHILE_ACCEPTING.refused };
+    return acceptingTurns % ACCEPTED_PER_REQUEST === 0 ? { served: 1, refused: 1 } : {};
   }
 
   function runSome() {
