@@ -10,7 +10,6 @@ import { indexRecords } from "#server/search/entryQueries.js";
 import { advanceExpiry, undoExpiry } from "./expiryQueries.js";
 import { AD_INDEX, EXPIRY_STEPS } from "./searchIndex.js";
 
-// SQLite takes up to 10 ms to erase a long ad's words from the index.
 const BATCH = 10;
 
 /** Calls `change` until it finds no more ads, and `handle` with each batch, in the batch's transaction. */

@@ -14,7 +14,7 @@ import { eraseSomeUploadsOf } from "#server/uploads/removal.js";
 
 import { detachSome, findProfileReferences, waitForOtherErasures } from "./cascadeQueries.js";
 import { findLeavingSince } from "./queries.js";
-import { emptyWriteAheadLog } from "./vacuum.js";
+import { clearErasedCopies } from "./vacuum.js";
 
 const ROWS_AT_ONCE = 500;
 
@@ -73,7 +73,7 @@ export async function eraseEarly(context, moderator, profileId) {
     await logDecision(context, { moderatorId: moderator.id, action: "erase_account", targetType: "profile" });
     return true;
   });
-  await emptyWriteAheadLog(context);
+  await clearErasedCopies(context);
 }
 
 /** Erases every account whose days are up. One that fails does not hold up the others. */
@@ -89,6 +89,6 @@ export async function eraseDueAccounts(context) {
     await eraseAccount(context, id, isDue).catch((error) => failures.push(error));
   }
   context.signal?.throwIfAborted();
-  if (due.length > 0) await emptyWriteAheadLog(context);
+  if (due.length > 0) await clearErasedCopies(context);
   if (failures.length > 0) throw new AggregateError(failures, "Some accounts could not be erased");
 }

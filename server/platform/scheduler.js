@@ -2,6 +2,7 @@ import { HOUR } from "@tarim-agi/rules/time";
 import { Cron } from "croner";
 
 import { watchClock } from "./clock.js";
+import { insertIfNew } from "./database/writing.js";
 
 // Croner only reads the patterns: its timers would wait out a clock that was once far ahead.
 const TICK_MS = 10_000;
@@ -58,6 +59,8 @@ export function createScheduler(context, log) {
     if (hasLeapt)
       log.warn("no server has run for over a day, or the clock is wrong: jobs that erase wait a day");
     if (!isTrusted && job.isIrreversible) return;
+    if (job.skipsFirstTurn && (await insertIfNew(db, "jobTurns", { name, nextTurnAt: job.nextTurnAt })))
+      return;
     if (await claimTurn(db, name, job.nextTurnAt)) await run(name);
   }
 
@@ -79,7 +82,7 @@ export function createScheduler(context, log) {
   return {
     /**
      * `work(context)` gets a `signal` that aborts when the server stops. See clock.js for `isIrreversible`.
-     * `backlog(context)` counts what waits for the job.
+     * `backlog(context)` counts what waits for the job. `skipsFirstTurn` spares a database's first start.
      */
     add(name, pattern, work, options) {
       jobs.set(name, { cron: new Cron(pattern), work, ...options });

@@ -43,12 +43,11 @@ function upsertEntries(db, { table, key, columns = [] }, json) {
   );
 }
 
-function replaceChangedTokens(db, index, json) {
+function replaceTokens(db, index, json) {
   const { table, key } = index;
   return sql`insert or replace into ${tokenIndexOf(index)} (rowid, tokens)
     select entry.rowid, value ->> 'tokens'
     from json_each(${json}) cross join ${sql.id(table)} as entry on ${sql.id("entry", key)} = value ->> ${sql.lit(key)}
-    where value ->> 'tokens' is not (select tokens from ${tokenIndexOf(index)} where rowid = entry.rowid)
   `.execute(db);
 }
 
@@ -75,7 +74,7 @@ export async function indexRecords(db, index, records) {
   if (entries.length === 0) return;
   const json = JSON.stringify(entries);
   await upsertEntries(db, index, json);
-  if (!isPostgres(db)) await replaceChangedTokens(db, index, json);
+  if (!isPostgres(db)) await replaceTokens(db, index, json);
 }
 
 /** The same for the records whose `column` has this value. */

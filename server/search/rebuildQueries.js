@@ -53,13 +53,6 @@ export async function inBulk(db, index, write) {
     return;
   }
 
-  const setSecureDelete = (isOn) =>
-    sql`insert into ${tokens} (${tokens}, rank) values ('secure-delete', ${sql.lit(Number(isOn))})`.execute(
-      db,
-    );
-  // Erasing replaced tokens one entry at a time is slow, and `optimize` erases them all at once.
-  await setSecureDelete(false);
   await write();
   await sql`insert into ${tokens} (${tokens}) values ('optimize')`.execute(db);
-  await setSecureDelete(true);
 }

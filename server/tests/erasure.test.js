@@ -3,6 +3,8 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 
+import { sql } from "kysely";
+
 import { startInstallation } from "#server/testing/command.js";
 import { dumpRecords, joinAs, until } from "#server/testing/hosted.js";
 import { unzip } from "#server/testing/unzip.js";
@@ -32,6 +34,14 @@ async function startWithFootprint(t) {
 async function filesIn(folder) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => path.join(parentPath, name));
+}
+
+/** The files of PostgreSQL's text indexes, as `{ name, bytes }`. */
+async function readTextIndexes(db) {
+  await sql`checkpoint`.execute(db);
+  const files = sql`select relname as name, pg_read_binary_file(pg_relation_filepath(oid)) as bytes
+    from pg_class where relname like '%Tokens%'`;
+  return (await files.execute(db)).rows;
 }
 
 /** The tables and files that hold any of the traces. On SQLite the files include the database and its log. */
@@ -109,6 +119,22 @@ test("a user can take all their data along, and erasure then leaves none of it",
       [],
     );
   });
+
+  if (installation.env.DATABASE_URL) {
+    await t.test("the nightly job takes the words out of PostgreSQL's text indexes", async () => {
+      const holders = async () =>
+        (await installation.withDatabase(readTextIndexes))
+          .filter(({ bytes }) => bytes.includes(MARK))
+          .map(({ name }) => name);
+      assert.ok((await holders()).includes("adSearchTokens"));
+      // As a run that was cut short leaves it.
+      const cutShort = sql`alter index "adSearchTokens" rename to "adSearchTokens_ccold";
+        create index "adSearchTokens" on "adSearch" using gin (tokens)`;
+      await installation.withDatabase((db) => cutShort.execute(db));
+      await installation.run("job", "compact-search-indexes");
+      assert.deepEqual(await holders(), []);
+    });
+  }
 
   await t.test("only the neighbour's pictures are left", async () => {
     const { photoUrl } = await neighbour.ok.get("/me");

@@ -184,9 +184,8 @@ test("no index is backed up, and none keeps a word of an erased account", async 
     // FTS5 packs its tokens into blobs, and stores a token without what it shares with the one before.
     const query = isPostgres(db)
       ? sql`select tokens::text as content from ${sql.id(table)}`
-      : sql`select block as content from ${sql.id(`${table}Tokens_data`)}
-          union all select c0 from ${sql.id(`${table}Tokens_content`)}`;
-    return (await query.execute(db)).rows.some(({ content }) => content.includes("ubeyd"));
+      : sql`select block as content from ${sql.id(`${table}Tokens_data`)}`;
+    return (await query.execute(db)).rows.some(({ content }) => content.includes("ubey"));
   }
   const indexes = allSearchIndexes();
   assert.deepEqual(await Promise.all(indexes.map(holdsName)), [true, true, true, true]);

@@ -17,10 +17,10 @@ export async function createSearchTable(db, name, addColumns) {
   }
 
   await table.execute();
-  // It keeps each entry's tokens, without which `secure-delete` could not find them to erase them.
   await run(`create virtual table ${name}Tokens
-    using fts5(tokens, detail = none, columnsize = 0, tokenize = "ascii tokenchars '_-'")`);
-  await run(`insert into ${name}Tokens (${name}Tokens, rank) values ('secure-delete', 1)`);
+    using fts5(tokens, detail = none, content = '', contentless_delete = 1, tokenize = "ascii tokenchars '_-'")`);
+  // A job merges deleted entries away in short steps, so no user's write has to.
+  await run(`insert into ${name}Tokens (${name}Tokens, rank) values ('deletemerge', 0)`);
   await run(`create trigger ${name}Deleted after delete on ${name}
     begin delete from ${name}Tokens where rowid = old.rowid; end`);
 }
