@@ -32,7 +32,8 @@ function covers(period, slot) {
 export const isOpenIn = (hours, slot) => Boolean(hours?.some((period) => covers(period, slot)));
 
 /** Whether an expert takes calls in a slot of the week: the rule behind `availableNow`. */
-export const isAvailableIn = ({ hours, onCall }, slot) => Boolean(onCall) || isOpenIn(hours, slot);
+export const isAvailableIn = ({ hasPhone, hours, onCall }, slot) =>
+  hasPhone && (onCall || isOpenIn(hours, slot));
 
 /** The first `{ day, time, daysAhead }` after a slot at which the hours are open, if there is one. */
 export function nextOpening(hours, slot) {

@@ -36,8 +36,9 @@ function describeClosure({ day, time, daysAhead }) {
   return `Kapalı · Açılış ${["bugün", "yarın"][daysAhead] ?? dayName(day)} ${time}`;
 }
 
-/** What to say of an expert at a moment, as tags of `{ label, icon, tone }`. */
-export function availabilityTags({ hours, onCall }, moment) {
+/** What to say of an expert at a moment, as tags of `{ label, icon, tone }`. Nothing if they cannot be called. */
+export function availabilityTags({ hasPhone, hours, onCall }, moment) {
+  if (!hasPhone) return [];
   const slot = slotAt(moment);
   const isOpen = isOpenIn(hours, slot);
   return [

@@ -20,8 +20,9 @@ test("what a card says follows Türkiye's clock, across midnight and the end of 
     [{ hours: [OFFICE], onCall: true }, "04T03:00", ["7/24 acil"]],
     [{ hours: [OFFICE], onCall: true }, "04T12:00", ["Şu an açık", "7/24 acil"]],
     [{ hours: null, onCall: false }, "04T12:00", []],
+    [{ hours: [OFFICE], onCall: true, hasPhone: false }, "04T12:00", []],
   ]) {
-    const tags = availabilityTags(expert, Date.parse(`2027-01-${time}+03:00`));
+    const tags = availabilityTags({ hasPhone: true, ...expert }, Date.parse(`2027-01-${time}+03:00`));
     assert.deepEqual(
       tags.map(({ label }) => label),
       expected,

@@ -44,7 +44,8 @@ export function changeOwnProfile(context, { id }, { base, ...sent }) {
     const before = await changeProfile(context, id, changes);
     await followChangeOfType(context, before, { ...before, ...changes });
     const profile = await readOwnProfile(context, id);
-    if ("hours" in changes || "onCall" in changes) await copyAvailability(context.db, profile);
+    if (["phone", "hours", "onCall"].some((field) => field in changes))
+      await copyAvailability(context.db, profile);
     if (sent.mutedPushes) context.afterCommit(() => context.realtime.emitToEach([id], "pushes:changed", {}));
     return profile;
   });

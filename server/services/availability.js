@@ -7,7 +7,7 @@ import { sql } from "kysely";
 const BITS = [0, 1, 2, 3];
 const DIGITS = Array.from({ length: 16 }, (_digit, value) => value);
 
-/** The column's value for an expert's `{ hours, onCall }`. It is empty for one who gave neither. */
+/** The column's value for an expert's `{ hasPhone, hours, onCall }`. It is empty for one who never takes calls. */
 export function toAvailability(expert) {
   const digitAt = (_digit, place) =>
     BITS.reduce((sum, bit) => sum + (isAvailableIn(expert, place * BITS.length + bit) << bit), 0).toString(

@@ -49,14 +49,15 @@ export function countServicesOf(db, ownerId) {
 /** What a service copies from its owner. A foreign key keeps all but `availability` up to date. */
 export function ownerColumns(owner) {
   const { id, centreId, x, y, z, verification } = owner;
-  return { ownerId: id, centreId, x, y, z, verification, availability: toAvailability(hoursOf(owner)) };
+  const availability = toAvailability({ hasPhone: owner.phone !== null, ...hoursOf(owner) });
+  return { ownerId: id, centreId, x, y, z, verification, availability };
 }
 
 async function updateServicesOf(db, ownerId, changes) {
   await db.updateTable("services").set(changes).where("ownerId", "=", ownerId).execute();
 }
 
-/** Gives an expert's services their new `hours` and `onCall`. It needs the profile's lock. */
+/** Call it when an expert's `phone`, `hours` or `onCall` changes. It needs the profile's lock. */
 export const copyAvailability = (db, expert) =>
   updateServicesOf(db, expert.id, { availability: toAvailability(expert) });
 

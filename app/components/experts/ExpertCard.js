@@ -38,7 +38,7 @@ export default function ExpertCard({ expert, from }) {
           {!expert.isHidden && <Icon name="chevron-forward" size={18} tone="muted" />}
         </HStack>
       </PersonLink>
-      {(expert.verified || expert.onCall || expert.hours) && (
+      {(expert.verified || (expert.hasPhone && (expert.onCall || expert.hours))) && (
         <HStack wraps gap={6}>
           <BadgeButton person={expert} showsProfession />
           <AvailabilityTags expert={expert} />

@@ -8,12 +8,15 @@ import AvailabilityTags from "./AvailabilityTags";
 
 /** When an expert takes calls; nothing if they have not said. */
 export default function HoursPanel({ expert }) {
-  if (!expert.hours && !expert.onCall) return null;
+  const { hours, onCall, hasPhone } = expert;
+  if (!hours && !(onCall && hasPhone)) return null;
   return (
     <Panel>
-      <HStack wraps gap={6}>
-        <AvailabilityTags expert={expert} />
-      </HStack>
+      {hasPhone && (
+        <HStack wraps gap={6}>
+          <AvailabilityTags expert={expert} />
+        </HStack>
+      )}
       {hoursFacts(expert).map((fact) => (
         <Fact key={fact.label} {...fact} />
       ))}

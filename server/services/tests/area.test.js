@@ -63,9 +63,11 @@ test("districts narrow their own province only, and leave with it", async (t) =>
   assert.deepEqual((await expert.ok.put(`/services/${id}`, { areaProvinceIds: [70] })).areaDistrictIds, []);
 });
 
+const phone = "0532 111 22 33";
+
 test("the rule of who takes calls agrees with its SQL, in every half hour of the week", async (t) => {
   const world = await startWorld(t);
-  const expert = await world.expert();
+  const expert = await world.expert({ phone });
   await expert.ok.post("/services", sampleService());
   const time = fc.constantFrom(...TIMES);
   const period = fc.record({ days: fc.subarray(WEEKDAYS, { minLength: 1 }), opens: time, closes: time });
@@ -76,7 +78,7 @@ test("the rule of who takes calls agrees with its SQL, in every half hour of the
 
   await fc.assert(
     fc.asyncProperty(experts, fc.integer({ min: 1.7e12, max: 2e12 }), async (given, start) => {
-      await expert.ok.put("/me", given);
+      const profile = await expert.ok.put("/me", given);
       const moments = Array.from({ length: 7 * 48 }, (_moment, step) => start + step * 30 * MINUTE);
       const row = await world.context.db
         .selectFrom("services")
@@ -84,7 +86,7 @@ test("the rule of who takes calls agrees with its SQL, in every half hour of the
         .executeTakeFirst();
       assert.deepEqual(
         Object.values(row).map(Boolean),
-        moments.map((moment) => isAvailableIn(given, slotAt(moment))),
+        moments.map((moment) => isAvailableIn(profile, slotAt(moment))),
       );
     }),
     { seed: 724, numRuns: 25 },
@@ -95,9 +97,10 @@ test("availableNow follows Türkiye's clock across midnight, and an expert's cha
   const world = await startWorld(t);
   const hours = [{ days: [7], opens: "22:00", closes: "02:00" }];
   const experts = {
-    night: await world.expert({ hours }),
-    urgent: await world.expert({ onCall: true }),
-    silent: await world.expert(),
+    night: await world.expert({ phone, hours }),
+    urgent: await world.expert({ phone, onCall: true }),
+    silent: await world.expert({ phone }),
+    numberless: await world.expert({ onCall: true }),
   };
   for (const [title, expert] of Object.entries(experts))
     await expert.ok.post("/services", sampleService({ title }));
@@ -123,6 +126,9 @@ test("availableNow follows Türkiye's clock across midnight, and an expert's cha
     { days: [1], opens: "02:00", closes: "00:00" },
   ]);
   assert.deepEqual(await available(), ["night"]);
+  await experts.night.ok.put("/me", { phone: null });
+  await experts.numberless.ok.put("/me", { phone });
+  assert.deepEqual(await available(), ["numberless"]);
 
   for (const wrong of [{ days: [] }, { days: [8] }, { opens: "08:10" }, { closes: null }])
     assert.ok((await experts.night.put("/me", { hours: [{ ...hours[0], ...wrong }] })).body.fields.hours);
