@@ -44,9 +44,9 @@ function areaName({ areaProvinceIds, areaDistrictIds }, most = Infinity) {
   return names.length > most ? `${listed} ve ${names.length - most} il daha` : listed;
 }
 
-/** The profession that a moderator approved, or else the expert's own word, marked as that. */
-export const professionOf = ({ verifiedProfession, profession }) =>
-  verifiedProfession ?? (profession ? `${profession} (kendi beyanı)` : TYPE_NAMES.expert);
+/** The profession that a moderator approved, else an expert's own word, marked as that, else the profile's type. */
+export const professionOf = ({ verifiedProfession, profession, type }) =>
+  verifiedProfession ?? (profession ? `${profession} (kendi beyanı)` : TYPE_NAMES[type]);
 
 const PROVINCES_NAMED = 3;
 

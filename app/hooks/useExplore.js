@@ -10,10 +10,11 @@ import { MAP } from "#/text/explore";
 import { usePagedList } from "./usePagedList";
 import { useScreenQuery } from "./useScreenQuery";
 
+/** The server's pins, with the `bounds` that they were counted in. */
 export const usePins = (filters, bounds) =>
   useScreenQuery({
     queryKey: KEYS.profiles.named("pins", filters, bounds),
-    queryFn: () => exploreApi.pins({ ...filters, bounds }),
+    queryFn: async () => ({ ...(await exploreApi.pins({ ...filters, bounds })), bounds }),
     // The pins stay while the map moves, but those of other filters would pass for these.
     placeholderData: (pins, query) =>
       hashKey([query?.queryKey.at(-2)]) === hashKey([filters]) ? pins : undefined,

@@ -1,8 +1,5 @@
 import { ACCOUNT_LIMITS } from "@tarim-agi/rules/limits";
-import { TYPE_NAMES, WORDING } from "@tarim-agi/rules/wording";
-
-/** What stands under a name: the profession that a moderator approved, or else the type. */
-export const standingOf = ({ verifiedProfession, type }) => verifiedProfession ?? TYPE_NAMES[type];
+import { WORDING } from "@tarim-agi/rules/wording";
 
 export const PEOPLE = {
   verified: WORDING.verified,

@@ -7,16 +7,6 @@ import { object, string } from "./yup.js";
 export const followSchema = object({ followeeId: idField().required() });
 export const blockParams = object({ profileId: idField().required() });
 
-const peopleFilters = object({
-  q: searchField(),
-  type: string().oneOf(PROFILE_TYPES),
-  province: provinceField(),
-  district: districtField(),
-  ...areaFields(),
-});
-
-export const peopleQuery = peopleFilters.shape({ page: pageField() });
-
 function readBounds(typed) {
   const edges = typed.split(",").map((edge) => (edge.trim() === "" ? NaN : Number(edge)));
   const [west, south, east, north] = edges;
@@ -27,4 +17,13 @@ function readBounds(typed) {
     : reject("Harita alanını batı,güney,doğu,kuzey biçiminde verin. Örnek: 32.1,37.5,33.0,38.2");
 }
 
-export const pinsQuery = peopleFilters.shape({ bounds: readField(readBounds) });
+export const pinsQuery = object({
+  q: searchField(),
+  type: string().oneOf(PROFILE_TYPES),
+  province: provinceField(),
+  district: districtField(),
+  bounds: readField(readBounds),
+  ...areaFields(),
+});
+
+export const peopleQuery = pinsQuery.shape({ page: pageField() });

@@ -2,11 +2,11 @@ import { sql } from "kysely";
 
 import { isAmong } from "#server/platform/database/dialects.js";
 import { blockedBy } from "#server/profiles/blockQueries.js";
-import { isAtCentre, isAtExactPoint, isWithin, squaredDistanceAt } from "#server/profiles/nearness.js";
-import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { isAtCentre, isAtExactPoint } from "#server/profiles/nearness.js";
+import { PROFESSION_COLUMNS } from "#server/profiles/person.js";
 import { visibleProfiles } from "#server/profiles/queries.js";
 
-import { BUSINESS_TYPES, filteredBusinesses } from "./queries.js";
+import { BUSINESS_TYPES, filteredBusinesses, isInCircle } from "./queries.js";
 
 // Besides those of a request, the `filters` here may hold `blockerId` and `onlyAtCentre`.
 
@@ -19,7 +19,7 @@ const inDistricts =
 
 const atExactPoints = (db, filters, circles) =>
   circles.reduce(
-    (people, { centre, km }) => people.where(isWithin("profiles", centre, squaredDistanceAt(km))),
+    (people, circle) => people.where(isInCircle(circle)),
     filteredBusinesses(db, filters).where(isAtExactPoint),
   );
 
@@ -36,7 +36,7 @@ const byDistrict = (rows, count = sql`1`) =>
 export const findPeopleIn = (db, filters, districtIds) =>
   filteredBusinesses(db, filters)
     .$call(inDistricts(db, filters, districtIds))
-    .select(PERSON_COLUMNS)
+    .select(PROFESSION_COLUMNS)
     .execute();
 
 /** The kept counts, less the people whom the viewer blocks. */
@@ -65,7 +65,7 @@ export function countPeopleIn(db, filters, districtIds) {
 
 /** Up to `limit` people whose exact point lies within all of the `circles`. */
 export const findPeopleWithin = (db, filters, circles, limit) =>
-  atExactPoints(db, filters, circles).select(PERSON_COLUMNS).limit(sql.lit(limit)).execute();
+  atExactPoints(db, filters, circles).select(PROFESSION_COLUMNS).limit(sql.lit(limit)).execute();
 
 /** All of those people by district, with their mean point and the id of one of them. */
 export const countPeopleWithin = (db, filters, circles) =>

@@ -3,10 +3,10 @@ import { districtOf, DISTRICTS, provinceOf } from "@tarim-agi/rules/places";
 
 import { countRows } from "#server/platform/database/counting.js";
 import { invalid } from "#server/platform/errors.js";
-import { personOf } from "#server/profiles/person.js";
+import { personWithProfession } from "#server/profiles/person.js";
 
 import { countPeopleIn, countPeopleWithin, findPeopleIn, findPeopleWithin } from "./pinQueries.js";
-import { admitsDistrict, filteredBusinesses, findVisiblePeople } from "./queries.js";
+import { admitsDistrict, circleAround, filteredBusinesses, findVisiblePeople } from "./queries.js";
 
 // More than the 81 provinces, so the coarsest level always fits.
 const MOST_PINS = 150;
@@ -14,19 +14,10 @@ const MOST_PINS = 150;
 // A search has no kept counts, so it reads each of its matches several times.
 export const MOST_SEARCHED = 3000;
 
-const WIDEST_VIEW_DEGREES = 10;
-
-/** The circle around a map's edges. A view of half the country costs less without one. */
-function circleAround({ west, south, east, north }) {
-  if (east - west > WIDEST_VIEW_DEGREES) return undefined;
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  return { centre, km: Math.max(...[south, north].map((lat) => distanceKm(centre, { lat, lng: west }))) };
-}
-
 const total = (pins, field) => pins.reduce((sum, pin) => sum + pin[field], 0);
 
 function personPin(row) {
-  const profile = personOf(row);
+  const profile = personWithProfession(row);
   return { ...profile, key: profile.id, count: 1, expertCount: Number(profile.type === "expert"), profile };
 }
 

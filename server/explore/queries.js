@@ -1,23 +1,38 @@
+import { distanceKm } from "@tarim-agi/rules/distance";
 import { hasBusinessPage, PROFILE_TYPES } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
 import { fetchPage, loadPage } from "#server/platform/paging.js";
 import { withoutBlocked } from "#server/profiles/blockQueries.js";
 import { fetchNearest } from "#server/profiles/nearestQueries.js";
-import { PERSON_COLUMNS } from "#server/profiles/person.js";
+import { isWithin, squaredDistanceAt } from "#server/profiles/nearness.js";
+import { PROFESSION_COLUMNS } from "#server/profiles/person.js";
 import { BY_NAME, visibleProfiles } from "#server/profiles/queries.js";
 import { PROFILE_INDEX } from "#server/profiles/searchIndex.js";
 import { matching } from "#server/search/matchQueries.js";
 
 export const BUSINESS_TYPES = PROFILE_TYPES.filter((type) => hasBusinessPage({ type }));
 
-function filteredProfiles(db, { type, province, district, q, blockerId }) {
+const WIDEST_VIEW_DEGREES = 10;
+
+/** The circle around a map's edges. A view of half the country costs less without one. */
+export function circleAround({ west, south, east, north }) {
+  if (east - west > WIDEST_VIEW_DEGREES) return undefined;
+  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return { centre, km: Math.max(...[south, north].map((lat) => distanceKm(centre, { lat, lng: west }))) };
+}
+
+export const isInCircle = ({ centre, km }) => isWithin("profiles", centre, squaredDistanceAt(km));
+
+function filteredProfiles(db, { type, province, district, q, bounds, blockerId }) {
+  const view = bounds && circleAround(bounds);
   return visibleProfiles(db)
     .$call(matching(db, PROFILE_INDEX, q))
     .$call(withoutBlocked(blockerId, "profiles.id"))
     .$if(Boolean(type), (rest) => rest.where("type", "=", type))
     .$if(Boolean(province), (rest) => rest.where("provinceId", "=", province))
-    .$if(Boolean(district), (rest) => rest.where("districtId", "=", district));
+    .$if(Boolean(district), (rest) => rest.where("districtId", "=", district))
+    .$if(Boolean(view), (rest) => rest.where(isInCircle(view)));
 }
 
 export const filteredBusinesses = (db, filters) =>
@@ -31,7 +46,7 @@ export const admitsDistrict =
 
 export const findVisiblePeople = (db, ids) =>
   visibleProfiles(db)
-    .select(["id", ...PERSON_COLUMNS])
+    .select(["id", ...PROFESSION_COLUMNS])
     .where("id", "in", ids)
     .execute();
 
@@ -49,5 +64,9 @@ function findNearestPeople(db, { near, radius, ...filters }, page) {
 export async function findPeople(db, { page, ...filters }) {
   if (filters.near)
     return loadPage(await findNearestPeople(db, filters, page), (ids) => findVisiblePeople(db, ids));
-  return fetchPage(filteredProfiles(db, filters).select(["id", "nameKey", ...PERSON_COLUMNS]), BY_NAME, page);
+  return fetchPage(
+    filteredProfiles(db, filters).select(["id", "nameKey", ...PROFESSION_COLUMNS]),
+    BY_NAME,
+    page,
+  );
 }

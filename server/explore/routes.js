@@ -3,12 +3,11 @@ import { peopleQuery, pinsQuery } from "@tarim-agi/rules/schemas/people";
 import { listOf } from "#server/platform/http/shapes.js";
 import { mapPage } from "#server/platform/paging.js";
 import { blockerIdOf } from "#server/profiles/blockQueries.js";
-import { personOf } from "#server/profiles/person.js";
-import { personShape } from "#server/profiles/shapes.js";
+import { personWithProfession } from "#server/profiles/person.js";
 
 import { listPins } from "./pins.js";
 import { findPeople } from "./queries.js";
-import { pinsShape } from "./shapes.js";
+import { foundPersonShape, pinsShape } from "./shapes.js";
 
 export default async function exploreRoutes(app) {
   const { context } = app;
@@ -22,9 +21,10 @@ export default async function exploreRoutes(app) {
     schema: {
       summary: "List people by name, or with `near` Farmers and Experts by distance",
       querystring: peopleQuery,
-      response: { 200: listOf(personShape) },
+      response: { 200: listOf(foundPersonShape) },
     },
-    handler: async (request) => mapPage(await findPeople(context.db, await filtersOf(request)), personOf),
+    handler: async (request) =>
+      mapPage(await findPeople(context.db, await filtersOf(request)), personWithProfession),
   });
 
   app.get("/profiles/pins", {

@@ -1,5 +1,7 @@
-import { arrayOf, integer, number, orNull, record, text } from "#server/platform/http/shapes.js";
+import { arrayOf, extended, integer, number, orNull, record, text } from "#server/platform/http/shapes.js";
 import { personShape } from "#server/profiles/shapes.js";
+
+export const foundPersonShape = extended(personShape, { profession: orNull(text) });
 
 const pinShape = record({
   key: text,
@@ -9,7 +11,7 @@ const pinShape = record({
   districtId: orNull(integer),
   count: integer,
   expertCount: integer,
-  profile: orNull(personShape),
+  profile: orNull(foundPersonShape),
 });
 
 export const pinsShape = record({ level: text, count: integer, pins: arrayOf(pinShape) });

@@ -1,4 +1,4 @@
-import { hasBusinessPage } from "@tarim-agi/rules/permissions";
+import { canOfferServices, hasBusinessPage } from "@tarim-agi/rules/permissions";
 import { districtOf } from "@tarim-agi/rules/places";
 
 /**
@@ -38,6 +38,9 @@ const ALIASES = FIELDS.map((field) => [field, `person_${field}`]);
 /** What to select from a joined `profiles` table for `personOf`. */
 export const PERSON_COLUMNS = ALIASES.map(([field, alias]) => `profiles.${field} as ${alias}`);
 
+/** What to select for `personWithProfession`. */
+export const PROFESSION_COLUMNS = [...PERSON_COLUMNS, "profiles.profession"];
+
 /** Where others see a profile: its exact point if it shares one, else its district's centre. */
 export function publicPoint({ lat, lng, districtId }) {
   const point = lat === null ? districtOf(districtId) : { lat, lng };
@@ -75,4 +78,10 @@ export function joinedProfile(row) {
 export function personOf(row) {
   const profile = joinedProfile(row);
   return toPerson(profile.hiddenBy > 0 ? { ...profile, photoUrl: null, lat: null } : profile);
+}
+
+/** A person with an Expert's own word for their profession, which may be what a profile was hidden for. */
+export function personWithProfession(row) {
+  const person = personOf(row);
+  return { ...person, profession: canOfferServices(person) && !person.isHidden ? row.profession : null };
 }

@@ -1,7 +1,7 @@
 import { causesOf } from "@tarim-agi/rules/hiding";
 
 import { toIso } from "#server/platform/http/shapes.js";
-import { personOf } from "#server/profiles/person.js";
+import { personWithProfession } from "#server/profiles/person.js";
 import { hoursOf } from "#server/profiles/publicProfile.js";
 
 import { areaColumns, districtsIn, provincesIn } from "./area.js";
@@ -39,12 +39,6 @@ export function toServiceColumns({
 export const serviceStatus = ({ state, hiddenBy }) =>
   state !== "deleted" && hiddenBy !== 0 ? "hidden" : state;
 
-function expertOf(row) {
-  const person = personOf(row);
-  // The profession is the owner's own text, which may be what their profile was hidden for.
-  return { ...person, profession: person.isHidden ? null : row.profession, ...hoursOf(row) };
-}
-
 export function toService(row) {
   return {
     id: row.id,
@@ -58,7 +52,7 @@ export function toService(row) {
     status: serviceStatus(row),
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),
-    owner: expertOf(row),
+    owner: { ...personWithProfession(row), ...hoursOf(row) },
   };
 }
 

@@ -1,6 +1,5 @@
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { comesTo } from "@tarim-agi/rules/serviceArea";
-import { professionOf } from "@tarim-agi/rules/serviceWording";
 import { memo, useState } from "react";
 
 import ContactButtons from "#/components/people/ContactButtons";
@@ -66,7 +65,7 @@ function DirectoryCard({ services, from, districtId }) {
   return (
     <Panel role="article" aria-label={owner.displayName} style={styles.card}>
       <PersonLink person={owner}>
-        <PersonSummary person={owner} standing={professionOf(owner)} from={from} />
+        <PersonSummary person={owner} from={from} />
       </PersonLink>
       <HStack wraps style={styles.reach}>
         <VStack gap={6} style={styles.whereAndWhen}>

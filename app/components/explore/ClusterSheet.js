@@ -45,7 +45,7 @@ function DistrictPeople({ pin, level, filters, from }) {
 }
 
 /** Everyone behind a pin that no zoom takes apart, such as those who share a district's centre. */
-export default function ClusterSheet({ cluster: { name, pins, level }, filters, from, onClose }) {
+export default function ClusterSheet({ cluster: { name, pins, level, bounds }, filters, from, onClose }) {
   return (
     <Sheet title={name} onClose={onClose}>
       <VStack gap={8}>
@@ -57,7 +57,7 @@ export default function ClusterSheet({ cluster: { name, pins, level }, filters, 
         {pins
           .filter(({ profile }) => !profile)
           .map((pin) => (
-            <DistrictPeople key={pin.key} {...{ pin, level, filters, from }} />
+            <DistrictPeople key={pin.key} filters={{ ...filters, bounds }} {...{ pin, level, from }} />
           ))}
       </VStack>
     </Sheet>

@@ -37,7 +37,8 @@ function FramedMap({ frame, filters, area, circle, onPerson, onCluster }) {
 
   function open(cluster) {
     if (cluster.person) return onPerson(cluster.person);
-    const group = { ...cluster, level: pins.data.level };
+    const { level, bounds } = pins.data;
+    const group = { ...cluster, level, bounds };
     const closer = viewInto(group, view, frame);
     return closer ? onMove(closer) : onCluster(group);
   }

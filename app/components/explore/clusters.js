@@ -38,7 +38,7 @@ export function clustersOf(pins, zoom) {
 
 /** The view in which a cluster comes apart, or null where its people are better listed. */
 export function viewInto({ pins, districtId, level }, view, frame) {
-  // Such a pin counts only those of its district who are in view, and its list would hold them all.
+  // The people of such a pin stand on many points.
   const isCrowd = (pin) => level === "district" && !pin.profile;
   if ((districtId && !pins.some(isCrowd)) || !canZoom(view, 1)) return null;
   const points = pins.flatMap((pin) => {

@@ -1,5 +1,6 @@
 import { timeAgo } from "@tarim-agi/rules/dates";
 import { RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
+import { professionOf } from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
 import Avatar from "#/components/people/Avatar";
@@ -9,13 +10,12 @@ import { HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import Touchable from "#/components/ui/Touchable";
 import { POSTS } from "#/text/forums";
-import { standingOf } from "#/text/people";
 
 /** Who wrote a post and when, as a link to their page. Its children are the post's buttons. */
 export default function Byline({ post, isByAsker, children }) {
   const { author } = post;
   const Person = author ? Touchable : HStack;
-  const standing = isByAsker ? POSTS.asker : author && standingOf(author);
+  const standing = isByAsker ? POSTS.asker : author && professionOf(author);
 
   return (
     <HStack gap={0} style={styles.byline}>

@@ -1,18 +1,19 @@
 import { GAP } from "@tarim-agi/rules/metrics";
+import { professionOf } from "@tarim-agi/rules/serviceWording";
 import { StyleSheet } from "react-native";
 
 import Decoration from "#/components/ui/Decoration";
 import { FLEX, HStack, VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
 import { useOwnProfile } from "#/stores/session";
-import { PEOPLE, standingOf } from "#/text/people";
+import { PEOPLE } from "#/text/people";
 import { distanceText } from "#/text/places";
 
 import Avatar from "./Avatar";
 import VerifiedTag from "./VerifiedTag";
 
 /** A person's photo, name and `standing`, above `children`. With `from`, a point, it tells how far away they are. */
-export default function PersonSummary({ person, standing = standingOf(person), from, children }) {
+export default function PersonSummary({ person, standing = professionOf(person), from, children }) {
   const isViewer = useOwnProfile()?.id === person.id;
 
   return (

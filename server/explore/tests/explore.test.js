@@ -143,6 +143,35 @@ test("a crowd at exact points, far from any centre, is pinned whole and in view"
   );
   assert.ok(pins.every((pin) => referenceKm(village, pin) < 3));
   assert.ok(pins.find(({ count }) => count === 1).profile);
+
+  await t.test("a pin's list leaves out those of its district who are not in view", async () => {
+    await insertProfiles(context.db, [
+      { ...farmer(0), lat: 39.7 },
+      { ...farmer(0), lat: null, lng: null },
+    ]);
+    const bounds = "bounds=32.30,39.49,32.34,39.53";
+    const { districtId } = districtOfNth(0);
+    const { pins } = await visitor.ok.get(`/profiles/pins?${bounds}`);
+    const listed = await visitor.all(`/profiles?${bounds}&district=${districtId}&near=39.51,32.32`);
+    assert.deepEqual([pins.find((pin) => pin.districtId === districtId).count, listed.length], [160, 160]);
+  });
+});
+
+test("lists and pins give an expert's own word for their profession", async (t) => {
+  const world = await startWorld(t);
+  const expert = await world.expert({ profession: "Veteriner Hekim" });
+  const professions = async () =>
+    [
+      ...(await world.visitor.all("/profiles")),
+      ...(await world.visitor.all("/profiles?near=37.87,32.49")),
+      ...(await world.visitor.ok.get("/profiles/pins")).pins.map(({ profile }) => profile),
+    ].map(({ profession }) => profession);
+
+  assert.deepEqual(await professions(), Array(3).fill("Veteriner Hekim"));
+  await expert.ok.put("/me", { showExactLocation: true, ...KONYA });
+  assert.deepEqual(await professions(), Array(3).fill("Veteriner Hekim"));
+  await expert.ok.put("/me", { type: "member" });
+  assert.deepEqual(await professions(), [null]);
 });
 
 test("a wrong radius, view or page is refused by name", async (t) => {
