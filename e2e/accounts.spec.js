@@ -73,8 +73,10 @@ test("a visitor is welcomed once, and recovers a password through a lost respons
 }) => {
   world.context.settings.operatorContact = "bilgi@ornek.example";
   const user = await world.member();
-  const page = await open("/");
-  await button(page, "Ziyaretçi olarak devam et").click();
+  const page = await open("/", { viewport: { width: 360, height: 740 } });
+  for (const name of ["Hesap oluştur", "Göz at"])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await button(page, "Göz at").click();
   await expect(text(page, "Henüz ilan yok")).toBeVisible();
   await page.goto("/");
   await tab(page, "Profil").click();

@@ -132,6 +132,12 @@ export default function SignInStep() {
     </>
   );
 
+  // On a phone the form fills the screen, so a way past it stands at the top too.
+  const bar = (
+    <TopBar size="form" isTab={!reason} onBack={goOnAsVisitor}>
+      {!reason && <Button isSmall kind="soft" label={WELCOME.lookAround} onPress={goOnAsVisitor} />}
+    </TopBar>
+  );
   const below = (
     <>
       <Button kind="soft" label={WELCOME.asVisitor} onPress={goOnAsVisitor} />
@@ -141,12 +147,7 @@ export default function SignInStep() {
   );
 
   return (
-    <WelcomeFrame
-      title={APP_NAME}
-      about={reason ?? WELCOME.tagline}
-      bar={reason && <TopBar size="form" onBack={goOnAsVisitor} />}
-      below={below}
-    >
+    <WelcomeFrame title={APP_NAME} about={reason ?? WELCOME.tagline} bar={bar} below={below}>
       {mode === "recover" ? (
         <VStack gap={4}>
           <Text variant="heading" heading={2}>
