@@ -28,17 +28,23 @@ function useActiveTab(routes) {
   const beneath = getFocusedRouteNameFromRoute(routes[0]) ?? TAB_ROUTES[0].name;
   const { name, params } = routes.at(-1);
   const profile = useCachedProfile(name === "BusinessPage" ? params.id : undefined);
+  if (routes.some((route) => route.name === "Moderation")) return "Moderation";
   return beneath === TAB_ROUTES[0].name && profile?.type === "expert" ? "ServiceList" : beneath;
 }
 
-function ModerationLink() {
+function ModerationLink({ isActive }) {
   const styles = useStyles();
   const waiting = useWaitingCount();
   if (!isModerator(useOwnProfile())) return null;
+  const tone = isActive ? "primary" : "muted";
   return (
-    <Touchable to={["Moderation"]} style={styles.tab}>
-      <Icon name="shield-half-outline" tone="muted" />
-      <Text weight="semibold" tone="muted">
+    <Touchable
+      to={["Moderation"]}
+      aria-current={isActive ? "page" : undefined}
+      style={[styles.tab, isActive && styles.activeTab]}
+    >
+      <Icon name="shield-half-outline" tone={tone} />
+      <Text weight="semibold" tone={tone}>
         {TRUST_TITLES.moderation}
       </Text>
       <CountBadge count={waiting} style={styles.waiting} />
@@ -81,7 +87,7 @@ export default function SideRail({ routes }) {
           </TabLink>
         );
       })}
-      <ModerationLink />
+      <ModerationLink isActive={activeTab === "Moderation"} />
       {useIsOfferedPublishing() && (
         <Button icon="add" label={ADS.publish} to={["AdEditor"]} style={styles.publish} />
       )}

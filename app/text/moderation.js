@@ -84,7 +84,8 @@ export const MODERATION = {
     again: (count) => `${count} eski başvuru`,
     check: "Belgeyle karşılaştırın",
     name: "Ad",
-    profession: "Doğrulanacak meslek",
+    profession: "Meslek",
+    number: "Barkod / sicil no",
     noNumber: "Yazılmamış",
     replaces: (profession) =>
       `Şimdiki rozeti: ${profession}. Onaylarsanız yenisiyle değişir, reddederseniz kalır.`,

@@ -11,7 +11,7 @@ import { CONTENT_KINDS } from "#/text/contentKinds";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION, nameOf } from "#/text/moderation";
 
-import PartyButtons from "./PartyButtons";
+import { HistoryButton } from "./PartyButtons";
 
 const LOOKS = {
   hide: { icon: "eye-off-outline", tone: "danger" },
@@ -38,9 +38,9 @@ export default function LogEntryCard({
       icon="eye-outline"
       label={MODERATION.item.review}
       to={["ModeratedItem", { targetType, targetId }]}
-      style={{ alignSelf: "flex-start" }}
     />
   );
+  const history = !isInHistory && subject?.type && <HistoryButton party={subject} />;
   return (
     <Panel role="article">
       <HStack gap={GAP} style={{ alignItems: "flex-start" }}>
@@ -55,7 +55,12 @@ export default function LogEntryCard({
           </Text>
         </VStack>
       </HStack>
-      {isInHistory ? review : <PartyButtons party={subject}>{review}</PartyButtons>}
+      {(review || history) && (
+        <HStack wraps style={{ columnGap: 16, rowGap: 0, marginVertical: -8 }}>
+          {review}
+          {history}
+        </HStack>
+      )}
     </Panel>
   );
 }

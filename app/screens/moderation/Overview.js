@@ -43,7 +43,7 @@ function Growth({ name, total, days }) {
     <Card title={WORDS.totals[name]}>
       <HStack wraps isSpread>
         <Text variant="title">{formatDecimal(total)}</Text>
-        <Tag label={WORDS.today(counts.at(-1))} style={styles.tag} />
+        {counts.at(-1) > 0 && <Tag label={WORDS.today(counts.at(-1))} style={styles.tag} />}
       </HStack>
       <Text variant="small" tone="muted">
         {summary}

@@ -17,7 +17,6 @@ import { useLayout } from "#/hooks/useLayout";
 import { useQueueSizes, useVerificationCase } from "#/hooks/useModeration";
 import { REASON_FIELD } from "#/text/decisions";
 import { MODERATION } from "#/text/moderation";
-import { VERIFICATION } from "#/text/verification";
 
 import ModeratorsOnly from "./ModeratorsOnly";
 import Verdict from "./Verdict";
@@ -29,7 +28,7 @@ function Claims({ request: { profile, displayName, profession, registryNumber } 
   const claims = {
     [WORDS.name]: profile.displayName,
     [WORDS.profession]: profession,
-    [VERIFICATION.registryNumber]: registryNumber,
+    [WORDS.number]: registryNumber,
   };
   return (
     <Panel>
@@ -37,14 +36,14 @@ function Claims({ request: { profile, displayName, profession, registryNumber } 
         {WORDS.check}
       </Text>
       {Object.entries(claims).map(([label, value]) => (
-        <VStack key={label} gap={0}>
+        <HStack key={label} wraps isSpread style={styles.claim}>
           <Text variant="small" tone="muted">
             {label}
           </Text>
-          <Text selectable {...(value ? { variant: "heading" } : { tone: "muted" })}>
+          <Text selectable style={styles.claimed} {...(value ? { weight: "bold" } : { tone: "muted" })}>
             {value ?? WORDS.noNumber}
           </Text>
-        </VStack>
+        </HStack>
       ))}
       {displayName && displayName !== profile.displayName && (
         <Notice tone="warning" message={WORDS.renamed(displayName)} />
@@ -152,6 +151,8 @@ export default function VerificationReviewScreen({ route }) {
 
 const styles = StyleSheet.create({
   columns: { alignItems: "flex-start" },
+  claim: { alignItems: "baseline", rowGap: 0 },
+  claimed: { maxWidth: "100%" },
   evidence: { flex: 1.6 },
   size: { alignSelf: "center" },
 });
