@@ -69,7 +69,7 @@ test("an expert gives hours and districts, and the directory finds them by distr
   open,
   world,
 }) => {
-  const expert = await world.expert();
+  const expert = await world.expert({ phone: "0532 111 22 33" });
   const { id } = await expert.ok.post("/services", sampleService());
   const page = await open("/hesap", { as: expert });
   await link(page, "Çalışma saatlerim").click();

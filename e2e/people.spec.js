@@ -56,7 +56,7 @@ test("people are found by name, type and province", async ({ open, world }) => {
 
   await link(page, "Kişiler arasında ara").click();
   await expect(personRows(page)).toHaveText([/Işıl Çelik/]);
-  await field(page, "Ad veya işletme adı").fill("CELIK");
+  await field(page, "Ad, meslek veya yer").fill("CELIK");
   await expect(personRows(page)).toHaveText([/Cem Çelik/, /Çelik Çiftliği/, /Işıl Çelik/]);
   await button(page, /^İl:/).click();
   await page.getByRole("radio", { name: "Konya" }).click();

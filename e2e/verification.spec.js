@@ -71,7 +71,7 @@ test("an expert applies, a moderator approves, and the badge and a notification 
   await button(dialog(desk), "Onayla").click();
   await expect(heading(desk, "Bekleyen başvuru yok")).toBeVisible();
 
-  await expect(text(page, "Profiliniz doğrulandı. Veteriner Hekim")).toBeVisible();
+  await expect(text(page, "Profiliniz doğrulandı. “Veteriner Hekim”")).toBeVisible();
   await expect(button(page, BADGE)).toBeVisible();
 
   await page.goto("/uzmanlar");
@@ -110,7 +110,9 @@ test("a rejection gives its reason and a way to apply again, also after a failed
   const { id } = await applyForBadge(expert, { note: "2015 mezunuyum" });
   await moderator.ok.post(`/moderation/verification-requests/${id}/reject`, { reason: "Belge okunmuyor" });
   const page = await open("/hesap", { as: expert });
-  await expect(text(page, "Başvurunuz reddedildi. Gerekçe: Belge okunmuyor")).toBeVisible();
+  await expect(
+    text(page, "“Ziraat Mühendisi” başvurunuz reddedildi. Gerekçe: Belge okunmuyor"),
+  ).toBeVisible();
 
   await link(page, "Yeniden başvur").click();
   await expect(field(page, "Not")).toHaveValue("2015 mezunuyum");
@@ -136,7 +138,7 @@ test("the badge keeps what was approved through edits, until it is revoked", asy
   await expect(text(page, "Profiliniz doğrulandı.")).toHaveCount(0);
 
   const visitor = await open(`/profil/${expert.id}`);
-  await expect(text(visitor, "Uzman · Sera Uzmanı")).toBeVisible();
+  await expect(text(visitor, "Sera Uzmanı (kendi beyanı)")).toBeVisible();
   await button(visitor, BADGE).click();
   await expect(dialog(visitor)).toContainText(
     /Onaylanan meslekZiraat Mühendisi.*Onay tarihi\d+ \S+ \d{4}.*adıAyşe Demir/,

@@ -21,6 +21,9 @@
       body {
         overflow: hidden;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       #root {
         display: flex;
       }

@@ -3,8 +3,8 @@ import { create } from "zustand";
 export const useMessages = create(() => ({ toast: null, question: null }));
 
 /** A short note that goes by itself. `action` is `{ label, onPress }`. */
-export const toast = (message, { action, icon, isProblem = false } = {}) =>
-  useMessages.setState({ toast: { message, action, icon, isProblem } });
+export const toast = (message, { title, action, icon, isProblem = false } = {}) =>
+  useMessages.setState({ toast: { title, message, action, icon, isProblem } });
 
 /**
  * Asks `{ title, message, comparisons, confirmLabel, declineLabel, isDestructive, isAboutLeaving }` in a

@@ -37,7 +37,7 @@ export const ACCOUNT = {
     types: {
       member: "Alışveriş yapar, forumda yazar, uzmanlara ulaşırım.",
       farmer: "Ürünlerim için ilan veririm.",
-      expert: "Hizmet sunar, doğrulanmak için başvururum.",
+      expert: "Veterinerlik, danışmanlık gibi hizmetler veririm.",
     },
     name: "Adınız veya işletmenizin adı",
     interests: "İlgi alanları",
@@ -45,6 +45,7 @@ export const ACCOUNT = {
     losesExactPoint:
       "Bu değişiklikle haritadaki tam konumunuz kaldırılır. Çiftçi ve uzmanlar, profil sayfasından yeniden ekleyebilir.",
     profession: "Meslek",
+    suggestedProfessions: "Önerilen meslekler",
     phone: "Telefon",
     phoneHint: "Yalnızca giriş yapmış kullanıcılara gösterilir.",
     useLoginPhone: "Giriş numaramı kullan",

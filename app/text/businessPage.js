@@ -22,7 +22,7 @@ export const BUSINESS_PAGE = {
 };
 
 export const PEOPLE_LISTS = {
-  search: "Ad veya işletme adı",
+  search: "Ad, meslek veya yer",
   province: "Bulunduğu il",
   noMatch: {
     title: "Kimse bulunamadı",

@@ -25,6 +25,14 @@ export const HELP = {
       ],
     },
     {
+      icon: "medkit-outline",
+      title: "Acil veteriner nasıl bulurum?",
+      points: [
+        "Uzmanlar’da “Veteriner”e ve “Şu an açık”a dokunun. Size en yakın olan üsttedir; “Ara”ya dokunun.",
+        "“7/24 acil” yazan uzmanları gece ve hafta sonu da arayabilirsiniz.",
+      ],
+    },
+    {
       icon: "shield-checkmark-outline",
       title: "“Doğrulanmış” rozeti ne demek?",
       points: [

@@ -13,7 +13,7 @@ export const PEOPLE = {
   landline: "Bu bir sabit hat olduğu için yalnızca aranabilir.",
   phoneWhileSuspended: "Hesabınız askıya alındığı için telefon numaralarını göremezsiniz.",
   phoneLimit: `Bir günde en çok ${ACCOUNT_LIMITS.phonesShownPerDay} kişinin numarasını görebilirsiniz. Yarın yeniden deneyin.`,
-  phoneUnavailable: "Numara şu anda gösterilemiyor.",
+  phoneUnavailable: "Numara alınamadı. Yeniden deneyin.",
 };
 
 export const BADGE = {

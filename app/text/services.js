@@ -27,7 +27,7 @@ export const SERVICES = {
     show: "Uzmanları göster",
   },
   comesHome: "İlçenize geliyor",
-  comesTo: (districtId) => `${shortPlaceName({ ...districtOf(districtId), districtId })} için geliyor`,
+  comesTo: (districtId) => `${shortPlaceName({ ...districtOf(districtId), districtId })} bölgesine geliyor`,
   showMore: (count) => `${count} hizmet daha göster`,
   none: {
     title: "Henüz hizmet yok",
@@ -100,7 +100,7 @@ export const SERVICE_EDITOR = {
 };
 
 export const HOURS = {
-  onCall: { label: "7/24 acil çağrı alıyorum", about: "Gece ve hafta sonu da aranabilirsiniz" },
+  onCall: { label: "7/24 acil çağrı alıyorum", about: "Gece ve hafta sonu da sizi arayabilirler" },
   weekly: { label: "Çalışma saatlerimi göster", about: "Bu saatlerde “Şu an açık” görünürsünüz" },
   shortDays: ["Pzt", "Sal", "Çar", "Per", "Cum", "Cmt", "Paz"],
   period: (number) => `${number}. saat aralığı`,

@@ -10,14 +10,13 @@ export const VERIFICATION = {
   },
   intro: "Belgenizi bir moderatör inceler. Onaylanırsa adınızın yanında rozetiniz ve mesleğiniz görünür.",
   profession: "Meslek veya unvan",
-  suggestions: "Önerilen meslekler",
   anotherProfession: {
     apply: "Başka bir meslek için başvur",
     intro: (profession) =>
-      `Karar verilene kadar ${profession} rozetiniz kalır. Onaylanırsa rozetinizde yeni mesleğiniz yazar.`,
+      `Karar verilene kadar “${profession}” rozetiniz kalır. Onaylanırsa rozetinizde yeni mesleğiniz yazar.`,
   },
   document: "Diploma veya oda kayıt belgesi",
-  addPhoto: { label: "Fotoğraf ekle", about: "Belgenin tamamı görünsün" },
+  addPhoto: { label: "Fotoğraf ekle", about: "Tamamı görünsün" },
   pdf: {
     add: { label: "PDF ekle", about: `En çok ${PDF_LIMITS.pages} sayfa` },
     progress: (part) => (part < 1 ? `Yükleniyor: %${Math.round(part * 100)}` : "Sayfalar açılıyor"),
@@ -88,15 +87,18 @@ export const VERIFICATION = {
   },
   /** Where a request stands, by its status. */
   outcomes: {
-    pending: ({ createdAt }) => ({
+    pending: ({ profession, createdAt }) => ({
       title: "Başvurunuz inceleniyor.",
-      message: `${longDate(createdAt)} tarihinde gönderildi. Sonucu bildireceğiz.`,
+      message: `“${profession}” için ${longDate(createdAt)} tarihinde gönderildi. Sonucu bildireceğiz.`,
     }),
     approved: ({ profession }) => ({
       title: "Profiliniz doğrulandı.",
-      message: `${profession} rozetiniz artık herkese görünüyor.`,
+      message: `“${profession}” rozetiniz artık herkese görünüyor.`,
     }),
-    rejected: ({ reason }) => ({ title: "Başvurunuz reddedildi.", message: `Gerekçe: ${reason}` }),
+    rejected: ({ profession, reason }) => ({
+      title: `“${profession}” başvurunuz reddedildi.`,
+      message: `Gerekçe: ${reason}`,
+    }),
     revoked: ({ reason }) => ({ title: "Rozetiniz geri alındı.", message: `Gerekçe: ${reason}` }),
   },
 };
@@ -107,16 +109,13 @@ export const FIRST_STEPS = {
   phone: {
     label: "Telefonunuzu ekleyin",
     about: "Size doğrudan ulaşabilsinler.",
-    done: "Telefonunuz eklendi",
   },
   service: {
     label: "İlk hizmetinizi ekleyin",
     about: "Uzmanlar listesinde görünün.",
-    done: "İlk hizmetiniz eklendi",
   },
   verification: {
     label: "Doğrulama için başvurun",
     about: "Rozetinizle güven verin.",
-    done: "Başvurunuz alındı",
   },
 };

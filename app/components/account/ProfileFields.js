@@ -16,6 +16,7 @@ import { ACCOUNT } from "#/text/account";
 
 import AvatarField from "./AvatarField";
 import PhoneField from "./PhoneField";
+import ProfessionField from "./ProfessionField";
 
 const TEXT = ACCOUNT.form;
 const TYPE_ICONS = { member: "person-outline", farmer: "leaf-outline", expert: "ribbon-outline" };
@@ -68,11 +69,12 @@ export default function ProfileFields({ form, photo }) {
       <PlaceFields province={field("provinceId")} district={field("districtId")} />
       {losesExactPoint && <Notice tone="warning" message={TEXT.losesExactPoint} />}
       {shows("profession", canOfferServices(values)) && (
-        <TextField label={TEXT.profession} isOptional {...field("profession")} />
+        <ProfessionField label={TEXT.profession} isOptional {...field("profession")} />
       )}
       {shows("phone", isBusiness) && (
         <PhoneField label={TEXT.phone} isOptional hint={TEXT.phoneHint} {...field("phone")} />
       )}
+      {shows("hours", canOfferServices(values) || profile.onCall) && <HoursFields form={form} />}
       {shows("website", isBusiness) && (
         <TextField
           label={TEXT.website}
@@ -92,7 +94,6 @@ export default function ProfileFields({ form, photo }) {
           {...field("description")}
         />
       )}
-      {shows("hours", canOfferServices(values) || profile.onCall) && <HoursFields form={form} />}
     </>
   );
 }

@@ -120,6 +120,8 @@ const useStyles = themedStyles((colors) => ({
     position: "absolute",
     left: 0,
     bottom: 0,
+    // Clear of the map's buttons.
+    maxWidth: "80%",
     paddingLeft: 14,
     paddingRight: 8,
     paddingVertical: 2,

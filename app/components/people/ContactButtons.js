@@ -70,8 +70,10 @@ export default function ContactButtons({ isCompact, ...contact }) {
           style={FLEX.share}
         />
       )}
+      {/* Without its icon, "Ara" also reads as "search". */}
       <Button
         icon="call"
+        keepsIcon
         label={PEOPLE.call}
         isBusy={isFetching}
         onPress={() => reach(call, { isCall: true })}

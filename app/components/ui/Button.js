@@ -1,9 +1,8 @@
 import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "@tarim-agi/rules/metrics";
 import { ActivityIndicator } from "react-native";
 
-import { themedStyles, useColors } from "#/theme/ThemeProvider";
+import { themedStyles, useColors, useIsCramped } from "#/theme/ThemeProvider";
 
-import Decoration from "./Decoration";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -12,11 +11,13 @@ const TONES = { primary: "onPrimary", soft: "primary", neutral: "text", plain: "
 
 /**
  * `kind` is primary, soft, neutral, plain or danger. Takes `onPress`, or `to` for a link.
- * With `isGreyed` it looks disabled but still takes a tap, to tell why.
+ * With `isGreyed` it looks disabled but still takes a tap, to tell why. With `keepsIcon` the icon
+ * stays on a cramped screen.
  */
 export default function Button({
   label,
   icon,
+  keepsIcon,
   kind = "primary",
   isSmall,
   isBusy,
@@ -28,6 +29,7 @@ export default function Button({
   const styles = useStyles();
   const colors = useColors();
   const tone = isGreyed ? "muted" : TONES[kind];
+  const showsIcon = !useIsCramped() || keepsIcon;
 
   return (
     <Touchable
@@ -45,11 +47,7 @@ export default function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && (
-          <Decoration>
-            <Icon name={icon} tone={tone} size={isSmall ? 18 : 20} />
-          </Decoration>
-        )
+        icon && showsIcon && <Icon name={icon} tone={tone} size={isSmall ? 18 : 20} />
       )}
       <Text variant={isSmall ? "small" : "body"} weight="semibold" tone={tone} isCentred style={styles.label}>
         {label}

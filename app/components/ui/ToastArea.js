@@ -21,10 +21,10 @@ const dismiss = () => useMessages.setState({ toast: null });
 
 function Toast({ toast }) {
   const styles = useStyles();
-  const { message, action, isProblem, icon = isProblem ? "alert-circle" : "checkmark-circle" } = toast;
+  const { title, message, action, isProblem, icon = isProblem ? "alert-circle" : "checkmark-circle" } = toast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join("\n"));
     const timer = setTimeout(
       dismiss,
       toast.action || toast.isProblem ? SHOWN_MS.needsReading : SHOWN_MS.note,
@@ -41,6 +41,7 @@ function Toast({ toast }) {
     <Entrance rises style={styles.toast}>
       <Icon name={icon} tone="page" />
       <Text variant="small" tone="page" style={FLEX.shrink}>
+        {title && <Text variant="small" weight="bold" tone="page">{`${title}\n`}</Text>}
         {message}
       </Text>
       {action && (

@@ -138,9 +138,9 @@ export default function DocumentField({ file, photo, error, pointedOut }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors, { isCramped }) => ({
   wells: { alignItems: "stretch" },
-  well: { flexGrow: 1, flexBasis: 140, minHeight: 132, gap: 4, padding: GAP },
+  well: { flexGrow: 1, flexBasis: isCramped ? "100%" : 140, gap: 4, padding: GAP },
   preview: {
     aspectRatio: 4 / 3,
     overflow: "hidden",

@@ -17,8 +17,8 @@ const isOldNews = (request, profile) =>
   profile.verified && request?.reviewedAt && Date.now() - Date.parse(request.reviewedAt) > 7 * DAY;
 
 function FirstSteps({ steps }) {
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
-  if (doneCount === steps.length) return null;
+  const remaining = steps.filter(({ isDone }) => !isDone);
+  if (remaining.length === 0) return null;
 
   return (
     <RowGroup>
@@ -26,15 +26,11 @@ function FirstSteps({ steps }) {
         <Text weight="bold" heading={2} style={FLEX.share}>
           {FIRST_STEPS.title}
         </Text>
-        <Tag label={FIRST_STEPS.progress(doneCount, steps.length)} />
+        <Tag label={FIRST_STEPS.progress(steps.length - remaining.length, steps.length)} />
       </HStack>
-      {steps.map(({ isDone, label, done, ...step }) =>
-        isDone ? (
-          <ActionRow key={label} icon="checkmark" label={done} />
-        ) : (
-          <ActionRow key={label} tone="warning" label={label} {...step} />
-        ),
-      )}
+      {remaining.map(({ isDone: _isDone, ...step }) => (
+        <ActionRow key={step.label} tone="warning" {...step} />
+      ))}
     </RowGroup>
   );
 }

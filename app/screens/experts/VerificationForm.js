@@ -4,6 +4,7 @@ import { verificationRequestSchema } from "@tarim-agi/rules/schemas/verification
 import { useEffect, useEffectEvent, useState } from "react";
 import { v4 as uuid } from "uuid";
 
+import ProfessionField from "#/components/account/ProfessionField";
 import { photosBlocker } from "#/components/photos/PhotoWell";
 import Notice from "#/components/ui/Notice";
 import { Footer, ScrollBody } from "#/components/ui/Screen";
@@ -12,7 +13,6 @@ import Text from "#/components/ui/Text";
 import TextField from "#/components/ui/TextField";
 import DocumentField from "#/components/verification/DocumentField";
 import DocumentHelp from "#/components/verification/DocumentHelp";
-import ProfessionField from "#/components/verification/ProfessionField";
 import RequestOutcome, { isRefused } from "#/components/verification/RequestOutcome";
 import { feelSuccess } from "#/device/haptics";
 import { forgetPhoto } from "#/device/photoFiles";
@@ -65,7 +65,7 @@ export default function VerificationForm({ earlier }) {
     <>
       <ScrollBody size="form">
         {isRefused(earlier) ? <RequestOutcome request={earlier} /> : <Text tone="muted">{intro}</Text>}
-        <ProfessionField {...form.field("profession")} />
+        <ProfessionField label={TEXT.profession} {...form.field("profession")} />
         <DocumentField
           file={file}
           photo={{ ...photo, add: (source) => photo.add(source, { typed: form.values }) }}

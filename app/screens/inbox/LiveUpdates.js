@@ -21,11 +21,9 @@ export default function LiveUpdates({ navigation, route }) {
     if (news.length === 0 || isInInbox) return;
 
     const [{ title, body }] = news;
-    const [message, onPress] =
-      news.length > 1
-        ? [INBOX.several(news.length), openInbox]
-        : [[title, body].filter(Boolean).join("\n"), () => open(news[0])];
-    toast(message, { icon: TOAST_ICON, action: { label: INBOX.open, onPress } });
+    const opening = (onPress) => ({ icon: TOAST_ICON, action: { label: INBOX.open, onPress } });
+    if (news.length > 1) toast(INBOX.several(news.length), opening(openInbox));
+    else toast(body || title, { title: body ? title : undefined, ...opening(() => open(news[0])) });
   }
 
   // The inbox tells the same news, and the toast would cover it.

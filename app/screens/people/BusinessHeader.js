@@ -1,3 +1,4 @@
+import { canOfferServices } from "@tarim-agi/rules/permissions";
 import { professionOf } from "@tarim-agi/rules/serviceWording";
 import { TYPE_NAMES } from "@tarim-agi/rules/wording";
 import { StyleSheet } from "react-native";
@@ -19,6 +20,9 @@ export default function BusinessHeader({ profile }) {
   const share = useShare();
   // What the owner calls themselves stays apart from what a moderator approved.
   const ownWords = profession && profession !== verifiedProfession && professionOf({ profession });
+  // The badge already says that they are an expert.
+  const typeName = !(profile.verified && canOfferServices(profile)) && TYPE_NAMES[type];
+  const standing = [typeName, ownWords].filter(Boolean);
 
   const bar = (
     <TopBar>
@@ -41,9 +45,11 @@ export default function BusinessHeader({ profile }) {
           <Text variant="headline" tone="onHeader" heading={1} isCentred>
             {displayName}
           </Text>
-          <Text variant="small" tone="onHeader" isCentred>
-            {[TYPE_NAMES[type], ownWords].filter(Boolean).join(" · ")}
-          </Text>
+          {standing.length > 0 && (
+            <Text variant="small" tone="onHeader" isCentred>
+              {standing.join(" · ")}
+            </Text>
+          )}
         </VStack>
         <BadgeButton person={profile} showsProfession style={styles.badge} />
       </VStack>

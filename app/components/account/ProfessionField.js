@@ -4,21 +4,21 @@ import { fold, tidyLine } from "@tarim-agi/rules/text";
 import Chip from "#/components/ui/Chip";
 import { HStack, VStack } from "#/components/ui/Stacks";
 import TextField from "#/components/ui/TextField";
-import { VERIFICATION } from "#/text/verification";
+import { ACCOUNT } from "#/text/account";
 
 const MOST_SUGGESTIONS = 4;
 
-/** Any profession, with the common ones that match what is typed a tap away. */
+/** Any profession, with the common ones that match what is typed a tap away. An optional one waits for a first letter. */
 export default function ProfessionField({ onBlur: _onBlur, ...field }) {
-  const typed = fold(tidyLine(field.value));
+  const typed = fold(tidyLine(field.value ?? ""));
   const suggestions = SUGGESTED_PROFESSIONS.filter(
-    (name) => name !== field.value && fold(name).includes(typed),
+    (name) => name !== field.value && fold(name).includes(typed) && (typed || !field.isOptional),
   );
 
   return (
     <VStack gap={4}>
-      <TextField label={VERIFICATION.profession} autoCapitalize="words" {...field} />
-      <HStack wraps role="group" aria-label={VERIFICATION.suggestions} style={{ rowGap: 0 }}>
+      <TextField autoCapitalize="words" {...field} />
+      <HStack wraps role="group" aria-label={ACCOUNT.form.suggestedProfessions} style={{ rowGap: 0 }}>
         {suggestions.slice(0, MOST_SUGGESTIONS).map((name) => (
           <Chip key={name} label={name} onPress={() => field.onChange(name)} />
         ))}
