@@ -16,8 +16,11 @@ import PriceLine from "./PriceLine";
 
 const TEXT = ADS.detail;
 
+// Half a phone's line would break a name such as Kahramanmaraş.
+const widthFor = (text) => Math.max(140, ...text.split(" ").map((word) => 42 + 9 * word.length));
+
 const AdFact = (fact) => (
-  <Fact style={[styles.fact, { minWidth: 140 * Math.min(useFontScale(), 1.5) }]} {...fact} />
+  <Fact style={[styles.fact, { minWidth: widthFor(fact.value) * Math.min(useFontScale(), 1.5) }]} {...fact} />
 );
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
