@@ -1,3 +1,5 @@
+import { LRUCache } from "lru-cache";
+
 import { fromTermBits } from "../adTerms.js";
 import { GROUPS, OTHER_CATEGORY, productOf } from "../catalogue/products.js";
 import { LAND_CATEGORY, categoryOf } from "../categories.js";
@@ -110,6 +112,20 @@ function addAd(tokens, title, { productId, categoryId, lotKg, terms = 0 }) {
   }
 }
 
+function bodyTokens(text, options) {
+  const [tokens, words] = [new Set(), splitText(text)];
+  addText(tokens, { typed: words, words, phrases: findPhrases(words) }, options);
+  return [...tokens];
+}
+
+const latestDescriptions = new LRUCache({
+  max: 200,
+  memoMethod: (text) => bodyTokens(text, { withGroups: false }),
+});
+
+/** Most of the work of indexing a long ad. The latest are remembered, so it can be done beforehand. */
+export const adDescriptionTokens = (description) => latestDescriptions.memo(description ?? "");
+
 /**
  * The distinct tokens under which a record is indexed. `kind` is "ad", "service", "profile" or
  * "topic", and any other field may be absent. `name` is a person's, `lotKg` is the weight of all
@@ -127,8 +143,10 @@ export function documentTokens(record) {
   for (const { word } of splitText(name ?? "")) addRoots(tokens, [word.text, ...word.roots]);
 
   // An ad's category names other goods too: not all of "Yem ve Saman" is straw.
-  const words = splitText([description, !isAd && categoryOf(categoryId)?.name].filter(Boolean).join("\n"));
-  addText(tokens, { typed: words, words, phrases: findPhrases(words) }, { withGroups: !isAd });
+  const body = isAd
+    ? adDescriptionTokens(description)
+    : bodyTokens([description, categoryOf(categoryId)?.name].join("\n"), { withGroups: true });
+  for (const token of body) tokens.add(token);
 
   if (categoryId) tokens.add(categoryToken(categoryId));
   if (provinceId) tokens.add(provinceToken(provinceId));

@@ -16,11 +16,14 @@ import { hasCause } from "@tarim-agi/rules/hiding";
 import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { canPublishAds } from "@tarim-agi/rules/permissions";
 import { adSchema } from "@tarim-agi/rules/schemas/ad";
+import { adDescriptionTokens } from "@tarim-agi/rules/search/documents";
 
 import { announce } from "#server/notifications/announce.js";
 import { rewordNotifications, withdrawNotifications } from "#server/notifications/notify.js";
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
+import { groupBy } from "#server/platform/groups.js";
 import { isResent } from "#server/platform/idempotency.js";
+import { ownTurn } from "#server/platform/steps.js";
 import { atomically } from "#server/platform/transactions.js";
 import { deleteTotals } from "#server/platform/visitQueries.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
@@ -28,10 +31,10 @@ import { lockProfile } from "#server/profiles/queries.js";
 import { attachUploads, removeUploadReferences } from "#server/uploads/references.js";
 
 import { deleteFavouritesOfAd } from "./favouriteQueries.js";
-import { enqueueNewAd } from "./newAdQueries.js";
+import { enqueueNewAds } from "./newAdQueries.js";
 import { notePriceDrop } from "./priceDrops.js";
 import { productColumns } from "./product.js";
-import { countListedAds, findAd, findAdsOf, insertAd, updateAd } from "./queries.js";
+import { countListedAds, findAd, findAdsOf, insertAds, updateAd, updateAds } from "./queries.js";
 import { adNotFound, readAd } from "./reading.js";
 import { toAd, toAdColumns, toEditedColumns } from "./records.js";
 
@@ -41,8 +44,8 @@ export function requireSeller(profile) {
   requireUnsanctioned(profile);
 }
 
-async function requireFreePlace({ db, now }, ownerId) {
-  if ((await countListedAds(db, ownerId, now())) >= AD_LIMITS.active) {
+async function requireFreePlace({ db, now }, ownerId, wanted = 1) {
+  if ((await countListedAds(db, ownerId, now())) + wanted > AD_LIMITS.active) {
     throw breaksRule(
       "ad_limit",
       `En çok ${AD_LIMITS.active} ilanınız yayında olabilir. Önce birine “Sattım” deyin veya birini silin.`,
@@ -77,24 +80,27 @@ function tellFollowers(context, ads, { id: ownerId, displayName }) {
   });
 }
 
-async function createAd(context, owner, id, content) {
+/** Call it before a transaction that writes many ads. On SQLite, reading their words there holds up everyone. */
+export async function readAhead(ads) {
+  for (const { description } of ads) await ownTurn().then(() => adDescriptionTokens(description));
+}
+
+async function createAds(context, owner, contents) {
   requireSeller(owner);
-  await requireFreePlace(context, owner.id);
-  await admitPost(context, owner, "ad");
+  await requireFreePlace(context, owner.id, contents.length);
 
   const now = context.now();
-  const ad = {
-    id,
-    ownerId: owner.id,
-    createdAt: now,
-    ...published(now),
-    ...toAdColumns(content),
-    ...productColumns(content, true),
-  };
-  await insertAd(context.db, ad);
-  await enqueueNewAd(context.db, ad);
-  await attachPhotos(context, ad, content);
-  return ad;
+  const ads = [];
+  for (const { id = randomUUID(), ...content } of contents) {
+    await admitPost(context, owner, "ad");
+    const columns = { ...published(now), ...toAdColumns(content), ...productColumns(content, true) };
+    ads.push({ id, ownerId: owner.id, createdAt: now, ...columns });
+    if (content.photos?.length > 0) await attachPhotos(context, ads.at(-1), content);
+  }
+  await insertAds(context.db, ads);
+  await enqueueNewAds(context.db, ads);
+  await tellFollowers(context, ads, owner);
+  return ads.map(({ id }) => id);
 }
 
 /** Publishes an ad. Sent again under the same id, it returns the first one and `isNew` is false. */
@@ -102,7 +108,7 @@ export function publishAd(context, caller, { id = randomUUID(), ...content }) {
   return atomically(context, async (context) => {
     const owner = await lockAuthor(context.db, caller.id);
     const isNew = !(await isResent(context.db, "ads", id, owner.id));
-    if (isNew) await tellFollowers(context, [await createAd(context, owner, id, content)], owner);
+    if (isNew) await createAds(context, owner, [{ id, ...content }]);
     return { record: await readAd(context, caller, id), isNew };
   });
 }
@@ -111,10 +117,7 @@ export function publishAd(context, caller, { id = randomUUID(), ...content }) {
 export function publishAds(context, caller, contents) {
   return atomically(context, async (context) => {
     const owner = await lockAuthor(context.db, caller.id);
-    const ads = [];
-    for (const content of contents) ads.push(await createAd(context, owner, randomUUID(), content));
-    if (ads.length > 0) await tellFollowers(context, ads, owner);
-    return ads.map(({ id }) => id);
+    return contents.length > 0 ? createAds(context, owner, contents) : [];
   });
 }
 
@@ -138,21 +141,35 @@ async function saveAd(context, caller, id, changes) {
   return readAd(context, caller, id);
 }
 
-export function editAd(context, caller, id, { base, ...changes }) {
-  return withOwnAd(context, caller, id, async (context, ad) => {
-    const current = toAd(ad, context.now());
-    requireNoConflict(current, changes, base);
-    const minOrder = minOrderWithin(changes.quantity, current);
-    const content = validated(adSchema, { ...current, minOrder, ...changes });
-    await attachPhotos(context, ad, content);
-    if (content.title !== ad.title) await rewordNotifications(context, id, { body: content.title });
-    return saveAd(context, caller, id, {
-      ...toEditedColumns(content, ad, context.now()),
-      ...productColumns(content, "productId" in changes, ad),
-      ...(await notePriceDrop(context, ad, content)),
-      ...edited(ad, context.now()),
-    });
-  });
+/** Checks an edit of an ad's row, updates what refers to the ad, and returns the columns to save. */
+async function prepareEdit(context, ad, { base, ...changes }) {
+  const current = toAd(ad, context.now());
+  requireNoConflict(current, changes, base);
+  const minOrder = minOrderWithin(changes.quantity, current);
+  const content = validated(adSchema, { ...current, minOrder, ...changes });
+  if ("photos" in changes) await attachPhotos(context, ad, content);
+  if (content.title !== ad.title) await rewordNotifications(context, ad.id, { body: content.title });
+  return {
+    ...toEditedColumns(content, ad, context.now()),
+    ...productColumns(content, "productId" in changes, ad),
+    ...(await notePriceDrop(context, ad, content)),
+    ...edited(ad, context.now()),
+  };
+}
+
+export const editAd = (context, caller, id, changes) =>
+  withOwnAd(context, caller, id, async (context, ad) =>
+    saveAd(context, caller, id, await prepareEdit(context, ad, changes)),
+  );
+
+/** Saves several `{ id, ...changes }`. The caller holds the owner's lock, and knows that the ads are theirs. */
+export async function editAds(context, edits) {
+  const updates = [];
+  for (const [id, ofOneAd] of groupBy(edits, "id")) {
+    const changes = Object.assign({}, ...ofOneAd);
+    updates.push({ id, ...(await prepareEdit(context, await findAd(context.db, id), changes)) });
+  }
+  await updateAds(context.db, updates);
 }
 
 export function markAdSold(context, caller, id) {
@@ -189,8 +206,8 @@ export function renewAllAds(context, caller) {
     const placed = candidates.slice(0, AD_LIMITS.active);
 
     // Oldest first and a millisecond apart, so that those which move up keep their order.
-    for (const [index, ad] of placed.toReversed().entries())
-      await updateAd(db, ad.id, renewed(ad, moment + index));
+    const updates = placed.toReversed().map((ad, index) => ({ id: ad.id, ...renewed(ad, moment + index) }));
+    await updateAds(db, updates);
     return { renewed: placed.length, left: candidates.length - placed.length };
   });
 }

@@ -5,7 +5,7 @@ import { AD_LIMITS } from "@tarim-agi/rules/limits";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
-import { countListedAds, findAdsOf, updateAd } from "./queries.js";
+import { countListedAds, findAdsOf, updateAd, updateAds } from "./queries.js";
 
 // For the areas above this one. `{ ownerId }` names all of an owner's ads, `{ ownerId, id }` one.
 
@@ -19,9 +19,8 @@ export function hideAds(context, which, cause) {
   return atomically(context, async ({ db }) => {
     // A sold ad is no offer, so it stays sold through a change of type.
     const isAffected = (ad) => cause !== "type_change" || ad.state === "active";
-    for (const ad of (await lockAds(db, which)).filter(isAffected)) {
-      await updateAd(db, ad.id, { hiddenBy: withCause(ad.hiddenBy, cause) });
-    }
+    const hide = ({ id, hiddenBy }) => ({ id, hiddenBy: withCause(hiddenBy, cause) });
+    await updateAds(db, (await lockAds(db, which)).filter(isAffected).map(hide));
   });
 }
 

@@ -2,8 +2,9 @@ import { countRows } from "#server/platform/database/counting.js";
 
 // The queue of published ads that have yet to be matched against the saved searches.
 
-export async function enqueueNewAd(db, { id, createdAt }) {
-  await db.insertInto("newAds").values({ adId: id, queuedAt: createdAt }).execute();
+export async function enqueueNewAds(db, ads) {
+  const rows = ads.map(({ id, createdAt }) => ({ adId: id, queuedAt: createdAt }));
+  await db.insertInto("newAds").values(rows).execute();
 }
 
 export function findNextNewAd(db) {

@@ -5,8 +5,9 @@ import { breaksRule, requireNoConflict } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile } from "#server/profiles/queries.js";
 
-import { editAd } from "./actions.js";
+import { editAds, readAhead } from "./actions.js";
 import { findAdsOf } from "./queries.js";
+import { readAd } from "./reading.js";
 import { toAd } from "./records.js";
 
 function requireSeenUnit(ad, base = {}) {
@@ -19,7 +20,9 @@ function requireSeenUnit(ad, base = {}) {
 }
 
 /** Changes the prices and quantities of several of the caller's ads, all or none. */
-export function changePrices(context, caller, { prices, base }) {
+export async function changePrices(context, caller, { prices, base }) {
+  const isChanged = (ad) => prices.some(({ id }) => id === ad.id);
+  await readAhead((await findAdsOf(context.db, caller.id)).filter(isChanged));
   return atomically(context, async (context) => {
     await lockProfile(context.db, caller.id);
     const ads = (await findAdsOf(context.db, caller.id)).map((row) => toAd(row, context.now()));
@@ -28,8 +31,9 @@ export function changePrices(context, caller, { prices, base }) {
     for (const ad of ads) requireSeenUnit(ad, base);
     requireNoConflict(cellsOf(ads), cellsOf(prices), base);
 
+    await editAds(context, prices);
     const items = [];
-    for (const { id, ...changes } of prices) items.push(await editAd(context, caller, id, changes));
+    for (const { id } of prices) items.push(await readAd(context, caller, id));
     return { items };
   });
 }

@@ -78,30 +78,44 @@ export async function countListedAds(db, ownerId, now) {
   return count;
 }
 
+const selectPublishedAt = compiledQuery((db, { moment }) =>
+  db.selectFrom("ads").select("id").where("publishedAt", "=", moment),
+);
+
 /** The first millisecond from `moment` on in which no other ad was, or is being, published. */
 async function freeMoment(db, moment) {
-  const other = db.selectFrom("ads").select("id").where("publishedAt", "=", moment);
-  const isFree = (await claimNumber(db, moment)) && !(await other.executeTakeFirst());
+  const isFree = (await claimNumber(db, moment)) && (await selectPublishedAt(db, { moment })).length === 0;
   return isFree ? moment : freeMoment(db, moment + 1);
 }
 
-/** Call this and `updateAd` within a transaction, so that the search index changes with the ad. */
-export async function insertAd(db, ad) {
-  const row = { ...ad, publishedAt: await freeMoment(db, ad.publishedAt) };
-  await indexRecords(db, AD_INDEX, await db.insertInto("ads").values(row).returningAll().execute());
+/** Call this and `updateAds` within a transaction, so that the search index changes with the ads. */
+export async function insertAds(db, ads) {
+  const rows = [];
+  for (const ad of ads) {
+    const earliest = Math.max(ad.publishedAt, (rows.at(-1)?.publishedAt ?? 0) + 1);
+    rows.push({ ...ad, publishedAt: await freeMoment(db, earliest) });
+  }
+  await indexRecords(db, AD_INDEX, await db.insertInto("ads").values(rows).returningAll().execute());
 }
 
-export async function updateAd(db, id, changes) {
-  const columns = {
-    ...changes,
-    ...(changes.publishedAt && { publishedAt: await freeMoment(db, changes.publishedAt) }),
-    ...(changes.updatedAt && { expiryStep: EXPIRY_STEPS.none }),
-  };
-  // An entry cannot follow its ad to another key.
-  if (changes.publishedAt) await deleteEntries(db, AD_INDEX, [(await findAd(db, id)).publishedAt]);
-  const update = db.updateTable("ads").set(columns).where("id", "=", id);
-  await indexRecords(db, AD_INDEX, await update.returningAll().execute());
+/** Each of `updates` is an ad's `id` with the columns that change. */
+export async function updateAds(db, updates) {
+  const updated = new Map();
+  for (const { id, ...changes } of updates) {
+    const columns = {
+      ...changes,
+      ...(changes.publishedAt && { publishedAt: await freeMoment(db, changes.publishedAt) }),
+      ...(changes.updatedAt && { expiryStep: EXPIRY_STEPS.none }),
+    };
+    // An entry cannot follow its ad to another key.
+    if (changes.publishedAt) await deleteEntries(db, AD_INDEX, [(await findAd(db, id)).publishedAt]);
+    const update = db.updateTable("ads").set(columns).where("id", "=", id);
+    for (const row of await update.returningAll().execute()) updated.set(id, row);
+  }
+  await indexRecords(db, AD_INDEX, [...updated.values()]);
 }
+
+export const updateAd = (db, id, changes) => updateAds(db, [{ ...changes, id }]);
 
 export function deleteSomeAdsOf(db, ownerId, limit) {
   const some = db.selectFrom("ads").select("id").where("ownerId", "=", ownerId).limit(limit);

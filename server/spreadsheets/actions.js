@@ -1,6 +1,6 @@
 import { withChoice } from "@tarim-agi/rules/spreadsheets";
 
-import { editAd, publishAds, requireSeller } from "#server/ads/actions.js";
+import { editAds, publishAds, readAhead, requireSeller } from "#server/ads/actions.js";
 import { toAd } from "#server/ads/records.js";
 import { Refusal } from "#server/platform/errors.js";
 import { atomically } from "#server/platform/transactions.js";
@@ -38,20 +38,16 @@ const choiceFor = ({ line }, options) =>
   ["keep", "overwrite"].find((choice) => options[choice]?.includes(line));
 
 async function write(context, caller, rows) {
-  for (const { ad, saved } of rows.filter(({ action }) => action === "update"))
-    await editAd(
-      context,
-      caller,
-      ad.id,
-      Object.fromEntries(Object.keys(saved).map((name) => [name, ad[name]])),
-    );
+  const toEdit = ({ ad, saved }) =>
+    Object.fromEntries(["id", ...Object.keys(saved)].map((name) => [name, ad[name]]));
+  await editAds(context, rows.filter(({ action }) => action === "update").map(toEdit));
 
   // The last row first, so that lists, which show the newest first, have the file's order.
   const created = rows.filter(({ action }) => action === "create").toReversed();
   const ids = await publishAds(
     context,
     caller,
-    created.map(({ ad }) => ({ ...ad, productId: undefined })),
+    created.map(({ ad }) => ({ ...ad, id: undefined, productId: undefined })),
   );
   return rows.map((row) =>
     row.action === "create" ? { ...row, ad: { ...row.ad, id: ids[created.indexOf(row)] } } : row,
@@ -76,6 +72,7 @@ export async function importAds(context, caller, { thread, bytes, options }) {
     if (options.preview && options.preview !== result.preview) throw changedMeanwhile();
     if (rows.some(({ action }) => action === "error")) return result;
 
+    await readAhead(rows.filter(({ action }) => ["create", "update"].includes(action)).map(({ ad }) => ad));
     const written = await atomically(context, async (context) => {
       const locked = await stateOf(context, await lockAuthor(context.db, caller.id));
       return digestOf(locked) === digestOf(state) && write(context, caller, rows);

@@ -7,7 +7,7 @@ import { districtOf, districtsIn } from "@tarim-agi/rules/places";
 import { DAY } from "@tarim-agi/rules/time";
 import fc from "fast-check";
 
-import { insertAd } from "#server/ads/queries.js";
+import { insertAds } from "#server/ads/queries.js";
 import { toAdColumns } from "#server/ads/records.js";
 import { pageToken } from "#server/platform/paging.js";
 import { atomically } from "#server/platform/transactions.js";
@@ -108,7 +108,7 @@ async function stock(world, sellers, count) {
   await atomically(world.context, async ({ db, now }) => {
     for (const { id, ownerId, words, place, fate, ...content } of ads) {
       const where = { provinceId: place.provinceId, districtId: place.id };
-      await insertAd(db, {
+      const row = {
         id,
         ownerId,
         ...toAdColumns({ ...content, ...where, productId: content.title, description: words.join(", ") }),
@@ -117,7 +117,8 @@ async function stock(world, sellers, count) {
         createdAt: now(),
         publishedAt: now(),
         updatedAt: now() - (fate === "expired" ? 91 * DAY : 0),
-      });
+      };
+      await insertAds(db, [row]);
     }
   });
   return ads;
