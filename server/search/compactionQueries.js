@@ -26,6 +26,12 @@ async function mergeInSteps(context, index) {
     return (await changesOf(db)) - before > 1;
   }
 
+  // FTS5 would leave the merge half done once users' writes had made as many segments as it has inputs.
+  // So those are merged in pairs, and a deleted entry makes sure of a second input.
+  await tellFts5(context.db, index, "usermerge", 2);
+  await sql`replace into ${tokenIndexOf(index)} (rowid, tokens) values (0, '_')`.execute(context.db);
+  await sql`delete from ${tokenIndexOf(index)} where rowid = 0`.execute(context.db);
+
   // Otherwise a user's write could take on the rest of the merge in one go.
   await tellFts5(context.db, index, "automerge", 0);
   try {
