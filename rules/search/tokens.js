@@ -17,6 +17,11 @@ export const provinceToken = tokenMaker("i");
 export const districtToken = tokenMaker("d");
 export const lotToken = tokenMaker("l");
 
+const IMPLIED = { p: "m", t: "w" };
+
+/** An ad that sells a product also mentions it, and a word of its title is one of its words. */
+export const impliedBy = (token) => (IMPLIED[token[0]] ?? token[0]) + token.slice(1);
+
 /** Land that is not to let. */
 export const FOR_SALE_TOKEN = "s";
 

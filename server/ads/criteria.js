@@ -3,9 +3,10 @@ import { toTermBits } from "@tarim-agi/rules/adTerms";
 import { toKurus } from "@tarim-agi/rules/money";
 import { readQuery } from "@tarim-agi/rules/search/query";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
+import { LRUCache } from "lru-cache";
 
 import { blockerIdOf } from "#server/profiles/blockQueries.js";
-import { expandPrefixes } from "#server/search/prefixQueries.js";
+import { findExpansions } from "#server/search/prefixQueries.js";
 
 import { districtsByDistance } from "./nearest.js";
 import { requireKnownProduct } from "./product.js";
@@ -18,14 +19,13 @@ const NO_WORDS = { terms: [], primary: null, understood: [] };
 export const readWords = ({ q, exact }, options) =>
   q ? readQuery(q, { kind: "ad", exact, ...options }) : NO_WORDS;
 
+// A list, its summary, its next pages and its wider searches all have the same words.
+const readings = new LRUCache({ max: 1000, memoMethod: (_key, _stale, { context }) => readWords(context) });
+
 /** The same for a list, whose last word may be half typed. */
-export async function readAdQuery(db, filters) {
-  const { terms, primary, understood } = readWords(filters);
-  return {
-    terms: await expandPrefixes(db, AD_INDEX, terms),
-    primary: await expandPrefixes(db, AD_INDEX, primary),
-    understood,
-  };
+export async function readAdQuery(db, { q = "", exact = false }) {
+  const { terms, primary, understood } = readings.memo(`${exact} ${q}`, { context: { q, exact } });
+  return { terms, primary, understood, expansions: await findExpansions(db, AD_INDEX, terms) };
 }
 
 /** What every list of one request leaves out: expired ads, and those of people whom the caller blocks. */
@@ -34,14 +34,16 @@ export async function scopeOf({ db, now }, caller, { owner }) {
 }
 
 /** A request's filters as listQueries.js takes them. */
-export function toCriteria(scope, filters, { terms, understood }) {
+export function toCriteria({ cutoff, blockerId }, filters, { terms, expansions, understood }) {
   const { province, district, category, product, min, max, minKg, radius, near, owner } = filters;
   requireKnownProduct("product", product);
   const byWeight = filters.per === "auto" ? isSoldByWeight(filters, understood) : filters.per === "kg";
   const toBound = (lira) => lira && toKurus(lira) * (byWeight ? KILOGRAMS_IN.ton : 1);
   return {
-    ...scope,
+    cutoff,
+    blockerId,
     terms,
+    expansions,
     ownerId: owner,
     provinceId: province,
     districtId: district,

@@ -1,6 +1,7 @@
 import { productOf } from "@tarim-agi/rules/catalogue/products";
 import { GOING_PRICE_LIMITS, MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { toLira } from "@tarim-agi/rules/money";
+import { soldToken } from "@tarim-agi/rules/search/tokens";
 import { KILOGRAMS_IN } from "@tarim-agi/rules/units";
 
 import { groupBy } from "#server/platform/groups.js";
@@ -62,5 +63,7 @@ export function goingPriceOf(productId, offers) {
 }
 
 export async function findGoingPrice(db, criteria, productId) {
-  return goingPriceOf(productId, withoutUnitSlips(await findOffers(db, { ...criteria, productId })));
+  // Every ad of the product meets the term that names it, and without words its own index serves.
+  const terms = criteria.terms.filter((term) => !term.includes(soldToken(productId)));
+  return goingPriceOf(productId, withoutUnitSlips(await findOffers(db, { ...criteria, terms, productId })));
 }

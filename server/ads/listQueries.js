@@ -11,10 +11,10 @@ import { entriesMatching, toExpression } from "#server/search/matchQueries.js";
 import { adsWithOwner, isListedSince } from "./queries.js";
 import { AD_COLUMNS } from "./records.js";
 import { AD_INDEX } from "./searchIndex.js";
-import { narrowingTerms } from "./tags.js";
+import { narrowingTerms, TAGGED_COLUMNS } from "./tags.js";
 
 // A list is read in two steps. The first finds the ads' keys (`publishedAt`) among the entries of
-// AD_INDEX. The second reads the rows of the few that the page holds.
+// AD_INDEX. The second reads the rows of the few that the page holds: see listedAds.js.
 
 // Bound as a fraction, a key would not let FTS5 skip to it.
 const asInteger = (value) => sql`cast(${value} as bigint)`;
@@ -75,54 +75,69 @@ function usesTextIndex(db, criteria, by) {
   return Boolean(minKg || termBits || (by !== price && (min || max)));
 }
 
-function entries(db, params, { price, index, mayScan }) {
+const NEWEST_TRIED = 1000;
+
+/** On PostgreSQL, the matches among the entries that come next by date. */
+function amongNewest(db, { expression, after0 }) {
+  const newest = db
+    .selectFrom(AD_INDEX.table)
+    .selectAll()
+    .$if(Boolean(after0), (rest) => rest.where("publishedAt", "<", after0))
+    .orderBy("publishedAt", "desc")
+    .limit(sql.lit(NEWEST_TRIED));
+  return sql`(select * from ${newest} as newest where tokens @@ ${expression}::tsquery)`;
+}
+
+function entries(db, params, { price, index, isAmongNewest }) {
   const isSearch = Boolean(params.expression);
-  const source = isSearch
-    ? entriesMatching(db, AD_INDEX, params.expression).as("listed")
-    : throughIndex(db, AD_INDEX.table, index, "listed");
-  const filtered = Object.entries(FILTERS)
-    .filter(([name]) => params[name])
-    .map(([name, filter]) => filter(params[name], { db, price, isSearch }))
-    .reduce((query, condition) => query.where(condition), db.selectFrom(source));
-  return isSearch && !mayScan ? plannedWhole(db, filtered) : filtered;
+  const filter = (source) =>
+    Object.entries(FILTERS)
+      .filter(([name]) => params[name] && !(isSearch && TAGGED_COLUMNS.includes(name)))
+      .map(([name, condition]) => condition(params[name], { db, price, isSearch }))
+      .reduce((query, condition) => query.where(condition), db.selectFrom(source));
+
+  if (!isSearch) return filter(throughIndex(db, AD_INDEX.table, index, "listed"));
+  if (isAmongNewest) return filter(amongNewest(db, params).as("listed"));
+  return plannedWhole(db, filter(entriesMatching(db, AD_INDEX, params.expression).as("listed")));
 }
 
 /** Runs a query. Where it uses the text index, tags let that pass over what the filters rule out. */
 function run(query, db, criteria, shape) {
-  const { terms, except, price, ...values } = criteria;
+  const { terms, except, expansions, price, ...values } = criteria;
   const { by = "publishedAt" } = shape;
   const sought = usesTextIndex(db, criteria, by) ? [...terms, ...narrowingTerms(db, criteria)] : [];
   if (sought.length === 0) return query(db, values, { price, index: indexFor(criteria, by), ...shape });
 
   // PostgreSQL tests a row's terms in turn, so the cheapest come first.
   sought.sort((a, b) => a.length - b.length);
-  const expression = toExpression(db, sought, except);
-  // PostgreSQL knows how common one term is, but not whether two ever meet, nor at what prices.
-  const mayScan = shape.by === "publishedAt" && sought.length === 1 && !except;
-  return query(db, { ...values, expression }, { price, mayScan, ...shape });
+  values.expression = toExpression(db, sought, { except, expansions });
+  return query(db, values, { price, ...shape });
 }
 
 /** The columns that order a list, and that a token for its next page holds. */
 export const keyColumns = (by) => [...new Set([by, "publishedAt"])];
 
-const selectInOrder = compiledQuery((db, params, shape) => {
-  const { by, direction, limit, sampleSize, also = [] } = shape;
-  const keys = keyColumns(by);
-  const after = keys.map((_, index) => asInteger(params[`after${index}`]));
-  const sorted = keys.map((key) => sql.ref(key));
-  const matches = entries(db, params, shape)
-    .select([...keys, ...also])
-    .$if(Boolean(params.after0), (rest) =>
-      rest.where(sql`(${sql.join(sorted)})`, direction === "desc" ? "<" : ">", sql`(${sql.join(after)})`),
-    );
-  const toSort = sampleSize
-    ? db
-        .selectFrom(matches.limit(sql.lit(sampleSize)).as("sample"))
-        .selectAll()
-        .select(db.fn.countAll().over().as("sampled"))
-    : matches;
-  return sorted.reduce((query, key) => query.orderBy(key, direction), toSort).limit(sql.lit(limit));
-});
+const selectInOrder = compiledQuery(
+  (db, params, shape) => {
+    const { by, direction, limit, sampleSize, also = ["stamp"] } = shape;
+    const keys = keyColumns(by);
+    const after = keys.map((_, index) => asInteger(params[`after${index}`]));
+    const sorted = keys.map((key) => sql.ref(key));
+    const matches = entries(db, params, shape)
+      .select([...keys, ...also])
+      .$if(Boolean(params.after0), (rest) =>
+        rest.where(sql`(${sql.join(sorted)})`, direction === "desc" ? "<" : ">", sql`(${sql.join(after)})`),
+      );
+    const toSort = sampleSize
+      ? db
+          .selectFrom(matches.limit(sql.lit(sampleSize)).as("sample"))
+          .selectAll()
+          .select(db.fn.countAll().over().as("sampled"))
+      : matches;
+    return sorted.reduce((query, key) => query.orderBy(key, direction), toSort).limit(sql.lit(limit));
+  },
+  { isPrepared: true },
+);
 
 const SAMPLED_PER_RESULT = 40;
 
@@ -143,21 +158,27 @@ async function searchByPrice(db, criteria, shape) {
   );
 }
 
-/** The keys of up to `limit` matches that follow `after`, and `also` some more columns. */
+/** GIN has no order, so all its matches must be sorted. Where they are many, the newest ads fill a page sooner. */
+async function searchByDate(db, criteria, shape) {
+  const mayFill = isPostgres(db) && shape.limit < NEWEST_TRIED / 10;
+  const page = mayFill ? await run(selectInOrder, db, criteria, { ...shape, isAmongNewest: true }) : [];
+  return page.length === shape.limit ? page : run(selectInOrder, db, criteria, shape);
+}
+
+/** The keys of up to `limit` matches that follow `after`, and `also` their stamps or other columns. */
 export function findInOrder(db, criteria, { by = "publishedAt", direction = "desc", after = [], ...rest }) {
   const [after0, after1] = after;
   const [following, shape] = [
     { ...criteria, after0, after1 },
     { by, direction, ...rest },
   ];
-  return by === criteria.price && usesTextIndex(db, criteria, by)
-    ? searchByPrice(db, following, shape)
-    : run(selectInOrder, db, following, shape);
+  if (!usesTextIndex(db, criteria, by)) return run(selectInOrder, db, following, shape);
+  return (by === "publishedAt" ? searchByDate : searchByPrice)(db, following, shape);
 }
 
 const selectByDistrict = compiledQuery((db, params, shape) =>
   entries(db, params, shape)
-    .select(["districtId", "publishedAt"])
+    .select(["districtId", "publishedAt", "stamp"])
     .orderBy(sql`substr(${asBytes(db, params.ranks)}, 2 * "districtId" + 1, 2)`)
     .orderBy("publishedAt", "desc")
     .limit(sql.lit(shape.limit)),
@@ -182,18 +203,13 @@ export async function countMatches(db, criteria, limit) {
 // Handing a value to JavaScript costs more than finding it, so this leaves out what lists do not show.
 const SHOWN_COLUMNS = AD_COLUMNS.map((column) => `ads.${column}`);
 
-const selectRows = compiledQuery(
+/** The rows of these `keys` that are still listed. */
+export const findRowsByKey = compiledQuery(
   (db, { keys, cutoff }) =>
     adsWithOwner(db)
       .clearSelect()
       .select([...SHOWN_COLUMNS, ...PERSON_COLUMNS])
       .where(isAmong(db, "ads.publishedAt", keys))
       .where(isListedSince(cutoff)),
-  { hasOnePlan: true },
+  { isPrepared: true, isWide: true },
 );
-
-/** The rows of these keys, by key, but for any ad that has just been taken off the list. */
-export async function findRowsByKey(db, keys, { cutoff }) {
-  const rows = keys.length > 0 ? await selectRows(db, { keys, cutoff }) : [];
-  return new Map(rows.map((row) => [row.publishedAt, row]));
-}

@@ -1,10 +1,11 @@
 import { MOST_COUNTED, PAGE_SIZE } from "@tarim-agi/rules/limits";
-import { mentionToken, soldToken } from "@tarim-agi/rules/search/tokens";
+import { impliedBy } from "@tarim-agi/rules/search/tokens";
 
 import { badPage, readPage, toPage } from "#server/platform/paging.js";
 
 import { readAdQuery, scopeOf, toCriteria } from "./criteria.js";
-import { findInOrder, findRowsByKey, keyColumns } from "./listQueries.js";
+import { findAdsOfEntries } from "./listedAds.js";
+import { findInOrder, keyColumns } from "./listQueries.js";
 import { districtsByDistance, findNearest } from "./nearest.js";
 
 /** The columns that a page token holds for this sort, and how to find the matches that follow one. */
@@ -26,13 +27,10 @@ function orderOf(db, criteria, { sort, near }) {
   };
 }
 
-/** Leaves out the terms that `primary` implies. They would cost time, and make PostgreSQL expect too few matches. */
+/** Leaves out the terms that `primary` implies, since they would only cost time. */
 function withPrimary(terms, primary) {
-  // An ad that sells a product also mentions it.
-  const isImplied = (term, token) =>
-    term.includes(token) || (token.startsWith(soldToken("")) && term.includes(mentionToken(token.slice(1))));
-  const isNeeded = (term) => !primary.some((tokens) => tokens.every((token) => isImplied(term, token)));
-  return [...terms.filter(isNeeded), ...primary];
+  const meets = (term) => (token) => term.includes(token) || term.includes(impliedBy(token));
+  return [...terms.filter((term) => !primary.some((tokens) => tokens.every(meets(term)))), ...primary];
 }
 
 /** The criteria of a list's sections: the ads that are the thing sought, then those that only mention it. */
@@ -45,7 +43,7 @@ export function sectionsOf(criteria, { terms, primary }) {
   ];
 }
 
-/** One page of `{ row, isMention }`. Its token names a section and a position in that. */
+/** One page of ads. Its token names a section and a position in that. */
 export async function findListedAds(context, caller, query) {
   const { db } = context;
   const reading = await readAdQuery(db, query);
@@ -66,11 +64,8 @@ export async function findListedAds(context, caller, query) {
 
   const positionOf = ({ section, match }) => [section, ...keys.map((key) => match[key])];
   const { items, nextPage } = toPage(found.slice(offset), positionOf);
-  const rows = await findRowsByKey(
-    db,
-    items.map(({ match }) => match.publishedAt),
-    criteria,
-  );
-  const withRow = ({ section, match }) => ({ row: rows.get(match.publishedAt), isMention: section > 0 });
-  return { items: items.map(withRow).filter(({ row }) => row), nextPage };
+  const entries = items.map(({ match }) => match);
+  const ads = await findAdsOfEntries(db, entries, criteria);
+  const toItem = (ad, index) => ad && { ...ad, isMention: query.q ? items[index].section > 0 : undefined };
+  return { items: ads.map(toItem).filter(Boolean), nextPage };
 }

@@ -23,7 +23,11 @@ export function districtsByDistance({ provinceId, districtId }, near, radius = I
 export async function findNearest(db, criteria, districts, { after, limit }) {
   const sizes = [...RING_SIZES[criteria.terms.length > 0 ? "search" : "list"], Infinity];
   const findIn = (districtId, after) =>
-    findInOrder(db, { ...criteria, districtId, districtIds: null }, { after, limit, also: ["districtId"] });
+    findInOrder(
+      db,
+      { ...criteria, districtId, districtIds: null },
+      { after, limit, also: ["districtId", "stamp"] },
+    );
 
   let read = after ? districts.indexOf(after[0]) + 1 : 0;
   if (after && read === 0) throw badPage();

@@ -26,9 +26,7 @@ async function markFavourites(db, caller, ads) {
 }
 
 export async function listAds(context, caller, query) {
-  const now = context.now();
-  const toItem = ({ row, isMention }) => Object.assign(toAd(row, now), query.q && { isMention });
-  const page = mapPage(await findListedAds(context, caller, query), toItem);
+  const page = await findListedAds(context, caller, query);
   await markFavourites(context.db, caller, page.items);
   return page;
 }

@@ -31,8 +31,11 @@ function describeQuery(parts) {
   };
 }
 
-async function findWider(db, scope, filters, parts) {
-  for (const wider of widerSearches(filters, parts)) {
+async function findWider(db, scope, filters, reading) {
+  // If no ad has the words together, giving up filters cannot help.
+  const neverMeet = reading.terms?.length > 1 && !(await countMatches(db, toCriteria(scope, {}, reading), 1));
+  for (const wider of widerSearches(filters, reading.understood)) {
+    if (neverMeet && wider.q === filters.q) continue;
     const found = await countAds(db, scope, wider);
     if (found.count > 0) return { filters: toParameters(wider), ...found };
   }
@@ -48,7 +51,7 @@ export async function summariseMarket(context, caller, filters) {
   const found = await countAds(db, scope, filters, reading);
   const summary = { ...found, understood, isSoldByWeight: isSoldByWeight(filters, reading.understood) };
   if (found.count === 0)
-    return { ...summary, perKg: null, wider: await findWider(db, scope, filters, reading.understood) };
+    return { ...summary, perKg: null, wider: await findWider(db, scope, filters, reading) };
 
   const productId = filters.product ?? understood.productId;
   const [things] = sectionsOf(toCriteria(scope, filters, reading), reading);

@@ -26,9 +26,16 @@ const LETTERS = {
 /** No token of a text begins with "_". */
 export const tagOf = (column, value) => `_${LETTERS[column]}${value}`;
 
-// Each band of prices reaches twice as high as the one before. The first and the last are open.
-const BANDS = { first: 6, last: 30 };
-const bandOf = (kurus) => Math.min(BANDS.last, Math.max(BANDS.first, Math.floor(Math.log2(kurus))));
+// Prices double in four bands. The first band and the last are open. Eight bands also share a tag, so
+// a range needs single bands only at its ends.
+const BANDS = { perDoubling: 4, perGroup: 8, first: 24, last: 127 };
+
+const bandOf = (kurus) =>
+  Math.min(BANDS.last, Math.max(BANDS.first, Math.floor(BANDS.perDoubling * Math.log2(kurus))));
+
+const groupOf = (band) => `x${Math.floor(band / BANDS.perGroup)}`;
+
+const bandTags = (column, band) => [tagOf(column, band), tagOf(column, groupOf(band))];
 
 const ownerTag = (ownerId) => tagOf("ownerId", ownerId.slice(0, 3));
 
@@ -45,38 +52,46 @@ const exactTags = (values) =>
 
 export const tagsOf = (ad) => [
   ...exactTags(ad),
-  ...PRICE_COLUMNS.filter((column) => ad[column]).map((column) => tagOf(column, bandOf(ad[column]))),
+  ...PRICE_COLUMNS.filter((column) => ad[column]).flatMap((column) => bandTags(column, bandOf(ad[column]))),
   ...lotTags(ad.lotKg),
   ...termTags(ad.terms),
   ownerTag(ad.ownerId),
 ];
 
 // With more alternatives than these, a term costs the text index more than it saves.
-const MOST = { districts: 16, provinces: 8, fts5Bands: 8, ginBands: 3 };
+const MOST = {
+  fts5: { districts: 16, provinces: 32, bands: 32 },
+  gin: { districts: 16, provinces: 6, bands: 12 },
+};
 
 /** The tags of these districts, or else of their provinces, unless they are too many. */
-function placeTags(districtIds) {
-  if (districtIds.length <= MOST.districts) return districtIds.map((id) => tagOf("districtId", id));
+function placeTags(districtIds, most) {
+  if (districtIds.length <= most.districts) return districtIds.map((id) => tagOf("districtId", id));
   const provinceIds = [...new Set(districtIds.map((id) => districtOf(id).provinceId))];
-  return provinceIds.length <= MOST.provinces ? provinceIds.map((id) => tagOf("provinceId", id)) : [];
+  return provinceIds.length <= most.provinces ? provinceIds.map((id) => tagOf("provinceId", id)) : [];
 }
 
 function priceTags({ min, max, price }, mostBands) {
   const [first, last] = [bandOf(min || 1), bandOf(max || Infinity)];
-  const length = (min || max) && last - first < mostBands ? last - first + 1 : 0;
-  return Array.from({ length }, (_, index) => tagOf(price, first + index));
+  if (!(min || max) || last - first >= mostBands) return [];
+  const tags = new Set();
+  for (let band = first; band <= last; band += 1) {
+    const isGroupCut = [first - 1, last + 1].some((outside) => groupOf(outside) === groupOf(band));
+    tags.add(tagOf(price, isGroupCut ? band : groupOf(band)));
+  }
+  return [...tags];
 }
 
 /** Terms that every ad within these criteria meets, and few others. */
 export function narrowingTerms(db, criteria) {
   const { districtIds, minKg, termBits, ownerId, isAtEndOfPrices } = criteria;
-  // Few ads are in the bands at either end, however many bands those are.
-  const fts5Bands = isAtEndOfPrices ? Infinity : MOST.fts5Bands;
+  const most = isPostgres(db) ? MOST.gin : MOST.fts5;
   return [
     ...exactTags(criteria).map((tag) => [tag]),
-    placeTags(districtIds ?? []),
+    placeTags(districtIds ?? [], most),
     lotTags(minKg).slice(-1),
-    priceTags(criteria, isPostgres(db) ? MOST.ginBands : fts5Bands),
+    // Few matches are in the bands at either end, however many bands those are.
+    priceTags(criteria, isAtEndOfPrices ? Infinity : most.bands),
     ...termTags(termBits).map((tag) => [tag]),
     ownerId && [ownerTag(ownerId)],
   ].filter((alternatives) => alternatives?.length > 0);

@@ -78,5 +78,6 @@ export function widerSearches(filters, understood) {
   const keepsGoods = ({ parts }) =>
     parts.every(({ id, type, typed }) => type !== "product" || typed === understood[id].typed);
   const all = [...alone, ...together].filter(({ parts }) => parts.length > 0 || understood.length === 0);
-  return [...all.filter(keepsGoods), ...all.filter((wider) => !keepsGoods(wider))].map(toFilters);
+  const ordered = [...all.filter(keepsGoods), ...all.filter((wider) => !keepsGoods(wider))].map(toFilters);
+  return [...new Map(ordered.map((wider) => [JSON.stringify(wider), wider])).values()];
 }

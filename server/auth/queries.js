@@ -39,7 +39,7 @@ const selectCaller = compiledQuery(
       .select(["profiles.id", "type", "role", "suspendedAt", "deletionRequestedAt"])
       .select(["sessions.id as sessionId", "expiresAt"])
       .where("sessions.id", "=", sessionId),
-  { hasOnePlan: true },
+  { isPrepared: true },
 );
 
 export const findCaller = async (db, sessionId) => (await selectCaller(db, { sessionId }))[0];

@@ -41,9 +41,11 @@ export async function updateProfile(db, id, changes) {
   await db.updateTable("profiles").set(changes).where("id", "=", id).execute();
   if (isRecounted) await addToHeadcounts(db, ifVisible);
 
-  if (!SEARCHED_COLUMNS.some((column) => column in changes)) return;
-  for (const index of allSearchIndexes().filter(({ readsProfile }) => readsProfile))
-    await indexWhere(db, index, "profiles.id", id);
+  const isReworded = SEARCHED_COLUMNS.some((column) => column in changes);
+  for (const index of allSearchIndexes()) {
+    if (index.readsProfile && isReworded) await indexWhere(db, index, "profiles.id", id);
+    await index.onOwnerChange?.(db, id);
+  }
 }
 
 export async function findInterests(db, profileId) {

@@ -1,3 +1,5 @@
+import { randomInt } from "node:crypto";
+
 import { sql } from "kysely";
 
 import { isPostgres } from "#server/platform/database/columns.js";
@@ -13,16 +15,19 @@ import { isAmong } from "#server/platform/database/dialects.js";
  * @property {string} source The table of the records.
  * @property {string} key The column that a record and its entry share.
  * @property {string[]} [columns] What an entry also copies, for a list that reads nothing else.
- *   Its `key` must then be a number.
+ *   Its `key` must then be a number. A column named `stamp` gets a new random number at every write.
  * @property {number|string} revision Raise it when `tokensOf` or `columns` change, and the index is rebuilt.
  * @property {(db) => *} records A query for what `tokensOf` reads.
  * @property {(record) => ?string[]} tokensOf Null for a record that is not to be found.
  * @property {boolean} [readsProfile] Whether `records` includes `profiles`, whose changes it must follow.
+ * @property {(db, profileId) => Promise<void>} [onOwnerChange] Called after any change of a profile.
  * @property {(db, records) => Promise<object[]>} [reread] Updates what else was read from their text.
  */
 
 /** The name of PostgreSQL's GIN index, and of SQLite's FTS5 table, whose row ids are those of the entries. */
 export const tokenIndexOf = ({ table }) => sql.id(`${table}Tokens`);
+
+export const newStamp = () => randomInt(2 ** 48 - 1);
 
 // The entries travel as one JSON value, so that the SQL does not depend on their number.
 
@@ -66,7 +71,7 @@ export async function indexRecords(db, index, records) {
   for (const record of records) {
     const tokens = index.tokensOf(record);
     const copied = Object.fromEntries([key, ...columns].map((column) => [column, record[column]]));
-    if (tokens) entries.push({ ...copied, tokens: tokens.join(" ") });
+    if (tokens) entries.push({ ...copied, stamp: newStamp(), tokens: tokens.join(" ") });
     else gone.push(record[key]);
   }
 

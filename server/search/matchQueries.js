@@ -14,18 +14,26 @@ const SYNTAX = {
 // These characters mean nothing within quotes in either language, so no text can become syntax.
 const TOKEN = /^([a-z0-9_-]+)(\*?)$/;
 
+/** Leaves out the tokens that a prefix among the same alternatives stands for. */
+function withoutCovered(term) {
+  const prefix = term.find((alternative) => alternative.endsWith("*"));
+  return prefix ? term.filter((other) => other === prefix || !other.startsWith(prefix.slice(0, -1))) : term;
+}
+
 /**
  * A search in the database's own language: entries that match all of `terms`, but not all of
- * `except`. A term lists alternatives, each a token or a prefix that ends in `*`.
+ * `except`. A term lists alternatives, each a token or a prefix that ends in `*`. `expansions` are
+ * from `findExpansions`.
  */
-export function toExpression(db, terms, except) {
+export function toExpression(db, terms, { except, expansions = {} } = {}) {
   const syntax = SYNTAX[isPostgres(db) ? "postgres" : "sqlite"];
+  const anyOf = (alternatives) => alternatives.map(write).join(syntax.or);
   function write(alternative) {
     const [, text, star] = TOKEN.exec(alternative);
+    if (star && alternative in expansions) return anyOf(expansions[alternative]);
     return syntax.token(text) + (star && syntax.prefix);
   }
-  const allOf = (terms) =>
-    `(${terms.map((term) => `(${term.map(write).join(syntax.or)})`).join(syntax.and)})`;
+  const allOf = (terms) => `(${terms.map((term) => `(${anyOf(withoutCovered(term))})`).join(syntax.and)})`;
   return except ? allOf(terms) + syntax.andNot + allOf(except) : allOf(terms);
 }
 

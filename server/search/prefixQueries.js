@@ -20,18 +20,13 @@ const selectTokens = compiledQuery((db, { prefix }, table) => {
     .where(sql`token glob ${prefix}`);
 });
 
-async function expand(db, { table }, alternative) {
-  if (!alternative.endsWith("*")) return [alternative];
-  const tokens = (await selectTokens(db, { prefix: alternative }, table)).map(({ token }) => token);
-  return tokens.length > MOST_TOKENS ? [alternative] : [alternative.slice(0, -1), ...tokens];
-}
-
-/** Terms that match the same entries more quickly, for an index with a vocabulary table. */
-export async function expandPrefixes(db, index, terms) {
-  if (!terms || isPostgres(db)) return terms;
-  const expandTerm = async (term) => {
-    const alternatives = await Promise.all(term.map((alternative) => expand(db, index, alternative)));
-    return [...new Set(alternatives.flat())];
-  };
-  return Promise.all(terms.map(expandTerm));
+/** The tokens that each prefix in `terms` stands for, where naming them is quicker. The index needs a vocabulary table. */
+export async function findExpansions(db, { table }, terms) {
+  const expansions = {};
+  if (!terms || isPostgres(db)) return expansions;
+  for (const prefix of terms.flat().filter((alternative) => alternative.endsWith("*"))) {
+    const tokens = (await selectTokens(db, { prefix }, table)).map(({ token }) => token);
+    if (tokens.length > 0 && tokens.length <= MOST_TOKENS) expansions[prefix] = tokens;
+  }
+  return expansions;
 }

@@ -27,6 +27,18 @@ test("a burst of lists gets one answer whichever thread reads it, with the lates
       assert.deepEqual([body.items.length, body.items[0]], [count, { ...ad, owner }]);
     for (const { body } of await burst("/ads/summary")) assert.equal(body.count, count);
   }
+
+  // Each thread has kept these ads by now.
+  const [{ id }] = (await farmer.ok.get("/ads")).items;
+  await farmer.ok.put(`/ads/${id}`, { description: "Sabah sağımı, soğuk tanktan teslim." });
+  for (const { body } of await burst("/ads")) assert.match(body.items[0].description, /^Sabah sağımı/);
+  await farmer.ok.put("/me", { displayName: "Yayla Mandırası" });
+  for (const { body } of await burst("/ads?q=süt"))
+    assert.deepEqual(
+      body.items.map(({ title, owner }) => [title, owner.displayName]),
+      [3, 2, 1].map((count) => [`Çiğ süt "${count}" 🐄`, "Yayla Mandırası"]),
+    );
+
   for (const { status, body } of await burst("/ads?page=bozuk"))
     assert.deepEqual([status, Object.keys(body.fields)], [422, ["page"]]);
   assert.doesNotMatch(server.output, /failed/);

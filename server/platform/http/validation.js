@@ -12,14 +12,18 @@ function isDeeperThan(depth, value) {
   return depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner));
 }
 
-const mayBeLeftOut = ({ deps, spec }) => deps.length === 0 && spec.optional && spec.default === undefined;
+const mayBeLeftOut = ({ spec }) => spec.optional && spec.default === undefined;
 
 /** Returns the part of a schema that bears on some input: yup takes as long over an absent field. */
 function narrowing(schema) {
-  const names = Object.keys(schema.fields);
-  const always = new Set(names.filter((name) => !mayBeLeftOut(schema.fields[name])));
+  const { fields } = schema;
+  const names = Object.keys(fields);
+  const always = new Set(names.filter((name) => !mayBeLeftOut(fields[name].resolve({ parent: {} }))));
   const parts = new LRUCache({ max: 100, memoMethod: (key) => schema.pick(key.split(",")) });
-  return (input) => parts.memo(names.filter((name) => always.has(name) || name in input).join());
+  return (input) => {
+    const matters = (name) => always.has(name) || name in input || fields[name].deps.some(matters);
+    return parts.memo(names.filter(matters).join());
+  };
 }
 
 const VALIDATORS = {

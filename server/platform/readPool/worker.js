@@ -18,11 +18,13 @@ const serialisers = new Map(
   Object.entries(reads).map(([name, { shape }]) => [name, compileSerialiser(shape)]),
 );
 
+const encoder = new TextEncoder();
+
 /** Returns a response's bytes, or null for a refusal or an outage, which the main thread then meets and reports. */
 export default async function readTask({ name, caller, query, now }) {
   try {
     const found = await reads[name].read({ db, now: () => now }, caller, query);
-    return Piscina.move(new Uint8Array(Buffer.from(serialisers.get(name)(found))));
+    return Piscina.move(encoder.encode(serialisers.get(name)(found)));
   } catch (error) {
     if (error instanceof Refusal || isDatabaseAway(error)) return null;
     throw error;

@@ -44,6 +44,7 @@ const COVERED = [
   "lotKg",
   "terms",
   "updatedAt",
+  "stamp",
 ];
 
 const AD_ORDERS = [
@@ -64,6 +65,7 @@ async function createAdSearch(db) {
         belongsTo("ads.publishedAt")(column).primaryKey(),
       )
       .addColumn("updatedAt", "bigint", required)
+      .addColumn("stamp", "bigint", required)
       .addColumn("priceKurus", "bigint", required)
       .addColumn("tonKurus", "bigint")
       .addColumn("lotKg", "bigint")
@@ -78,7 +80,8 @@ async function createAdSearch(db) {
   if (!isPostgres(db))
     await sql`create virtual table adSearchVocabulary using fts5vocab(adSearchTokens, instance)`.execute(db);
 
-  for (const leading of AD_ORDERS) {
+  // PostgreSQL's rows hold the tokens too, which makes them slow to scan by date.
+  for (const leading of isPostgres(db) ? [...AD_ORDERS, ["publishedAt"]] : AD_ORDERS) {
     const index = db.schema
       .createIndex(`adSearch_${leading.join("_")}`)
       .on("adSearch")
