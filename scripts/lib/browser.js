@@ -1,10 +1,4 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
-
-function onPath(...names) {
-  const folders = process.env.PATH.split(path.delimiter);
-  return folders.flatMap((folder) => names.map((name) => path.join(folder, name))).find(existsSync);
-}
+import { onPath } from "./run.js";
 
 /** The CHROMIUM setting, or a Chromium on the PATH. Without either, Playwright's own is used. */
 export const findChromium = () =>

@@ -1,4 +1,5 @@
 import { spawnSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 // These scripts run on a fresh clone, so what they import at the top is Node's own.
@@ -7,6 +8,12 @@ export const ROOT = path.join(import.meta.dirname, "../..");
 export const APP = path.join(ROOT, "app");
 
 export const announce = (step) => console.log(`\n▸ ${step}`);
+
+/** Where the PATH first has one of these programs, if anywhere. */
+export function onPath(...names) {
+  const folders = process.env.PATH.split(path.delimiter);
+  return folders.flatMap((folder) => names.map((name) => path.join(folder, name))).find(existsSync);
+}
 
 /** Runs a program with its output shown, and throws if it fails. */
 export function run(program, words, { cwd = ROOT, env } = {}) {

@@ -1,17 +1,15 @@
 import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { freePort } from "./postgres.js";
+import { onPath } from "./run.js";
 
 /** SeaweedFS's program, if it is on the PATH. */
-export const findSeaweed = () =>
-  process.env.PATH.split(path.delimiter)
-    .map((folder) => path.join(folder, "weed"))
-    .find(existsSync);
+export const findSeaweed = () => onPath("weed");
 
 /** Starts a throwaway S3 server on loopback, which takes some seconds to serve. It admits one key. */
 export async function startSeaweed() {

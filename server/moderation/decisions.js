@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { hasCause } from "@tarim-agi/rules/hiding";
 import { REPORT_LIMITS } from "@tarim-agi/rules/limits";
@@ -7,6 +6,7 @@ import { isModerator } from "@tarim-agi/rules/permissions";
 import { defaultHidingReason } from "@tarim-agi/rules/reports";
 
 import { breaksRule, forbidden, notFound, Refusal } from "#server/platform/errors.js";
+import { ownTurn } from "#server/platform/steps.js";
 import { atomically } from "#server/platform/transactions.js";
 import { lockProfile, updateProfile } from "#server/profiles/queries.js";
 
@@ -118,8 +118,7 @@ export async function decideReports(context, moderator, { decision, ids, reason 
       if (!(error instanceof Refusal)) throw error;
       outcome.skipped.push(id);
     }
-    // SQLite works on this thread, where other requests wait.
-    await nextTurn();
+    await ownTurn();
   }
   return outcome;
 }

@@ -1,11 +1,10 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 import { dayAt } from "@tarim-agi/rules/days";
 import { PROFILE_TYPES } from "@tarim-agi/rules/permissions";
 import { PROVINCES } from "@tarim-agi/rules/places";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { toIso } from "#server/platform/http/shapes.js";
+import { mapInTurns } from "#server/platform/steps.js";
 
 import {
   countCreated,
@@ -18,16 +17,6 @@ import {
 
 const DAYS_SHOWN = 30;
 const TABLES = { accounts: "profiles", ads: "ads", services: "services", topics: "topics" };
-
-/** Maps one item at a time. SQLite counts on this thread, so other requests get a turn between counts. */
-async function mapInTurns(items, work) {
-  const results = [];
-  for (const item of items) {
-    await nextTurn();
-    results.push(await work(item));
-  }
-  return results;
-}
 
 async function countDay(db, moment) {
   const day = dayAt(moment);

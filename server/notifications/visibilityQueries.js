@@ -1,3 +1,4 @@
+import { KINDS_ABOUT_POSTS } from "@tarim-agi/rules/notifications";
 import { sql } from "kysely";
 
 import { allKinds, KINDS } from "#server/platform/kinds.js";
@@ -24,22 +25,12 @@ const actorIsVisible = (row) =>
       .where("profiles.deletionRequestedAt", "is", null),
   );
 
-// Notices of other kinds come from the service. They always show, since they may explain a hiding.
-const POST_KINDS = [
-  "new_topic",
-  "new_reply",
-  "new_ad_from_followed",
-  "new_service_from_followed",
-  "new_ad_for_search",
-  "price_drop",
-];
-
 /** A condition for `where` on `notices`. */
 export const isShown = (row) =>
   row.and([
     row("notices.withdrawn", "=", 0),
     row.or([
-      row("notices.kind", "not in", POST_KINDS),
+      row("notices.kind", "not in", KINDS_ABOUT_POSTS),
       row.and([
         row.or([row("notices.actorId", "is", null), actorIsVisible(row)]),
         ...allKinds().map((kind) =>

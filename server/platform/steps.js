@@ -10,6 +10,13 @@ let lastTurn = Promise.resolve();
 /** Waits for a turn of the event loop that no other caller gets. Requests are served between any two. */
 export const ownTurn = () => (lastTurn = lastTurn.then(() => nextTurn()));
 
+/** Maps one item at a time, each in its own turn. */
+export async function mapInTurns(items, work) {
+  const results = [];
+  for (const item of items) results.push(await ownTurn().then(() => work(item)));
+  return results;
+}
+
 /** Does long work a little at a time: `step` returns whether there is more. A job's `signal` ends it. */
 export async function inSteps({ signal }, step) {
   do await pause(GAP_MS, undefined, { signal }).then(ownTurn);
