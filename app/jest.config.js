@@ -7,7 +7,6 @@ const COMPILED =
 const project = ({ watchPlugins: _forWatching, ...preset }) => ({
   ...preset,
   roots: ["<rootDir>/tests"],
-  testEnvironment: "<rootDir>/tests/support/environment.js",
   moduleNameMapper: { "^#/(.*)$": "<rootDir>/$1", ...preset.moduleNameMapper },
   testMatch: ["**/*.test.js"],
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
@@ -17,5 +16,6 @@ const project = ({ watchPlugins: _forWatching, ...preset }) => ({
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
   testTimeout: 60_000,
-  maxWorkers: 2,
+  // Workers that start together would each compile the whole app. `npm test` gives each project a process.
+  maxWorkers: 1,
 };

@@ -120,7 +120,9 @@ async function violationsOn(page, colorScheme, viewport) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
-  const { violations } = await new AxeBuilder({ page })
+  // The builder would send and compile axe's megabyte of script again for every check.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? "// Loaded" : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ["violations"] })
     .setLegacyMode()
     .analyze();
