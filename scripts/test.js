@@ -11,22 +11,38 @@ import { buildWebAppIfStale, installPackages } from "./lib/setUp.js";
 
 const COVERAGE_DATA = path.join(ROOT, "coverage/tmp");
 
-const WATCHDOG = `--import=${import.meta.resolve("./lib/watchdog.js")}`;
+/** Runs shell commands at once, and throws if any fails. Each one's output is shown in one piece. */
+async function runTogether(commands, { cwd = ROOT, env } = {}) {
+  // Not at the top, since the packages may have been installed only now.
+  const { concurrently } = await import("concurrently");
+  const withSettings = commands.map((command) => ({ command, env }));
+  await concurrently(withSettings, { cwd, group: true, prefix: "none" }).result.catch((ends) => {
+    throw new Error(`${ends.filter(({ exitCode }) => exitCode !== 0).length} of its processes failed`);
+  });
+}
 
-function runNodeTests(folder, filters, { env, isWanted = () => true, isWatched = true } = {}) {
+function testFilesIn(folder, filters, isWanted = () => true) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true })
     .map((file) => path.join(folder, file))
     .filter((file) => file.endsWith(".test.js") && !file.includes("node_modules") && isWanted(file))
     .filter((file) => filters.length === 0 || filters.some((filter) => file.includes(filter)));
   if (files.length === 0) throw new Error(`No test file in ${folder} matches ${filters.join(" or ")}`);
-  // Node would leave a core idle, and most of these tests wait on other processes.
-  const options = [
-    "--test-reporter=spec",
-    "--test-timeout=900000",
-    `--test-concurrency=${availableParallelism()}`,
-  ];
-  run(process.execPath, ["--test", ...options, ...(isWatched ? [WATCHDOG] : []), ...files], { env });
+  return files.sort();
 }
+
+/** Deals the files out to a process for each core. */
+function runShared(files, env) {
+  const length = Math.min(files.length, availableParallelism());
+  const shares = Array.from({ length }, (_, share) => files.filter((_, index) => index % length === share));
+  return runTogether(
+    shares.map((share) => `node --test-reporter=spec scripts/lib/testFiles.js ${share.join(" ")}`),
+    { env },
+  );
+}
+
+/** Gives each file a process and a limit as a whole: a build or an install is silent for minutes. */
+const runApart = (files) =>
+  run(process.execPath, ["--test", "--test-reporter=spec", "--test-timeout=900000", ...files]);
 
 /** True if a stage's programs are installed. Outside CI, a stage that lacks them is left out with a notice. */
 function hasPrograms(areFound, names) {
@@ -36,7 +52,9 @@ function hasPrograms(areFound, names) {
   return false;
 }
 
-const needsPostgres = (file) => file.endsWith(".postgres.test.js");
+/** A file named like `vacuum.sqlite.test.js` is for that database alone. */
+const serverTestsWithout = (database, filters) =>
+  testFilesIn("server", filters, (file) => !file.endsWith(`.${database}.test.js`));
 
 const STAGES = {
   lint() {
@@ -44,13 +62,10 @@ const STAGES = {
     run("npx", ["prettier", "--check", "--log-level=warn", "."]);
   },
 
-  rules: (filters) => runNodeTests("rules", filters, { env: coverageSettings }),
+  rules: (filters) => runShared(testFilesIn("rules", filters), coverageSettings),
 
   sqlite: (filters) =>
-    runNodeTests("server", filters, {
-      env: { ...coverageSettings, TEST_DATABASE_URL: "" },
-      isWanted: (file) => !needsPostgres(file),
-    }),
+    runShared(serverTestsWithout("postgres", filters), { ...coverageSettings, TEST_DATABASE_URL: "" }),
 
   coverage() {
     run("npx", ["c8", "report", `--temp-directory=${COVERAGE_DATA}`]);
@@ -63,21 +78,25 @@ const STAGES = {
     const cluster = await startPostgres();
     try {
       process.env.TEST_DATABASE_URL = cluster.url;
-      // Not at the top, since the packages may have been installed only now.
       const { createTemplate } = await import("#server/testing/databases.js");
-      runNodeTests("server", filters, { env: { TEST_DATABASE_TEMPLATE: await createTemplate() } });
+      await runShared(serverTestsWithout("sqlite", filters), {
+        TEST_DATABASE_TEMPLATE: await createTemplate(),
+      });
     } finally {
       delete process.env.TEST_DATABASE_URL;
       cluster.remove();
     }
   },
 
-  app: (filters) => run("npx", ["jest", ...filters], { cwd: APP, env: EXPO_ENV }),
+  app: (filters) =>
+    runTogether(
+      ["iOS", "Android"].map((preset) => `npx jest ${filters.join(" ")} --selectProjects ${preset}`),
+      { cwd: APP, env: EXPO_ENV },
+    ),
 
-  phones: () => run(process.execPath, ["scripts/phones.js"]),
+  phones: (filters) => runApart(testFilesIn("scripts/phones", filters)),
 
-  // An install that builds the web app is silent for minutes.
-  package: (filters) => runNodeTests("scripts/tests", filters, { isWatched: false }),
+  package: (filters) => runApart(testFilesIn("scripts/tests", filters)),
 
   async browser(filters) {
     await buildWebAppIfStale();
@@ -89,21 +108,24 @@ const STAGES = {
     const names = "Firefox, WebKitWebDriver and xvfb-run";
     if (!hasPrograms(findFirefox() && findWebKitDriver(), names)) return;
     await buildWebAppIfStale();
-    runNodeTests("e2e/engines", []);
+    await runShared(testFilesIn("e2e/engines", []));
   },
 };
 
-// These leave cores idle, so a whole run has them go on beside the other stages. The browsers use the
-// web app that the package stage has built.
-const SIDE_LANES = [["lint"], ["package", "browser", "engines", "phones"]];
-const LANES = [...SIDE_LANES, Object.keys(STAGES).filter((stage) => !SIDE_LANES.flat().includes(stage))];
+// The longest lane of a whole run. The browsers wait for the web app, which the package stage builds on one
+// core, so the other lanes give way to it. They end with the stages that no slowness can fail.
+const LONGEST_LANE = ["package", "engines", "browser"];
+const APP_LANE = ["app", "lint"];
+const GIVING_WAY = process.platform === "win32" ? "" : "nice -n 3 ";
 
-async function runSideBySide() {
-  const { concurrently } = await import("concurrently");
-  const commands = LANES.map((stages) => `node scripts/test.js ${stages.join(" ")}`);
-  await concurrently(commands, { cwd: ROOT, group: true, prefix: "none" }).result.catch(() => {
+function runInLanes() {
+  // Counting lines slows the tests, and nobody reads CI's report.
+  const others = [...LONGEST_LANE, ...APP_LANE, process.env.CI && "coverage"];
+  const rest = Object.keys(STAGES).filter((stage) => !others.includes(stage));
+  const lane = (stages) => `node scripts/test.js ${stages.join(" ")}`;
+  return runTogether([lane(LONGEST_LANE), GIVING_WAY + lane(APP_LANE), GIVING_WAY + lane(rest)]).catch(() => {
     console.error("\nA stage failed. Its report is above.");
-    process.exit(1);
+    process.exitCode = 1;
   });
 }
 
@@ -112,9 +134,12 @@ async function runInTurn(stages, filters) {
     announce(stage);
     try {
       await STAGES[stage](filters);
+      console.log(`The ${stage} stage ended at ${Math.round(process.uptime())} s.`);
     } catch (error) {
       console.error(`\nThe ${stage} stage failed: ${error.message.slice(0, 200)}`);
-      process.exit(1);
+      // An exit would cut off the report that is still on its way through a pipe.
+      process.exitCode = 1;
+      return;
     }
   }
 }
@@ -126,7 +151,7 @@ const coverageSettings = chosen.includes("coverage") ? { NODE_V8_COVERAGE: COVER
 if (chosen.includes("coverage")) rmSync(COVERAGE_DATA, { recursive: true, force: true });
 
 await installPackages();
-if (words.length === 0) await runSideBySide();
+if (words.length === 0) await runInLanes();
 else
   await runInTurn(
     chosen.length > 0 ? chosen : Object.keys(STAGES).filter((stage) => stage !== "coverage"),
