@@ -73,8 +73,7 @@ async function findAtCentres(db, rows, wanted, reach) {
   return found.map(({ id, index }) => ({ id, squaredDistance: centres[index].squaredDistance }));
 }
 
-async function findAtExactPoints(rows, wanted, reach) {
-  const exact = rows.where(isAtExactPoint);
+async function findInTries(exact, wanted, reach) {
   const start = Math.sqrt(Math.abs(wanted.after?.[0] ?? 0));
   // Four times the rows take four times the area, which is twice as far.
   const tries = STEPS_KM.map((km) => (start + km * Math.sqrt(wanted.limit / PAGE_SIZE)) ** 2);
@@ -88,11 +87,11 @@ async function findAtExactPoints(rows, wanted, reach) {
 
 async function findAmongMany(db, rows, wanted, reach) {
   const atCentres = await findAtCentres(db, rows, wanted, reach);
-  const atExactPoints = await findAtExactPoints(
-    rows,
-    wanted,
-    atCentres[wanted.limit - 1]?.squaredDistance ?? reach,
-  );
+  const exact = rows.where(isAtExactPoint);
+  // Rows that cannot fill a page from all the centres are rare, so no nearer try would fill it.
+  const atExactPoints = await (atCentres.length < wanted.limit
+    ? findWithin(exact, wanted, reach)
+    : findInTries(exact, wanted, atCentres.at(-1).squaredDistance));
   return [...atCentres, ...atExactPoints].sort(nearerFirst);
 }
 

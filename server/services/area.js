@@ -5,7 +5,6 @@ import { sql } from "kysely";
 // The districts that narrow it are a JSON list of "province:district".
 
 const LOW_BITS = 41;
-const PLATE_CODES = PROVINCES.map((_province, index) => index + 1);
 
 function flagOf(provinceId) {
   return { column: provinceId <= LOW_BITS ? "areaLow" : "areaHigh", bit: 2 ** ((provinceId - 1) % LOW_BITS) };
@@ -20,12 +19,10 @@ export function areaColumns(provinceIds, districtIds = []) {
   return columns;
 }
 
-export function provincesIn(row) {
-  return PLATE_CODES.filter((provinceId) => {
-    const { column, bit } = flagOf(provinceId);
-    return Math.floor(row[column] / bit) % 2 === 1;
-  });
-}
+const FLAGS = PROVINCES.map((_province, index) => ({ provinceId: index + 1, ...flagOf(index + 1) }));
+
+export const provincesIn = (row) =>
+  FLAGS.filter(({ column, bit }) => (row[column] / bit) & 1).map(({ provinceId }) => provinceId);
 
 export const districtsIn = (row) => JSON.parse(row.areaDistricts).map((entry) => Number(entry.split(":")[1]));
 

@@ -24,7 +24,7 @@ export async function firstIdsOfEach(db, numbers, idsOf, limit) {
   const ids = idsOf(sql.ref("turn.value")).limit(most);
   const query = isPostgres(db)
     ? sql`select found.id, turn.place - 1 as "index"
-        from unnest(${numbers}::integer[]) with ordinality as turn (value, place), lateral ${ids} as found
+        from unnest(${`{${numbers}}`}::integer[]) with ordinality as turn (value, place), lateral ${ids} as found
         order by turn.place limit ${most}`
     : sql`select found.value as id, turn.key as "index"
         from json_each(${numbers}) as turn cross join json_each((select json_group_array(id) from ${ids})) as found
