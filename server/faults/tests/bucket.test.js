@@ -63,7 +63,9 @@ async function startBucket(t) {
   const urlOf = (path, { host = new URL(endpoint).host, secret = secretKey } = {}) =>
     `http://${accessKey}:${secret}@${host}/${path}`;
   const first = await storeAt(urlOf("tarim/ilk"));
-  await until(() => first.write("a", Buffer.from("a")).catch(() => false));
+  // SeaweedFS takes one small file well before all its volumes are ready.
+  const isStored = (name) => first.write(name, Buffer.alloc(100_000, name)).catch(() => false);
+  await Promise.all([..."abcdefghijklmnop"].map((name) => until(() => isStored(name))));
   return { endpoint, urlOf };
 }
 
