@@ -1,8 +1,9 @@
-import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { cachePersistence, queryClient, saveCache } from "./api/cache";
+import { queryClient } from "./api/cache";
+import { awaitsOwnView } from "./api/seeding";
 import GestureRoot from "./components/ui/GestureRoot";
 import { watchForCrashes } from "./device/crashReports";
 import { hideSplash } from "./device/splash";
@@ -16,7 +17,7 @@ import { ThemeProvider } from "./theme/ThemeProvider";
 watchForCrashes();
 
 function Screens() {
-  useEffect(() => void hideSplash(), []);
+  useEffect(() => void hideSplash({ isWaiting: awaitsOwnView }), []);
   return (
     <GestureRoot>
       <RootStack />
@@ -33,15 +34,11 @@ export default function App() {
 
   return (
     <SafeAreaProvider>
-      <PersistQueryClientProvider
-        client={queryClient}
-        persistOptions={cachePersistence}
-        onSuccess={saveCache}
-      >
+      <QueryClientProvider client={queryClient}>
         <ThemeProvider scheme={scheme} textScale={textScale}>
           <Screens />
         </ThemeProvider>
-      </PersistQueryClientProvider>
+      </QueryClientProvider>
     </SafeAreaProvider>
   );
 }

@@ -164,7 +164,7 @@ test("what was scrolled, typed or half tapped carries over", async ({ open, worl
   await expect(heading(page, "Filtreler")).toBeVisible();
 });
 
-test("an owner gets their theme at once, and then their own view", async ({ open, world }) => {
+test("an account gets its theme at once, and never a visitor's view", async ({ open, world }) => {
   const farmer = await world.farmer(PHONE);
   await farmer.ok.put("/me", { theme: "dark" });
   const ad = await farmer.ok.post("/ads", sampleAd({ description: "Depoda hazır. Tel: 0532 123 45 67" }));
@@ -176,6 +176,19 @@ test("an owner gets their theme at once, and then their own view", async ({ open
   await start();
   await expect(text(page, "Tel: 0532 123 45 67")).toBeVisible();
   await expect(link(page, "Düzenle")).toBeVisible();
+
+  const blocked = await world.farmer();
+  await blocked.ok.post("/ads", sampleAd());
+  await farmer.ok.put(`/me/blocks/${blocked.id}`);
+  const market = await openEarly(open, "/pazar", { as: farmer });
+  const listAsked = new Promise((resolve) => market.page.route(/\/ads$/, resolve));
+  const cardsInView = adCards(market.page).filter({ visible: true });
+  await expect(cardsInView).toHaveCount(0);
+  market.release();
+  const list = await listAsked;
+  await expect(cardsInView).toHaveCount(0);
+  await list.continue();
+  await expect(cardsInView).toHaveCount(1);
 });
 
 test("embedded data is fetched anew on returning to its screen", async ({ open, world }) => {

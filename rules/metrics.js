@@ -34,3 +34,6 @@ export const CRAMPED_TYPE_SCALE = {
   title: [20, 26, "bold"],
   price: [22, 28, "bold"],
 };
+
+/** The least width of one of an ad's facts. Half a phone's line would break a name such as Kahramanmaraş. */
+export const factWidth = (text) => Math.max(140, ...text.split(" ").map((word) => 42 + 9 * word.length));

@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryCache, QueryClient, replaceEqualDeep } from "@tanstack/react-query";
-import { persistQueryClientSave } from "@tanstack/react-query-persist-client";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
 import { DAY } from "@tarim-agi/rules/time";
 
 import { RELEASE } from "#/device/release";
@@ -65,7 +69,8 @@ const isWorthKeeping = ({ state, meta }) =>
   Boolean(state.data) && !isRefusal(state.error) && !meta?.isPrivate;
 
 /** Keeps fetched pages for use offline. A query opts out with `meta: { isPrivate: true }`. */
-export const cachePersistence = {
+const persistence = {
+  queryClient,
   persister,
   maxAge: KEPT_FOR,
   // Another release may expect other fields.
@@ -73,8 +78,13 @@ export const cachePersistence = {
   dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 };
 
-/** Stores the cache now. The persister waits for a change, so it would miss what came with the server's page. */
-export const saveCache = () => void persistQueryClientSave({ queryClient, ...cachePersistence });
+export const restoreCache = () => persistQueryClientRestore(persistence);
+
+/** Stores the cache now, with what came with the server's page, and after each change. Returns a function that stops. */
+export function keepCacheSaved() {
+  persistQueryClientSave(persistence);
+  return persistQueryClientSubscribe(persistence);
+}
 
 /** Forgets every response, in memory and on the device. What is on screen is fetched anew. */
 export async function wipeCache() {

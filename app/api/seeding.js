@@ -6,15 +6,18 @@ import { KEYS } from "./keys";
 
 const asPages = (page) => page && { pages: [page], pageParams: [null] };
 
+const withOwner = (ads, { owner }) => ({ items: ads.map((ad) => ({ ...ad, owner })), nextPage: null });
+
 /** Pairs of a query's key and its data, from the responses that server/pages/data.js names. */
-function toQueries({ site, ad, ads, summary, price, profile, service, services }) {
+function toQueries({ site, ad, seller, sellerAds, ads, summary, price, service, services }) {
   return [
     [KEYS.site.all, site],
     [KEYS.ads.one(ad?.id), ad],
-    [[...KEYS.ads.list, { owner: ad?.ownerId }], asPages(ads)],
+    [KEYS.profiles.named("figures", ad?.ownerId), seller],
+    [KEYS.ads.named("ofSeller", { owner: ad?.ownerId }), asPages(sellerAds && withOwner(sellerAds, ad))],
+    [[...KEYS.ads.list, {}], asPages(ads)],
     [KEYS.ads.named("summary", {}), summary],
     [KEYS.prices.one(price?.productId), price],
-    [KEYS.profiles.one(profile?.id), profile],
     [KEYS.services.one(service?.id), service],
     [[...KEYS.services.list, { owner: service?.ownerId }], asPages(services)],
   ].filter(([, data]) => data);
@@ -28,9 +31,18 @@ function skipFirstFetch(keys) {
   cache.subscribe(({ type, query }) => type === "observerRemoved" && fresh.delete(query));
 }
 
-/** Caches what came with the server's page. That is a visitor's view, so an account still fetches its own. */
+const isSignedIn = () => Boolean(useSession.getState().token);
+
+/**
+ * Caches what came with the server's page, which is a visitor's view. An account fetches its own, and
+ * never takes the market's list, which may hold sellers whom it blocks.
+ */
 export function seedCache() {
-  const queries = toQueries(readEmbeddedData());
+  const queries = toQueries({ ...readEmbeddedData(), ...(isSignedIn() && { ads: null, summary: null }) });
   for (const [key, data] of queries) queryClient.setQueryData(key, data);
-  if (!useSession.getState().token) skipFirstFetch(queries.map(([key]) => key));
+  if (!isSignedIn()) skipFirstFetch(queries.map(([key]) => key));
 }
+
+/** True while an account's own view of a record is on its way. */
+export const awaitsOwnView = () =>
+  isSignedIn() && queryClient.isFetching({ predicate: ({ queryKey: [, kind] }) => kind === "one" }) > 0;

@@ -49,10 +49,14 @@ function twinOf(control) {
   return namesakes("#root :is(button, input, [role=checkbox], [role=radio])")[place];
 }
 
-/** Replaces the server's page by the app's screen, with what was scrolled, typed and tapped meanwhile. */
-export async function takeOverPage() {
+/**
+ * Replaces the server's page by the app's screen once `isWaiting()` is false, with what was scrolled,
+ * typed and tapped meanwhile.
+ */
+export async function takeOverPage({ isWaiting }) {
   if (!find("#page")) return;
-  for (let frames = 0; !isDrawn() || isInUse() || (!matchScrolling() && frames++ < MOST_FRAMES_TO_SCROLL);)
+  const isEarly = () => !isDrawn() || isWaiting() || isInUse();
+  for (let frames = 0; isEarly() || (!matchScrolling() && frames++ < MOST_FRAMES_TO_SCROLL);)
     await nextFrame();
 
   const tapped = find("#page [aria-busy]");

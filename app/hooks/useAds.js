@@ -22,6 +22,10 @@ export const useAdList = (query, options) =>
     ...options,
   });
 
+/** A seller's newest ads. They have a key of their own, since the server's page brings less than a full page. */
+export const useSellerAds = (owner) =>
+  usePagedList(KEYS.ads.named("ofSeller"), adsApi.list, { owner }, { belongs: isActive });
+
 export function useAdSummary(query, options) {
   return useScreenQuery({
     queryKey: KEYS.ads.named("summary", query),

@@ -13,6 +13,12 @@ import { useRecord, useScreenQuery } from "./useScreenQuery";
 /** A public profile, with its counts and whether the viewer follows it. */
 export const useProfile = (id) => useRecord(KEYS.profiles, profilesApi.read, id);
 
+/** A seller's `adCount` and `followerCount`. For a visitor, the server's page of an ad brings just these. */
+export function useSellerFigures(id) {
+  const queryKey = useOwnProfile() ? KEYS.profiles.one(id) : KEYS.profiles.named("figures", id);
+  return useScreenQuery({ queryKey, queryFn: () => profilesApi.read(id), enabled: Boolean(id) }).data;
+}
+
 /** A profile once some screen has fetched it. */
 export const useCachedProfile = (id) =>
   useQuery({ queryKey: KEYS.profiles.one(id), queryFn: () => profilesApi.read(id), enabled: false }).data;

@@ -1,6 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import { keepCacheSaved, restoreCache } from "#/api/cache";
 import { watchConnection } from "#/api/connection";
 import { draftEngine } from "#/api/draftSync";
 import { sendRevocations } from "#/api/revocations";
@@ -18,7 +19,7 @@ async function restoreDrafts() {
   await loadDrafts();
   const photos = Object.values(draftStore.getState().drafts).flatMap((draft) => draft.photos);
   // Tidying up can fail, or finish, after the first screen.
-  forgetPhotosExcept(photos.map(({ key }) => key)).catch(() => {});
+  Promise.allSettled([forgetPhotosExcept(photos.map(({ key }) => key)), forgetPickedFiles()]);
 }
 
 async function restoreDevice() {
@@ -26,7 +27,7 @@ async function restoreDevice() {
     usePreferences.persist.rehydrate(),
     restoreSession(),
     restoreDrafts(),
-    forgetPickedFiles(),
+    restoreCache(),
   ]);
   seedCache();
 }
@@ -51,6 +52,7 @@ export function useStartUp() {
   }, []);
 
   useEffect(followOtherTabs, []);
+  useEffect(() => (hasStarted ? keepCacheSaved() : undefined), [hasStarted]);
 
   useEffect(() => {
     if (isOnline) sendRevocations();

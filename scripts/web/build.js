@@ -62,6 +62,14 @@ async function addForms() {
   await writeFile(page, html);
 }
 
+/** At the body's end, the scripts would be asked for only once all of the server's page has arrived. */
+async function moveScriptsUp() {
+  const page = path.join(OUTPUT, "index.html");
+  const html = await readFile(page, "utf8");
+  const [scripts] = /<script .*<\/script>/.exec(html);
+  await writeFile(page, html.replace(scripts, "").replace("<title>", `${scripts}<title>`));
+}
+
 export async function buildWebApp() {
   await buildFonts();
   run("npx", ["expo", "export", "--platform", "web", "--output-dir", OUTPUT], {
@@ -69,12 +77,15 @@ export async function buildWebApp() {
     env: {
       ...EXPO_ENV,
       EXPO_PUBLIC_SERVER_URL: "",
+      // With live bindings, every default import runs at the start, not when it is first used.
+      EXPO_UNSTABLE_LIVE_BINDINGS: "false",
       EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
       EXPO_UNSTABLE_TREE_SHAKING: "1",
     },
   });
   await unblockStyles();
   await addForms();
+  await moveScriptsUp();
   await compileEarly();
   await buildServiceWorker(OUTPUT);
   await precompress();

@@ -23,6 +23,8 @@ const LETTERS = `${ASCII}çÇğĞıİöÖşŞüÜâÂîÎûÛêÊé₺€©°²�
 const FONT_FOLDER = path.join(APP, "public/fonts");
 const GENERATED = path.join(APP, "generated");
 
+const OF_EXPERTS = /^(service|hours)/;
+
 const sharedWording = () =>
   sourceFiles(path.join(ROOT, "rules")).filter((file) => /[wW]ording\.js$/.test(file));
 
@@ -45,6 +47,7 @@ async function fontFace({ family, weight = 400, display, file, characters, isPar
   const font = await subsetFont(await readFile(file), characters, {
     targetFormat: "woff2",
     noLayoutClosure: true,
+    keepFeatures: ["kern"],
   });
   const name = `${family}-${weight}-${createHash("md5").update(font).digest("hex")}.woff2`;
   await writeFile(path.join(FONT_FOLDER, name), font);
@@ -58,8 +61,18 @@ export async function buildFonts() {
   await Promise.all([FONT_FOLDER, GENERATED].map((folder) => mkdir(folder, { recursive: true })));
 
   const glyphs = await iconsIn([...sourceFiles(APP), ...sharedWording()]);
-  // The server's pages share the line with the app's script, so they get a small file of their own icons.
-  const firstGlyphs = await iconsIn([...sourceFiles(path.join(ROOT, "server/pages")), ...sharedWording()]);
+  // The server's pages share the line with the app's script, so they get small files of their own
+  // icons: one for the market and an ad, and one with what the other pages add.
+  const pageFiles = [...sourceFiles(path.join(ROOT, "server/pages")), ...sharedWording()];
+  const pageGlyphs = Object.values(await iconsIn(pageFiles));
+  const marketGlyphs = Object.values(
+    await iconsIn(pageFiles.filter((file) => !OF_EXPERTS.test(path.basename(file)))),
+  );
+  const iconSets = [
+    Object.values(glyphs),
+    marketGlyphs,
+    pageGlyphs.filter((glyph) => !marketGlyphs.includes(glyph)),
+  ];
   const faces = await Promise.all([
     ...Object.entries(WEIGHTS).map(([weight, name]) =>
       fontFace({
@@ -71,13 +84,13 @@ export async function buildFonts() {
       }),
     ),
     // Of two faces that have a character, the later one is used.
-    ...[glyphs, firstGlyphs].map((icons) =>
+    ...iconSets.map((icons, index) =>
       fontFace({
         family: "Ionicons",
         display: "block",
         file: path.join(ICONS, "Fonts/Ionicons.ttf"),
-        characters: Object.values(icons).join(""),
-        isPartial: icons === firstGlyphs,
+        characters: icons.join(""),
+        isPartial: index > 0,
       }),
     ),
   ]);

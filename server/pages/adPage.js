@@ -14,11 +14,13 @@ import { drawingUrlOf } from "@tarim-agi/rules/photos";
 import { placeName } from "@tarim-agi/rules/places";
 import { TYPE_NAMES, WORDING } from "@tarim-agi/rules/wording";
 
-import { listAds, readAd } from "#server/ads/reading.js";
-import { readProfilePage } from "#server/social/profilePage.js";
+import { readAd } from "#server/ads/reading.js";
+import { toAd } from "#server/ads/records.js";
+import { countFollows, FOLLOWERS } from "#server/social/followQueries.js";
 
 import { adCard, favouriteButton, priceLine } from "./adParts.js";
 import { html } from "./html.js";
+import { findNewestAdsOf } from "./ownerQueries.js";
 import {
   badge,
   contactButtons,
@@ -95,22 +97,23 @@ function overview(ad, now) {
   </div>`;
 }
 
-function sellerCard(seller, profile) {
-  const about = [TYPE_NAMES[seller.type], ...(profile ? TEXT.sellerFigures(profile) : [])].join(" · ");
+function sellerCard(seller, figures) {
+  const about = [TYPE_NAMES[seller.type], ...(figures ? TEXT.sellerFigures(figures) : [])].join(" · ");
   return html`<div class="panel seller">
     ${personLink(seller, about)}
-    ${profile && html`<button class="button small soft">${WORDING.follow}</button>`} ${badge(seller)}
+    ${figures && html`<button class="button small soft for-visitors">${WORDING.follow}</button>`}
+    ${badge(seller)}
   </div>`;
 }
 
-function body({ ad, ads, profile }, site, now) {
-  const others = ads.items.filter(({ id }) => id !== ad.id).slice(0, OTHER_ADS_SHOWN);
+function body({ ad, seller, sellerAds }, site, now) {
+  const others = sellerAds.filter(({ id }) => id !== ad.id).slice(0, OTHER_ADS_SHOWN);
   const isActive = ad.status === "active";
   const blocks = [
     ["aside", cover(ad)],
     ["lead", standing(ad)],
     ["lead", overview(ad, now)],
-    ["lead", sellerCard(ad.owner, profile)],
+    ["lead", sellerCard(ad.owner, seller)],
     ["aside", passage(TEXT.description, ad.description)],
     ["lead", isActive && ad.owner.hasPhone && contactButtons()],
     ["lead", isActive && safetyNote()],
@@ -129,11 +132,17 @@ function body({ ad, ads, profile }, site, now) {
 
 async function readData(context, id) {
   const ad = await readAd(context, null, id);
-  const [ads, profile] = await Promise.all([
-    listAds(context, null, { owner: ad.ownerId }),
-    ad.owner.isHidden ? undefined : readProfilePage(context, null, ad.ownerId),
+  const { owner } = ad;
+  const [rows, followerCount] = await Promise.all([
+    findNewestAdsOf(context, owner.id),
+    countFollows(context.db, FOLLOWERS, owner.id),
   ]);
-  return { ad, ads, profile };
+  return {
+    ad,
+    seller: owner.isHidden ? undefined : { adCount: owner.adCount, followerCount },
+    // Their owner is the ad's.
+    sellerAds: rows.map((row) => Object.assign(toAd(row, context.now()), { owner: undefined })),
+  };
 }
 
 export async function adPage(context, id, request) {

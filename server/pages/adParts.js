@@ -6,7 +6,8 @@ import { WORDING } from "@tarim-agi/rules/wording";
 import { html } from "./html.js";
 import { drawing, icon, iconButton, photo, tag } from "./parts.js";
 
-export const favouriteButton = ({ title }) => iconButton("heart-outline", WORDING.favourite(title));
+export const favouriteButton = ({ title }) =>
+  iconButton("heart-outline", WORDING.favourite(title), "disc for-visitors");
 
 export function priceLine(ad) {
   const { rent, amount, per, comparable } = describePrice(ad);

@@ -4,6 +4,7 @@ import { APP_NAME, documentTitle } from "@tarim-agi/rules/wording";
 import { readSite } from "#server/platform/site.js";
 
 import { INLINE_SCRIPT, STYLES } from "./assets.js";
+import { gzipAfter } from "./compression.js";
 import { serialiseData } from "./data.js";
 import { html, jsonScript, trusted } from "./html.js";
 
@@ -53,7 +54,7 @@ function head({ path, isUnlisted, title, description = ABOUT_THE_APP, imageUrl, 
   `;
 }
 
-const ASSETS = trusted(`<style id="page-styles">${STYLES}</style><script>${INLINE_SCRIPT}</script>`);
+const ASSETS = `<style id="page-styles">${STYLES}</style><script>${INLINE_SCRIPT}</script>`;
 
 // Half a page would jump when the rest arrives, so it shows only once it is whole.
 const REVEAL = trusted("<style>#page{display:flex}</style>");
@@ -61,16 +62,33 @@ const REVEAL = trusted("<style>#page{display:flex}</style>");
 // A browser does not fetch a script of this type. The app does, once it has drawn its first screen.
 const holdBackForms = (shell) => shell.replaceAll("<script data-forms", '<script type="text/plain"');
 
-/** Writes a `Page` into the app's HTML file. */
-export function renderDocument(shell, page, request) {
-  const site = readSite(request);
-  const { body, data } = page;
-  const top = html`${head(page, site.publicUrl)}${body && ASSETS}`;
-  const content = html`
-    ${body && html`<div id="page">${body(site)}${REVEAL}</div>`}
-    ${data && jsonScript("application/json", serialiseData({ ...data, site }))}
-  `;
-  const frame = page.isInFirstScript ? holdBackForms(shell) : shell;
-  // By functions, since a replacement string would expand the "$&" of a user's title.
-  return frame.replace(/<title>.*?<\/title>|(?=<div id="root">)/g, (title) => String(title ? top : content));
+/**
+ * Returns a function that writes a `Page` into the app's HTML file. That gives the document as a `start`,
+ * which many pages share, and the `rest`, with a function for the `gzip` of both.
+ */
+export function documentWriter(shell) {
+  const [top, middle, bottom] = shell.split(/(?=<\/head>|<div id="root">)/);
+  const starts = new Map();
+
+  function startOf({ body, isInFirstScript }) {
+    const key = [!body, !isInFirstScript].join();
+    if (!starts.has(key)) {
+      const frame = isInFirstScript ? holdBackForms(top) : top;
+      const start = frame.replace(/<title>.*?<\/title>/, () => (body ? ASSETS : ""));
+      starts.set(key, { start, gzipWith: gzipAfter(start) });
+    }
+    return starts.get(key);
+  }
+
+  return (page, request) => {
+    const site = readSite(request);
+    const { body, data } = page;
+    const { start, gzipWith } = startOf(page);
+    const rest = String(html`
+      ${head(page, site.publicUrl)}${trusted(middle)}
+      ${body && html`<div id="page">${body(site)}${REVEAL}</div>`}
+      ${data && jsonScript("application/json", serialiseData({ ...data, site }))}${trusted(bottom)}
+    `);
+    return { start, rest, gzip: () => gzipWith(rest) };
+  };
 }

@@ -1,4 +1,5 @@
 import { initialsOf } from "@tarim-agi/rules/initials";
+import { factWidth } from "@tarim-agi/rules/metrics";
 import { drawingUrlOf, thumbUrlOf } from "@tarim-agi/rules/photos";
 import { badgeLabel, SAFETY_NOTE, WORDING } from "@tarim-agi/rules/wording";
 
@@ -36,7 +37,7 @@ export const facts = (list, layout) =>
   html`<dl class="panel facts ${layout}">
     ${list.map(
       (fact) =>
-        html`<div>
+        html`<div style="--least:${factWidth(fact.value)}">
           <dt>${icon(fact.icon)}${fact.label}</dt>
           <dd>${fact.value}</dd>
         </div>`,

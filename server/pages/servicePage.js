@@ -12,9 +12,11 @@ import {
 } from "@tarim-agi/rules/serviceWording";
 import { TABS } from "@tarim-agi/rules/wording";
 
-import { listServices, readService } from "#server/services/reading.js";
+import { readService } from "#server/services/reading.js";
+import { toService } from "#server/services/records.js";
 
 import { html } from "./html.js";
+import { findListedServicesOf } from "./ownerQueries.js";
 import {
   badge,
   contactButtons,
@@ -96,7 +98,9 @@ function body({ service, services }, site, moment) {
 
 async function readData(context, id) {
   const service = await readService(context, null, id);
-  return { service, services: await listServices(context, null, { owner: service.ownerId }) };
+  const rows = await findListedServicesOf(context.db, { ownerId: service.ownerId });
+  // An expert may keep no more services than one page of the API holds.
+  return { service, services: { items: rows.map(toService), nextPage: null } };
 }
 
 export async function servicePage(context, id, request) {

@@ -6,7 +6,8 @@ import { PUBLIC_SECTIONS, WEB_SECTIONS } from "@tarim-agi/rules/webAddresses";
 
 import { notFound, Refusal } from "#server/platform/errors.js";
 
-import { renderDocument } from "./document.js";
+import { asksForGzip } from "./compression.js";
+import { documentWriter } from "./document.js";
 
 export const BUILT_WEB_APP = path.join(import.meta.dirname, "../../dist");
 
@@ -14,14 +15,14 @@ const CACHE_FOR_GOOD = "public, max-age=31536000, immutable";
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}\.\w+(\.br|\.gz)?$/;
 
-/** Returns a function that gives the app's HTML file, which is read again only after a new build. */
+/** Returns a function that gives the `documentWriter` of the app's HTML file, which is read again only after a new build. */
 function shellReader(file) {
   let shell = {};
   return () => {
     const { mtimeMs } = statSync(file, { throwIfNoEntry: false }) ?? {};
     if (!mtimeMs) throw new Refusal(503, "web_app_missing", "Web uygulaması bu sunucuda kurulu değil.");
-    if (mtimeMs !== shell.mtimeMs) shell = { mtimeMs, html: readFileSync(file, "utf8") };
-    return shell.html;
+    if (mtimeMs !== shell.mtimeMs) shell = { mtimeMs, write: documentWriter(readFileSync(file, "utf8")) };
+    return shell.write;
   };
 }
 
@@ -51,7 +52,10 @@ export async function useWebApp(app, folder) {
   });
 
   app.decorateReply("sendApp", async function sendApp(page = {}) {
-    const html = renderDocument(readShell(), page, this.request);
-    return this.type("text/html; charset=utf-8").header("cache-control", "no-cache").send(html);
+    const { start, rest, gzip } = readShell()(page, this.request);
+    this.type("text/html; charset=utf-8").header("cache-control", "no-cache");
+    if (!asksForGzip(this.request)) return this.send(start + rest);
+    const vary = [this.getHeader("vary"), "accept-encoding"].filter(Boolean).join(", ");
+    return this.headers({ "content-encoding": "gzip", vary }).send(gzip());
   });
 }

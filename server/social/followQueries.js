@@ -1,7 +1,9 @@
+import { MOST_COUNTED } from "@tarim-agi/rules/limits";
 import { sql } from "kysely";
 
 import { fetchAll } from "#server/platform/batches.js";
-import { countRows } from "#server/platform/database/counting.js";
+import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { countUpTo } from "#server/platform/database/counting.js";
 import { throughIndex } from "#server/platform/database/dialects.js";
 import { fetchPage } from "#server/platform/paging.js";
 import { withoutBlocked } from "#server/profiles/blockQueries.js";
@@ -24,19 +26,20 @@ export async function deleteFollow(db, followerId, followeeId) {
     .execute();
 }
 
-/** Counts the visible people on one side. */
-export function countFollows(db, side, profileId, blockerId) {
+const selectCount = compiledQuery((db, { profileId, blockerId }, side) => {
   // The few hidden profiles have an index of their own, which is quicker to read than all.
   const hidden = db
     .selectFrom(throughIndex(db, "profiles", "profilesHidden"))
     .select("id")
     .where("hiddenBy", ">", sql.lit(0))
     .whereRef("id", "=", side.other);
-  return countRows(
-    db,
-    followsOf(db, side, profileId, blockerId).where((row) => row.not(row.exists(hidden))),
-  );
-}
+  const visible = followsOf(db, side, profileId, blockerId).where((row) => row.not(row.exists(hidden)));
+  return countUpTo(db, visible, MOST_COUNTED);
+});
+
+/** Counts the visible people on one side. */
+export const countFollows = async (db, side, profileId, blockerId) =>
+  (await selectCount(db, { profileId, blockerId }, side))[0].count;
 
 const latestFirst = ({ other }) => ({
   by: { "follows.createdAt": "integer", [`follows.${other}`]: "text" },

@@ -6,6 +6,6 @@ import path from "node:path";
 export async function plainWebApp(t) {
   const folder = await mkdtemp(path.join(tmpdir(), "tarim-agi-web-"));
   t.after(() => rm(folder, { recursive: true }));
-  await writeFile(path.join(folder, "index.html"), '<title>Tarım Ağı</title><div id="root"></div>');
+  await writeFile(path.join(folder, "index.html"), '<title>Tarım Ağı</title></head><div id="root"></div>');
   return folder;
 }

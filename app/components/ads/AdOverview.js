@@ -1,6 +1,7 @@
 import { factsOf, priceChangeNote, termLabels } from "@tarim-agi/rules/adWording";
 import { categoryOf } from "@tarim-agi/rules/categories";
 import { timeAgo } from "@tarim-agi/rules/dates";
+import { factWidth } from "@tarim-agi/rules/metrics";
 import { StyleSheet } from "react-native";
 
 import Fact from "#/components/ui/Fact";
@@ -16,11 +17,14 @@ import PriceLine from "./PriceLine";
 
 const TEXT = ADS.detail;
 
-// Half a phone's line would break a name such as Kahramanmaraş.
-const widthFor = (text) => Math.max(140, ...text.split(" ").map((word) => 42 + 9 * word.length));
+// Not in the style sheet: on the web, it or the panel's `gap` would win by which was loaded last.
+const BETWEEN_FACTS = { columnGap: 8 };
 
 const AdFact = (fact) => (
-  <Fact style={[styles.fact, { minWidth: widthFor(fact.value) * Math.min(useFontScale(), 1.5) }]} {...fact} />
+  <Fact
+    style={[styles.fact, { minWidth: factWidth(fact.value) * Math.min(useFontScale(), 1.5) }]}
+    {...fact}
+  />
 );
 
 /** An ad's title, price and facts, as its page and the editor's preview show them. */
@@ -47,7 +51,7 @@ export function AdOverview({ ad, from, heading = 1 }) {
           </HStack>
         )}
       </VStack>
-      <Panel style={styles.facts}>
+      <Panel style={[styles.facts, BETWEEN_FACTS]}>
         {factsOf(ad, Date.now()).map((fact) => (
           <AdFact key={fact.label} {...fact} />
         ))}
@@ -62,6 +66,6 @@ export function AdDescription({ ad }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, padding: 12 },
+  facts: { flexDirection: "row", flexWrap: "wrap", padding: 12 },
   fact: { flexGrow: 1, flexBasis: "45%" },
 });

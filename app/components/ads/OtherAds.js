@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { VStack } from "#/components/ui/Stacks";
 import Strip from "#/components/ui/Strip";
 import Text from "#/components/ui/Text";
-import { useAdList } from "#/hooks/useAds";
+import { useSellerAds } from "#/hooks/useAds";
 import { useLayout } from "#/hooks/useLayout";
 import { ADS } from "#/text/ads";
 
@@ -14,7 +14,7 @@ import AdCard from "./AdCard";
 /** The seller's newest other ads, in a strip. Their page has the rest. */
 export default function OtherAds({ ad }) {
   const { isWide, fontScale } = useLayout();
-  const others = useAdList({ owner: ad.ownerId })
+  const others = useSellerAds(ad.ownerId)
     .items?.filter(({ id }) => id !== ad.id)
     .slice(0, OTHER_ADS_SHOWN);
   if (!others?.length) return null;

@@ -8,11 +8,11 @@ import PersonLink from "#/components/people/PersonLink";
 import Panel from "#/components/ui/Panel";
 import { VStack } from "#/components/ui/Stacks";
 import Text from "#/components/ui/Text";
-import { useProfile } from "#/hooks/useProfile";
+import { useSellerFigures } from "#/hooks/useProfile";
 import { ADS } from "#/text/ads";
 
 export default function SellerCard({ seller }) {
-  const page = useProfile(seller.isHidden ? null : seller.id).data;
+  const figures = useSellerFigures(seller.isHidden ? null : seller.id);
 
   return (
     <Panel style={styles.card}>
@@ -21,7 +21,7 @@ export default function SellerCard({ seller }) {
         <VStack gap={2} fills>
           <Text weight="semibold">{seller.displayName}</Text>
           <Text variant="caption" tone="muted">
-            {[TYPE_NAMES[seller.type], ...(page ? ADS.detail.sellerFigures(page) : [])].join(" · ")}
+            {[TYPE_NAMES[seller.type], ...(figures ? ADS.detail.sellerFigures(figures) : [])].join(" · ")}
           </Text>
         </VStack>
       </PersonLink>

@@ -7,11 +7,12 @@ import { PEOPLE } from "#/text/people";
 
 /** Follows a profile, or stops. Nobody sees one for themselves. */
 export default function FollowButton({ profileId, ...button }) {
-  const isFollowed = Boolean(useProfile(profileId).data?.isFollowed);
+  const viewer = useOwnProfile();
+  const isFollowed = Boolean(useProfile(viewer && profileId).data?.isFollowed);
   const setFollowing = useSetFollowing(profileId);
   const withAccount = useWithAccount();
   const isOnline = useIsOnline();
-  if (useOwnProfile()?.id === profileId) return null;
+  if (viewer?.id === profileId) return null;
 
   // A visitor may turn out to be the owner of this very profile.
   const toggle = () => useSession.getState().profile.id !== profileId && setFollowing.mutate(!isFollowed);

@@ -156,6 +156,7 @@ export default function PagedList({
       onEndReached={fetchFurther}
       onEndReachedThreshold={1.5}
       initialNumToRender={columns > 1 ? 3 : 6}
+      maxToRenderPerBatch={columns > 1 ? 2 : 10}
       windowSize={9}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -45,7 +45,7 @@ export function filtersFrom(params = {}) {
   const district = districtOf(Number(given("district")));
   const category = categoryOf(Number(given("category")));
   const terms = TERMS.filter((term) => given("terms").split(",").includes(term));
-  const [min, max] = ["min", "max"].map((name) => readLira(given(name)).value);
+  const [min, max] = ["min", "max"].map((name) => (given(name) ? readLira(given(name)).value : undefined));
 
   return {
     q: given("q") || undefined,

@@ -21,5 +21,6 @@
   } = JSON.parse(localStorage.preferences ?? "{}").state ?? {};
   const system = matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light";
   Object.assign(document.documentElement.dataset, { scheme: theme === "system" ? system : theme, adLayout });
+  document.documentElement.toggleAttribute("data-signed-in", Boolean(localStorage.token));
   document.documentElement.style.fontSize = `${textScale * 100}%`;
 }

@@ -15,6 +15,10 @@
 #page ~ #root {
   visibility: hidden;
 }
+/* What an account would see otherwise, by its blocks, favourites and follows, is left to the app. */
+[data-signed-in] :is(.for-visitors, .totals p, .grid) {
+  visibility: hidden;
+}
 noscript {
   display: none;
 }
@@ -255,7 +259,7 @@ dd {
 }
 .paired div {
   flex: 1 0 45%;
-  min-width: min(210px, 8.75rem);
+  min-width: calc(var(--least) * min(1.5px, 0.0625rem));
 }
 .passage p {
   margin-top: 4px;

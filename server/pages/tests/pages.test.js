@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { get } from "node:http";
+import { buffer } from "node:stream/consumers";
 import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
 
 import { DAY } from "@tarim-agi/rules/time";
 import fc from "fast-check";
@@ -73,14 +77,21 @@ test("each public record has its own head, with users' text as text", async (t) 
 test("a page carries what the API gives a visitor, whoever asks", async (t) => {
   const { world, open } = await startSite(t);
   const [farmer, expert] = [await world.farmer(), await world.expert()];
-  const ad = await farmer.ok.post("/ads", sampleAd());
-  const service = await expert.ok.post("/services", sampleService());
+  const publish = () => farmer.ok.post("/ads", sampleAd());
+  const offer = () => expert.ok.post("/services", sampleService());
+  const [ad, service] = [await publish(), await offer(), await offer()];
+  for (let count = 0; count < 10; count += 1) await publish();
+  await farmer.ok.post(`/ads/${(await publish()).id}/sold`);
+  await expert.ok.post(`/services/${(await offer()).id}/pause`);
+  await expert.ok.post("/follows", { followeeId: farmer.id });
+  const { items } = await world.visitor.ok.get(`/ads?owner=${farmer.id}`);
+  const ofSeller = {
+    seller: { adCount: 11, followerCount: 1 },
+    sellerAds: items.slice(0, 9).map(({ owner: _sameAsTheAds, ...other }) => other),
+  };
 
-  for (const [address, calls] of [
-    [
-      `/ilan/${ad.id}`,
-      { ad: `/ads/${ad.id}`, ads: `/ads?owner=${farmer.id}`, profile: `/profiles/${farmer.id}` },
-    ],
+  for (const [address, calls, extracts] of [
+    [`/ilan/${ad.id}`, { ad: `/ads/${ad.id}` }, ofSeller],
     [
       `/hizmet/${service.id}`,
       { service: `/services/${service.id}`, services: `/services?owner=${expert.id}` },
@@ -88,11 +99,27 @@ test("a page carries what the API gives a visitor, whoever asks", async (t) => {
     [`/fiyatlar/${ad.productId}`, { price: `/prices/${ad.productId}` }],
     ["/pazar?fbclid=1", { ads: "/ads", summary: "/ads/summary" }],
   ]) {
-    const expected = { site: await world.visitor.ok.get("/site") };
+    const expected = { site: await world.visitor.ok.get("/site"), ...extracts };
     for (const [name, call] of Object.entries(calls)) expected[name] = await world.visitor.ok.get(call);
     assert.deepEqual((await open(address, farmer)).data, expected);
   }
   assert.equal((await open("/pazar?il=42")).data, null);
+});
+
+test("a page is the same with and without compression", async (t) => {
+  const { world } = await startSite(t);
+  await (await world.farmer()).ok.post("/ads", sampleAd());
+  async function read(encoding) {
+    const [response] = await once(
+      get(`${world.url}/pazar`, { headers: { "accept-encoding": encoding } }),
+      "response",
+    );
+    return { ...response.headers, bytes: await buffer(response) };
+  }
+
+  const [packed, plain] = [await read("gzip, br"), await read("gzip;q=0")];
+  assert.deepEqual([packed["content-encoding"], packed.vary], ["gzip", "accept-encoding"]);
+  assert.equal(String(gunzipSync(packed.bytes)), String(plain.bytes));
 });
 
 test("an ad's page counts as a view, unless a crawler asks", async (t) => {
