@@ -3,11 +3,12 @@ import { sql } from "kysely";
 
 import { fetchAll } from "#server/platform/batches.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
-import { claimNumber } from "#server/platform/database/dialects.js";
+import { claimNumber, isAmong } from "#server/platform/database/dialects.js";
 import { fetchPage } from "#server/platform/paging.js";
 import { PERSON_COLUMNS } from "#server/profiles/person.js";
 import { deleteEntries, indexRecords } from "#server/search/entryQueries.js";
 
+import { enqueuePriceChanges } from "./priceChangeQueries.js";
 import { AD_INDEX, EXPIRY_STEPS } from "./searchIndex.js";
 
 const NEWEST_FIRST = { by: { "ads.publishedAt": "integer" }, direction: "desc" };
@@ -96,10 +97,19 @@ export async function insertAds(db, ads) {
     rows.push({ ...ad, publishedAt: await freeMoment(db, earliest) });
   }
   await indexRecords(db, AD_INDEX, await db.insertInto("ads").values(rows).returningAll().execute());
+  await enqueuePriceChanges(db, rows);
 }
+
+const selectProductIds = compiledQuery((db, { ids }) =>
+  db
+    .selectFrom("ads")
+    .select("productId")
+    .where(isAmong(db, "id", ids)),
+);
 
 /** Each of `updates` is an ad's `id` with the columns that change. */
 export async function updateAds(db, updates) {
+  const before = await selectProductIds(db, { ids: updates.map(({ id }) => id) });
   const updated = new Map();
   for (const { id, ...changes } of updates) {
     const columns = {
@@ -113,6 +123,7 @@ export async function updateAds(db, updates) {
     for (const row of await update.returningAll().execute()) updated.set(id, row);
   }
   await indexRecords(db, AD_INDEX, [...updated.values()]);
+  await enqueuePriceChanges(db, [...before, ...updated.values()]);
 }
 
 export const updateAd = (db, id, changes) => updateAds(db, [{ ...changes, id }]);

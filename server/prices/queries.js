@@ -1,6 +1,9 @@
 import { toKurus, toLira } from "@tarim-agi/rules/money";
 
+import { isListedSince } from "#server/ads/queries.js";
+import { EXPIRY_STEPS } from "#server/ads/searchIndex.js";
 import { compiledQuery } from "#server/platform/database/compiledQuery.js";
+import { isAmong } from "#server/platform/database/dialects.js";
 
 const fromRow = ({ productId, day, lowKurus, medianKurus, highKurus, count, sellers }) => ({
   productId,
@@ -49,10 +52,28 @@ export async function insertPrices(db, prices) {
     .execute();
 }
 
-/** `comparison` is "=" for one day's prices, or "<" for all earlier ones. */
-export async function deletePrices(db, comparison, day) {
-  await db.deleteFrom("priceHistory").where("day", comparison, day).execute();
+export async function deletePricesOn(db, day, productIds) {
+  await db
+    .deleteFrom("priceHistory")
+    .where("day", "=", day)
+    .where(isAmong(db, "productId", productIds))
+    .execute();
 }
+
+export async function deletePricesBefore(db, day) {
+  await db.deleteFrom("priceHistory").where("day", "<", day).execute();
+}
+
+/** The ads whose days ran out between two expiry cutoffs, as `{ productId }`. */
+export const findExpiredBetween = compiledQuery((db, { from, to }) =>
+  db
+    .selectFrom("ads")
+    .select("productId")
+    // Every step is named because the index begins with it.
+    .where("expiryStep", "in", Object.values(EXPIRY_STEPS))
+    .where(isListedSince(from))
+    .where("updatedAt", "<=", to),
+);
 
 export async function findOfferedProductIds(db) {
   const products = db.selectFrom("adSearch").select("productId").where("productId", "is not", null);

@@ -5,6 +5,7 @@ import { compareTurkish } from "@tarim-agi/rules/text";
 import { DAY } from "@tarim-agi/rules/time";
 
 import {
+  findGoingPrice,
   findOffers,
   goingPriceOf,
   nameProduct,
@@ -14,11 +15,12 @@ import {
 import { countMatches } from "#server/ads/listQueries.js";
 import { notFound } from "#server/platform/errors.js";
 import { groupBy } from "#server/platform/groups.js";
+import { ownTurn } from "#server/platform/steps.js";
 
-import { firstDayOfHistory, wholeMarket } from "./history.js";
+import { findOutdated, firstDayOfHistory, wholeMarket } from "./history.js";
 import { findHistory, findPricesOn } from "./queries.js";
 
-/** A market of up to MOST_COUNTED offers is priced on the spot, and a larger one as it was last recorded. */
+/** A market of up to MOST_COUNTED offers is priced on the spot, and of a larger one only what has changed. */
 async function findCurrentPrices(context) {
   const { db, now } = context;
   const market = await wholeMarket(context);
@@ -27,9 +29,17 @@ async function findCurrentPrices(context) {
       .map(([productId, offers]) => productId && goingPriceOf(productId, withoutUnitSlips(offers)))
       .filter(Boolean);
   }
+  // In this order, a change that the job records meanwhile is seen in one of the two.
+  const { productIds } = await findOutdated(db, market);
   const today = await findPricesOn(db, dayAt(now()));
   // Just after midnight the job has not run yet.
-  return today.length > 0 ? today : findPricesOn(db, dayAt(now() - DAY));
+  const recorded = today.length > 0 ? today : await findPricesOn(db, dayAt(now() - DAY));
+  const prices = recorded.filter(({ productId }) => !productIds.includes(productId));
+  for (const productId of productIds) {
+    await ownTurn();
+    prices.push(await findGoingPrice(db, market, productId));
+  }
+  return prices.filter(Boolean);
 }
 
 const PRODUCTS_BY_NAME = [...PRODUCTS].sort((a, b) => compareTurkish(a.name, b.name));

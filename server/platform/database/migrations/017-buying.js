@@ -42,6 +42,12 @@ export async function up(db) {
 
   await createPriceHistory(db);
   await db.schema.createIndex("priceHistoryByDay").on("priceHistory").column("day").execute();
+  // The products whose ads have changed since their price was recorded.
+  await db.schema
+    .createTable("priceChanges")
+    .addColumn("id", keyType(db), primary)
+    .addColumn("productId", keyType(db), required)
+    .execute();
 
   // The price from which a drop is measured, if that is not the current one, and when one was last told.
   for (const column of ["peakKurus", "dropToldAt"])
