@@ -53,7 +53,7 @@ const TOURS = {
     "/hesap/sikayet/:targetType/:targetId",
 
     "/ilan-ver>Devam",
-    "/ilan-ver?duzenle=:id>2. Fiyat ve konum>Satış koşulu ekle>3. Önizleme",
+    "/ilan-ver?duzenle=:id>2. Fiyat ve yer>Satış koşulu ekle>3. Önizleme",
     "/ilan-ver/:id",
     "/hesap/forum-taslaklari",
     "/ilan/:id",

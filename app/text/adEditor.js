@@ -41,7 +41,7 @@ export function questionAbout(slips) {
 export const AD_EDITOR = {
   newTitle: AD_TOOL_TITLES.newAd,
   editTitle: "İlanı düzenle",
-  steps: ["Ürün", "Fiyat ve konum", "Önizleme"],
+  steps: ["Ürün", "Fiyat ve yer", "Önizleme"],
   titleExample: "Örnek: Salkım domates, günlük hasat",
   descriptionExample: "Çeşidi, kalitesi, teslim şekli…",
   product: {
