@@ -69,8 +69,6 @@ export function createRealtime({ databaseUrl, rateLimits }) {
         }
       });
       io.on("connection", (socket) => {
-        // Engine.IO would keep each socket's first HTTP request in memory.
-        socket.conn.request = null;
         socket.join([profileRoom(socket.data.profileId), sessionRoom(socket.data.sessionId)]);
       });
     },

@@ -3,27 +3,29 @@ import { availableParallelism } from "node:os";
 import { MINUTE } from "@tarim-agi/rules/time";
 import { Piscina } from "piscina";
 
-// One core stays with this thread, which cannot feed more than two others.
-const THREADS = Math.min(2, availableParallelism() - 1);
+// This thread cannot feed more than two others. PostgreSQL does much of the work in its own processes,
+// so a second would add more memory than speed.
+const MOST_THREADS = { sqlite: 2, postgres: 1 };
 
 // Enough to keep the threads busy while this one takes requests in and sends responses out.
-const READS_IN_HAND = 28;
+const READS_IN_HAND = 40;
 
-// PostgreSQL does not block this thread, so others start only when it has this many reads in hand.
-const OWN_READS_ON_POSTGRES = 14;
+// PostgreSQL does not block this thread, so another starts only when it has this many reads in hand.
+const OWN_READS_ON_POSTGRES = 2;
 
 function startThreads({ context, log }, moduleUrl) {
   const { databaseFile: file, settings } = context;
   const url = settings.databaseUrl;
-  if (THREADS === 0 || !(file || url)) return null;
+  const maxThreads = Math.min(MOST_THREADS[url ? "postgres" : "sqlite"], availableParallelism() - 1);
+  if (maxThreads === 0 || !(file || url)) return null;
   return new Piscina({
     filename: import.meta.resolve("./worker.js"),
     workerData: { moduleUrl, file, url },
     minThreads: url ? 0 : 1,
-    maxThreads: THREADS,
+    maxThreads,
     idleTimeout: MINUTE,
     // So a second thread starts only when the first has its hands full.
-    concurrentTasksPerWorker: READS_IN_HAND / THREADS,
+    concurrentTasksPerWorker: READS_IN_HAND / maxThreads,
     // A thread that blocks while it is idle would not notice that a connection has closed.
     atomics: url ? "disabled" : "sync",
     recordTiming: false,
