@@ -35,8 +35,9 @@ async function findWider(db, scope, filters, reading) {
   // If no ad has the words together, giving up filters cannot help.
   const neverMeet = reading.terms?.length > 1 && !(await countMatches(db, toCriteria(scope, {}, reading), 1));
   for (const wider of widerSearches(filters, reading.understood)) {
-    if (neverMeet && wider.q === filters.q) continue;
-    const found = await countAds(db, scope, wider);
+    const hasSameWords = wider.q === filters.q;
+    if (neverMeet && hasSameWords) continue;
+    const found = await countAds(db, scope, wider, hasSameWords ? reading : null);
     if (found.count > 0) return { filters: toParameters(wider), ...found };
   }
   return null;
