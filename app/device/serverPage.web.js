@@ -20,7 +20,9 @@ export function dropCanonicalOnLeaving() {
   setTimeout(() => window.location.pathname !== servedPath && find("link[rel=canonical]")?.remove());
 }
 
-const isDrawn = () => find("#root [role=main]") && !find("#root [role=progressbar]");
+// A covered screen, such as the market under an unfinished set-up, waits to load until it is in view.
+const isDrawn = () =>
+  find("#root [role=main]") && !find("#root [role=progressbar]:not([data-covered=true] *)");
 
 let scrolledAt = -Infinity;
 find("#page")?.addEventListener("scroll", () => (scrolledAt = performance.now()), true);

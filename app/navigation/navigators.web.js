@@ -16,7 +16,11 @@ function navigatorWith(router) {
       <NavigationContent>
         <View style={styles.screens}>
           {state.routes.map(({ key }, index) => (
-            <View key={key} style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}>
+            <View
+              key={key}
+              dataSet={{ covered: index !== state.index }}
+              style={[StyleSheet.absoluteFill, index !== state.index && styles.covered]}
+            >
               {descriptors[key].render()}
             </View>
           ))}

@@ -46,9 +46,11 @@ export default function ContactButtons({ isCompact, ...contact }) {
     return setRevealed(fresh);
   }
 
-  function reach(open, { isCall } = {}) {
+  function reach(tap, open, { isCall } = {}) {
     const isSignedIn = Boolean(useSession.getState().token);
-    if (!person.phone || !isSignedIn)
+    // A tap on the server's page is repeated here by a script.
+    const isRepeated = tap?.isTrusted === false;
+    if (!person.phone || !isSignedIn || isRepeated)
       return withAccount(() => reveal(isCall && isSignedIn && canDial()), contact);
     onContact?.();
     return open().catch(() => setRevealed(person));
@@ -66,7 +68,7 @@ export default function ContactButtons({ isCompact, ...contact }) {
           kind="soft"
           icon="logo-whatsapp"
           label={PEOPLE.whatsApp}
-          onPress={() => reach(write)}
+          onPress={(tap) => reach(tap, write)}
           style={FLEX.share}
         />
       )}
@@ -76,7 +78,7 @@ export default function ContactButtons({ isCompact, ...contact }) {
         keepsIcon
         label={PEOPLE.call}
         isBusy={isFetching}
-        onPress={() => reach(call, { isCall: true })}
+        onPress={(tap) => reach(tap, call, { isCall: true })}
         {...look}
       />
       {revealed && <PhoneSheet person={revealed} message={message} onClose={() => setRevealed(null)} />}

@@ -2,7 +2,7 @@
 header.column {
   gap: 2px;
 }
-.button i,
+.button i:not([data-icon="call"]),
 .expert .avatar {
   display: none;
 }
