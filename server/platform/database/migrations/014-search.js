@@ -82,10 +82,12 @@ async function createAdSearch(db) {
 
   // PostgreSQL's rows hold the tokens too, which makes them slow to scan by date.
   for (const leading of isPostgres(db) ? [...AD_ORDERS, ["publishedAt"]] : AD_ORDERS) {
+    // A going price counts each seller once.
+    const sellers = leading[0] === "productId" ? ["ownerId"] : [];
     const index = db.schema
       .createIndex(`adSearch_${leading.join("_")}`)
       .on("adSearch")
-      .columns([...new Set([...leading, ...COVERED])]);
+      .columns([...new Set([...leading, ...COVERED, ...sellers])]);
     await (leading[0] === "tonKurus" ? index.where("tonKurus", "is not", null) : index).execute();
   }
 }
