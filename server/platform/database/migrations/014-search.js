@@ -39,6 +39,7 @@ const COVERED = [
   "provinceId",
   "districtId",
   "categoryId",
+  "productId",
   "priceKurus",
   "tonKurus",
   "lotKg",
