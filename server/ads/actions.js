@@ -23,7 +23,7 @@ import { rewordNotifications, withdrawNotifications } from "#server/notification
 import { breaksRule, forbidden, requireNoConflict, validated } from "#server/platform/errors.js";
 import { groupBy } from "#server/platform/groups.js";
 import { isResent } from "#server/platform/idempotency.js";
-import { ownTurn } from "#server/platform/steps.js";
+import { mapInTurns } from "#server/platform/steps.js";
 import { atomically } from "#server/platform/transactions.js";
 import { deleteTotals } from "#server/platform/visitQueries.js";
 import { admitPost, lockAuthor, requireUnsanctioned } from "#server/profiles/posting.js";
@@ -81,9 +81,7 @@ function tellFollowers(context, ads, { id: ownerId, displayName }) {
 }
 
 /** Call it before a transaction that writes many ads. On SQLite, reading their words there holds up everyone. */
-export async function readAhead(ads) {
-  for (const { description } of ads) await ownTurn().then(() => adDescriptionTokens(description));
-}
+export const readAhead = (ads) => mapInTurns(ads, ({ description }) => adDescriptionTokens(description));
 
 async function createAds(context, owner, contents) {
   requireSeller(owner);

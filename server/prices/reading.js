@@ -15,7 +15,7 @@ import {
 import { countMatches } from "#server/ads/listQueries.js";
 import { notFound } from "#server/platform/errors.js";
 import { groupBy } from "#server/platform/groups.js";
-import { ownTurn } from "#server/platform/steps.js";
+import { mapInTurns } from "#server/platform/steps.js";
 
 import { findOutdated, firstDayOfHistory, wholeMarket } from "./history.js";
 import { findHistory, findPricesOn } from "./queries.js";
@@ -34,12 +34,9 @@ async function findCurrentPrices(context) {
   const today = await findPricesOn(db, dayAt(now()));
   // Just after midnight the job has not run yet.
   const recorded = today.length > 0 ? today : await findPricesOn(db, dayAt(now() - DAY));
-  const prices = recorded.filter(({ productId }) => !productIds.includes(productId));
-  for (const productId of productIds) {
-    await ownTurn();
-    prices.push(await findGoingPrice(db, market, productId));
-  }
-  return prices.filter(Boolean);
+  const unchanged = recorded.filter(({ productId }) => !productIds.includes(productId));
+  const changed = await mapInTurns(productIds, (productId) => findGoingPrice(db, market, productId));
+  return [...unchanged, ...changed.filter(Boolean)];
 }
 
 const PRODUCTS_BY_NAME = [...PRODUCTS].sort((a, b) => compareTurkish(a.name, b.name));
